@@ -1,0 +1,22 @@
+import { chooseFiles } from './chooseFiles.web';
+import type { AppendFile, PickSpreadsheet, SaveTextFile } from './types';
+
+export type { LocalFile } from './types';
+
+export const appendFile: AppendFile = (form, { blob, name }) => {
+  if (!(blob instanceof Blob)) throw new Error(`${name} has to be picked again after a reload`);
+  form.append('file', blob, name);
+};
+
+export const pickSpreadsheet: PickSpreadsheet = async () => {
+  const [file] = await chooseFiles({ accept: '.csv,.xlsx' });
+  if (!file) return null;
+  return { uri: URL.createObjectURL(file), name: file.name, type: file.type, blob: file };
+};
+
+export const saveTextFile: SaveTextFile = async (name, text) => {
+  const href = URL.createObjectURL(new Blob([text], { type: 'text/csv;charset=utf-8' }));
+  Object.assign(document.createElement('a'), { href, download: name }).click();
+  URL.revokeObjectURL(href);
+  return 'saved';
+};

@@ -1,0 +1,44 @@
+import ImageEditor from '@react-native-community/image-editor';
+import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
+import type { Asset, OptionsCommon } from 'react-native-image-picker';
+import { LONGEST_SIDE, shrinkPhotos } from './shrinkPhotos';
+import type { SourcePhoto } from './shrinkPhotos';
+import type { PickPhotos } from './types';
+
+export type { PhotoSource, PhotosResult } from './types';
+
+// The picker's own resizing saves memory, but leaves a PNG a PNG and promises no file size.
+const OPTIONS: OptionsCommon = {
+  mediaType: 'photo',
+  maxWidth: LONGEST_SIDE,
+  maxHeight: LONGEST_SIDE,
+  quality: 0.9,
+  assetRepresentationMode: 'compatible',
+};
+
+export const pickPhotos: PickPhotos = async (source, limit) => {
+  const { errorCode, assets = [] } = await (source === 'camera'
+    ? launchCamera(OPTIONS)
+    : launchImageLibrary({ ...OPTIONS, selectionLimit: limit }));
+  if (errorCode) return { status: source === 'camera' ? 'cameraUnavailable' : 'unreadable' };
+  // Android's older pickers ignore the limit.
+  return shrinkPhotos(assets.slice(0, limit), readAsset);
+};
+
+async function readAsset({ uri, width, height }: Asset): Promise<SourcePhoto> {
+  if (!uri || !width || !height) throw new Error('The picked file is not an image');
+  const size = { width, height };
+  return {
+    size,
+    async toJpeg(displaySize, quality) {
+      const jpeg = await ImageEditor.cropImage(uri, {
+        offset: { x: 0, y: 0 },
+        size,
+        displaySize,
+        format: 'jpeg',
+        quality,
+      });
+      return { uri: jpeg.uri, bytes: jpeg.size };
+    },
+  };
+}
