@@ -1,6 +1,8 @@
 import ImageEditor from '@react-native-community/image-editor';
+import { Platform } from 'react-native';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import type { Asset, OptionsCommon } from 'react-native-image-picker';
+import { request } from 'react-native-permissions';
 import { LONGEST_SIDE, shrinkPhotos } from './shrinkPhotos';
 import type { SourcePhoto } from './shrinkPhotos';
 import type { PickPhotos } from './types';
@@ -17,6 +19,7 @@ const OPTIONS: OptionsCommon = {
 };
 
 export const pickPhotos: PickPhotos = async (source, limit) => {
+  if (source === 'camera' && !(await mayUseCamera())) return { status: 'cameraUnavailable' };
   const { errorCode, assets = [] } = await (source === 'camera'
     ? launchCamera(OPTIONS)
     : launchImageLibrary({ ...OPTIONS, selectionLimit: limit }));
@@ -24,6 +27,12 @@ export const pickPhotos: PickPhotos = async (source, limit) => {
   // Android's older pickers ignore the limit.
   return shrinkPhotos(assets.slice(0, limit), readAsset);
 };
+
+/** Denied on iOS, the picker shows a black viewfinder. Android's camera app needs no permission. */
+async function mayUseCamera(): Promise<boolean> {
+  if (Platform.OS !== 'ios') return true;
+  return (await request('ios.permission.CAMERA').catch(() => 'unavailable')) === 'granted';
+}
 
 async function readAsset({ uri, width, height }: Asset): Promise<SourcePhoto> {
   if (!uri || !width || !height) throw new Error('The picked file is not an image');

@@ -1,0 +1,26 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import type { Position } from '../../../src/utils/device/types';
+
+/** Where the map's pin points. */
+export function pinPosition(): Position {
+  const { latitude, longitude } = screen.getByTestId('native-map').props.region;
+  return { lat: latitude, lng: longitude };
+}
+
+export async function dragMapTo({ lat, lng }: Position): Promise<void> {
+  await fireEvent(screen.getByTestId('native-map'), 'drag', { latitude: lat, longitude: lng });
+}
+
+/** Picks `YYYY-MM-DD`, today or later, in an open date picker: Android's own or our calendar. */
+export async function pickDay(day: string): Promise<void> {
+  if (Platform.OS === 'android') {
+    // Half past midnight, when the day in UTC is still yesterday for all of Indonesia.
+    const instant = new Date(`${day}T00:30`);
+    return fireEvent(screen.getByTestId('native-date-picker'), 'confirm', instant);
+  }
+  for (let month = 0; month < 24 && !screen.queryByTestId(`day-${day}`); month++) {
+    await fireEvent.press(screen.getByTestId('next-month'));
+  }
+  await fireEvent.press(screen.getByTestId(`day-${day}`));
+}

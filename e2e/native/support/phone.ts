@@ -1,0 +1,12 @@
+import { documents } from './standIns/documents';
+import { location } from './standIns/location';
+import { network } from './standIns/network';
+import { photos } from './standIns/photos';
+import { push } from './standIns/push';
+import { storage, system } from './standIns/system';
+
+/**
+ * The phone that a test holds: what its user answers, and what its hardware does. Each test starts
+ * with a new one. A call that reaches a mounted screen belongs inside `act`.
+ */
+export const phone = { documents, location, network, photos, push, storage, system };

@@ -1,0 +1,98 @@
+import { AppState, I18nManager, Linking, Platform, Share } from 'react-native';
+import type { AppStateStatus } from 'react-native';
+import { Listeners } from './listeners';
+
+const links = new Listeners<{ url: string }>();
+const appStates = new Listeners<AppStateStatus>();
+
+export const storage = {
+  entries: new Map<string, string>(),
+  isFull: false,
+  reset(): void {
+    storage.entries.clear();
+    storage.isFull = false;
+  },
+};
+
+const newPhone = () => ({
+  locale: 'en-US',
+  androidApiLevel: 34,
+  clipboard: '',
+  shared: [] as string[],
+  shareSheet: 'shares' as 'shares' | 'dismissed' | 'fails',
+  openedUrls: [] as string[],
+  /** False as on a tablet asked to dial. */
+  opensUrls: true,
+  /** The deep link that starts the app. */
+  launchUrl: null as string | null,
+});
+
+export const system = {
+  ...newPhone(),
+  /** A deep link arrives while the app is running. */
+  openLink: (url: string): void => links.emit({ url }),
+  moveAppTo(state: AppStateStatus): void {
+    Object.assign(AppState, { currentState: state });
+    appStates.emit(state);
+  },
+  reset(): void {
+    Object.assign(system, newPhone());
+    Object.assign(AppState, { currentState: 'active' });
+  },
+};
+
+Object.assign(AppState, {
+  addEventListener: (type: string, listener: (state: AppStateStatus) => void) => ({
+    remove: type === 'change' ? appStates.add(listener) : () => {},
+  }),
+});
+
+Object.assign(Linking, {
+  getInitialURL: async () => system.launchUrl,
+  addEventListener: (_type: 'url', listener: (link: { url: string }) => void) => ({
+    remove: links.add(listener),
+  }),
+  async openURL(url: string) {
+    if (!system.opensUrls) throw new Error(`Could not open URL '${url}'`);
+    system.openedUrls.push(url);
+  },
+});
+
+Object.assign(Share, {
+  async share({ message }: { message: string }) {
+    if (system.shareSheet === 'fails') throw new Error('Failed to open the share dialog');
+    if (system.shareSheet === 'shares') system.shared.push(message);
+    // Android never tells whether the user went through with it.
+    const dismissed = system.shareSheet === 'dismissed' && Platform.OS === 'ios';
+    return { action: dismissed ? Share.dismissedAction : Share.sharedAction };
+  },
+});
+
+if (Platform.OS === 'android') {
+  Object.defineProperty(Platform, 'Version', { get: () => system.androidApiLevel });
+  const constants = I18nManager.getConstants();
+  Object.assign(I18nManager, {
+    getConstants: () => ({ ...constants, localeIdentifier: system.locale.replace('-', '_') }),
+  });
+}
+
+export const systemModules = {
+  'react-native/Libraries/Settings/Settings': () => ({
+    default: { get: (key: string) => (key === 'AppleLanguages' ? [system.locale] : undefined) },
+  }),
+  '@react-native-clipboard/clipboard': () => ({
+    default: { setString: (text: string) => void (system.clipboard = text) },
+  }),
+  '@react-native-async-storage/async-storage': () => ({
+    default: {
+      getItem: async (key: string) => storage.entries.get(key) ?? null,
+      async setItem(key: string, value: string) {
+        if (storage.isFull) throw new Error('database or disk is full');
+        storage.entries.set(key, value);
+      },
+      removeItem: async (key: string) => void storage.entries.delete(key),
+      removeMany: async (keys: string[]) => keys.forEach((key) => storage.entries.delete(key)),
+      getAllKeys: async () => [...storage.entries.keys()],
+    },
+  }),
+};

@@ -1,0 +1,19 @@
+import { File } from 'node:buffer';
+import { readFile } from './disk';
+
+interface FilePart {
+  uri: string;
+  name: string;
+  type: string;
+}
+
+/** Takes what React Native's FormData takes, and reads a `uri` as its network layer would. */
+export class PhoneFormData extends FormData {
+  override append(field: string, value: string | FilePart): void {
+    const part =
+      typeof value === 'object'
+        ? new File([readFile(value.uri)], value.name, { type: value.type })
+        : value;
+    super.append(field, part);
+  }
+}

@@ -1,0 +1,40 @@
+import { useImperativeHandle, useState } from 'react';
+import type { ReactElement, Ref } from 'react';
+import { Platform, View } from 'react-native';
+import type { DatePickerProps } from 'react-native-date-picker';
+import type { MapViewProps, Region } from 'react-native-maps';
+
+interface MapHandle {
+  animateToRegion(region: Region): void;
+}
+
+function MapView({ ref, ...props }: MapViewProps & { ref?: Ref<MapHandle> }): ReactElement {
+  const [region, setRegion] = useState(props.initialRegion);
+  const settle = (next: Region, isGesture: boolean): void => {
+    setRegion(next);
+    // Apple Maps does not say who moved it.
+    props.onRegionChangeComplete?.(next, Platform.OS === 'android' ? { isGesture } : {});
+  };
+  useImperativeHandle(ref, () => ({ animateToRegion: (next) => settle(next, false) }));
+  const controls = { region, onDrag: (next: Region) => settle(next, true) };
+  return <View testID="native-map" {...controls} />;
+}
+
+function DatePicker(props: DatePickerProps): ReactElement | null {
+  return props.open ? <View {...props} testID="native-date-picker" /> : null;
+}
+
+const libraryMock = (path: string) => jest.requireActual<{ default: object }>(path);
+
+export const viewModules = {
+  'react-native-maps': () => ({ default: MapView }),
+  'react-native-date-picker': () => {
+    if (Platform.OS === 'ios') throw new Error('The date picker is not linked on iOS');
+    return { default: DatePicker };
+  },
+  'react-native-keyboard-controller': () => libraryMock('react-native-keyboard-controller/jest'),
+  'react-native-safe-area-context': () =>
+    libraryMock('react-native-safe-area-context/jest/mock').default,
+  // It needs a second thread. The gesture handler, its only user here, works without it.
+  'react-native-reanimated': () => ({}),
+};
