@@ -1,0 +1,95 @@
+import {
+  bookingCommand,
+  bookingInput,
+  paymentDecision,
+  proofInput,
+} from '../schemas/bookingCommands';
+import {
+  booking,
+  bookingCounts,
+  bookingDetail,
+  bookingQuery,
+  crewOption,
+  crewQuery,
+  payment,
+} from '../schemas/bookings';
+import { exportQuery } from '../schemas/business';
+import { pageOf } from '../schemas/fields';
+import { customers, operators, type EndpointTable } from './endpoint';
+
+const parties = [...customers, ...operators] as const;
+
+export const bookingEndpoints = {
+  createBooking: {
+    summary: 'Save and price a draft',
+    method: 'POST',
+    path: '/bookings',
+    access: customers,
+    body: bookingInput,
+    response: bookingDetail,
+    creates: true,
+  },
+  listBookings: {
+    summary: 'List your bookings, or all of them as an operator',
+    method: 'GET',
+    path: '/bookings',
+    access: parties,
+    query: bookingQuery,
+    response: pageOf(booking),
+  },
+  countBookings: {
+    summary: 'Count bookings by status and by task',
+    method: 'GET',
+    path: '/bookings/counts',
+    access: operators,
+    response: bookingCounts,
+  },
+  exportBookings: {
+    summary: 'Export the bookings and payments of a date range',
+    method: 'GET',
+    path: '/bookings/export',
+    access: operators,
+    query: exportQuery,
+    response: 'text/csv',
+  },
+  getBooking: {
+    summary: 'Read a booking',
+    method: 'GET',
+    path: '/bookings/:id',
+    access: parties,
+    response: bookingDetail,
+  },
+  actOnBooking: {
+    summary: 'Take a step in the booking process',
+    method: 'PATCH',
+    path: '/bookings/:id',
+    access: parties,
+    body: bookingCommand,
+    response: bookingDetail,
+  },
+  listCrewOptions: {
+    summary: 'See who is free for a booking',
+    method: 'GET',
+    path: '/bookings/:id/crew-options',
+    access: operators,
+    query: crewQuery,
+    response: pageOf(crewOption),
+  },
+  addPayment: {
+    summary: 'Send a proof of payment',
+    method: 'POST',
+    path: '/bookings/:id/payments',
+    access: customers,
+    body: proofInput,
+    response: payment,
+    creates: true,
+  },
+  decidePayment: {
+    summary: 'Verify or reject a proof',
+    method: 'PATCH',
+    path: '/bookings/:id/payments/:paymentId',
+    access: operators,
+    body: paymentDecision,
+    response: payment,
+  },
+} as const satisfies EndpointTable;

@@ -1,0 +1,32 @@
+import type { Consultation, Message, MessageInput, Plan } from './schemas/consultations';
+import type { ErrorBody } from './schemas/errors';
+import type { Notification } from './schemas/notifications';
+
+/** What the app sends over Socket.IO, and what each is acknowledged with. */
+export interface SocketCalls {
+  join: { payload: string; result: { lastSeq: number } };
+  'message:send': { payload: MessageInput; result: Message };
+}
+
+/** What the server sends over Socket.IO. */
+export interface LiveEvents {
+  'message:new': Message;
+  'plan:new': Plan;
+  'consultation:claimed': Consultation;
+  'consultation:changed': { id: string };
+  'booking:changed': { id: string };
+  'notification:new': Notification;
+  /** Events may have been lost between server processes: fetch what is on screen again. */
+  resync: Record<string, never>;
+}
+
+export type ClientToServerEvents = {
+  [Name in keyof SocketCalls]: (
+    payload: SocketCalls[Name]['payload'],
+    acknowledge: (answer: SocketCalls[Name]['result'] | ErrorBody) => void,
+  ) => void;
+};
+
+export type ServerToClientEvents = {
+  [Name in keyof LiveEvents]: (payload: LiveEvents[Name]) => void;
+};

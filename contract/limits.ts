@@ -1,0 +1,21 @@
+/** Every stated limit, shared by the forms that explain it and the server that enforces it. */
+export const limits = {
+  workers: 20,
+  days: 90,
+  quantity: 10_000,
+  materialLines: 200,
+  unitPriceIdr: 1_000_000_000,
+  photos: 6,
+  photoBytes: 1_000_000,
+  nameLength: 120,
+  materialNameLength: 200,
+  addressLength: 300,
+  noteLength: 500,
+  topicLength: 200,
+  descriptionLength: 1_000,
+  planNotesLength: 2_000,
+  messageLength: 4_000,
+  pageSize: 200,
+  /** The board stops counting here, so its counts cost the same however long the history is. */
+  countedBookings: 1_000,
+} as const;

@@ -1,0 +1,44 @@
+export interface PricedLine {
+  quantity: number;
+  unitPriceIdr: number;
+}
+
+export interface PricingInput {
+  dayRateIdr: number;
+  workerCount: number;
+  days: number;
+  materials: readonly PricedLine[];
+  premiumIdr?: number;
+}
+
+export interface Price {
+  laborIdr: number;
+  materialsIdr: number;
+  premiumIdr: number;
+  serviceFeeIdr: number;
+  totalIdr: number;
+}
+
+export const serviceFeePercent = 5;
+const feeStepIdr = 1_000;
+
+/** Within the limits every value here stays below 2^53, so the arithmetic is exact. */
+function divideHalfUp(dividend: number, divisor: number): number {
+  const remainder = dividend % divisor;
+  return (dividend - remainder) / divisor + (remainder * 2 >= divisor ? 1 : 0);
+}
+
+export function lineTotalIdr({ quantity, unitPriceIdr }: PricedLine): number {
+  return divideHalfUp(Math.round(quantity * 100) * unitPriceIdr, 100);
+}
+
+/** The one price calculation: the running subtotal, a plan's estimate and the frozen booking. */
+export function priceJob(job: PricingInput): Price {
+  const laborIdr = job.dayRateIdr * job.workerCount * job.days;
+  const materialsIdr = job.materials.reduce((sum, line) => sum + lineTotalIdr(line), 0);
+  const premiumIdr = job.premiumIdr ?? 0;
+  const basePerFeeStep = (feeStepIdr * 100) / serviceFeePercent;
+  const serviceFeeIdr = divideHalfUp(laborIdr + materialsIdr, basePerFeeStep) * feeStepIdr;
+  const totalIdr = laborIdr + materialsIdr + premiumIdr + serviceFeeIdr;
+  return { laborIdr, materialsIdr, premiumIdr, serviceFeeIdr, totalIdr };
+}

@@ -1,0 +1,78 @@
+import * as z from 'zod';
+
+import { issueMessage } from '../issues';
+import { limits } from '../limits';
+import { bankAccountInput } from './business';
+import {
+  amount,
+  calendarDate,
+  clearableText,
+  id,
+  listOf,
+  name,
+  optionalText,
+  photoUrl,
+  wholeNumber,
+} from './fields';
+import { jobInput } from './job';
+
+const draftFields = jobInput.extend({
+  startDate: calendarDate,
+  description: optionalText(limits.descriptionLength),
+  addressId: id,
+  photoUrls: listOf(photoUrl, limits.photos).optional(),
+  premiumPackageId: id.nullable().optional(),
+  planId: id.nullable().optional(),
+});
+
+/** With the client's own `id`, a retry replaces the draft and never makes a second booking. */
+export const bookingInput = draftFields.extend({ id: id.optional() });
+export type BookingInput = z.infer<typeof bookingInput>;
+
+const workerIds = listOf(id, limits.workers);
+const rating = wholeNumber(1, 5);
+const note = clearableText(limits.noteLength);
+const version = wholeNumber(0, 2 ** 31 - 1).optional();
+
+function command<const Action extends string, Fields extends z.ZodRawShape>(
+  action: Action,
+  fields: Fields,
+): z.ZodObject<{ action: z.ZodLiteral<Action>; version: typeof version } & Fields, z.core.$strict> {
+  return z.strictObject({ action: z.literal(action), version, ...fields });
+}
+
+export const bookingCommand = z.discriminatedUnion('action', [
+  command('edit', draftFields.partial().shape),
+  command('submit', { expectedTotalIdr: amount }),
+  command('assignWorkers', { workerIds }),
+  command('confirm', {}),
+  command('reschedule', { startDate: calendarDate, workerIds: workerIds.optional(), reason: note }),
+  command('start', {}),
+  command('complete', { rating: rating.optional() }),
+  command('rate', { rating }),
+  command('cancel', { reason: note, refundIdr: amount.optional() }),
+  command('setRefundAccount', bankAccountInput.shape),
+  command('recordRefund', { reference: name }),
+]);
+export type BookingCommand = z.infer<typeof bookingCommand>;
+
+export const proofInput = z.strictObject({ proofUrl: photoUrl });
+
+/** Repeating a proof's status with `receivedIdr` corrects the amount and decides nothing. */
+export const paymentDecision = z
+  .strictObject({
+    status: z.enum(['verified', 'rejected']),
+    note,
+    receivedIdr: amount.optional(),
+    version,
+  })
+  .refine((decision) => decision.status === 'verified' || Boolean(decision.note), {
+    path: ['note'],
+    error: issueMessage('REQUIRED'),
+  });
+export type PaymentDecision = z.infer<typeof paymentDecision>;
+
+/** The `details` of `PRICE_CHANGED`. The stored draft has been priced again by then. */
+export interface ChangedPrice {
+  totalIdr: number;
+}

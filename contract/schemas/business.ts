@@ -1,0 +1,46 @@
+import * as z from 'zod';
+
+import { issueMessage } from '../issues';
+import { calendarDate, instant, name, phone, text } from './fields';
+
+export const bankAccountInput = z.strictObject({
+  bank: name,
+  holder: name,
+  number: text(60)
+    .overwrite((number) => number.replace(/[\s.-]/g, ''))
+    .regex(/^\d{5,20}$/, issueMessage('ACCOUNT_NUMBER_FORMAT')),
+});
+
+export const bankAccount = z.object({ bank: z.string(), holder: z.string(), number: z.string() });
+export type BankAccount = z.infer<typeof bankAccount>;
+
+export const settings = z.object({
+  /** Operators only. A customer sees it on a confirmed booking. */
+  bankAccount: bankAccount.extend({ changedBy: z.string(), changedAt: instant }).nullable(),
+  supportPhone: z.string().nullable(),
+});
+export type Settings = z.infer<typeof settings>;
+
+export const settingsChanges = z
+  .strictObject({ bankAccount: bankAccountInput, supportPhone: phone })
+  .partial();
+
+export const setupSteps = [
+  'cities',
+  'trades',
+  'workers',
+  'materials',
+  'bankAccount',
+  'supportPhone',
+  'consultant',
+] as const;
+export type SetupStep = (typeof setupSteps)[number];
+
+export const setupChecklist = z.object({ missing: z.array(z.enum(setupSteps)) });
+
+export const exportQuery = z.strictObject({
+  from: calendarDate,
+  to: calendarDate,
+  /** Excel splits on semicolons where the decimal mark is a comma, as in Indonesia. */
+  separator: z.enum(['comma', 'semicolon']).default('comma'),
+});

@@ -1,0 +1,101 @@
+import * as z from 'zod';
+
+import { limits } from '../limits';
+import { id, instant, optionalText, pageQuery, photoUrl, text, wholeNumber } from './fields';
+import { jobInput, materialLine, pricedJob } from './job';
+
+export const consultationStatuses = ['open', 'claimed', 'closed'] as const;
+export type ConsultationStatus = (typeof consultationStatuses)[number];
+
+const seq = wholeNumber(0, 2 ** 31 - 1);
+
+/** In the queue, the customer's name and the last message are withheld until the claim. */
+export const consultation = z.object({
+  id: z.string(),
+  customerId: z.string(),
+  customerName: z.string().nullable(),
+  consultantId: z.string().nullable(),
+  consultantName: z.string().nullable(),
+  topic: z.string(),
+  addressId: z.string().nullable(),
+  city: z.string().nullable(),
+  status: z.enum(consultationStatuses),
+  lastSeq: z.number(),
+  unreadCount: z.number(),
+  lastMessage: z
+    .object({
+      kind: z.enum(['text', 'photo', 'plan']),
+      excerpt: z.string(),
+      senderId: z.string(),
+      sentAt: instant,
+    })
+    .nullable(),
+  /** Since when the customer has waited for a consultant or for an answer. */
+  waitingSince: instant.nullable(),
+  createdAt: instant,
+});
+export type Consultation = z.infer<typeof consultation>;
+
+/** The client's own `id` makes a retry safe. */
+export const consultationInput = z.strictObject({
+  id: id.optional(),
+  topic: text(limits.topicLength),
+  addressId: id.nullable().optional(),
+});
+
+export const consultationQuery = pageQuery.extend({ scope: z.enum(['queue', 'mine']).optional() });
+
+export const consultationCommand = z.strictObject({
+  action: z.enum(['claim', 'release', 'close']),
+});
+
+export const readMark = z.strictObject({ seq });
+
+export const plan = pricedJob.extend({
+  id: z.string(),
+  consultationId: z.string(),
+  materials: z.array(materialLine),
+  notes: z.string(),
+  estimateIdr: z.number(),
+  replacesId: z.string().nullable(),
+  replacedById: z.string().nullable(),
+  createdAt: instant,
+});
+export type Plan = z.infer<typeof plan>;
+
+/** The client's own `id` makes a retry safe. */
+export const planInput = jobInput.extend({
+  id: id.optional(),
+  consultationId: id,
+  notes: optionalText(limits.planNotesLength).optional(),
+});
+
+/** What is left out stays as it was in the plan being revised. */
+export const planRevision = planInput.partial();
+
+export const message = z.object({
+  id: z.string(),
+  consultationId: z.string(),
+  /** Counts from 1 without gaps, so a missed message shows. */
+  seq: z.number(),
+  clientId: z.string(),
+  senderId: z.string(),
+  text: z.string().nullable(),
+  photoUrl: z.string().nullable(),
+  planId: z.string().nullable(),
+  plan: plan.nullable(),
+  sentAt: instant,
+});
+export type Message = z.infer<typeof message>;
+
+export const messageInput = z.strictObject({
+  clientId: text(100),
+  consultationId: id,
+  text: optionalText(limits.messageLength).nullish(),
+  photoUrl: photoUrl.nullish(),
+});
+export type MessageInput = z.infer<typeof messageInput>;
+
+export const messageQuery = pageQuery.extend({
+  afterSeq: z.coerce.number<number>().pipe(seq).optional(),
+});
