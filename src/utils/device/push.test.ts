@@ -75,6 +75,16 @@ test('a tap is reported from a cold start and from the background', async () => 
   expect(listener).toHaveBeenLastCalledWith({ notificationId: 'n2', consultationId: 'c1' });
 });
 
+test('a tap is not replayed to whoever signs in next', async () => {
+  const unsubscribe = push.onTap(() => {});
+  phone.push.tap(confirmed);
+  unsubscribe();
+  const next = jest.fn();
+  push.onTap(next);
+  await new Promise(setImmediate);
+  expect(next).not.toHaveBeenCalled();
+});
+
 test('pushes have a handler in the background', () => {
   push.handleInBackground();
   expect(phone.push.handlesBackground).toBe(true);

@@ -36,7 +36,13 @@ export const push: Push = {
   onTap(listener) {
     const deliver = deliverTo(listener);
     void attempt(getInitialNotification).then(deliver);
-    return subscribe((messaging) => onNotificationOpenedApp(messaging, deliver));
+    return subscribe((messaging) =>
+      onNotificationOpenedApp(messaging, (tapped) => {
+        // Firebase also keeps this tap as the initial one, which the next subscriber would get.
+        void attempt(getInitialNotification);
+        deliver(tapped);
+      }),
+    );
   },
 
   handleInBackground() {

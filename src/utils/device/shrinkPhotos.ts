@@ -1,3 +1,4 @@
+import { limits } from '#contract';
 import type { LocalFile, PhotosResult } from './types';
 
 export interface Size {
@@ -11,8 +12,6 @@ export interface SourcePhoto {
   size: Size;
   toJpeg(size: Size, quality: number): Promise<{ bytes: number } & Pick<LocalFile, 'uri' | 'blob'>>;
 }
-
-const MAX_BYTES = 1_000_000;
 
 /** Enough to read a transfer receipt or see a hairline crack. */
 export const LONGEST_SIDE = 1600;
@@ -46,7 +45,7 @@ export async function shrinkPhotos<Picked>(
 async function shrink(source: SourcePhoto): Promise<LocalFile | null> {
   for (const { longestSide, quality } of ATTEMPTS) {
     const { bytes, ...file } = await source.toJpeg(fitWithin(source.size, longestSide), quality);
-    if (bytes < MAX_BYTES) return { ...file, name: 'photo.jpg', type: 'image/jpeg' };
+    if (bytes < limits.photoBytes) return { ...file, name: 'photo.jpg', type: 'image/jpeg' };
   }
   return null;
 }

@@ -33,7 +33,10 @@ export const push = {
   /** A push arrives while the app is open. */
   receive: (message: RemoteMessage): void => messages.emit(message),
   /** The user taps a push while the app is in the background. */
-  tap: (message: RemoteMessage): void => taps.emit(message),
+  tap(message: RemoteMessage): void {
+    launchMessage = message;
+    taps.emit(message);
+  },
   /** The user taps a push while the app is closed. Call this before starting the app. */
   tapToLaunch(message: RemoteMessage): void {
     launchMessage = message;
