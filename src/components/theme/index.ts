@@ -1,0 +1,7 @@
+export { makeStyles } from './makeStyles';
+export { columnWidth, fullRadius, radius, spacing, touchTarget, type Space } from './metrics';
+export type { Tone } from './palette';
+export { ThemeProvider, useNavigationTheme, useTheme } from './ThemeProvider';
+export type { Theme } from './themes';
+export { typography, type TextVariant } from './typography';
+export { useIsWide } from './useIsWide';

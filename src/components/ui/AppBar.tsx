@@ -1,0 +1,51 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useT } from '../../utils/i18n';
+import { spacing } from '../theme';
+import { IconButton } from './IconButton';
+import { Row } from './Row';
+import { Stack } from './Stack';
+import { Text } from './Text';
+
+export interface AppBarProps {
+  title: string;
+  subtitle?: string;
+  onBack?: () => void;
+  /** Icon buttons at the end of the bar. */
+  actions?: ReactNode;
+}
+
+export function AppBar({ title, subtitle, onBack, actions }: AppBarProps): ReactElement {
+  const t = useT();
+  return (
+    <Row gap="xs" style={[styles.bar, onBack && styles.withBack]}>
+      {onBack && <IconButton icon="arrow-left" label={t('common.back')} onPress={onBack} />}
+      <Stack gap="none" grow>
+        <Text
+          variant={onBack ? 'title' : 'headline'}
+          role="heading"
+          aria-level={1}
+          numberOfLines={3}
+        >
+          {title}
+        </Text>
+        {subtitle !== undefined && (
+          <Text variant="small" quiet>
+            {subtitle}
+          </Text>
+        )}
+      </Stack>
+      {actions}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    minHeight: 64,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.xs,
+    paddingVertical: spacing.sm,
+  },
+  withBack: { paddingLeft: spacing.xs },
+});

@@ -1,0 +1,51 @@
+import { useState, type ReactElement } from 'react';
+import { useT } from '../../utils/i18n';
+import { ConfirmDialog, type ConfirmDialogProps } from './ConfirmDialog';
+import { useWaitsForConnection } from './offline';
+import { SubmitContext } from './TextField';
+
+interface Props extends Omit<ConfirmDialogProps, 'confirmLabel' | 'onConfirm'> {
+  submitLabel?: string;
+  onSubmit: () => void;
+  /** Whether anything was typed. Closing then asks first. */
+  dirty?: boolean;
+}
+
+/** A short form in a dialog. Enter in a single-line field submits it. */
+export function FormDialog({
+  submitLabel,
+  onSubmit,
+  dirty,
+  onDismiss,
+  children,
+  ...dialog
+}: Props): ReactElement {
+  const t = useT();
+  const [asking, setAsking] = useState(false);
+  const blocked =
+    useWaitsForConnection(dialog.needsConnection) || dialog.loading || dialog.disabled;
+  return (
+    <ConfirmDialog
+      {...dialog}
+      confirmLabel={submitLabel ?? t('common.save')}
+      onConfirm={onSubmit}
+      onDismiss={dirty ? () => setAsking(true) : onDismiss}
+    >
+      <SubmitContext value={blocked ? undefined : onSubmit}>{children}</SubmitContext>
+      {/* Inside the first dialog, because iOS cannot present two siblings at once. */}
+      <ConfirmDialog
+        visible={asking}
+        destructive
+        title={t('common.discardTitle')}
+        message={t('common.discardMessage')}
+        confirmLabel={t('common.discard')}
+        dismissLabel={t('common.keepEditing')}
+        onDismiss={() => setAsking(false)}
+        onConfirm={() => {
+          setAsking(false);
+          onDismiss();
+        }}
+      />
+    </ConfirmDialog>
+  );
+}

@@ -1,0 +1,30 @@
+import {
+  MaterialDesignIcons,
+  type MaterialDesignIconsIconName,
+} from '@react-native-vector-icons/material-design-icons';
+import type { ReactElement } from 'react';
+import { useTheme, type Tone } from '../theme';
+
+/** Write names as whole string literals: the web build keeps only the icons that it finds in the source. */
+export type IconName = MaterialDesignIconsIconName;
+
+interface Props {
+  name: IconName;
+  size?: number;
+  tone?: Tone;
+  color?: string;
+}
+
+/** Always decorative: the words beside it, or its button's label, carry the meaning. */
+export function Icon({ name, size = 24, tone = 'neutral', color }: Props): ReactElement {
+  const { tones } = useTheme();
+  return (
+    <MaterialDesignIcons
+      aria-hidden
+      name={name}
+      size={size}
+      color={color ?? tones[tone].main}
+      style={{ width: size, lineHeight: size }}
+    />
+  );
+}

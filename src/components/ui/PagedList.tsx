@@ -1,0 +1,106 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../theme';
+import { Divider } from './Divider';
+import { ErrorNotice } from './ErrorNotice';
+import { QueryState, type Loadable } from './QueryState';
+import { Skeleton } from './Skeleton';
+import { Spinner } from './Spinner';
+import { Stack } from './Stack';
+
+interface Paged<Item> extends Loadable<readonly Item[]> {
+  hasNextPage?: boolean;
+  isFetchingNextPage?: boolean;
+  fetchNextPage?: () => unknown;
+}
+
+interface Props<Item> extends Pick<FlashListProps<Item>, 'extraData' | 'testID'> {
+  query: Paged<Item>;
+  renderItem: NonNullable<FlashListProps<Item>['renderItem']>;
+  /** Usually an `EmptyState`. */
+  empty: ReactElement;
+  /** Scrolls away with the list. */
+  header?: ReactElement;
+  /** Rows from edge to edge, parted by hairlines, instead of spaced cards. */
+  divided?: boolean;
+}
+
+/** A recycling list with its loading, empty and failed states, paging and pull-to-refresh. */
+export function PagedList<Item extends { id: string }>({
+  query,
+  empty,
+  header,
+  divided,
+  ...list
+}: Props<Item>): ReactElement {
+  const [refreshing, setRefreshing] = useState(false);
+  const gutter = divided && styles.gutter;
+
+  async function refresh(): Promise<void> {
+    setRefreshing(true);
+    try {
+      await query.refetch();
+    } finally {
+      setRefreshing(false);
+    }
+  }
+
+  function loadMore(): void {
+    if (query.hasNextPage && !query.isFetchingNextPage) query.fetchNextPage?.();
+  }
+
+  return (
+    <FlashList
+      {...list}
+      data={query.data}
+      keyExtractor={idOf}
+      keyboardShouldPersistTaps="handled"
+      // Otherwise a new first row would arrive out of sight, above the old one.
+      maintainVisibleContentPosition={unanchored}
+      contentContainerStyle={divided ? styles.rows : styles.cards}
+      ItemSeparatorComponent={divided ? Divider : Gap}
+      ListHeaderComponent={header && <View style={[styles.header, gutter]}>{header}</View>}
+      ListEmptyComponent={
+        <View style={gutter}>
+          <QueryState query={query} skeleton={<Skeleton rows={5} />}>
+            {() => empty}
+          </QueryState>
+        </View>
+      }
+      ListFooterComponent={
+        query.hasNextPage ? (
+          <Stack padding="lg">
+            {query.error && !query.isFetchingNextPage ? (
+              <ErrorNotice error={query.error} onRetry={loadMore} />
+            ) : (
+              <Spinner />
+            )}
+          </Stack>
+        ) : null
+      }
+      onEndReached={loadMore}
+      onEndReachedThreshold={1}
+      refreshing={refreshing}
+      onRefresh={() => void refresh()}
+    />
+  );
+}
+
+const unanchored = { disabled: true };
+
+function idOf(item: { id: string }): string {
+  return item.id;
+}
+
+function Gap(): ReactElement {
+  return <View style={styles.gap} />;
+}
+
+const styles = StyleSheet.create({
+  cards: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.xl },
+  rows: { paddingBottom: spacing.xl },
+  gutter: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+  header: { paddingBottom: spacing.md },
+  gap: { height: spacing.md },
+});

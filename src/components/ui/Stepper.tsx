@@ -1,0 +1,128 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
+import {
+  issueMessage,
+  limits,
+  parseDecimal,
+  parseQuantity,
+  parseWholeNumber,
+  type Parsed,
+} from '#contract';
+import { useFormat } from '../../utils/format';
+import { useIssueText, useT } from '../../utils/i18n';
+import { Field, useFieldStyles, type FieldProps } from './Field';
+import { IconButton } from './IconButton';
+
+interface Props extends FieldProps {
+  value: number;
+  /** Called with valid numbers only. */
+  onChange: (value: number) => void;
+  /** Tells when what was typed cannot be used, so that the main action can wait. */
+  onValidChange?: (valid: boolean) => void;
+  /** A material's quantity: up to two decimals, and zero for none. */
+  quantity?: boolean;
+  min?: number;
+  max?: number;
+  testID?: string;
+}
+
+const inputWidth = 64;
+
+/** A number that can be stepped or typed. In a recycled row, give it the item's id as its key. */
+export function Stepper({
+  value,
+  onChange,
+  onValidChange,
+  quantity,
+  min = quantity ? 0 : 1,
+  max = limits.quantity,
+  testID,
+  ...frame
+}: Props): ReactElement {
+  const t = useT();
+  const format = useFormat();
+  const issueText = useIssueText();
+  const field = useFieldStyles();
+  const { fontScale } = useWindowDimensions();
+  const [focused, setFocused] = useState(false);
+  const [typed, setTyped] = useState<{ text: string; issue?: string }>();
+  const error = issueText(typed?.issue) ?? frame.error;
+  const { label } = frame;
+
+  function type(text: string): void {
+    const parsed = quantity ? parseQuantityOrNone(text) : parseWholeNumber(text, min, max);
+    setTyped({ text, issue: parsed.ok ? undefined : issueMessage(parsed.issue, parsed.limit) });
+    onValidChange?.(parsed.ok);
+    // Clearing a quantity to retype it must not yet remove its row.
+    if (parsed.ok && parsed.value > 0) onChange(parsed.value);
+  }
+
+  function settle(next: number): void {
+    setTyped(undefined);
+    onValidChange?.(true);
+    onChange(next);
+  }
+
+  function step(by: number): void {
+    settle(Math.min(max, Math.max(min, Math.round((value + by) * 100) / 100)));
+  }
+
+  function leave(): void {
+    setFocused(false);
+    if (!typed || typed.issue) return;
+    const parsed = parseQuantityOrNone(typed.text);
+    settle(parsed.ok ? parsed.value : value);
+  }
+
+  return (
+    <Field {...frame} error={error}>
+      <View
+        style={[
+          field.box,
+          frame.hideLabel && styles.hug,
+          focused && field.focused,
+          Boolean(error) && field.invalid,
+        ]}
+      >
+        <IconButton
+          icon="minus"
+          tone="primary"
+          label={t('common.decrease', { label })}
+          disabled={value <= min}
+          onPress={() => step(-1)}
+        />
+        <TextInput
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          accessibilityHint={error}
+          inputMode={quantity ? 'decimal' : 'numeric'}
+          selectTextOnFocus
+          maxLength={12}
+          value={typed?.text ?? format.quantity(value)}
+          onChangeText={type}
+          onFocus={() => setFocused(true)}
+          onBlur={leave}
+          testID={testID}
+          style={[field.input, styles.input, { width: inputWidth * fontScale }]}
+        />
+        <IconButton
+          icon="plus"
+          tone="primary"
+          label={t('common.increase', { label })}
+          disabled={value >= max}
+          onPress={() => step(1)}
+        />
+      </View>
+    </Field>
+  );
+}
+
+function parseQuantityOrNone(text: string): Parsed<number> {
+  const parsed = parseDecimal(text.trim() || '0');
+  return parsed.ok && parsed.value === 0 ? parsed : parseQuantity(text);
+}
+
+const styles = StyleSheet.create({
+  hug: { alignSelf: 'flex-end' },
+  input: { textAlign: 'center', fontWeight: '700', fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,111 @@
+import {
+  createContext,
+  useContext,
+  useState,
+  type ComponentRef,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { spacing, useTheme } from '../theme';
+import { Field, useFieldStyles, type FieldProps } from './Field';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+/** What Enter does in a single-line field that has no `onSubmit` of its own. */
+export const SubmitContext = createContext<(() => void) | undefined>(undefined);
+
+export interface TextFieldProps
+  extends
+    FieldProps,
+    Pick<
+      TextInputProps,
+      | 'placeholder'
+      | 'inputMode'
+      | 'autoComplete'
+      | 'textContentType'
+      | 'autoCapitalize'
+      | 'autoCorrect'
+      | 'autoFocus'
+      | 'enterKeyHint'
+      | 'maxLength'
+      | 'multiline'
+      | 'style'
+      | 'testID'
+    > {
+  value: string;
+  onChangeText: (text: string) => void;
+  onSubmit?: () => void;
+  onBlur?: () => void;
+  icon?: IconName;
+  prefix?: string;
+  suffix?: string;
+  /** An icon button at the end of the box. */
+  trailing?: ReactNode;
+  disabled?: boolean;
+  ref?: Ref<ComponentRef<typeof TextInput>>;
+}
+
+export function TextField({
+  label,
+  hideLabel,
+  optional,
+  hint,
+  error,
+  onSubmit,
+  onBlur,
+  icon,
+  prefix,
+  suffix,
+  trailing,
+  disabled,
+  style,
+  ...input
+}: TextFieldProps): ReactElement {
+  const theme = useTheme();
+  const field = useFieldStyles();
+  const submitForm = useContext(SubmitContext);
+  const [focused, setFocused] = useState(false);
+  const submit = input.multiline ? undefined : (onSubmit ?? submitForm);
+  return (
+    <Field label={label} hideLabel={hideLabel} optional={optional} hint={hint} error={error}>
+      <View
+        style={[
+          field.box,
+          field.padded,
+          focused && field.focused,
+          Boolean(error) && field.invalid,
+          disabled && field.disabled,
+        ]}
+      >
+        {icon && <Icon name={icon} size={20} />}
+        {prefix !== undefined && <Text quiet>{prefix}</Text>}
+        <TextInput
+          {...input}
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          accessibilityHint={error ?? hint}
+          readOnly={disabled}
+          placeholderTextColor={theme.quietInk}
+          cursorColor={theme.tones.primary.main}
+          onSubmitEditing={submit && (() => submit())}
+          onFocus={() => setFocused(true)}
+          onBlur={() => {
+            setFocused(false);
+            onBlur?.();
+          }}
+          style={[field.input, styles.input, input.multiline && styles.multiline, style]}
+        />
+        {suffix !== undefined && <Text quiet>{suffix}</Text>}
+        {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+      </View>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { flexBasis: 0 },
+  multiline: { minHeight: 112, textAlignVertical: 'top' },
+  trailing: { marginRight: -spacing.md },
+});

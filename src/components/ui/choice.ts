@@ -1,0 +1,19 @@
+import type { IconName } from './Icon';
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+  icon?: IconName;
+  /** A second line, in a select. */
+  description?: string;
+  /** A figure after the label, in filter chips. */
+  count?: number;
+}
+
+/** The props of every control that picks one of several options. */
+export interface ChoiceProps<Value> {
+  label: string;
+  options: readonly Option<Value>[];
+  value: Value | null | undefined;
+  onChange: (value: Value) => void;
+}

@@ -1,0 +1,111 @@
+import { addDays, type CalendarDate, type Language } from '#contract';
+import type { Translate } from '../i18n';
+
+const weekdays = {
+  id: ['Min', 'Sen', 'Sel', 'Rab', 'Kam', 'Jum', 'Sab'],
+  en: ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'],
+};
+const months = {
+  id: ['Jan', 'Feb', 'Mar', 'Apr', 'Mei', 'Jun', 'Jul', 'Agu', 'Sep', 'Okt', 'Nov', 'Des'],
+  en: ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'],
+};
+const minuteMs = 60_000;
+
+/** An ISO 8601 instant, or milliseconds since 1970. */
+export type Instant = string | number;
+
+// A calendar date parses as midnight UTC and is read back in UTC, so no zone can shift it.
+function partsOf(
+  date: CalendarDate,
+  language: Language,
+): Record<'weekday' | 'day' | 'month' | 'year', string> {
+  const utc = new Date(date);
+  return {
+    weekday: weekdays[language][utc.getUTCDay()] ?? '',
+    day: String(utc.getUTCDate()),
+    month: months[language][utc.getUTCMonth()] ?? '',
+    year: String(utc.getUTCFullYear()),
+  };
+}
+
+/** `9 Mar 2027` */
+export function formatShortDate(date: CalendarDate, language: Language): string {
+  const { day, month, year } = partsOf(date, language);
+  return `${day} ${month} ${year}`;
+}
+
+/** `Tue, 9 Mar 2027` */
+export function formatDate(date: CalendarDate, language: Language): string {
+  return `${partsOf(date, language).weekday}, ${formatShortDate(date, language)}`;
+}
+
+/** `9–11 Mar 2027`: what both ends share is said once. */
+export function formatDateRange(
+  first: CalendarDate,
+  last: CalendarDate,
+  language: Language,
+): string {
+  if (first === last) return formatDate(first, language);
+  const from = partsOf(first, language);
+  const to = partsOf(last, language);
+  const end = formatShortDate(last, language);
+  if (from.year !== to.year) return `${formatShortDate(first, language)} – ${end}`;
+  return from.month === to.month ? `${from.day}–${end}` : `${from.day} ${from.month} – ${end}`;
+}
+
+/** What the phone's own clock showed at an instant, as `YYYY-MM-DDTHH:mm…`. */
+function wallClock(instant: Instant): string {
+  const date = new Date(instant);
+  return new Date(date.getTime() - date.getTimezoneOffset() * minuteMs).toISOString();
+}
+
+/** The day on which an instant fell, by the phone's clock. */
+export function localDay(instant: Instant): CalendarDate {
+  return wallClock(instant).slice(0, 10);
+}
+
+/** `14.05` or `14:05` */
+export function formatTime(instant: Instant, language: Language): string {
+  const time = wallClock(instant).slice(11, 16);
+  return language === 'id' ? time.replace(':', '.') : time;
+}
+
+export function formatDateTime(instant: Instant, language: Language): string {
+  return `${formatShortDate(localDay(instant), language)}, ${formatTime(instant, language)}`;
+}
+
+/** `Today`, `Yesterday` or the date. */
+export function formatDay(
+  instant: Instant,
+  now: Instant,
+  language: Language,
+  t: Translate,
+): string {
+  const day = localDay(instant);
+  const today = localDay(now);
+  if (day === today) return t('common.today');
+  return day === addDays(today, -1) ? t('common.yesterday') : formatDate(day, language);
+}
+
+/** For a list row: the time if it was today, and otherwise the day. */
+export function formatRecent(
+  instant: Instant,
+  now: Instant,
+  language: Language,
+  t: Translate,
+): string {
+  return localDay(instant) === localDay(now)
+    ? formatTime(instant, language)
+    : formatDay(instant, now, language, t);
+}
+
+/** `12 min`, `3 h` or `2 days` */
+export function formatWaiting(since: Instant, now: Instant, t: Translate): string {
+  const minutes = Math.floor((new Date(now).getTime() - new Date(since).getTime()) / minuteMs);
+  const hours = Math.floor(minutes / 60);
+  if (minutes < 1) return t('common.underAMinute');
+  if (hours < 1) return t('common.minutes', { count: minutes });
+  return hours < 24
+    ? t('common.hours', { count: hours })
+    : t('common.days', { count: Math.floor(hours / 24) });
+}

@@ -1,0 +1,2 @@
+export { localDay } from './dates';
+export { useFormat, type Format } from './useFormat';

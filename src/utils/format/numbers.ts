@@ -1,0 +1,16 @@
+import type { Language } from '#contract';
+
+const marks = { id: { group: '.', decimal: ',' }, en: { group: ',', decimal: '.' } } as const;
+
+/** Grouped, with up to two decimals: `1.250,5` or `1,250.5`. */
+export function formatNumber(value: number, language: Language): string {
+  const { group, decimal } = marks[language];
+  const [whole = '', fraction = ''] = value.toFixed(2).split('.');
+  const grouped = whole.replace(/\B(?=(\d{3})+$)/g, group);
+  const decimals = fraction.replace(/0+$/, '');
+  return decimals ? `${grouped}${decimal}${decimals}` : grouped;
+}
+
+export function formatRupiah(amountIdr: number, language: Language): string {
+  return `${amountIdr < 0 ? '−' : ''}Rp${formatNumber(Math.abs(amountIdr), language)}`;
+}

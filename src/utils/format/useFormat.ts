@@ -1,0 +1,48 @@
+import { useMemo } from 'react';
+import type { CalendarDate, Language } from '#contract';
+import { useLanguage, useT, type Translate } from '../i18n';
+import * as dates from './dates';
+import type { Instant } from './dates';
+import { formatNumber, formatRupiah } from './numbers';
+import { formatPhone, inLanguage } from './words';
+
+export interface Format {
+  rupiah: (amountIdr: number) => string;
+  quantity: (value: number) => string;
+  date: (date: CalendarDate) => string;
+  shortDate: (date: CalendarDate) => string;
+  dateRange: (first: CalendarDate, last: CalendarDate) => string;
+  time: (instant: Instant) => string;
+  dateTime: (instant: Instant) => string;
+  day: (instant: Instant, now?: Instant) => string;
+  recent: (instant: Instant, now?: Instant) => string;
+  waiting: (since: Instant, now?: Instant) => string;
+  phone: (phone: string) => string;
+  name: (entry: { name: string; nameEn?: string | null }) => string;
+  text: (indonesian: string, english: string | null | undefined) => string;
+}
+
+export function createFormat(language: Language, t: Translate): Format {
+  return {
+    rupiah: (amountIdr) => formatRupiah(amountIdr, language),
+    quantity: (value) => formatNumber(value, language),
+    date: (date) => dates.formatDate(date, language),
+    shortDate: (date) => dates.formatShortDate(date, language),
+    dateRange: (first, last) => dates.formatDateRange(first, last, language),
+    time: (instant) => dates.formatTime(instant, language),
+    dateTime: (instant) => dates.formatDateTime(instant, language),
+    day: (instant, now = Date.now()) => dates.formatDay(instant, now, language, t),
+    recent: (instant, now = Date.now()) => dates.formatRecent(instant, now, language, t),
+    waiting: (since, now = Date.now()) => dates.formatWaiting(since, now, t),
+    phone: formatPhone,
+    name: ({ name, nameEn }) => inLanguage(name, nameEn, language),
+    text: (indonesian, english) => inLanguage(indonesian, english, language),
+  };
+}
+
+/** Formats in the current language. None of it needs `Intl`, which varies from phone to phone. */
+export function useFormat(): Format {
+  const language = useLanguage();
+  const t = useT();
+  return useMemo(() => createFormat(language, t), [language, t]);
+}

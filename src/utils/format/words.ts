@@ -1,0 +1,15 @@
+import type { Language } from '#contract';
+
+/** `+62 812-3456-7890` */
+export function formatPhone(phone: string): string {
+  return phone.replace(/^\+62(\d{3})(\d{3,4})(\d{3,})$/, '+62 $1-$2-$3');
+}
+
+/** The catalogue is written in Indonesian, and its English is optional. */
+export function inLanguage(
+  indonesian: string,
+  english: string | null | undefined,
+  language: Language,
+): string {
+  return language === 'en' && english ? english : indonesian;
+}

@@ -1,0 +1,14 @@
+export { auth } from './auth';
+export { board } from './board';
+export { booking } from './booking';
+export { business } from './business';
+export { catalogue } from './catalogue';
+export { chat } from './chat';
+export { common } from './common';
+export { errors } from './errors';
+export { home } from './home';
+export { issues } from './issues';
+export { navigation } from './navigation';
+export { orders } from './orders';
+export { plan } from './plan';
+export { profile } from './profile';
