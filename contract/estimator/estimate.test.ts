@@ -1,0 +1,164 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+
+import type { Material, Trade } from '../schemas/catalogue';
+import { daysForCrew, excessesOf } from './crew';
+import { estimateJobs, type MeasuredJob } from './estimate';
+import { amountOf } from './measure';
+import { normMaterialIds, normTrades, type NormMaterialId, type NormTrade } from './normLinks';
+import { workNormIds, workNorms } from './workNorms';
+
+function trade(id: string, ...linked: NormTrade[]): Trade {
+  const terms = { dayRateIdr: 150_000, icon: 'wall', normTrades: linked } as const;
+  return { id, name: id, nameEn: null, active: true, ...terms };
+}
+
+function material(id: NormMaterialId, unit: string, unitHolds: number): Material {
+  const terms = { unit, priceIdr: 1_000, normLink: { normMaterial: id, unitHolds } };
+  return { id, name: id, nameEn: null, active: true, category: null, ...terms };
+}
+
+const bricks = material('redBrick', 'buah', 1);
+const cement = material('cement', 'sak', 40);
+const sand = material('sand', 'm³', 1);
+const catalogue = { trades: [trade('mason', 'mason')], materials: [bricks, cement, sand] };
+const plasteredWall: MeasuredJob[] = [
+  { normId: 'brickWallHalf', amount: 20 },
+  { normId: 'plaster', amount: 40 },
+];
+
+describe('a 20 m² wall, plastered on both sides', () => {
+  const estimates = estimateJobs(plasteredWall, catalogue);
+  const estimate = estimates[0]!;
+
+  it('takes 1,439 bricks, 12 sacks of cement and 2 m³ of sand', () => {
+    expect(estimates).toHaveLength(1);
+    expect(estimate.materials.map((line) => [line.material.id, line.quantity])).toEqual([
+      ['redBrick', 1439],
+      ['cement', 12],
+      ['sand', 2],
+    ]);
+  });
+
+  it('takes 18.8 person-days: 10 days for two workers and 7 for three', () => {
+    expect(estimate.personDays).toBe(18.798);
+    expect(daysForCrew(estimate.personDays, 2)).toBe(10);
+    expect(daysForCrew(estimate.personDays, 3)).toBe(7);
+    expect(excessesOf({ ...estimate, workerCount: 2 })).toEqual([]);
+  });
+
+  it('shows its working', () => {
+    expect(estimate.materials[1]).toMatchObject({
+      needed: 479.6,
+      unitHolds: 40,
+      working: [
+        { normId: 'brickWallHalf', amount: 20, perUnit: 11.5, total: 230 },
+        { normId: 'plaster', amount: 40, perUnit: 6.24, total: 249.6 },
+      ],
+    });
+    expect(estimate.labour[0]).toMatchObject({ perUnit: 0.3133, total: 6.266 });
+  });
+});
+
+describe('matching the catalogue', () => {
+  it('shows a material that is unlinked or withdrawn', () => {
+    const materials = [bricks, { ...cement, active: false }];
+    const [estimate] = estimateJobs(plasteredWall, { ...catalogue, materials });
+    expect(estimate?.unmatched).toMatchObject([
+      { normMaterial: 'cement', needed: 479.6 },
+      { normMaterial: 'sand', needed: 1.82 },
+    ]);
+  });
+
+  it('gives one estimate for each catalogue trade, and one for each trade that has no match', () => {
+    const jobs = (['plaster', 'repaint', 'floorTile30', 'lightPoint'] as const).map((normId) => ({
+      normId,
+      amount: 10,
+    }));
+    const trades = [trade('builder', 'mason', 'tiler'), trade('painter', 'painter')];
+    const estimates = estimateJobs(jobs, { ...catalogue, trades });
+    expect(estimates.map((each) => [each.trade?.id, each.normTrades])).toEqual([
+      ['builder', ['mason', 'tiler']],
+      ['painter', ['painter']],
+      [undefined, ['electrician']],
+    ]);
+  });
+});
+
+describe('a result past the limits', () => {
+  const wall = (amount: number) =>
+    estimateJobs([{ normId: 'brickWallHalf', amount }], catalogue)[0]!;
+
+  it('keeps its figures and names the crew that would fit', () => {
+    expect(excessesOf({ ...wall(600), workerCount: 2 })).toEqual([
+      { kind: 'days', value: 94, limit: 90, workersNeeded: 3 },
+      { kind: 'quantity', value: 43_146, limit: 10_000, materialId: 'redBrick' },
+    ]);
+  });
+
+  it('says when no allowed crew is large enough', () => {
+    expect(excessesOf({ ...wall(6_100), materials: [], workerCount: 21 })).toEqual([
+      { kind: 'workers', value: 21, limit: 20 },
+      { kind: 'days', value: 92, limit: 90, workersNeeded: null },
+    ]);
+  });
+});
+
+it.each([
+  [{ amount: 12.5 }, 'm', { ok: true, value: 12.5 }],
+  [{ length: 4.1, height: 3, openings: 2.3 }, 'm2', { ok: true, value: 10 }],
+  [{ length: 1.1, height: 3, openings: 3.3 }, 'm2', { ok: false, issue: 'NOT_POSITIVE' }],
+  [{ amount: 0 }, 'm3', { ok: false, issue: 'NOT_POSITIVE' }],
+  [{ amount: 2.5 }, 'titik', { ok: false, issue: 'NOT_WHOLE' }],
+] as const)('reads the measure %j in %s', (measure, unit, expected) => {
+  expect(amountOf(measure, unit)).toEqual(expected);
+});
+
+describe('any list of jobs', () => {
+  const seeded = { seed: 182, numRuns: 500 };
+  const hundredths = fc.oneof(
+    fc.integer({ min: 1, max: 50_000 }),
+    fc.integer({ min: 1, max: 50 }).map((tens) => tens * 1_000),
+  );
+  const anyJobs = fc.array(
+    fc.record({ normId: fc.constantFrom(...workNormIds), amount: hundredths.map((n) => n / 100) }),
+    { minLength: 1, maxLength: 8 },
+  );
+  const trades = [trade('anyone', ...normTrades)];
+
+  it('buys what integer arithmetic says: enough, and not one step more', () => {
+    const packs = fc.constantFrom(['sak', 40, 1], ['kg', 1, 1], ['dus', 6, 1], ['m3', 1, 4]);
+    fc.assert(
+      fc.property(anyJobs, packs, (jobs, [unit, holds, stepsPerUnit]) => {
+        const materials = normMaterialIds.map((id) => material(id, unit, holds));
+        for (const line of estimateJobs(jobs, { trades, materials })[0]!.materials) {
+          const millionths = jobs.reduce((sum, { normId, amount }) => {
+            const perUnit = workNorms[normId].materials[line.normMaterial] ?? 0;
+            return sum + BigInt(Math.round(amount * 100)) * BigInt(Math.round(perUnit * 10_000));
+          }, 0n);
+          const step = BigInt((holds * 1_000_000) / stepsPerUnit);
+          expect(line.quantity).toBe(Number((millionths + step - 1n) / step) / stepsPerUnit);
+        }
+      }),
+      seeded,
+    );
+  });
+
+  it('loses no job and no material, whatever the catalogue lacks', () => {
+    const links = [fc.subarray([...normTrades]), fc.subarray(normMaterialIds)] as const;
+    fc.assert(
+      fc.property(anyJobs, ...links, (jobs, linkedTrades, linkedMaterials) => {
+        const estimates = estimateJobs(jobs, {
+          trades: linkedTrades.map((id) => trade(id, id)),
+          materials: linkedMaterials.map((id) => material(id, 'buah', 1)),
+        });
+        const needs = estimates.flatMap((each) => [...each.materials, ...each.unmatched]);
+        expect(estimates.flatMap((each) => each.labour)).toHaveLength(jobs.length);
+        expect(needs.flatMap((need) => need.working)).toHaveLength(
+          jobs.flatMap((job) => Object.keys(workNorms[job.normId].materials)).length,
+        );
+      }),
+      seeded,
+    );
+  });
+});
