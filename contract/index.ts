@@ -11,6 +11,7 @@ export * from './events';
 export * from './issues';
 export * from './knownCities';
 export * from './limits';
+export * from './messageProblem';
 export * from './names';
 export * from './nextStep';
 export * from './numbers';
