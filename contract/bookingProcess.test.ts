@@ -1,0 +1,103 @@
+import { describe, expect, it } from 'vitest';
+
+import {
+  allowedActions,
+  bookingActions,
+  bookingStatuses,
+  decide,
+  revealsWorkerPhones,
+  type BookingAction,
+  type BookingFacts,
+  type BookingStatus,
+} from './bookingProcess';
+import { roles, type Role } from './schemas/accounts';
+
+/** Nothing stands in the way of the next step. */
+const ready: BookingFacts = {
+  status: 'draft',
+  startDate: '2027-03-10',
+  days: 3,
+  today: '2027-03-20',
+  latestProof: 'pending',
+  isRated: false,
+  isRefundDue: false,
+  hasRefundAccount: false,
+  crewSize: 1,
+  cancelledFrom: null,
+  isCustomerDeleted: false,
+  hasBankAccount: true,
+};
+
+function movesFrom(status: BookingStatus) {
+  return roles.flatMap((role) =>
+    bookingActions.flatMap((action) => {
+      const decision = decide(action, role, { ...ready, status });
+      return decision.ok && decision.to !== status ? [{ role, to: decision.to }] : [];
+    }),
+  );
+}
+
+describe('the booking process', () => {
+  it('reaches every status from a draft', () => {
+    const reached = new Set<BookingStatus>(['draft']);
+    for (const status of reached) for (const { to } of movesFrom(status)) reached.add(to);
+    expect(reached).toEqual(new Set(bookingStatuses));
+  });
+
+  it.each<[BookingStatus, string[]]>([
+    ['draft', ['customer submitted']],
+    ['submitted', ['customer cancelled', 'operator confirmed', 'operator cancelled']],
+    ['confirmed', ['customer cancelled', 'operator paid', 'operator cancelled']],
+    ['paid', ['operator in_progress', 'operator cancelled']],
+    ['in_progress', ['customer completed', 'operator completed', 'operator cancelled']],
+    ['completed', []],
+    ['cancelled', []],
+  ])('leaves %s only by %j', (status, moves) => {
+    expect(movesFrom(status).map(({ role, to }) => `${role} ${to}`)).toEqual(moves);
+  });
+
+  it('gives a consultant nothing to do', () => {
+    const actions = bookingStatuses.flatMap((status) =>
+      allowedActions('consultant', { ...ready, status }),
+    );
+    expect(actions).toEqual([]);
+  });
+
+  const cancelled = { status: 'cancelled', latestProof: null } as const;
+  const refundDue = { ...cancelled, isRefundDue: true } as const;
+
+  it.each<[BookingAction, Role, Partial<BookingFacts>, string]>([
+    ['confirm', 'operator', { status: 'submitted', crewSize: 0 }, 'NO_WORKER_ASSIGNED'],
+    ['confirm', 'operator', { status: 'submitted', hasBankAccount: false }, 'BANK_ACCOUNT_MISSING'],
+    ['uploadProof', 'customer', { status: 'confirmed' }, 'PROOF_PENDING'],
+    ['uploadProof', 'customer', { status: 'confirmed', latestProof: 'rejected' }, 'confirmed'],
+    ['uploadProof', 'customer', { ...cancelled, cancelledFrom: 'confirmed' }, 'cancelled'],
+    ['uploadProof', 'customer', { ...cancelled, cancelledFrom: 'submitted' }, 'INVALID_STATE'],
+    ['verifyPayment', 'operator', { status: 'cancelled' }, 'cancelled'],
+    ['start', 'operator', { status: 'paid', today: '2027-03-09' }, 'TOO_EARLY_TO_START'],
+    ['start', 'operator', { status: 'paid', today: '2027-03-10' }, 'in_progress'],
+    ['complete', 'customer', { status: 'in_progress', today: '2027-03-10' }, 'completed'],
+    [
+      'complete',
+      'operator',
+      { status: 'in_progress', today: '2027-03-14' },
+      'TOO_EARLY_TO_COMPLETE',
+    ],
+    ['complete', 'operator', { status: 'in_progress', today: '2027-03-15' }, 'completed'],
+    ['rate', 'customer', { status: 'completed', isRated: true }, 'ALREADY_RATED'],
+    ['setRefundAccount', 'customer', cancelled, 'NO_REFUND_DUE'],
+    ['recordRefund', 'operator', refundDue, 'REFUND_ACCOUNT_MISSING'],
+    ['recordRefund', 'operator', { ...refundDue, isCustomerDeleted: true }, 'cancelled'],
+  ])('answers %s by the %s on %j with %s', (action, role, facts, outcome) => {
+    const decision = decide(action, role, { ...ready, ...facts });
+    expect(decision.ok ? decision.to : decision.code).toBe(outcome);
+  });
+
+  it('reveals the phones of workers only for a paid job', () => {
+    expect(bookingStatuses.filter(revealsWorkerPhones)).toEqual([
+      'paid',
+      'in_progress',
+      'completed',
+    ]);
+  });
+});
