@@ -63,3 +63,10 @@ export const darkPalette: Palette = {
     error: { main: '#FFB0B0', onMain: '#5C0A14', soft: '#4D1F22', onSoft: '#FFDADA' },
   },
 };
+
+/** The logo keeps its colours in light and dark. */
+export const brand = {
+  clay: lightPalette.tones.primary.main,
+  lime: lightPalette.ground,
+  glaze: darkPalette.tones.trust.main,
+};

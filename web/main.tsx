@@ -1,0 +1,18 @@
+import iconFontUrl from '@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf';
+import { createRoot } from 'react-dom/client';
+import { App } from '../App';
+import { getLanguage, onLanguageChange } from '../src/utils/i18n';
+
+document.fonts.add(
+  new FontFace('MaterialDesignIcons', `url(${iconFontUrl})`, { display: 'block' }),
+);
+
+function declareLanguage(): void {
+  document.documentElement.lang = getLanguage();
+}
+declareLanguage();
+onLanguageChange(declareLanguage);
+
+const root = document.getElementById('root');
+if (!root) throw new Error('The page has no #root');
+createRoot(root).render(<App />);

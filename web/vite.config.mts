@@ -1,0 +1,39 @@
+import { resolve } from 'node:path';
+import react from '@vitejs/plugin-react';
+import { defineConfig } from 'vite';
+import { compression } from 'vite-plugin-compression2';
+import { subsetIcons } from './subsetIcons.mts';
+
+const fromProject = (path: string): string => resolve(import.meta.dirname, '..', path);
+
+const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
+const iconFolders = ['src', 'contract', 'node_modules/react-native-paper/src/components'];
+
+// Unless they are known to be free of side effects, importing one part of the kit through its
+// index would put all of it, and the list library, on the first screen.
+const pureModules = /[\\/](src[\\/]components|@shopify[\\/]flash-list)[\\/].*\.(tsx?|js)$/;
+
+export default defineConfig(({ mode }) => ({
+  root: import.meta.dirname,
+  base: '/app/',
+  cacheDir: fromProject('node_modules/.cache/vite'),
+  plugins: [
+    react(),
+    subsetIcons(iconFolders.map(fromProject)),
+    compression({ algorithms: ['gzip', 'brotliCompress'] }),
+  ],
+  define: { __DEV__: JSON.stringify(mode === 'development'), global: 'globalThis' },
+  resolve: { alias: { 'react-native': 'react-native-web' }, extensions },
+  optimizeDeps: { rolldownOptions: { resolve: { extensions }, moduleTypes: { '.ttf': 'empty' } } },
+  build: {
+    outDir: fromProject('dist/web'),
+    emptyOutDir: true,
+    reportCompressedSize: false,
+    // The budget that counts is the compressed size of the first screen.
+    chunkSizeWarningLimit: 1500,
+    rolldownOptions: {
+      treeshake: { moduleSideEffects: [{ test: pureModules, sideEffects: false }] },
+    },
+  },
+  server: { proxy: { '^/(?!app(/|$))': { target: 'http://127.0.0.1:3000', ws: true } } },
+}));
