@@ -1,5 +1,6 @@
 import type { ComponentRef, ReactNode, Ref } from 'react';
 import type { ScrollView, ScrollViewProps, StyleProp, ViewStyle } from 'react-native';
+import type { CalendarDate } from '#contract';
 import type { Position } from '../../utils/device/types';
 
 // Props live here so that the phone and web twins in this folder cannot drift apart.
@@ -17,7 +18,7 @@ export interface KeyboardScrollViewProps extends ScrollViewProps {
   ref?: Ref<ComponentRef<typeof ScrollView>>;
 }
 
-export interface MapSurfaceProps {
+export interface PinMapProps {
   /** The map moves when this changes to somewhere other than where the user left it. */
   centre: Position;
   /** Called once the user has moved the map, with the place now under the pin. */
@@ -26,10 +27,11 @@ export interface MapSurfaceProps {
 
 export interface DatePickerProps {
   title: string;
-  /** Days are written `YYYY-MM-DD`. */
-  value: string | null;
-  min?: string;
-  max?: string;
-  onPick: (day: string) => void;
+  value: CalendarDate | null;
+  /** The day to open on: the value, or else the allowed day nearest to today. */
+  initial: CalendarDate;
+  min?: CalendarDate;
+  max?: CalendarDate;
+  onPick: (day: CalendarDate) => void;
   onDismiss: () => void;
 }

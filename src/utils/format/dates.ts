@@ -1,7 +1,7 @@
 import { addDays, type CalendarDate, type Language } from '#contract';
 import type { Translate } from '../i18n';
 
-const weekdays = {
+export const weekdays = {
   id: ['Min', 'Sen', 'Sel', 'Rab', 'Kam', 'Jum', 'Sab'],
   en: ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'],
 };

@@ -1,4 +1,4 @@
-import { useImperativeHandle, useState } from 'react';
+import { useEffect, useEffectEvent, useImperativeHandle, useState } from 'react';
 import type { ReactElement, Ref } from 'react';
 import { Platform, View } from 'react-native';
 import type { DatePickerProps } from 'react-native-date-picker';
@@ -16,6 +16,8 @@ function MapView({ ref, ...props }: MapViewProps & { ref?: Ref<MapHandle> }): Re
     props.onRegionChangeComplete?.(next, Platform.OS === 'android' ? { isGesture } : {});
   };
   useImperativeHandle(ref, () => ({ animateToRegion: (next) => settle(next, false) }));
+  const becomeReady = useEffectEvent(() => props.onMapReady?.());
+  useEffect(() => becomeReady(), []);
   const controls = { region, onDrag: (next: Region) => settle(next, true) };
   return <View testID="native-map" {...controls} />;
 }

@@ -10,5 +10,6 @@ export { home } from './home';
 export { issues } from './issues';
 export { navigation } from './navigation';
 export { orders } from './orders';
+export { pickers } from './pickers';
 export { plan } from './plan';
 export { profile } from './profile';

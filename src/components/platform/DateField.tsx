@@ -1,0 +1,51 @@
+import { useState, type ReactElement } from 'react';
+import type { CalendarDate } from '#contract';
+import { localDay, useFormat } from '../../utils/format';
+import { useT } from '../../utils/i18n';
+import type { FieldProps } from '../ui/Field';
+import { FieldButton } from '../ui/FieldButton';
+import { DatePicker } from './DatePicker';
+
+interface Props extends FieldProps {
+  value: CalendarDate | null;
+  min?: CalendarDate;
+  max?: CalendarDate;
+  onChange: (day: CalendarDate) => void;
+  testID?: string;
+}
+
+export function DateField({ value, min, max, onChange, ...field }: Props): ReactElement {
+  const t = useT();
+  const format = useFormat();
+  const [openOn, setOpenOn] = useState<CalendarDate | null>(null);
+  return (
+    <>
+      <FieldButton
+        {...field}
+        icon="calendar-month-outline"
+        text={value ? format.date(value) : undefined}
+        placeholder={t('pickers.chooseDate')}
+        onPress={() => setOpenOn(clamp(value || localDay(Date.now()), min, max))}
+      />
+      {openOn !== null && (
+        <DatePicker
+          title={field.label}
+          value={value}
+          initial={openOn}
+          min={min}
+          max={max}
+          onPick={(day) => {
+            setOpenOn(null);
+            onChange(day);
+          }}
+          onDismiss={() => setOpenOn(null)}
+        />
+      )}
+    </>
+  );
+}
+
+function clamp(day: CalendarDate, min = day, max = day): CalendarDate {
+  if (day < min) return min;
+  return day > max ? max : day;
+}

@@ -1,0 +1,63 @@
+import { control, map as createMap, tileLayer } from 'leaflet';
+import 'leaflet/dist/leaflet.css';
+import type { Position } from '../../utils/device/types';
+
+const TILE_URL: string =
+  import.meta.env.VITE_MAP_TILE_URL || 'https://tile.openstreetmap.org/{z}/{x}/{y}.png';
+const ATTRIBUTION: string =
+  import.meta.env.VITE_MAP_ATTRIBUTION ||
+  '© <a href="https://www.openstreetmap.org/copyright" target="_blank">OpenStreetMap</a> contributors';
+const STREET_ZOOM = 16;
+
+export interface WebMap {
+  moveTo: (position: Position) => void;
+  remove: () => void;
+}
+
+interface Options {
+  centre: Position;
+  zoomInTitle: string;
+  zoomOutTitle: string;
+  onSettle: (position: Position) => void;
+}
+
+export function showMap(element: HTMLElement, { centre, onSettle, ...titles }: Options): WebMap {
+  const map = createMap(element, {
+    center: centre,
+    zoom: STREET_ZOOM,
+    zoomControl: false,
+    // Zooming must not move the pin, and the wheel belongs to the form around the map.
+    doubleClickZoom: 'center',
+    touchZoom: 'center',
+    scrollWheelZoom: false,
+    // Leaflet would measure on every window resize, and a screen hidden behind another has no size.
+    trackResize: false,
+  });
+  map.attributionControl.setPrefix(false);
+  control.zoom(titles).addTo(map);
+  tileLayer(TILE_URL, {
+    attribution: ATTRIBUTION,
+    maxZoom: 19,
+    // OpenStreetMap refuses requests that do not say which site they come from.
+    referrerPolicy: 'origin',
+  }).addTo(map);
+
+  const report = (): void => {
+    const { lat, lng } = map.getCenter().wrap();
+    onSettle({ lat, lng });
+  };
+  map.on('moveend', report);
+
+  const resizes = new ResizeObserver(() => {
+    if (element.clientWidth > 0) map.invalidateSize();
+  });
+  resizes.observe(element);
+
+  return {
+    moveTo: (position) => void map.setView(position, STREET_ZOOM, { animate: false }),
+    remove() {
+      resizes.disconnect();
+      map.remove();
+    },
+  };
+}
