@@ -16,6 +16,10 @@ export const limits = {
   planNotesLength: 2_000,
   messageLength: 4_000,
   pageSize: 200,
+  priceListBytes: 5_000_000,
+  /** An XLSX file is a zip archive, which can unpack to far more than it weighs. */
+  priceListUnpackedBytes: 50_000_000,
+  priceListRows: 30_000,
   /** The board stops counting here, so its counts cost the same however long the history is. */
   countedBookings: 1_000,
 } as const;

@@ -13,6 +13,8 @@ export const priceListProblems = [
   'PRICE_TOO_LARGE',
   'PRICE_AMBIGUOUS',
   'ROWS_DISAGREE',
+  /** A separator inside an unquoted value has pushed the row's cells out of their columns. */
+  'TOO_MANY_CELLS',
 ] as const;
 export type PriceListProblem = (typeof priceListProblems)[number];
 
@@ -29,6 +31,12 @@ export interface UnclearColumns {
   candidates: { index: number; header: string; samples: string[] }[];
   /** The columns that were clear. */
   found: ColumnChoices;
+}
+
+/** The `details` of `NOT_A_PRICE_LIST`. */
+export interface NotAPriceList {
+  /** `UNREADABLE`: damaged, or neither CSV nor XLSX. `NO_PRICES`: no rows of name, unit and price. */
+  reason: 'UNREADABLE' | 'NO_PRICES';
 }
 
 export const importQuery = z.strictObject({ apply: flag.optional() });
@@ -52,6 +60,8 @@ export const priceListImport = z.object({
       price: z.string(),
     }),
   ),
+  /** In a workbook of several sheets, the one that was read. */
+  sheet: z.string().optional(),
   applied: z.boolean(),
 });
 export type PriceListImport = z.infer<typeof priceListImport>;
