@@ -60,7 +60,7 @@ export const darkPalette: Palette = {
     info: { main: '#A3C9F0', onMain: '#0D2C49', soft: '#1F3345', onSoft: '#D6E7F8' },
     success: { main: '#9CD49A', onMain: '#0E3312', soft: '#213822', onSoft: '#D0EECB' },
     warning: { main: '#FFB870', onMain: '#452300', soft: '#452C12', onSoft: '#FFE0BF' },
-    error: { main: '#FFB0B0', onMain: '#5C0A14', soft: '#4D1F22', onSoft: '#FFDADA' },
+    error: { main: '#FF9CA6', onMain: '#5C0A14', soft: '#4D1F22', onSoft: '#FFDADA' },
   },
 };
 

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { fullRadius, makeStyles, spacing, touchTarget } from '../theme';
+import { makeStyles, radius, spacing, touchTarget } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -45,7 +45,7 @@ const useStyles = makeStyles(({ surface, hairline, tones }) => ({
     minHeight: touchTarget,
     maxWidth: '100%',
     paddingHorizontal: spacing.lg,
-    borderRadius: fullRadius,
+    borderRadius: radius,
     borderWidth: 1,
     borderColor: hairline,
     backgroundColor: surface,

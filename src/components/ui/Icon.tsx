@@ -21,6 +21,8 @@ export function Icon({ name, size = 24, tone = 'neutral', color }: Props): React
   return (
     <MaterialDesignIcons
       aria-hidden
+      // A button without a label is named after its children, which would include the glyph.
+      aria-label=" "
       name={name}
       size={size}
       color={color ?? tones[tone].main}

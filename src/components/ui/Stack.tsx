@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View, type ViewProps, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 import { spacing, type Space } from '../theme';
 
 export interface StackProps extends ViewProps {
@@ -21,11 +21,28 @@ export function Stack({
   style,
   ...rest
 }: StackProps): ReactElement {
-  const layout: ViewStyle = {
-    gap: spacing[gap],
-    padding: padding && spacing[padding],
-    alignItems: align,
-    justifyContent: justify,
-  };
-  return <View {...rest} style={[layout, grow && { flex: 1 }, style]} />;
+  return (
+    <View
+      {...rest}
+      style={[
+        gaps[gap],
+        padding && paddings[padding],
+        align && { alignItems: align },
+        justify && { justifyContent: justify },
+        grow && styles.grow,
+        style,
+      ]}
+    />
+  );
 }
+
+// In a browser an inline `gap` or `padding` would beat a caller's `columnGap` or `paddingTop`.
+function sheetOf(property: 'gap' | 'padding'): Record<string, ViewStyle> {
+  return StyleSheet.create(
+    Object.fromEntries(Object.entries(spacing).map(([name, size]) => [name, { [property]: size }])),
+  );
+}
+
+const gaps = sheetOf('gap');
+const paddings = sheetOf('padding');
+const styles = StyleSheet.create({ grow: { flex: 1 } });

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
 import {
   issueMessage,
@@ -10,6 +10,7 @@ import {
 } from '#contract';
 import { useFormat } from '../../utils/format';
 import { useIssueText, useT } from '../../utils/i18n';
+import { touchTarget } from '../theme';
 import { Field, useFieldStyles, type FieldProps } from './Field';
 import { IconButton } from './IconButton';
 
@@ -25,8 +26,6 @@ interface Props extends FieldProps {
   max?: number;
   testID?: string;
 }
-
-const inputWidth = 64;
 
 /** A number that can be stepped or typed. In a recycled row, give it the item's id as its key. */
 export function Stepper({
@@ -45,21 +44,30 @@ export function Stepper({
   const field = useFieldStyles();
   const { fontScale } = useWindowDimensions();
   const [focused, setFocused] = useState(false);
-  const [typed, setTyped] = useState<{ text: string; issue?: string }>();
-  const error = issueText(typed?.issue) ?? frame.error;
+  const [typed, setTyped] = useState<string>();
+  const read = (text: string): Parsed<number> =>
+    quantity ? parseQuantityOrNone(text) : parseWholeNumber(text, min, max);
+  const parsed = typed === undefined ? undefined : read(typed);
+  const error =
+    parsed?.ok === false ? issueText(issueMessage(parsed.issue, parsed.limit)) : frame.error;
   const { label } = frame;
 
+  const unsettled = parsed !== undefined && !isUsable(parsed);
+  const reportValid = useEffectEvent((valid: boolean) => onValidChange?.(valid));
+  useEffect(() => {
+    if (!unsettled) return undefined;
+    reportValid(false);
+    return () => reportValid(true);
+  }, [unsettled]);
+
   function type(text: string): void {
-    const parsed = quantity ? parseQuantityOrNone(text) : parseWholeNumber(text, min, max);
-    setTyped({ text, issue: parsed.ok ? undefined : issueMessage(parsed.issue, parsed.limit) });
-    onValidChange?.(parsed.ok);
-    // Clearing a quantity to retype it must not yet remove its row.
-    if (parsed.ok && parsed.value > 0) onChange(parsed.value);
+    setTyped(text);
+    const next = read(text);
+    if (next.ok && isUsable(next)) onChange(next.value);
   }
 
   function settle(next: number): void {
     setTyped(undefined);
-    onValidChange?.(true);
     onChange(next);
   }
 
@@ -69,9 +77,7 @@ export function Stepper({
 
   function leave(): void {
     setFocused(false);
-    if (!typed || typed.issue) return;
-    const parsed = parseQuantityOrNone(typed.text);
-    settle(parsed.ok ? parsed.value : value);
+    if (parsed?.ok) settle(parsed.value);
   }
 
   return (
@@ -98,12 +104,12 @@ export function Stepper({
           inputMode={quantity ? 'decimal' : 'numeric'}
           selectTextOnFocus
           maxLength={12}
-          value={typed?.text ?? format.quantity(value)}
+          value={typed ?? format.quantity(value)}
           onChangeText={type}
           onFocus={() => setFocused(true)}
           onBlur={leave}
           testID={testID}
-          style={[field.input, styles.input, { width: inputWidth * fontScale }]}
+          style={[field.input, styles.input, { width: (quantity ? 64 : touchTarget) * fontScale }]}
         />
         <IconButton
           icon="plus"
@@ -115,6 +121,11 @@ export function Stepper({
       </View>
     </Field>
   );
+}
+
+/** Zero waits until the field is left: it may be the start of `0,5`, and would remove its row. */
+function isUsable(parsed: Parsed<number>): boolean {
+  return parsed.ok && parsed.value > 0;
 }
 
 function parseQuantityOrNone(text: string): Parsed<number> {

@@ -1,0 +1,103 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { useForm } from 'react-hook-form';
+import * as z from 'zod';
+import { fields } from '#contract';
+import { FormDialog, FormField, OfflineContext, PhotoSourceDialog, SelectField } from '.';
+import { images } from '../../../e2e/native/support/images';
+import { phone } from '../../../e2e/native/support/phone';
+
+const press = (name: string) => fireEvent.press(screen.getByRole('button', { name }));
+
+describe('a form dialog', () => {
+  const schema = z.object({ phone: fields.phone });
+  const onSave = jest.fn();
+  const onDismiss = jest.fn();
+
+  function PhoneDialog() {
+    const { control, handleSubmit, formState } = useForm({
+      resolver: zodResolver(schema),
+      defaultValues: { phone: '' },
+    });
+    return (
+      <FormDialog
+        visible
+        needsConnection
+        title="Contact"
+        dirty={formState.isDirty}
+        onSubmit={handleSubmit((values) => onSave(values))}
+        onDismiss={onDismiss}
+      >
+        <FormField control={control} name="phone" label="Phone" />
+      </FormDialog>
+    );
+  }
+
+  async function enter(text: string) {
+    await fireEvent.changeText(screen.getByLabelText('Phone'), text);
+    await fireEvent(screen.getByLabelText('Phone'), 'submitEditing');
+  }
+
+  beforeEach(() => {
+    onSave.mockClear();
+    onDismiss.mockClear();
+  });
+
+  test('explains a refused value, and submits a good one on Enter', async () => {
+    await render(<PhoneDialog />);
+    await enter('08 dua');
+    expect(
+      await screen.findByText('A phone number has digits only, no letters.'),
+    ).toBeOnTheScreen();
+    await enter('0812-3456-7890');
+    await waitFor(() => expect(onSave.mock.calls).toEqual([[{ phone: '+6281234567890' }]]));
+  });
+
+  test('submits nothing while offline', async () => {
+    await render(
+      <OfflineContext value>
+        <PhoneDialog />
+      </OfflineContext>,
+    );
+    await enter('0812-3456-7890');
+    expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+    expect(onSave).not.toHaveBeenCalled();
+  });
+
+  test('asks before it throws typed text away', async () => {
+    await render(<PhoneDialog />);
+    await fireEvent.changeText(screen.getByLabelText('Phone'), '0812');
+    await press('Cancel');
+    await press('Keep editing');
+    expect(onDismiss).not.toHaveBeenCalled();
+    expect(screen.getByLabelText('Phone')).toHaveDisplayValue('0812');
+
+    await press('Cancel');
+    await press('Discard');
+    expect(onDismiss).toHaveBeenCalledTimes(1);
+  });
+});
+
+test('a long select can be searched', async () => {
+  const onChange = jest.fn();
+  const options = Array.from({ length: 20 }, (_, value) => ({ value, label: `City ${value}` }));
+  await render(<SelectField label="City" options={options} value={null} onChange={onChange} />);
+  await press('City: Choose');
+  await fireEvent.changeText(screen.getByLabelText('Search'), ' CITY  17');
+  await fireEvent.press(screen.getByRole('radio'));
+  expect(onChange).toHaveBeenCalledWith(17);
+  expect(screen.queryByRole('radio')).toBeNull();
+});
+
+test('when the camera is denied, the library is offered', async () => {
+  const onPicked = jest.fn();
+  phone.photos.camera = 'denied';
+  phone.photos.choose(await images.small());
+  await render(<PhotoSourceDialog visible limit={1} onPicked={onPicked} onDismiss={jest.fn()} />);
+  await press('Take a photo');
+  expect(await screen.findByText(/camera is not available/)).toBeOnTheScreen();
+  await press('Choose from library');
+  await waitFor(() =>
+    expect(onPicked).toHaveBeenCalledWith([expect.objectContaining({ type: 'image/jpeg' })]),
+  );
+});
