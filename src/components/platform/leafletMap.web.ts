@@ -1,5 +1,6 @@
 import { control, map as createMap, tileLayer } from 'leaflet';
 import 'leaflet/dist/leaflet.css';
+import './leafletMap.web.css';
 import type { Position } from '../../utils/device/types';
 
 const TILE_URL: string =
@@ -49,7 +50,11 @@ export function showMap(element: HTMLElement, { centre, onSettle, ...titles }: O
   map.on('moveend', report);
 
   const resizes = new ResizeObserver(() => {
-    if (element.clientWidth > 0) map.invalidateSize();
+    if (element.clientWidth === 0) return;
+    // A new size shifts the centre by part of a pixel, which is not the user moving the pin.
+    const kept = map.getCenter();
+    map.off('moveend', report).invalidateSize();
+    map.setView(kept, map.getZoom(), { animate: false }).on('moveend', report);
   });
   resizes.observe(element);
 

@@ -1,5 +1,5 @@
-import type { ComponentRef, ReactNode, Ref } from 'react';
-import type { ScrollView, ScrollViewProps, StyleProp, ViewStyle } from 'react-native';
+import type { ReactNode } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
 import type { CalendarDate } from '#contract';
 import type { Position } from '../../utils/device/types';
 
@@ -12,10 +12,6 @@ export interface KeyboardProviderProps {
 export interface KeyboardAvoiderProps {
   children: ReactNode;
   style?: StyleProp<ViewStyle>;
-}
-
-export interface KeyboardScrollViewProps extends ScrollViewProps {
-  ref?: Ref<ComponentRef<typeof ScrollView>>;
 }
 
 export interface PinMapProps {
