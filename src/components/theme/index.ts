@@ -4,4 +4,5 @@ export { brand, type Tone } from './palette';
 export { ThemeProvider, useNavigationTheme, useTheme } from './ThemeProvider';
 export type { Theme } from './themes';
 export { typography, type TextVariant } from './typography';
+export { useHasLargeText } from './useHasLargeText';
 export { useIsWide } from './useIsWide';

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { spacing, type Tone } from '../theme';
+import { spacing, useHasLargeText, type Tone } from '../theme';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Stack } from './Stack';
@@ -24,9 +24,10 @@ export function RowContent({
   tone = 'neutral',
   children,
 }: RowContentProps): ReactElement {
+  const hasLargeText = useHasLargeText();
   return (
     <>
-      {icon && <IconTile icon={icon} tone={tone} size={40} />}
+      {icon && !hasLargeText && <IconTile icon={icon} tone={tone} size={40} />}
       <Stack gap="none" grow>
         <Text variant="subtitle" tone={tone === 'error' ? tone : undefined}>
           {title}

@@ -39,7 +39,12 @@ export function SegmentedControl<Value extends string>({
 }
 
 const useStyles = makeStyles(({ surface, tones }) => ({
-  track: { maxWidth: '100%', borderRadius: radius, backgroundColor: tones.neutral.soft },
+  track: {
+    flexShrink: 1,
+    maxWidth: '100%',
+    borderRadius: radius,
+    backgroundColor: tones.neutral.soft,
+  },
   segment: {
     flexGrow: 1,
     flexDirection: 'row',

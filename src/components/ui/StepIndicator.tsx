@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useT } from '../../utils/i18n';
-import { fullRadius, makeStyles, spacing } from '../theme';
+import { fullRadius, makeStyles, spacing, useHasLargeText } from '../theme';
 import { Row } from './Row';
 import { Stack } from './Stack';
 import { Text } from './Text';
@@ -16,8 +16,15 @@ export function StepIndicator({ steps, current }: Props): ReactElement {
   const t = useT();
   const styles = useStyles();
   const position = t('common.step', { step: current + 1, steps: steps.length });
+  const summary = `${position}: ${steps[current]}`;
+  if (useHasLargeText())
+    return (
+      <Text variant="caption" bold tone="primary">
+        {summary}
+      </Text>
+    );
   return (
-    <Row accessible role="img" aria-label={`${position}: ${steps[current]}`} align="flex-start">
+    <Row accessible role="img" aria-label={summary} align="flex-start">
       {steps.map((step, index) => (
         <Stack key={step} gap="xs" grow>
           <View style={[styles.bar, index <= current && styles.reached]} />
