@@ -28,6 +28,11 @@ function DatePicker(props: DatePickerProps): ReactElement | null {
 
 const libraryMock = (path: string) => jest.requireActual<{ default: object }>(path);
 
+/** The gesture handler tries to load these, and works without them. */
+function needsSecondThread(): never {
+  throw new Error('Worklets do not run under Jest');
+}
+
 export const viewModules = {
   'react-native-maps': () => ({ default: MapView }),
   'react-native-date-picker': () => {
@@ -37,6 +42,6 @@ export const viewModules = {
   'react-native-keyboard-controller': () => libraryMock('react-native-keyboard-controller/jest'),
   'react-native-safe-area-context': () =>
     libraryMock('react-native-safe-area-context/jest/mock').default,
-  // It needs a second thread. The gesture handler, its only user here, works without it.
-  'react-native-reanimated': () => ({}),
+  'react-native-reanimated': needsSecondThread,
+  'react-native-worklets': needsSecondThread,
 };
