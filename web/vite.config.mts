@@ -33,6 +33,10 @@ export default defineConfig(({ mode }) => ({
     chunkSizeWarningLimit: 1500,
     rolldownOptions: {
       treeshake: { moduleSideEffects: [{ test: pureModules, sideEffects: false }] },
+      onLog(level, log, report) {
+        // React Navigation looks for an API that React Native has removed, and does without it.
+        if (!log.message.includes('Import `InteractionManager`')) report(level, log);
+      },
     },
   },
   server: { proxy: { '^/(?!app(/|$))': { target: 'http://127.0.0.1:3000', ws: true } } },
