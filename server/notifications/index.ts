@@ -1,0 +1,5 @@
+export { googleFcm, type FcmOptions } from './fcm';
+export { markNotificationsRead, notificationHandlers, pruneNotifications } from './inbox';
+export { notify, type Notice, type NotificationTexts } from './notify';
+export { startPushSender } from './pushSender';
+export { shorten } from './shorten';
