@@ -1,0 +1,52 @@
+import type { Expression, ExpressionBuilder, SqlBool } from 'kysely';
+
+import type { Row, Tables } from '../database';
+import type { Caller } from '../handlers';
+import { notFound, Refusal } from '../refusal';
+import type { Services } from '../services';
+import type { Tx } from '../transact';
+
+export type ConsultationRow = Row<'consultations'>;
+
+/** Only its customer and its present consultant can read or write a chat. */
+export function isParty(
+  userId: string,
+): (eb: ExpressionBuilder<Tables, 'consultations'>) => Expression<SqlBool> {
+  return (eb) => eb('customerId', '=', userId).or('consultantId', '=', userId);
+}
+
+export function findOwn({ db }: Services, user: Caller, id: string): Promise<ConsultationRow> {
+  return db
+    .selectFrom('consultations')
+    .selectAll()
+    .where('id', '=', id)
+    .where(isParty(user.id))
+    .executeTakeFirstOrThrow(notFound);
+}
+
+/** Every write to a chat holds its row, which is what puts messages and claims in one order. */
+export function lockOwn({ db }: Tx, user: Caller, id: string): Promise<ConsultationRow> {
+  return db
+    .selectFrom('consultations')
+    .selectAll()
+    .where('id', '=', id)
+    .where(isParty(user.id))
+    .forUpdate()
+    .executeTakeFirstOrThrow(notFound);
+}
+
+export function refuseIfClosed({ status }: ConsultationRow): void {
+  if (status === 'closed') throw new Refusal('CONSULTATION_CLOSED');
+}
+
+export function unreadColumn(user: Caller): 'customerUnread' | 'consultantUnread' {
+  return user.role === 'customer' ? 'customerUnread' : 'consultantUnread';
+}
+
+/** Tells the customer and every consultant, since it entered or left the queue. */
+export function announceQueueChange(
+  tx: Tx,
+  { id, customerId }: Pick<ConsultationRow, 'id' | 'customerId'>,
+): void {
+  tx.emit({ userIds: [customerId], roles: ['consultant'] }, 'consultation:changed', { id });
+}
