@@ -1,4 +1,5 @@
 export { auth } from './auth';
+export { bank } from './bank';
 export { board } from './board';
 export { booking } from './booking';
 export { business } from './business';

@@ -1,6 +1,115 @@
 import { defineMessages } from '../defineMessages';
 
 export const profile = defineMessages({
-  en: {},
-  id: {},
+  en: {
+    role: { customer: 'Customer', consultant: 'Consultant', operator: 'Operator' },
+    editName: 'Edit name',
+    addresses: 'Saved addresses',
+    push: 'Push notifications',
+    pushHint: 'For orders, payments and messages',
+    language: 'Language',
+    signOut: 'Sign out',
+    signOutTitle: 'Sign out?',
+    signOutMessage: 'Drafts and unsent messages on this device will be removed.',
+    notifications: {
+      title: 'Notifications',
+      unread: 'New',
+      emptyTitle: 'Nothing yet',
+      emptyMessage: 'News about orders, payments and messages will appear here.',
+    },
+    deletion: {
+      title: 'Delete account',
+      erased:
+        'Your name, phone number, addresses, job descriptions, chats, notifications and photos will be erased.',
+      kept: 'The amounts and dates of past orders stay in our books, tied to no one.',
+      blocked:
+        'You cannot delete your account while an order is paid or in progress. Come back once these are finished:',
+      cancels: 'These orders will be cancelled:',
+      unsettled:
+        'These orders have a payment still to be checked or refunded. We keep only the proof and your refund account, and erase both once the money is settled.',
+      refundAccount: 'Where should a refund go?',
+      delete: 'Delete my account',
+      confirmTitle: 'Delete your account for good?',
+      confirmMessage: 'This cannot be undone. If you sign in again, you start as a new user.',
+    },
+    privacy: {
+      title: 'Privacy',
+      kept: {
+        title: 'What we keep',
+        body: 'Your name, phone number, addresses, orders, payment proofs, chats and photos. Photos are stored without the location that a camera hides in them. Your position is read only when you ask for it, to place the map pin.',
+      },
+      seen: {
+        title: 'Who sees it',
+        body: 'Our operators see your orders and payments, and give the crew the address and the job. Only you and your consultant can open a chat. Other customers see nothing of yours.',
+      },
+      services: {
+        title: 'Outside services',
+        body: 'Your number goes to the service that delivers your sign-in code. Push notifications pass through Google. The map provider sees which area you look at. There are no adverts or trackers.',
+      },
+      phone: {
+        title: 'On this device',
+        body: 'Recent orders and chats are saved here so that they open without a signal. Signing out removes them.',
+      },
+      deletion: {
+        title: 'Deleting it',
+        body: 'Customers can delete their account from Profile, here or in the web app. Only amounts and dates remain, tied to no one.',
+      },
+    },
+  },
+  id: {
+    role: { customer: 'Pelanggan', consultant: 'Konsultan', operator: 'Operator' },
+    editName: 'Ubah nama',
+    addresses: 'Alamat tersimpan',
+    push: 'Notifikasi push',
+    pushHint: 'Untuk pesanan, pembayaran, dan pesan',
+    language: 'Bahasa',
+    signOut: 'Keluar',
+    signOutTitle: 'Keluar dari akun?',
+    signOutMessage: 'Draf dan pesan yang belum terkirim di perangkat ini akan dihapus.',
+    notifications: {
+      title: 'Notifikasi',
+      unread: 'Baru',
+      emptyTitle: 'Belum ada notifikasi',
+      emptyMessage: 'Kabar tentang pesanan, pembayaran, dan pesan akan muncul di sini.',
+    },
+    deletion: {
+      title: 'Hapus akun',
+      erased:
+        'Nama, nomor HP, alamat, deskripsi pekerjaan, chat, notifikasi, dan foto Anda akan dihapus.',
+      kept: 'Nominal dan tanggal pesanan lama tetap ada di pembukuan kami, tanpa identitas Anda.',
+      blocked:
+        'Akun tidak bisa dihapus selama ada pesanan yang sudah dibayar atau sedang dikerjakan. Coba lagi setelah pesanan ini selesai:',
+      cancels: 'Pesanan ini akan dibatalkan:',
+      unsettled:
+        'Pesanan ini punya pembayaran yang masih perlu diperiksa atau dikembalikan. Kami hanya menyimpan buktinya dan rekening Anda, lalu menghapus keduanya setelah urusan dana selesai.',
+      refundAccount: 'Ke mana dana dikembalikan?',
+      delete: 'Hapus akun saya',
+      confirmTitle: 'Hapus akun untuk selamanya?',
+      confirmMessage:
+        'Tindakan ini tidak bisa dibatalkan. Jika masuk lagi, Anda mulai sebagai pengguna baru.',
+    },
+    privacy: {
+      title: 'Privasi',
+      kept: {
+        title: 'Yang kami simpan',
+        body: 'Nama, nomor HP, alamat, pesanan, bukti pembayaran, chat, dan foto Anda. Foto disimpan tanpa data lokasi yang disisipkan kamera. Posisi Anda hanya dibaca saat Anda memintanya, untuk menaruh pin di peta.',
+      },
+      seen: {
+        title: 'Siapa yang melihat',
+        body: 'Operator kami melihat pesanan dan pembayaran Anda, lalu memberi tahu alamat dan pekerjaannya kepada tukang. Chat hanya bisa dibuka oleh Anda dan konsultan Anda. Pelanggan lain tidak melihat data Anda.',
+      },
+      services: {
+        title: 'Layanan pihak lain',
+        body: 'Nomor Anda diteruskan ke layanan pengirim kode masuk. Notifikasi push dikirim melalui Google. Penyedia peta mengetahui area yang Anda lihat. Tidak ada iklan maupun pelacak.',
+      },
+      phone: {
+        title: 'Di perangkat ini',
+        body: 'Pesanan dan chat terbaru disimpan di sini agar bisa dibuka tanpa sinyal. Semuanya terhapus saat Anda keluar.',
+      },
+      deletion: {
+        title: 'Menghapus data',
+        body: 'Pelanggan bisa menghapus akun dari Profil, di sini atau di aplikasi web. Yang tersisa hanya nominal dan tanggal, tanpa identitas.',
+      },
+    },
+  },
 });

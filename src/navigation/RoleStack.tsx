@@ -1,0 +1,48 @@
+import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
+import { useMemo, useState, type ComponentType, type ReactElement, type ReactNode } from 'react';
+
+import { useNavigationTheme } from '../components/theme';
+import { NotificationsScreen } from '../screens/shared/NotificationsScreen';
+import { PrivacyScreen } from '../screens/shared/PrivacyScreen';
+import { useT } from '../utils/i18n';
+import { linkingFor, type RolePaths } from './links';
+import { LiveNotifications } from './LiveNotifications';
+import { Stack } from './navigators';
+import type { StackRoutes } from './routes';
+
+interface Props {
+  paths: RolePaths;
+  tabs: ComponentType;
+  /** The role's own `Stack.Screen`s. */
+  children: ReactNode;
+}
+
+// Screens draw their own app bar. Without `flex`, a browser scrolls the page and not the screen.
+const screenOptions = { headerShown: false, cardStyle: { flex: 1 } };
+
+/** What every role's navigator shares: links, notifications and the common screens. */
+export function RoleStack({ paths, tabs, children }: Props): ReactElement {
+  const t = useT();
+  const theme = useNavigationTheme();
+  const navigation = useNavigationContainerRef<StackRoutes>();
+  const linking = useMemo(() => linkingFor(paths), [paths]);
+  const [isReady, setIsReady] = useState(false);
+
+  return (
+    <NavigationContainer
+      ref={navigation}
+      theme={theme}
+      linking={linking}
+      documentTitle={{ formatter: () => t('common.appName') }}
+      onReady={() => setIsReady(true)}
+    >
+      <Stack.Navigator screenOptions={screenOptions}>
+        <Stack.Screen name="Tabs" component={tabs} />
+        <Stack.Screen name="Notifications" component={NotificationsScreen} />
+        <Stack.Screen name="Privacy" component={PrivacyScreen} />
+        {children}
+      </Stack.Navigator>
+      {isReady && <LiveNotifications navigation={navigation} />}
+    </NavigationContainer>
+  );
+}

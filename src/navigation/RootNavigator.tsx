@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+
+import { OfflineContext } from '../components/ui';
+import { NameScreen } from '../screens/auth/NameScreen';
+import { SignInScreen } from '../screens/auth/SignInScreen';
+import { AccountProvider } from '../store/session/AccountProvider';
+import { useIsOffline, useUser } from '../store/session/useSession';
+import { RoleNavigator } from './RoleNavigator';
+
+/** Sign-in stands outside the navigators, so a link opened while signed out is followed after it. */
+export function RootNavigator(): ReactElement {
+  return <AccountProvider signedOut={<SignInScreen />} signedIn={<SignedIn />} />;
+}
+
+function SignedIn(): ReactElement {
+  const { name, role } = useUser();
+  const isOffline = useIsOffline();
+  if (name === null) return <NameScreen />;
+  return (
+    <OfflineContext value={isOffline}>
+      <RoleNavigator role={role} />
+    </OfflineContext>
+  );
+}

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+
+import { ActionBar, FormField, Screen } from '../../components/ui';
+import { useAccount } from '../../store/session/useSession';
+import { useT } from '../../utils/i18n';
+import { useNameForm } from '../shared/useNameForm';
+import { Heading } from './Heading';
+
+/** The last step of a first sign-in. */
+export function NameScreen(): ReactElement {
+  const t = useT();
+  const account = useAccount();
+  const form = useNameForm();
+  return (
+    <Screen
+      title={t('auth.register')}
+      onBack={() => void account.signOut('asked')}
+      footer={
+        <ActionBar
+          label={t('common.continue')}
+          loading={form.isSaving}
+          error={form.error}
+          onPress={form.submit}
+        />
+      }
+    >
+      <Heading title={t('auth.nameTitle')} message={t('auth.nameMessage')} />
+      <FormField
+        control={form.control}
+        name="name"
+        label={t('auth.name')}
+        autoComplete="name"
+        autoCapitalize="words"
+        autoFocus
+        onSubmit={form.submit}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,91 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+
+import { codeRequest, parsePhone } from '#contract';
+
+import { spacing } from '../../components/theme';
+import { ActionBar, FormField, Logo, Notice, Row, Screen, Stack, Text } from '../../components/ui';
+import { useSignOutReason } from '../../store/queries/signIn';
+import { useT } from '../../utils/i18n';
+import { LanguageSwitch } from '../shared/LanguageSwitch';
+import { DemoAccounts } from './DemoAccounts';
+import { Heading } from './Heading';
+import type { CodeRequests } from './useCodeRequests';
+import { formatCountdown, useCountdown } from './useCountdown';
+
+interface Props {
+  initialPhone: string;
+  codes: CodeRequests;
+  onContinue: (phone: string) => void;
+}
+
+export function PhoneStep({ initialPhone, codes, onContinue }: Props): ReactElement {
+  const t = useT();
+  const reason = useSignOutReason();
+  const { control, handleSubmit, setValue } = useForm({
+    resolver: zodResolver(codeRequest),
+    defaultValues: { phone: initialPhone },
+  });
+  const typed = parsePhone(useWatch({ control, name: 'phone' }));
+  const phone = typed.ok ? typed.value : '';
+  const secondsLeft = useCountdown(codes.allowedAt(phone));
+
+  function submit(): void {
+    void handleSubmit((values) => codes.send(values.phone, () => onContinue(values.phone)))();
+  }
+
+  return (
+    <Screen
+      footer={
+        <ActionBar
+          label={t(codes.error ? 'common.retry' : 'auth.sendCode')}
+          loading={codes.isSending}
+          error={codes.error}
+          disabledReason={
+            secondsLeft > 0
+              ? t('auth.waitToSend', { time: formatCountdown(secondsLeft) })
+              : undefined
+          }
+          // The code that caused the wait is still good.
+          secondary={
+            secondsLeft > 0
+              ? { label: t('auth.haveCode'), onPress: () => onContinue(phone) }
+              : undefined
+          }
+          onPress={submit}
+        />
+      }
+    >
+      <Stack gap="xl" style={topSpace}>
+        <Row gap="md">
+          <Logo size={44} />
+          <Text variant="title">{t('common.appName')}</Text>
+        </Row>
+        <Heading title={t('auth.tagline')} message={t('auth.intro')} />
+      </Stack>
+      {(reason === 'expired' || reason === 'deleted') && <Notice message={t(`auth.${reason}`)} />}
+      <FormField
+        control={control}
+        name="phone"
+        label={t('auth.phone')}
+        hint={t('auth.phoneHint')}
+        placeholder="0812 3456 7890"
+        inputMode="tel"
+        autoComplete="tel"
+        onSubmit={submit}
+      />
+      <DemoAccounts
+        onChoose={(demoPhone) => {
+          setValue('phone', demoPhone);
+          submit();
+        }}
+      />
+      <Stack grow justify="flex-end">
+        <LanguageSwitch />
+      </Stack>
+    </Screen>
+  );
+}
+
+const topSpace = { paddingTop: spacing.lg };

@@ -1,0 +1,121 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { bankAccountInput, type BookingReference, type DeletionPreview } from '#contract';
+
+import { BankAccountFields } from '../../components/booking/BankAccountFields';
+import {
+  ActionBar,
+  Button,
+  ConfirmDialog,
+  Notice,
+  QueryState,
+  Row,
+  Screen,
+  Section,
+  Text,
+} from '../../components/ui';
+import { useDeleteAccount, useDeletionPreview } from '../../store/queries/profile';
+import { useT } from '../../utils/i18n';
+import { useAppNavigation } from '../shared/useAppNavigation';
+
+export function DeleteAccountScreen(): ReactElement {
+  const t = useT();
+  const navigation = useAppNavigation();
+  const preview = useDeletionPreview();
+  const deletion = useDeleteAccount();
+  const [confirming, setConfirming] = useState<Parameters<typeof deletion.mutate>[0] | null>(null);
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(bankAccountInput),
+    defaultValues: { bank: '', holder: '', number: '' },
+  });
+
+  function askToConfirm(): void {
+    if (!preview.data?.needsRefundAccount) setConfirming({});
+    else void handleSubmit((refundAccount) => setConfirming({ refundAccount }))();
+  }
+
+  return (
+    <Screen
+      title={t('profile.deletion.title')}
+      onBack={navigation.goBack}
+      footer={
+        <ActionBar
+          needsConnection
+          tone="error"
+          label={t('profile.deletion.delete')}
+          disabled={!preview.data || preview.data.blocking.length > 0}
+          onPress={askToConfirm}
+        />
+      }
+    >
+      <QueryState query={preview}>
+        {(consequences) => (
+          <>
+            <Consequences {...consequences} />
+            {consequences.needsRefundAccount && consequences.blocking.length === 0 && (
+              <Section title={t('profile.deletion.refundAccount')}>
+                <BankAccountFields control={control} />
+              </Section>
+            )}
+          </>
+        )}
+      </QueryState>
+      <ConfirmDialog
+        destructive
+        needsConnection
+        visible={confirming !== null}
+        title={t('profile.deletion.confirmTitle')}
+        message={t('profile.deletion.confirmMessage')}
+        confirmLabel={t('common.delete')}
+        loading={deletion.isPending}
+        error={deletion.error}
+        onConfirm={() => confirming && deletion.mutate(confirming)}
+        onDismiss={() => setConfirming(null)}
+      />
+    </Screen>
+  );
+}
+
+function Consequences({ blocking, toCancel, unsettled }: DeletionPreview): ReactElement {
+  const t = useT();
+  if (blocking.length > 0) {
+    return <OrdersNotice tone="error" message={t('profile.deletion.blocked')} orders={blocking} />;
+  }
+  return (
+    <>
+      <Text>{t('profile.deletion.erased')}</Text>
+      <Text quiet>{t('profile.deletion.kept')}</Text>
+      <OrdersNotice tone="warning" message={t('profile.deletion.cancels')} orders={toCancel} />
+      <OrdersNotice tone="info" message={t('profile.deletion.unsettled')} orders={unsettled} />
+    </>
+  );
+}
+
+interface OrdersNoticeProps {
+  tone: 'error' | 'warning' | 'info';
+  message: string;
+  orders: BookingReference[];
+}
+
+function OrdersNotice({ tone, message, orders }: OrdersNoticeProps): ReactElement | null {
+  const navigation = useAppNavigation();
+  if (orders.length === 0) return null;
+  return (
+    <Notice tone={tone} message={message}>
+      <Row wrap>
+        {orders.map(({ id, code }) => (
+          <Button
+            key={id}
+            compact
+            variant="outlined"
+            tone={tone}
+            label={code}
+            onPress={() => navigation.navigate('Order', { id })}
+          />
+        ))}
+      </Row>
+    </Notice>
+  );
+}

@@ -1,0 +1,141 @@
+import { useContext, useState, type ReactElement } from 'react';
+
+import {
+  Card,
+  ConfirmDialog,
+  ErrorNotice,
+  FormDialog,
+  FormField,
+  IconButton,
+  ListRow,
+  OfflineContext,
+  Screen,
+  Section,
+  SwitchRow,
+} from '../../components/ui';
+import { useUpdateProfile } from '../../store/queries/profile';
+import { useAccount, useUser } from '../../store/session/useSession';
+import { useFormat } from '../../utils/format';
+import { useT } from '../../utils/i18n';
+import { LanguageSwitch } from './LanguageSwitch';
+import { useAppNavigation } from './useAppNavigation';
+import { useNameForm } from './useNameForm';
+
+export function ProfileScreen(): ReactElement {
+  const t = useT();
+  const format = useFormat();
+  const navigation = useAppNavigation();
+  const account = useAccount();
+  const { name, phone, role } = useUser();
+  const [dialog, setDialog] = useState<'name' | 'signOut' | null>(null);
+  const closeDialog = (): void => setDialog(null);
+  const isCustomer = role === 'customer';
+
+  return (
+    <Screen title={t('navigation.Profile')}>
+      <Card list>
+        <ListRow
+          icon="account-outline"
+          tone="primary"
+          title={name ?? ''}
+          subtitle={`${format.phone(phone)} · ${t(`profile.role.${role}`)}`}
+          actions={
+            <IconButton
+              icon="pencil-outline"
+              label={t('profile.editName')}
+              onPress={() => setDialog('name')}
+            />
+          }
+        />
+        {isCustomer && (
+          <ListRow
+            icon="map-marker-outline"
+            title={t('profile.addresses')}
+            onPress={() => navigation.navigate('Addresses')}
+          />
+        )}
+      </Card>
+
+      <PushSetting />
+
+      <Section title={t('profile.language')}>
+        <LanguageSwitch />
+      </Section>
+
+      <Card list>
+        <ListRow
+          icon="shield-lock-outline"
+          title={t('profile.privacy.title')}
+          onPress={() => navigation.navigate('Privacy')}
+        />
+        <ListRow icon="logout" title={t('profile.signOut')} onPress={() => setDialog('signOut')} />
+        {isCustomer && (
+          <ListRow
+            icon="account-remove-outline"
+            tone="error"
+            title={t('profile.deletion.title')}
+            onPress={() => navigation.navigate('DeleteAccount')}
+          />
+        )}
+      </Card>
+
+      {dialog === 'name' && <NameDialog onClose={closeDialog} />}
+      <ConfirmDialog
+        visible={dialog === 'signOut'}
+        title={t('profile.signOutTitle')}
+        message={t('profile.signOutMessage')}
+        confirmLabel={t('profile.signOut')}
+        onConfirm={() => void account.signOut('asked')}
+        onDismiss={closeDialog}
+      />
+    </Screen>
+  );
+}
+
+function PushSetting(): ReactElement {
+  const t = useT();
+  const { notificationsEnabled } = useUser();
+  const isOffline = useContext(OfflineContext);
+  const update = useUpdateProfile();
+  return (
+    <>
+      <Card list>
+        <SwitchRow
+          icon="bell-outline"
+          title={t('profile.push')}
+          subtitle={t(isOffline ? 'common.needsConnection' : 'profile.pushHint')}
+          value={update.isPending ? !notificationsEnabled : notificationsEnabled}
+          disabled={isOffline}
+          onChange={(enabled) => update.mutate({ notificationsEnabled: enabled })}
+        />
+      </Card>
+      <ErrorNotice error={update.error} />
+    </>
+  );
+}
+
+function NameDialog({ onClose }: { onClose: () => void }): ReactElement {
+  const t = useT();
+  const form = useNameForm(onClose);
+  return (
+    <FormDialog
+      visible
+      needsConnection
+      title={t('profile.editName')}
+      dirty={form.isDirty}
+      loading={form.isSaving}
+      error={form.error}
+      onSubmit={form.submit}
+      onDismiss={onClose}
+    >
+      <FormField
+        control={form.control}
+        name="name"
+        label={t('auth.name')}
+        autoComplete="name"
+        autoCapitalize="words"
+        autoFocus
+      />
+    </FormDialog>
+  );
+}

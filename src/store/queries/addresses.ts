@@ -1,0 +1,7 @@
+import type { Address } from '#contract';
+
+import { useWholeList, type Query } from './useApi';
+
+export function useAddresses(): Query<Address[]> {
+  return useWholeList('listAddresses', {});
+}

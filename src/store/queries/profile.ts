@@ -1,0 +1,24 @@
+import type { BankAccount, DeletionPreview, User } from '#contract';
+
+import type { ProfileChanges } from '../session/profile';
+import { useAccount } from '../session/useSession';
+import { useApiQuery, useCommand, type Command, type Query } from './useApi';
+
+export function useUpdateProfile(): Command<ProfileChanges, User> {
+  return useCommand(({ profile }, changes) => profile.update(changes));
+}
+
+export function useDeletionPreview(): Query<DeletionPreview> {
+  return useApiQuery('previewDeletion', {}, { gcTime: 0 });
+}
+
+export function useDeleteAccount(): Command<{ refundAccount?: BankAccount }> {
+  const account = useAccount();
+  return useCommand(
+    async ({ api }, body) => {
+      await api.deleteMe({ body });
+      await account.signOut('deleted');
+    },
+    ['previewDeletion'],
+  );
+}

@@ -1,0 +1,128 @@
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import { limits, type EndpointName, type Page, type ResponseOf } from '#contract';
+
+import type { ApiError } from '../api/ApiError';
+import type { Api, ApiRequest } from '../api/client';
+import type { Session } from '../session/openSession';
+import type { QueryKey } from '../session/queryCache';
+import { useSession } from '../session/useSession';
+
+export type Query<Data> = UseQueryResult<Data, ApiError>;
+export type PagedQuery<Item> = UseInfiniteQueryResult<Item[], ApiError>;
+export type Command<Input = void, Result = unknown> = UseMutationResult<Result, ApiError, Input>;
+
+type ListName = {
+  [Name in EndpointName]: ResponseOf<Name> extends Page<unknown> ? Name : never;
+}[EndpointName];
+type ItemOf<Name extends ListName> = ResponseOf<Name> extends Page<infer Item> ? Item : never;
+
+interface QueryOptions {
+  enabled?: boolean;
+  /** 0 for an answer that must not be shown again from the cache. */
+  gcTime?: number;
+}
+
+export function useApiQuery<Name extends EndpointName>(
+  name: Name,
+  request: ApiRequest<Name>,
+  options?: QueryOptions,
+): Query<ResponseOf<Name>> {
+  const { api } = useSession();
+  return useQuery({
+    queryKey: [name, request],
+    queryFn: ({ signal }) => api[name](request, { signal }),
+    ...options,
+  });
+}
+
+function fetchPage<Name extends ListName>(
+  api: Api,
+  name: Name,
+  request: ApiRequest<Name>,
+  paging: { cursor?: string; limit?: number },
+  signal: AbortSignal,
+): Promise<Page<ItemOf<Name>>> {
+  const { query } = request as { query?: object };
+  const page: Promise<unknown> = api[name](
+    { ...request, query: { ...query, ...paging } },
+    { signal },
+  );
+  return page as Promise<Page<ItemOf<Name>>>;
+}
+
+function allItems<Item>({ pages }: InfiniteData<Page<Item>>): Item[] {
+  return pages.flatMap(({ items }) => items);
+}
+
+/** A list that loads page by page. While a new search or filter loads, the old rows stay. */
+export function usePagedQuery<Name extends ListName>(
+  name: Name,
+  request: ApiRequest<Name>,
+  options?: QueryOptions,
+): PagedQuery<ItemOf<Name>> {
+  const { api } = useSession();
+  return useInfiniteQuery({
+    queryKey: [name, request, 'paged'],
+    queryFn: ({ pageParam, signal }) =>
+      fetchPage(api, name, request, { cursor: pageParam }, signal),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: ({ nextCursor }) => nextCursor,
+    select: allItems,
+    placeholderData: keepPreviousData,
+    ...options,
+  });
+}
+
+/** A short list that a screen needs whole, such as the trades or the served cities. */
+export function useWholeList<Name extends ListName>(
+  name: Name,
+  request: ApiRequest<Name>,
+  options?: QueryOptions,
+): Query<ItemOf<Name>[]> {
+  const { api } = useSession();
+  return useQuery({
+    queryKey: [name, request, 'whole'],
+    async queryFn({ signal }) {
+      const items: ItemOf<Name>[] = [];
+      let cursor: string | undefined;
+      do {
+        const page = await fetchPage(
+          api,
+          name,
+          request,
+          { cursor, limit: limits.pageSize },
+          signal,
+        );
+        items.push(...page.items);
+        cursor = page.nextCursor ?? undefined;
+      } while (cursor);
+      return items;
+    },
+    ...options,
+  });
+}
+
+/**
+ * A change on the server. What it `refreshes` is fetched again even after a failure, because a
+ * refusal or a lost reply often means that the screen is out of date.
+ */
+export function useCommand<Input = void, Result = unknown>(
+  run: (session: Session, input: Input) => Promise<Result>,
+  refreshes: (QueryKey | EndpointName)[] = [],
+): Command<Input, Result> {
+  const session = useSession();
+  return useMutation({
+    mutationFn: (input) => run(session, input),
+    onSettled: () => session.queries.refresh(...refreshes),
+  });
+}

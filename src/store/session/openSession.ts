@@ -1,0 +1,71 @@
+import type { SignedIn } from '#contract';
+
+import { createApi, type Api } from '../api/client';
+import { createChats } from '../chat/createChats';
+import { createDraft, type DraftStore } from '../draft/createDraft';
+import { createConnection, type Connection } from './connection';
+import { followLiveUpdates } from './liveUpdates';
+import { createProfile, type Profile } from './profile';
+import { createQueryCache, type QueryCache } from './queryCache';
+import { createSocket, type AppSocket } from './socket';
+import { createUserStorage } from './userStorage';
+
+/** Everything that belongs to one signed-in user. Closing it leaves nothing running. */
+export interface Session {
+  token: string;
+  api: Api;
+  connection: Connection;
+  socket: AppSocket;
+  queries: QueryCache;
+  profile: Profile;
+  draft: DraftStore;
+  chats: ReturnType<typeof createChats>;
+  close(): void;
+}
+
+/** Resolves once the phone's saved data is loaded. It never waits for the network. */
+export async function openSession(
+  { token, user }: SignedIn,
+  onExpired: (token: string) => void,
+): Promise<Session> {
+  const closing = new AbortController();
+  const closed = closing.signal;
+
+  const storage = createUserStorage(user.id, closed);
+  const connection = createConnection(closed);
+  const api = createApi({
+    token,
+    onError(error) {
+      if (error.code === 'UNAUTHORIZED') onExpired(token);
+      else if (error.isOutage) connection.reportOutage();
+    },
+  });
+  const profile = createProfile({ user, api, storage, closed });
+  const socket = createSocket({
+    token,
+    closed,
+    onUnreachable: connection.check,
+    // Only a 401 ends a session, and this call gets one if the session is dead.
+    onRefused: profile.sync,
+  });
+  const queries = createQueryCache(storage, closed);
+  const draft = createDraft(storage);
+  const chats = createChats({ userId: user.id, api, socket, storage });
+
+  await Promise.all([
+    profile.state.restored,
+    queries.restored,
+    draft.state.restored,
+    chats.restored,
+  ]);
+  followLiveUpdates({ socket, queries, connection, closed });
+  socket.on('connect', profile.sync);
+  socket.connect();
+
+  function close(): void {
+    chats.dispose();
+    closing.abort();
+  }
+
+  return { token, api, connection, socket, queries, profile, draft, chats, close };
+}

@@ -1,0 +1,59 @@
+import { QueryClient } from '@tanstack/react-query';
+
+import type { EndpointName } from '#contract';
+
+import { keepQueriesOnPhone } from './savedQueries';
+import type { UserStorage } from './userStorage';
+
+/** A query's key is its endpoint's name and its request, so a name reaches all its queries. */
+export type QueryKey = readonly [name: EndpointName, request?: object];
+
+export interface QueryCache {
+  client: QueryClient;
+  restored: Promise<void>;
+  /** Fetches the matching queries again if they are on screen, and otherwise when next shown. */
+  refresh(...keys: (QueryKey | EndpointName)[]): void;
+  refreshAll(): void;
+}
+
+/** A burst of live events costs one fetch. */
+const refreshGapMs = 80;
+
+export function createQueryCache(storage: UserStorage, closed: AbortSignal): QueryCache {
+  const client = new QueryClient({
+    defaultOptions: {
+      // Calls fail at once when offline and never fire later. The session refreshes on recovery.
+      queries: { networkMode: 'always', retry: false, staleTime: 30_000 },
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
+  const stale = new Map<string, readonly unknown[]>();
+  let refreshTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function markStale(queryKey: readonly unknown[]): void {
+    if (closed.aborted) return;
+    stale.set(JSON.stringify(queryKey), queryKey);
+    refreshTimer ??= setTimeout(fetchStale, refreshGapMs);
+  }
+
+  function fetchStale(): void {
+    refreshTimer = undefined;
+    for (const queryKey of stale.values()) {
+      // A first fetch that is still under way may predate the change, and invalidating keeps it.
+      void client.cancelQueries({ queryKey }).then(() => client.invalidateQueries({ queryKey }));
+    }
+    stale.clear();
+  }
+
+  closed.addEventListener('abort', () => {
+    clearTimeout(refreshTimer);
+    client.clear();
+  });
+
+  return {
+    client,
+    restored: keepQueriesOnPhone(client, storage, closed),
+    refresh: (...keys) => keys.forEach((key) => markStale(typeof key === 'string' ? [key] : key)),
+    refreshAll: () => markStale([]),
+  };
+}

@@ -1,0 +1,99 @@
+import {
+  dehydrate,
+  hydrate,
+  type DehydratedState,
+  type InfiniteData,
+  type Query,
+  type QueryClient,
+} from '@tanstack/react-query';
+
+import type { EndpointName } from '#contract';
+
+import type { UserStorage } from './userStorage';
+
+/** What opens with no network, and how many queries of each kind are kept. */
+const keptOnPhone: Partial<Record<EndpointName, number>> = {
+  listBookings: 6,
+  getBooking: 40,
+  listConsultations: 2,
+  getConsultation: 30,
+  listAddresses: 1,
+  listTrades: 2,
+  listPackages: 2,
+  listCities: 2,
+  getSettings: 1,
+  listNotifications: 1,
+};
+
+/** Raise this when a kept response changes shape. The cache then refills from the server. */
+const formatVersion = 1;
+const storageKey = 'queries';
+const saveGapMs = 500;
+
+interface Saved extends DehydratedState {
+  formatVersion: number;
+}
+
+/** Loads the saved queries, and saves them again as they change. */
+export async function keepQueriesOnPhone(
+  client: QueryClient,
+  storage: UserStorage,
+  closed: AbortSignal,
+): Promise<void> {
+  for (const name of Object.keys(keptOnPhone))
+    client.setQueryDefaults([name], { gcTime: Infinity });
+
+  // It is only a cache: if it cannot be read or written, the screens fetch afresh.
+  await restore(client, storage).catch(() => undefined);
+
+  let saveTimer: ReturnType<typeof setTimeout> | undefined;
+  function save(): void {
+    saveTimer = undefined;
+    storage.setItem(storageKey, JSON.stringify(snapshot(client))).catch(() => undefined);
+  }
+
+  const stopSaving = client.getQueryCache().subscribe((event) => {
+    if (event.type !== 'updated' || event.action.type !== 'success') return;
+    if (event.query.queryKey[0] in keptOnPhone) saveTimer ??= setTimeout(save, saveGapMs);
+  });
+  closed.addEventListener('abort', () => {
+    stopSaving();
+    clearTimeout(saveTimer);
+  });
+}
+
+async function restore(client: QueryClient, storage: UserStorage): Promise<void> {
+  const saved = JSON.parse((await storage.getItem(storageKey)) ?? 'null') as Saved | null;
+  if (saved?.formatVersion === formatVersion) hydrate(client, saved);
+}
+
+/** The latest few queries of each kept kind, and of a list only its first page. */
+function snapshot(client: QueryClient): Saved {
+  const kept = new Set<Query>(
+    Object.entries(keptOnPhone).flatMap(([name, count]) =>
+      client
+        .getQueryCache()
+        .findAll({ queryKey: [name], predicate: ({ state }) => state.data !== undefined })
+        .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+        .slice(0, count),
+    ),
+  );
+  const { queries } = dehydrate(client, {
+    shouldDehydrateQuery: (query) => kept.has(query),
+    serializeData: firstPageOnly,
+  });
+  // A refresh that failed while offline says nothing about the data, which is still good to show.
+  const succeeded = { status: 'success', error: null } as const;
+  return {
+    formatVersion,
+    mutations: [],
+    queries: queries.map((query) => ({ ...query, state: { ...query.state, ...succeeded } })),
+  };
+}
+
+function firstPageOnly(data: Partial<InfiniteData<unknown>>): unknown {
+  const { pages, pageParams } = data;
+  return pages && pageParams
+    ? { pages: pages.slice(0, 1), pageParams: pageParams.slice(0, 1) }
+    : data;
+}
