@@ -1,0 +1,94 @@
+import type { ReactElement } from 'react';
+
+import { lineTotalIdr, serviceFeePercent, type BookingDetail } from '#contract';
+
+import { useFormat } from '../../utils/format';
+import { useT } from '../../utils/i18n';
+import { makeStyles, spacing } from '../theme';
+import { ReceiptLine, Stack, Text, Row } from '../ui';
+
+type PricedJob = Pick<
+  BookingDetail,
+  'trade' | 'workerCount' | 'days' | 'materials' | 'laborIdr' | 'materialsIdr' | 'serviceFeeIdr'
+> &
+  Partial<Pick<BookingDetail, 'premiumPackage' | 'premiumIdr'>>;
+
+interface Props {
+  /** A booking or a plan. */
+  job: PricedJob;
+  totalIdr: number;
+  totalLabel?: string;
+}
+
+/** The receipt of a job, for the inside of a card. */
+export function PriceLines({ job, totalIdr, totalLabel }: Props): ReactElement {
+  const t = useT();
+  const format = useFormat();
+  const styles = useStyles();
+  const labourWorking = [
+    t('common.workers', { count: job.workerCount }),
+    t('common.days', { count: job.days }),
+    format.rupiah(job.trade.dayRateIdr),
+  ].join(' × ');
+
+  return (
+    <Stack>
+      <ReceiptLine
+        label={t('booking.price.labour')}
+        detail={labourWorking}
+        value={format.rupiah(job.laborIdr)}
+        testID="price-labour"
+      />
+      {job.materials.length > 0 && (
+        <Stack gap="sm">
+          <ReceiptLine
+            label={t('booking.price.materials')}
+            value={format.rupiah(job.materialsIdr)}
+            testID="price-materials"
+          />
+          <Stack gap="sm" style={styles.materials}>
+            {job.materials.map((line) => (
+              <Stack key={line.materialId} gap="none" testID="price-material">
+                <Text variant="small">{format.name(line)}</Text>
+                <Row wrap justify="space-between" gap="none" style={styles.working}>
+                  <Text variant="small" quiet tabular>
+                    {`${format.quantity(line.quantity)} ${line.unit} × ${format.rupiah(line.unitPriceIdr)}`}
+                  </Text>
+                  <Text variant="small" quiet tabular>
+                    {format.rupiah(lineTotalIdr(line))}
+                  </Text>
+                </Row>
+              </Stack>
+            ))}
+          </Stack>
+        </Stack>
+      )}
+      {job.premiumPackage && (
+        <ReceiptLine
+          label={format.name(job.premiumPackage)}
+          detail={t('booking.price.premium')}
+          value={format.rupiah(job.premiumIdr ?? 0)}
+          tone="premium"
+          testID="price-premium"
+        />
+      )}
+      <ReceiptLine
+        label={t('booking.price.fee')}
+        detail={t('booking.price.feeWorking', { percent: serviceFeePercent })}
+        value={format.rupiah(job.serviceFeeIdr)}
+        testID="price-fee"
+      />
+      <ReceiptLine
+        total
+        label={totalLabel ?? t('booking.price.total')}
+        value={format.rupiah(totalIdr)}
+        testID="price-total"
+      />
+    </Stack>
+  );
+}
+
+const useStyles = makeStyles((theme) => ({
+  materials: { paddingLeft: spacing.md, borderLeftWidth: 2, borderLeftColor: theme.hairline },
+  working: { columnGap: spacing.md },
+}));

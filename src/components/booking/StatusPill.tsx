@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+
+import type { BookingStatus } from '#contract';
+
+import { useT } from '../../utils/i18n';
+import type { Tone } from '../theme';
+import { Pill, type IconName } from '../ui';
+
+const looks: Record<BookingStatus, { icon: IconName; tone: Tone }> = {
+  draft: { icon: 'pencil-outline', tone: 'neutral' },
+  submitted: { icon: 'clock-outline', tone: 'info' },
+  confirmed: { icon: 'clipboard-check-outline', tone: 'warning' },
+  paid: { icon: 'shield-check-outline', tone: 'trust' },
+  in_progress: { icon: 'hammer', tone: 'primary' },
+  completed: { icon: 'check-circle-outline', tone: 'success' },
+  cancelled: { icon: 'close-circle-outline', tone: 'neutral' },
+};
+
+export function StatusPill({ status }: { status: BookingStatus }): ReactElement {
+  const t = useT();
+  return <Pill label={t(`booking.status.${status}`)} {...looks[status]} />;
+}

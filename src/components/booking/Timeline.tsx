@@ -1,0 +1,104 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { BookingStatus, TimelineEntry } from '#contract';
+
+import { useFormat, type Format } from '../../utils/format';
+import { useT, type Translate } from '../../utils/i18n';
+import { fullRadius, makeStyles, spacing } from '../theme';
+import { Row, Stack, Text } from '../ui';
+
+const milestones = ['confirmed', 'paid', 'in_progress', 'completed'] as const;
+const dotSize = 12;
+
+interface Props {
+  /** Oldest first. */
+  entries: TimelineEntry[];
+  /** Given, the steps still to come follow the entries. */
+  status?: BookingStatus;
+}
+
+/** What happened to a booking: who, when and why. For the inside of a card. */
+export function Timeline({ entries, status }: Props): ReactElement {
+  const t = useT();
+  const format = useFormat();
+  const ahead = status ? milestonesAfter(status) : [];
+
+  return (
+    <Stack gap="none" role="list" testID="timeline">
+      {entries.map((entry, index) => {
+        const isLatest = index === entries.length - 1;
+        const figures = figuresOf(entry, t, format);
+        const actor = entry.actorName ?? t(`booking.timeline.role.${entry.actorRole}`);
+        return (
+          <Step
+            key={index}
+            state={isLatest ? 'latest' : 'past'}
+            isLast={isLatest && ahead.length === 0}
+          >
+            <Text variant={isLatest ? 'subtitle' : 'body'}>
+              {t(`booking.timeline.action.${entry.action}`)}
+            </Text>
+            {figures !== '' && <Text variant="small">{figures}</Text>}
+            {entry.note !== null && <Text variant="small">{`“${entry.note}”`}</Text>}
+            <Text variant="caption" quiet>{`${format.dateTime(entry.at)} · ${actor}`}</Text>
+          </Step>
+        );
+      })}
+      {ahead.map((milestone, index) => (
+        <Step key={milestone} state="ahead" isLast={index === ahead.length - 1}>
+          <Text quiet>{t(`booking.timeline.ahead.${milestone}`)}</Text>
+        </Step>
+      ))}
+    </Stack>
+  );
+}
+
+function milestonesAfter(status: BookingStatus): (typeof milestones)[number][] {
+  if (status === 'cancelled') return [];
+  return milestones.slice(milestones.findIndex((milestone) => milestone === status) + 1);
+}
+
+function figuresOf(entry: TimelineEntry, t: Translate, format: Format): string {
+  const { startDate, crewSize, amountIdr, rating } = entry;
+  return [
+    startDate !== undefined && t('booking.timeline.startsOn', { date: format.date(startDate) }),
+    crewSize !== undefined && t('common.workers', { count: crewSize }),
+    amountIdr !== undefined && format.rupiah(amountIdr),
+    rating !== undefined && t('booking.timeline.rating', { rating }),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+interface StepProps {
+  state: 'past' | 'latest' | 'ahead';
+  isLast: boolean;
+  children: ReactNode;
+}
+
+function Step({ state, isLast, children }: StepProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Row gap="md" align="stretch" role="listitem">
+      <View style={styles.rail}>
+        <View style={[styles.dot, styles[state]]} />
+        {!isLast && <View style={[styles.line, state === 'past' && styles.travelled]} />}
+      </View>
+      <Stack gap="none" grow style={!isLast && styles.spaced}>
+        {children}
+      </Stack>
+    </Row>
+  );
+}
+
+const useStyles = makeStyles((theme) => ({
+  rail: { alignItems: 'center', top: dotSize / 2 },
+  dot: { width: dotSize, height: dotSize, borderRadius: fullRadius },
+  past: { backgroundColor: theme.tones.trust.main },
+  latest: { backgroundColor: theme.tones.primary.main },
+  ahead: { borderWidth: 2, borderColor: theme.outline },
+  line: { flex: 1, width: 2, backgroundColor: theme.hairline },
+  travelled: { backgroundColor: theme.tones.trust.main },
+  spaced: { paddingBottom: spacing.md },
+}));
