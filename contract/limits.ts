@@ -9,6 +9,7 @@ export const limits = {
   photoBytes: 1_000_000,
   nameLength: 120,
   materialNameLength: 200,
+  unitLength: 40,
   addressLength: 300,
   noteLength: 500,
   topicLength: 200,

@@ -82,7 +82,7 @@ export type Material = z.infer<typeof material>;
 export const materialInput = z.strictObject({
   name: text(limits.materialNameLength),
   nameEn,
-  unit: text(40),
+  unit: text(limits.unitLength),
   priceIdr: unitPrice,
   category: clearableText(limits.nameLength),
   normLink: normLink.nullable().optional(),

@@ -1,0 +1,85 @@
+import { expressionBuilder, type Expression, type SqlBool } from 'kysely';
+
+import type { CheckedOf, EndpointName, Endpoints, Page } from '#contract';
+
+import type { Database, Tables } from '../database';
+import type { Handlers } from '../handlers';
+import type { Services } from '../services';
+import { missingSetupSteps } from './checklist';
+import { createEntry, listEntries, updateEntry } from './entries';
+import { cities, materials, packages, trades, workersWith, type LiveBookingsOf } from './kinds';
+import { importPriceList } from './priceList/importPriceList';
+import { readSettings, updateSettings } from './settings';
+
+type CatalogueEndpoint = {
+  [Name in EndpointName]: Endpoints[Name]['path'] extends
+    `/catalogue/${string}` | '/settings' | '/setup'
+    ? Name
+    : never;
+}[EndpointName];
+
+export function catalogueHandlers(
+  services: Services,
+  { liveBookingsOf }: { liveBookingsOf: LiveBookingsOf },
+): Handlers<CatalogueEndpoint> {
+  const workers = workersWith(liveBookingsOf);
+  return {
+    listTrades: (call) => listEntries(services, trades, call),
+    createTrade: ({ body }) =>
+      createEntry(services, trades, {
+        nameEn: null,
+        icon: 'hammer-wrench',
+        normTrades: [],
+        ...body,
+      }),
+    updateTrade: (call) => updateEntry(services, trades, call),
+
+    listMaterials: (call) => listEntries(services, materials, call, materialFilters(call.query)),
+    createMaterial: ({ body }) =>
+      createEntry(services, materials, { nameEn: null, category: null, normLink: null, ...body }),
+    updateMaterial: (call) => updateEntry(services, materials, call),
+    listCategories: () => listCategories(services.db),
+    importPriceList: (call) => importPriceList(services, call),
+
+    listPackages: (call) => listEntries(services, packages, call),
+    createPackage: ({ body }) =>
+      createEntry(services, packages, { nameEn: null, descriptionEn: null, ...body }),
+    updatePackage: (call) => updateEntry(services, packages, call),
+
+    listWorkers: (call) => listEntries(services, workers, call),
+    createWorker: ({ body }) => createEntry(services, workers, body),
+    updateWorker: (call) => updateEntry(services, workers, call),
+
+    listCities: (call) => listEntries(services, cities, call),
+    createCity: ({ body }) => createEntry(services, cities, body),
+    updateCity: (call) => updateEntry(services, cities, call),
+
+    getSettings: ({ user }) => readSettings(services.db, user),
+    updateSettings: ({ user, body }) => updateSettings(services, user, body),
+    getSetupChecklist: async () => ({ missing: await missingSetupSteps(services.db) }),
+  };
+}
+
+function materialFilters({
+  category,
+  linked,
+}: CheckedOf<'listMaterials', 'query'>): Expression<SqlBool>[] {
+  const eb = expressionBuilder<Tables, 'materials'>();
+  return [
+    ...(category === undefined ? [] : [eb('category', '=', category)]),
+    ...(linked ? [eb('normMaterial', 'is not', null)] : []),
+  ];
+}
+
+async function listCategories(db: Database): Promise<Page<string>> {
+  const rows = await db
+    .selectFrom('materials')
+    .select('category')
+    .distinct()
+    .where('category', 'is not', null)
+    .where('active', '=', true)
+    .orderBy('category')
+    .$narrowType<{ category: string }>()
+    .execute();
+  return { items: rows.map((row) => row.category), nextCursor: null };
+}

@@ -1,0 +1,46 @@
+import type { JSONColumnType } from 'kysely';
+
+import type { BankAccount, NormMaterialId, NormTrade, TimeZone, TradeIcon } from '#contract';
+
+export interface EntryColumns {
+  id: string;
+  name: string;
+  active: boolean;
+  /** What makes two entries the same. It begins with the name, so lists sort by it. */
+  key: string;
+  searchText: string;
+}
+
+export interface CatalogueTables {
+  trades: EntryColumns & {
+    nameEn: string | null;
+    dayRateIdr: number;
+    icon: TradeIcon;
+    normTrades: JSONColumnType<NormTrade[]>;
+  };
+  materials: EntryColumns & {
+    nameEn: string | null;
+    unit: string;
+    priceIdr: number;
+    category: string | null;
+    normMaterial: NormMaterialId | null;
+    unitHolds: number | null;
+  };
+  packages: EntryColumns & {
+    nameEn: string | null;
+    description: string;
+    descriptionEn: string | null;
+    priceIdr: number;
+  };
+  workers: EntryColumns & { tradeId: string; phone: string; city: string };
+  cities: EntryColumns & { lat: number; lng: number; timeZone: TimeZone };
+  /** At most one row, made by the first change. */
+  settings: {
+    id: 'business';
+    bankAccount: JSONColumnType<
+      (BankAccount & { changedBy: string; changedAt: number }) | null,
+      string | undefined
+    >;
+    supportPhone: string | null;
+  };
+}
