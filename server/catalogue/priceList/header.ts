@@ -17,7 +17,7 @@ export interface Table {
 
 /** Finds the table under whatever titles and notes come first. Null when there is none. */
 export function findTable(rows: SheetRow[]): Table | null {
-  const scores = rows.slice(0, headRows).map((row) => roleCount(joinHeaders([row])));
+  const scores = rows.slice(0, headRows).map(headerScore);
   const best = Math.max(0, ...scores);
   return best >= 2 ? tableUnder(rows, scores.indexOf(best)) : unlabelledTable(rows);
 }
@@ -33,6 +33,14 @@ export function clearest<Option extends { rows: SheetRow[] }>(
     return 1 + roleCount(table.headers) + (hasPrices ? roles.length : 0);
   });
   return options[scores.indexOf(Math.max(...scores))];
+}
+
+/** "Bahan aditif, unit, Rp 35.000" has the words of a header. A header's only number is a year. */
+function headerScore(row: SheetRow): number {
+  const hasAmount = row.cells.some(
+    (cell) => looksLikePrice(cell) && !/^20[1-4]\d$/.test(`${cell}`),
+  );
+  return hasAmount ? 0 : roleCount(joinHeaders([row]));
 }
 
 function roleCount(headers: string[]): number {

@@ -5,7 +5,7 @@ import { CsvError, parse } from 'csv-parse/sync';
 
 import { limits } from '#contract';
 
-import { clearest, headRows } from './header';
+import { clearest, findTable, headRows } from './header';
 import { notAPriceList, tooManyRows } from './refusals';
 import { cleanText, filledCount, type Sheet, type SheetRow } from './sheet';
 
@@ -23,7 +23,8 @@ export function readCsv(bytes: Uint8Array): Sheet {
   const separator = clearest(heads)?.separator;
   const rowLimit = limits.priceListRows + headRows;
   const rows = separator === undefined ? null : splitRows(text, separator, rowLimit);
-  if (!rows) throw notAPriceList('UNREADABLE');
+  const isBinary = text.includes('\0') && !findTable(rows ?? []);
+  if (!rows || isBinary) throw notAPriceList('UNREADABLE');
   if (rows.length === rowLimit) throw tooManyRows();
   return { rows };
 }

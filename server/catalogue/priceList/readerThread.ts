@@ -13,4 +13,4 @@ async function answer({ bytes, choices }: ReaderJob): Promise<ReaderAnswer> {
   }
 }
 
-parentPort?.postMessage(await answer(workerData as ReaderJob));
+void answer(workerData as ReaderJob).then((result) => parentPort?.postMessage(result));
