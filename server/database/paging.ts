@@ -1,0 +1,75 @@
+import { sql, type SelectQueryBuilder, type SqlBool, type StringReference } from 'kysely';
+
+import type { Page } from '#contract';
+
+import { invalidInput } from '../refusal';
+
+type KeyKind = 'integer' | 'text';
+type KeyValue = number | string;
+
+interface Keyset<Column extends string> {
+  /** The sort columns in order, the last one unique. Each is selected under its own name. */
+  by: Partial<Record<Column, KeyKind>>;
+  direction: 'asc' | 'desc';
+  limit: number;
+  cursor?: string | undefined;
+}
+
+/** Reads one page by keyset, so a page costs the same however deep it lies and ties are never skipped. */
+export async function readPage<Db, Table extends keyof Db, Row extends object>(
+  query: SelectQueryBuilder<Db, Table, Row>,
+  { by, direction, limit, cursor }: Keyset<StringReference<Db, Table>>,
+): Promise<Page<Row>> {
+  const columns = Object.keys(by);
+  const references = columns.map((name) => sql.ref(name));
+
+  let paged = references.reduce((sorted, key) => sorted.orderBy(key, direction), query);
+  if (cursor !== undefined) {
+    const last = decodeCursor(cursor, Object.values<KeyKind | undefined>(by));
+    const beyond = direction === 'asc' ? sql`>` : sql`<`;
+    paged = paged.where(sql<SqlBool>`(${sql.join(references)}) ${beyond} (${sql.join(last)})`);
+  }
+
+  const rows: Row[] = await paged
+    .limit(limit + 1)
+    .$castTo<never>()
+    .execute();
+  const items = rows.slice(0, limit);
+  const lastRow = rows.length > limit ? items.at(-1) : undefined;
+  return {
+    items,
+    nextCursor: lastRow ? encodeCursor(columns.map((name) => keyOf(lastRow, name))) : null,
+  };
+}
+
+export function mapPage<Row, Item>(page: Page<Row>, present: (row: Row) => Item): Page<Item> {
+  return { items: page.items.map(present), nextCursor: page.nextCursor };
+}
+
+function keyOf(row: object, column: string): KeyValue {
+  const value: unknown = Reflect.get(row, column.slice(column.indexOf('.') + 1));
+  if (typeof value === 'string' || typeof value === 'number') return value;
+  throw new Error(`The page's key ${column} is not selected`);
+}
+
+function encodeCursor(values: KeyValue[]): string {
+  return Buffer.from(JSON.stringify(values)).toString('base64url');
+}
+
+function decodeCursor(cursor: string, kinds: (KeyKind | undefined)[]): unknown[] {
+  const values = parseJson(Buffer.from(cursor, 'base64url').toString());
+  const fits = (value: unknown, index: number): boolean =>
+    kinds[index] === 'integer'
+      ? Number.isSafeInteger(value)
+      : typeof value === 'string' && !value.includes('\0');
+  if (Array.isArray(values) && values.length === kinds.length && values.every(fits)) return values;
+  throw invalidInput({ path: 'cursor', issue: 'INVALID' });
+}
+
+function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return undefined;
+  }
+}

@@ -1,0 +1,23 @@
+import type { Kysely, Selectable } from 'kysely';
+
+import type { AccountTables } from './accounts';
+import type { BookingTables } from './bookings';
+import type { ConsultationTables } from './consultations';
+import type { CatalogueTables } from './catalogue';
+import type { InstallationTables } from './installation';
+import type { NotificationTables } from './notifications';
+import type { UploadTables } from './uploads';
+
+export interface Tables
+  extends
+    InstallationTables,
+    AccountTables,
+    UploadTables,
+    CatalogueTables,
+    NotificationTables,
+    ConsultationTables,
+    BookingTables {}
+
+export type Database = Kysely<Tables>;
+
+export type Row<Table extends keyof Tables> = Selectable<Tables[Table]>;

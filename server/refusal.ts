@@ -1,0 +1,29 @@
+import { errorTable, type ErrorBody, type ErrorCode, type FieldIssue } from '#contract';
+
+/** An answer that the contract foresees. Throwing one rolls back the transaction it is in. */
+export class Refusal extends Error {
+  readonly status: number;
+  readonly body: ErrorBody;
+
+  constructor(code: ErrorCode, details?: unknown) {
+    const [status, message] = errorTable[code];
+    super(message);
+    this.status = status;
+    this.body = details === undefined ? { code, message } : { code, message, details };
+  }
+}
+
+export function invalidInput(...fields: FieldIssue[]): Refusal {
+  return new Refusal('INVALID_INPUT', { fields });
+}
+
+export function rateLimited(waitMs: number): Refusal {
+  const refusal = new Refusal('RATE_LIMITED');
+  refusal.body.retryAfterSeconds = Math.max(1, Math.ceil(waitMs / 1000));
+  return refusal;
+}
+
+/** For `executeTakeFirstOrThrow`. Another user's record is missing too. */
+export function notFound(): Refusal {
+  return new Refusal('NOT_FOUND');
+}

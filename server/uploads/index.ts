@@ -1,0 +1,2 @@
+export { attachUploads, detachUploads } from './attachments';
+export { photoLink, uploadIdOf } from './links';
