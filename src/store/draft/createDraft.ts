@@ -1,33 +1,25 @@
-import type { CalendarDate, MaterialLine, Plan, PremiumPackage, PricedTrade } from '#contract';
+import { limits, type MaterialLine, type Plan } from '#contract';
 
 import { newId } from '../../utils/device/ids';
+import type { Api } from '../api/client';
 import { createStoredState, type StoredState } from '../session/storedState';
 import type { UserStorage } from '../session/userStorage';
-
-/** The order being put together. It carries names and prices, so it can be totalled offline. */
-export interface Draft {
-  /** Becomes the booking's id, which is what makes retrying safe. */
-  id: string;
-  trade: (PricedTrade & { id: string }) | null;
-  workerCount: number;
-  days: number;
-  startDate: CalendarDate | null;
-  description: string;
-  photoUrls: string[];
-  addressId: string | null;
-  materials: MaterialLine[];
-  premiumPackage: PremiumPackage | null;
-  planId: string | null;
-}
+import type { Draft } from './draft';
+import { createPhotoUploads, type PhotoUploads } from './photoUploads';
 
 export interface DraftStore {
   state: StoredState<Draft>;
+  /** Photos on their way into the draft. They carry on when Book Job is left. */
+  uploads: PhotoUploads;
   update(changes: Partial<Draft>): void;
+  /** A quantity of zero removes the line. Returns false when the order has no room for another. */
+  setMaterial(line: MaterialLine): boolean;
+  removePhotos(photoUrls: string[]): void;
   startFromPlan(plan: Plan, context: Pick<Draft, 'description' | 'addressId'>): void;
   clear(): void;
 }
 
-function emptyDraft(): Draft {
+export function emptyDraft(): Draft {
   return {
     id: newId(),
     trade: null,
@@ -43,14 +35,38 @@ function emptyDraft(): Draft {
   };
 }
 
-export function createDraft(storage: UserStorage): DraftStore {
+export function createDraft(storage: UserStorage, api: Pick<Api, 'uploadPhoto'>): DraftStore {
   const state = createStoredState(storage, 'draft', emptyDraft());
+  const uploads = createPhotoUploads(api, (url) =>
+    state.setState(({ photoUrls }) => ({ photoUrls: [...photoUrls, url] })),
+  );
+
+  function setMaterial(line: MaterialLine): boolean {
+    const materials = [...state.getState().materials];
+    const found = materials.findIndex(({ materialId }) => materialId === line.materialId);
+    const lines = line.quantity > 0 ? [line] : [];
+    materials.splice(found === -1 ? materials.length : found, 1, ...lines);
+    if (materials.length > limits.materialLines) return false;
+    state.setState({ materials });
+    return true;
+  }
+
+  function startAfresh(choices?: Partial<Draft>): void {
+    uploads.removeAll();
+    state.setState({ ...emptyDraft(), ...choices });
+  }
+
   return {
     state,
+    uploads,
+    setMaterial,
     update: (changes) => state.setState(changes),
+    removePhotos: (removed) =>
+      state.setState(({ photoUrls }) => ({
+        photoUrls: photoUrls.filter((url) => !removed.includes(url)),
+      })),
     startFromPlan: ({ id, tradeId, trade, workerCount, days, materials }, context) =>
-      state.setState({
-        ...emptyDraft(),
+      startAfresh({
         ...context,
         planId: id,
         trade: { ...trade, id: tradeId },
@@ -58,6 +74,6 @@ export function createDraft(storage: UserStorage): DraftStore {
         days,
         materials,
       }),
-    clear: () => state.setState(emptyDraft()),
+    clear: () => startAfresh(),
   };
 }

@@ -3,11 +3,13 @@ import type { SignedIn } from '#contract';
 import { createApi, type Api } from '../api/client';
 import { createChats } from '../chat/createChats';
 import { createDraft, type DraftStore } from '../draft/createDraft';
+import { createPlanDrafts, type PlanDrafts } from '../plans/createPlanDrafts';
 import { createConnection, type Connection } from './connection';
 import { followLiveUpdates } from './liveUpdates';
 import { createProfile, type Profile } from './profile';
 import { createQueryCache, type QueryCache } from './queryCache';
 import { createSocket, type AppSocket } from './socket';
+import { createStoredState, type StoredState } from './storedState';
 import { createUserStorage } from './userStorage';
 
 /** Everything that belongs to one signed-in user. Closing it leaves nothing running. */
@@ -20,6 +22,9 @@ export interface Session {
   profile: Profile;
   draft: DraftStore;
   chats: ReturnType<typeof createChats>;
+  /** Unsent text, by the chat or form that it was typed in. */
+  typedTexts: StoredState<Record<string, string | undefined>>;
+  plans: PlanDrafts;
   close(): void;
 }
 
@@ -49,14 +54,18 @@ export async function openSession(
     onRefused: profile.sync,
   });
   const queries = createQueryCache(storage, closed);
-  const draft = createDraft(storage);
+  const draft = createDraft(storage, api);
   const chats = createChats({ userId: user.id, api, socket, storage });
+  const typedTexts = createStoredState<Record<string, string | undefined>>(storage, 'typed', {});
+  const plans = createPlanDrafts(storage);
 
   await Promise.all([
     profile.state.restored,
     queries.restored,
     draft.state.restored,
     chats.restored,
+    typedTexts.restored,
+    plans.state.restored,
   ]);
   followLiveUpdates({ socket, queries, connection, closed });
   socket.on('connect', profile.sync);
@@ -67,5 +76,17 @@ export async function openSession(
     closing.abort();
   }
 
-  return { token, api, connection, socket, queries, profile, draft, chats, close };
+  return {
+    token,
+    api,
+    connection,
+    socket,
+    queries,
+    profile,
+    draft,
+    chats,
+    typedTexts,
+    plans,
+    close,
+  };
 }

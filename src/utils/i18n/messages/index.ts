@@ -1,3 +1,4 @@
+export { address } from './address';
 export { auth } from './auth';
 export { bank } from './bank';
 export { board } from './board';

@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+
+import { findCity, type Address } from '#contract';
+
+import { Text } from '../../../components/ui';
+import { useServedCities } from '../../../store/queries/catalogue';
+import { useT } from '../../../utils/i18n';
+
+/** The lines under an address's label in a list. */
+export function AddressLines({ address }: { address: Address }): ReactElement {
+  const t = useT();
+  const cities = useServedCities().data;
+  return (
+    <>
+      <Text variant="small" quiet>{`${address.line}, ${address.city}`}</Text>
+      {cities && !findCity(cities, address.city) && (
+        <Text variant="small" tone="warning">
+          {t('errors.CITY_NOT_SERVED')}
+        </Text>
+      )}
+    </>
+  );
+}

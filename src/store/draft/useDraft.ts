@@ -1,0 +1,18 @@
+import { useStore } from 'zustand';
+
+import { useSession } from '../session/useSession';
+import type { DraftStore } from './createDraft';
+import type { Draft } from './draft';
+
+export function useDraftStore(): DraftStore {
+  return useSession().draft;
+}
+
+/** Redraws its component only when what it selects has changed. */
+export function useDraft<Part>(select: (draft: Draft) => Part): Part {
+  return useStore(useDraftStore().state, select);
+}
+
+export function useHasUnsentPhotos(): boolean {
+  return useStore(useDraftStore().uploads.state, ({ pending }) => pending.length > 0);
+}
