@@ -77,6 +77,7 @@ function failsWith(codes: RegExp): (error: unknown) => boolean {
     codes.test(error.code ?? '');
 }
 
+export const isDatabaseError = failsWith(/./);
 export const isUniqueViolation = failsWith(/^(23505|SQLITE_CONSTRAINT_(UNIQUE|PRIMARYKEY))$/);
 export const isForeignKeyViolation = failsWith(/^(23503|SQLITE_CONSTRAINT_FOREIGNKEY)$/);
 export const isDeadlock = failsWith(/^40P01$/);

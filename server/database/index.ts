@@ -1,5 +1,6 @@
 export {
   byDialect,
+  isDatabaseError,
   isDatabaseUnavailable,
   isDeadlock,
   isForeignKeyViolation,
@@ -8,8 +9,9 @@ export {
   jsonElements,
   namedLock,
 } from './dialect';
+export { claimInstallation } from './installation';
 export { migrate } from './migrate';
-export { openDatabase, type DatabaseLocation } from './open';
+export { openDatabase, ping, type DatabaseLocation } from './open';
 export { mapPage, readPage } from './paging';
 export { contains, startsWith } from './search';
 export type { Database, Row, Tables } from './tables';

@@ -16,7 +16,11 @@ import type {
   TimeZone,
 } from '#contract';
 
-type OptionalJson<Value extends object> = JSONColumnType<Value | null, string | null, string | null>;
+type OptionalJson<Value extends object> = JSONColumnType<
+  Value | null,
+  string | null,
+  string | null
+>;
 
 /** Holds all that a list shows, and copies of the catalogue and address that submitting freezes. */
 interface BookingsTable extends Price {

@@ -1,0 +1,102 @@
+import { foldText } from '#contract';
+
+import { contains, startsWith, type Database } from '../database';
+import type { Tx } from '../transact';
+import type { Condition } from './rows';
+
+interface Customer {
+  id: string;
+  name: string | null;
+  phone: string;
+}
+
+const shortestPhonePart = 4;
+const searchedWords = 4;
+
+/** Up to this many customers are looked up one by one. More than that fill a page quickly. */
+const fewCustomers = 100;
+
+function wordsOf(text: string): string[] {
+  const plain = foldText(text)
+    .normalize('NFD')
+    .replace(/[\p{M}'’`]/gu, '');
+  return plain.match(/[\p{L}\p{N}]+/gu) ?? [];
+}
+
+/** Makes a customer findable on the board, and gives the text that her bookings are matched by. */
+export async function indexCustomer({ db }: Tx, { id, name, phone }: Customer): Promise<string> {
+  const words = wordsOf(name ?? '');
+  const digits = phone.slice('+62'.length);
+  const endings = Array.from({ length: digits.length - shortestPhonePart + 1 }, (_, start) =>
+    digits.slice(start),
+  );
+  const searchText = ` ${[...words, digits].join(' ')}`;
+  await db
+    .insertInto('customerTerms')
+    .values([...words, ...endings].map((term) => ({ term, searchText, customerId: id })))
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+  return searchText;
+}
+
+export async function renameCustomer(tx: Tx, customer: Customer): Promise<void> {
+  const { numDeletedRows } = await tx.db
+    .deleteFrom('customerTerms')
+    .where('customerId', '=', customer.id)
+    .executeTakeFirstOrThrow();
+  if (numDeletedRows === 0n) return;
+  await tx.db
+    .updateTable('bookings')
+    .set({ customerName: customer.name, searchText: await indexCustomer(tx, customer) })
+    .where('customerId', '=', customer.id)
+    .execute();
+}
+
+/** What was typed, as the start of one term and as pieces that the search text must hold. */
+interface Sought {
+  term: string;
+  pieces: string[];
+}
+
+function readName(typed: string): Sought | null {
+  const words = wordsOf(typed).slice(0, searchedWords);
+  const [longest] = words.toSorted((a, b) => b.length - a.length);
+  return longest ? { term: longest, pieces: words.map((word) => ` ${word}`) } : null;
+}
+
+/** `6281…` may be the start of a number or a part of its middle, so both are tried. */
+function readPhoneParts(typed: string): Sought[] {
+  const digits = wordsOf(typed).join('');
+  return [...new Set([digits, digits.replace(/^(?:00)?(?:62)?0?/, '')])]
+    .filter((part) => part.length >= shortestPhonePart - 1)
+    .map((part) => ({ term: part, pieces: [part] }));
+}
+
+export interface Match {
+  where: Condition;
+  /** It has an index of its own. Otherwise it is common enough to check on each booking in turn. */
+  isIndexed: boolean;
+}
+
+/** The ways in which a booking's customer can match a name, or a phone or part of one. */
+export async function matchCustomers(db: Database, typed: string): Promise<Match[]> {
+  const sought = /\p{L}/u.test(typed) ? [readName(typed)] : readPhoneParts(typed);
+  const matches = await Promise.all(sought.map((each) => each && matchOne(db, each)));
+  return matches.filter((match) => match !== null);
+}
+
+async function matchOne(db: Database, { term, pieces }: Sought): Promise<Match | null> {
+  const holdsPieces = pieces.map((piece) => contains('searchText', piece));
+  const found = await db
+    .selectFrom('customerTerms')
+    .select('customerId')
+    .where((eb) => eb.and([startsWith('term', term), ...holdsPieces]))
+    .orderBy('term')
+    .limit(fewCustomers + 1)
+    .execute();
+
+  if (found.length === 0) return null;
+  if (found.length > fewCustomers) return { where: (eb) => eb.and(holdsPieces), isIndexed: false };
+  const ids = found.map(({ customerId }) => customerId);
+  return { where: (eb) => eb('customerId', 'in', ids), isIndexed: true };
+}

@@ -1,0 +1,66 @@
+import { expressionBuilder } from 'kysely';
+
+import type { BankAccount, BookingDetail, Role } from '#contract';
+
+import { readBankAccount } from '../catalogue';
+import { jsonArrayFrom, jsonElements, type Database, type Tables } from '../database';
+import type { Caller } from '../handlers';
+import { notFound } from '../refusal';
+import type { Services } from '../services';
+import { presentDetail } from './present';
+import { visibleTo, type BookingRow } from './rows';
+
+const booking = expressionBuilder<Tables, 'bookings'>();
+
+// Built once: only the booking's id differs from one request to the next.
+const related = [
+  jsonArrayFrom(
+    booking
+      .selectFrom('workers')
+      .select(['workers.id', 'name', 'workers.tradeId', 'phone'])
+      .where('workers.id', 'in', jsonElements('bookings.assignedWorkerIds'))
+      .orderBy('name'),
+  ).as('workers'),
+  jsonArrayFrom(
+    booking
+      .selectFrom('payments')
+      .select(['payments.id', 'bookingId', 'amountIdr', 'payments.receivedIdr', 'proofId'])
+      .select(['payments.status', 'reviewedBy', 'note', 'payments.createdAt'])
+      .whereRef('bookingId', '=', 'bookings.id')
+      .orderBy('payments.version'),
+  ).as('payments'),
+  jsonArrayFrom(
+    booking
+      .selectFrom('timelineEntries as entry')
+      .select(['action', 'entry.status', 'actorRole', 'staffName', 'note', 'at'])
+      .select(['entry.startDate', 'crewSize', 'amountIdr', 'entry.rating'])
+      .whereRef('bookingId', '=', 'bookings.id')
+      .orderBy('entry.version'),
+  ).as('timeline'),
+] as const;
+
+export async function readBooking(
+  services: Services,
+  user: Caller,
+  id: string,
+): Promise<BookingDetail> {
+  const row = await services.db
+    .selectFrom('bookings')
+    .selectAll()
+    .select(related)
+    .where('id', '=', id)
+    .where(visibleTo(user))
+    .executeTakeFirstOrThrow(notFound);
+  const bankAccount = await bankAccountFor(services.db, row, user.role);
+  return presentDetail(services, row, { role: user.role, bankAccount });
+}
+
+/** Read only where it matters: to confirm a booking, and to pay for one. */
+export async function bankAccountFor(
+  db: Database,
+  { status }: BookingRow,
+  role: Role,
+): Promise<BankAccount | null> {
+  const matters = status === 'confirmed' || (status === 'submitted' && role === 'operator');
+  return matters ? readBankAccount(db) : null;
+}

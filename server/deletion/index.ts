@@ -1,0 +1,21 @@
+import { eraseAccount } from '../accounts';
+import { leaveBookings, previewLeaving } from '../bookings';
+import { eraseConsultations } from '../consultations';
+import type { Handlers } from '../handlers';
+import type { Services } from '../services';
+import { transact } from '../transact';
+import { eraseUploadsOf } from '../uploads';
+
+export function deletionHandlers(services: Services): Handlers<'previewDeletion' | 'deleteMe'> {
+  return {
+    previewDeletion: ({ user }) => previewLeaving(services.db, user.id),
+
+    deleteMe: ({ user, body }) =>
+      transact(services, async (tx) => {
+        const pendingProofIds = await leaveBookings(tx, user, body?.refundAccount);
+        await eraseConsultations(tx, user.id);
+        await eraseUploadsOf(tx, user.id, pendingProofIds);
+        await eraseAccount(tx, user.id);
+      }),
+  };
+}
