@@ -1,5 +1,5 @@
 import type { Services } from './services';
-import { hour } from './time';
+import { hour, minute } from './time';
 
 /** Jobs by name. Each is safe to run again, and to be cut off at any point. */
 export type HousekeepingJobs = Record<string, (services: Services) => Promise<void>>;
@@ -27,4 +27,17 @@ async function claim({ db, clock }: Services, job: string): Promise<boolean> {
     .returning('job')
     .executeTakeFirst();
   return claimed !== undefined;
+}
+
+/** Looks for due jobs now and every few minutes. Stopping waits for the round in progress. */
+export function startHousekeeping(services: Services, jobs: HousekeepingJobs): () => Promise<void> {
+  let round = runDueJobs(services, jobs);
+  const timer = setInterval(() => {
+    round = round.then(() => runDueJobs(services, jobs));
+  }, 5 * minute);
+
+  return () => {
+    clearInterval(timer);
+    return round;
+  };
 }

@@ -4,7 +4,7 @@ import type { Language, LiveEvents, Role } from '#contract';
 
 import type { Database } from './database';
 
-/** The adapters that features work through. `startServer` builds them and hands them in. */
+/** The adapters that features work through. `openServices` builds them and hands them in. */
 export interface Services {
   db: Database;
   clock: Clock;
@@ -18,6 +18,8 @@ export interface Services {
   /** The same in every process, since it is kept in the database. */
   signingKey: string;
   allowances: Allowances;
+  /** The demo shows sign-in codes to whoever asks for them. */
+  isDemo: boolean;
 }
 
 export interface Clock {

@@ -10,16 +10,22 @@ export interface Tx extends Services {
   /** Goes out after the commit, and never after a rollback. */
   emit: Emit;
   /** Runs before the call is answered. A failure is logged, since the write itself stands. */
-  afterCommit(effect: () => unknown): void;
+  afterCommit(effect: Effect): void;
 }
+
+type Effect = (services: Services) => unknown;
 
 const attempts = 3;
 
-/** Runs `work` as one transaction. It runs again if PostgreSQL ends it to break a deadlock. */
+/**
+ * Runs `work` as one transaction, or as part of the one that it is given.
+ * It runs again if PostgreSQL ends it to break a deadlock.
+ */
 export async function transact<Result>(
-  services: Services,
+  services: Services | Tx,
   work: (tx: Tx) => Promise<Result>,
 ): Promise<Result> {
+  if ('afterCommit' in services) return work({ ...services, now: services.clock.now() });
   for (let attempt = 1; ; attempt++) {
     try {
       return await transactOnce(services, work);
@@ -33,7 +39,7 @@ async function transactOnce<Result>(
   services: Services,
   work: (tx: Tx) => Promise<Result>,
 ): Promise<Result> {
-  const effects: (() => unknown)[] = [];
+  const effects: Effect[] = [];
   const result = await services.db.transaction().execute((db) =>
     work({
       ...services,
@@ -46,7 +52,7 @@ async function transactOnce<Result>(
   await Promise.all(
     effects.map(async (effect) => {
       try {
-        await effect();
+        await effect(services);
       } catch (err) {
         services.log.error({ err }, 'A step after a commit failed');
       }

@@ -20,6 +20,11 @@ export function openDatabase(location: DatabaseLocation, log: Logger): Database 
   return new Kysely<Tables>({ dialect });
 }
 
+/** Resolves when the database answers. */
+export async function ping(db: Database): Promise<void> {
+  await db.selectFrom('installation').select('id').execute();
+}
+
 function openFile(path: string): SQLite.Database {
   mkdirSync(dirname(path), { recursive: true, mode: 0o700 });
   const file = new SQLite(path);

@@ -1,2 +1,6 @@
 export { attachUploads, detachUploads } from './attachments';
+export { eraseUploads, eraseUploadsOf, removeUnusedUploads } from './erasure';
 export { photoLink, uploadIdOf } from './links';
+export { storePhoto, uploadHandlers } from './photos';
+export { diskStore } from './stores/disk';
+export { s3Store } from './stores/s3';

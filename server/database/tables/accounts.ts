@@ -25,7 +25,7 @@ export interface AccountTables {
   /** A number's current code and its allowances. Signing in removes the row. */
   signInCodes: {
     phone: string;
-    codeHash: string | null;
+    codeHash: string;
     expiresAt: number;
     triesLeft: number;
     wrongTriesInARow: number;

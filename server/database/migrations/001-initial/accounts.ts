@@ -31,7 +31,7 @@ export async function createAccountTables(schema: SchemaModule): Promise<void> {
   await schema
     .createTable('signInCodes')
     .addColumn('phone', column.text, primaryKey)
-    .addColumn('codeHash', column.text)
+    .addColumn('codeHash', column.text, required)
     .addColumn('expiresAt', column.integer, required)
     .addColumn('triesLeft', column.integer, required)
     .addColumn('wrongTriesInARow', column.integer, required)

@@ -1,0 +1,16 @@
+import { build } from 'esbuild';
+
+await build({
+  entryPoints: {
+    renovasi: 'server/cli/main.ts',
+    priceListThread: 'server/catalogue/priceList/readerThread.ts',
+  },
+  outdir: 'dist/server',
+  outExtension: { '.js': '.mjs' },
+  bundle: true,
+  packages: 'external',
+  platform: 'node',
+  format: 'esm',
+  target: 'node20',
+  logLevel: 'warning',
+});

@@ -1,0 +1,10 @@
+export { createAuthenticator, type Authenticate } from './authenticator';
+export { removeOldCodes } from './codes';
+export { accountHandlers } from './handlers';
+export { dropPushToken, findPushTokens } from './pushTokens';
+export { consoleSender } from './senders/console';
+export { twilioSender } from './senders/twilio';
+export { whatsAppSender } from './senders/whatsApp';
+export { endIdleSessions } from './sessions';
+export { appointStaff } from './staff';
+export { createUser, eraseAccount, type AccountHooks } from './users';

@@ -1,0 +1,123 @@
+/** Turns settings into adapters. */
+import { join, resolve } from 'node:path';
+import { fileURLToPath } from 'node:url';
+
+import { consoleSender, twilioSender, whatsAppSender } from '../accounts';
+import { createLog } from '../log';
+import { googleFcm, type FcmOptions } from '../notifications';
+import type { ServiceOptions } from '../openServices';
+import type { ServerOptions } from '../server';
+import type { CodeSender, PhotoStore } from '../services';
+import { diskStore, s3Store } from '../uploads';
+import {
+  allowanceSettings,
+  fcmSettings,
+  isAnySet,
+  networkSettings,
+  providerSettings,
+  readSettings,
+  s3Settings,
+  serverSettings,
+  storageSettings,
+  twilioSettings,
+  whatsAppSettings,
+  type Environment,
+} from './settings';
+
+// This file and the bundle that it is built into are both two folders below the package.
+const installedWebDir = fileURLToPath(new URL('../../dist/web', import.meta.url));
+
+const sendsNothing: CodeSender = { send: () => Promise.resolve() };
+
+/** The demo listens on loopback and contacts no outside service, whatever the environment says. */
+export function demoOptions(environment: Environment): ServerOptions {
+  return {
+    ...serviceOptions(environment, true),
+    http: { ...httpOptions(environment), host: '127.0.0.1', trustedProxies: [] },
+  };
+}
+
+export function serveOptions(environment: Environment): ServerOptions {
+  const { HOST, TRUST_PROXY } = readSettings(networkSettings, environment);
+  return {
+    ...serviceOptions(environment, false),
+    http: { ...httpOptions(environment), host: HOST, trustedProxies: TRUST_PROXY },
+    codeSender: codeSender(environment),
+    fcm: isAnySet(fcmSettings, environment) ? fcm(environment) : undefined,
+  };
+}
+
+/** Enough to work on the data, with nothing that reaches a user. */
+export function serviceOptions(environment: Environment, isDemo: boolean): ServiceOptions {
+  const storage = readSettings(storageSettings, environment);
+  const allowances = readSettings(allowanceSettings, environment);
+  const { LOG_LEVEL } = readSettings(serverSettings, environment);
+  const dataDir = resolve(storage.DATA_DIR ?? join('data', isDemo ? 'demo' : 'live'));
+  const usesS3 = !isDemo && isAnySet(s3Settings, environment);
+
+  return {
+    isDemo,
+    clock: Date,
+    log: createLog(LOG_LEVEL ?? (isDemo ? 'warn' : 'info')),
+    database: storage.DATABASE_URL
+      ? { kind: 'postgres', url: storage.DATABASE_URL, poolSize: storage.DATABASE_POOL_SIZE }
+      : { kind: 'sqlite', file: join(dataDir, 'renovasi.sqlite') },
+    photoStore: usesS3 ? bucket(environment) : diskStore(join(dataDir, 'photos')),
+    codeSender: sendsNothing,
+    allowances: {
+      requestsPerMinutePerIp: allowances.REQUESTS_PER_MINUTE_PER_IP,
+      codesPerHourPerIp: allowances.CODES_PER_HOUR_PER_IP,
+      socketCallsPerMinutePerUser: allowances.SOCKET_CALLS_PER_MINUTE_PER_USER,
+      uploadsPerDayPerUser: allowances.UPLOADS_PER_DAY_PER_USER,
+    },
+  };
+}
+
+function httpOptions(
+  environment: Environment,
+): Pick<ServerOptions['http'], 'port' | 'webDir' | 'mapTileUrl'> {
+  const { PORT, WEB_DIR, MAP_TILE_URL } = readSettings(serverSettings, environment);
+  return { port: PORT, webDir: resolve(WEB_DIR ?? installedWebDir), mapTileUrl: MAP_TILE_URL };
+}
+
+function bucket(environment: Environment): PhotoStore {
+  const settings = readSettings(s3Settings, environment);
+  return s3Store({
+    url: settings.S3_BUCKET_URL,
+    region: settings.S3_REGION,
+    accessKeyId: settings.S3_ACCESS_KEY_ID,
+    secretAccessKey: settings.S3_SECRET_ACCESS_KEY,
+  });
+}
+
+function fcm(environment: Environment): FcmOptions {
+  const { FCM_PROJECT_ID, FCM_KEY_FILE } = readSettings(fcmSettings, environment);
+  return googleFcm(FCM_PROJECT_ID, FCM_KEY_FILE);
+}
+
+function codeSender(environment: Environment): CodeSender {
+  switch (readSettings(providerSettings, environment).OTP_PROVIDER) {
+    case 'console':
+      return consoleSender;
+    case 'whatsapp': {
+      const settings = readSettings(whatsAppSettings, environment);
+      const id = settings.WHATSAPP_LANGUAGE_ID;
+      return whatsAppSender({
+        apiUrl: settings.WHATSAPP_API_URL,
+        accessToken: settings.WHATSAPP_ACCESS_TOKEN,
+        phoneNumberId: settings.WHATSAPP_PHONE_NUMBER_ID,
+        template: settings.WHATSAPP_TEMPLATE,
+        templateLanguages: { id, en: settings.WHATSAPP_LANGUAGE_EN ?? id },
+      });
+    }
+    case 'twilio': {
+      const settings = readSettings(twilioSettings, environment);
+      return twilioSender({
+        apiUrl: settings.TWILIO_API_URL,
+        accountSid: settings.TWILIO_ACCOUNT_SID,
+        authToken: settings.TWILIO_AUTH_TOKEN,
+        from: settings.TWILIO_FROM,
+      });
+    }
+  }
+}

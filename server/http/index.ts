@@ -1,0 +1,2 @@
+export { createApp, type HttpSettings } from './app';
+export { statusHandlers } from './status';

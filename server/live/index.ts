@@ -1,0 +1,2 @@
+export { createHub, type SocketServer } from './hub';
+export { serveSockets } from './sockets';

@@ -1,0 +1,44 @@
+import { claimInstallation, migrate, openDatabase, type DatabaseLocation } from './database';
+import { createHub, type SocketServer } from './live';
+import { startPushSender, type FcmOptions } from './notifications';
+import type { Services } from './services';
+
+/** What a command or a test chooses. The rest of the services follow from it. */
+export interface ServiceOptions extends Pick<
+  Services,
+  'clock' | 'log' | 'photoStore' | 'codeSender' | 'allowances' | 'isDemo'
+> {
+  database: DatabaseLocation;
+  /** Left out, no pushes are sent. */
+  fcm?: FcmOptions;
+}
+
+export interface OpenServices {
+  services: Services;
+  io: SocketServer;
+  close(): Promise<void>;
+}
+
+/** Opens the database, brings it up to date and builds the services around it. */
+export async function openServices(options: ServiceOptions): Promise<OpenServices> {
+  const { database, fcm, ...chosen } = options;
+  const db = openDatabase(database, chosen.log);
+  try {
+    await migrate(db);
+    const { signingKey } = await claimInstallation(db, chosen.isDemo);
+    const { io, live, signals } = createHub();
+    const pushSender = fcm ? startPushSender(fcm, () => services) : null;
+    const services: Services = { ...chosen, db, live, signals, signingKey, pushSender };
+    return {
+      services,
+      io,
+      async close() {
+        await pushSender?.stop();
+        await db.destroy();
+      },
+    };
+  } catch (error) {
+    await db.destroy();
+    throw error;
+  }
+}

@@ -1,0 +1,33 @@
+import type { TestProject } from 'vitest/node';
+
+import { migrate, openDatabase } from '../database';
+import { createLog } from '../log';
+import { startPostgres } from './postgres';
+import { createStorage } from './storage';
+
+/** On PostgreSQL, makes the template that tests clone, in a throwaway cluster unless one is named. */
+export async function setup({ vite }: TestProject): Promise<() => Promise<void>> {
+  const needsCluster = vite.config.mode === 'postgres' && !process.env.TEST_DATABASE_URL;
+  const cluster = needsCluster ? await startPostgres(['fsync=off']) : undefined;
+  if (cluster) process.env.TEST_DATABASE_URL = cluster.url;
+
+  const template = await createStorage();
+  const teardown = async (): Promise<void> => {
+    await template.remove();
+    await cluster?.destroy();
+  };
+
+  if (template.database.kind === 'postgres') {
+    const db = openDatabase(template.database, createLog('error'));
+    const failure = await migrate(db).catch(
+      (error: unknown) => new Error('No template', { cause: error }),
+    );
+    await db.destroy();
+    if (failure) {
+      await teardown();
+      throw failure;
+    }
+    process.env.TEST_DATABASE_TEMPLATE = new URL(template.database.url).pathname.slice(1);
+  }
+  return teardown;
+}

@@ -1,0 +1,80 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Handlers } from '../handlers';
+import { notFound, rateLimited } from '../refusal';
+import type { Services } from '../services';
+import { day } from '../time';
+import { lock, transact } from '../transact';
+import { readFile, removeUpload, writeFiles } from './files';
+import { preparePhoto } from './images';
+import { photoLink, secondsLeft } from './links';
+
+export function uploadHandlers(services: Services): Handlers<'uploadPhoto' | 'getPhoto'> {
+  return {
+    uploadPhoto: async ({ user, file }) => ({
+      url: await storePhoto(services, user.id, file.bytes),
+    }),
+
+    async getPhoto({ params: { id }, query }) {
+      const maxAgeSeconds = secondsLeft(services, id, query);
+      if (maxAgeSeconds <= 0) throw notFound();
+      await services.db
+        .selectFrom('uploads')
+        .select('id')
+        .where('id', '=', id)
+        .where('status', '=', 'stored')
+        .executeTakeFirstOrThrow(notFound);
+
+      const bytes = await readFile(services, id, query.size);
+      if (!bytes) throw notFound();
+      return { bytes, maxAgeSeconds };
+    },
+  };
+}
+
+/** Checks, cleans and stores a photo, and gives its link. */
+export async function storePhoto(
+  services: Services,
+  userId: string,
+  bytes: Buffer,
+): Promise<string> {
+  const id = await reserveUpload(services, userId);
+  try {
+    await writeFiles(services, id, await preparePhoto(bytes));
+    await services.db
+      .updateTable('uploads')
+      .set({ status: 'stored' })
+      .where('id', '=', id)
+      .where('status', '=', 'writing')
+      .returning('id')
+      .executeTakeFirstOrThrow(notFound);
+  } catch (error) {
+    // The row opens nothing and cannot be attached. If the store is down, housekeeping removes it.
+    await removeUpload(services, id).catch(() => undefined);
+    throw error;
+  }
+  return photoLink(services, id);
+}
+
+function reserveUpload(services: Services, userId: string): Promise<string> {
+  return transact(services, async (tx) => {
+    await lock(tx, `uploads:${userId}`);
+    const oldestOfAFullDay = await tx.db
+      .selectFrom('uploads')
+      .select('createdAt')
+      .where('userId', '=', userId)
+      .where('createdAt', '>', tx.now - day)
+      .orderBy('createdAt', 'desc')
+      .limit(1)
+      .offset(tx.allowances.uploadsPerDayPerUser - 1)
+      .executeTakeFirst();
+    if (oldestOfAFullDay) throw rateLimited(oldestOfAFullDay.createdAt + day - tx.now);
+
+    const id = randomUUID();
+    await tx.db
+      .insertInto('uploads')
+      .values({ id, userId, status: 'writing', createdAt: tx.now })
+      .execute();
+    return id;
+  });
+}
