@@ -44,3 +44,8 @@ body {
   outline: none;
   box-shadow: none;
 }
+
+/* Text areas grow with their text, as they do on a phone. */
+textarea {
+  field-sizing: content;
+}

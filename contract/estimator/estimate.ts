@@ -29,16 +29,19 @@ export interface MaterialEstimate extends MaterialNeed {
   quantity: number;
 }
 
-export interface TradeEstimate {
-  /** Null when no catalogue trade is linked to the norms' trade. */
-  trade: Trade | null;
-  normTrades: NormTrade[];
+export interface WorkEstimate {
   /** The working of `personDays`, a line for each job. */
   labour: WorkingLine[];
   personDays: number;
   materials: MaterialEstimate[];
   /** Needed by the norms, but linked to nothing in the catalogue. */
   unmatched: MaterialNeed[];
+}
+
+export interface TradeEstimate extends WorkEstimate {
+  /** Null when no catalogue trade is linked to the norms' trade. */
+  trade: Trade | null;
+  normTrades: NormTrade[];
 }
 
 export interface EstimatorCatalogue {
@@ -61,12 +64,16 @@ export function estimateJobs(
   return Array.from(jobsByTrade, ([trade, tradeJobs]) => ({
     trade: typeof trade === 'string' ? null : trade,
     normTrades: [...new Set(tradeJobs.map((job) => workNorms[job.normId].trade))],
-    ...estimateLabour(tradeJobs),
-    ...estimateMaterials(tradeJobs, catalogue.materials),
+    ...estimateWork(tradeJobs, catalogue.materials),
   }));
 }
 
-function estimateLabour(jobs: MeasuredJob[]): Pick<TradeEstimate, 'labour' | 'personDays'> {
+/** What the jobs take when one crew does them all. */
+export function estimateWork(jobs: MeasuredJob[], catalogue: readonly Material[]): WorkEstimate {
+  return { ...estimateLabour(jobs), ...estimateMaterials(jobs, catalogue) };
+}
+
+function estimateLabour(jobs: MeasuredJob[]): Pick<WorkEstimate, 'labour' | 'personDays'> {
   const labour = jobs.map((job) =>
     workingLine(job, exactSum(labourLines.map((line) => workNorms[job.normId].labour[line]))),
   );
@@ -76,7 +83,7 @@ function estimateLabour(jobs: MeasuredJob[]): Pick<TradeEstimate, 'labour' | 'pe
 function estimateMaterials(
   jobs: MeasuredJob[],
   catalogue: readonly Material[],
-): Pick<TradeEstimate, 'materials' | 'unmatched'> {
+): Pick<WorkEstimate, 'materials' | 'unmatched'> {
   const materials: MaterialEstimate[] = [];
   const unmatched: MaterialNeed[] = [];
   for (const normMaterial of normMaterialIds) {

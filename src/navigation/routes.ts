@@ -8,7 +8,8 @@ export type TabRoutes = {
   Consult: undefined;
 
   Queue: undefined;
-  Mine: undefined;
+  /** At a desk, `id` is the chat that is open beside the list. */
+  Mine: { id?: string } | undefined;
 
   Board: undefined;
   Catalogue: undefined;

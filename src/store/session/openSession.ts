@@ -1,6 +1,7 @@
 import type { SignedIn } from '#contract';
 
 import { createApi, type Api } from '../api/client';
+import { createChatPhotos, type PhotosOf } from '../chat/chatPhotos';
 import { createChats } from '../chat/createChats';
 import { createDraft, type DraftStore } from '../draft/createDraft';
 import { createPlanDrafts, type PlanDrafts } from '../plans/createPlanDrafts';
@@ -22,6 +23,7 @@ export interface Session {
   profile: Profile;
   draft: DraftStore;
   chats: ReturnType<typeof createChats>;
+  chatPhotosOf: PhotosOf;
   /** Unsent text, by the chat or form that it was typed in. */
   typedTexts: StoredState<Record<string, string | undefined>>;
   plans: PlanDrafts;
@@ -85,6 +87,7 @@ export async function openSession(
     profile,
     draft,
     chats,
+    chatPhotosOf: createChatPhotos(api, chats.outbox),
     typedTexts,
     plans,
     close,

@@ -9,6 +9,7 @@ import { formatPhone, inLanguage } from './words';
 export interface Format {
   rupiah: (amountIdr: number) => string;
   quantity: (value: number) => string;
+  decimal: (value: number, places: number) => string;
   date: (date: CalendarDate) => string;
   shortDate: (date: CalendarDate) => string;
   dateRange: (first: CalendarDate, last: CalendarDate) => string;
@@ -26,6 +27,7 @@ export function createFormat(language: Language, t: Translate): Format {
   return {
     rupiah: (amountIdr) => formatRupiah(amountIdr, language),
     quantity: (value) => formatNumber(value, language),
+    decimal: (value, places) => formatNumber(value, language, places),
     date: (date) => dates.formatDate(date, language),
     shortDate: (date) => dates.formatShortDate(date, language),
     dateRange: (first, last) => dates.formatDateRange(first, last, language),

@@ -1,0 +1,46 @@
+import { useDeferredValue, useState, type ReactElement } from 'react';
+
+import type { MaterialLine } from '#contract';
+
+import { MaterialRow, offerOf } from '../../../components/booking/MaterialRow';
+import { Button, Dialog, EmptyState, PagedList, SearchField } from '../../../components/ui';
+import { useMaterials } from '../../../store/queries/catalogue';
+import { useT } from '../../../utils/i18n';
+
+interface Props {
+  lines: readonly MaterialLine[];
+  onChange: (line: MaterialLine) => void;
+  onDismiss: () => void;
+}
+
+export function MaterialPicker({ lines, onChange, onDismiss }: Props): ReactElement {
+  const t = useT();
+  const [search, setSearch] = useState('');
+  const materials = useMaterials({ q: useDeferredValue(search.trim()) || undefined });
+  return (
+    <Dialog
+      visible
+      flush
+      scroll={false}
+      title={t('plan.materials.add')}
+      onDismiss={onDismiss}
+      header={
+        <SearchField label={t('plan.materials.search')} value={search} onChangeText={setSearch} />
+      }
+      footer={<Button label={t('common.done')} onPress={onDismiss} />}
+    >
+      <PagedList
+        divided
+        query={materials}
+        renderItem={({ item }) => (
+          <MaterialRow
+            material={offerOf(item)}
+            quantity={lines.find(({ materialId }) => materialId === item.id)?.quantity ?? 0}
+            onChange={onChange}
+          />
+        )}
+        empty={<EmptyState icon="magnify" tone="neutral" title={t('common.noMatches')} />}
+      />
+    </Dialog>
+  );
+}

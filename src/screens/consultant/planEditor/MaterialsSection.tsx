@@ -1,0 +1,113 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { limits, type MaterialLine, type UnavailableItems } from '#contract';
+
+import { MaterialRow } from '../../../components/booking/MaterialRow';
+import { spacing } from '../../../components/theme';
+import { Button, Card, Notice, Section } from '../../../components/ui';
+import { hasCode } from '../../../store/api/ApiError';
+import { withMaterial } from '../../../store/plans/planDraft';
+import type { PlanLine } from '../../../store/plans/planFigures';
+import { useFormat } from '../../../utils/format';
+import { useT } from '../../../utils/i18n';
+import { BackToEstimate } from './BackToEstimate';
+import { MaterialPicker } from './MaterialPicker';
+import type { SectionProps } from './sectionProps';
+import { needInWords } from './words';
+
+interface Props extends SectionProps {
+  sendError: unknown;
+}
+
+export function MaterialsSection({ figures, edit, onValidChange, sendError }: Props): ReactElement {
+  const t = useT();
+  const format = useFormat();
+  const [isPicking, setIsPicking] = useState(false);
+  const { lines, estimate } = figures;
+  const withdrawn = hasCode(sendError, 'ITEM_UNAVAILABLE')
+    ? (sendError.details as UnavailableItems).items
+    : [];
+
+  function setLine(line: MaterialLine): void {
+    edit((draft) => ({ materials: withMaterial(draft, line) }));
+  }
+
+  function followEstimate(id: string): void {
+    edit((draft) => ({ materials: draft.materials.filter(({ materialId }) => materialId !== id) }));
+  }
+
+  function problemOf({ materialId, quantity, unit }: PlanLine): string | undefined {
+    if (withdrawn.some(({ id }) => id === materialId)) return t('plan.materials.withdrawn');
+    if (!figures.excesses.some((one) => 'materialId' in one && one.materialId === materialId)) {
+      return undefined;
+    }
+    return t('plan.excess.quantity', {
+      quantity: `${format.quantity(quantity)} ${unit}`,
+      limit: format.quantity(limits.quantity),
+    });
+  }
+
+  return (
+    <Section title={t('plan.materials.title')}>
+      {lines.length > 0 && (
+        <Card list>
+          {lines.map((line) => {
+            const { estimated, quantity, ...material } = line;
+            const problem = problemOf(line);
+            return (
+              <View key={material.materialId}>
+                <MaterialRow
+                  material={material}
+                  quantity={quantity}
+                  onChange={(next) =>
+                    next.quantity === estimated ? followEstimate(next.materialId) : setLine(next)
+                  }
+                  onValidChange={onValidChange}
+                />
+                {estimated !== undefined && estimated !== quantity && (
+                  <View style={styles.byHand}>
+                    <BackToEstimate
+                      label={format.name(material)}
+                      estimate={`${format.quantity(estimated)} ${material.unit}`}
+                      onPress={() => followEstimate(material.materialId)}
+                    />
+                  </View>
+                )}
+                {problem !== undefined && (
+                  <View style={styles.problem}>
+                    <Notice tone="warning" message={problem} />
+                  </View>
+                )}
+              </View>
+            );
+          })}
+        </Card>
+      )}
+      {estimate.unmatched.length > 0 && (
+        <Notice
+          tone="warning"
+          title={t('plan.materials.unmatchedTitle')}
+          message={[
+            ...estimate.unmatched.map((need) => needInWords(need, t, format)),
+            t('plan.materials.unmatchedAdvice'),
+          ].join('\n')}
+        />
+      )}
+      <Button
+        variant="outlined"
+        icon="plus"
+        label={t('plan.materials.add')}
+        onPress={() => setIsPicking(true)}
+      />
+      {isPicking && (
+        <MaterialPicker lines={lines} onChange={setLine} onDismiss={() => setIsPicking(false)} />
+      )}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  byHand: { marginTop: -spacing.sm, paddingLeft: spacing.lg, paddingRight: spacing.xs },
+  problem: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+});

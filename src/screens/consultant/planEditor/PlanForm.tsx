@@ -1,0 +1,125 @@
+import { useState, type ReactElement } from 'react';
+
+import { limits, planInput, type EstimatorCatalogue } from '#contract';
+
+import { PriceLines } from '../../../components/booking/PriceLines';
+import { ActionBar, Card, Notice, Screen, Section, TextField } from '../../../components/ui';
+import type { PlanDraft } from '../../../store/plans/planDraft';
+import { figuresOf } from '../../../store/plans/planFigures';
+import { usePlanEdits, useSendPlan } from '../../../store/plans/usePlans';
+import { useFormat } from '../../../utils/format';
+import { useIssueText, useT } from '../../../utils/i18n';
+import { CrewSection } from './CrewSection';
+import { DiscardButton } from './DiscardButton';
+import { DraftTabs } from './DraftTabs';
+import { JobsSection } from './JobsSection';
+import { MaterialsSection } from './MaterialsSection';
+import type { SectionProps } from './sectionProps';
+import { jobsInWords } from './words';
+import { WorkingSection } from './WorkingSection';
+
+interface Props {
+  consultationId: string;
+  draft: PlanDraft;
+  drafts: readonly PlanDraft[];
+  catalogue: EstimatorCatalogue;
+  onLeave?: () => void;
+}
+
+export function PlanForm({
+  consultationId,
+  draft,
+  drafts,
+  catalogue,
+  onLeave,
+}: Props): ReactElement {
+  const t = useT();
+  const format = useFormat();
+  const issueText = useIssueText();
+  const edits = usePlanEdits(consultationId);
+  const sending = useSendPlan(consultationId);
+  const [refusedFields, setRefusedFields] = useState(0);
+
+  const figures = figuresOf(draft, catalogue);
+  const { trade, days, materials, price } = figures;
+  const { workerCount } = draft;
+  const notes = draft.notes ?? jobsInWords(figures.estimate, t, format);
+  const notesIssue = planInput.shape.notes.safeParse(notes).error?.issues[0]?.message;
+  const section: SectionProps = {
+    draft,
+    figures,
+    edit: (change) => edits.edit(draft.key, change),
+    onValidChange: (valid) => setRefusedFields((count) => count + (valid ? -1 : 1)),
+  };
+
+  function obstacle(): string | undefined {
+    if (!trade) return t(draft.jobs.length > 0 ? 'plan.needs.trade' : 'plan.needs.start');
+    if (figures.hasUnmeasuredJob) return t('plan.needs.measurements');
+    if (figures.excesses.length > 0) return t('plan.needs.smaller');
+    if (materials.length > limits.materialLines) {
+      return t('plan.needs.fewerLines', { limit: limits.materialLines });
+    }
+    return refusedFields > 0 || notesIssue ? t('plan.needs.corrections') : undefined;
+  }
+
+  function send(): void {
+    if (!trade) return;
+    const lines = materials.map(({ materialId, quantity }) => ({ materialId, quantity }));
+    const content = { tradeId: trade.id, workerCount, days, materials: lines, notes };
+    // The form of a sent draft is gone before any callback given to `mutate` could run.
+    sending.mutateAsync({ draft, content }).then(
+      () => drafts.length === 1 && onLeave?.(),
+      () => undefined,
+    );
+  }
+
+  return (
+    <Screen
+      testID="plan-editor"
+      title={t('plan.title')}
+      onBack={onLeave}
+      actions={drafts.length > 0 && <DiscardButton onDiscard={() => edits.discard(draft.key)} />}
+      header={
+        drafts.length > 1 && (
+          <DraftTabs drafts={drafts} shown={draft} trades={catalogue.trades} onShow={edits.show} />
+        )
+      }
+      footer={
+        <ActionBar
+          needsConnection
+          label={t(draft.replacesId ? 'plan.sendRevision' : 'plan.send')}
+          total={{ label: t('plan.total'), value: format.rupiah(price.totalIdr) }}
+          disabledReason={obstacle()}
+          loading={sending.isPending}
+          error={sending.error}
+          onPress={send}
+        />
+      }
+    >
+      {draft.replacesId !== null && <Notice icon="pencil-outline" message={t('plan.revising')} />}
+      <JobsSection {...section} onAdd={(normIds) => edits.addJobs(normIds, catalogue.trades)} />
+      <CrewSection {...section} trades={catalogue.trades} />
+      <MaterialsSection {...section} sendError={sending.error} />
+      <WorkingSection estimate={figures.estimate} />
+      <TextField
+        multiline
+        optional
+        label={t('plan.notes')}
+        value={notes}
+        error={issueText(notesIssue)}
+        onChangeText={(typed) => section.edit(() => ({ notes: typed }))}
+      />
+      {trade && (
+        <Section title={t('plan.preview')}>
+          <Card>
+            <PriceLines
+              job={{ trade, workerCount, days, materials, ...price }}
+              totalIdr={price.totalIdr}
+              totalLabel={t('plan.total')}
+            />
+          </Card>
+        </Section>
+      )}
+    </Screen>
+  );
+}

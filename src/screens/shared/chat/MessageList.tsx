@@ -1,0 +1,158 @@
+import { useIsFocused } from '@react-navigation/native';
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View, type NativeScrollEvent } from 'react-native';
+
+import { spacing } from '../../../components/theme';
+import {
+  EmptyState,
+  ErrorNotice,
+  ErrorState,
+  IconButton,
+  Skeleton,
+  Spinner,
+  Stack,
+} from '../../../components/ui';
+import type { ChatRow } from '../../../store/chat/rows';
+import { useChat } from '../../../store/chat/useChat';
+import { useIsOffline, useUser } from '../../../store/session/useSession';
+import { localDay } from '../../../utils/format';
+import { useT } from '../../../utils/i18n';
+import { MessageRow, type PlanAction } from './MessageRow';
+
+const anchoredToLatest = {
+  startRenderingFromBottom: true,
+  autoscrollToBottomThreshold: 0.2,
+  animateAutoScrollToBottom: false,
+};
+
+interface Props {
+  consultationId: string;
+  PlanAction: PlanAction;
+}
+
+function MessageListView({ consultationId, PlanAction }: Props): ReactElement {
+  const t = useT();
+  const chat = useChat(consultationId, useIsFocused());
+  const isOffline = useIsOffline();
+  const list = useRef<FlashListRef<ChatRow>>(null);
+  const [isFarBack, setIsFarBack] = useState(false);
+  const { rows } = chat;
+
+  // Whoever writes while reading further up is brought down to what they wrote.
+  const last = rows[rows.length - 1];
+  const ownLastKey = last?.isMine ? last.key : undefined;
+  useEffect(() => {
+    if (ownLastKey) void list.current?.scrollToEnd({ animated: false });
+  }, [ownLastKey]);
+
+  if (rows.length === 0) {
+    if (chat.error && !isOffline) {
+      return <ErrorState error={chat.error} onRetry={() => void chat.refresh()} />;
+    }
+    return chat.isLoading && !isOffline ? (
+      <Stack padding="lg">
+        <Skeleton />
+      </Stack>
+    ) : (
+      <NoMessages isUnknown={isOffline} />
+    );
+  }
+
+  function renderRow({ item, index }: ListRenderItemInfo<ChatRow>): ReactElement {
+    const before = rows[index - 1];
+    const startsDay = !before || localDay(before.sentAt) !== localDay(item.sentAt);
+    const startsRun = startsDay || before.isMine !== item.isMine;
+    return (
+      <MessageRow
+        consultationId={consultationId}
+        row={item}
+        startsDay={startsDay}
+        startsRun={startsRun}
+        PlanAction={PlanAction}
+      />
+    );
+  }
+
+  return (
+    <>
+      <FlashList
+        ref={list}
+        testID="messages"
+        role="log"
+        aria-label={t('chat.messages')}
+        tabIndex={0}
+        data={rows}
+        keyExtractor={keyOf}
+        getItemType={kindOf}
+        renderItem={renderRow}
+        maintainVisibleContentPosition={anchoredToLatest}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+        onStartReached={() => void chat.loadOlder()}
+        onStartReachedThreshold={1}
+        onScroll={({ nativeEvent }) => setIsFarBack(isScreenAway(nativeEvent))}
+        ListHeaderComponent={
+          chat.hasOlder ? (
+            <Stack padding="lg">
+              {chat.olderError ? (
+                <ErrorNotice error={chat.olderError} onRetry={() => void chat.loadOlder()} />
+              ) : (
+                <Spinner />
+              )}
+            </Stack>
+          ) : null
+        }
+      />
+      {isFarBack && (
+        <View style={styles.toLatest}>
+          <IconButton
+            filled
+            tone="neutral"
+            icon="chevron-double-down"
+            label={t('chat.toLatest')}
+            onPress={() => void list.current?.scrollToEnd({ animated: false })}
+          />
+        </View>
+      )}
+    </>
+  );
+}
+
+export const MessageList = memo(MessageListView);
+
+function NoMessages({ isUnknown }: { isUnknown: boolean }): ReactElement {
+  const t = useT();
+  const isCustomer = useUser().role === 'customer';
+  const prompt = isCustomer ? 'chat.empty.customer' : 'chat.empty.consultant';
+  return (
+    <EmptyState
+      icon="message-text-outline"
+      tone="trust"
+      title={t(isUnknown ? 'chat.empty.offlineTitle' : 'chat.noMessages')}
+      message={t(isUnknown ? 'chat.empty.offline' : prompt)}
+    />
+  );
+}
+
+function keyOf(row: ChatRow): string {
+  return row.key;
+}
+
+function kindOf({ plan, photoUrl }: ChatRow): string {
+  if (plan) return 'plan';
+  return photoUrl ? 'photo' : 'text';
+}
+
+function isScreenAway({
+  contentSize,
+  contentOffset,
+  layoutMeasurement,
+}: NativeScrollEvent): boolean {
+  return contentSize.height - contentOffset.y > 2 * layoutMeasurement.height;
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: spacing.md },
+  toLatest: { position: 'absolute', right: spacing.sm, bottom: spacing.md },
+});
