@@ -1,4 +1,4 @@
 export { catalogueHandlers } from './handlers';
-export { findServedCity, quoteJob, type Quote } from './lookups';
+export { findServedCity, quoteJob } from './lookups';
 export { matchesSearch } from './search';
 export { readBankAccount } from './settings';

@@ -16,7 +16,7 @@ import { keyOf } from './keys';
 import { cities } from './kinds';
 
 /** A job at today's catalogue, with a copy of every name and price that went into it. */
-export interface Quote {
+interface Quote {
   trade: PricedTrade;
   materials: MaterialLine[];
   premiumPackage: PackageTerms | null;

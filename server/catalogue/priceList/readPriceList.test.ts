@@ -179,10 +179,15 @@ it('counts the lines of cells that span several, whatever the line ends', async 
 });
 
 it('reports a price that an unquoted comma cut in two', async () => {
-  const result = await read('Nama,Satuan,Harga,Catatan\nSemen,sak,65,000,\nBata,buah,"1,800",');
+  const result = await read(
+    'Nama,Satuan,Harga,Catatan\nSemen,sak,65,000,\nBata,buah,"1,800",\nKaso,batang,45,000',
+  );
   expect(result).toMatchObject({
     rows: [['Bata', 'buah', 1_800]],
-    problems: [[2, 'TOO_MANY_CELLS']],
+    problems: [
+      [2, 'TOO_MANY_CELLS'],
+      [4, 'TOO_MANY_CELLS'],
+    ],
   });
 });
 

@@ -71,8 +71,9 @@ function isHeading(row: SheetRow, { unitColumn, priceColumn }: Columns): boolean
 
 /** Unquoted in a comma-separated file, `65,000` becomes two cells and would be read as 65. */
 function isShifted(row: SheetRow, width: number, priceColumn: number): boolean {
-  if (row.cells.length <= width) return false;
-  return row.cells.slice(width).some(Boolean) || /^\d{3}/.test(textAt(row, priceColumn + 1));
+  const next = textAt(row, priceColumn + 1);
+  if (row.cells.length <= width) return next === '000';
+  return row.cells.slice(width).some(Boolean) || /^\d{3}/.test(next);
 }
 
 function problemWith(name: string, unit: string): PriceListProblem | null {
