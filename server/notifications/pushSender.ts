@@ -34,6 +34,7 @@ export function startPushSender(fcm: FcmOptions, services: () => Services): Runn
   }
 
   const poll = setInterval(() => void sendDue(), pollMs).unref();
+  void sendDue();
   return {
     sendDue,
     async stop() {

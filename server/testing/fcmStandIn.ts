@@ -1,11 +1,11 @@
 import { once } from 'node:events';
 import { createServer, type IncomingMessage } from 'node:http';
-import type { AddressInfo } from 'node:net';
 import { json } from 'node:stream/consumers';
 
 import * as z from 'zod';
 
 import type { FcmOptions } from '../notifications';
+import { listenOnLoopback } from './ports';
 
 const projectId = 'renovasi-test';
 const accessToken = 'stand-in-access-token';
@@ -101,8 +101,7 @@ export async function startFcmStandIn(): Promise<FcmStandIn> {
       response.writeHead(status, { 'content-type': 'application/json' }).end(JSON.stringify(body));
     });
   });
-  await once(server.listen(0, '127.0.0.1'), 'listening');
-  const { port } = server.address() as AddressInfo;
+  const port = await listenOnLoopback(server);
 
   return {
     options: {

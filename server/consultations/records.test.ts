@@ -1,0 +1,41 @@
+import { afterAll, expect, it } from 'vitest';
+
+import { startTestServer } from '../testing';
+import { claimedChat, samplePlan, say } from '../testing/chats';
+
+const server = await startTestServer();
+afterAll(() => server.close());
+
+it("erases a deleted customer's chat, its photos and the consultant's notifications", async () => {
+  const [{ id, customer, consultant }, other] = [
+    await claimedChat(server),
+    await claimedChat(server),
+  ];
+  await say(await other.customer.connect(), other.id, 'I am staying');
+  const photoUrls = [];
+  for (const party of [customer, consultant]) {
+    const photoUrl = await party.uploadPhoto();
+    await say(await party.connect(), id, { text: 'Look', photoUrl });
+    photoUrls.push(photoUrl);
+  }
+  const body = await samplePlan(await server.signIn('operator'), id);
+  await consultant.call('createPlan', { body });
+
+  await customer.call('deleteMe', {});
+
+  expect((await consultant.call('listConsultations', {})).items).toEqual([]);
+  expect((await consultant.call('listNotifications', {})).items).toEqual([]);
+  for (const url of photoUrls) expect((await fetch(server.url + url)).status).toBe(404);
+  const { db } = server.services;
+  expect(await db.selectFrom('plans').select('id').execute()).toEqual([]);
+  expect(await db.selectFrom('messages').select('text').execute()).toEqual([
+    { text: 'I am staying' },
+  ]);
+});
+
+it('does not turn a customer with a consultation into staff', async () => {
+  const { customer } = await claimedChat(server);
+  const operator = await server.signIn('operator');
+  const body = { phone: customer.user.phone, name: 'Sari', role: 'consultant' } as const;
+  expect(await operator.refusal('addStaff', { body })).toMatchObject({ code: 'PHONE_IN_USE' });
+});
