@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { limits, type InputOf, type Message, type Page } from '#contract';
 
+import { hasCode } from '../api/ApiError';
 import { coalesce } from './coalesce';
 import type { ChatApi, ChatSocket, ChatTiming } from './dependencies';
 import { cachedMessages, type HistoryCache } from './historyCache';
@@ -50,10 +51,6 @@ interface HistoryDependencies {
   cache: HistoryCache;
   timing: ChatTiming;
   onMessages(messages: MessageList): void;
-}
-
-function isOutOfReach(error: unknown): boolean {
-  return error instanceof Object && 'code' in error && error.code === 'NOT_FOUND';
 }
 
 export function createHistory(
@@ -146,7 +143,7 @@ export function createHistory(
       failures = 0;
       store.setState({ isSynced: true, error: null });
     } catch (error) {
-      if (isOutOfReach(error)) hold([]);
+      if (hasCode(error, 'NOT_FOUND')) hold([]);
       else if (viewers > 0) retry = setTimeout(() => void sync(), timing.retryDelayMs(++failures));
       store.setState({ error });
     }
@@ -174,7 +171,7 @@ export function createHistory(
       await api.markChatRead({ params: { id }, body: { seq } });
       readSeq = seq;
     } catch {
-      // The chat stays unread until the next sync or message marks it again.
+      // The chat stays unread until it is opened again or another message comes.
     }
   });
 
@@ -198,8 +195,9 @@ export function createHistory(
     },
 
     receive(message) {
+      const skipsSome = message.seq > completeThrough(held()) + 1;
       absorb([message]);
-      if (hasGap(held())) void sync();
+      if (skipsSome) void sync();
     },
 
     dispose() {
