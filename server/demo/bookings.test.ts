@@ -1,0 +1,38 @@
+import { expect, it } from 'vitest';
+
+import { serverForTest } from '../testing';
+import { seedDemo } from '.';
+import { demoPeople } from './accounts';
+
+it.each([
+  ['just after', '2027-03-01T17:01:00Z'],
+  ['just before', '2027-03-02T16:59:00Z'],
+])('fills every status and every task of the board when seeded %s midnight', async (_, now) => {
+  const server = await serverForTest({ now });
+  await seedDemo(server.services);
+  const customer = await server.signIn('customer', demoPeople.customer);
+  const operator = await server.signIn('operator', demoPeople.operator);
+
+  const { items } = await customer.call('listBookings');
+  expect(items.map(({ status, nextStep }) => `${status} ${nextStep}`)).toEqual([
+    'submitted awaitConfirmation',
+    'confirmed pay',
+    'confirmed payAgain',
+    'paid awaitStart',
+    'in_progress complete',
+    'completed rate',
+    'cancelled none',
+    'completed none',
+  ]);
+  expect(items[3]).toMatchObject({ startDate: '2027-03-02', task: 'startsToday' });
+
+  const { tasks } = await operator.call('countBookings');
+  expect(Object.entries(tasks).filter(([, count]) => count === 0)).toEqual([]);
+
+  for (const { id, updatedAt } of (await operator.call('listBookings', { query: { limit: 200 } }))
+    .items) {
+    expect(Date.parse(updatedAt)).toBeLessThan(Date.parse(now));
+    const crew = await operator.call('listCrewOptions', { params: { id } });
+    expect(crew.items.filter(({ busyWith }) => busyWith.length === 0).length).toBeGreaterThan(3);
+  }
+});

@@ -1,0 +1,176 @@
+import type {
+  BookingCommand,
+  BookingDetail,
+  BookingInput,
+  BookingStatus,
+  PaymentDecision,
+} from '#contract';
+
+import { serverForTest, type SignedInClient, type TestServer } from '.';
+
+/** Tests begin on the morning of 1 March 2027, and their jobs run from the 10th to the 12th. */
+export const openingTime = '2027-03-01T03:00:00Z';
+export const refundAccount = { bank: 'BRI', holder: 'Siti Rahayu', number: '001122334455' };
+
+export type Firm = Awaited<ReturnType<typeof openFirm>>;
+type Ref = { id: string };
+
+/** A firm that is ready for orders, with shortcuts through the booking process. All is over HTTP. */
+export async function openFirm(given?: TestServer) {
+  const server = given ?? (await serverForTest({ now: openingTime }));
+  const operator = await server.signIn('operator', { name: 'Olivia', language: 'en' });
+  const bankAccount = { bank: 'BCA', holder: 'PT Renovasi', number: '1234567890' };
+  await operator.call('updateSettings', { body: { bankAccount } });
+  for (const [name, timeZone] of [
+    ['Jakarta', 'Asia/Jakarta'],
+    ['Makassar', 'Asia/Makassar'],
+  ] as const) {
+    await operator.call('createCity', { body: { name, timeZone, lat: -6, lng: 107 } });
+  }
+  const trade = await operator.call('createTrade', {
+    body: { name: 'Tukang Batu', nameEn: 'Mason', dayRateIdr: 150_000 },
+  });
+  const cement = await operator.call('createMaterial', {
+    body: { name: 'Semen', unit: 'sak', priceIdr: 65_000 },
+  });
+
+  let hired = 0;
+  function hire(details: { name?: string; tradeId?: string; city?: string } = {}) {
+    const serial = String(++hired).padStart(4, '0');
+    const worker = { name: `Tukang ${serial}`, phone: `+6285577${serial}`, city: 'Jakarta' };
+    return operator.call('createWorker', { body: { ...worker, tradeId: trade.id, ...details } });
+  }
+
+  function addAddress(client: SignedInClient, city: string) {
+    const body = { label: 'Rumah', line: 'Jl. Melati 1', city, lat: -6.2, lng: 106.8 };
+    return client.call('createAddress', { body });
+  }
+
+  async function addCustomer({ city = 'Jakarta', ...person }: NewCustomer = {}) {
+    const client = await server.signIn('customer', {
+      name: 'Siti Rahayu',
+      language: 'en',
+      ...person,
+    });
+    const address = await addAddress(client, city);
+    const input: BookingInput = {
+      tradeId: trade.id,
+      workerCount: 2,
+      days: 3,
+      startDate: '2027-03-10',
+      description: 'Dinding retak',
+      addressId: address.id,
+      materials: [{ materialId: cement.id, quantity: 10 }],
+    };
+    const act = actingAs(client);
+
+    const draft = (changes: Partial<BookingInput> = {}) =>
+      client.call('createBooking', { body: { ...input, ...changes } });
+    const submit = (booking: BookingDetail) =>
+      act(booking, { action: 'submit', expectedTotalIdr: booking.totalIdr });
+    const sendProof = async ({ id }: Ref) =>
+      client.call('addPayment', { params: { id }, body: { proofUrl: await client.uploadPhoto() } });
+
+    /** A booking brought to this status, with a newly hired worker. Starting one moves the clock. */
+    async function book(status: BookingStatus, changes: Partial<BookingInput> = {}) {
+      let booking = await draft(changes);
+      while (booking.status !== status) booking = await advance(booking, status);
+      return booking;
+    }
+
+    async function advance(booking: BookingDetail, goal: BookingStatus): Promise<BookingDetail> {
+      if (booking.status === 'draft') return submit(booking);
+      if (goal === 'cancelled') return act(booking, { action: 'cancel' });
+      if (booking.status === 'submitted') {
+        await staff.act(booking, { action: 'assignWorkers', workerIds: [(await hire()).id] });
+        return staff.act(booking, { action: 'confirm' });
+      }
+      if (booking.status === 'confirmed') {
+        await staff.review(await sendProof(booking), { status: 'verified' });
+        return staff.read(booking);
+      }
+      if (booking.status === 'in_progress') return act(booking, { action: 'complete' });
+      await travelTo(`${booking.startDate}T03:00:00Z`);
+      return staff.act(booking, { action: 'start' });
+    }
+
+    return Object.assign(client, viewsOf(client), {
+      address,
+      input,
+      act,
+      draft,
+      submit,
+      sendProof,
+      book,
+    });
+  }
+
+  /** In strides, so that the operator's session never goes a week unused. */
+  async function travelTo(instant: string) {
+    const stride = 5 * 24 * 3_600_000;
+    while (Date.parse(instant) - server.services.clock.now() > stride) {
+      server.clock.advance(stride);
+      await operator.call('getMe', {});
+    }
+    server.clock.set(instant);
+    await operator.call('getMe', {});
+  }
+
+  const staff = Object.assign(operator, viewsOf(operator), {
+    act: actingAs(operator),
+    review: (payment: Ref & { bookingId: string }, body: PaymentDecision) =>
+      operator.call('decidePayment', { params: paramsOf(payment), body }),
+  });
+  const customer = await addCustomer();
+  return {
+    server,
+    operator: staff,
+    customer,
+    trade,
+    cement,
+    bankAccount,
+    hire,
+    addCustomer,
+    travelTo,
+  };
+}
+
+interface NewCustomer {
+  name?: string;
+  phone?: string;
+  city?: string;
+  language?: 'id' | 'en';
+}
+
+export function paramsOf(payment: Ref & { bookingId: string }) {
+  return { id: payment.bookingId, paymentId: payment.id };
+}
+
+function actingAs(client: SignedInClient) {
+  return ({ id }: Ref, body: BookingCommand) =>
+    client.call('actOnBooking', { params: { id }, body });
+}
+
+function viewsOf(client: SignedInClient) {
+  return {
+    read: ({ id }: Ref) => client.call('getBooking', { params: { id } }),
+    refused: ({ id }: Ref, body: BookingCommand) =>
+      client.refusal('actOnBooking', { params: { id }, body }),
+    /** The outcome in one word: the refusal's code, or `ok`. */
+    tries: ({ id }: Ref, body: BookingCommand) =>
+      client.attempt('actOnBooking', { params: { id }, body }).then(outcomeOf),
+    async notices({ id }: Ref) {
+      const { items } = await client.call('listNotifications', { query: { limit: 200 } });
+      return items.filter(({ bookingId }) => bookingId === id).reverse();
+    },
+  };
+}
+
+export function outcomeOf({ status, body }: { status: number; body: unknown }): string {
+  return status < 300 ? 'ok' : String(Reflect.get(Object(body), 'code'));
+}
+
+/** Makes twenty calls at once. */
+export function race<Result>(call: (index: number) => Promise<Result>): Promise<Result[]> {
+  return Promise.all(Array.from({ length: 20 }, (_, index) => call(index)));
+}
