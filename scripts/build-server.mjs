@@ -5,7 +5,7 @@ await build({
     renovasi: 'server/cli/main.ts',
     priceListThread: 'server/catalogue/priceList/readerThread.ts',
   },
-  outdir: 'dist/server',
+  outdir: `${process.env.BUILD_DIR ?? 'dist'}/server`,
   outExtension: { '.js': '.mjs' },
   bundle: true,
   packages: 'external',

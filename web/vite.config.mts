@@ -26,7 +26,7 @@ export default defineConfig(({ mode }) => ({
   resolve: { alias: { 'react-native': 'react-native-web' }, extensions },
   optimizeDeps: { rolldownOptions: { resolve: { extensions }, moduleTypes: { '.ttf': 'empty' } } },
   build: {
-    outDir: fromProject('dist/web'),
+    outDir: fromProject(`${process.env.BUILD_DIR ?? 'dist'}/web`),
     emptyOutDir: true,
     reportCompressedSize: false,
     // The budget that counts is the compressed size of the first screen.

@@ -1,0 +1,75 @@
+import { expect, type Browser, type BrowserContextOptions, type Page } from '@playwright/test';
+
+export const phoneSize = { width: 360, height: 740 };
+export const deskSize = { width: 1280, height: 800 };
+
+const blankTile =
+  '<svg xmlns="http://www.w3.org/2000/svg" width="256" height="256" style="background:#e8e4dc"/>';
+
+// Chromium itself logs every refused or dropped request, which the tests cause on purpose.
+const networkNoise =
+  /Failed to load resource: (net::ERR_|.* status of 4\d\d)|WebSocket connection to .* failed/;
+
+/** One person's browser, with its own storage. */
+export interface Device {
+  page: Page;
+  /** Cuts the API and the socket but not `/app/`, so that the page can still be reloaded. */
+  loseServer(): Promise<void>;
+  regainServer(): void;
+  /** Fails if the page logged an error or reached for another host. */
+  close(): Promise<void>;
+}
+
+export async function openDevice(
+  browser: Browser,
+  serverUrl: string,
+  options: BrowserContextOptions = {},
+): Promise<Device> {
+  const context = await browser.newContext({
+    baseURL: serverUrl,
+    viewport: phoneSize,
+    locale: 'en-GB',
+    timezoneId: 'Asia/Jakarta',
+    permissions: ['clipboard-read', 'clipboard-write'],
+    ...options,
+  });
+  const problems: string[] = [];
+  const sockets = new Set<{ close(): Promise<void> }>();
+  let isServerLost = false;
+
+  await context.route(
+    (url) => url.protocol.startsWith('http') && !url.href.startsWith(`${serverUrl}/app`),
+    (route) => {
+      const url = route.request().url();
+      if (url.startsWith(serverUrl)) return isServerLost ? route.abort() : route.fallback();
+      // OpenStreetMap does not allow automated use of its tiles.
+      if (!url.includes('tile.openstreetmap.org')) problems.push(`Request to ${url}`);
+      return route.fulfill({ contentType: 'image/svg+xml', body: blankTile });
+    },
+  );
+  await context.routeWebSocket(/socket\.io/, (socket) => {
+    if (isServerLost) return socket.close();
+    sockets.add(socket).add(socket.connectToServer());
+  });
+  context.on('weberror', (webError) => problems.push(String(webError.error().stack)));
+  context.on('console', (message) => {
+    if (message.type() === 'error' && !networkNoise.test(message.text()))
+      problems.push(message.text());
+  });
+
+  return {
+    page: await context.newPage(),
+    async loseServer() {
+      isServerLost = true;
+      await Promise.all([...sockets].map((socket) => socket.close()));
+      sockets.clear();
+    },
+    regainServer() {
+      isServerLost = false;
+    },
+    async close() {
+      await context.close();
+      expect(problems, 'errors in the browser').toEqual([]);
+    },
+  };
+}

@@ -1,0 +1,92 @@
+import { test as base, expect, type BrowserContextOptions } from '@playwright/test';
+
+import { demoPhones, signInToDemo, type ApiUser } from '../../support/apiUser';
+import {
+  createDataDir,
+  runCommand,
+  startServerProcess,
+  type ServerProcess,
+} from '../../support/serverProcess';
+import { openDevice, type Device } from './device';
+
+export { expect };
+
+export const firstOperator = { phone: '+628110000001', name: 'Sample Owner' };
+
+/** A demo account, or a customer who has never signed in before. */
+type Who = keyof typeof demoPhones | 'newCustomer';
+
+interface Fixtures {
+  /** `serve` starts with an empty database and `firstOperator`. */
+  mode: 'demo' | 'serve';
+  server: ServerProcess;
+  /** A browser at the sign-in screen. */
+  visitor(options?: BrowserContextOptions): Promise<Device>;
+  /** Someone who acts through the API alone. */
+  apiUser(who: Who): Promise<ApiUser>;
+  /** A browser that is already signed in, at `path` under `/app/`. */
+  signedIn(
+    who: Who | ApiUser,
+    options?: BrowserContextOptions & { path?: string },
+  ): Promise<Device & ApiUser>;
+}
+
+export const test = base.extend<Fixtures & { device: Fixtures['visitor'] }>({
+  mode: ['demo', { option: true }],
+
+  async server({ mode }, use) {
+    const data = await createDataDir();
+    const settings = { DATA_DIR: data.path, OTP_PROVIDER: 'console', LOG_LEVEL: 'error' };
+    if (mode === 'serve')
+      await runCommand(['add-operator', firstOperator.phone, firstOperator.name], settings);
+    const server = await startServerProcess(mode, settings);
+    await use(server);
+    await server.stop();
+    await data.remove();
+  },
+
+  async device({ browser, server }, use) {
+    const devices: Device[] = [];
+    await use(async (options) => {
+      const device = await openDevice(browser, server.url, options);
+      devices.push(device);
+      return device;
+    });
+    await Promise.all(devices.map((device) => device.close()));
+  },
+
+  async visitor({ device }, use) {
+    await use(async (options) => {
+      const visitor = await device(options);
+      await visitor.page.goto('/app/');
+      return visitor;
+    });
+  },
+
+  async apiUser({ server }, use) {
+    let newCustomers = 0;
+    await use((who) =>
+      signInToDemo(
+        server.url,
+        who === 'newCustomer' ? `+62812000000${10 + newCustomers++}` : demoPhones[who],
+      ),
+    );
+  },
+
+  async signedIn({ server, device, apiUser }, use) {
+    await use(async (who, { path = '', ...options } = {}) => {
+      const person = typeof who === 'string' ? await apiUser(who) : who;
+      const session = {
+        name: 'signedIn:1',
+        value: JSON.stringify({ token: person.token, user: person.user }),
+      };
+      const storageState = {
+        cookies: [],
+        origins: [{ origin: server.url, localStorage: [session] }],
+      };
+      const opened = await device({ storageState, ...options });
+      await opened.page.goto(`/app/${path}`);
+      return { ...opened, ...person };
+    });
+  },
+});
