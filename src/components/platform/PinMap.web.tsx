@@ -1,8 +1,9 @@
-import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
+import { useContext, useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { useT } from '../../utils/i18n';
 import { Text } from '../ui/Text';
 import type { WebMap } from './leafletMap.web';
 import { PinFrame } from './PinFrame';
+import { TileUrlContext } from './tileUrl.web';
 import type { PinMapProps } from './types';
 import { usePinPosition } from './usePinPosition';
 
@@ -13,6 +14,7 @@ const fill = { position: 'absolute', inset: 0, zIndex: 0, background: 'none' } a
 
 export function PinMap(props: PinMapProps): ReactElement | null {
   const t = useT();
+  const tileUrl = useContext(TileUrlContext);
   const element = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<WebMap>();
   const [hasFailed, setFailed] = useState(false);
@@ -24,13 +26,18 @@ export function PinMap(props: PinMapProps): ReactElement | null {
   }));
 
   useEffect(() => {
+    if (!tileUrl) return undefined;
     let shown: WebMap | undefined;
     let isMounted = true;
     // Most visits never see a map, so Leaflet is fetched only now.
     import('./leafletMap.web').then(
       ({ showMap }) => {
         if (!isMounted || !element.current) return;
-        shown = showMap(element.current, { ...startingOptions(), onSettle: (to) => onSettle(to) });
+        shown = showMap(element.current, {
+          ...startingOptions(),
+          tileUrl,
+          onSettle: (to) => onSettle(to),
+        });
         setMap(shown);
       },
       () => setFailed(true),
@@ -39,9 +46,9 @@ export function PinMap(props: PinMapProps): ReactElement | null {
       isMounted = false;
       shown?.remove();
     };
-  }, []);
+  }, [tileUrl]);
 
-  if (hasFailed) return <Text quiet>{t('pickers.mapFailed')}</Text>;
+  if (hasFailed || !tileUrl) return <Text quiet>{t('pickers.mapFailed')}</Text>;
   return (
     <PinFrame>
       <div ref={element} role="application" aria-label={t('pickers.map')} style={fill} />

@@ -3,10 +3,7 @@ import 'leaflet/dist/leaflet.css';
 import './leafletMap.web.css';
 import type { Position } from '../../utils/device/types';
 
-const TILE_URL: string =
-  import.meta.env.VITE_MAP_TILE_URL || 'https://tile.openstreetmap.org/{z}/{x}/{y}.png';
-const ATTRIBUTION: string =
-  import.meta.env.VITE_MAP_ATTRIBUTION ||
+const ATTRIBUTION =
   '© <a href="https://www.openstreetmap.org/copyright" target="_blank">OpenStreetMap</a> contributors';
 const STREET_ZOOM = 16;
 
@@ -17,12 +14,16 @@ export interface WebMap {
 
 interface Options {
   centre: Position;
+  tileUrl: string;
   zoomInTitle: string;
   zoomOutTitle: string;
   onSettle: (position: Position) => void;
 }
 
-export function showMap(element: HTMLElement, { centre, onSettle, ...titles }: Options): WebMap {
+export function showMap(
+  element: HTMLElement,
+  { centre, tileUrl, onSettle, ...titles }: Options,
+): WebMap {
   const map = createMap(element, {
     center: centre,
     zoom: STREET_ZOOM,
@@ -36,7 +37,7 @@ export function showMap(element: HTMLElement, { centre, onSettle, ...titles }: O
   });
   map.attributionControl.setPrefix(false);
   control.zoom(titles).addTo(map);
-  tileLayer(TILE_URL, {
+  tileLayer(tileUrl, {
     attribution: ATTRIBUTION,
     maxZoom: 19,
     // OpenStreetMap refuses requests that do not say which site they come from.
