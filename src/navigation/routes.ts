@@ -11,9 +11,10 @@ export type TabRoutes = {
   /** At a desk, `id` is the chat that is open beside the list. */
   Mine: { id?: string } | undefined;
 
-  Board: undefined;
-  Catalogue: undefined;
-  Business: undefined;
+  /** `order` is the booking that is open beside the board. */
+  Board: { filter?: string; order?: string } | undefined;
+  Catalogue: { kind?: string } | undefined;
+  Business: { edit?: 'bankAccount' | 'supportPhone' | 'export' } | undefined;
 };
 
 export type StackRoutes = {
@@ -24,9 +25,10 @@ export type StackRoutes = {
   Order: { id: string };
   Chat: { id: string };
 
-  BookJob: undefined;
+  /** A draft made from a plan shows only what is missing, unless `details` is set. */
+  BookJob: { details?: true } | undefined;
   AddMaterials: undefined;
-  PremiumServices: undefined;
+  PremiumServices: { from?: 'BookJob' | 'Review' } | undefined;
   Review: undefined;
   Addresses: undefined;
   DeleteAccount: undefined;
@@ -34,6 +36,10 @@ export type StackRoutes = {
   NewConsultation: { fromDraft?: true } | undefined;
 
   PlanEditor: { consultationId: string };
+
+  PriceList: undefined;
+  Cities: undefined;
+  Staff: undefined;
 };
 
 // Screens may not import from here, so they learn the routes through React Navigation's own type.

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, type RouteProp } from '@react-navigation/native';
 import type { StackNavigationProp } from '@react-navigation/stack';
 
 type Routes = {
@@ -9,7 +9,7 @@ export type AppNavigation = StackNavigationProp<Routes>;
 
 /** The props of the screen for a route that takes parameters. */
 export interface ScreenProps<Name extends keyof Routes> {
-  route: { params: Routes[Name] };
+  route: RouteProp<Routes, Name>;
 }
 
 export function useAppNavigation(): AppNavigation {

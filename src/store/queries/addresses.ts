@@ -27,7 +27,7 @@ export function useSaveAddress(id?: string): Command<AddressInput, Address> {
       showChange(session, (addresses) =>
         id
           ? addresses.map((address) => (address.id === id ? saved : address))
-          : [saved, ...addresses],
+          : [...addresses, saved],
       );
       return saved;
     },

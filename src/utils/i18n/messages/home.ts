@@ -1,6 +1,56 @@
 import { defineMessages } from '../defineMessages';
 
 export const home = defineMessages({
-  en: {},
-  id: {},
+  en: {
+    greeting: 'Hello, {{name}}',
+    tagline: 'Workers and materials in one order',
+    activeOrders: 'Active orders',
+    seeAll: 'See all',
+    trades: 'Who do you need?',
+    perDay: '{{rate}}/day',
+    noTrades: 'Booking opens soon',
+    noTradesHint: 'Until then, plan your renovation with a free consultation.',
+    consult: {
+      title: 'Free consultation',
+      message: 'A consultant works out the materials, workers and days with you.',
+    },
+    premium: 'Extra care for your job, from {{price}}.',
+    draft: {
+      title: 'Unfinished order',
+      continue: 'Continue order',
+      discardTitle: 'Discard this order?',
+      discardMessage: 'It has not been submitted. What you filled in will be removed.',
+      conflictTitle: 'You have an unfinished order',
+      switchTo: 'Change it to {{trade}}',
+      switchHint: 'Keeps its description, photos and materials.',
+      startNew: 'Start a new order',
+      startNewHint: 'Discards the unfinished one.',
+    },
+  },
+  id: {
+    greeting: 'Halo, {{name}}',
+    tagline: 'Tukang dan material dalam satu pesanan',
+    activeOrders: 'Pesanan aktif',
+    seeAll: 'Lihat semua',
+    trades: 'Butuh tukang apa?',
+    perDay: '{{rate}}/hari',
+    noTrades: 'Pemesanan segera dibuka',
+    noTradesHint: 'Sambil menunggu, rencanakan renovasi Anda lewat konsultasi gratis.',
+    consult: {
+      title: 'Konsultasi gratis',
+      message: 'Konsultan membantu menghitung material, tukang, dan lama pengerjaan.',
+    },
+    premium: 'Layanan ekstra untuk pekerjaan Anda, mulai {{price}}.',
+    draft: {
+      title: 'Pesanan belum diajukan',
+      continue: 'Lanjutkan pesanan',
+      discardTitle: 'Buang pesanan ini?',
+      discardMessage: 'Pesanan ini belum diajukan. Isian Anda akan dihapus.',
+      conflictTitle: 'Ada pesanan yang belum diajukan',
+      switchTo: 'Ganti menjadi {{trade}}',
+      switchHint: 'Uraian, foto, dan materialnya tetap tersimpan.',
+      startNew: 'Mulai pesanan baru',
+      startNewHint: 'Pesanan yang belum diajukan dibuang.',
+    },
+  },
 });

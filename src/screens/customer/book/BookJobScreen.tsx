@@ -1,0 +1,94 @@
+import { useState, type ReactElement } from 'react';
+
+import { Button, Card, Screen, Text } from '../../../components/ui';
+import { useDraft, useHasUnsentPhotos } from '../../../store/draft/useDraft';
+import { useT } from '../../../utils/i18n';
+import { useAppNavigation, type ScreenProps } from '../../shared/useAppNavigation';
+import { BookingSteps } from './BookingSteps';
+import { CrewFields } from './CrewFields';
+import { DescriptionField, descriptionIssue, PhotosField } from './DescriptionFields';
+import { DraftSummary } from './DraftSummary';
+import { PremiumRow } from './PremiumRow';
+import { JobAddressField, StartDateField } from './SiteFields';
+import { SubtotalBar } from './SubtotalBar';
+import { useJobSite, useUsualAddress } from './useJobSite';
+import { useRefusedFields } from './useRefusedFields';
+
+export function BookJobScreen({ route }: ScreenProps<'BookJob'>): ReactElement {
+  const t = useT();
+  const navigation = useAppNavigation();
+  const site = useJobSite();
+  const counts = useRefusedFields();
+  const hasTrade = useDraft((draft) => draft.trade !== null);
+  const hasStartDate = useDraft((draft) => draft.startDate !== null);
+  const hasPackage = useDraft((draft) => draft.premiumPackage !== null);
+  const isFromPlan = useDraft((draft) => draft.planId !== null);
+  const hasBadDescription = useDraft((draft) => descriptionIssue(draft) !== undefined);
+  const hasUnsentPhotos = useHasUnsentPhotos();
+  const [hasTried, setHasTried] = useState(false);
+  useUsualAddress();
+
+  // A plan has settled everything but where and when.
+  const asksOnlySite = isFromPlan && hasTrade && !hasBadDescription && !route.params?.details;
+  const needs = {
+    trade: !hasTrade,
+    counts: counts.hasAny,
+    address: site.needsAddress,
+    startDate: !hasStartDate || site.dateProblem !== null,
+    description: hasBadDescription,
+    photos: hasUnsentPhotos,
+  };
+  const firstNeed = (Object.keys(needs) as (keyof typeof needs)[]).find((need) => needs[need]);
+  const errorFor = (need: keyof typeof needs): string | undefined =>
+    hasTried && needs[need] ? t('issues.REQUIRED') : undefined;
+
+  function proceed(): void {
+    setHasTried(firstNeed !== undefined);
+    if (!firstNeed) navigation.navigate(asksOnlySite ? 'Review' : 'AddMaterials');
+  }
+
+  return (
+    <Screen
+      title={t('draft.bookJob')}
+      onBack={navigation.goBack}
+      header={<BookingSteps current="job" />}
+      footer={
+        <SubtotalBar
+          label={t(asksOnlySite ? 'draft.toReview' : 'common.continue')}
+          disabledReason={hasTried && firstNeed ? t(`draft.needs.${firstNeed}`) : undefined}
+          onPress={proceed}
+        />
+      }
+    >
+      {asksOnlySite ? (
+        <Card>
+          <DraftSummary caption={t('draft.fromPlan')} tone="trust" />
+          <Text variant="small" quiet>
+            {t('draft.fromPlanHint')}
+          </Text>
+          <Button
+            compact
+            variant="outlined"
+            tone="trust"
+            label={t('draft.changeDetails')}
+            onPress={() => navigation.setParams({ details: true })}
+          />
+        </Card>
+      ) : (
+        <CrewFields tradeError={errorFor('trade')} onValidChange={counts.report} />
+      )}
+      <JobAddressField isUnserved={site.isUnserved} error={errorFor('address')} />
+      <StartDateField
+        dates={site.dates}
+        error={site.dateProblem ? t(`errors.${site.dateProblem}`) : errorFor('startDate')}
+      />
+      {!asksOnlySite && (
+        <>
+          <DescriptionField />
+          <PhotosField />
+        </>
+      )}
+      {hasPackage && <PremiumRow from="BookJob" />}
+    </Screen>
+  );
+}

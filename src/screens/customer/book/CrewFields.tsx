@@ -1,0 +1,85 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { limits } from '#contract';
+
+import { spacing } from '../../../components/theme';
+import { Button, ErrorNotice, Row, SelectField, Stack, Stepper } from '../../../components/ui';
+import { useDraft, useDraftStore } from '../../../store/draft/useDraft';
+import { useTrades } from '../../../store/queries/catalogue';
+import { useFormat } from '../../../utils/format';
+import { useT } from '../../../utils/i18n';
+import { useAppNavigation } from '../../shared/useAppNavigation';
+
+interface Props {
+  tradeError?: string;
+  onValidChange: (valid: boolean, field: string) => void;
+}
+
+/** Which trade, how many workers and for how long. */
+export function CrewFields({ tradeError, onValidChange }: Props): ReactElement {
+  const t = useT();
+  const format = useFormat();
+  const navigation = useAppNavigation();
+  const draft = useDraftStore();
+  const trades = useTrades();
+  const trade = useDraft((current) => current.trade);
+  const workerCount = useDraft((current) => current.workerCount);
+  const days = useDraft((current) => current.days);
+  const offered = trades.data ?? (trade ? [trade] : []);
+
+  return (
+    <Stack>
+      {!trades.data && <ErrorNotice error={trades.error} onRetry={() => void trades.refetch()} />}
+      <SelectField
+        label={t('draft.trade')}
+        options={offered.map((option) => ({
+          value: option.id,
+          label: format.name(option),
+          icon: option.icon,
+          description: t('draft.dayRate', { rate: format.rupiah(option.dayRateIdr) }),
+        }))}
+        value={trade?.id ?? ''}
+        hint={trade ? t('draft.dayRate', { rate: format.rupiah(trade.dayRateIdr) }) : undefined}
+        error={tradeError}
+        onChange={(id) => draft.update({ trade: offered.find((option) => option.id === id) })}
+      />
+      <Stack gap="none">
+        <Row wrap gap="md" align="flex-start">
+          <Stack style={styles.count}>
+            <Stepper
+              label={t('draft.workers')}
+              max={limits.workers}
+              value={workerCount}
+              onChange={(value) => draft.update({ workerCount: value })}
+              onValidChange={(valid) => onValidChange(valid, 'workerCount')}
+            />
+          </Stack>
+          <Stack style={styles.count}>
+            <Stepper
+              label={t('draft.days')}
+              max={limits.days}
+              value={days}
+              onChange={(value) => draft.update({ days: value })}
+              onValidChange={(valid) => onValidChange(valid, 'days')}
+            />
+          </Stack>
+        </Row>
+        <Button
+          compact
+          variant="text"
+          tone="trust"
+          icon="forum-outline"
+          label={t('draft.notSure')}
+          onPress={() => navigation.navigate('NewConsultation', { fromDraft: true })}
+          style={styles.help}
+        />
+      </Stack>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  count: { flexGrow: 1, flexBasis: 148 },
+  help: { alignSelf: 'flex-start', marginLeft: -spacing.md, marginBottom: -spacing.md },
+});

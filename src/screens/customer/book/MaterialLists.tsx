@@ -1,0 +1,111 @@
+import { memo, useCallback, useMemo, useState, type ReactElement } from 'react';
+
+import { limits, type MaterialLine } from '#contract';
+
+import { MaterialRow, offerOf, type MaterialOffer } from '../../../components/booking/MaterialRow';
+import { EmptyState, PagedList, useToast } from '../../../components/ui';
+import { useDraft, useDraftStore } from '../../../store/draft/useDraft';
+import { useMaterials } from '../../../store/queries/catalogue';
+import { useT } from '../../../utils/i18n';
+
+interface ListProps {
+  onValidChange: (valid: boolean, materialId: string) => void;
+}
+
+/** Each row follows its own quantity, so a change redraws neither the list nor another row. */
+function DraftMaterialRow({
+  material,
+  onValidChange,
+}: ListProps & { material: MaterialOffer }): ReactElement {
+  const t = useT();
+  const toast = useToast();
+  const draft = useDraftStore();
+  const quantity = useDraft(
+    ({ materials }) =>
+      materials.find((line) => line.materialId === material.materialId)?.quantity ?? 0,
+  );
+
+  function change(line: MaterialLine): void {
+    if (!draft.setMaterial(line))
+      toast(t('draft.materials.full', { limit: limits.materialLines }), 'error');
+  }
+
+  return (
+    <MaterialRow
+      material={material}
+      quantity={quantity}
+      onChange={change}
+      onValidChange={onValidChange}
+    />
+  );
+}
+
+interface OfferListProps extends ListProps {
+  query: Parameters<typeof PagedList<Offer>>[0]['query'];
+  empty: ReactElement;
+}
+type Offer = { id: string; material: MaterialOffer };
+
+function OfferList({ query, empty, onValidChange }: OfferListProps): ReactElement {
+  const renderItem = useCallback(
+    ({ item }: { item: Offer }) => (
+      <DraftMaterialRow material={item.material} onValidChange={onValidChange} />
+    ),
+    [onValidChange],
+  );
+  return <PagedList divided query={query} renderItem={renderItem} empty={empty} />;
+}
+
+interface CatalogueProps extends ListProps {
+  search: string | undefined;
+  category: string | undefined;
+}
+
+function CatalogueMaterialsView({ search, category, onValidChange }: CatalogueProps): ReactElement {
+  const t = useT();
+  const { data, error, refetch, hasNextPage, isFetchingNextPage, fetchNextPage } = useMaterials({
+    q: search,
+    category,
+  });
+  const offers = useMemo(
+    () => data?.map((material) => ({ id: material.id, material: offerOf(material) })),
+    [data],
+  );
+  return (
+    <OfferList
+      query={{ data: offers, error, refetch, hasNextPage, isFetchingNextPage, fetchNextPage }}
+      onValidChange={onValidChange}
+      empty={
+        <EmptyState
+          icon="magnify"
+          title={t('draft.materials.noneFound')}
+          message={t(search ? 'common.noMatches' : 'draft.materials.noneOffered')}
+        />
+      }
+    />
+  );
+}
+
+export const CatalogueMaterials = memo(CatalogueMaterialsView);
+
+/** What was chosen when the list opened. A row set to zero stays, so a slip is easy to undo. */
+export function ChosenMaterials({ onValidChange }: ListProps): ReactElement {
+  const t = useT();
+  const draft = useDraftStore();
+  const readOffers = (): Offer[] =>
+    draft.state.getState().materials.map((material) => ({ id: material.materialId, material }));
+  const [offers, setOffers] = useState(readOffers);
+  return (
+    <OfferList
+      query={{ data: offers, error: null, refetch: () => setOffers(readOffers) }}
+      onValidChange={onValidChange}
+      empty={
+        <EmptyState
+          icon="basket-outline"
+          title={t('draft.materials.noneChosen')}
+          message={t('draft.materials.noneChosenHint')}
+        />
+      }
+    />
+  );
+}

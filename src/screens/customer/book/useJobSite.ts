@@ -1,0 +1,63 @@
+import { useEffect } from 'react';
+
+import {
+  bookableDates,
+  dateIn,
+  defaultTimeZone,
+  findCity,
+  startDateRefusal,
+  type Address,
+  type City,
+  type DateRange,
+} from '#contract';
+
+import { useDraft, useDraftStore } from '../../../store/draft/useDraft';
+import { useAddresses } from '../../../store/queries/addresses';
+import { useBookings } from '../../../store/queries/bookings';
+import { useServedCities } from '../../../store/queries/catalogue';
+
+export interface JobSite {
+  address: Address | undefined;
+  /** None is chosen, or the chosen one has been removed. False while the list is still loading. */
+  needsAddress: boolean;
+  isUnserved: boolean;
+  /** The days on which the job may start, by the clock of its city. */
+  dates: DateRange;
+  dateProblem: ReturnType<typeof startDateRefusal>;
+}
+
+/** Where the draft's job is, and what follows from that. */
+export function useJobSite(): JobSite {
+  const addressId = useDraft((draft) => draft.addressId);
+  const startDate = useDraft((draft) => draft.startDate);
+  const addresses = useAddresses().data;
+  const cities = useServedCities().data;
+  const address = addresses?.find(({ id }) => id === addressId);
+  const city = address && cities && findCity(cities, address.city);
+  const dates = datesBookableNow(city);
+  return {
+    address,
+    needsAddress: addressId === null || (addresses !== undefined && !address),
+    isUnserved: address !== undefined && cities !== undefined && !city,
+    dates,
+    dateProblem: startDate === null ? null : startDateRefusal(startDate, dates),
+  };
+}
+
+function datesBookableNow(city: City | undefined): DateRange {
+  return bookableDates(dateIn(city?.timeZone ?? defaultTimeZone, Date.now()));
+}
+
+/** Gives a draft with no address that of the latest order, or else the latest one saved. */
+export function useUsualAddress(): void {
+  const draft = useDraftStore();
+  const addresses = useAddresses().data;
+  const orders = useBookings();
+  const usual =
+    addresses?.find(({ id }) => id === orders.data?.[0]?.addressId) ??
+    addresses?.[addresses.length - 1];
+  const usualId = orders.isLoading ? undefined : usual?.id;
+  useEffect(() => {
+    if (usualId && draft.state.getState().addressId === null) draft.update({ addressId: usualId });
+  }, [draft, usualId]);
+}

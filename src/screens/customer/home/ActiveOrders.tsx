@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+
+import { StatusPill } from '../../../components/booking/StatusPill';
+import { Card, ErrorNotice, ListRow, Row, Section, Text } from '../../../components/ui';
+import { useBookings } from '../../../store/queries/bookings';
+import { useOrdersKeptReady } from '../../../store/queries/orders';
+import { useFormat } from '../../../utils/format';
+import { useT } from '../../../utils/i18n';
+import { useAppNavigation } from '../../shared/useAppNavigation';
+import { isCustomersTurn } from '../orders/turn';
+
+// More would push the trades out of sight.
+const shownOrders = 2;
+
+export function ActiveOrders(): ReactElement | null {
+  const t = useT();
+  const format = useFormat();
+  const navigation = useAppNavigation();
+  const { data: active, error, refetch } = useBookings({ view: 'active' });
+  useOrdersKeptReady(active);
+  useOrdersKeptReady(useBookings().data);
+
+  if (!active) return <ErrorNotice error={error} onRetry={() => void refetch()} />;
+  if (active.length === 0) return null;
+  const hersFirst = [...active].sort(
+    (a, b) => Number(isCustomersTurn(b)) - Number(isCustomersTurn(a)),
+  );
+
+  return (
+    <Section
+      title={t('home.activeOrders')}
+      action={{
+        label: t('home.seeAll'),
+        onPress: () => navigation.navigate('Tabs', { screen: 'Orders' }),
+      }}
+    >
+      <Card list>
+        {hersFirst.slice(0, shownOrders).map((order) => (
+          <ListRow
+            key={order.id}
+            icon={order.trade.icon}
+            tone="primary"
+            title={format.name(order.trade)}
+            onPress={() => navigation.navigate('Order', { id: order.id })}
+            trailing={<StatusPill status={order.status} />}
+          >
+            <Row>
+              <Text variant="small" quiet={!isCustomersTurn(order)}>
+                {t(`orders.step.${order.nextStep}`)}
+              </Text>
+            </Row>
+          </ListRow>
+        ))}
+      </Card>
+    </Section>
+  );
+}

@@ -1,0 +1,131 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import type { Trade } from '#contract';
+
+import { columnWidth, spacing } from '../../../components/theme';
+import {
+  Card,
+  Dialog,
+  EmptyState,
+  IconTile,
+  ListRow,
+  QueryState,
+  Stack,
+  Text,
+} from '../../../components/ui';
+import { hasDetails } from '../../../store/draft/draft';
+import { useDraftStore } from '../../../store/draft/useDraft';
+import { useTrades } from '../../../store/queries/catalogue';
+import { useFormat } from '../../../utils/format';
+import { useT } from '../../../utils/i18n';
+import { useAppNavigation } from '../../shared/useAppNavigation';
+
+const narrowestTile = 108;
+
+export function TradeGrid(): ReactElement {
+  const t = useT();
+  const format = useFormat();
+  const navigation = useAppNavigation();
+  const draft = useDraftStore();
+  const trades = useTrades();
+  const [askingAbout, setAskingAbout] = useState<Trade>();
+  const { width, fontScale } = useWindowDimensions();
+  const room = Math.min(width, columnWidth) - 2 * spacing.lg;
+  const columns = Math.max(1, Math.floor(room / (narrowestTile * fontScale)));
+
+  function book(trade: Trade): void {
+    setAskingAbout(undefined);
+    draft.update({ trade });
+    navigation.navigate('BookJob', { details: true });
+  }
+
+  function bookAfresh(trade: Trade): void {
+    draft.clear();
+    book(trade);
+  }
+
+  function pick(trade: Trade): void {
+    const current = draft.state.getState();
+    const isAnotherJob = current.trade !== null && current.trade.id !== trade.id;
+    if (isAnotherJob && hasDetails(current)) setAskingAbout(trade);
+    else book(trade);
+  }
+
+  return (
+    <QueryState query={trades}>
+      {(offered) =>
+        offered.length === 0 ? (
+          <EmptyState
+            icon="hammer-wrench"
+            title={t('home.noTrades')}
+            message={t('home.noTradesHint')}
+          />
+        ) : (
+          <View style={styles.grid}>
+            {offered.map((trade) => (
+              <View key={trade.id} style={[styles.cell, { width: `${100 / columns}%` }]}>
+                <TradeTile trade={trade} onPress={() => pick(trade)} />
+              </View>
+            ))}
+            {askingAbout && (
+              <Dialog
+                flush
+                visible
+                title={t('home.draft.conflictTitle')}
+                onDismiss={() => setAskingAbout(undefined)}
+              >
+                <ListRow
+                  icon="swap-horizontal"
+                  tone="primary"
+                  title={t('home.draft.switchTo', { trade: format.name(askingAbout) })}
+                  subtitle={t('home.draft.switchHint')}
+                  onPress={() => book(askingAbout)}
+                />
+                <ListRow
+                  icon="plus"
+                  tone="primary"
+                  title={t('home.draft.startNew')}
+                  subtitle={t('home.draft.startNewHint')}
+                  onPress={() => bookAfresh(askingAbout)}
+                />
+              </Dialog>
+            )}
+          </View>
+        )
+      }
+    </QueryState>
+  );
+}
+
+function TradeTile({ trade, onPress }: { trade: Trade; onPress: () => void }): ReactElement {
+  const t = useT();
+  const format = useFormat();
+  const name = format.name(trade);
+  const rate = t('home.perDay', { rate: format.rupiah(trade.dayRateIdr) });
+  return (
+    <Card gap="sm" accessibilityLabel={`${name}, ${rate}`} onPress={onPress} style={styles.tile}>
+      <IconTile icon={trade.icon} />
+      <Stack gap="xs" justify="space-between" style={styles.words}>
+        <Text variant="label" align="center">
+          {name}
+        </Text>
+        <Text variant="caption" quiet align="center">
+          {rate}
+        </Text>
+      </Stack>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
+  cell: { padding: spacing.xs },
+  tile: {
+    flexGrow: 1,
+    alignItems: 'center',
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.md,
+  },
+  words: { flexGrow: 1, alignSelf: 'stretch' },
+});

@@ -1,0 +1,138 @@
+import { useState, type ReactElement } from 'react';
+
+import type { BookingAction, BookingDetail } from '#contract';
+
+import { JobSummary } from '../../../components/booking/JobSummary';
+import { PriceLines } from '../../../components/booking/PriceLines';
+import { Timeline } from '../../../components/booking/Timeline';
+import {
+  ActionBar,
+  Card,
+  ListRow,
+  Notice,
+  QueryState,
+  Screen,
+  Section,
+} from '../../../components/ui';
+import { useBooking } from '../../../store/queries/bookings';
+import { useFormat } from '../../../utils/format';
+import { useT } from '../../../utils/i18n';
+import { useAppNavigation, type ScreenProps } from '../../shared/useAppNavigation';
+import { PaymentSection, RefundSection } from './MoneySections';
+import { NextStepCard } from './NextStepCard';
+import { CancelDialog, CompleteDialog, RateDialog, RefundAccountDialog } from './OrderDialogs';
+import { ProofDialog } from './ProofDialog';
+import { SupportDialog } from './SupportDialog';
+import { customersActions } from './turn';
+import { WorkersSection } from './WorkersSection';
+
+export function OrderScreen({ route }: ScreenProps<'Order'>): ReactElement {
+  const t = useT();
+  const navigation = useAppNavigation();
+  const query = useBooking(route.params.id);
+  if (query.data) return <OrderDetail key={query.data.id} order={query.data} />;
+  return (
+    <Screen title={t('orders.order')} onBack={navigation.goBack}>
+      <QueryState query={query}>{() => null}</QueryState>
+    </Screen>
+  );
+}
+
+function OrderDetail({ order }: { order: BookingDetail }): ReactElement {
+  const t = useT();
+  const format = useFormat();
+  const navigation = useAppNavigation();
+  const [dialog, setDialog] = useState<BookingAction | 'support'>();
+  const onClose = (): void => setDialog(undefined);
+  const main = customersActions[order.nextStep];
+  const { premiumPackage } = order;
+
+  return (
+    <Screen
+      title={t('orders.orderWithCode', { code: order.code })}
+      subtitle={format.name(order.trade)}
+      onBack={navigation.goBack}
+      footer={
+        main &&
+        order.allowedActions.includes(main.action) && (
+          <ActionBar
+            needsConnection
+            icon={main.icon}
+            label={t(main.label)}
+            onPress={() => setDialog(main.action)}
+          />
+        )
+      }
+    >
+      <NextStepCard order={order} />
+      <TimelineSection order={order} />
+      <RefundSection order={order} onAct={() => setDialog('setRefundAccount')} />
+      <PaymentSection order={order} onAct={() => setDialog('uploadProof')} />
+      <WorkersSection order={order} />
+      <Section title={t('orders.job')}>
+        <Card>
+          <JobSummary job={order} />
+        </Card>
+      </Section>
+      <Section title={t('orders.price')}>
+        <Card>
+          <PriceLines job={order} totalIdr={order.totalIdr} />
+        </Card>
+        {premiumPackage && (
+          <Notice
+            tone="premium"
+            icon="crown-outline"
+            title={format.name(premiumPackage)}
+            message={format.text(premiumPackage.description, premiumPackage.descriptionEn)}
+          />
+        )}
+      </Section>
+      <Card list>
+        <ListRow
+          icon="lifebuoy"
+          tone="trust"
+          title={t('orders.support.contact')}
+          onPress={() => setDialog('support')}
+        />
+        {order.allowedActions.includes('cancel') && (
+          <ListRow
+            icon="close-circle-outline"
+            tone="error"
+            title={t('orders.cancel.action')}
+            onPress={() => setDialog('cancel')}
+          />
+        )}
+      </Card>
+
+      <SupportDialog visible={dialog === 'support'} orderCode={order.code} onClose={onClose} />
+      <ProofDialog orderId={order.id} isPicking={dialog === 'uploadProof'} onPickingEnd={onClose} />
+      {dialog === 'cancel' && <CancelDialog order={order} onClose={onClose} />}
+      {dialog === 'complete' && <CompleteDialog order={order} onClose={onClose} />}
+      {dialog === 'rate' && <RateDialog order={order} onClose={onClose} />}
+      {dialog === 'setRefundAccount' && <RefundAccountDialog order={order} onClose={onClose} />}
+    </Screen>
+  );
+}
+
+/** While money is waiting on her, only the latest entry shows, to keep the bank details in sight. */
+function TimelineSection({ order }: { order: BookingDetail }): ReactElement {
+  const t = useT();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const isFoldable = customersActions[order.nextStep]?.action === 'uploadProof';
+  const isFolded = isFoldable && !isExpanded;
+  const toggle = {
+    label: t(isFolded ? 'orders.showAll' : 'orders.showLess'),
+    onPress: () => setIsExpanded(isFolded),
+  };
+  return (
+    <Section title={t('orders.timeline')} action={isFoldable ? toggle : undefined}>
+      <Card>
+        {isFolded ? (
+          <Timeline entries={order.timeline.slice(-1)} />
+        ) : (
+          <Timeline entries={order.timeline} status={order.status} />
+        )}
+      </Card>
+    </Section>
+  );
+}

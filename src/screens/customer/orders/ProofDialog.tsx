@@ -1,0 +1,64 @@
+import { useState, type ReactElement } from 'react';
+
+import {
+  ConfirmDialog,
+  PhotoSourceDialog,
+  PhotoThumb,
+  Stack,
+  useToast,
+} from '../../../components/ui';
+import { useSendProof } from '../../../store/queries/orders';
+import type { LocalFile } from '../../../utils/device/types';
+import { useT } from '../../../utils/i18n';
+
+interface Props {
+  orderId: string;
+  isPicking: boolean;
+  onPickingEnd: () => void;
+}
+
+/** Picks a proof, and shows it before it goes, since a sent one cannot be taken back. */
+export function ProofDialog({ orderId, isPicking, onPickingEnd }: Props): ReactElement {
+  const t = useT();
+  const toast = useToast();
+  const sending = useSendProof(orderId);
+  const [photo, setPhoto] = useState<LocalFile>();
+
+  function close(): void {
+    setPhoto(undefined);
+    sending.reset();
+  }
+
+  function finish(): void {
+    close();
+    toast(t('orders.proof.sent'));
+  }
+
+  if (!photo) {
+    return (
+      <PhotoSourceDialog
+        visible={isPicking}
+        limit={1}
+        onPicked={([picked]) => setPhoto(picked)}
+        onDismiss={onPickingEnd}
+      />
+    );
+  }
+  return (
+    <ConfirmDialog
+      visible
+      needsConnection
+      title={t('orders.proof.title')}
+      message={t('orders.proof.check')}
+      confirmLabel={t('orders.proof.send')}
+      loading={sending.isPending}
+      error={sending.error}
+      onConfirm={() => sending.mutate(photo, { onSuccess: finish })}
+      onDismiss={close}
+    >
+      <Stack align="center">
+        <PhotoThumb uri={photo.uri} label={t('orders.proof.preview')} fit="contain" size={240} />
+      </Stack>
+    </ConfirmDialog>
+  );
+}
