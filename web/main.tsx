@@ -1,7 +1,11 @@
 import iconFontUrl from '@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf';
 import { createRoot } from 'react-dom/client';
+import { enableScreens } from 'react-native-screens';
 import { App } from '../App';
 import { getLanguage, onLanguageChange } from '../src/utils/i18n';
+
+// Off by default in a browser, where a tab that was left would stay within the keyboard's reach.
+enableScreens();
 
 document.fonts.add(
   new FontFace('MaterialDesignIcons', `url(${iconFontUrl})`, { display: 'block' }),

@@ -31,7 +31,7 @@ export function PlanCard({ plan, isMine, onShare, children }: Props): ReactEleme
         {!hasLargeText && <IconTile solid icon={plan.trade.icon} tone={tone} size={40} />}
         <Stack gap="none" grow>
           <Text variant="caption" tone={tone} bold>
-            {t(plan.replacesId ? 'plan.card.revised' : 'plan.card.title')}
+            {`${t(plan.replacesId ? 'plan.card.revised' : 'plan.card.title')} · ${format.time(plan.createdAt)}`}
           </Text>
           <Text variant="title">{format.name(plan.trade)}</Text>
         </Stack>
@@ -64,9 +64,6 @@ export function PlanCard({ plan, isMine, onShare, children }: Props): ReactEleme
             {children}
           </>
         )}
-        <Text variant="caption" quiet tabular align="right">
-          {format.time(plan.createdAt)}
-        </Text>
       </Stack>
     </View>
   );

@@ -30,7 +30,7 @@ export function AppBar({ title, subtitle, onBack, actions }: AppBarProps): React
           {title}
         </Text>
         {subtitle !== undefined && (
-          <Text variant="small" quiet>
+          <Text variant="small" quiet numberOfLines={2}>
             {subtitle}
           </Text>
         )}

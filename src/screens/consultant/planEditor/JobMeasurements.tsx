@@ -50,7 +50,7 @@ export function JobMeasurements({ job, onChange, onRemove }: Props): ReactElemen
   return (
     <Stack gap="xs" role="group" aria-label={name} style={styles.job}>
       <Row style={styles.title}>
-        <Text variant="subtitle" grow>
+        <Text variant="subtitle" grow style={styles.name}>
           {name}
         </Text>
         <IconButton
@@ -93,6 +93,7 @@ export function JobMeasurements({ job, onChange, onRemove }: Props): ReactElemen
 const styles = StyleSheet.create({
   job: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.lg },
   title: { marginRight: -spacing.md },
+  name: { paddingVertical: spacing.sm },
   field: { flexGrow: 1, flexBasis: '40%' },
   // Level with the box beside it, under that box's label.
   switch: { flexBasis: '48%', marginTop: spacing.xl, paddingHorizontal: spacing.xs },

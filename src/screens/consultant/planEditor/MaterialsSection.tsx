@@ -5,7 +5,7 @@ import { limits, type MaterialLine, type UnavailableItems } from '#contract';
 
 import { MaterialRow } from '../../../components/booking/MaterialRow';
 import { spacing } from '../../../components/theme';
-import { Button, Card, Notice, Section } from '../../../components/ui';
+import { Card, Notice, Section } from '../../../components/ui';
 import { hasCode } from '../../../store/api/ApiError';
 import { withMaterial } from '../../../store/plans/planDraft';
 import type { PlanLine } from '../../../store/plans/planFigures';
@@ -49,7 +49,16 @@ export function MaterialsSection({ figures, edit, onValidChange, sendError }: Pr
   }
 
   return (
-    <Section title={t('plan.materials.title')}>
+    <Section
+      title={t('plan.materials.title')}
+      description={lines.length === 0 ? t('plan.materials.none') : undefined}
+      action={{
+        icon: 'plus',
+        label: t('common.add'),
+        accessibilityLabel: t('plan.materials.add'),
+        onPress: () => setIsPicking(true),
+      }}
+    >
       {lines.length > 0 && (
         <Card list>
           {lines.map((line) => {
@@ -94,12 +103,6 @@ export function MaterialsSection({ figures, edit, onValidChange, sendError }: Pr
           ].join('\n')}
         />
       )}
-      <Button
-        variant="outlined"
-        icon="plus"
-        label={t('plan.materials.add')}
-        onPress={() => setIsPicking(true)}
-      />
       {isPicking && (
         <MaterialPicker lines={lines} onChange={setLine} onDismiss={() => setIsPicking(false)} />
       )}

@@ -16,7 +16,9 @@ function PlanEditorView({ consultationId, onLeave }: Props): ReactElement {
   const t = useT();
   const catalogue = useEstimatorCatalogue();
   const unsent = useUnsentPlans(consultationId);
-  const [blank] = useState(() => blankDraft());
+  const [blank, setBlank] = useState(() => blankDraft());
+  // Once the empty form has become a draft, the next one must start as a form of its own.
+  if (unsent?.shownKey === blank.key) setBlank(blankDraft());
   const drafts = unsent?.drafts ?? [];
   const draft = drafts.find(({ key }) => key === unsent?.shownKey) ?? blank;
 

@@ -1,9 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
-import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, View, type NativeScrollEvent } from 'react-native';
+import { memo, useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
+import { View, type NativeScrollEvent } from 'react-native';
 
-import { spacing } from '../../../components/theme';
+import { makeStyles, spacing } from '../../../components/theme';
 import {
   EmptyState,
   ErrorNotice,
@@ -33,18 +33,20 @@ interface Props {
 
 function MessageListView({ consultationId, PlanAction }: Props): ReactElement {
   const t = useT();
+  const styles = useStyles();
   const chat = useChat(consultationId, useIsFocused());
   const isOffline = useIsOffline();
   const list = useRef<FlashListRef<ChatRow>>(null);
   const [isFarBack, setIsFarBack] = useState(false);
   const { rows } = chat;
+  const showLatest = useCallback(() => void list.current?.scrollToEnd({ animated: false }), []);
 
   // Whoever writes while reading further up is brought down to what they wrote.
   const last = rows[rows.length - 1];
   const ownLastKey = last?.isMine ? last.key : undefined;
   useEffect(() => {
-    if (ownLastKey) void list.current?.scrollToEnd({ animated: false });
-  }, [ownLastKey]);
+    if (ownLastKey) showLatest();
+  }, [ownLastKey, showLatest]);
 
   if (rows.length === 0) {
     if (chat.error && !isOffline) {
@@ -75,7 +77,7 @@ function MessageListView({ consultationId, PlanAction }: Props): ReactElement {
   }
 
   return (
-    <>
+    <View style={styles.frame}>
       <FlashList
         ref={list}
         testID="messages"
@@ -88,7 +90,8 @@ function MessageListView({ consultationId, PlanAction }: Props): ReactElement {
         renderItem={renderRow}
         maintainVisibleContentPosition={anchoredToLatest}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
+        // The list starts at the top of its last row, and a plan card can be taller than the screen.
+        onLoad={showLatest}
         onStartReached={() => void chat.loadOlder()}
         onStartReachedThreshold={1}
         onScroll={({ nativeEvent }) => setIsFarBack(isScreenAway(nativeEvent))}
@@ -111,11 +114,11 @@ function MessageListView({ consultationId, PlanAction }: Props): ReactElement {
             tone="neutral"
             icon="chevron-double-down"
             label={t('chat.toLatest')}
-            onPress={() => void list.current?.scrollToEnd({ animated: false })}
+            onPress={showLatest}
           />
         </View>
       )}
-    </>
+    </View>
   );
 }
 
@@ -152,7 +155,7 @@ function isScreenAway({
   return contentSize.height - contentOffset.y > 2 * layoutMeasurement.height;
 }
 
-const styles = StyleSheet.create({
-  content: { paddingBottom: spacing.md },
+const useStyles = makeStyles(({ hairline }) => ({
+  frame: { flex: 1, paddingBottom: spacing.xs, borderTopWidth: 1, borderTopColor: hairline },
   toLatest: { position: 'absolute', right: spacing.sm, bottom: spacing.md },
-});
+}));

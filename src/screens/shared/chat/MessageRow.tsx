@@ -99,6 +99,6 @@ function Refusal({
 }
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: spacing.md, paddingTop: spacing.xs },
-  firstOfRun: { paddingTop: spacing.md },
+  row: { paddingHorizontal: spacing.md, paddingBottom: spacing.xs },
+  firstOfRun: { paddingTop: spacing.sm },
 });

@@ -96,7 +96,7 @@ export const chat = defineMessages({
       subtitle: 'Rencanakan renovasi bersama kami, gratis',
       emptyTitle: 'Mulai konsultasi gratis',
       emptyMessage:
-        'Ceritakan rencana Anda. Konsultan kami menghitung bahan, tukang, lama kerja, dan biayanya. Gratis, dan tidak harus memesan.',
+        'Ceritakan rencana Anda. Konsultan kami menghitung material, tukang, lama kerja, dan biayanya. Gratis, dan tidak harus memesan.',
     },
     new: {
       title: 'Konsultasi baru',

@@ -19,7 +19,7 @@ export const plan = defineMessages({
     noTrade: 'No trade yet',
     onePerTrade: '{{plans}} plans to send. Each trade gets its own.',
     card: {
-      title: 'Plan and cost estimate',
+      title: 'Cost estimate',
       revised: 'Revised plan',
       replaced: 'Replaced by a newer plan',
       share: 'Share plan',
@@ -30,7 +30,7 @@ export const plan = defineMessages({
     },
     book: {
       action: 'Book this plan',
-      assurance: 'You check the order before sending it. Nothing is paid yet.',
+      assurance: 'You review it first, and pay nothing yet.',
       replaceTitle: 'Replace the order you started?',
       replaceMessage: 'You have an unfinished order. This plan takes its place.',
       replace: 'Use this plan',
@@ -42,7 +42,7 @@ export const plan = defineMessages({
       measurements: 'Enter the measurements of every job.',
       smaller: 'A figure is more than one plan can hold.',
       fewerLines: 'A plan holds at most {{limit}} materials.',
-      corrections: 'Correct the marked field.',
+      corrections: 'Finish or correct what you typed.',
     },
     discard: {
       action: 'Discard this plan',
@@ -76,6 +76,7 @@ export const plan = defineMessages({
     },
     materials: {
       title: 'Materials',
+      none: 'None yet. Measured jobs bring their own, and you can add others.',
       add: 'Add materials',
       search: 'Search materials',
       withdrawn: 'This is no longer offered. Set it to 0.',
@@ -94,7 +95,7 @@ export const plan = defineMessages({
     working: {
       title: 'How it is worked out',
       credit:
-        'From the national work norms ({{source}}). Small jobs run slower than the norms, so change any figure that you need to.',
+        'From the national work norms ({{source}}). Small jobs run slower than the norms, so every figure can be changed.',
       personDays: '{{amount}} person-days',
       roundedUp: '{{needed}}, rounded up',
     },
@@ -137,7 +138,7 @@ export const plan = defineMessages({
     noTrade: 'Tukang belum dipilih',
     onePerTrade: '{{plans}} rencana belum dikirim, satu untuk tiap jenis tukang.',
     card: {
-      title: 'Rencana anggaran (RAB)',
+      title: 'Rencana biaya (RAB)',
       revised: 'Rencana revisi',
       replaced: 'Sudah diganti rencana baru',
       share: 'Bagikan rencana',
@@ -148,7 +149,7 @@ export const plan = defineMessages({
     },
     book: {
       action: 'Pesan rencana ini',
-      assurance: 'Pesanan bisa diperiksa dulu sebelum dikirim. Belum ada pembayaran.',
+      assurance: 'Anda periksa dulu, belum perlu membayar.',
       replaceTitle: 'Ganti pesanan yang sedang diisi?',
       replaceMessage: 'Ada pesanan yang belum selesai Anda isi. Rencana ini akan menggantikannya.',
       replace: 'Pakai rencana ini',
@@ -159,8 +160,8 @@ export const plan = defineMessages({
       trade: 'Pilih jenis tukang.',
       measurements: 'Isi ukuran semua pekerjaan.',
       smaller: 'Ada angka yang melebihi batas satu rencana.',
-      fewerLines: 'Satu rencana memuat paling banyak {{limit}} bahan.',
-      corrections: 'Perbaiki isian yang ditandai.',
+      fewerLines: 'Satu rencana memuat paling banyak {{limit}} material.',
+      corrections: 'Selesaikan atau perbaiki isian Anda.',
     },
     discard: {
       action: 'Buang rencana ini',
@@ -169,7 +170,7 @@ export const plan = defineMessages({
     },
     jobs: {
       title: 'Pekerjaan',
-      intro: 'Pilih pekerjaan dan isi ukurannya. Bahan dan lama kerja dihitung otomatis.',
+      intro: 'Pilih pekerjaan dan isi ukurannya. Material dan lama kerja dihitung otomatis.',
       add: 'Tambah pekerjaan',
       search: 'Cari pekerjaan',
       addPicked_one: 'Tambah {{count}} pekerjaan',
@@ -193,10 +194,11 @@ export const plan = defineMessages({
       working: '{{personDays}} orang-hari ÷ {{workers}}, dibulatkan menjadi {{days}}',
     },
     materials: {
-      title: 'Bahan',
-      add: 'Tambah bahan',
-      search: 'Cari bahan',
-      withdrawn: 'Bahan ini sudah tidak tersedia. Ubah menjadi 0.',
+      title: 'Material',
+      none: 'Belum ada. Material terisi dari ukuran pekerjaan, dan bisa Anda tambah sendiri.',
+      add: 'Tambah material',
+      search: 'Cari material',
+      withdrawn: 'Material ini sudah tidak tersedia. Ubah menjadi 0.',
       unmatchedTitle: 'Tidak ada di katalog',
       unmatchedAdvice: 'Belum masuk total. Tambahkan penggantinya, atau beri tahu pelanggan.',
     },

@@ -1,0 +1,149 @@
+import type { Page } from '@playwright/test';
+
+import {
+  addJobs,
+  claimedChat,
+  measurement,
+  measureWall,
+  plaster,
+  sendSamplePlan,
+  wall,
+} from './steps/consult';
+import { expectAccessible } from './support/accessibility';
+import { deskSize } from './support/device';
+import { expect, test as base } from './support/test';
+
+const figure = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
+const sendButton = (page: Page) => page.getByRole('button', { name: 'Send plan' });
+
+/** A consultant at a desk, in a chat with a new customer. */
+const test = base.extend<{ desk: Page }>({
+  async desk({ apiUser, signedIn }, use) {
+    const him = await apiUser('consultant');
+    const id = await claimedChat(await apiUser('newCustomer'), him);
+    await use((await signedIn(him, { viewport: deskSize, path: `chats/${id}` })).page);
+  },
+});
+
+test('20 m² of wall with 40 m² of plaster becomes a priced plan, which outlives a reload', async ({
+  desk: page,
+}) => {
+  await addJobs(page, [wall, plaster]);
+  await expect(sendButton(page)).toBeDisabled();
+  await page
+    .getByRole('group', { name: wall })
+    .getByRole('button', { name: 'Length × height' })
+    .click();
+  await measurement(page, wall, 'Length').fill('9');
+  await measurement(page, wall, 'Height or width').fill('2,5');
+  await measurement(page, wall, 'Less openings').fill('30');
+  await expect(page.getByText('The openings must leave some area')).toBeVisible();
+  await measurement(page, wall, 'Less openings').fill('2.5');
+  await measurement(page, plaster).fill('40');
+  await page.reload();
+
+  await expect(figure(page, 'Red brick')).toHaveValue('1,439');
+  await expect(figure(page, 'Cement, 40 kg')).toHaveValue('12');
+  await expect(figure(page, 'Masonry sand')).toHaveValue('2');
+  await expect(figure(page, 'Days')).toHaveValue('10');
+  await expect(page.getByTestId('working')).toContainText('18.8 person-days');
+  await expect(page.getByTestId('working')).toContainText('20 m² × 71.91 = 1,438.2');
+  await expect(page.getByText(/AHSP Cipta Karya/)).toBeVisible();
+  await page.getByRole('button', { name: 'Increase Workers' }).click();
+  await expect(figure(page, 'Days')).toHaveValue('7');
+  await expect(page.getByTestId('running-total')).toHaveText('Rp5,860,200');
+  await expectAccessible(page);
+
+  await sendButton(page).click();
+  await expect(page.getByTestId('plan-card').getByTestId('price-total')).toContainText(
+    'Rp5,860,200',
+  );
+  await expect(page.getByTestId('running-total')).toHaveText('Rp0');
+});
+
+test('a revision starts from the measurements, keeps figures set by hand, and replaces the old card', async ({
+  desk: page,
+}) => {
+  await measureWall(page);
+  await figure(page, 'Days').fill('12');
+  await figure(page, 'Masonry sand').fill('0');
+  await page.getByRole('button', { name: 'Add materials' }).click();
+  await page.getByLabel('Search materials').fill('pasir urug');
+  await page.getByRole('button', { name: 'Increase Fill sand' }).click();
+  await page.getByRole('button', { name: 'Done' }).click();
+  await sendButton(page).click();
+
+  await page.getByRole('button', { name: 'Revise' }).click();
+  await measurement(page, wall).fill('30');
+  await expect(figure(page, 'Days')).toHaveValue('12');
+  await page.getByRole('button', { name: 'Use estimate: Days' }).click();
+  await page.getByRole('button', { name: 'Send revision' }).click();
+
+  const revised = page.getByTestId('plan-card').filter({ hasText: 'Revised plan' });
+  await expect(revised).toContainText('2 workers × 11 days');
+  await expect(revised.getByTestId('price-material')).toContainText([
+    '2,158 buah',
+    'Cement',
+    'Fill sand',
+  ]);
+  await expect(revised).not.toContainText('Masonry sand');
+  await expect(page.getByText('Replaced by a newer plan')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Revise' })).toHaveCount(1);
+});
+
+test('a result past the limits is explained, not clipped', async ({ desk: page }) => {
+  await addJobs(page, [wall]);
+  await measurement(page, wall).fill('1000');
+
+  await expect(page.getByText('This takes 157 days, and a plan holds at most 90.')).toBeVisible();
+  await expect(page.getByText(/71,910 buah is more than the 10,000/)).toBeVisible();
+  await expect(figure(page, 'Red brick')).toHaveValue('71,910');
+  await page.getByRole('button', { name: 'Use 4 workers' }).click();
+  await expect(figure(page, 'Days')).toHaveValue('79');
+  await expect(sendButton(page)).toBeDisabled();
+});
+
+test('work across two trades gives two plans, and names a material that the catalogue lacks', async ({
+  apiUser,
+  desk: page,
+}) => {
+  const operator = await apiUser('operator');
+  const linked = await operator.call('listMaterials', { query: { linked: true, limit: 200 } });
+  const primer = linked.items.find(({ normLink }) => normLink?.normMaterial === 'primer')!;
+  await operator.call('updateMaterial', { params: { id: primer.id }, body: { active: false } });
+  await page.reload();
+
+  await addJobs(page, [wall, 'Paint new interior wall']);
+  await measurement(page, wall).fill('20');
+  await sendButton(page).click();
+  await measurement(page, 'Paint new interior wall').fill('40');
+  await expect(page.getByText(/Wall primer: 4 kg\s+These are not in the total/)).toBeVisible();
+  await sendButton(page).click();
+
+  const cards = page.getByTestId('plan-card');
+  await expect(cards.filter({ hasText: 'Mason' })).toHaveCount(1);
+  await expect(cards.filter({ hasText: 'Painter' })).toContainText(
+    'Not included: Wall primer: 4 kg',
+  );
+});
+
+test('a plan is shared as readable text', async ({ apiUser, signedIn }) => {
+  const [her, him] = [await apiUser('newCustomer'), await apiUser('consultant')];
+  const id = await claimedChat(her, him);
+  await sendSamplePlan(him, id);
+  const { page } = await signedIn(her, { path: `chats/${id}` });
+
+  await page.getByRole('button', { name: 'Share plan' }).click();
+  await expect(page.getByText('Plan copied')).toBeVisible();
+  expect(await page.evaluate('navigator.clipboard.readText()')).toContain(
+    [
+      'Renovasi plan: Mason',
+      '',
+      'Labour: 2 workers × 3 days × Rp150,000 = Rp900,000',
+      'Materials: Rp650,000',
+      '- Cement, 40 kg: 10 sak × Rp65,000 = Rp650,000',
+      'Service fee: Rp78,000',
+      'Estimated total: Rp1,628,000',
+    ].join('\n'),
+  );
+});
