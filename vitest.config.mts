@@ -1,11 +1,14 @@
 import { defineConfig } from 'vitest/config';
 
-// The server's tests run on SQLite, or on PostgreSQL with `--mode postgres` or TEST_DATABASE_URL.
-export default defineConfig({
+// By default the tests need only Node, and run on SQLite (or at TEST_DATABASE_URL).
+// `--mode postgres` runs them on PostgreSQL and adds `*.postgres.test.ts`.
+// `--mode s3` runs `*.s3.test.ts`, which need SeaweedFS.
+export default defineConfig(({ mode }) => ({
   test: {
-    include: ['{contract,server,e2e/chat}/**/*.test.ts'],
+    include: [mode === 's3' ? 'server/**/*.s3.test.ts' : '{contract,server,e2e/chat}/**/*.test.ts'],
+    exclude: ['postgres', 's3'].filter((it) => it !== mode).map((it) => `**/*.${it}.test.ts`),
     globalSetup: 'server/testing/globalSetup.ts',
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },
-});
+}));

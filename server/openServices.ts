@@ -24,8 +24,11 @@ export async function openServices(options: ServiceOptions): Promise<OpenService
   const { database, fcm, ...chosen } = options;
   const db = openDatabase(database, chosen.log);
   try {
-    await migrate(db);
-    const { signingKey } = await claimInstallation(db, chosen.isDemo);
+    // One transaction, so a database that is refused is also left as it was.
+    const { signingKey } = await db.transaction().execute(async (trx) => {
+      await migrate(trx);
+      return claimInstallation(trx, chosen.isDemo);
+    });
     const { io, live, signals } = createHub();
     const pushSender = fcm ? startPushSender(fcm, () => services) : null;
     const services: Services = { ...chosen, db, live, signals, signingKey, pushSender };

@@ -18,7 +18,7 @@ export function createAuthenticator(services: Services): Authenticate {
 
   services.signals.on('userChanged', ({ userId }) => {
     changesSeen++;
-    for (const [tokenHash, { caller }] of cache.entries()) {
+    for (const [tokenHash, { caller }] of [...cache.entries()]) {
       if (caller.id === userId) cache.delete(tokenHash);
     }
   });

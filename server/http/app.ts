@@ -11,6 +11,7 @@ import type { Services } from '../services';
 import { minute } from '../time';
 import { maxPayloadBytes } from '../validation';
 import { acceptJsonBodies } from './bodies';
+import { drainOnClose } from './draining';
 import { httpsOnlyHeaders, securityHeaders } from './headers';
 import { describeApi } from './openApi';
 import { addRoutes } from './routes';
@@ -69,6 +70,7 @@ export function createApp(options: AppOptions): FastifyInstance {
     refuse(reply, requestFault(error) ?? refusalFor(error, log, { requestId: request.id })),
   );
 
+  drainOnClose(app);
   acceptJsonBodies(app);
   addRoutes(app, options.handlers, options.authenticate);
   addWebApp(app, options.webDir, options.mapTileUrl);

@@ -19,13 +19,14 @@ export async function setup({ vite }: TestProject): Promise<() => Promise<void>>
 
   if (template.database.kind === 'postgres') {
     const db = openDatabase(template.database, createLog('error'));
-    const failure = await migrate(db).catch(
-      (error: unknown) => new Error('No template', { cause: error }),
-    );
-    await db.destroy();
-    if (failure) {
+    try {
+      await db
+        .transaction()
+        .execute(migrate)
+        .finally(() => db.destroy());
+    } catch (error) {
       await teardown();
-      throw failure;
+      throw error;
     }
     process.env.TEST_DATABASE_TEMPLATE = new URL(template.database.url).pathname.slice(1);
   }

@@ -10,3 +10,6 @@ export {
   type TestServer,
   type TestServerOptions,
 } from './testServer';
+export { runCommand, type Command } from './command';
+export { startStandIn, type ReceivedRequest, type StandInAnswer } from './standIn';
+export { sampleAddress } from './addresses';

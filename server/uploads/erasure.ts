@@ -8,6 +8,7 @@ import { removeUpload } from './files';
 
 const upload = expressionBuilder<Tables, 'uploads'>();
 const batchSize = 5_000;
+const removalsAtOnce = 8;
 
 /** Their links stop working with the commit, and their files go right after it. */
 export async function eraseUploads(tx: Tx, ids: readonly string[]): Promise<void> {
@@ -66,5 +67,8 @@ async function erase(tx: Tx, which: Expression<SqlBool>): Promise<void> {
 }
 
 async function removeAll(services: Services, uploads: { id: string }[]): Promise<void> {
-  for (const { id } of uploads) await removeUpload(services, id);
+  for (let start = 0; start < uploads.length; start += removalsAtOnce) {
+    const some = uploads.slice(start, start + removalsAtOnce);
+    await Promise.all(some.map(({ id }) => removeUpload(services, id)));
+  }
 }

@@ -1,0 +1,86 @@
+import { sql, type JSONColumnType } from 'kysely';
+import { describe, expect, it, onTestFinished } from 'vitest';
+
+import { createLog } from '../log';
+import { createStorage, serverForTest } from '../testing';
+import { isUniqueViolation, jsonArrayFrom, migrate, openDatabase, startsWith } from '.';
+import { column } from './dialect';
+
+type Samples = {
+  samples: { id: string; amount: number; isOn: boolean; extra: JSONColumnType<{ list: number[] }> };
+};
+
+async function withSamples(...ids: string[]) {
+  const db = (await serverForTest()).services.db.withTables<Samples>();
+  await db.schema
+    .createTable('samples')
+    .addColumn('id', column.text, (it) => it.primaryKey())
+    .addColumn('amount', column.integer)
+    .addColumn('isOn', column.boolean)
+    .addColumn('extra', column.json)
+    .execute();
+  const insert = (id: string) =>
+    db
+      .insertInto('samples')
+      .values({ id, amount: 2_500_000_000, isOn: true, extra: '{"list":[1]}' })
+      .returningAll()
+      .executeTakeFirstOrThrow();
+  for (const id of ids) await insert(id);
+  return { db, insert };
+}
+
+describe('either database', () => {
+  it('gives back large amounts, booleans and JSON as they were written', async () => {
+    const { db, insert } = await withSamples();
+    const row = { id: 'a', amount: 2_500_000_000, isOn: true, extra: { list: [1] } };
+    expect(await insert('a')).toEqual(row);
+    const query = db.selectFrom('samples').selectAll().where('isOn', '=', true);
+    expect(await query.forUpdate().skipLocked().execute()).toEqual([row]);
+  });
+
+  it('gives counts and sums as numbers, and a subquery as an array', async () => {
+    const { db } = await withSamples('a', 'b');
+    const ids = db.selectFrom('samples').select('id').orderBy('id', 'desc');
+    const totals = db
+      .selectFrom('samples')
+      .select(({ fn }) => [fn.countAll().as('count'), fn.sum('amount').as('sum')])
+      .select([jsonArrayFrom(ids).as('all'), jsonArrayFrom(ids.limit(0)).as('none')]);
+    expect(await totals.execute()).toEqual([
+      { count: 2, sum: 5_000_000_000, all: [{ id: 'b' }, { id: 'a' }], none: [] },
+    ]);
+  });
+
+  it('sorts text and matches prefixes byte by byte', async () => {
+    const { db } = await withSamples('aé', 'ab', 'a z', 'aB', 'b');
+    const rows = db.selectFrom('samples').select('id').where(startsWith('id', 'a')).orderBy('id');
+    expect((await rows.execute()).map(({ id }) => id)).toEqual(['a z', 'aB', 'ab', 'aé']);
+  });
+
+  it('reports a repeated key as such', async () => {
+    const { insert } = await withSamples('a');
+    expect(await insert('a').catch(isUniqueViolation)).toBe(true);
+  });
+});
+
+describe('starting', () => {
+  it('migrates once when several connections try together', async () => {
+    const storage = await createStorage('template0');
+    onTestFinished(storage.remove);
+    const open = () => openDatabase(storage.database, createLog('silent'));
+    const db = open();
+    // SQLite waits for a lock by blocking the thread, so within one process it must share a connection.
+    const others = storage.database.kind === 'postgres' ? [open(), open()] : [db, db];
+    onTestFinished(
+      async () => void (await Promise.all([...new Set([db, ...others])].map((it) => it.destroy()))),
+    );
+
+    await Promise.all([db, ...others].map((it) => it.transaction().execute(migrate)));
+    expect((await sql`select version from migrations`.execute(db)).rows).toEqual([{ version: 1 }]);
+  });
+
+  it('refuses a database that a newer program has migrated', async () => {
+    const { services, storage } = await serverForTest();
+    await sql`insert into migrations values (2)`.execute(services.db);
+    await expect(serverForTest({ storage })).rejects.toThrow('Install the newer program');
+  });
+});
