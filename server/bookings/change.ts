@@ -2,17 +2,11 @@ import { decide } from '#contract';
 
 import { notFound, Refusal } from '../refusal';
 import type { Tx } from '../transact';
+import { visibleTo } from './conditions';
 import { bankAccountFor } from './detail';
 import { erasePaymentTraces } from './erasure';
 import { announce } from './notices';
-import {
-  factsOf,
-  hasUnsettledMoney,
-  stored,
-  visibleTo,
-  type BookingChanges,
-  type BookingRow,
-} from './rows';
+import { factsOf, hasUnsettledMoney, stored, type BookingChanges, type BookingRow } from './rows';
 import type { Acting, Step, Target } from './step';
 import { scheduleTask } from './tasks';
 

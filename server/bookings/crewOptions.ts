@@ -7,7 +7,7 @@ import { jsonArrayFrom, mapPage, readPage } from '../database';
 import type { Call } from '../handlers';
 import { notFound } from '../refusal';
 import type { Services } from '../services';
-import { visibleTo } from './rows';
+import { visibleTo } from './conditions';
 
 /** The trade's workers: the crew first, then those who are free, locals ahead, then the busy. */
 export async function listCrewOptions(

@@ -2,7 +2,7 @@ import { foldText } from '#contract';
 
 import { contains, startsWith, type Database } from '../database';
 import type { Tx } from '../transact';
-import type { Condition } from './rows';
+import { unindexed, type Condition } from './conditions';
 
 interface Customer {
   id: string;
@@ -64,12 +64,13 @@ function readName(typed: string): Sought | null {
   return longest ? { term: longest, pieces: words.map((word) => ` ${word}`) } : null;
 }
 
-/** `6281…` may be the start of a number or a part of its middle, so both are tried. */
+/** `6281…` may be a part from the middle of a number or its start, so both are tried. */
 function readPhoneParts(typed: string): Sought[] {
   const digits = wordsOf(typed).join('');
-  return [...new Set([digits, digits.replace(/^(?:00)?(?:62)?0?/, '')])]
-    .filter((part) => part.length >= shortestPhonePart - 1)
-    .map((part) => ({ term: part, pieces: [part] }));
+  if (digits.length < shortestPhonePart) return [];
+  const anywhere = { term: digits, pieces: [digits] };
+  const start = /^(?:(?:00)?620?|0)([1-9]\d*)$/.exec(digits)?.[1];
+  return start ? [anywhere, { term: start, pieces: [` ${start}`] }] : [anywhere];
 }
 
 export interface Match {
@@ -96,7 +97,8 @@ async function matchOne(db: Database, { term, pieces }: Sought): Promise<Match |
     .execute();
 
   if (found.length === 0) return null;
-  if (found.length > fewCustomers) return { where: (eb) => eb.and(holdsPieces), isIndexed: false };
+  if (found.length > fewCustomers)
+    return { where: unindexed((eb) => eb.and(holdsPieces)), isIndexed: false };
   const ids = found.map(({ customerId }) => customerId);
   return { where: (eb) => eb('customerId', 'in', ids), isIndexed: true };
 }

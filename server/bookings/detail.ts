@@ -7,8 +7,9 @@ import { jsonArrayFrom, jsonElements, type Database, type Tables } from '../data
 import type { Caller } from '../handlers';
 import { notFound } from '../refusal';
 import type { Services } from '../services';
+import { visibleTo } from './conditions';
 import { presentDetail } from './present';
-import { visibleTo, type BookingRow } from './rows';
+import type { BookingRow } from './rows';
 
 const booking = expressionBuilder<Tables, 'bookings'>();
 

@@ -9,11 +9,12 @@ import { day } from '../time';
 import { transact, type Tx } from '../transact';
 import { attachUploads, detachUploads } from '../uploads';
 import { editIfDraft } from './actions/ordering';
+import type { Condition } from './conditions';
 import { readBooking } from './detail';
 import { consultationBehind, priceOrder, selectAddress, type PricedOrder } from './draftContent';
 import { newOrderCode } from './orderCode';
 import { presentDetail } from './present';
-import { stored, type BookingRow, type Condition } from './rows';
+import { stored, type BookingRow } from './rows';
 
 const draftsPerCustomer = 100;
 const draftLifetime = 30 * day;

@@ -1,11 +1,12 @@
 import type { Handlers } from '../handlers';
 import type { Services } from '../services';
 import { actOnBooking } from './commands';
+import { countBookings } from './counts';
 import { listCrewOptions } from './crewOptions';
 import { readBooking } from './detail';
 import { saveDraft } from './drafts';
 import { exportBookings } from './export';
-import { countBookings, listBookings } from './lists';
+import { listBookings } from './lists';
 import { addPayment, decidePayment } from './payments';
 
 export { bookingsHolding } from './crew';

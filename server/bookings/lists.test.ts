@@ -75,7 +75,15 @@ describe('search', () => {
       ...['1.628.000', 'Rp1,628,000', 'Rp 1.628.000,-', '1628000'],
     ];
     for (const q of finding) expect(idsOf(await listAll(operator, { q })), q).toEqual([id]);
-    for (const q of ['siti santoso', '%', '_', '0812-3456-7891', '1.628.001', '9'.repeat(30)]) {
+    for (const q of [
+      'siti santoso',
+      '%',
+      '_',
+      '0812-3456-7891',
+      '0345',
+      '1.628.001',
+      '9'.repeat(30),
+    ]) {
       expect(await listAll(operator, { q }), q).toEqual([]);
     }
     expect(await listAll(customer, { q: 'siti' })).toEqual([]);

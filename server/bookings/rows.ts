@@ -1,15 +1,9 @@
-import type { ExpressionBuilder, ExpressionWrapper, SqlBool } from 'kysely';
-
 import { dateIn, type BookingFacts, type BookingProgress } from '#contract';
 
-import type { Row, Tables } from '../database';
-import type { Caller } from '../handlers';
+import type { Row } from '../database';
 
 export type BookingRow = Row<'bookings'>;
 export type BookingChanges = Partial<BookingRow>;
-export type Condition = (
-  eb: ExpressionBuilder<Tables, 'bookings'>,
-) => ExpressionWrapper<Tables, 'bookings', SqlBool>;
 
 /** What a list reads: nothing that grows with the size of the order. */
 export const listColumns = [
@@ -60,12 +54,6 @@ export function stored<Fields extends BookingChanges>(fields: Fields): StoredRow
     typeof value === 'object' && value !== null ? JSON.stringify(value) : value,
   ]);
   return Object.fromEntries(entries) as StoredRow<Fields>;
-}
-
-/** A customer sees her own bookings, and an operator every one that has been submitted. */
-export function visibleTo(user: Caller): Condition {
-  return (eb) =>
-    user.role === 'customer' ? eb('customerId', '=', user.id) : eb('submittedAt', 'is not', null);
 }
 
 /** Worked out and never stored, so money that arrives late or is corrected is always counted. */

@@ -83,8 +83,9 @@ async function createBookings(schema: SchemaModule): Promise<void> {
     ['bookingsByCustomer', ['customerId', 'submittedAt', 'id']],
     ['bookingsByStatus', ['status', 'submittedAt', 'id']],
     ['bookingsBySubmission', ['submittedAt', 'id'], 'submittedAt'],
-    ['bookingsByTotal', ['totalIdr', 'submittedAt', 'id'], 'submittedAt'],
+    ['bookingsByTotal', ['totalIdr', 'submittedAt', 'id', 'status'], 'submittedAt'],
     ['bookingsByDueTime', ['taskDueAt', 'id'], 'taskDueAt'],
+    ['bookingsByStatusAndDueTime', ['status', 'taskDueAt', 'id'], 'taskDueAt'],
     ['bookingsByTask', ['taskKind', 'taskDueAt', 'id'], 'taskKind'],
   ];
   for (const [name, columns, onlyWith] of indexes) {
