@@ -1,0 +1,180 @@
+import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+
+import { endpointNames, endpoints, type Endpoint, type EndpointName } from '#contract';
+
+import { startTestServer } from '../testing';
+import { openFirm, outcomeOf, type Firm } from '../testing/firm';
+import { secret, setScene, type Scene } from '../testing/scene';
+
+type Person = keyof Scene['people'];
+
+const signedOut: Person[] = ['nobody', 'deactivated'];
+const customers: Person[] = ['owner', 'otherCustomer'];
+const consultants: Person[] = ['consultant', 'formerConsultant', 'otherConsultant'];
+const signedIn: Person[] = [...customers, ...consultants, 'operator'];
+const strangers: Person[] = [
+  'nobody',
+  'deactivated',
+  'otherCustomer',
+  'formerConsultant',
+  'otherConsultant',
+];
+
+const each = (people: Person[], names: EndpointName[]) =>
+  names.map((name) => [name, people] as const);
+
+/** Who may make the scene's request. Written from the product's rules, not from the table's `access`. */
+const mayCall = new Map([
+  ...each(
+    [...signedOut, ...signedIn],
+    ['checkHealth', 'getServerInfo', 'getPhoto', 'requestCode', 'verifyCode'],
+  ),
+  ...each(signedIn, [
+    'signOut',
+    'getMe',
+    'updateMe',
+    'uploadPhoto',
+    'listNotifications',
+    'markNotificationsRead',
+    'listTrades',
+    'listMaterials',
+    'listPackages',
+    'listCities',
+    'listCategories',
+    'getSettings',
+  ]),
+  ...each(customers, [
+    'previewDeletion',
+    'deleteMe',
+    'listAddresses',
+    'createAddress',
+    'createConsultation',
+  ]),
+  ...each(['owner'], ['updateAddress', 'deleteAddress', 'createBooking', 'addPayment']),
+  ...each([...customers, 'operator'], ['listBookings']),
+  ...each(['owner', 'operator'], ['getBooking', 'actOnBooking']),
+  ...each([...customers, ...consultants], ['listConsultations']),
+  ...each(
+    ['owner', 'consultant'],
+    ['getConsultation', 'actOnConsultation', 'listMessages', 'markChatRead', 'getPlan'],
+  ),
+  ...each(['consultant'], ['createPlan', 'revisePlan']),
+  ...each(
+    ['operator'],
+    [
+      'listStaff',
+      'addStaff',
+      'updateStaff',
+      'createTrade',
+      'updateTrade',
+      'createMaterial',
+      'updateMaterial',
+      'createPackage',
+      'updatePackage',
+      'listWorkers',
+      'createWorker',
+      'updateWorker',
+      'createCity',
+      'updateCity',
+      'importPriceList',
+      'updateSettings',
+      'getSetupChecklist',
+      'countBookings',
+      'exportBookings',
+      'listCrewOptions',
+      'decidePayment',
+    ],
+  ),
+]);
+
+let firm: Firm;
+beforeAll(async () => {
+  firm = await openFirm(await startTestServer());
+});
+afterAll(() => firm.server.close());
+
+function refusalFor(name: EndpointName, person: Person): string {
+  if (signedOut.includes(person)) return 'UNAUTHORIZED';
+  const role = customers.includes(person)
+    ? 'customer'
+    : person === 'operator'
+      ? person
+      : 'consultant';
+  const { access }: Endpoint = endpoints[name];
+  if (!access.includes(role)) return 'FORBIDDEN';
+  // That request names the owner's address in its body, not a record in its path.
+  return name === 'createBooking' ? 'ADDRESS_MISSING' : 'NOT_FOUND';
+}
+
+/** The owner's records as those who may see them do. */
+function readRecords({ people: { owner }, records }: Scene) {
+  return Promise.all([
+    owner.call('listAddresses'),
+    owner.read(records.unpaid),
+    owner.read(records.withProof),
+    owner.call('getConsultation', { params: { id: records.chat.id } }),
+    owner.call('listMessages', { params: { id: records.chat.id } }),
+  ]);
+}
+
+describe('every endpoint, called by everyone', () => {
+  let scene: Scene | undefined;
+  const currentScene = async () => (scene ??= await setScene(firm));
+
+  it.each(endpointNames)('%s', async (name) => {
+    const allowed = mayCall.get(name);
+    if (!allowed) throw new Error(`Say who may call ${name}.`);
+
+    const untouched = await currentScene();
+    const before = await readRecords(untouched);
+    for (const person of [...signedOut, ...signedIn].filter((it) => !allowed.includes(it))) {
+      const outcome = await untouched.people[person].attempt(name, untouched.requests[name]);
+      expect(outcomeOf(outcome), person).toBe(refusalFor(name, person));
+    }
+    expect(await readRecords(untouched)).toEqual(before);
+
+    for (const person of allowed) {
+      const { people, requests } = await currentScene();
+      if (endpoints[name].method !== 'GET') scene = undefined;
+      const outcome = await people[person].attempt(name, requests[name]);
+      expect(outcomeOf(outcome), person).toBe('ok');
+      if (strangers.includes(person))
+        expect(JSON.stringify(outcome.body ?? '')).not.toContain(secret);
+    }
+  });
+});
+
+describe('every socket call, made by everyone', () => {
+  it('refuses the connection without a live session', async () => {
+    const { people } = await setScene(firm);
+    for (const person of signedOut) {
+      await expect(people[person].connect()).rejects.toMatchObject({
+        data: { code: 'UNAUTHORIZED' },
+      });
+    }
+  });
+
+  it("answers only the chat's two parties, and tells no one else", async () => {
+    const { people, socketCalls } = await setScene(firm);
+    const sockets = await Promise.all(signedIn.map((person) => people[person].connect()));
+    const heard = sockets.map((socket) => {
+      const events: unknown[] = [];
+      socket.raw.onAny((...event) => events.push(event));
+      return events;
+    });
+
+    for (const [index, person] of signedIn.entries()) {
+      for (const [name, payload] of Object.entries(socketCalls)) {
+        const answer = await sockets[index]!.call(name as 'join', payload as string);
+        const code = 'code' in answer ? answer.code : 'ok';
+        const isParty = person === 'owner' || person === 'consultant';
+        expect(code, `${name} by ${person}`).toMatch(isParty ? /^ok$/ : /^(NOT_FOUND|FORBIDDEN)$/);
+      }
+    }
+
+    await Promise.all(sockets.map((socket) => socket.catchUp()));
+    const whoHeard = signedIn.filter((_, index) => JSON.stringify(heard[index]).includes(secret));
+    expect(whoHeard).toEqual(['owner', 'consultant']);
+    sockets.forEach((socket) => socket.close());
+  });
+});
