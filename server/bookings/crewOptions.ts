@@ -30,6 +30,7 @@ export async function listCrewOptions(
     .where('day', '<=', lastWorkDay({ startDate, days: booking.days }))
     .where('bookingId', '!=', booking.id);
 
+  // The rank is 64-bit, like every number that a cursor can hold.
   const ranked = db
     .selectFrom('workers as worker')
     .select(['id', 'name', 'tradeId', 'phone', 'city', 'active', 'key'])
@@ -37,7 +38,7 @@ export async function listCrewOptions(
       eb
         .case()
         .when(eb.or(booking.assignedWorkerIds.map((id) => eb('id', '=', id))))
-        .then(sql.lit(0))
+        .then(sql<number>`cast(0 as bigint)`)
         .when(eb.exists(clashes))
         .then(sql.lit(3))
         .when('city', '=', booking.city ?? '')
