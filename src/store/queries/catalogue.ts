@@ -1,5 +1,8 @@
+import { useQuery } from '@tanstack/react-query';
+
 import type { City, InputOf, Material, PremiumPackage, Settings, Trade } from '#contract';
 
+import { useSession } from '../session/useSession';
 import { useApiQuery, usePagedQuery, useWholeList, type PagedQuery, type Query } from './useApi';
 
 export function useTrades(): Query<Trade[]> {
@@ -19,7 +22,11 @@ export function useMaterials(filter: InputOf<'listMaterials', 'query'>): PagedQu
 }
 
 export function useCategories(): Query<string[]> {
-  return useWholeList('listCategories', {});
+  const { api } = useSession();
+  return useQuery({
+    queryKey: ['listCategories', {}],
+    queryFn: async ({ signal }) => (await api.listCategories({}, { signal })).items,
+  });
 }
 
 export function useSettings(): Query<Settings> {

@@ -39,6 +39,12 @@ export function formatDate(date: CalendarDate, language: Language): string {
   return `${partsOf(date, language).weekday}, ${formatShortDate(date, language)}`;
 }
 
+/** `Tue, 9 Mar`, for a day so near that its year is plain. */
+export function formatNearDate(date: CalendarDate, language: Language): string {
+  const { weekday, day, month } = partsOf(date, language);
+  return `${weekday}, ${day} ${month}`;
+}
+
 /** `9–11 Mar 2027`: what both ends share is said once. */
 export function formatDateRange(
   first: CalendarDate,

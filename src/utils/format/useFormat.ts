@@ -12,6 +12,7 @@ export interface Format {
   decimal: (value: number, places: number) => string;
   date: (date: CalendarDate) => string;
   shortDate: (date: CalendarDate) => string;
+  nearDate: (date: CalendarDate) => string;
   dateRange: (first: CalendarDate, last: CalendarDate) => string;
   time: (instant: Instant) => string;
   dateTime: (instant: Instant) => string;
@@ -30,6 +31,7 @@ export function createFormat(language: Language, t: Translate): Format {
     decimal: (value, places) => formatNumber(value, language, places),
     date: (date) => dates.formatDate(date, language),
     shortDate: (date) => dates.formatShortDate(date, language),
+    nearDate: (date) => dates.formatNearDate(date, language),
     dateRange: (first, last) => dates.formatDateRange(first, last, language),
     time: (instant) => dates.formatTime(instant, language),
     dateTime: (instant) => dates.formatDateTime(instant, language),

@@ -4,7 +4,16 @@ import { StyleSheet } from 'react-native';
 import { limits } from '#contract';
 
 import { spacing } from '../../../components/theme';
-import { Button, ErrorNotice, Row, SelectField, Stack, Stepper } from '../../../components/ui';
+import {
+  Button,
+  ErrorNotice,
+  ReceiptLine,
+  Row,
+  SelectField,
+  Stack,
+  Stepper,
+} from '../../../components/ui';
+import { priceOf } from '../../../store/draft/draft';
 import { useDraft, useDraftStore } from '../../../store/draft/useDraft';
 import { useTrades } from '../../../store/queries/catalogue';
 import { useFormat } from '../../../utils/format';
@@ -26,6 +35,7 @@ export function CrewFields({ tradeError, onValidChange }: Props): ReactElement {
   const trade = useDraft((current) => current.trade);
   const workerCount = useDraft((current) => current.workerCount);
   const days = useDraft((current) => current.days);
+  const laborIdr = useDraft((current) => priceOf(current).laborIdr);
   const offered = trades.data ?? (trade ? [trade] : []);
 
   return (
@@ -44,7 +54,8 @@ export function CrewFields({ tradeError, onValidChange }: Props): ReactElement {
         error={tradeError}
         onChange={(id) => draft.update({ trade: offered.find((option) => option.id === id) })}
       />
-      <Stack gap="none">
+      <Stack gap="sm">
+        {' '}
         <Row wrap gap="md" align="flex-start">
           <Stack style={styles.count}>
             <Stepper
@@ -65,6 +76,13 @@ export function CrewFields({ tradeError, onValidChange }: Props): ReactElement {
             />
           </Stack>
         </Row>
+        {trade && (
+          <ReceiptLine
+            label={t('booking.price.labour')}
+            value={format.rupiah(laborIdr)}
+            testID="labour"
+          />
+        )}
         <Button
           compact
           variant="text"
@@ -81,5 +99,5 @@ export function CrewFields({ tradeError, onValidChange }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   count: { flexGrow: 1, flexBasis: 148 },
-  help: { alignSelf: 'flex-start', marginLeft: -spacing.md, marginBottom: -spacing.md },
+  help: { alignSelf: 'flex-start', marginLeft: -spacing.md, marginVertical: -spacing.sm },
 });

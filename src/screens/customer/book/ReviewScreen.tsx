@@ -109,6 +109,13 @@ function Review({ draft }: { draft: FilledDraft }): ReactElement {
       )}
       {changes.length > 0 && <PriceChangeNotice changes={changes} />}
 
+      {!isBlocked && (
+        <Notice
+          tone="trust"
+          title={t('draft.review.payLater')}
+          message={t('draft.review.payLaterHint')}
+        />
+      )}
       <Section
         title={t('orders.job')}
         action={{
@@ -121,6 +128,7 @@ function Review({ draft }: { draft: FilledDraft }): ReactElement {
           <JobSummary job={job} />
         </Card>
       </Section>
+      <PremiumRow from="Review" />
       <Section
         title={t('orders.price')}
         action={{
@@ -134,12 +142,6 @@ function Review({ draft }: { draft: FilledDraft }): ReactElement {
           <PriceLines job={job} totalIdr={job.totalIdr} />
         </Card>
       </Section>
-      <Notice
-        tone="trust"
-        title={t('draft.review.payLater')}
-        message={t('draft.review.payLaterHint')}
-      />
-      <PremiumRow from="Review" />
     </Screen>
   );
 }

@@ -66,7 +66,7 @@ export function StartDateField({
         label={t('draft.suggestedDates')}
         options={suggestedDays.map((offset) => {
           const day = addDays(dates.min, offset);
-          return { value: day, label: offset === 0 ? t('draft.tomorrow') : format.shortDate(day) };
+          return { value: day, label: offset === 0 ? t('draft.tomorrow') : format.nearDate(day) };
         })}
         value={startDate ?? ''}
         onChange={choose}

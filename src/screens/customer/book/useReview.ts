@@ -46,7 +46,7 @@ export function useReview(draft: Draft): Review {
       ],
     });
     store.clear();
-    toast(t('draft.review.submitted'));
+    if (!submission.data) toast(t('draft.review.alreadySubmitted'));
   });
   useEffect(() => {
     if (orderId) openOrder(orderId);

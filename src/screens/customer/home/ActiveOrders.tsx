@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { StatusPill } from '../../../components/booking/StatusPill';
-import { Card, ErrorNotice, ListRow, Row, Section, Text } from '../../../components/ui';
+import { Card, ErrorNotice, ListRow, Section, Text } from '../../../components/ui';
 import { useBookings } from '../../../store/queries/bookings';
 import { useOrdersKeptReady } from '../../../store/queries/orders';
 import { useFormat } from '../../../utils/format';
@@ -42,13 +41,10 @@ export function ActiveOrders(): ReactElement | null {
             tone="primary"
             title={format.name(order.trade)}
             onPress={() => navigation.navigate('Order', { id: order.id })}
-            trailing={<StatusPill status={order.status} />}
           >
-            <Row>
-              <Text variant="small" quiet={!isCustomersTurn(order)}>
-                {t(`orders.step.${order.nextStep}`)}
-              </Text>
-            </Row>
+            <Text variant="small" quiet tone={isCustomersTurn(order) ? 'primary' : undefined}>
+              {t(`orders.step.${order.nextStep}`)}
+            </Text>
           </ListRow>
         ))}
       </Card>

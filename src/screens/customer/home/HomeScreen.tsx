@@ -20,7 +20,7 @@ export function HomeScreen(): ReactElement {
     >
       <DraftCard />
       <ActiveOrders />
-      <Section title={t('home.trades')}>
+      <Section title={t('home.trades')} description={t('home.ratesHint')}>
         <TradeGrid />
       </Section>
       <ConsultationBanner />

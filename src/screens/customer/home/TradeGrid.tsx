@@ -21,7 +21,7 @@ import { useFormat } from '../../../utils/format';
 import { useT } from '../../../utils/i18n';
 import { useAppNavigation } from '../../shared/useAppNavigation';
 
-const narrowestTile = 108;
+const narrowestTile = 96;
 
 export function TradeGrid(): ReactElement {
   const t = useT();
@@ -102,12 +102,17 @@ function TradeTile({ trade, onPress }: { trade: Trade; onPress: () => void }): R
   const t = useT();
   const format = useFormat();
   const name = format.name(trade);
-  const rate = t('home.perDay', { rate: format.rupiah(trade.dayRateIdr) });
+  const rate = format.rupiah(trade.dayRateIdr);
   return (
-    <Card gap="sm" accessibilityLabel={`${name}, ${rate}`} onPress={onPress} style={styles.tile}>
+    <Card
+      gap="sm"
+      accessibilityLabel={`${name}, ${t('draft.dayRate', { rate })}`}
+      onPress={onPress}
+      style={styles.tile}
+    >
       <IconTile icon={trade.icon} />
-      <Stack gap="xs" justify="space-between" style={styles.words}>
-        <Text variant="label" align="center">
+      <Stack gap="none" justify="center" style={styles.words}>
+        <Text variant="caption" bold align="center">
           {name}
         </Text>
         <Text variant="caption" quiet align="center">
@@ -121,11 +126,6 @@ function TradeTile({ trade, onPress }: { trade: Trade; onPress: () => void }): R
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
   cell: { padding: spacing.xs },
-  tile: {
-    flexGrow: 1,
-    alignItems: 'center',
-    paddingHorizontal: spacing.xs,
-    paddingVertical: spacing.md,
-  },
-  words: { flexGrow: 1, alignSelf: 'stretch' },
+  tile: { flexGrow: 1, alignItems: 'center', padding: spacing.xs, paddingTop: spacing.md },
+  words: { flexGrow: 1, alignSelf: 'stretch', paddingBottom: spacing.xs },
 });

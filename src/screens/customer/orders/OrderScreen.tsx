@@ -114,24 +114,26 @@ function OrderDetail({ order }: { order: BookingDetail }): ReactElement {
   );
 }
 
-/** While money is waiting on her, only the latest entry shows, to keep the bank details in sight. */
+/** A long history starts folded, to keep the bank details and the workers' numbers in reach. */
 function TimelineSection({ order }: { order: BookingDetail }): ReactElement {
   const t = useT();
   const [isExpanded, setIsExpanded] = useState(false);
-  const isFoldable = customersActions[order.nextStep]?.action === 'uploadProof';
-  const isFolded = isFoldable && !isExpanded;
+  const isPaymentDue = customersActions[order.nextStep]?.action === 'uploadProof';
+  const latest = order.timeline.slice(isPaymentDue ? -1 : -2);
   const toggle = {
-    label: t(isFolded ? 'orders.showAll' : 'orders.showLess'),
-    onPress: () => setIsExpanded(isFolded),
+    label: t(isExpanded ? 'orders.showLess' : 'orders.showAll'),
+    onPress: () => setIsExpanded(!isExpanded),
   };
   return (
-    <Section title={t('orders.timeline')} action={isFoldable ? toggle : undefined}>
+    <Section
+      title={t('orders.timeline')}
+      action={latest.length < order.timeline.length ? toggle : undefined}
+    >
       <Card>
-        {isFolded ? (
-          <Timeline entries={order.timeline.slice(-1)} />
-        ) : (
-          <Timeline entries={order.timeline} status={order.status} />
-        )}
+        <Timeline
+          entries={isExpanded ? order.timeline : latest}
+          status={isExpanded || !isPaymentDue ? order.status : undefined}
+        />
       </Card>
     </Section>
   );

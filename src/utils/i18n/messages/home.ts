@@ -7,7 +7,7 @@ export const home = defineMessages({
     activeOrders: 'Active orders',
     seeAll: 'See all',
     trades: 'Who do you need?',
-    perDay: '{{rate}}/day',
+    ratesHint: 'Rates are per worker per day.',
     noTrades: 'Booking opens soon',
     noTradesHint: 'Until then, plan your renovation with a free consultation.',
     consult: {
@@ -29,11 +29,11 @@ export const home = defineMessages({
   },
   id: {
     greeting: 'Halo, {{name}}',
-    tagline: 'Tukang dan material dalam satu pesanan',
+    tagline: 'Tukang dan material, sekali pesan',
     activeOrders: 'Pesanan aktif',
     seeAll: 'Lihat semua',
     trades: 'Butuh tukang apa?',
-    perDay: '{{rate}}/hari',
+    ratesHint: 'Tarif per tukang per hari.',
     noTrades: 'Pemesanan segera dibuka',
     noTradesHint: 'Sambil menunggu, rencanakan renovasi Anda lewat konsultasi gratis.',
     consult: {
