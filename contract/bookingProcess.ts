@@ -155,3 +155,8 @@ export function allowedActions(role: Role, facts: BookingFacts): BookingAction[]
 export function revealsWorkerPhones(status: BookingStatus): boolean {
   return status === 'paid' || status === 'in_progress' || status === 'completed';
 }
+
+/** Once work has started, the firm may keep part of the money when it cancels. */
+export function mayLowerRefund(status: BookingStatus): boolean {
+  return status === 'in_progress';
+}

@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import type { BankAccount } from '#contract';
+import { mayLowerRefund, type BankAccount } from '#contract';
 
 import { invalidInput, Refusal } from '../../refusal';
 import { releaseCrew } from '../crew';
@@ -19,7 +19,7 @@ export async function cancel(
     throw invalidInput({ path: 'refundIdr', issue: 'TOO_LARGE', limit: booking.receivedIdr });
   }
   const retainedIdr = booking.receivedIdr - refundIdr;
-  if (retainedIdr > 0 && booking.status !== 'in_progress')
+  if (retainedIdr > 0 && !mayLowerRefund(booking.status))
     throw new Refusal('REFUND_NOT_ADJUSTABLE');
 
   await releaseCrew(acting);

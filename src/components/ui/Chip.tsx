@@ -9,7 +9,7 @@ interface Props {
   onPress: () => void;
   /** Given, the chip is one of a set of choices; left out, it is a plain button. */
   selected?: boolean;
-  count?: number;
+  count?: number | string;
   icon?: IconName;
 }
 

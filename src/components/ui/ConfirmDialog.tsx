@@ -23,6 +23,8 @@ export interface ConfirmDialogProps {
   needsConnection?: boolean;
   /** What the request threw. It shows above the buttons, and the dialog stays open. */
   error?: unknown;
+  /** Stays in view above the buttons, like the error. */
+  notice?: ReactNode;
   children?: ReactNode;
 }
 
@@ -37,6 +39,7 @@ export function ConfirmDialog({
   onDismiss,
   destructive,
   error,
+  notice,
   children,
   ...button
 }: ConfirmDialogProps): ReactElement {
@@ -44,6 +47,7 @@ export function ConfirmDialog({
   const waits = useWaitsForConnection(button.needsConnection);
   const footer = (
     <>
+      {notice}
       <ErrorNotice error={error} />
       {waits && (
         <Text variant="small" quiet align="center">

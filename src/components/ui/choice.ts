@@ -7,7 +7,7 @@ export interface Option<Value> {
   /** A second line, in a select. */
   description?: string;
   /** A figure after the label, in filter chips. */
-  count?: number;
+  count?: number | string;
 }
 
 /** The props of every control that picks one of several options. */

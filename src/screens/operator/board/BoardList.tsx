@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+
+import { EmptyState, PagedList } from '../../../components/ui';
+import { useMissingSetup } from '../../../store/queries/board';
+import { useT } from '../../../utils/i18n';
+import { BoardRow } from './BoardRow';
+import { SetupChecklist } from './SetupChecklist';
+import type { Board } from './useBoard';
+
+const emptyIcons = {
+  search: 'magnify',
+  needsAction: 'check-all',
+  all: 'clipboard-list-outline',
+} as const;
+
+interface Props {
+  board: Board;
+  onOpen: (id: string) => void;
+}
+
+export function BoardList({ board, onOpen }: Props): ReactElement {
+  const t = useT();
+  const missing = useMissingSetup();
+  const showsChecklist = missing.length > 0 && !board.isSearching;
+  const reason = board.isSearching ? 'search' : board.view;
+
+  return (
+    <PagedList
+      divided
+      query={board.bookings}
+      extraData={board.selectedId}
+      header={showsChecklist ? <SetupChecklist missing={missing} /> : undefined}
+      renderItem={({ item }) => (
+        <BoardRow booking={item} selected={item.id === board.selectedId} onOpen={onOpen} />
+      )}
+      empty={
+        <EmptyState
+          icon={emptyIcons[reason]}
+          tone={reason === 'needsAction' ? 'trust' : undefined}
+          title={t(`board.empty.${reason}.title`)}
+          message={t(`board.empty.${reason}.message`)}
+        />
+      }
+    />
+  );
+}

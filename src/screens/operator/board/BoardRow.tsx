@@ -1,0 +1,77 @@
+import { memo, type ReactElement } from 'react';
+
+import { lastWorkDay, type Booking } from '#contract';
+
+import { StatusPill } from '../../../components/booking/StatusPill';
+import { makeStyles, spacing } from '../../../components/theme';
+import { Row, Text, Touchable } from '../../../components/ui';
+import { useFormat } from '../../../utils/format';
+import { useT } from '../../../utils/i18n';
+import { TaskPill } from './TaskPill';
+
+interface Props {
+  booking: Booking;
+  selected: boolean;
+  onOpen: (id: string) => void;
+}
+
+export const BoardRow = memo(function BoardRow({ booking, selected, onOpen }: Props): ReactElement {
+  const t = useT();
+  const format = useFormat();
+  const styles = useStyles();
+  const { task, status, startDate } = booking;
+  const crew = t('board.crew.count', {
+    assigned: booking.assignedWorkerIds.length,
+    wanted: booking.workerCount,
+  });
+  const isShortHanded =
+    booking.assignedWorkerIds.length > 0 && booking.assignedWorkerIds.length < booking.workerCount;
+
+  return (
+    <Touchable
+      testID="board-row"
+      aria-current={selected}
+      onPress={() => onOpen(booking.id)}
+      style={[styles.row, selected && styles.selected]}
+    >
+      <Row wrap justify="space-between" gap="none" style={styles.line}>
+        <Text variant="subtitle" style={styles.name}>
+          {booking.customerName ?? t('board.deletedCustomer')}
+        </Text>
+        <Text variant="subtitle" tabular>
+          {format.rupiah(booking.totalIdr)}
+        </Text>
+      </Row>
+      <Text variant="small" quiet>
+        {[format.name(booking.trade), isShortHanded && crew, booking.city]
+          .filter(Boolean)
+          .join(' · ')}
+      </Text>
+      <Text variant="small" quiet>
+        {format.dateRange(startDate, lastWorkDay(booking))}
+      </Text>
+      <Row wrap justify="space-between" style={styles.last}>
+        {task ? <TaskPill task={task} /> : <StatusPill status={status} />}
+        <Text variant="label" quiet tabular>
+          {booking.code}
+        </Text>
+      </Row>
+    </Touchable>
+  );
+});
+
+const markWidth = 4;
+
+const useStyles = makeStyles((theme) => ({
+  row: {
+    paddingVertical: spacing.md,
+    paddingLeft: spacing.lg - markWidth,
+    paddingRight: spacing.lg,
+    borderLeftWidth: markWidth,
+    borderLeftColor: 'transparent',
+  },
+  selected: { borderLeftColor: theme.tones.primary.main, backgroundColor: theme.surface },
+  line: { columnGap: spacing.md },
+  name: { flexShrink: 1 },
+  last: { paddingTop: spacing.sm },
+}));

@@ -1,0 +1,82 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+
+import { makeStyles } from '../../../components/theme';
+import {
+  Divider,
+  EmptyState,
+  Row,
+  Screen,
+  SearchField,
+  SplitView,
+  Stack,
+} from '../../../components/ui';
+import { useT } from '../../../utils/i18n';
+import { NotificationsButton } from '../../shared/NotificationsButton';
+import { BookingAdmin } from './admin/BookingAdmin';
+import { FilterRow, ViewSwitch } from './BoardFilters';
+import { BoardList } from './BoardList';
+import { nextInQueue, type Board } from './useBoard';
+
+// The outer screen has already cleared the edges of a tablet.
+const noInsets = { top: 0, right: 0, bottom: 0, left: 0 };
+
+/** The queue beside its booking. Finishing one booking's task opens the next. */
+export function DeskBoard({ board }: { board: Board }): ReactElement {
+  const t = useT();
+  const styles = useStyles();
+  const { selectedId, select, replaceSelection, bookings } = board;
+
+  const isFocused = useIsFocused();
+  const toOpen = isFocused && !selectedId && board.isSettled ? bookings.data?.[0]?.id : undefined;
+  useEffect(() => {
+    if (toOpen) replaceSelection(toOpen);
+  }, [toOpen, replaceSelection]);
+
+  function moveOn(doneId: string): void {
+    if (board.view !== 'needsAction' || board.isSearching) return;
+    const next = nextInQueue(bookings.data, doneId);
+    if (next) select(next.id);
+  }
+
+  const detail = selectedId ? (
+    <SafeAreaInsetsContext value={noInsets}>
+      <BookingAdmin key={selectedId} id={selectedId} onTaskDone={() => moveOn(selectedId)} />
+    </SafeAreaInsetsContext>
+  ) : (
+    <Stack grow justify="center">
+      <EmptyState icon="clipboard-text-outline" tone="neutral" title={t('board.noSelection')} />
+    </Stack>
+  );
+
+  return (
+    <Screen
+      title={t('navigation.Board')}
+      scroll={false}
+      fullWidth
+      actions={
+        <Row gap="md">
+          <View style={styles.tool}>
+            <ViewSwitch board={board} />
+          </View>
+          <View style={styles.tool}>
+            <SearchField
+              label={t('board.search')}
+              value={board.searchText}
+              onChangeText={board.setSearchText}
+            />
+          </View>
+          <NotificationsButton />
+        </Row>
+      }
+      header={<FilterRow board={board} />}
+    >
+      <Divider />
+      <SplitView primary={<BoardList board={board} onOpen={select} />} detail={detail} />
+    </Screen>
+  );
+}
+
+const useStyles = makeStyles(() => ({ tool: { width: 300 } }));

@@ -1,0 +1,144 @@
+import { useState, type ReactElement } from 'react';
+
+import { foldText, lastWorkDay, type BookingDetail, type CrewOption } from '#contract';
+
+import {
+  Card,
+  ChoiceRow,
+  Notice,
+  QueryState,
+  Row,
+  SearchField,
+  Stack,
+  Text,
+} from '../../../../components/ui';
+import { useFormat } from '../../../../utils/format';
+import { useT } from '../../../../utils/i18n';
+import { useAppNavigation } from '../../../shared/useAppNavigation';
+import { isFree, type CrewChoice } from './useCrewChoice';
+
+const searchableFrom = 9;
+const rowsShown = 40;
+
+interface Props {
+  booking: BookingDetail;
+  crew: CrewChoice;
+}
+
+export function CrewPicker({ booking, crew }: Props): ReactElement {
+  const t = useT();
+  const count = { assigned: crew.workerIds.length, wanted: booking.workerCount };
+  return (
+    <Stack gap="sm">
+      <Row wrap justify="space-between">
+        <Text variant="subtitle">{t('board.crew.title')}</Text>
+        <Text
+          variant="label"
+          role="status"
+          tone={count.assigned === count.wanted ? 'success' : 'warning'}
+        >
+          {t('board.crew.count', count)}
+        </Text>
+      </Row>
+      {crew.isSuggested && (
+        <Text variant="small" quiet>
+          {t('board.crew.suggested')}
+        </Text>
+      )}
+      <QueryState query={crew.options}>
+        {(options) =>
+          options.length > 0 ? (
+            <Roster booking={booking} crew={crew} options={options} />
+          ) : (
+            <NoRoster />
+          )
+        }
+      </QueryState>
+    </Stack>
+  );
+}
+
+function Roster({ booking, crew, options }: Props & { options: CrewOption[] }): ReactElement {
+  const t = useT();
+  const [search, setSearch] = useState('');
+
+  function rank(option: CrewOption): number {
+    if (booking.assignedWorkerIds.includes(option.id)) return 0;
+    if (!isFree(option)) return 3;
+    return option.isFromAnotherCity ? 2 : 1;
+  }
+
+  const matches = options
+    .filter(({ name, city }) => foldText(`${name} ${city}`).includes(foldText(search)))
+    .sort((a, b) => rank(a) - rank(b));
+  const shown = matches.filter(({ id }, index) => index < rowsShown || crew.workerIds.includes(id));
+
+  return (
+    <>
+      {!options.some(isFree) && <Notice tone="warning" message={t('board.crew.noneFree')} />}
+      {options.length >= searchableFrom && (
+        <SearchField label={t('board.crew.search')} value={search} onChangeText={setSearch} />
+      )}
+      {shown.length > 0 ? (
+        <Card list>
+          {shown.map((option) => (
+            <WorkerRow key={option.id} option={option} crew={crew} />
+          ))}
+        </Card>
+      ) : (
+        <Text quiet>{t('common.noMatches')}</Text>
+      )}
+      {matches.length > shown.length && (
+        <Text variant="small" quiet>
+          {t('board.crew.more', { more: matches.length - shown.length })}
+        </Text>
+      )}
+    </>
+  );
+}
+
+function WorkerRow({ option, crew }: { option: CrewOption; crew: CrewChoice }): ReactElement {
+  const t = useT();
+  const format = useFormat();
+  const checked = crew.workerIds.includes(option.id);
+  const { city, isFromAnotherCity } = option;
+  return (
+    <ChoiceRow
+      kind="checkbox"
+      title={option.name}
+      checked={checked}
+      disabled={!checked && !isFree(option)}
+      onPress={() => crew.toggle(option.id)}
+    >
+      {isFree(option) && (
+        <Text variant="small" tone={isFromAnotherCity ? 'warning' : 'success'}>
+          {t(isFromAnotherCity ? 'board.crew.freeElsewhere' : 'board.crew.free', { city })}
+        </Text>
+      )}
+      {option.busyWith.map((job) => (
+        <Text key={job.id} variant="small" tone={checked ? 'error' : undefined}>
+          {t('board.crew.busy', {
+            code: job.code,
+            dates: format.dateRange(job.startDate, lastWorkDay(job)),
+          })}
+        </Text>
+      ))}
+    </ChoiceRow>
+  );
+}
+
+function NoRoster(): ReactElement {
+  const t = useT();
+  const navigation = useAppNavigation();
+  return (
+    <Notice
+      tone="warning"
+      message={t('board.crew.noRoster')}
+      action={{
+        label: t('board.setup.step.workers'),
+        onPress: () =>
+          navigation.popTo('Tabs', { screen: 'Catalogue', params: { kind: 'workers' } }),
+      }}
+    />
+  );
+}

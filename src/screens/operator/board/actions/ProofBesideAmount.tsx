@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { BookingDetail, Payment } from '#contract';
+
+import { useIsWide } from '../../../../components/theme';
+import { PhotoThumb, Row, Stack, Text } from '../../../../components/ui';
+import { photoLink } from '../../../../utils/device/photoLink';
+import { useFormat } from '../../../../utils/format';
+import { useT } from '../../../../utils/i18n';
+
+interface Props {
+  booking: BookingDetail;
+  payment: Payment;
+}
+
+/** The receipt, large enough to read, beside what it has to show. */
+export function ProofBesideAmount({ booking, payment }: Props): ReactElement {
+  const t = useT();
+  const format = useFormat();
+  const size = useIsWide() ? styles.deskPhoto : styles.photo;
+  const sentAt = format.dateTime(payment.createdAt);
+  const earlierIdr = booking.receivedIdr - (payment.receivedIdr ?? 0);
+  const facts = [
+    earlierIdr > 0 && { label: t('board.proof.earlier'), value: format.rupiah(earlierIdr) },
+    { label: t('board.proof.from'), value: booking.customerName ?? t('board.deletedCustomer') },
+    { label: t('board.proof.sent'), value: sentAt },
+  ].filter((fact) => fact !== false);
+
+  return (
+    <Row gap="lg" align="flex-start" wrap>
+      {payment.proofUrl !== null && (
+        <PhotoThumb
+          uri={photoLink(payment.proofUrl).uri}
+          fit="contain"
+          label={t('booking.proof.photo', { sentAt })}
+          style={size}
+        />
+      )}
+      <Stack style={styles.facts}>
+        <Stack gap="none">
+          <Text variant="caption" quiet>
+            {t('board.proof.expected')}
+          </Text>
+          <Text variant="title" tabular>
+            {format.rupiah(payment.amountIdr)}
+          </Text>
+        </Stack>
+        {facts.map(({ label, value }) => (
+          <Stack key={label} gap="none">
+            <Text variant="caption" quiet>
+              {label}
+            </Text>
+            <Text variant="small">{value}</Text>
+          </Stack>
+        ))}
+      </Stack>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  photo: { width: 136, height: 200 },
+  deskPhoto: { width: 260, height: 320 },
+  facts: { flexGrow: 1, flexBasis: 130 },
+});

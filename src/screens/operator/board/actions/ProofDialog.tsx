@@ -1,0 +1,118 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import * as z from 'zod';
+
+import { fields, limits, parseRupiah, type Payment } from '#contract';
+
+import { Chip, FormField, MoneyField, Notice, Row } from '../../../../components/ui';
+import { useDecidePayment } from '../../../../store/queries/board';
+import { useFormat } from '../../../../utils/format';
+import { useT } from '../../../../utils/i18n';
+import { typedNumber, typedRupiah } from '../../typedNumber';
+import { ActionDialog } from './ActionDialog';
+import { ProofBesideAmount } from './ProofBesideAmount';
+import type { ActionProps } from './useBookingDialogs';
+
+const amountForm = z.object({
+  receivedIdr: typedRupiah(),
+  note: fields.optionalText(limits.noteLength),
+});
+
+const rejectionForm = z.object({
+  receivedIdr: typedNumber<number | undefined>((typed) =>
+    typed.trim() === '' ? { ok: true, value: undefined } : parseRupiah(typed),
+  ),
+  note: fields.text(limits.noteLength),
+});
+
+const commonFaults = ['unreadable', 'notArrived', 'short'] as const;
+
+/** Verifies or rejects the pending proof, or corrects the amount on one that has been decided. */
+export function ProofDialog({ context }: ActionProps): ReactElement | null {
+  const { booking, paymentId } = context;
+  const payment = booking.payments.find(({ id, status }) =>
+    paymentId ? id === paymentId : status === 'pending',
+  );
+  return payment ? <ProofForm context={context} payment={payment} /> : null;
+}
+
+function ProofForm({ context, payment }: ActionProps & { payment: Payment }): ReactElement {
+  const t = useT();
+  const format = useFormat();
+  const { action, booking, onSuccess } = context;
+  const decide = useDecidePayment(payment);
+  const isVerifying = action === 'verifyPayment';
+  const isRejecting = action === 'rejectPayment';
+
+  const amount = isVerifying ? payment.amountIdr : payment.receivedIdr;
+  const { control, handleSubmit, formState, setValue } = useForm({
+    resolver: zodResolver(isRejecting ? rejectionForm : amountForm),
+    defaultValues: {
+      receivedIdr: amount === null ? '' : format.quantity(amount),
+      note: payment.note ?? '',
+    },
+  });
+  const submit = handleSubmit((values) => {
+    const status = isRejecting || payment.status === 'rejected' ? 'rejected' : 'verified';
+    decide.mutate({ ...values, status, version: booking.version }, { onSuccess });
+  });
+
+  const typed = parseRupiah(useWatch({ control, name: 'receivedIdr' }));
+  const shortIdr = typed.ok ? booking.totalIdr - booking.receivedIdr - typed.value : 0;
+  const isCancelled = booking.status === 'cancelled';
+
+  return (
+    <ActionDialog
+      context={context}
+      command={decide}
+      destructive={isRejecting}
+      submitLabel={action === 'noteReceived' ? t('common.save') : t(`board.action.${action}`)}
+      dirty={formState.isDirty}
+      onSubmit={() => void submit()}
+    >
+      <ProofBesideAmount booking={booking} payment={payment} />
+      {isRejecting && (
+        <>
+          <FormField
+            control={control}
+            name="note"
+            label={t('board.proof.note')}
+            hint={t('board.customerSeesThis')}
+          />
+          <Row wrap>
+            {commonFaults.map((fault) => (
+              <Chip
+                key={fault}
+                label={t(`board.proof.fault.${fault}.label`)}
+                onPress={() =>
+                  setValue('note', t(`board.proof.fault.${fault}.note`), {
+                    shouldDirty: true,
+                    shouldValidate: true,
+                  })
+                }
+              />
+            ))}
+          </Row>
+        </>
+      )}
+      <MoneyField
+        control={control}
+        name="receivedIdr"
+        label={t('board.proof.received')}
+        hint={t(isRejecting ? 'board.proof.receivedIfAny' : 'board.proof.receivedHint')}
+        optional={isRejecting}
+      />
+      {isVerifying && isCancelled && <Notice tone="warning" message={t('board.proof.refunds')} />}
+      {isVerifying && !isCancelled && shortIdr > 0 && (
+        <Notice
+          tone="warning"
+          message={t('board.proof.short', { short: format.rupiah(shortIdr) })}
+        />
+      )}
+      {isVerifying && (
+        <FormField control={control} name="note" label={t('board.proof.note')} optional />
+      )}
+    </ActionDialog>
+  );
+}

@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+
+import { dateIn, lastWorkDay } from '#contract';
+
+import { Notice } from '../../../../components/ui';
+import { hasCode } from '../../../../store/api/ApiError';
+import { useBookingCommand } from '../../../../store/queries/bookings';
+import { useFormat } from '../../../../utils/format';
+import { useT } from '../../../../utils/i18n';
+import { ActionDialog } from './ActionDialog';
+import type { ActionProps } from './useBookingDialogs';
+
+export function StartDialog({ context }: ActionProps): ReactElement {
+  const t = useT();
+  const format = useFormat();
+  const { booking, onSuccess } = context;
+  const command = useBookingCommand(booking.id);
+  const today = dateIn(booking.timeZone, Date.now());
+  const reschedule = {
+    label: t('board.start.changeCrew'),
+    onPress: () => context.open('reschedule'),
+  };
+
+  return (
+    <ActionDialog
+      context={context}
+      command={command}
+      message={t('board.start.message', {
+        crew: booking.workers.map(({ name }) => name).join(', '),
+      })}
+      onSubmit={() => command.mutate({ action: 'start', version: booking.version }, { onSuccess })}
+    >
+      {booking.task === 'startPassed' && (
+        <Notice
+          tone="warning"
+          title={t('board.start.lateTitle')}
+          message={t('board.start.late', {
+            start: format.date(booking.startDate),
+            dates: format.dateRange(today, lastWorkDay({ startDate: today, days: booking.days })),
+          })}
+          action={hasCode(command.error, 'WORKER_UNAVAILABLE') ? reschedule : undefined}
+        />
+      )}
+    </ActionDialog>
+  );
+}
+
+export function CompleteDialog({ context }: ActionProps): ReactElement {
+  const t = useT();
+  const { booking, onSuccess } = context;
+  const command = useBookingCommand(booking.id);
+  return (
+    <ActionDialog
+      context={context}
+      command={command}
+      message={t('board.completeMessage')}
+      onSubmit={() =>
+        command.mutate({ action: 'complete', version: booking.version }, { onSuccess })
+      }
+    />
+  );
+}

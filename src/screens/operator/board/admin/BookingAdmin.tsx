@@ -1,0 +1,130 @@
+import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import type { BookingDetail } from '#contract';
+
+import { JobSummary } from '../../../../components/booking/JobSummary';
+import { PriceLines } from '../../../../components/booking/PriceLines';
+import { StatusPill } from '../../../../components/booking/StatusPill';
+import { Timeline } from '../../../../components/booking/Timeline';
+import { Card, QueryState, Row, Screen, Section, Stack } from '../../../../components/ui';
+import { useBooking } from '../../../../store/queries/bookings';
+import { useT } from '../../../../utils/i18n';
+import { BookingDialogs } from '../actions/BookingDialogs';
+import { useBookingDialogs } from '../actions/useBookingDialogs';
+import { ContactRow } from './ContactRow';
+import { CrewSection } from './CrewSection';
+import { MainAction } from './MainAction';
+import { MoreActions } from './MoreActions';
+import { PaymentsSection } from './PaymentsSection';
+import { RefundSection } from './RefundSection';
+import { StageNotice } from './StageNotice';
+
+/** Beside the rail and the board, a window this wide has room for two columns. */
+const twoColumnsFrom = 1200;
+
+interface Props {
+  id: string;
+  onBack?: () => void;
+  /** Called once the operator has done what the booking was in the queue for. */
+  onTaskDone?: () => void;
+  /** Offered as the main action when this booking needs nothing. */
+  onNext?: () => void;
+}
+
+export function BookingAdmin({ id, onBack, onTaskDone, onNext }: Props): ReactElement {
+  const t = useT();
+  const query = useBooking(id);
+  if (query.data) {
+    return <Loaded booking={query.data} onBack={onBack} onTaskDone={onTaskDone} onNext={onNext} />;
+  }
+  return (
+    <Screen title={t('board.booking')} onBack={onBack} fullWidth>
+      <QueryState query={query}>{() => null}</QueryState>
+    </Screen>
+  );
+}
+
+function Loaded({
+  booking,
+  onBack,
+  onTaskDone,
+  onNext,
+}: Omit<Props, 'id'> & { booking: BookingDetail }): ReactElement {
+  const t = useT();
+  const hasTwoColumns = useWindowDimensions().width >= twoColumnsFrom;
+  const { open, context } = useBookingDialogs(booking, onTaskDone);
+  const parts = { booking, open };
+
+  const job = (
+    <Card list>
+      <Stack padding="lg">
+        <JobSummary job={booking} />
+      </Stack>
+      <ContactRow
+        name={booking.customerName ?? t('board.deletedCustomer')}
+        phone={booking.customerPhone}
+      />
+    </Card>
+  );
+  const work = (
+    <>
+      <RefundSection booking={booking} />
+      <PaymentsSection {...parts} />
+      <CrewSection {...parts} />
+    </>
+  );
+  const price = (
+    <Section title={t('board.price')}>
+      <Card>
+        <PriceLines job={booking} totalIdr={booking.totalIdr} />
+      </Card>
+    </Section>
+  );
+  const timeline = (
+    <Section title={t('board.timeline')}>
+      <Card>
+        <Timeline entries={booking.timeline} />
+      </Card>
+    </Section>
+  );
+
+  return (
+    <Screen
+      testID="booking-admin"
+      title={booking.code}
+      onBack={onBack}
+      fullWidth={hasTwoColumns}
+      actions={
+        <Stack padding="md" testID="booking-status">
+          <StatusPill status={booking.status} />
+        </Stack>
+      }
+      footer={(booking.task || onNext) && <MainAction {...parts} onNext={onNext} />}
+    >
+      <StageNotice booking={booking} />
+      {hasTwoColumns ? (
+        <Row gap="lg" align="flex-start">
+          <Stack gap="lg" grow>
+            {job}
+            {price}
+          </Stack>
+          <Stack gap="lg" grow>
+            <MoreActions {...parts} />
+            {work}
+            {timeline}
+          </Stack>
+        </Row>
+      ) : (
+        <>
+          {job}
+          {work}
+          {price}
+          <MoreActions {...parts} />
+          {timeline}
+        </>
+      )}
+      {context && <BookingDialogs context={context} />}
+    </Screen>
+  );
+}

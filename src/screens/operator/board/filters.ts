@@ -1,0 +1,43 @@
+import {
+  bookingStatuses,
+  limits,
+  operatorTasks,
+  type BookingCounts,
+  type BookingStatus,
+  type OperatorTask,
+} from '#contract';
+
+import type { BookingFilter } from '../../../store/queries/bookings';
+import type { Format } from '../../../utils/format';
+
+export type BoardView = 'needsAction' | 'all';
+
+/** A whole view, or one task of "Needs action", or one status of "All". */
+export type BoardFilter = BoardView | OperatorTask | Exclude<BookingStatus, 'draft'>;
+
+export const boardStatuses = bookingStatuses.filter((status) => status !== 'draft');
+
+interface Reading {
+  filter: BoardFilter;
+  view: BoardView;
+  query: BookingFilter;
+}
+
+/** Reads the filter in the URL, where anything may have been typed. */
+export function readFilter(param: string | undefined): Reading {
+  const status = boardStatuses.find((known) => known === param);
+  if (status) return { filter: status, view: 'all', query: { status } };
+  if (param === 'all') return { filter: 'all', view: 'all', query: {} };
+  const task = operatorTasks.find((known) => known === param);
+  const view = 'needsAction';
+  return { filter: task ?? view, view, query: { view, task } };
+}
+
+export function taskTotal({ tasks }: BookingCounts): number {
+  return Object.values(tasks).reduce((sum, count) => sum + count, 0);
+}
+
+export function cappedCount(count: number, format: Format): string {
+  const cap = limits.countedBookings;
+  return count < cap ? format.quantity(count) : `${format.quantity(cap)}+`;
+}

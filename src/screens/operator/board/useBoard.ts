@@ -1,0 +1,65 @@
+import { useCallback } from 'react';
+
+import type { Booking } from '#contract';
+
+import { useBookings } from '../../../store/queries/bookings';
+import type { PagedQuery } from '../../../store/queries/useApi';
+import { useTab } from '../useTab';
+import { useSearch } from '../../shared/useSearch';
+import { readFilter, type BoardFilter, type BoardView } from './filters';
+
+export interface Board {
+  filter: BoardFilter;
+  view: BoardView;
+  setFilter: (filter: BoardFilter) => void;
+  searchText: string;
+  setSearchText: (text: string) => void;
+  isSearching: boolean;
+  bookings: PagedQuery<Booking>;
+  /** The rows answer the filter and search that are on screen, and not the ones before. */
+  isSettled: boolean;
+  selectedId: string | undefined;
+  /** Leaves a step in the browser's history, so that Back returns to the booking before. */
+  select: (id: string) => void;
+  replaceSelection: (id: string | undefined) => void;
+}
+
+/** The filter and the selection live in the URL. A search can name a person, so it stays out. */
+export function useBoard(): Board {
+  const { params, setParams, pushParams } = useTab<{ filter?: string; order?: string }>();
+  const { filter, view, query } = readFilter(params.filter);
+  const search = useSearch();
+  // Whoever is on the phone wants their order found, whatever the board was showing.
+  const bookings = useBookings(search.q ? { q: search.q } : query);
+
+  return {
+    filter,
+    view,
+    setFilter(next) {
+      search.setText('');
+      pushParams({ filter: next === 'needsAction' ? undefined : next });
+    },
+    searchText: search.text,
+    setSearchText(text) {
+      search.setText(text);
+      if (params.order) setParams({ order: undefined });
+    },
+    isSearching: search.text.trim() !== '',
+    bookings,
+    isSettled: !search.isTyping && !bookings.isPlaceholderData && !bookings.isFetching,
+    selectedId: params.order,
+    select: useCallback(
+      (order) => pushParams({ filter: params.filter, order }),
+      [pushParams, params.filter],
+    ),
+    replaceSelection: useCallback((order) => setParams({ order }), [setParams]),
+  };
+}
+
+/** The next booking down the list that needs action, starting again from the top at its end. */
+export function nextInQueue(bookings: Booking[] = [], currentId: string): Booking | undefined {
+  const after = bookings.findIndex(({ id }) => id === currentId) + 1;
+  return [...bookings.slice(after), ...bookings.slice(0, after)].find(
+    ({ id, task }) => id !== currentId && task !== null,
+  );
+}
