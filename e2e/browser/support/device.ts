@@ -8,7 +8,7 @@ const blankTile =
 
 // Chromium itself logs every refused or dropped request, which the tests cause on purpose.
 const networkNoise =
-  /Failed to load resource: (net::ERR_|.* status of 4\d\d)|WebSocket connection to .* failed/;
+  /Failed to load resource: (net::ERR_|.* status of 4\d\d)|WebSocket (connection to .* failed|is already in CLOSING)/;
 
 /** One person's browser, with its own storage. */
 export interface Device {
