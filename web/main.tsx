@@ -1,3 +1,6 @@
+// First, because it must run before any schema is made.
+import './withoutEval';
+
 import iconFontUrl from '@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf';
 import { createRoot } from 'react-dom/client';
 import { enableScreens } from 'react-native-screens';

@@ -226,7 +226,8 @@ for (const viewport of [deskSize, { width: 900, height: 700 }]) {
     await expect(bubble(page, 'How long is it?').getByLabel('Sent')).toBeVisible();
     await expectAccessible(page);
 
-    await page.getByRole('button', { name: 'The roof' }).click();
+    await page.goBack();
+    await expect(messageBox(page)).toHaveValue('About your roof');
     await page.reload();
     await expect(messageBox(page)).toHaveValue('About your roof');
 

@@ -6,18 +6,17 @@ import { makeStyles, spacing } from '../../components/theme';
 import { Badge, IconButton, Text, Touchable } from '../../components/ui';
 import { useConsultations } from '../../store/queries/consultations';
 import { useT } from '../../utils/i18n';
-import { useOpenChat } from './useOpenChat';
 
 interface Props {
   openId: string;
+  onOpen: (id: string) => void;
   onShowAll: () => void;
 }
 
 /** The chats in hand as a column of faces, for a desk too narrow for the list as well. */
-export function ChatStrip({ openId, onShowAll }: Props): ReactElement {
+export function ChatStrip({ openId, onOpen, onShowAll }: Props): ReactElement {
   const t = useT();
   const styles = useStyles();
-  const open = useOpenChat();
   const inHand = useConsultations().data?.filter(({ status }) => status === 'claimed');
   return (
     <ScrollView contentContainerStyle={styles.strip}>
@@ -28,7 +27,7 @@ export function ChatStrip({ openId, onShowAll }: Props): ReactElement {
           aria-label={[customerName, topic, count > 0 && t('chat.unread', { count })]
             .filter(Boolean)
             .join(', ')}
-          onPress={() => open(id)}
+          onPress={() => onOpen(id)}
           style={[styles.chat, id === openId && styles.selected]}
         >
           <Avatar name={customerName} />

@@ -1,4 +1,4 @@
-import { useFocusEffect, useNavigation, type NavigationProp } from '@react-navigation/native';
+import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
@@ -6,6 +6,7 @@ import { makeStyles, useIsWide } from '../../components/theme';
 import { EmptyState } from '../../components/ui';
 import { DetailPaneContext } from '../../components/ui/SplitView';
 import { useT } from '../../utils/i18n';
+import { useTab } from '../shared/useTab';
 import { ChatStrip } from './ChatStrip';
 import { ConsultantChat } from './ConsultantChat';
 import { MyChats } from './MyChats';
@@ -14,17 +15,16 @@ import { useOpenChat } from './useOpenChat';
 /** From here the list fits beside the chat and its plan editor. */
 const threePanesWidth = 1200;
 
-type Params = { id?: string } | undefined;
-
-export function MineScreen({ route }: { route: { params?: Params } }): ReactElement {
+export function MineScreen(): ReactElement {
   const t = useT();
   const styles = useStyles();
-  const navigation = useNavigation<NavigationProp<{ Mine: Params }>>();
+  const { params, setParams, pushParams } = useTab<{ id?: string }>();
   const open = useOpenChat();
   const isWide = useIsWide();
   const fitsList = useWindowDimensions().width >= threePanesWidth;
-  const id = route.params?.id;
-  const leave = useCallback(() => navigation.setParams({ id: undefined }), [navigation]);
+  const { id } = params;
+  const leave = useCallback(() => setParams({ id: undefined }), [setParams]);
+  const select = useCallback((next: string) => pushParams({ id: next }), [pushParams]);
 
   // A desk's link opened on a phone, or a window made narrow, still leads to the same chat.
   useFocusEffect(
@@ -35,12 +35,16 @@ export function MineScreen({ route }: { route: { params?: Params } }): ReactElem
     }, [isWide, id, leave, open]),
   );
 
-  if (!isWide) return <MyChats />;
+  if (!isWide) return <MyChats onOpen={open} />;
   const isStrip = id !== undefined && !fitsList;
   return (
     <View style={styles.desk}>
       <View style={[styles.side, isStrip ? styles.strip : styles.list]}>
-        {isStrip ? <ChatStrip openId={id} onShowAll={leave} /> : <MyChats openId={id} />}
+        {isStrip ? (
+          <ChatStrip openId={id} onOpen={select} onShowAll={leave} />
+        ) : (
+          <MyChats openId={id} onOpen={select} />
+        )}
       </View>
       <View style={styles.rest}>
         {id === undefined ? (

@@ -5,23 +5,27 @@ import { EmptyState, PagedList, Screen } from '../../components/ui';
 import { useConsultations } from '../../store/queries/consultations';
 import { useT } from '../../utils/i18n';
 import { useAppNavigation } from '../shared/useAppNavigation';
-import { useOpenChat } from './useOpenChat';
 
-export function MyChats({ openId }: { openId?: string }): ReactElement {
+interface Props {
+  openId?: string;
+  onOpen: (id: string) => void;
+}
+
+export function MyChats({ openId, onOpen }: Props): ReactElement {
   const t = useT();
   const navigation = useAppNavigation();
-  const open = useOpenChat();
+  const chats = useConsultations();
   return (
     <Screen title={t('navigation.Mine')} scroll={false}>
       <PagedList
         divided
-        query={useConsultations()}
+        query={chats}
         renderItem={({ item }) => (
           <ConsultationRow
             consultation={item}
             viewer="consultant"
             selected={item.id === openId}
-            onOpen={open}
+            onOpen={onOpen}
           />
         )}
         empty={

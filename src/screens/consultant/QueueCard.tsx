@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { Consultation } from '#contract';
 
@@ -19,7 +20,7 @@ export function QueueCard({ consultation, isClaiming, onClaim }: Props): ReactEl
     <Card testID="queued-consultation" gap="sm">
       <Text variant="subtitle">{topic}</Text>
       <Row wrap justify="space-between">
-        <Stack gap="xs" style={{ flexShrink: 1 }}>
+        <Stack gap="xs" style={styles.facts}>
           <Row gap="xs">
             <Icon name="map-marker-outline" size={16} />
             <Text variant="small" quiet>
@@ -39,3 +40,5 @@ export function QueueCard({ consultation, isClaiming, onClaim }: Props): ReactEl
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ facts: { flexShrink: 1 } });

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button, Row, Text } from '../../../components/ui';
 import { useT } from '../../../utils/i18n';
@@ -14,14 +15,15 @@ interface Props {
 export function BackToEstimate({ label, estimate, onPress }: Props): ReactElement {
   const t = useT();
   return (
-    <Row wrap gap="none" justify="space-between">
-      <Text variant="small" quiet tabular>
+    <Row gap="none">
+      <Text variant="small" quiet tabular grow>
         {t('plan.estimated', { estimate })}
       </Text>
       <Button
         compact
         variant="text"
         tone="trust"
+        style={styles.button}
         label={t('plan.useEstimate')}
         accessibilityLabel={`${t('plan.useEstimate')}: ${label}`}
         onPress={onPress}
@@ -29,3 +31,5 @@ export function BackToEstimate({ label, estimate, onPress }: Props): ReactElemen
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ button: { maxWidth: '55%' } });

@@ -1,4 +1,4 @@
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import type { MaterialLine } from '#contract';
 
@@ -6,6 +6,7 @@ import { MaterialRow, offerOf } from '../../../components/booking/MaterialRow';
 import { Button, Dialog, EmptyState, PagedList, SearchField } from '../../../components/ui';
 import { useMaterials } from '../../../store/queries/catalogue';
 import { useT } from '../../../utils/i18n';
+import { useSearch } from '../../shared/useSearch';
 
 interface Props {
   lines: readonly MaterialLine[];
@@ -15,8 +16,8 @@ interface Props {
 
 export function MaterialPicker({ lines, onChange, onDismiss }: Props): ReactElement {
   const t = useT();
-  const [search, setSearch] = useState('');
-  const materials = useMaterials({ q: useDeferredValue(search.trim()) || undefined });
+  const search = useSearch();
+  const materials = useMaterials({ q: search.q });
   return (
     <Dialog
       visible
@@ -25,7 +26,11 @@ export function MaterialPicker({ lines, onChange, onDismiss }: Props): ReactElem
       title={t('plan.materials.add')}
       onDismiss={onDismiss}
       header={
-        <SearchField label={t('plan.materials.search')} value={search} onChangeText={setSearch} />
+        <SearchField
+          label={t('plan.materials.search')}
+          value={search.text}
+          onChangeText={search.setText}
+        />
       }
       footer={<Button label={t('common.done')} onPress={onDismiss} />}
     >

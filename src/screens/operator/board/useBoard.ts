@@ -4,7 +4,7 @@ import type { Booking } from '#contract';
 
 import { useBookings } from '../../../store/queries/bookings';
 import type { PagedQuery } from '../../../store/queries/useApi';
-import { useTab } from '../useTab';
+import { useTab } from '../../shared/useTab';
 import { useSearch } from '../../shared/useSearch';
 import { readFilter, type BoardFilter, type BoardView } from './filters';
 

@@ -1,6 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
-import { memo, useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
+import {
+  memo,
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import { View, type NativeScrollEvent } from 'react-native';
 
 import { makeStyles, spacing } from '../../../components/theme';
@@ -34,7 +42,8 @@ interface Props {
 function MessageListView({ consultationId, PlanAction }: Props): ReactElement {
   const t = useT();
   const styles = useStyles();
-  const chat = useChat(consultationId, useIsFocused());
+  const isFocused = useIsFocused();
+  const chat = useChat(consultationId, isFocused);
   const isOffline = useIsOffline();
   const list = useRef<FlashListRef<ChatRow>>(null);
   const [isFarBack, setIsFarBack] = useState(false);
@@ -47,6 +56,12 @@ function MessageListView({ consultationId, PlanAction }: Props): ReactElement {
   useEffect(() => {
     if (ownLastKey) showLatest();
   }, [ownLastKey, showLatest]);
+
+  // A browser cannot measure a hidden list, so it has not followed what arrived meanwhile.
+  const resume = useEffectEvent(() => !isFarBack && showLatest());
+  useEffect(() => {
+    if (isFocused) resume();
+  }, [isFocused]);
 
   if (rows.length === 0) {
     if (chat.error && !isOffline) {

@@ -92,7 +92,14 @@ function Refusal({
           label={t('common.delete')}
           onPress={() => discard(clientId)}
         />
-        <Button compact variant="text" label={t('common.retry')} onPress={() => retry(clientId)} />
+        {refusal !== 'CONSULTATION_CLOSED' && (
+          <Button
+            compact
+            variant="text"
+            label={t('common.retry')}
+            onPress={() => retry(clientId)}
+          />
+        )}
       </Row>
     </Stack>
   );
