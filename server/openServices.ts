@@ -1,5 +1,5 @@
 import { claimInstallation, migrate, openDatabase, type DatabaseLocation } from './database';
-import { createHub, type SocketServer } from './live';
+import { createHub, relayThroughPostgres, type SocketServer } from './live';
 import { startPushSender, type FcmOptions } from './notifications';
 import type { Services } from './services';
 
@@ -29,7 +29,11 @@ export async function openServices(options: ServiceOptions): Promise<OpenService
       await migrate(trx);
       return claimInstallation(trx, chosen.isDemo);
     });
-    const { io, live, signals } = createHub();
+    const hub =
+      database.kind === 'postgres'
+        ? await relayThroughPostgres(createHub(), { url: database.url, db, log: chosen.log })
+        : createHub();
+    const { io, live, signals } = hub;
     const pushSender = fcm ? startPushSender(fcm, () => services) : null;
     const services: Services = { ...chosen, db, live, signals, signingKey, pushSender };
     return {
@@ -37,6 +41,7 @@ export async function openServices(options: ServiceOptions): Promise<OpenService
       io,
       async close() {
         await pushSender?.stop();
+        await hub.close();
         await db.destroy();
       },
     };

@@ -46,6 +46,8 @@ export interface Live {
 export interface SignalPayloads {
   /** What is cached about this user is stale, and the sockets of these sessions must close. */
   userChanged: { userId: string; endedSessionIds: string[] };
+  /** Signals and events from other processes may have been lost, so nothing cached can be trusted. */
+  changesMissed: Record<string, never>;
 }
 
 /** Messages between the parts of the server, which is how what they hold in memory stays true. */

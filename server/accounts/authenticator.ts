@@ -23,6 +23,11 @@ export function createAuthenticator(services: Services): Authenticate {
     }
   });
 
+  services.signals.on('changesMissed', () => {
+    changesSeen++;
+    cache.clear();
+  });
+
   return async (token) => {
     const tokenHash = hashToken(token);
     const now = services.clock.now();

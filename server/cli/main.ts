@@ -3,6 +3,7 @@ import { Command } from 'commander';
 
 import { version } from '../../package.json';
 import { addOperator } from './addOperator';
+import { runBackup, runRestore } from './backup';
 import { explainFailure } from './explainFailure';
 import { demoOptions, serveOptions, serviceOptions } from './options';
 import { runServer } from './run';
@@ -58,6 +59,28 @@ program
   .action((phone: string, name: string[]) =>
     addOperator(serviceOptions(process.env, false), phone, name.join(' ')),
   );
+
+const storageHelp = [
+  describeSettings(settingsTitle, settings.storageSettings),
+  describeSettings('If photos are kept in an S3-compatible store', settings.s3Settings),
+].join('\n');
+
+program
+  .command('backup')
+  .description('write every record and photo to one file, also while the server runs')
+  .argument('<FILE>', 'the file to write; an earlier backup of that name is replaced')
+  .option('--allow-missing-photos', 'go on if the store has lost photos', false)
+  .addHelpText('after', storageHelp)
+  .action((file: string, { allowMissingPhotos }: { allowMissingPhotos: boolean }) =>
+    runBackup(serviceOptions(process.env, false), file, allowMissingPhotos),
+  );
+
+program
+  .command('restore')
+  .description('fill an empty database and its photo store from a backup')
+  .argument('<FILE>', 'a backup from either database and either store')
+  .addHelpText('after', storageHelp)
+  .action((file: string) => runRestore(serviceOptions(process.env, false), file));
 
 program.parseAsync().catch((error: unknown) => {
   console.error(explainFailure(error) ?? error);

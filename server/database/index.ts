@@ -10,7 +10,7 @@ export {
   namedLock,
 } from './dialect';
 export { claimInstallation } from './installation';
-export { migrate } from './migrate';
+export { migrate, readSchemaVersion, schemaVersion } from './migrate';
 export { openDatabase, ping, type DatabaseLocation } from './open';
 export { mapPage, readPage } from './paging';
 export { contains, startsWith } from './search';

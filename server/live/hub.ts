@@ -29,6 +29,7 @@ export interface Hub {
   io: SocketServer;
   live: Live;
   signals: Signals;
+  close(): Promise<void>;
 }
 
 /** Carries events to sockets, and signals between the parts of the server. */
@@ -57,5 +58,6 @@ export function createHub(): Hub {
       send: (name, payload) => void emitter.emit(name, payload),
       on: (name, listener) => void emitter.on(name, listener),
     },
+    close: () => Promise.resolve(),
   };
 }

@@ -1,2 +1,3 @@
 export { createHub, type SocketServer } from './hub';
+export { relayThroughPostgres } from './relay';
 export { serveSockets } from './sockets';

@@ -9,6 +9,7 @@ import { createRateLimiter } from '../rateLimiter';
 import type { Services } from '../services';
 import { checkedCalls } from './calls';
 import { rooms, type SocketData, type SocketServer } from './hub';
+import { resyncAfterGaps } from './resync';
 
 type Client = Socket<DefaultEventsMap, DefaultEventsMap, DefaultEventsMap, SocketData>;
 
@@ -85,6 +86,8 @@ export function serveSockets(
   signals.on('userChanged', ({ endedSessionIds }) => {
     for (const id of endedSessionIds) io.local.in(rooms.session(id)).disconnectSockets(true);
   });
+
+  resyncAfterGaps(io, services, authenticate);
 
   return async () => {
     // Closing the transport, unlike a Socket.IO disconnect, leaves clients trying to reconnect.

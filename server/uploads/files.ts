@@ -2,9 +2,9 @@ import { Refusal } from '../refusal';
 import type { Services } from '../services';
 import type { PhotoSize } from './images';
 
-const sizes = ['full', 'thumb'] as const satisfies PhotoSize[];
+export const photoSizes = ['full', 'thumb'] as const satisfies PhotoSize[];
 
-function keyOf(uploadId: string, size: PhotoSize): string {
+export function photoKey(uploadId: string, size: PhotoSize): string {
   return `${uploadId.slice(0, 2)}/${uploadId}-${size}.jpg`;
 }
 
@@ -14,7 +14,8 @@ export function writeFiles(
   photo: Record<PhotoSize, Buffer>,
 ): Promise<void> {
   return reachStore(services, async () => {
-    for (const size of sizes) await services.photoStore.put(keyOf(uploadId, size), photo[size]);
+    for (const size of photoSizes)
+      await services.photoStore.put(photoKey(uploadId, size), photo[size]);
   });
 }
 
@@ -23,12 +24,12 @@ export function readFile(
   uploadId: string,
   size: PhotoSize,
 ): Promise<Buffer | undefined> {
-  return reachStore(services, () => services.photoStore.get(keyOf(uploadId, size)));
+  return reachStore(services, () => services.photoStore.get(photoKey(uploadId, size)));
 }
 
 /** The row goes last, so housekeeping finishes whatever a failure here leaves. */
 export async function removeUpload({ db, photoStore }: Services, uploadId: string): Promise<void> {
-  await Promise.all(sizes.map((size) => photoStore.delete(keyOf(uploadId, size))));
+  await Promise.all(photoSizes.map((size) => photoStore.delete(photoKey(uploadId, size))));
   await db.deleteFrom('uploads').where('id', '=', uploadId).execute();
 }
 

@@ -1,0 +1,4 @@
+export { backUp } from './backUp';
+export type { Totals } from './format';
+export type { Job } from './job';
+export { restore } from './restore';
