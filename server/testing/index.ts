@@ -13,3 +13,4 @@ export {
 export { runCommand, type Command } from './command';
 export { startStandIn, type ReceivedRequest, type StandInAnswer } from './standIn';
 export { sampleAddress } from './addresses';
+export { startSeaweedFs, type TestBucket } from './seaweedFs';

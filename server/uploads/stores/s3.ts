@@ -1,3 +1,5 @@
+import { setTimeout as pause } from 'node:timers/promises';
+
 import { AwsClient } from 'aws4fetch';
 
 import type { PhotoStore } from '../../services';
@@ -12,14 +14,20 @@ interface Bucket {
 }
 
 export function s3Store({ url, ...credentials }: Bucket): PhotoStore {
-  const client = new AwsClient({ ...credentials, service: 's3', retries: 2 });
+  const client = new AwsClient({ ...credentials, service: 's3' });
 
   /** Gives the answer's body, or nothing when the bucket has no such key. */
-  async function request(key: string, init: RequestInit): Promise<Buffer | undefined> {
-    const signal = AbortSignal.timeout(15 * second);
-    const response = await client.fetch(`${url}/${key}`, { ...init, signal });
+  async function request(key: string, init: RequestInit, retries = 2): Promise<Buffer | undefined> {
+    // Not `client.fetch`: Node can lose a signal that is handed on through a second Request.
+    const signed = await client.sign(`${url}/${key}`, init);
+    const response = await fetch(signed, { signal: AbortSignal.timeout(15 * second) });
     const body = Buffer.from(await response.arrayBuffer());
     if (response.ok) return body;
+    // S3 documents a 500 or 503 as something to try again.
+    if (response.status >= 500 && retries > 0) {
+      await pause(100);
+      return request(key, init, retries - 1);
+    }
 
     const code = /<Code>(\w+)<\/Code>/.exec(body.toString())?.[1];
     if (code === 'NoSuchKey') return undefined;
