@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { connect } from 'node:net';
+import { text as readText } from 'node:stream/consumers';
 
 import { sql } from 'kysely';
 import { describe, expect, it, vi } from 'vitest';
@@ -90,6 +92,16 @@ describe('a request', () => {
       expect(await post(server, '/auth/logout', type, '', token)).toEqual([204, '']);
     },
   );
+
+  it('that cannot be read as HTTP is refused in the same terms', async () => {
+    const server = await serverForTest();
+    const query = { q: 'x'.repeat(20_000) };
+    expect((await server.anonymous.refusal('listTrades', { query })).code).toBe('TOO_LARGE');
+
+    const socket = connect(Number(new URL(server.url).port), '127.0.0.1');
+    socket.write('Hello?\r\n\r\n');
+    expect(await readText(socket)).toMatch(/^HTTP\/1.1 422 .*"code":"INVALID_INPUT"/s);
+  });
 
   it('for an id or a path that cannot exist is a 404', async () => {
     const server = await serverForTest();

@@ -15,6 +15,7 @@ import { drainOnClose } from './draining';
 import { httpsOnlyHeaders, securityHeaders } from './headers';
 import { describeApi } from './openApi';
 import { addRoutes } from './routes';
+import { refuseUnreadable } from './unreadable';
 import { addWebApp } from './webApp';
 
 export interface HttpSettings {
@@ -42,6 +43,7 @@ export function createApp(options: AppOptions): FastifyInstance {
     requestTimeout: 2 * minute,
     // A request that reaches a closing server is answered as usual.
     return503OnClosing: false,
+    clientErrorHandler: refuseUnreadable,
     frameworkErrors: (_error, _request, reply) => void refuse(reply, notFound()),
   });
 
