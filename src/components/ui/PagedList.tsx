@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { useState, type ReactElement } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../theme';
 import { Divider } from './Divider';
@@ -24,6 +24,8 @@ interface Props<Item> extends Pick<FlashListProps<Item>, 'extraData' | 'testID'>
   header?: ReactElement;
   /** Rows from edge to edge, parted by hairlines, instead of spaced cards. */
   divided?: boolean;
+  /** The words searched for. New ones return the list to its top. */
+  search?: string;
 }
 
 /** A recycling list with its loading, empty and failed states, paging and pull-to-refresh. */
@@ -32,10 +34,16 @@ export function PagedList<Item extends { id: string }>({
   empty,
   header,
   divided,
+  search,
   ...list
 }: Props<Item>): ReactElement {
   const [refreshing, setRefreshing] = useState(false);
   const gutter = divided && styles.gutter;
+
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [search]);
 
   async function refresh(): Promise<void> {
     setRefreshing(true);
@@ -53,6 +61,7 @@ export function PagedList<Item extends { id: string }>({
   return (
     <FlashList
       {...list}
+      ref={listRef}
       data={query.data}
       keyExtractor={idOf}
       keyboardShouldPersistTaps="handled"

@@ -12,6 +12,8 @@ export interface DraftStore {
   /** Photos on their way into the draft. They carry on when Book Job is left. */
   uploads: PhotoUploads;
   update(changes: Partial<Draft>): void;
+  /** With another trade, it is no longer the job that a plan described. */
+  chooseTrade(trade: Draft['trade']): void;
   /** A quantity of zero removes the line. Returns false when the order has no room for another. */
   setMaterial(line: MaterialLine): boolean;
   removePhotos(photoUrls: string[]): void;
@@ -61,6 +63,11 @@ export function createDraft(storage: UserStorage, api: Pick<Api, 'uploadPhoto'>)
     uploads,
     setMaterial,
     update: (changes) => state.setState(changes),
+    chooseTrade: (trade) =>
+      state.setState((draft) => ({
+        trade,
+        planId: trade?.id === draft.trade?.id ? draft.planId : null,
+      })),
     removePhotos: (removed) =>
       state.setState(({ photoUrls }) => ({
         photoUrls: photoUrls.filter((url) => !removed.includes(url)),

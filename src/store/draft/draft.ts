@@ -25,9 +25,15 @@ export interface Draft {
   planId: string | null;
 }
 
-/** Whether there is anything to come back to. */
+/** Whether there is anything to come back to. Merely looking at a trade is not. */
 export function isStarted(draft: Draft): boolean {
-  return draft.trade !== null || draft.premiumPackage !== null || hasDetails(draft);
+  const { workerCount, days, startDate, premiumPackage, planId } = draft;
+  return (
+    workerCount > 1 ||
+    days > 1 ||
+    Boolean(startDate ?? premiumPackage ?? planId) ||
+    hasDetails(draft)
+  );
 }
 
 /** Whether it holds work that would be a pity to lose. */

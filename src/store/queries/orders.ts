@@ -7,7 +7,7 @@ import type { LocalFile } from '../../utils/device/files';
 import type { Session } from '../session/openSession';
 import { useIsOffline, useSession } from '../session/useSession';
 import { bookingKey } from './bookings';
-import { useCommand, type Command, type Query } from './useApi';
+import { useCommand, type Command, type PagedQuery, type Query } from './useApi';
 
 const ordersKeptReady = 20;
 
@@ -51,7 +51,7 @@ export function useSendProof(id: string): Command<LocalFile> {
 }
 
 /** Fetches the details of the first of these orders, so that they open with no network. */
-export function useOrdersKeptReady(orders: Booking[] | undefined): void {
+export function useOrdersKeptReady({ data: orders, dataUpdatedAt }: PagedQuery<Booking>): void {
   const session = useSession();
   const isOffline = useIsOffline();
   useEffect(() => {
@@ -59,7 +59,8 @@ export function useOrdersKeptReady(orders: Booking[] | undefined): void {
     const outdated = new AbortController();
     void fetchDetails(session, orders.slice(0, ordersKeptReady), outdated.signal);
     return () => outdated.abort();
-  }, [session, orders, isOffline]);
+    // A refresh cancels the fetches under way, so each one starts this again.
+  }, [session, orders, dataUpdatedAt, isOffline]);
 }
 
 // One by one, to leave a weak connection free for what the customer is doing.

@@ -52,7 +52,7 @@ export function CrewFields({ tradeError, onValidChange }: Props): ReactElement {
         value={trade?.id ?? ''}
         hint={trade ? t('draft.dayRate', { rate: format.rupiah(trade.dayRateIdr) }) : undefined}
         error={tradeError}
-        onChange={(id) => draft.update({ trade: offered.find((option) => option.id === id) })}
+        onChange={(id) => draft.chooseTrade(offered.find((option) => option.id === id) ?? trade)}
       />
       <Stack gap="sm">
         {' '}

@@ -1,4 +1,4 @@
-import { memo, useCallback, useMemo, useState, type ReactElement } from 'react';
+import { memo, useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 
 import { limits, type MaterialLine } from '#contract';
 
@@ -43,17 +43,18 @@ function DraftMaterialRow({
 interface OfferListProps extends ListProps {
   query: Parameters<typeof PagedList<Offer>>[0]['query'];
   empty: ReactElement;
+  search?: string;
 }
 type Offer = { id: string; material: MaterialOffer };
 
-function OfferList({ query, empty, onValidChange }: OfferListProps): ReactElement {
+function OfferList({ onValidChange, ...list }: OfferListProps): ReactElement {
   const renderItem = useCallback(
     ({ item }: { item: Offer }) => (
       <DraftMaterialRow material={item.material} onValidChange={onValidChange} />
     ),
     [onValidChange],
   );
-  return <PagedList divided query={query} renderItem={renderItem} empty={empty} />;
+  return <PagedList {...list} divided renderItem={renderItem} />;
 }
 
 interface CatalogueProps extends ListProps {
@@ -67,12 +68,15 @@ function CatalogueMaterialsView({ search, category, onValidChange }: CataloguePr
     q: search,
     category,
   });
+  // Results are drawn in the background, so that they do not hold up the next keystroke.
+  const results = useDeferredValue(data);
   const offers = useMemo(
-    () => data?.map((material) => ({ id: material.id, material: offerOf(material) })),
-    [data],
+    () => results?.map((material) => ({ id: material.id, material: offerOf(material) })),
+    [results],
   );
   return (
     <OfferList
+      search={search}
       query={{ data: offers, error, refetch, hasNextPage, isFetchingNextPage, fetchNextPage }}
       onValidChange={onValidChange}
       empty={

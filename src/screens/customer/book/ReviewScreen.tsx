@@ -4,18 +4,11 @@ import type { MissingUploads, UnavailableItems } from '#contract';
 
 import { JobSummary } from '../../../components/booking/JobSummary';
 import { PriceLines } from '../../../components/booking/PriceLines';
-import {
-  ActionBar,
-  Card,
-  EmptyState,
-  ErrorNotice,
-  Notice,
-  Screen,
-  Section,
-} from '../../../components/ui';
+import { ActionBar, Card, EmptyState, ErrorNotice, Screen, Section } from '../../../components/ui';
 import type { ApiErrorCode } from '../../../store/api/ApiError';
 import { priceChanges, priceOf, type Draft } from '../../../store/draft/draft';
 import { useDraft } from '../../../store/draft/useDraft';
+import { useIsOffline } from '../../../store/session/useSession';
 import { useFormat } from '../../../utils/format';
 import { useT } from '../../../utils/i18n';
 import { useAppNavigation } from '../../shared/useAppNavigation';
@@ -61,6 +54,7 @@ function Review({ draft }: { draft: FilledDraft }): ReactElement {
   const format = useFormat();
   const navigation = useAppNavigation();
   const site = useJobSite();
+  const isOffline = useIsOffline();
   const { priced, refusal, isBusy, priceAgain, submit } = useReview(draft);
 
   // Until the server answers, the phone's own total stands in, and cannot be submitted.
@@ -93,7 +87,7 @@ function Review({ draft }: { draft: FilledDraft }): ReactElement {
         />
       }
     >
-      {!priced && !isFixable && <ErrorNotice error={refusal} onRetry={priceAgain} />}
+      {!priced && !isFixable && !isOffline && <ErrorNotice error={refusal} onRetry={priceAgain} />}
       {(isUnserved || needsAddress) && (
         <JobAddressField
           isUnserved={isUnserved}
@@ -109,13 +103,6 @@ function Review({ draft }: { draft: FilledDraft }): ReactElement {
       )}
       {changes.length > 0 && <PriceChangeNotice changes={changes} />}
 
-      {!isBlocked && (
-        <Notice
-          tone="trust"
-          title={t('draft.review.payLater')}
-          message={t('draft.review.payLaterHint')}
-        />
-      )}
       <Section
         title={t('orders.job')}
         action={{
@@ -128,9 +115,9 @@ function Review({ draft }: { draft: FilledDraft }): ReactElement {
           <JobSummary job={job} />
         </Card>
       </Section>
-      <PremiumRow from="Review" />
       <Section
         title={t('orders.price')}
+        description={t('draft.review.payLater')}
         action={{
           label: t(
             draft.materials.length > 0 ? 'draft.review.editMaterials' : 'draft.review.addMaterials',
@@ -142,6 +129,7 @@ function Review({ draft }: { draft: FilledDraft }): ReactElement {
           <PriceLines job={job} totalIdr={job.totalIdr} />
         </Card>
       </Section>
+      <PremiumRow from="Review" />
     </Screen>
   );
 }

@@ -15,9 +15,10 @@ export function ActiveOrders(): ReactElement | null {
   const t = useT();
   const format = useFormat();
   const navigation = useAppNavigation();
-  const { data: active, error, refetch } = useBookings({ view: 'active' });
-  useOrdersKeptReady(active);
-  useOrdersKeptReady(useBookings().data);
+  const query = useBookings({ view: 'active' });
+  const { data: active, error, refetch } = query;
+  useOrdersKeptReady(query);
+  useOrdersKeptReady(useBookings());
 
   if (!active) return <ErrorNotice error={error} onRetry={() => void refetch()} />;
   if (active.length === 0) return null;

@@ -22,6 +22,7 @@ import { useT } from '../../../utils/i18n';
 import { useAppNavigation } from '../../shared/useAppNavigation';
 
 const narrowestTile = 96;
+const mostColumns = 5;
 
 export function TradeGrid(): ReactElement {
   const t = useT();
@@ -32,11 +33,11 @@ export function TradeGrid(): ReactElement {
   const [askingAbout, setAskingAbout] = useState<Trade>();
   const { width, fontScale } = useWindowDimensions();
   const room = Math.min(width, columnWidth) - 2 * spacing.lg;
-  const columns = Math.max(1, Math.floor(room / (narrowestTile * fontScale)));
+  const columns = Math.min(mostColumns, Math.floor(room / (narrowestTile * fontScale)) || 1);
 
   function book(trade: Trade): void {
     setAskingAbout(undefined);
-    draft.update({ trade });
+    draft.chooseTrade(trade);
     navigation.navigate('BookJob', { details: true });
   }
 

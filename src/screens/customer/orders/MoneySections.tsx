@@ -30,7 +30,11 @@ export function PaymentSection({ order, onAct }: Props): ReactElement | null {
   return (
     <Section
       title={t('orders.payment.title')}
-      description={instructions ? t('orders.payment.howTo') : undefined}
+      description={
+        instructions && allowedActions.includes('uploadProof')
+          ? t('orders.payment.howTo')
+          : undefined
+      }
     >
       {instructions && (
         <Card list testID="payment-instructions">

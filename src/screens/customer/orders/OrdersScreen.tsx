@@ -27,7 +27,7 @@ export function OrdersScreen(): ReactElement {
   const t = useT();
   const navigation = useAppNavigation();
   const orders = useBookings();
-  useOrdersKeptReady(orders.data);
+  useOrdersKeptReady(orders);
   return (
     <Screen scroll={false} title={t('navigation.Orders')}>
       <PagedList

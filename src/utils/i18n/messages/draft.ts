@@ -66,8 +66,7 @@ export const draft = defineMessages({
       editJob: 'Edit the job',
       editMaterials: 'Edit materials',
       addMaterials: 'Add materials',
-      payLater: 'Nothing to pay now',
-      payLaterHint:
+      payLater:
         'You pay nothing until we confirm your order. Delivery of the materials is included.',
       pricesChanged: 'Prices have changed',
       pricesChangedHint: 'The total below uses today’s prices.',
@@ -146,8 +145,7 @@ export const draft = defineMessages({
       editJob: 'Ubah pekerjaan',
       editMaterials: 'Ubah material',
       addMaterials: 'Tambah material',
-      payLater: 'Belum perlu membayar',
-      payLaterHint:
+      payLater:
         'Anda baru membayar setelah pesanan kami konfirmasi. Ongkos kirim material sudah termasuk.',
       pricesChanged: 'Ada perubahan harga',
       pricesChangedHint: 'Total di bawah memakai harga hari ini.',
