@@ -3,6 +3,11 @@ import type { ReactElement } from 'react';
 import { BoardScreen } from '../screens/operator/board/BoardScreen';
 import { taskTotal } from '../screens/operator/board/filters';
 import { OrderScreen } from '../screens/operator/board/OrderScreen';
+import { BusinessScreen } from '../screens/operator/business/BusinessScreen';
+import { CitiesScreen } from '../screens/operator/business/CitiesScreen';
+import { StaffScreen } from '../screens/operator/business/StaffScreen';
+import { CatalogueScreen } from '../screens/operator/catalogue/CatalogueScreen';
+import { PriceListScreen } from '../screens/operator/catalogue/priceList/PriceListScreen';
 import { useBookingCounts } from '../store/queries/board';
 import type { RolePaths } from './links';
 import { Stack, Tab } from './navigators';
@@ -10,8 +15,13 @@ import { RoleStack } from './RoleStack';
 import { RoleTabs } from './RoleTabs';
 
 const paths: RolePaths = {
-  tabs: { Board: '' },
-  screens: { Order: 'orders/:id' },
+  tabs: { Board: '', Catalogue: 'catalogue', Business: 'business' },
+  screens: {
+    Order: 'orders/:id',
+    PriceList: 'catalogue/import',
+    Cities: 'business/cities',
+    Staff: 'business/staff',
+  },
 };
 
 function OperatorTabs(): ReactElement {
@@ -20,6 +30,8 @@ function OperatorTabs(): ReactElement {
   return (
     <RoleTabs>
       <Tab.Screen name="Board" component={BoardScreen} options={{ tabBarBadge }} />
+      <Tab.Screen name="Catalogue" component={CatalogueScreen} />
+      <Tab.Screen name="Business" component={BusinessScreen} />
     </RoleTabs>
   );
 }
@@ -28,6 +40,9 @@ export function OperatorNavigator(): ReactElement {
   return (
     <RoleStack paths={paths} tabs={OperatorTabs}>
       <Stack.Screen name="Order" component={OrderScreen} />
+      <Stack.Screen name="PriceList" component={PriceListScreen} />
+      <Stack.Screen name="Cities" component={CitiesScreen} />
+      <Stack.Screen name="Staff" component={StaffScreen} />
     </RoleStack>
   );
 }

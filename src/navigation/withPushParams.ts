@@ -1,11 +1,8 @@
-import type {
-  NavigationAction,
-  ParamListBase,
-  Router,
-  TabNavigationState,
-} from '@react-navigation/native';
+import type { NavigationAction, Router, TabNavigationState } from '@react-navigation/native';
 
-type TabState = TabNavigationState<ParamListBase>;
+import type { TabRoutes } from './routes';
+
+type TabState = TabNavigationState<TabRoutes>;
 
 /**
  * Adds `PUSH_PARAMS`, which gives the current tab new parameters as a step that Back undoes.

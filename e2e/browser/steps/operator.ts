@@ -72,7 +72,7 @@ export async function pickDay(page: Page, label: string, day: string): Promise<v
   const days = page.getByTestId(/^day-/);
   const shown = async () => (await days.nth(15).getAttribute('data-testid'))!.slice(4, 11);
   for (let month = await shown(); month !== day.slice(0, 7); month = await shown()) {
-    await page.getByTestId(month < day ? 'next-month' : 'previous-month').click();
+    await page.getByRole('button', { name: month < day ? 'Next month' : 'Previous month' }).click();
   }
   await page.getByTestId(`day-${day}`).click();
 }

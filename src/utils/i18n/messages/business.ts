@@ -1,6 +1,62 @@
 import { defineMessages } from '../defineMessages';
 
 export const business = defineMessages({
-  en: {},
-  id: {},
+  en: {
+    money: 'Money',
+    service: 'Service',
+    bank: {
+      title: 'Bank account',
+      missing: 'Not set. Bookings cannot be confirmed without it.',
+      changed: 'Set by {{who}}, {{when}}',
+      message:
+        'Customers transfer their payments here, so check every digit. All operators are told of a change.',
+    },
+    support: {
+      title: 'Support contact',
+      missing: 'Not set. Customers have no number to call.',
+      message: 'Customers reach this number from every order. Use one that has WhatsApp.',
+    },
+    export: {
+      title: 'Export for bookkeeping',
+      purpose: 'Bookings and payments, as a file for Excel',
+      message: 'The bookings and payments of these days, as a CSV file that opens in Excel.',
+      period: 'Period',
+      thisMonth: 'This month',
+      lastMonth: 'Last month',
+      from: 'First day',
+      to: 'Last day',
+      submit: 'Save CSV',
+      saved: 'The file was saved',
+    },
+  },
+  id: {
+    money: 'Keuangan',
+    service: 'Layanan',
+    bank: {
+      title: 'Rekening bank',
+      missing: 'Belum diisi. Tanpa ini pesanan tidak bisa dikonfirmasi.',
+      changed: 'Diisi oleh {{who}}, {{when}}',
+      message:
+        'Pelanggan mentransfer pembayaran ke sini, jadi periksa tiap angkanya. Semua operator diberi tahu jika ada perubahan.',
+    },
+    support: {
+      title: 'Kontak bantuan',
+      missing: 'Belum diisi. Pelanggan tidak tahu harus menghubungi siapa.',
+      message:
+        'Pelanggan menghubungi nomor ini dari halaman pesanan. Gunakan nomor yang punya WhatsApp.',
+    },
+    export: {
+      title: 'Ekspor untuk pembukuan',
+      purpose: 'Pesanan dan pembayaran, sebagai berkas Excel',
+      message:
+        'Pesanan dan pembayaran pada rentang ini, sebagai berkas CSV yang bisa dibuka di Excel.',
+      period: 'Periode',
+      thisMonth: 'Bulan ini',
+      lastMonth: 'Bulan lalu',
+      from: 'Dari tanggal',
+      to: 'Sampai tanggal',
+      submit: 'Simpan CSV',
+      saved: 'Berkas tersimpan',
+    },
+  },
 });

@@ -1,0 +1,72 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+
+import { addDays, type CalendarDate } from '#contract';
+
+import { DateField } from '../../../components/platform/DateField';
+import { Chip, FormDialog, Row, useToast } from '../../../components/ui';
+import { useExportBookings } from '../../../store/queries/business';
+import { localDay } from '../../../utils/format';
+import { useLanguage, useT } from '../../../utils/i18n';
+
+interface Range {
+  from: CalendarDate;
+  to: CalendarDate;
+}
+
+function monthUpTo(to: CalendarDate): Range {
+  return { from: `${to.slice(0, 7)}-01`, to };
+}
+
+export function ExportDialog({ onClose }: { onClose: () => void }): ReactElement {
+  const t = useT();
+  const toast = useToast();
+  const command = useExportBookings();
+  // Excel splits on semicolons where the decimal mark is a comma.
+  const separator = useLanguage() === 'id' ? 'semicolon' : 'comma';
+  const [thisMonth] = useState(() => monthUpTo(localDay(Date.now())));
+  const presets = { thisMonth, lastMonth: monthUpTo(addDays(thisMonth.from, -1)) };
+  const [{ from, to }, setRange] = useState(thisMonth);
+
+  function onSuccess(outcome: 'saved' | 'cancelled'): void {
+    if (outcome === 'cancelled') return;
+    onClose();
+    toast(t('business.export.saved'));
+  }
+
+  return (
+    <FormDialog
+      visible={useIsFocused()}
+      needsConnection
+      title={t('business.export.title')}
+      message={t('business.export.message')}
+      submitLabel={t('business.export.submit')}
+      loading={command.isPending}
+      error={command.error}
+      onSubmit={() => command.mutate({ from, to, separator }, { onSuccess })}
+      onDismiss={onClose}
+    >
+      <Row wrap role="radiogroup" aria-label={t('business.export.period')}>
+        {(['thisMonth', 'lastMonth'] as const).map((name) => (
+          <Chip
+            key={name}
+            label={t(`business.export.${name}`)}
+            selected={presets[name].from === from && presets[name].to === to}
+            onPress={() => setRange(presets[name])}
+          />
+        ))}
+      </Row>
+      <DateField
+        label={t('business.export.from')}
+        value={from}
+        onChange={(day) => setRange({ from: day, to: day > to ? day : to })}
+      />
+      <DateField
+        label={t('business.export.to')}
+        value={to}
+        min={from}
+        onChange={(day) => setRange({ from, to: day })}
+      />
+    </FormDialog>
+  );
+}

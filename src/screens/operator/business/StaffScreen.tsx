@@ -1,0 +1,100 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useController, useForm } from 'react-hook-form';
+
+import { staffInput, staffRoles } from '#contract';
+
+import { Card, ChoiceRow, FormField, Notice, Stack } from '../../../components/ui';
+import { useUser } from '../../../store/session/useSession';
+import { useFormat } from '../../../utils/format';
+import { useT } from '../../../utils/i18n';
+import { useAppNavigation } from '../../shared/useAppNavigation';
+import { EntryDialog } from '../entries/EntryDialog';
+import {
+  EntryListScreen,
+  type EntryFormProps,
+  type EntryRowProps,
+  type EntryView,
+} from '../entries/EntryListScreen';
+import { EntryRow } from '../entries/EntryRow';
+
+const staff: EntryView<'staff'> = {
+  kind: 'staff',
+  icon: 'account-group-outline',
+  Row: StaffRow,
+  Form: StaffForm,
+};
+
+export function StaffScreen(): ReactElement {
+  const t = useT();
+  const { goBack } = useAppNavigation();
+  return <EntryListScreen view={staff} title={t('catalogue.staff.title')} onBack={goBack} />;
+}
+
+function StaffRow({ entry, onPress }: EntryRowProps<'staff'>): ReactElement {
+  const t = useT();
+  const format = useFormat();
+  const isOperator = entry.role === 'operator';
+  return (
+    <EntryRow
+      icon={isOperator ? 'clipboard-list-outline' : 'forum-outline'}
+      tone={isOperator ? 'primary' : 'trust'}
+      title={entry.name ?? ''}
+      subtitle={`${t(`profile.role.${entry.role}`)} · ${format.phone(entry.phone)}`}
+      active={entry.active}
+      onPress={onPress}
+    />
+  );
+}
+
+function StaffForm({ entry, onClose }: EntryFormProps<'staff'>): ReactElement {
+  const t = useT();
+  const format = useFormat();
+  const isSelf = useUser().id === entry?.id;
+  const form = useForm({
+    resolver: zodResolver(staffInput),
+    defaultValues: {
+      name: entry?.name ?? '',
+      phone: entry ? format.phone(entry.phone) : '',
+      role: staffRoles.find((known) => known === entry?.role) ?? staffRoles[0],
+    },
+  });
+  const { control } = form;
+  const role = useController({ control, name: 'role' }).field;
+
+  return (
+    <EntryDialog kind="staff" entry={entry} form={form} onClose={onClose}>
+      <FormField
+        control={control}
+        name="name"
+        label={t('catalogue.name')}
+        autoCapitalize="words"
+        autoFocus={!entry}
+      />
+      <FormField
+        control={control}
+        name="phone"
+        label={t('catalogue.phone')}
+        hint={t('catalogue.staff.phoneHint')}
+        inputMode="tel"
+        disabled={entry !== undefined}
+      />
+      {!entry && (
+        <Stack role="radiogroup" aria-label={t('catalogue.staff.role')}>
+          <Card list>
+            {staffRoles.map((value) => (
+              <ChoiceRow
+                key={value}
+                title={t(`profile.role.${value}`)}
+                subtitle={t(`catalogue.staff.${value}`)}
+                checked={role.value === value}
+                onPress={() => role.onChange(value)}
+              />
+            ))}
+          </Card>
+        </Stack>
+      )}
+      {isSelf && <Notice message={t('catalogue.staff.self')} />}
+    </EntryDialog>
+  );
+}

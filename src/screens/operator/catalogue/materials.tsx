@@ -1,0 +1,136 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useController, useForm, useWatch } from 'react-hook-form';
+import * as z from 'zod';
+
+import {
+  limits,
+  materialInput,
+  normMaterialIds,
+  normMaterials,
+  parseDecimal,
+  type Parsed,
+} from '#contract';
+
+import { FormField, MoneyField, SelectField } from '../../../components/ui';
+import { useCategories } from '../../../store/queries/catalogue';
+import { useFormat } from '../../../utils/format';
+import { useT } from '../../../utils/i18n';
+import { EntryDialog } from '../entries/EntryDialog';
+import type { EntryFormProps, EntryRowProps, EntryView } from '../entries/EntryListScreen';
+import { EntryRow } from '../entries/EntryRow';
+import { asTyped, Suggestions } from '../entries/Suggestions';
+import { typedNumber, typedRupiah } from '../typedNumber';
+
+/** A sack of sand holds 0.025 m³. After a leading zero, three digits cannot be thousands. */
+function parseContents(typed: string): Parsed<number> {
+  const fraction = /^0[.,](\d+)$/.exec(typed.trim())?.[1];
+  return fraction ? { ok: true, value: Number(`0.${fraction}`) } : parseDecimal(typed);
+}
+
+const { unitHolds } = materialInput.shape.normLink.unwrap().unwrap().shape;
+
+const materialForm = materialInput.extend({
+  priceIdr: typedRupiah(limits.unitPriceIdr),
+  normLink: z
+    .discriminatedUnion('normMaterial', [
+      z.object({ normMaterial: z.literal('none'), unitHolds: z.string() }),
+      z.object({
+        normMaterial: z.enum(normMaterialIds),
+        unitHolds: typedNumber(parseContents).pipe(unitHolds),
+      }),
+    ])
+    .transform((link) => (link.normMaterial === 'none' ? null : link)),
+});
+
+export const materials: EntryView<'materials'> = {
+  kind: 'materials',
+  icon: 'wall',
+  Row: MaterialRow,
+  Form: MaterialForm,
+};
+
+function MaterialRow({ entry, onPress }: EntryRowProps<'materials'>): ReactElement {
+  const t = useT();
+  const format = useFormat();
+  const facts = [
+    t('catalogue.materials.per', { unit: entry.unit }),
+    entry.category,
+    entry.normLink && t('catalogue.materials.linked'),
+  ];
+  return (
+    <EntryRow
+      title={format.name(entry)}
+      subtitle={facts.filter(Boolean).join(' · ')}
+      price={format.rupiah(entry.priceIdr)}
+      active={entry.active}
+      onPress={onPress}
+    />
+  );
+}
+
+function MaterialForm({ entry, onClose }: EntryFormProps<'materials'>): ReactElement {
+  const t = useT();
+  const format = useFormat();
+  const form = useForm({
+    resolver: zodResolver(materialForm),
+    defaultValues: {
+      name: entry?.name ?? '',
+      nameEn: entry?.nameEn ?? '',
+      unit: entry?.unit ?? '',
+      priceIdr: entry ? format.quantity(entry.priceIdr) : '',
+      category: entry?.category ?? '',
+      normLink: entry?.normLink
+        ? { ...entry.normLink, unitHolds: String(entry.normLink.unitHolds) }
+        : { normMaterial: 'none' as const, unitHolds: '' },
+    },
+  });
+  const { control } = form;
+  const norm = useController({ control, name: 'normLink.normMaterial' }).field;
+  const [unit, category] = useWatch({ control, name: ['unit', 'category'] });
+
+  return (
+    <EntryDialog kind="materials" entry={entry} form={form} onClose={onClose}>
+      <FormField control={control} name="name" label={t('catalogue.name')} autoFocus={!entry} />
+      <FormField control={control} name="nameEn" label={t('catalogue.nameEn')} optional />
+      <FormField
+        control={control}
+        name="unit"
+        label={t('catalogue.materials.unit')}
+        placeholder="sak, kg, m3"
+        autoCapitalize="none"
+      />
+      <MoneyField control={control} name="priceIdr" label={t('catalogue.materials.price')} />
+      <FormField
+        control={control}
+        name="category"
+        label={t('catalogue.materials.category')}
+        optional
+      />
+      <Suggestions
+        names={useCategories().data}
+        typed={category}
+        onPick={(name) => form.setValue('category', name, asTyped)}
+      />
+      <SelectField
+        label={t('catalogue.materials.norm')}
+        hint={t('catalogue.materials.normHint')}
+        options={[
+          { value: 'none', label: t('catalogue.materials.noNorm') },
+          ...normMaterialIds.map((value) => ({ value, label: format.name(normMaterials[value]) })),
+        ]}
+        value={norm.value}
+        onChange={norm.onChange}
+      />
+      {norm.value !== 'none' && (
+        <FormField
+          control={control}
+          name="normLink.unitHolds"
+          label={t('catalogue.materials.holds', { unit: unit.trim() || 'unit' })}
+          suffix={t(`plan.units.${normMaterials[norm.value].unit}`)}
+          inputMode="decimal"
+        />
+      )}
+    </EntryDialog>
+  );
+}

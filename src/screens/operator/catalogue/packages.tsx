@@ -1,0 +1,73 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { limits, packageInput } from '#contract';
+
+import { FormField, MoneyField } from '../../../components/ui';
+import { useFormat } from '../../../utils/format';
+import { useT } from '../../../utils/i18n';
+import { EntryDialog } from '../entries/EntryDialog';
+import type { EntryFormProps, EntryRowProps, EntryView } from '../entries/EntryListScreen';
+import { EntryRow } from '../entries/EntryRow';
+import { typedRupiah } from '../typedNumber';
+
+const packageForm = packageInput.extend({ priceIdr: typedRupiah(limits.unitPriceIdr) });
+
+export const packages: EntryView<'packages'> = {
+  kind: 'packages',
+  icon: 'crown-outline',
+  Row: PackageRow,
+  Form: PackageForm,
+};
+
+function PackageRow({ entry, onPress }: EntryRowProps<'packages'>): ReactElement {
+  const format = useFormat();
+  return (
+    <EntryRow
+      icon={packages.icon}
+      tone="premium"
+      title={format.name(entry)}
+      subtitle={format.rupiah(entry.priceIdr)}
+      active={entry.active}
+      onPress={onPress}
+    />
+  );
+}
+
+function PackageForm({ entry, onClose }: EntryFormProps<'packages'>): ReactElement {
+  const t = useT();
+  const format = useFormat();
+  const form = useForm({
+    resolver: zodResolver(packageForm),
+    defaultValues: {
+      name: entry?.name ?? '',
+      nameEn: entry?.nameEn ?? '',
+      description: entry?.description ?? '',
+      descriptionEn: entry?.descriptionEn ?? '',
+      priceIdr: entry ? format.quantity(entry.priceIdr) : '',
+    },
+  });
+  const { control } = form;
+
+  return (
+    <EntryDialog kind="packages" entry={entry} form={form} onClose={onClose}>
+      <FormField control={control} name="name" label={t('catalogue.name')} autoFocus={!entry} />
+      <MoneyField control={control} name="priceIdr" label={t('catalogue.packages.price')} />
+      <FormField
+        control={control}
+        name="description"
+        label={t('catalogue.packages.description')}
+        multiline
+      />
+      <FormField control={control} name="nameEn" label={t('catalogue.nameEn')} optional />
+      <FormField
+        control={control}
+        name="descriptionEn"
+        label={t('catalogue.packages.descriptionEn')}
+        multiline
+        optional
+      />
+    </EntryDialog>
+  );
+}

@@ -1,0 +1,113 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useController, useForm } from 'react-hook-form';
+
+import { limits, normTrades, tradeIcons, tradeInput, type NormTrade } from '#contract';
+
+import { Card, ChoiceRow, Field, FormField, MoneyField, SelectField } from '../../../components/ui';
+import { useAllTrades } from '../../../store/queries/catalogueAdmin';
+import { useFormat } from '../../../utils/format';
+import { useT } from '../../../utils/i18n';
+import { EntryDialog } from '../entries/EntryDialog';
+import type { EntryFormProps, EntryRowProps, EntryView } from '../entries/EntryListScreen';
+import { EntryRow } from '../entries/EntryRow';
+import { typedRupiah } from '../typedNumber';
+
+const tradeForm = tradeInput.extend({ dayRateIdr: typedRupiah(limits.unitPriceIdr) });
+
+export const trades: EntryView<'trades'> = {
+  kind: 'trades',
+  icon: 'hammer-wrench',
+  Row: TradeRow,
+  Form: TradeForm,
+};
+
+function TradeRow({ entry, onPress }: EntryRowProps<'trades'>): ReactElement {
+  const t = useT();
+  const format = useFormat();
+  return (
+    <EntryRow
+      icon={entry.icon}
+      title={format.name(entry)}
+      subtitle={t('catalogue.trades.perDay', { rate: format.rupiah(entry.dayRateIdr) })}
+      active={entry.active}
+      onPress={onPress}
+    />
+  );
+}
+
+function TradeForm({ entry, onClose }: EntryFormProps<'trades'>): ReactElement {
+  const t = useT();
+  const format = useFormat();
+  const form = useForm({
+    resolver: zodResolver(tradeForm),
+    defaultValues: {
+      name: entry?.name ?? '',
+      nameEn: entry?.nameEn ?? '',
+      dayRateIdr: entry ? format.quantity(entry.dayRateIdr) : '',
+      icon: entry?.icon ?? tradeIcons[0],
+      normTrades: entry?.normTrades ?? [],
+    },
+  });
+  const { control } = form;
+  const icon = useController({ control, name: 'icon' }).field;
+  const norms = useController({ control, name: 'normTrades' }).field;
+
+  return (
+    <EntryDialog kind="trades" entry={entry} form={form} onClose={onClose}>
+      <FormField control={control} name="name" label={t('catalogue.name')} autoFocus={!entry} />
+      <FormField control={control} name="nameEn" label={t('catalogue.nameEn')} optional />
+      <MoneyField control={control} name="dayRateIdr" label={t('catalogue.trades.dayRate')} />
+      <SelectField
+        label={t('catalogue.trades.icon')}
+        options={tradeIcons.map((value) => ({
+          value,
+          icon: value,
+          label: t(`catalogue.icons.${value}`),
+        }))}
+        value={icon.value}
+        onChange={icon.onChange}
+      />
+      <NormTrades tradeId={entry?.id} value={norms.value ?? []} onChange={norms.onChange} />
+    </EntryDialog>
+  );
+}
+
+interface NormTradesProps {
+  tradeId: string | undefined;
+  value: NormTrade[];
+  onChange: (value: NormTrade[]) => void;
+}
+
+function NormTrades({ tradeId, value, onChange }: NormTradesProps): ReactElement {
+  const t = useT();
+  const format = useFormat();
+  const others = useAllTrades().data?.filter(({ id }) => id !== tradeId);
+  return (
+    <Field label={t('catalogue.trades.norms')} hint={t('catalogue.trades.normsHint')} optional>
+      <Card list>
+        {normTrades.map((norm) => {
+          const checked = value.includes(norm);
+          const holder = others?.find((trade) => trade.normTrades.includes(norm));
+          return (
+            <ChoiceRow
+              key={norm}
+              kind="checkbox"
+              title={t(`plan.normTrades.${norm}`)}
+              subtitle={
+                holder &&
+                t(checked ? 'catalogue.trades.takenFrom' : 'catalogue.trades.heldBy', {
+                  trade: format.name(holder),
+                })
+              }
+              checked={checked}
+              onPress={() =>
+                onChange(checked ? value.filter((other) => other !== norm) : [...value, norm])
+              }
+            />
+          );
+        })}
+      </Card>
+    </Field>
+  );
+}

@@ -1,0 +1,95 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useController, useForm, useWatch } from 'react-hook-form';
+
+import { workerInput } from '#contract';
+
+import { ErrorNotice, FormField, SelectField } from '../../../components/ui';
+import { useServedCities } from '../../../store/queries/catalogue';
+import { useAllTrades } from '../../../store/queries/catalogueAdmin';
+import { useFormat } from '../../../utils/format';
+import { useIssueText, useT } from '../../../utils/i18n';
+import { EntryDialog } from '../entries/EntryDialog';
+import type { EntryFormProps, EntryRowProps, EntryView } from '../entries/EntryListScreen';
+import { EntryRow } from '../entries/EntryRow';
+import { asTyped, Suggestions } from '../entries/Suggestions';
+
+export const workers: EntryView<'workers'> = {
+  kind: 'workers',
+  icon: 'account-hard-hat-outline',
+  Row: WorkerRow,
+  Form: WorkerForm,
+};
+
+function WorkerRow({ entry, onPress }: EntryRowProps<'workers'>): ReactElement {
+  const format = useFormat();
+  const trade = useAllTrades().data?.find(({ id }) => id === entry.tradeId);
+  const work = [trade && format.name(trade), entry.city].filter(Boolean).join(' · ');
+  return (
+    <EntryRow
+      icon={trade?.icon ?? workers.icon}
+      title={entry.name}
+      subtitle={`${work}\n${format.phone(entry.phone)}`}
+      active={entry.active}
+      onPress={onPress}
+    />
+  );
+}
+
+function WorkerForm({ entry, onClose }: EntryFormProps<'workers'>): ReactElement {
+  const t = useT();
+  const format = useFormat();
+  const issueText = useIssueText();
+  const trades = useAllTrades();
+  const form = useForm({
+    resolver: zodResolver(workerInput),
+    defaultValues: {
+      name: entry?.name ?? '',
+      tradeId: entry?.tradeId ?? '',
+      phone: entry ? format.phone(entry.phone) : '',
+      city: entry?.city ?? '',
+    },
+  });
+  const { control } = form;
+  const trade = useController({ control, name: 'tradeId' });
+  const choices = trades.data?.filter(({ id, active }) => active || id === entry?.tradeId);
+
+  return (
+    <EntryDialog kind="workers" entry={entry} form={form} onClose={onClose}>
+      <FormField
+        control={control}
+        name="name"
+        label={t('catalogue.name')}
+        autoCapitalize="words"
+        autoFocus={!entry}
+      />
+      <FormField control={control} name="phone" label={t('catalogue.phone')} inputMode="tel" />
+      <SelectField
+        label={t('catalogue.workers.trade')}
+        placeholder={t('common.choose')}
+        hint={choices?.length === 0 ? t('catalogue.workers.noTrades') : undefined}
+        error={issueText(trade.fieldState.error?.message)}
+        disabled={!choices?.length}
+        options={(choices ?? []).map((choice) => ({
+          value: choice.id,
+          label: format.name(choice),
+          icon: choice.icon,
+        }))}
+        value={trade.field.value}
+        onChange={trade.field.onChange}
+      />
+      {!choices && <ErrorNotice error={trades.error} onRetry={() => void trades.refetch()} />}
+      <FormField
+        control={control}
+        name="city"
+        label={t('catalogue.workers.city')}
+        autoCapitalize="words"
+      />
+      <Suggestions
+        names={useServedCities().data?.map(({ name }) => name)}
+        typed={useWatch({ control, name: 'city' })}
+        onPick={(name) => form.setValue('city', name, asTyped)}
+      />
+    </EntryDialog>
+  );
+}

@@ -1,0 +1,25 @@
+import type { InputOf, Settings } from '#contract';
+
+import { saveTextFile } from '../../utils/device/files';
+import { useCommand, type Command } from './useApi';
+
+export function useUpdateSettings(): Command<InputOf<'updateSettings', 'body'>, Settings> {
+  return useCommand(
+    ({ api }, body) => api.updateSettings({ body }),
+    ['getSettings', 'getSetupChecklist', 'getBooking'],
+  );
+}
+
+const byteOrderMark = '\uFEFF';
+
+export function useExportBookings(): Command<
+  InputOf<'exportBookings', 'query'>,
+  'saved' | 'cancelled'
+> {
+  return useCommand(async ({ api }, query) => {
+    const csv = await api.exportBookings({ query });
+    // Excel needs the mark to read UTF-8, and decoding the response usually drops it.
+    const marked = csv.startsWith(byteOrderMark) ? csv : byteOrderMark + csv;
+    return saveTextFile(`renovasi-${query.from}-${query.to}.csv`, marked);
+  });
+}
