@@ -44,7 +44,7 @@ export function RoleTabs({ children }: Props): ReactElement {
 
   return (
     <Tab.Navigator
-      backBehavior={role === 'operator' ? 'fullHistory' : 'history'}
+      backBehavior={isRail || role === 'operator' ? 'fullHistory' : 'history'}
       UNSTABLE_router={withPushParams}
       screenOptions={({ route }) => optionsFor(route.name)}
       tabBar={(props) => <TabBar {...props} icons={icons} isRail={isRail} />}
