@@ -41,7 +41,7 @@ export type Device = Awaited<ReturnType<typeof startDevice>>;
 
 /** The app's own outbox and history on a real socket, over a network that the test can spoil. */
 export async function startDevice(
-  server: Pick<TestServer, 'url' | 'clock'>,
+  server: { url: string; clock: { now(): number } },
   client: SignedInClient,
   { storage = memoryStorage(), isOnline = true }: DeviceOptions = {},
 ) {

@@ -19,10 +19,10 @@ export interface TestStorage {
 /** On PostgreSQL when `TEST_DATABASE_URL` is set, cloned from a template, and otherwise on SQLite. */
 export async function createStorage(
   template = process.env.TEST_DATABASE_TEMPLATE ?? 'template0',
+  clusterUrl = process.env.TEST_DATABASE_URL,
 ): Promise<TestStorage> {
   const dataDir = await mkdtemp(join(tmpdir(), 'renovasi-'));
   const removeFolder = (): Promise<void> => rm(dataDir, { recursive: true, force: true });
-  const clusterUrl = process.env.TEST_DATABASE_URL;
   if (!clusterUrl) {
     const database = { kind: 'sqlite', file: join(dataDir, 'renovasi.sqlite') } as const;
     return { dataDir, database, environment: { DATA_DIR: dataDir }, remove: removeFolder };
@@ -42,7 +42,7 @@ export async function createStorage(
   };
 }
 
-async function administer(clusterUrl: string, statement: string): Promise<void> {
+export async function administer(clusterUrl: string, statement: string): Promise<void> {
   const client = new pg.Client(clusterUrl);
   await client.connect();
   await client.query(statement).finally(() => client.end());

@@ -1,0 +1,82 @@
+import { setTimeout as pause } from 'node:timers/promises';
+
+import type { ServerProcess, Settings } from '../../support/serverProcess';
+import { openBusiness, serve } from '../support/business';
+import { bookingLoad } from './bookingLoad';
+import { chatLoad } from './chatLoad';
+import type { Ledger, MessageRecord } from './ledger';
+import { randomFor } from './random';
+import { targetOf, type Target } from './target';
+
+const customers = 6;
+const chats = 2;
+const unlimited = {
+  REQUESTS_PER_MINUTE_PER_IP: '1000000',
+  SOCKET_CALLS_PER_MINUTE_PER_USER: '1000000',
+  UPLOADS_PER_DAY_PER_USER: '1000000',
+  LOG_LEVEL: 'error',
+};
+
+interface Drill {
+  /** An empty database and folder. */
+  storage: Settings;
+  kills: number;
+  /** Fixes what each user does and how many writes pass between kills, though not how they interleave. */
+  seed: number;
+  onKill?(counts: Target['counts']): void;
+}
+
+/** Kills a server again and again under load, and gives what it acknowledged. */
+export async function runDrill({ storage, kills, seed, onKill }: Drill) {
+  const settings = { ...storage, ...unlimited };
+  const first = await serve(settings);
+  const target = targetOf(first, settings);
+  const ledger: Ledger = { bookings: new Map(), messages: new Map() };
+  let isOver = false;
+
+  async function keepKilling() {
+    const random = randomFor(seed, 'kills');
+    while (target.counts.kills < kills && !isOver) {
+      await target.afterWrites(20 + random(130));
+      // Otherwise every kill would fall just after an answer.
+      await pause(random(20));
+      if (!isOver) await target.killAndRestart();
+      onKill?.(target.counts);
+    }
+    isOver = true;
+  }
+
+  try {
+    const users = await gatherUsers(first, settings, target, ledger, seed);
+    const working = users.map(async (doSomething) => {
+      while (!isOver) await doSomething();
+    });
+    await Promise.all([keepKilling(), ...working]);
+  } finally {
+    isOver = true;
+    await target.stop();
+  }
+  return { ledger, counts: target.counts };
+}
+
+async function gatherUsers(
+  server: ServerProcess,
+  settings: Settings,
+  target: Target,
+  ledger: Ledger,
+  seed: number,
+) {
+  const { operator, addCustomer, hire, openChat } = await openBusiness(server, settings);
+  const users: (() => Promise<void>)[] = [];
+  for (let index = 0; index < customers; index++) {
+    const cast = { operator, customer: await addCustomer(), workerId: (await hire()).id };
+    users.push(bookingLoad(target, ledger, cast, randomFor(seed, `customer ${index}`)));
+  }
+  for (let index = 0; index < chats; index++) {
+    const { id, customer, consultant } = await openChat();
+    const messages: MessageRecord[] = [];
+    ledger.messages.set(id, messages);
+    users.push(...[customer, consultant].map((sender) => chatLoad(target, messages, id, sender)));
+  }
+  return users;
+}
