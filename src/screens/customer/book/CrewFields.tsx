@@ -55,7 +55,6 @@ export function CrewFields({ tradeError, onValidChange }: Props): ReactElement {
         onChange={(id) => draft.chooseTrade(offered.find((option) => option.id === id) ?? trade)}
       />
       <Stack gap="sm">
-        {' '}
         <Row wrap gap="md" align="flex-start">
           <Stack style={styles.count}>
             <Stepper
