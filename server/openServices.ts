@@ -1,5 +1,5 @@
 import { claimInstallation, migrate, openDatabase, type DatabaseLocation } from './database';
-import { createHub, relayThroughPostgres, type SocketServer } from './live';
+import { createHub, noticeOtherWriters, relayThroughPostgres, type SocketServer } from './live';
 import { startPushSender, type FcmOptions } from './notifications';
 import type { Services } from './services';
 
@@ -32,7 +32,7 @@ export async function openServices(options: ServiceOptions): Promise<OpenService
     const hub =
       database.kind === 'postgres'
         ? await relayThroughPostgres(createHub(), { url: database.url, db, log: chosen.log })
-        : createHub();
+        : await noticeOtherWriters(createHub(), db);
     const { io, live, signals } = hub;
     const pushSender = fcm ? startPushSender(fcm, () => services) : null;
     const services: Services = { ...chosen, db, live, signals, signingKey, pushSender };

@@ -8,7 +8,7 @@ import { outcomeOf } from '../../server/testing/firm';
 import { numbered } from '../chat/device';
 import { runCommand } from '../support/serverProcess';
 import { act, newPhone, on, printedCode, signIn } from './support/business';
-import { serveForTest, withBucket, withPostgres } from './support/fixtures';
+import { serveForTest, storageForTest, withBucket, withPostgres } from './support/fixtures';
 import { socketOn, startPair } from './support/pair';
 
 const cluster = withPostgres();
@@ -64,6 +64,17 @@ it('ends a session everywhere: by signing out, by deactivation and by add-operat
   }
   await bystander.catchUp();
   expect(bystander.received('resync')).toEqual([]);
+});
+
+it('ends a session by add-operator beside a server on SQLite too', async () => {
+  const { environment } = await storageForTest();
+  const server = await serveForTest(environment);
+  const promoted = await signIn(server);
+  const socket = await socketOn(server, promoted);
+
+  await runCommand(['add-operator', promoted.user.phone, 'Sample'], environment);
+  expect(await socket.closed).toBe('io server disconnect');
+  expect(await promoted.refusal('getMe')).toMatchObject({ status: 401 });
 });
 
 it('gives a race on a worker, a proof or a claim one winner', async () => {

@@ -4,7 +4,7 @@ import { SetupError } from '../setupError';
 import { photoKey, photoSizes } from '../uploads';
 import type { PhotoEntry } from './format';
 
-/** How many photos are read from the store at once. */
+/** How many photos go to or from the store at once. */
 const batchSize = 16;
 
 export interface PhotoCopier {
@@ -60,23 +60,39 @@ export async function* storedUploads(db: Database): AsyncGenerator<string[]> {
 }
 
 export interface PhotoWriter {
-  write(photo: PhotoEntry): Promise<void>;
+  /** May hold the photo back until `finish`, so as to write several at once. */
+  add(photo: PhotoEntry): Promise<void>;
+  finish(): Promise<void>;
   /** Removes the files that this writer added. */
   undo(): Promise<void>;
 }
 
 /** The store may be the one that the backed-up server still uses, so what it holds is kept. */
 export function photoWriter(store: PhotoStore): PhotoWriter {
+  const waiting: PhotoEntry[] = [];
   const added: string[] = [];
+
+  async function write({ id, jpegs }: PhotoEntry): Promise<void> {
+    for (const size of photoSizes) {
+      const key = photoKey(id, size);
+      const bytes = Buffer.from(jpegs[size], 'base64');
+      const present = await reach(store.get(key));
+      if (!present) added.push(key);
+      if (!present?.equals(bytes)) await reach(store.put(key, bytes));
+    }
+  }
+
+  async function finish(): Promise<void> {
+    const writes = waiting.splice(0).map(write);
+    // None may still be under way when a failure is undone.
+    await Promise.allSettled(writes);
+    await Promise.all(writes);
+  }
+
   return {
-    async write({ id, jpegs }) {
-      for (const size of photoSizes) {
-        const key = photoKey(id, size);
-        const bytes = Buffer.from(jpegs[size], 'base64');
-        const present = await reach(store.get(key));
-        if (!present) added.push(key);
-        if (!present?.equals(bytes)) await reach(store.put(key, bytes));
-      }
+    finish,
+    async add(photo) {
+      if (waiting.push(photo) === batchSize) await finish();
     },
     async undo() {
       for (const key of added) await store.delete(key);

@@ -34,12 +34,13 @@ export async function restore(job: Job): Promise<Totals> {
 
       for await (const entry of readEntries(job.file)) {
         job.signal.throwIfAborted();
-        if (entry.type === 'rows') await insertRows(trx, entry);
-        else if (wantedPhotos.has(entry.id)) await photos.write(entry);
+        if (entry.type === 'rows') await photos.finish().then(() => insertRows(trx, entry));
+        else if (wantedPhotos.has(entry.id)) await photos.add(entry);
         else continue;
         addTo(totals, entry);
         job.onProgress('Restoring', totals);
       }
+      await photos.finish();
       await migrate(trx);
       isCommitting = true;
     });

@@ -29,6 +29,10 @@ export interface Hub {
   io: SocketServer;
   live: Live;
   signals: Signals;
+}
+
+/** A hub that also knows of the other processes on its database. */
+export interface LinkedHub extends Hub {
   close(): Promise<void>;
 }
 
@@ -51,13 +55,12 @@ export function createHub(): Hub {
           ...roles.map(rooms.role),
         ];
         // To Socket.IO, no rooms at all means everyone.
-        if (audience.length > 0) io.to(audience).emit<string>(event, payload);
+        if (audience.length > 0) io.local.to(audience).emit<string>(event, payload);
       },
     },
     signals: {
       send: (name, payload) => void emitter.emit(name, payload),
       on: (name, listener) => void emitter.on(name, listener),
     },
-    close: () => Promise.resolve(),
   };
 }

@@ -5,7 +5,7 @@ import type { Logger } from 'pino';
 import type { Database } from '../database';
 import type { Emit, Signals } from '../services';
 import { second } from '../time';
-import type { Hub } from './hub';
+import type { Hub, LinkedHub } from './hub';
 import { trackPeers, type Frame } from './peers';
 import { usePostgresAdapter } from './postgresAdapter';
 
@@ -24,7 +24,7 @@ const frameLength = 5_000;
 export async function relayThroughPostgres(
   local: Hub,
   connection: { url: string; db: Database; log: Logger },
-): Promise<Hub> {
+): Promise<LinkedHub> {
   const { io } = local;
   const from = randomUUID();
   let number = 0;
