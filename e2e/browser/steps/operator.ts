@@ -81,3 +81,33 @@ export async function startJob(page: Page): Promise<void> {
   await openAction(page, 'Start job');
   await submitDialog(page, 'Start job');
 }
+
+export const entry = (page: Page, text: string): Locator =>
+  page.getByTestId('entry').filter({ hasText: text, visible: true });
+
+export async function fillDialog(page: Page, values: Record<string, string>): Promise<void> {
+  for (const [name, value] of Object.entries(values)) {
+    await dialog(page).getByRole('textbox', { name }).first().fill(value);
+  }
+}
+
+export async function choose(page: Page, select: string, option: string): Promise<void> {
+  await page.getByRole('button', { name: select }).click();
+  await dialog(page).getByRole('radio', { name: option }).first().click();
+}
+
+export async function choosePriceList(
+  page: Page,
+  name: string,
+  content: string | Buffer,
+): Promise<void> {
+  const chooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: 'Choose file' }).click();
+  const buffer = Buffer.from(content);
+  await (await chooser).setFiles({ name, mimeType: 'application/octet-stream', buffer });
+}
+
+export async function applyPriceList(page: Page): Promise<void> {
+  await page.getByRole('button', { name: 'Apply prices' }).click();
+  await submitDialog(page, 'Apply prices');
+}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { FilterChips } from '../../../components/ui';
+import { SegmentedControl } from '../../../components/ui';
 import { useT } from '../../../utils/i18n';
 import { useAppNavigation } from '../../shared/useAppNavigation';
 import { EntryListScreen, type EntryView } from '../entries/EntryListScreen';
@@ -40,7 +40,7 @@ export function CatalogueScreen(): ReactElement {
       view={viewOf(kind)}
       secondary={kind === 'materials' ? importPriceList : undefined}
       header={
-        <FilterChips
+        <SegmentedControl
           label={t('navigation.Catalogue')}
           options={kinds.map((value) => ({ value, label: t(`catalogue.${value}.title`) }))}
           value={kind}

@@ -95,7 +95,6 @@ export function EntryDialog<Kind extends EntryKind, Typed extends FieldValues>({
       onSubmit={() => void submit()}
       onDismiss={onClose}
     >
-      {children}
       {active !== undefined && (
         <Card list>
           <SwitchRow
@@ -106,6 +105,7 @@ export function EntryDialog<Kind extends EntryKind, Typed extends FieldValues>({
           />
         </Card>
       )}
+      {children}
     </FormDialog>
   );
 }

@@ -51,7 +51,7 @@ export const board = defineMessages({
     stage: {
       toConfirm: 'Choose the crew and confirm the price of {{total}}. The customer can then pay.',
       proofToCheck:
-        'The customer says {{total}} was transferred. Check it against the bank statement.',
+        'The customer says {{due}} was transferred. Check it against the bank statement.',
       proofAfterCancel:
         'This booking was cancelled, but its proof still needs checking. Money that arrived must be refunded.',
       startsToday: 'Start the job when the crew sets off.',
@@ -62,7 +62,7 @@ export const board = defineMessages({
       refundDue: 'Transfer {{refund}} to the customer, then record it.',
       refundNeedsAccount:
         '{{refund}} is due back. The customer has not given an account for it yet.',
-      awaitPayment: 'Waiting for the customer to pay {{total}}.',
+      awaitPayment: 'Waiting for the customer to pay {{due}}.',
       awaitStart: 'Paid. You can start the job on {{start}}.',
       working:
         'Work is under way. The customer completes the job, or you can from {{completable}}.',
@@ -250,7 +250,7 @@ export const board = defineMessages({
       toConfirm:
         'Pilih tukang dan konfirmasi harga {{total}}. Setelah itu pelanggan bisa membayar.',
       proofToCheck:
-        'Pelanggan menyatakan sudah mentransfer {{total}}. Cocokkan dengan mutasi rekening.',
+        'Pelanggan menyatakan sudah mentransfer {{due}}. Cocokkan dengan mutasi rekening.',
       proofAfterCancel:
         'Pesanan ini dibatalkan, tetapi buktinya tetap perlu diperiksa. Dana yang masuk harus dikembalikan.',
       startsToday: 'Mulai pekerjaan saat tukang berangkat.',
@@ -261,7 +261,7 @@ export const board = defineMessages({
       canComplete: 'Hari kerja sudah lewat dan pelanggan belum menandainya selesai.',
       refundDue: 'Transfer {{refund}} ke pelanggan, lalu catat di sini.',
       refundNeedsAccount: '{{refund}} perlu dikembalikan. Pelanggan belum memberikan rekeningnya.',
-      awaitPayment: 'Menunggu pelanggan membayar {{total}}.',
+      awaitPayment: 'Menunggu pelanggan membayar {{due}}.',
       awaitStart: 'Sudah dibayar. Pekerjaan bisa Anda mulai pada {{start}}.',
       working:
         'Sedang dikerjakan. Pelanggan yang menandainya selesai, atau Anda mulai {{completable}}.',

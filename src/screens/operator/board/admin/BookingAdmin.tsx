@@ -110,8 +110,8 @@ function Loaded({
             {price}
           </Stack>
           <Stack gap="lg" grow>
-            <MoreActions {...parts} />
             {work}
+            <MoreActions {...parts} />
             {timeline}
           </Stack>
         </Row>

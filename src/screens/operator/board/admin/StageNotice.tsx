@@ -14,6 +14,7 @@ export function StageNotice({ booking }: { booking: BookingDetail }): ReactEleme
   const { task, status } = booking;
   const figures = {
     total: format.rupiah(booking.totalIdr),
+    due: format.rupiah(booking.paymentInstructions?.amountIdr ?? booking.totalIdr),
     refund: format.rupiah(booking.refund?.amountIdr ?? 0),
     start: format.date(booking.startDate),
     completable: format.date(addDays(lastWorkDay(booking), completionGraceDays)),

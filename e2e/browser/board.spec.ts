@@ -1,0 +1,308 @@
+import { addDays, type BookingDetail, type InputOf } from '#contract';
+
+import { signInToDemo, type ApiUser } from '../support/apiUser';
+import { button, saveAddress, submittedOrder } from './steps/customer';
+import {
+  admin,
+  assignAndConfirm,
+  boardRow,
+  boardSearch,
+  dialog,
+  dialogButton,
+  fillDialog,
+  openAction,
+  pickDay,
+  submitDialog,
+} from './steps/operator';
+import { expectAccessible } from './support/accessibility';
+import { deskSize } from './support/device';
+import { expect, test } from './support/test';
+
+async function sample(operator: ApiUser, query: InputOf<'listBookings', 'query'>) {
+  const { items } = await operator.call('listBookings', { query });
+  return read(operator, items[0]!);
+}
+
+const read = (user: ApiUser, { id }: { id: string }) => user.call('getBooking', { params: { id } });
+
+const newOrder = async (customer: ApiUser) =>
+  submittedOrder(customer, (await saveAddress(customer)).id);
+
+const at = ({ id }: BookingDetail) => ({ path: `orders/${id}` });
+
+test('of two operators on one booking, one wins and the other is told who', async ({
+  apiUser,
+  signedIn,
+  server,
+}) => {
+  const first = await apiUser('operator');
+  const phone = '+628125550009';
+  await first.call('addStaff', { body: { phone, name: 'Rina', role: 'operator' } });
+  const order = await newOrder(await apiUser('newCustomer'));
+  const { page: winner } = await signedIn(await signInToDemo(server.url, phone), at(order));
+  const { page: loser } = await signedIn(first, at(order));
+
+  // The loser's click is already on its way when the winner's lands.
+  let release = () => {};
+  const held = new Promise<void>((resolve) => (release = resolve));
+  await loser.route(`**/bookings/${order.id}`, async (route) => {
+    if (route.request().method() === 'PATCH') await held;
+    await route.fallback();
+  });
+  await openAction(loser, 'Cancel booking');
+  await fillDialog(loser, { Reason: 'Outside our area' });
+  await dialogButton(loser, 'Cancel booking').click();
+  await assignAndConfirm(winner);
+  release();
+
+  await expect(dialog(loser).getByRole('alert')).toContainText('Order confirmed (Rina)');
+  await expect(dialogButton(loser, 'Cancel booking')).toBeDisabled();
+  expect((await read(first, order)).status).toBe('confirmed');
+
+  await dialogButton(loser, 'Review and continue').click();
+  await submitDialog(loser, 'Cancel booking');
+  await expect(winner.getByTestId('stage')).toContainText('Outside our area');
+});
+
+test('a step that a colleague has just taken cannot be taken again', async ({
+  apiUser,
+  signedIn,
+}) => {
+  const operator = await apiUser('operator');
+  const order = await newOrder(await apiUser('newCustomer'));
+  const [one, two] = [await signedIn(operator, at(order)), await signedIn(operator, at(order))];
+  await openAction(two.page, 'Assign and confirm');
+  await assignAndConfirm(one.page);
+  await expect(dialog(two.page).getByRole('alert')).toContainText('This step no longer applies');
+  await expect(dialogButton(two.page, 'Confirm booking')).toBeDisabled();
+});
+
+test('the crew list says why a worker is not free, and a reschedule swaps them', async ({
+  apiUser,
+  signedIn,
+}) => {
+  const [operator, customer] = [await apiUser('operator'), await apiUser('newCustomer')];
+  const [first, second] = [await newOrder(customer), await newOrder(customer)];
+  const { page } = await signedIn(operator, at(first));
+  const [name] = await assignAndConfirm(page);
+
+  await page.goto(`/app/${at(second).path}`);
+  await openAction(page, 'Reschedule');
+  const worker = dialog(page).getByRole('checkbox', { name });
+  await expect(worker).toContainText(`On ${first.code}`);
+  await expect(worker).toBeDisabled();
+  await expect(dialog(page).getByText('based in another city: Depok')).toBeVisible();
+  await expectAccessible(page);
+  await pickDay(page, 'New start date', addDays(first.startDate, 3));
+  await worker.check();
+  await submitDialog(page, 'Reschedule');
+
+  await openAction(page, 'Reschedule');
+  await pickDay(page, 'New start date', addDays(first.startDate, 2));
+  await expect(dialog(page).getByText('Someone in the crew is busy')).toBeVisible();
+  await expect(dialogButton(page, 'Reschedule')).toBeDisabled();
+  await worker.uncheck();
+  await dialog(page).getByRole('checkbox', { disabled: false }).first().check();
+  await submitDialog(page, 'Reschedule');
+
+  const moved = await read(operator, second);
+  expect(moved.startDate).toBe(addDays(first.startDate, 2));
+  expect(moved.workers).toHaveLength(1);
+  expect(moved.workers[0]!.name).not.toBe(name);
+});
+
+test('a short payment is rejected with its amount, and counts towards the total', async ({
+  apiUser,
+  signedIn,
+}) => {
+  const operator = await apiUser('operator');
+  const booking = await sample(operator, { task: 'proofToCheck' });
+  const { page } = await signedIn(operator, at(booking));
+  await openAction(page, 'Reject proof');
+  await expect(dialog(page).getByRole('button', { name: /proof of payment/i })).toBeVisible();
+  await dialogButton(page, 'Reject proof').click();
+  await expect(dialog(page).getByText('This is required.')).toBeVisible();
+  await expectAccessible(page);
+  await dialogButton(page, 'Too little').click();
+  await fillDialog(page, { 'Amount received': '100.000' });
+  await submitDialog(page, 'Reject proof');
+  await expect(page.getByText(/^Rp100,000 of Rp[\d,]+ received$/)).toBeVisible();
+
+  await openAction(page, 'Note amount received');
+  await fillDialog(page, { 'Amount received': 'Rp 120,000' });
+  await submitDialog(page, 'Save');
+  const { receivedIdr, payments } = await read(operator, booking);
+  expect(receivedIdr).toBe(120_000);
+  expect(payments).toMatchObject([
+    { status: 'rejected', note: expect.stringContaining('less than') },
+  ]);
+});
+
+test('a job cancelled after it started is refunded in part, once there is an account', async ({
+  apiUser,
+  signedIn,
+}) => {
+  const [operator, customer] = [await apiUser('operator'), await apiUser('customer')];
+  const booking = await sample(customer, { status: 'in_progress' });
+  const { page } = await signedIn(operator, { ...at(booking), viewport: deskSize });
+  await openAction(page, 'Cancel booking');
+  await fillDialog(page, {
+    Reason: 'One day was worked',
+    'Refund amount': `${booking.totalIdr + 1}`,
+  });
+  await dialogButton(page, 'Cancel booking').click();
+  await expect(dialog(page).getByText('Enter at most')).toBeVisible();
+  await fillDialog(page, { 'Refund amount': '250.000' });
+  await submitDialog(page, 'Cancel booking');
+  await expect(page.getByTestId('stage')).toContainText('Rp250,000 is due back');
+  await expect(button(page, 'Record refund')).toBeDisabled();
+
+  await customer.call('actOnBooking', {
+    params: { id: booking.id },
+    body: { action: 'setRefundAccount', bank: 'BRI', holder: 'Sari', number: '001122334455' },
+  });
+  await openAction(page, 'Record refund');
+  await expect(dialog(page).getByText('001122334455')).toBeVisible();
+  await fillDialog(page, { 'Bank reference': 'TRF-77' });
+  await submitDialog(page, 'Record refund');
+  expect((await read(customer, booking)).refund).toMatchObject({
+    status: 'sent',
+    amountIdr: 250_000,
+    reference: 'TRF-77',
+  });
+});
+
+test('the job sheet has what the crew needs, and no prices', async ({ apiUser, signedIn }) => {
+  const operator = await apiUser('operator');
+  const { items } = await operator.call('listBookings', { query: { view: 'active' } });
+  const booking = await read(
+    operator,
+    items.find(({ materialsIdr }) => materialsIdr > 0)!,
+  );
+  const { page } = await signedIn(operator, at(booking));
+  await openAction(page, 'Share job sheet');
+  await expect(page.getByText('Job sheet copied')).toBeVisible();
+
+  const sheet = await page.evaluate(() => navigator.clipboard.readText());
+  const { code, address, description, materials, startDate } = booking;
+  for (const part of [
+    code,
+    startDate.slice(0, 4),
+    address!.line,
+    `query=${address!.lat.toFixed(6)}`,
+    description,
+    materials[0]!.nameEn,
+  ]) {
+    expect(sheet).toContain(part);
+  }
+  expect(sheet).not.toContain('Rp');
+});
+
+test('search finds a booking by code, name, phone or amount, whatever the filter', async ({
+  apiUser,
+  signedIn,
+}) => {
+  const customer = await apiUser('newCustomer');
+  await customer.call('updateMe', { body: { name: 'Zulaikha Wardani' } });
+  const order = await newOrder(customer);
+  const { page } = await signedIn('operator', { path: '?filter=completed' });
+
+  const localPhone = customer.user.phone.replace(/^\+62(\d{3})/, '0$1-');
+  for (const typed of [order.code.toLowerCase(), 'wardani', localPhone, 'Rp945.000']) {
+    await boardSearch(page).fill('nobody at all');
+    await expect(page.getByText('No booking matches')).toBeVisible();
+    await boardSearch(page).fill(typed);
+    await expect(boardRow(page, order.code)).toBeVisible();
+  }
+});
+
+test('the board follows new bookings live, and pages to the last of them', async ({
+  apiUser,
+  signedIn,
+}) => {
+  const { page, call } = await signedIn('operator', { path: '?filter=toConfirm' });
+  const waiting = (await call('countBookings', {})).tasks.toConfirm;
+  await expect(page.getByRole('radio', { name: `To confirm ${waiting}` })).toBeChecked();
+
+  let last = '';
+  for (let customers = 0; customers < 5; customers++) {
+    const customer = await apiUser('newCustomer');
+    for (let orders = 0; orders < 5; orders++) last = (await newOrder(customer)).code;
+  }
+  await expect(page.getByRole('radio', { name: `To confirm ${waiting + 25}` })).toBeVisible();
+  await page.mouse.move(180, 500);
+  await expect(async () => {
+    await page.mouse.wheel(0, 2_000);
+    await expect(boardRow(page, last)).toBeInViewport({ timeout: 500 });
+  }).toPass();
+});
+
+test.describe('at a desk', () => {
+  test('the filter and the open booking survive a reload, and Back steps through them', async ({
+    signedIn,
+  }) => {
+    const { page, call } = await signedIn('operator', { viewport: deskSize });
+    const { items } = await call('listBookings', { query: { task: 'toConfirm' } });
+    const [first, second] = items.map(({ code }) =>
+      admin(page).getByRole('heading', { name: code }),
+    );
+    await expect(admin(page)).toBeVisible();
+    await expectAccessible(page);
+
+    await page.getByRole('radio', { name: /^To confirm/ }).click();
+    await expect(first!).toBeVisible();
+    await boardRow(page, items[1]!.code).click();
+    await expect(page).toHaveURL(new RegExp(`filter=toConfirm&order=${items[1]!.id}`));
+    await page.goBack();
+    await expect(first!).toBeVisible();
+    await page.goForward();
+    await expect(second!).toBeVisible();
+
+    await page.reload();
+    await expect(second!).toBeVisible();
+    await expect(page.getByRole('radio', { name: /^To confirm/ })).toBeChecked();
+    await page.getByRole('tab', { name: 'Catalogue' }).click();
+    await expect(page).toHaveURL(/catalogue/);
+    await page.goBack();
+    await expect(second!).toBeVisible();
+    await page.goBack();
+    await expect(first!).toBeVisible();
+  });
+
+  test('confirming takes two clicks a booking, and opens the next', async ({ signedIn }) => {
+    const { page, call } = await signedIn('operator', {
+      viewport: deskSize,
+      path: '?filter=toConfirm',
+    });
+    const { items } = await call('listBookings', { query: { task: 'toConfirm' } });
+    expect(items.length).toBeGreaterThan(1);
+    for (const { code } of items) {
+      await expect(admin(page).getByRole('heading', { name: code })).toBeVisible();
+      await openAction(page, 'Assign and confirm');
+      await submitDialog(page, 'Confirm booking');
+    }
+    await expect(page.getByText('All caught up')).toBeVisible();
+  });
+
+  test('a late start is explained, and an overdue job is completed', async ({
+    apiUser,
+    signedIn,
+  }) => {
+    const operator = await apiUser('operator');
+    const late = await sample(operator, { task: 'startPassed', status: 'paid' });
+    const overdue = await sample(operator, { task: 'canComplete' });
+    const { page } = await signedIn(operator, { viewport: deskSize, ...at(late) });
+    await openAction(page, 'Start job');
+    await expect(dialog(page).getByText('This is a late start')).toBeVisible();
+    await submitDialog(page, 'Start job');
+    const started = await read(operator, late);
+    expect(started.status).toBe('in_progress');
+    expect(started.startDate > late.startDate).toBe(true);
+
+    await boardRow(page, overdue.code).click();
+    await expect(admin(page).getByRole('heading', { name: overdue.code })).toBeVisible();
+    await openAction(page, 'Complete job');
+    await submitDialog(page, 'Complete job');
+    expect((await read(operator, overdue)).status).toBe('completed');
+  });
+});

@@ -1,0 +1,77 @@
+import { readFile } from 'node:fs/promises';
+
+import { button, saveAddress, submittedOrder } from './steps/customer';
+import { dialog, dialogButton, entry, fillDialog, submitDialog } from './steps/operator';
+import { expectAccessible } from './support/accessibility';
+import { expect, test } from './support/test';
+
+for (const { language, separator, open, save } of [
+  { language: 'en', separator: ',', open: /^Export for bookkeeping/, save: 'Save CSV' },
+  { language: 'id', separator: ';', open: /^Ekspor untuk pembukuan/, save: 'Simpan CSV' },
+] as const) {
+  test(`the export in ${language} starts with a BOM and splits on "${separator}"`, async ({
+    apiUser,
+    signedIn,
+  }) => {
+    const customer = await apiUser('newCustomer');
+    const { code } = await submittedOrder(customer, (await saveAddress(customer)).id);
+    const operator = await apiUser('operator');
+    const user = await operator.call('updateMe', { body: { language } });
+    const { page } = await signedIn({ ...operator, user }, { path: 'business', locale: language });
+
+    await button(page, open).click();
+    const download = page.waitForEvent('download');
+    await submitDialog(page, save);
+    const csv = await readFile(await (await download).path(), 'utf8');
+    expect(csv).toMatch(/^\uFEFF[^\uFEFF]+$/);
+    expect(csv).toContain(`${code}${separator}`);
+  });
+}
+
+test('a city that is not suggested is placed on the map, with its time zone', async ({
+  signedIn,
+}) => {
+  const { page, call } = await signedIn('operator', { path: 'business/cities' });
+  await button(page, 'Add city').click();
+  await fillDialog(page, { Name: 'Ambon' });
+  await dialog(page).getByRole('radio', { name: 'WIT', exact: true }).click();
+  await dialogButton(page, 'Save').click();
+  await expect(dialog(page).getByText('This is required.')).toHaveCount(2);
+
+  await fillDialog(page, { Latitude: '-3,69', Longitude: '128,18' });
+  await dialog(page).locator('.leaflet-container').press('ArrowRight');
+  await expect(dialog(page).getByLabel('Longitude')).toHaveValue(/^128\.\d{5}$/);
+  await expectAccessible(page);
+  await submitDialog(page, 'Save');
+
+  const [ambon] = (await call('listCities', { query: { q: 'Ambon' } })).items;
+  expect(ambon).toMatchObject({ timeZone: 'Asia/Jayapura', lat: expect.closeTo(-3.69) });
+  expect(ambon!.lng).toBeGreaterThan(128.18);
+});
+
+test('a consultant is deactivated and reactivated, and the last operator stays', async ({
+  signedIn,
+}) => {
+  const consultant = await signedIn('consultant');
+  await expect(consultant.page.getByRole('tab', { name: 'Queue' })).toBeVisible();
+  const { page, user } = await signedIn('operator', { path: 'business' });
+  await expect(button(page, /^Staff/)).toBeVisible();
+  await expectAccessible(page);
+  await button(page, /^Staff/).click();
+  async function toggle(name: string) {
+    await entry(page, name).click();
+    await dialog(page).getByRole('switch', { name: 'Active' }).click();
+    await dialogButton(page, 'Save').click();
+  }
+
+  await toggle(consultant.user.name!);
+  await expect(entry(page, consultant.user.name!)).toContainText('Inactive');
+  await expect(consultant.page.getByLabel('Phone number')).toBeVisible();
+  await toggle(consultant.user.name!);
+  await expect(entry(page, consultant.user.name!)).not.toContainText('Inactive');
+
+  await toggle(user.name!);
+  await expect(dialog(page).getByRole('alert')).toContainText(
+    'The last operator cannot be removed',
+  );
+});
