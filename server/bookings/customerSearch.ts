@@ -1,6 +1,6 @@
 import { foldText } from '#contract';
 
-import { contains, startsWith, type Database } from '../database';
+import { contains, startsWith, type Database, type Row } from '../database';
 import type { Tx } from '../transact';
 import { unindexed, type Condition } from './conditions';
 
@@ -23,17 +23,27 @@ function wordsOf(text: string): string[] {
   return plain.match(/[\p{L}\p{N}]+/gu) ?? [];
 }
 
-/** Makes a customer findable on the board, and gives the text that her bookings are matched by. */
-export async function indexCustomer({ db }: Tx, { id, name, phone }: Customer): Promise<string> {
+/** What a customer is found by: her terms, and the text that her bookings are matched by. */
+export function searchEntryOf({ id, name, phone }: Customer): {
+  searchText: string;
+  terms: Row<'customerTerms'>[];
+} {
   const words = wordsOf(name ?? '');
   const digits = phone.slice('+62'.length);
   const endings = Array.from({ length: digits.length - shortestPhonePart + 1 }, (_, start) =>
     digits.slice(start),
   );
   const searchText = ` ${[...words, digits].join(' ')}`;
+  const terms = [...words, ...endings].map((term) => ({ term, searchText, customerId: id }));
+  return { searchText, terms };
+}
+
+/** Makes a customer findable on the board, and gives her search text. */
+export async function indexCustomer({ db }: Tx, customer: Customer): Promise<string> {
+  const { searchText, terms } = searchEntryOf(customer);
   await db
     .insertInto('customerTerms')
-    .values([...words, ...endings].map((term) => ({ term, searchText, customerId: id })))
+    .values(terms)
     .onConflict((conflict) => conflict.doNothing())
     .execute();
   return searchText;

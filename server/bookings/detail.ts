@@ -1,4 +1,4 @@
-import { expressionBuilder } from 'kysely';
+import { expressionBuilder, type SelectQueryBuilder } from 'kysely';
 
 import type { BankAccount, BookingDetail, Role } from '#contract';
 
@@ -8,7 +8,7 @@ import type { Caller } from '../handlers';
 import { notFound } from '../refusal';
 import type { Services } from '../services';
 import { visibleTo } from './conditions';
-import { presentDetail } from './present';
+import { presentDetail, type DetailRow } from './present';
 import type { BookingRow } from './rows';
 
 const booking = expressionBuilder<Tables, 'bookings'>();
@@ -40,15 +40,16 @@ const related = [
   ).as('timeline'),
 ] as const;
 
+export function selectDetail(db: Database): SelectQueryBuilder<Tables, 'bookings', DetailRow> {
+  return db.selectFrom('bookings').selectAll().select(related);
+}
+
 export async function readBooking(
   services: Services,
   user: Caller,
   id: string,
 ): Promise<BookingDetail> {
-  const row = await services.db
-    .selectFrom('bookings')
-    .selectAll()
-    .select(related)
+  const row = await selectDetail(services.db)
     .where('id', '=', id)
     .where(visibleTo(user))
     .executeTakeFirstOrThrow(notFound);

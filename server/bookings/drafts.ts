@@ -67,7 +67,7 @@ function replaceDraft(
   });
 }
 
-function emptyDraft(
+export function emptyDraft(
   id: string,
   customer: Caller,
   now: number,

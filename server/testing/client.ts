@@ -94,15 +94,18 @@ export function createClient(url: string, token?: string): ApiClient {
   return client;
 }
 
-function form(values: unknown): URLSearchParams {
+export function form(values: unknown): URLSearchParams {
   const given = Object.entries(values ?? {}).filter(([, value]) => value !== undefined);
   return new URLSearchParams(given.map(([key, value]): [string, string] => [key, String(value)]));
 }
 
-function encode({ body, file }: LooseRequest): { body?: string | FormData; headers?: object } {
+export function encode({ body, file }: LooseRequest): {
+  body?: string | FormData;
+  headers?: object;
+} {
   if (file) {
     const data = new FormData();
-    data.append('file', new Blob([file.bytes]), file.name);
+    data.append('file', new Blob([new Uint8Array(file.bytes)]), file.name);
     for (const [key, value] of form(body)) data.append(key, value);
     return { body: data };
   }

@@ -1,6 +1,6 @@
 import { execFile } from 'node:child_process';
 import { existsSync, readdirSync } from 'node:fs';
-import { chown, mkdtemp, rm } from 'node:fs/promises';
+import { chown, mkdir, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { delimiter, join } from 'node:path';
 import { promisify } from 'node:util';
@@ -18,10 +18,17 @@ export interface PostgresCluster {
   destroy(): Promise<void>;
 }
 
-/** Starts a throwaway PostgreSQL on loopback. `settings` are added to its configuration. */
-export async function startPostgres(settings: string[] = []): Promise<PostgresCluster> {
+/**
+ * Starts a throwaway PostgreSQL on loopback. `settings` are added to its configuration.
+ * Given a folder, it starts the cluster that is there, or makes one.
+ */
+export async function startPostgres(
+  settings: string[] = [],
+  folder?: string,
+): Promise<PostgresCluster> {
   const programs = findPrograms();
-  const dir = await mkdtemp(join(tmpdir(), 'renovasi-postgres-'));
+  const dir = folder ?? (await mkdtemp(join(tmpdir(), 'renovasi-postgres-')));
+  await mkdir(dir, { recursive: true });
   const owner = await unprivilegedOwner();
   if (owner) await chown(dir, owner.uid, owner.gid);
   const port = await freePort();
@@ -40,7 +47,9 @@ export async function startPostgres(settings: string[] = []): Promise<PostgresCl
     call('pg_ctl', 'start', '-w', '-l', join(dir, 'log'), '-o', options.join(' '));
   const stop = (): Promise<void> => call('pg_ctl', 'stop', '-w', '-m', 'fast');
 
-  await call('initdb', '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--no-locale', '--no-sync');
+  if (!existsSync(join(dir, 'PG_VERSION'))) {
+    await call('initdb', '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--no-locale', '--no-sync');
+  }
   await start();
   return {
     url: `postgres://postgres@127.0.0.1:${port}/postgres`,
