@@ -1,5 +1,7 @@
 import { expect, type Browser, type BrowserContextOptions, type Page } from '@playwright/test';
 
+import type { SignedIn } from '#contract';
+
 export const phoneSize = { width: 360, height: 740 };
 export const deskSize = { width: 1280, height: 800 };
 
@@ -9,6 +11,15 @@ const blankTile =
 // Chromium itself logs every refused or dropped request, which the tests cause on purpose.
 const networkNoise =
   /Failed to load resource: (net::ERR_|.* status of 4\d\d)|WebSocket (connection to .* failed|is already in CLOSING)/;
+
+/** What a browser holds once this user has signed in. */
+export function signedInState(
+  origin: string,
+  { token, user }: SignedIn,
+): BrowserContextOptions['storageState'] {
+  const session = { name: 'signedIn:1', value: JSON.stringify({ token, user }) };
+  return { cookies: [], origins: [{ origin, localStorage: [session] }] };
+}
 
 /** One person's browser, with its own storage. */
 export interface Device {

@@ -7,14 +7,14 @@ import {
   startServerProcess,
   type ServerProcess,
 } from '../../support/serverProcess';
-import { openDevice, type Device } from './device';
+import { openDevice, signedInState, type Device } from './device';
 
 export { expect };
 
 export const firstOperator = { phone: '+628110000001', name: 'Sample Owner' };
 
 /** A demo account, or a customer who has never signed in before. */
-type Who = keyof typeof demoPhones | 'newCustomer';
+export type Who = keyof typeof demoPhones | 'newCustomer';
 
 interface Fixtures {
   /** `serve` starts with an empty database and `firstOperator`. */
@@ -76,14 +76,7 @@ export const test = base.extend<Fixtures & { device: Fixtures['visitor'] }>({
   async signedIn({ server, device, apiUser }, use) {
     await use(async (who, { path = '', ...options } = {}) => {
       const person = typeof who === 'string' ? await apiUser(who) : who;
-      const session = {
-        name: 'signedIn:1',
-        value: JSON.stringify({ token: person.token, user: person.user }),
-      };
-      const storageState = {
-        cookies: [],
-        origins: [{ origin: server.url, localStorage: [session] }],
-      };
+      const storageState = signedInState(server.url, person);
       const opened = await device({ storageState, ...options });
       await opened.page.goto(`/app/${path}`);
       return { ...opened, ...person };

@@ -1,0 +1,21 @@
+import { join } from 'node:path';
+
+import { buildDir } from '../../support/serverProcess';
+
+export const sheetsDir = join(buildDir, 'screenshots');
+/** One folder of single pictures for each sheet or composite. */
+export const picturesDir = join(sheetsDir, 'pictures');
+
+interface Composite {
+  file: string;
+  isDesk: boolean;
+  stops: { walk: string; name: string }[];
+}
+
+export const readmePictures: Composite[] = [
+  {
+    file: 'docs/screenshots/customer.webp',
+    isDesk: false,
+    stops: [{ walk: 'customer-tabs', name: 'home' }],
+  },
+];
