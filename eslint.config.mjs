@@ -49,6 +49,11 @@ export default defineConfig(
         },
         {
           selector:
+            'JSXElement[openingElement.name.name!=Text] > :matches(JSXText[value=/^ +$/], JSXExpressionContainer[expression.value=/^ +$/])',
+          message: 'A browser ignores a space outside <Text>, but a phone cannot draw it.',
+        },
+        {
+          selector:
             'JSXAttribute[name.name=/^(label|title|subtitle|message|hint|aria-label|accessibilityLabel)$/] > Literal[value=/[A-Za-z]{3}/]',
           message: 'Text on screen comes from utils/i18n, which has both languages.',
         },

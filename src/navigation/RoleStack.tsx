@@ -1,10 +1,18 @@
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
-import { useMemo, useState, type ComponentType, type ReactElement, type ReactNode } from 'react';
+import {
+  useContext,
+  useMemo,
+  useState,
+  type ComponentType,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 
 import { useNavigationTheme } from '../components/theme';
 import { NotificationsScreen } from '../screens/shared/NotificationsScreen';
 import { PrivacyScreen } from '../screens/shared/PrivacyScreen';
 import { useT } from '../utils/i18n';
+import { IncomingLinksContext } from './incomingLinks';
 import { linkingFor, type RolePaths } from './links';
 import { LiveNotifications } from './LiveNotifications';
 import { Stack } from './navigators';
@@ -25,7 +33,8 @@ export function RoleStack({ paths, tabs, children }: Props): ReactElement {
   const t = useT();
   const theme = useNavigationTheme();
   const navigation = useNavigationContainerRef<StackRoutes>();
-  const linking = useMemo(() => linkingFor(paths), [paths]);
+  const links = useContext(IncomingLinksContext);
+  const linking = useMemo(() => ({ ...linkingFor(paths), ...links }), [paths, links]);
   const [isReady, setIsReady] = useState(false);
 
   return (

@@ -5,11 +5,17 @@ import { NameScreen } from '../screens/auth/NameScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { AccountProvider } from '../store/session/AccountProvider';
 import { useIsOffline, useUser } from '../store/session/useSession';
+import { IncomingLinksContext, useIncomingLinks } from './incomingLinks';
 import { RoleNavigator } from './RoleNavigator';
 
 /** Sign-in stands outside the navigators, so a link opened while signed out is followed after it. */
 export function RootNavigator(): ReactElement {
-  return <AccountProvider signedOut={<SignInScreen />} signedIn={<SignedIn />} />;
+  const links = useIncomingLinks();
+  return (
+    <IncomingLinksContext value={links}>
+      <AccountProvider signedOut={<SignInScreen />} signedIn={<SignedIn />} />
+    </IncomingLinksContext>
+  );
 }
 
 function SignedIn(): ReactElement {

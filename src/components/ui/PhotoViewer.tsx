@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Image, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { Image, Modal, ScrollView, StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useT } from '../../utils/i18n';
 import { spacing } from '../theme';
@@ -22,6 +22,7 @@ export function PhotoViewer({ uri, label, onClose }: Props): ReactElement {
       aria-label={label}
       onRequestClose={onClose}
     >
+      <StatusBar barStyle="light-content" />
       <ScrollView maximumZoomScale={4} style={styles.backdrop} contentContainerStyle={styles.fill}>
         <Image
           accessible

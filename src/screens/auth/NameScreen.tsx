@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { useBackButton } from '../../components/platform/useBackButton';
 import { ActionBar, FormField, Screen } from '../../components/ui';
 import { useAccount } from '../../store/session/useSession';
 import { useT } from '../../utils/i18n';
@@ -11,10 +12,12 @@ export function NameScreen(): ReactElement {
   const t = useT();
   const account = useAccount();
   const form = useNameForm();
+  const leave = (): void => account.signOut('asked');
+  useBackButton(leave);
   return (
     <Screen
       title={t('auth.register')}
-      onBack={() => void account.signOut('asked')}
+      onBack={leave}
       footer={
         <ActionBar
           label={t('common.continue')}

@@ -85,7 +85,7 @@ export function ProfileScreen(): ReactElement {
         title={t('profile.signOutTitle')}
         message={t('profile.signOutMessage')}
         confirmLabel={t('profile.signOut')}
-        onConfirm={() => void account.signOut('asked')}
+        onConfirm={() => account.signOut('asked')}
         onDismiss={closeDialog}
       />
     </Screen>

@@ -41,6 +41,8 @@ interface AnyRequest {
 
 interface ApiOptions {
   token?: string;
+  /** Once this fires no call starts, not even one that was waiting its turn. */
+  closed?: AbortSignal;
   /** Sees every failure before its caller does. */
   onError?: (error: ApiError) => void;
 }
@@ -49,7 +51,7 @@ const callTimeoutMs = 15_000;
 // A megabyte takes this long on a weak signal.
 const fileTimeoutMs = 120_000;
 
-export function createApi({ token, onError }: ApiOptions = {}): Api {
+export function createApi({ token, closed, onError }: ApiOptions = {}): Api {
   const http = axios.create({
     baseURL: serverUrl,
     headers: token ? { Authorization: `Bearer ${token}` } : {},
@@ -61,6 +63,7 @@ export function createApi({ token, onError }: ApiOptions = {}): Api {
     request: AnyRequest,
     options?: CallOptions,
   ): Promise<unknown> {
+    if (closed?.aborted) throw new ApiError('UNAUTHORIZED');
     try {
       return (await http.request<unknown>(describeCall(name, request, options))).data;
     } catch (cause) {

@@ -15,9 +15,9 @@ export function useDeletionPreview(): Query<DeletionPreview> {
 export function useDeleteAccount(): Command<{ refundAccount?: BankAccount }> {
   const account = useAccount();
   return useCommand(
-    async ({ api }, body) => {
+    async ({ api, token }, body) => {
       await api.deleteMe({ body });
-      await account.signOut('deleted');
+      account.signOut('deleted', token);
     },
     ['previewDeletion'],
   );

@@ -2,11 +2,11 @@ import { createStore, type StoreApi } from 'zustand';
 
 import { languages, type SignedIn } from '#contract';
 
-import { push } from '../../utils/device/push';
 import { deviceStorage } from '../../utils/device/storage';
 import { onLanguageChange, setLanguage } from '../../utils/i18n';
+import { startFarewell, type Farewell } from './farewell';
 import { openSession, type Session } from './openSession';
-import { eraseUserStorage } from './userStorage';
+import { forgetSession, readSavedSession, saveSession } from './savedSession';
 
 export type AccountState =
   | { status: 'starting' }
@@ -21,19 +21,16 @@ export interface Account {
   /** Restores the saved session. The function it returns stops the app, erasing nothing. */
   start(): () => void;
   signIn(signedIn: SignedIn): Promise<void>;
-  signOut(reason: SignOutReason): Promise<void>;
+  /** With a token, it ends only that session: a late answer must not sign out the next user. */
+  signOut(reason: SignOutReason, token?: string): void;
 }
 
-const signedInKey = 'signedIn:1';
 const languageKey = 'language';
-
-async function readSignedIn(): Promise<SignedIn | null> {
-  return JSON.parse((await deviceStorage.getItem(signedInKey)) ?? 'null') as SignedIn | null;
-}
 
 export function createAccount(): Account {
   const state = createStore<AccountState>(() => ({ status: 'starting' }));
   let isStopped = false;
+  let farewell: Farewell | undefined;
 
   function currentSession(): Session | undefined {
     const current = state.getState();
@@ -41,10 +38,7 @@ export function createAccount(): Account {
   }
 
   async function open(signedIn: SignedIn): Promise<void> {
-    const session = await openSession(signedIn, (deadToken) => {
-      // A late 401 ends only its own session.
-      if (currentSession()?.token === deadToken) void signOut('expired');
-    });
+    const session = await openSession(signedIn, () => expire(signedIn.token));
     if (isStopped) session.close();
     else state.setState({ status: 'signedIn', session }, true);
   }
@@ -54,11 +48,12 @@ export function createAccount(): Account {
     const language = languages.find((known) => known === savedLanguage);
     if (language) setLanguage(language);
 
-    const signedIn = await readSignedIn();
+    const signedIn = await readSavedSession();
     if (signedIn) return open(signedIn);
+    await forgetSession();
     state.setState({ status: 'signedOut' }, true);
     // A sign-out with no network could not stop the pushes.
-    await push.deleteToken();
+    if (!isStopped) farewell = startFarewell();
   }
 
   function start(): () => void {
@@ -70,31 +65,37 @@ export function createAccount(): Account {
     return () => {
       isStopped = true;
       stopSavingLanguage();
+      farewell?.stop();
       currentSession()?.close();
     };
   }
 
   async function signIn(signedIn: SignedIn): Promise<void> {
-    await eraseUserStorage();
-    await deviceStorage.setItem(signedInKey, JSON.stringify(signedIn));
+    // There is a signal now, and the next user may never claim the phone's push token.
+    farewell?.attempt();
+    farewell?.stop();
+    farewell = undefined;
+    // On a full phone the session still works, until the app is closed.
+    await saveSession(signedIn).catch(() => undefined);
     await open(signedIn);
   }
 
-  async function signOut(reason: SignOutReason): Promise<void> {
+  function signOut(reason: SignOutReason, token?: string): void {
     const session = currentSession();
+    if (session && token !== undefined && token !== session.token) return;
     // Deleting the account closes the socket, whose 401 can arrive before the deletion's reply.
     state.setState({ status: 'signedOut', reason }, true);
     if (!session) return;
     session.close();
 
     // The phone forgets the user whether or not the server hears of it.
-    if (reason === 'asked') session.api.signOut({}).catch(() => undefined);
-    void push.deleteToken();
+    forgetSession(session.token).catch(() => undefined);
+    farewell = startFarewell(reason === 'asked' ? session.token : undefined);
+  }
 
-    // In a browser, another tab may have signed in since.
-    if ((await readSignedIn())?.token !== session.token) return;
-    await eraseUserStorage();
-    await deviceStorage.removeItem(signedInKey);
+  /** A late 401 ends only its own session, and says nothing once that has ended. */
+  function expire(token: string): void {
+    if (currentSession()?.token === token) signOut('expired');
   }
 
   return { state, start, signIn, signOut };

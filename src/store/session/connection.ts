@@ -21,6 +21,7 @@ export function createConnection(closed: AbortSignal): Connection {
   const state = createStore(() => ({ isOffline: false }));
   const { checkHealth } = createApi();
   let hasNetwork = true;
+  let probe: AbortController | undefined;
   let probeTimer: ReturnType<typeof setTimeout> | undefined;
   let probeDelayMs = firstProbeMs;
   let lastOutageAt = 0;
@@ -37,24 +38,42 @@ export function createConnection(closed: AbortSignal): Connection {
     probeTimer = setTimeout(check, probeDelayMs * (0.5 + Math.random() / 2));
   }
 
-  function check(): void {
+  function stopProbing(): void {
+    probe?.abort();
+    probe = undefined;
     clearTimeout(probeTimer);
     probeTimer = undefined;
-    checkHealth({}, { signal: closed }).then(
-      () => state.setState({ isOffline: !hasNetwork }),
-      reportOutage,
+  }
+
+  function check(): void {
+    if (probe || closed.aborted) return;
+    stopProbing();
+    probe = new AbortController();
+    const { signal } = probe;
+    function conclude(isThere: boolean): void {
+      if (signal.aborted) return;
+      stopProbing();
+      // An answer outweighs the phone's own word, which can be stale after a time asleep.
+      if (isThere) state.setState({ isOffline: false });
+      else reportOutage();
+    }
+    checkHealth({}, { signal }).then(
+      () => conclude(true),
+      () => conclude(false),
     );
   }
 
   const stopWatching = watchConnection((connected) => {
     hasNetwork = connected;
+    // A probe that left over the last network says nothing about this one.
+    stopProbing();
     if (!connected) reportOutage();
     else if (state.getState().isOffline) check();
   });
 
   closed.addEventListener('abort', () => {
     stopWatching();
-    clearTimeout(probeTimer);
+    stopProbing();
   });
 
   return { state, reportOutage, check };

@@ -33,7 +33,7 @@ export interface Session {
 /** Resolves once the phone's saved data is loaded. It never waits for the network. */
 export async function openSession(
   { token, user }: SignedIn,
-  onExpired: (token: string) => void,
+  onExpired: () => void,
 ): Promise<Session> {
   const closing = new AbortController();
   const closed = closing.signal;
@@ -42,8 +42,9 @@ export async function openSession(
   const connection = createConnection(closed);
   const api = createApi({
     token,
+    closed,
     onError(error) {
-      if (error.code === 'UNAUTHORIZED') onExpired(token);
+      if (error.code === 'UNAUTHORIZED') onExpired();
       else if (error.isOutage) connection.reportOutage();
     },
   });

@@ -30,8 +30,8 @@ export function createProfile({ user, api, storage, closed }: Parts): Profile {
   let updates = 0;
 
   async function update(changes: ProfileChanges): Promise<User> {
-    updates += 1;
     const updated = await api.updateMe({ body: changes }, { signal: closed });
+    updates += 1;
     state.setState(updated);
     return updated;
   }
@@ -45,7 +45,8 @@ export function createProfile({ user, api, storage, closed }: Parts): Profile {
     const changes: ProfileChanges = {};
     if (known.language !== getLanguage()) changes.language = getLanguage();
     if (pushToken && known.pushToken !== pushToken) changes.pushToken = pushToken;
-    if (Object.keys(changes).length > 0) await update(changes);
+    // Its reply is not kept, since that too could be older than a change made on screen.
+    if (Object.keys(changes).length > 0) await api.updateMe({ body: changes }, { signal: closed });
   }
 
   function sync(): void {

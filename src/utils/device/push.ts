@@ -19,14 +19,22 @@ export type { PushMessage } from './types';
 
 const ANDROID_13 = 33;
 
+let deletion: Promise<unknown> = Promise.resolve();
+
 export const push: Push = {
   isAvailable,
 
   requestToken: () =>
-    attempt(async (messaging) => ((await askPermission(messaging)) ? getToken(messaging) : null)),
+    attempt(async (messaging) => {
+      if (!(await askPermission(messaging))) return null;
+      // Otherwise the next user could register the token that the last one is having deleted.
+      await deletion;
+      return getToken(messaging);
+    }),
 
   async deleteToken() {
-    await attempt(deleteToken);
+    deletion = attempt(deleteToken);
+    await deletion;
   },
 
   onTokenRefresh: (listener) => subscribe((messaging) => onTokenRefresh(messaging, listener)),
