@@ -1,6 +1,5 @@
 import * as z from 'zod';
 
-import { issueMessage } from '../issues';
 import { limits } from '../limits';
 import { bankAccountInput } from './business';
 import {
@@ -58,18 +57,16 @@ export type BookingCommand = z.infer<typeof bookingCommand>;
 
 export const proofInput = z.strictObject({ proofUrl: photoUrl });
 
-/** Repeating a proof's status with `receivedIdr` corrects the amount and decides nothing. */
-export const paymentDecision = z
-  .strictObject({
-    status: z.enum(['verified', 'rejected']),
-    note,
-    receivedIdr: amount.optional(),
-    version,
-  })
-  .refine((decision) => decision.status === 'verified' || Boolean(decision.note), {
-    path: ['note'],
-    error: issueMessage('REQUIRED'),
-  });
+/**
+ * Rejecting needs a note. Repeating a checked proof's status with `receivedIdr` corrects the amount
+ * and decides nothing.
+ */
+export const paymentDecision = z.strictObject({
+  status: z.enum(['verified', 'rejected']),
+  note,
+  receivedIdr: amount.optional(),
+  version,
+});
 export type PaymentDecision = z.infer<typeof paymentDecision>;
 
 /** The `details` of `PRICE_CHANGED`. The stored draft has been priced again by then. */

@@ -93,6 +93,43 @@ describe('a proof of payment', () => {
     expect(rest.receivedIdr).toBe(628_000);
     expect(await customer.read(booking)).toMatchObject({ status: 'paid', receivedIdr: total });
   });
+
+  it('asks only for the rest when an earlier short payment is noted while it waits', async () => {
+    const { customer, operator } = await openFirm();
+    const booking = await customer.book('confirmed');
+    const short = await customer.sendProof(booking);
+    await operator.review(short, { status: 'rejected', note: 'Kurang' });
+    const rest = await customer.sendProof(booking);
+
+    await operator.review(short, { status: 'rejected', note: 'Kurang', receivedIdr: 1_000_000 });
+    expect(await operator.review(rest, { status: 'verified' })).toMatchObject({
+      amountIdr: 628_000,
+      receivedIdr: 628_000,
+    });
+    expect((await operator.act(booking, cancel)).refund?.amountIdr).toBe(total);
+  });
+
+  it('keeps its note when only the amount is corrected', async () => {
+    const { customer, operator } = await openFirm();
+    const proof = await customer.sendProof(await customer.book('confirmed'));
+    await operator.review(proof, { status: 'rejected', note: 'Kurang' });
+    expect(await operator.review(proof, { status: 'rejected', receivedIdr: 5_000 })).toMatchObject({
+      note: 'Kurang',
+      receivedIdr: 5_000,
+    });
+  });
+
+  it('cannot take the money received past what adds up exactly', async () => {
+    const { customer, operator } = await openFirm();
+    const booking = await customer.book('confirmed');
+    const body = { status: 'rejected', note: 'Cek', receivedIdr: Number.MAX_SAFE_INTEGER } as const;
+    await operator.review(await customer.sendProof(booking), { ...body, receivedIdr: 2 });
+
+    const params = paramsOf(await customer.sendProof(booking));
+    expect((await operator.refusal('decidePayment', { params, body })).details).toEqual({
+      fields: [{ path: 'receivedIdr', issue: 'TOO_LARGE', limit: Number.MAX_SAFE_INTEGER - 2 }],
+    });
+  });
 });
 
 describe('money on a cancelled booking', () => {

@@ -4,7 +4,7 @@ import type { Payment, PaymentDecision } from '#contract';
 
 import type { Database, Row } from '../database';
 import type { Call } from '../handlers';
-import { notFound, Refusal } from '../refusal';
+import { invalidInput, notFound, Refusal } from '../refusal';
 import type { Services } from '../services';
 import { transact } from '../transact';
 import { attachUploads, uploadIdOf } from '../uploads';
@@ -14,6 +14,7 @@ import { leftToPayIdr } from './rows';
 import type { Acting, Outcome, Step } from './step';
 
 type PaymentRow = Row<'payments'>;
+type Finding = Partial<PaymentRow> & Pick<PaymentRow, 'receivedIdr'>;
 
 export function addPayment(
   services: Services,
@@ -76,6 +77,9 @@ async function uploadProof({ tx, user, booking }: Acting, proofUrl: string): Pro
 
 function chooseReview(payment: PaymentRow, decision: PaymentDecision): Step {
   if (payment.status === 'pending') {
+    if (decision.status === 'rejected' && !decision.note) {
+      throw invalidInput({ path: 'note', issue: 'REQUIRED' });
+    }
     const action = decision.status === 'verified' ? 'verifyPayment' : 'rejectPayment';
     return { action, perform: (acting) => review(acting, payment, decision) };
   }
@@ -86,7 +90,7 @@ function chooseReview(payment: PaymentRow, decision: PaymentDecision): Step {
     perform: (acting) =>
       receivedIdr === payment.receivedIdr && (!note || note === payment.note)
         ? null
-        : record(acting, payment, { receivedIdr, note: note ?? undefined }),
+        : correct(acting, payment, { receivedIdr, note: note ?? undefined }),
   };
 }
 
@@ -104,16 +108,32 @@ async function review(
   return { changes: { ...changes, latestProof: status }, entry };
 }
 
+/** A proof that is waiting then asks for what is now left, so no transfer is counted twice. */
+async function correct(acting: Acting, payment: PaymentRow, found: Finding): Promise<Outcome> {
+  const outcome = await record(acting, payment, found);
+  await acting.tx.db
+    .updateTable('payments')
+    .set({ amountIdr: leftToPayIdr({ ...acting.booking, ...outcome.changes }) })
+    .where('bookingId', '=', payment.bookingId)
+    .where('status', '=', 'pending')
+    .execute();
+  return outcome;
+}
+
 /** Writes what the operator found, and keeps the booking's sum of received money in step. */
 async function record(
   { tx, booking }: Acting,
   payment: PaymentRow,
-  found: Partial<PaymentRow> & Pick<PaymentRow, 'receivedIdr'>,
+  found: Finding,
 ): Promise<Outcome> {
+  const otherProofsIdr = booking.receivedIdr - (payment.receivedIdr ?? 0);
+  const thisProofIdr = found.receivedIdr ?? 0;
+  const limit = Number.MAX_SAFE_INTEGER - otherProofsIdr;
+  if (thisProofIdr > limit) throw invalidInput({ path: 'receivedIdr', issue: 'TOO_LARGE', limit });
+
   await tx.db.updateTable('payments').set(found).where('id', '=', payment.id).execute();
-  const difference = (found.receivedIdr ?? 0) - (payment.receivedIdr ?? 0);
   return {
-    changes: { receivedIdr: booking.receivedIdr + difference },
+    changes: { receivedIdr: otherProofsIdr + thisProofIdr },
     entry: { note: found.note, amountIdr: found.receivedIdr ?? undefined },
   };
 }
