@@ -34,7 +34,7 @@ export const errorTable = {
   CODE_EXPIRED: [422, 'The code is no longer valid. Ask for a new one.'],
   ACCOUNT_DEACTIVATED: [422, 'This account has been deactivated.'],
   CITY_NOT_SERVED: [422, 'Not yet served in this city.'],
-  PRICE_CHANGED: [422, 'The total has changed.'],
+  PRICE_CHANGED: [422, 'The total, or what it buys, has changed.'],
   ITEM_UNAVAILABLE: [422, 'An item is no longer offered.'],
   ADDRESS_MISSING: [422, 'The address no longer exists.'],
   START_DATE_TOO_EARLY: [422, 'The start date is too early.'],

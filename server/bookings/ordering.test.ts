@@ -195,6 +195,38 @@ describe('submitting', () => {
     expect((await customer.submit(repriced)).totalIdr).toBe(1_680_000);
   });
 
+  it('asks again when the total is the same but buys something else', async () => {
+    const { customer, operator, cement } = await openFirm();
+    const offer = await operator.call('createPackage', {
+      body: { name: 'Garansi', description: '90 hari', priceIdr: 350_000 },
+    });
+    const changes = [
+      () =>
+        operator.call('updatePackage', {
+          params: { id: offer.id },
+          body: { description: '7 hari' },
+        }),
+      () => operator.call('updateMaterial', { params: { id: cement.id }, body: { unit: 'kg' } }),
+    ];
+    for (const change of changes) {
+      const draft = await customer.draft({ premiumPackageId: offer.id });
+      const submit = { action: 'submit', expectedTotalIdr: draft.totalIdr } as const;
+      await change();
+      expect(await customer.tries(draft, submit)).toBe('PRICE_CHANGED');
+      expect(await customer.tries(draft, submit)).toBe('ok');
+    }
+  });
+
+  it('goes through when an item was only renamed', async () => {
+    const { customer, operator, cement } = await openFirm();
+    const draft = await customer.draft();
+    await operator.call('updateMaterial', {
+      params: { id: cement.id },
+      body: { name: 'Semen abu' },
+    });
+    expect((await customer.submit(draft)).materials).toMatchObject([{ name: 'Semen abu' }]);
+  });
+
   it('names an item that was withdrawn, and notices a deleted address', async () => {
     const { customer, operator, cement } = await openFirm();
     const draft = await customer.draft();

@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import {
   bookableDates,
   dateIn,
@@ -54,19 +56,20 @@ export function editIfDraft(tx: Tx, target: Target, edits: Edits): Promise<void>
   );
 }
 
-/** Freezes today's prices and address into the booking, if the total is the one that she saw. */
+/** Freezes today's prices and address into the booking, if they are the offer that she saw. */
 export async function submit(
   acting: Acting,
   { expectedTotalIdr }: { expectedTotalIdr: number },
 ): Promise<Outcome> {
-  const { tx, user } = acting;
+  const { tx, user, booking } = acting;
   const order = await priceAgain(acting, {});
 
   const city = await findServedCity(tx.db, order.city);
   if (!city) throw new Refusal('CITY_NOT_SERVED');
   const refusal = startDateRefusal(order.startDate, bookableDates(dateIn(city.timeZone, tx.now)));
   if (refusal) throw new Refusal(refusal);
-  if (order.totalIdr !== expectedTotalIdr) {
+  const sawTheDraft = booking.totalIdr === expectedTotalIdr;
+  if (order.totalIdr !== expectedTotalIdr || (sawTheDraft && !hasSameTerms(booking, order))) {
     throw new Refusal('PRICE_CHANGED', { totalIdr: order.totalIdr } satisfies ChangedPrice);
   }
 
@@ -90,4 +93,17 @@ async function priceAgain(
   const order = { ...booking, addressId: booking.addressId ?? '', ...edits };
   const address = await selectAddress(tx.db, user.id, order.addressId).executeTakeFirst();
   return priceOrder(tx.db, order, address);
+}
+
+type Offer = Pick<PricedOrder, 'trade' | 'materials' | 'premiumPackage'>;
+
+/** The same total can buy something else: a shorter warranty, or kilos in place of sacks. */
+function hasSameTerms(seen: Offer, current: Offer): boolean {
+  const termsOf = ({ trade, materials, premiumPackage }: Offer): unknown => [
+    trade.dayRateIdr,
+    materials.map(({ unit, unitPriceIdr }) => [unit, unitPriceIdr]),
+    premiumPackage?.description,
+    premiumPackage?.descriptionEn,
+  ];
+  return isDeepStrictEqual(termsOf(seen), termsOf(current));
 }
