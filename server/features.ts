@@ -14,6 +14,7 @@ import {
   hasConsultations,
   releaseConsultations,
 } from './consultations';
+import { emptyJournal } from './database';
 import { deletionHandlers } from './deletion';
 import type { Handlers, SocketHandlers } from './handlers';
 import type { HousekeepingJobs } from './housekeeping';
@@ -52,4 +53,5 @@ export const housekeepingJobs: HousekeepingJobs = {
   pruneNotifications,
   removeStaleDrafts,
   removeUnusedUploads,
+  emptyJournal: ({ db }) => emptyJournal(db),
 };

@@ -1,18 +1,18 @@
 import type { BankAccount } from '#contract';
 
 import type { Tx } from '../transact';
-import { eraseUploads } from '../uploads';
+import { eraseUploadsOn } from '../uploads';
 import { hasUnsettledMoney, stored, type BookingRow } from './rows';
 
 /**
  * Leaves a booking's amounts and dates, tied to no one. While its money is unsettled it keeps the
- * pending proof, whose upload's id is returned, and the account to refund to.
+ * pending proof and the account to refund to.
  */
 export async function anonymise(
   tx: Tx,
   booking: BookingRow,
   refundAccount: BankAccount | undefined,
-): Promise<string[]> {
+): Promise<void> {
   const { id } = booking;
   await tx.db
     .updateTable('bookings')
@@ -37,36 +37,16 @@ export async function anonymise(
     .where('id', '=', id)
     .execute();
   await eraseNotes(tx, id);
+  await eraseUploadsOn(tx, [id]);
+  await eraseCheckedProofs(tx, id);
   tx.emit({ roles: ['operator'] }, 'booking:changed', { id });
-
-  await tx.db
-    .updateTable('payments')
-    .set({ proofId: null })
-    .where('bookingId', '=', id)
-    .where('status', '!=', 'pending')
-    .execute();
-  return proofIdsOf(tx, id);
 }
 
 /** Erases what a deleted customer's booking kept until its money was settled. */
 export async function erasePaymentTraces(tx: Tx, id: string): Promise<void> {
-  const proofIds = await proofIdsOf(tx, id);
-  await tx.db.updateTable('payments').set({ proofId: null }).where('bookingId', '=', id).execute();
   await tx.db.updateTable('bookings').set({ refundAccount: null }).where('id', '=', id).execute();
   await eraseNotes(tx, id);
-  if (proofIds.length === 0) return;
-
-  // One transfer can be the proof of two bookings, and the other may still need it.
-  const stillNeeded = await tx.db
-    .selectFrom('attachments')
-    .innerJoin('payments', 'payments.id', 'recordId')
-    .select('proofId')
-    .where('uploadId', 'in', proofIds)
-    .execute();
-  await eraseUploads(
-    tx,
-    proofIds.filter((upload) => !stillNeeded.some(({ proofId }) => proofId === upload)),
-  );
+  await eraseCheckedProofs(tx, id);
 }
 
 /** Staff's notes go too, since they may name her. A refund's bank reference is a book entry. */
@@ -80,11 +60,16 @@ async function eraseNotes({ db }: Tx, bookingId: string): Promise<void> {
     .execute();
 }
 
-async function proofIdsOf({ db }: Tx, bookingId: string): Promise<string[]> {
-  const payments = await db
-    .selectFrom('payments')
-    .select('proofId')
+async function eraseCheckedProofs(tx: Tx, bookingId: string): Promise<void> {
+  const payments = await tx.db
+    .updateTable('payments')
+    .set({ proofId: null })
     .where('bookingId', '=', bookingId)
+    .where('status', '!=', 'pending')
+    .returning('id')
     .execute();
-  return payments.flatMap(({ proofId }) => proofId ?? []);
+  await eraseUploadsOn(
+    tx,
+    payments.map(({ id }) => id),
+  );
 }

@@ -51,14 +51,14 @@ function referenceTo({ id, code }: BookingRow): BookingReference {
 }
 
 /**
- * Cancels and anonymises a customer's bookings, and gives the uploads that must outlive her account.
+ * Cancels and anonymises a customer's bookings.
  * Holding every booking's lock is what makes a racing payment come wholly before or after.
  */
 export async function leaveBookings(
   tx: Tx,
   user: Caller,
   refundAccount: BankAccount | undefined,
-): Promise<string[]> {
+): Promise<void> {
   // Bookings before the user, as every change locks them. With the user locked, no more can appear.
   await bookingsOf(tx.db, user.id, { lock: true });
   await tx.db.selectFrom('users').select('id').where('id', '=', user.id).forUpdate().execute();
@@ -72,9 +72,6 @@ export async function leaveBookings(
     await runCommand(tx, { user, id }, { action: 'cancel' });
   }
 
-  const keptUploadIds: string[] = [];
-  for (const booking of await bookingsOf(tx.db, user.id)) {
-    keptUploadIds.push(...(await anonymise(tx, booking, refundAccount)));
-  }
-  return keptUploadIds;
+  for (const booking of await bookingsOf(tx.db, user.id))
+    await anonymise(tx, booking, refundAccount);
 }

@@ -1,7 +1,7 @@
 import { afterAll, expect, it } from 'vitest';
 
 import { startTestServer } from '../testing';
-import { claimedChat, samplePlan, say } from '../testing/chats';
+import { actOn, claimedChat, openConsultation, samplePlan, say } from '../testing/chats';
 
 const server = await startTestServer();
 afterAll(() => server.close());
@@ -31,6 +31,17 @@ it("erases a deleted customer's chat, its photos and the consultant's notificati
   expect(await db.selectFrom('messages').select('text').execute()).toEqual([
     { text: 'I am staying' },
   ]);
+});
+
+it("keeps a consultant's photo that another customer's chat also shows", async () => {
+  const { id, customer, consultant } = await claimedChat(server);
+  const otherId = await openConsultation(await server.signIn('customer'));
+  await actOn(consultant, otherId, 'claim');
+  const [socket, photoUrl] = [await consultant.connect(), await consultant.uploadPhoto()];
+  for (const chatId of [id, otherId]) await say(socket, chatId, { photoUrl });
+
+  await customer.call('deleteMe');
+  expect((await fetch(server.url + photoUrl)).status).toBe(200);
 });
 
 it('does not turn a customer with a consultation into staff', async () => {

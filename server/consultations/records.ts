@@ -1,6 +1,6 @@
 import type { Database } from '../database';
 import type { Tx } from '../transact';
-import { detachUploads, eraseUploads } from '../uploads';
+import { eraseUploadsOn } from '../uploads';
 import { announceQueueChange } from './access';
 
 export async function hasConsultations(db: Database, customerId: string): Promise<boolean> {
@@ -13,10 +13,7 @@ export async function hasConsultations(db: Database, customerId: string): Promis
   return any !== undefined;
 }
 
-/**
- * Erases a customer's chats and plans, and the photos that consultants sent her. Her own photos go
- * with the rest of her uploads, since one of them may also be a proof that has to be kept.
- */
+/** Erases a customer's chats, with their plans and photos. */
 export async function eraseConsultations(tx: Tx, customerId: string): Promise<void> {
   const consultations = await tx.db
     .selectFrom('consultations')
@@ -27,18 +24,7 @@ export async function eraseConsultations(tx: Tx, customerId: string): Promise<vo
   if (consultations.length === 0) return;
   const ids = consultations.map(({ id }) => id);
 
-  const photos = await tx.db
-    .selectFrom('messages')
-    .select('photoId')
-    .where('consultationId', 'in', ids)
-    .where('senderId', '!=', customerId)
-    .where('photoId', 'is not', null)
-    .execute();
-  await detachUploads(tx, ids);
-  await eraseUploads(
-    tx,
-    photos.flatMap(({ photoId }) => photoId ?? []),
-  );
+  await eraseUploadsOn(tx, ids);
   await tx.db.deleteFrom('consultations').where('id', 'in', ids).execute();
   for (const consultation of consultations) announceQueueChange(tx, consultation);
 }

@@ -3,7 +3,15 @@ import { describe, expect, it, onTestFinished } from 'vitest';
 
 import { createLog } from '../log';
 import { createStorage, serverForTest } from '../testing';
-import { isUniqueViolation, jsonArrayFrom, migrate, openDatabase, startsWith } from '.';
+import {
+  emptyJournal,
+  isUniqueViolation,
+  jsonArrayFrom,
+  migrate,
+  openDatabase,
+  ping,
+  startsWith,
+} from '.';
 import { column } from './dialect';
 
 type Samples = {
@@ -54,6 +62,27 @@ describe('either database', () => {
     const { db } = await withSamples('aé', 'ab', 'a z', 'aB', 'b');
     const rows = db.selectFrom('samples').select('id').where(startsWith('id', 'a')).orderBy('id');
     expect((await rows.execute()).map(({ id }) => id)).toEqual(['a z', 'aB', 'ab', 'aé']);
+  });
+
+  it('empties its journal without disturbing a backup that is reading', async () => {
+    const { services, storage } = await serverForTest();
+    const backup = openDatabase(storage.database, createLog('silent'));
+    const reading = backup
+      .transaction()
+      .setAccessMode('read only')
+      .setIsolationLevel('repeatable read');
+    const seen = await reading
+      .execute(async (trx) => {
+        await ping(trx);
+        await services.db
+          .insertInto('housekeeping')
+          .values({ job: 'late', nextRunAt: 0 })
+          .execute();
+        await emptyJournal(services.db);
+        return trx.selectFrom('housekeeping').selectAll().execute();
+      })
+      .finally(() => backup.destroy());
+    expect(seen).toEqual([]);
   });
 
   it('reports a repeated key as such', async () => {

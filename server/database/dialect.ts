@@ -24,6 +24,11 @@ import { jsonArrayFrom as sqliteJsonArray } from 'kysely/helpers/sqlite';
 import { LRUCache } from 'lru-cache';
 import pg from 'pg';
 
+import type { Database } from './tables';
+
+/** How long a statement waits for another process that holds the file. */
+export const sqliteWaitMs = 5_000;
+
 const choice = 'byDialect';
 
 /** SQL in two spellings. Each database's compiler keeps its own. */
@@ -57,18 +62,31 @@ export function jsonArrayFrom<Db, Table extends keyof Db, Row>(
   return byDialect(postgresJsonArray(rows), sql`cast(${sqliteJsonArray(rows)} as blob)`);
 }
 
-/** The strings in a JSON array column, as the right side of `in`. */
-export function jsonElements(jsonColumn: string): Expression<string> {
-  const array = sql.ref(jsonColumn);
+/** The column holds one of the strings in a JSON array, which its index then finds one by one. */
+export function isOneOf(column: string, jsonArray: Expression<unknown>): Expression<SqlBool> {
+  // With `in`, PostgreSQL would expect a hundred strings and read the whole table instead.
   return byDialect(
-    sql`(select json_array_elements_text(${array}))`,
-    sql`(select value from json_each(${array}))`,
+    sql`${sql.ref(column)} = any(array(select json_array_elements_text(${jsonArray})))`,
+    sql`${sql.ref(column)} in (select value from json_each(${jsonArray}))`,
   );
 }
 
 /** Waits for a lock that lasts until the transaction ends. SQLite has one writer as it is. */
 export function namedLock(name: string): Expression<unknown> {
   return byDialect(sql`pg_advisory_xact_lock(hashtextextended(${name}, 0))`, sql`1`);
+}
+
+/**
+ * SQLite's write-ahead log keeps old copies of erased rows until it is emptied. This gives way at
+ * once to a backup that is reading, and housekeeping tries again.
+ */
+export async function emptyJournal(db: Database): Promise<void> {
+  await db.connection().execute(async (held) => {
+    const run = (pragma: string): Promise<unknown> =>
+      sql`${byDialect(sql`select 1`, sql.raw(`pragma ${pragma}`))}`.execute(held);
+    await run('busy_timeout = 0');
+    await run('wal_checkpoint(truncate)').finally(() => run(`busy_timeout = ${sqliteWaitMs}`));
+  });
 }
 
 function failsWith(codes: RegExp): (error: unknown) => boolean {

@@ -1,17 +1,19 @@
 export {
   byDialect,
+  emptyJournal,
   isDatabaseError,
   isDatabaseUnavailable,
   isDeadlock,
   isForeignKeyViolation,
+  isOneOf,
   isUniqueViolation,
   jsonArrayFrom,
-  jsonElements,
   namedLock,
 } from './dialect';
 export { claimInstallation } from './installation';
 export { migrate, readSchemaVersion, schemaVersion } from './migrate';
 export { openDatabase, ping, type DatabaseLocation } from './open';
-export { mapPage, readPage } from './paging';
+export { cutPage, inKeyOrder, mapPage, readPage } from './paging';
+export { precompiled, type OrSlot, type Slots } from './precompiled';
 export { contains, startsWith } from './search';
 export type { Database, Row, Tables } from './tables';

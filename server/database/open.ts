@@ -6,7 +6,7 @@ import { Kysely } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 
-import { postgresDialect, postgresTypes, sqliteDialect } from './dialect';
+import { postgresDialect, postgresTypes, sqliteDialect, sqliteWaitMs } from './dialect';
 import type { Database, Tables } from './tables';
 
 export type DatabaseLocation =
@@ -27,7 +27,7 @@ export async function ping(db: Database): Promise<void> {
 
 function openFile(path: string): SQLite.Database {
   mkdirSync(dirname(path), { recursive: true, mode: 0o700 });
-  const file = new SQLite(path);
+  const file = new SQLite(path, { timeout: sqliteWaitMs });
   file.pragma('journal_mode = WAL');
   file.pragma('synchronous = FULL');
   file.pragma('foreign_keys = ON');

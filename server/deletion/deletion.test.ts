@@ -1,4 +1,4 @@
-import { readdir } from 'node:fs/promises';
+import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import { sql } from 'kysely';
@@ -19,6 +19,15 @@ async function tracesOf({ services: { db } }: TestServer, texts: string[]): Prom
     everything += JSON.stringify(rows).toLowerCase();
   }
   return texts.filter((text) => everything.includes(text.toLowerCase()));
+}
+
+/** Which of these texts are in the bytes of any file, SQLite's journal included. */
+async function tracesOnDisk({ storage }: TestServer, texts: string[]): Promise<string[]> {
+  let everything = '';
+  for (const entry of await readdir(storage.dataDir, { recursive: true, withFileTypes: true })) {
+    if (entry.isFile()) everything += await readFile(join(entry.parentPath, entry.name), 'latin1');
+  }
+  return texts.filter((text) => everything.toLowerCase().includes(text.toLowerCase()));
 }
 
 /** The uploads that still have a file. */
@@ -120,6 +129,7 @@ describe('deleting an account', () => {
     await customer.call('deleteMe', { body: { refundAccount: account } });
 
     expect(await tracesOf(server, traces)).toEqual([]);
+    expect(await tracesOnDisk(server, traces)).toEqual([]);
     expect(await storedPhotos(server)).toEqual(neighbours.photoUrls.flatMap(uploadIn));
     expect(await operator.read(neighbours)).toEqual(neighboursBefore);
     expect(await operator.read(completed)).toMatchObject({
@@ -196,6 +206,25 @@ describe('deleting an account', () => {
     await operator.review(first, { status: 'rejected', note: 'Tidak masuk' });
     expect(await storedPhotos(server)).toEqual(uploadIn(body.proofUrl));
     await operator.review(second, { status: 'rejected', note: 'Tidak masuk' });
+    expect(await storedPhotos(server)).toEqual([]);
+  });
+
+  it('erases a shared proof when both of its bookings are settled at once', async () => {
+    const { server, operator, addCustomer } = await openFirm();
+    await race(async () => {
+      const customer = await addCustomer();
+      const body = { proofUrl: await customer.uploadPhoto() };
+      const send = async () =>
+        customer.call('addPayment', {
+          params: { id: (await customer.book('confirmed')).id },
+          body,
+        });
+      const proofs = [await send(), await send()];
+      await customer.call('deleteMe');
+      await Promise.all(
+        proofs.map((proof) => operator.review(proof, { status: 'rejected', note: 'Tidak masuk' })),
+      );
+    });
     expect(await storedPhotos(server)).toEqual([]);
   });
 

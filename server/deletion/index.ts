@@ -1,6 +1,7 @@
 import { eraseAccount } from '../accounts';
 import { leaveBookings, previewLeaving } from '../bookings';
 import { eraseConsultations } from '../consultations';
+import { emptyJournal } from '../database';
 import type { Handlers } from '../handlers';
 import type { Services } from '../services';
 import { transact } from '../transact';
@@ -12,10 +13,11 @@ export function deletionHandlers(services: Services): Handlers<'previewDeletion'
 
     deleteMe: ({ user, body }) =>
       transact(services, async (tx) => {
-        const pendingProofIds = await leaveBookings(tx, user, body?.refundAccount);
+        await leaveBookings(tx, user, body?.refundAccount);
         await eraseConsultations(tx, user.id);
-        await eraseUploadsOf(tx, user.id, pendingProofIds);
+        await eraseUploadsOf(tx, user.id);
         await eraseAccount(tx, user.id);
+        tx.afterCommit(({ db }) => emptyJournal(db));
       }),
   };
 }

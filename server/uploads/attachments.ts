@@ -1,8 +1,12 @@
 import type { MissingUploads } from '#contract';
 
 import { Refusal } from '../refusal';
+import { day } from '../time';
 import type { Tx } from '../transact';
 import { uploadIdOf } from './links';
+
+/** How long an upload waits for a record to use it. */
+export const unusedLifetime = 7 * day;
 
 /** Ties the user's own uploads to a record, which keeps them. Gives their ids in order, each once. */
 export async function attachUploads(
@@ -33,8 +37,22 @@ export async function attachUploads(
   return [...new Set(ids)];
 }
 
-/** Lets go of these records' uploads. Housekeeping removes those that no other record uses. */
-export async function detachUploads(tx: Tx, recordIds: readonly string[]): Promise<void> {
-  if (recordIds.length === 0) return;
-  await tx.db.deleteFrom('attachments').where('recordId', 'in', recordIds).execute();
+/** Lets go of these records' uploads, and gives their ids. Housekeeping removes the unused ones. */
+export async function detachUploads(tx: Tx, recordIds: readonly string[]): Promise<string[]> {
+  if (recordIds.length === 0) return [];
+  const detached = await tx.db
+    .deleteFrom('attachments')
+    .where('recordId', 'in', recordIds)
+    .returning('uploadId')
+    .execute();
+  const ids = detached.map(({ uploadId }) => uploadId);
+  if (ids.length === 0) return [];
+
+  // This also locks them, so of two records that let go at once, the later sees the earlier's change.
+  await tx.db
+    .updateTable('uploads')
+    .set((eb) => ({ sweepAt: eb('createdAt', '+', unusedLifetime) }))
+    .where('id', 'in', ids)
+    .execute();
+  return ids;
 }

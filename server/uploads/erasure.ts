@@ -1,74 +1,73 @@
 import { expressionBuilder, type Expression, type SqlBool } from 'kysely';
+import pLimit from 'p-limit';
 
 import type { Tables } from '../database';
 import type { Services } from '../services';
-import { day, hour } from '../time';
 import { transact, type Tx } from '../transact';
+import { detachUploads } from './attachments';
 import { removeUpload } from './files';
 
 const upload = expressionBuilder<Tables, 'uploads'>();
-const batchSize = 5_000;
+const isUnused = upload.not(
+  upload.exists(
+    upload.selectFrom('attachments').select('uploadId').whereRef('uploadId', '=', 'uploads.id'),
+  ),
+);
+const sweptAtOnce = 5_000;
 const removalsAtOnce = 8;
 
-/** Their links stop working with the commit, and their files go right after it. */
-export async function eraseUploads(tx: Tx, ids: readonly string[]): Promise<void> {
-  if (ids.length > 0) await erase(tx, upload('id', 'in', ids));
+/** Erases these records' photos now, apart from those that another record still uses. */
+export async function eraseUploadsOn(tx: Tx, recordIds: readonly string[]): Promise<void> {
+  const ids = await detachUploads(tx, recordIds);
+  if (ids.length > 0) await eraseUnused(tx, upload('id', 'in', ids));
 }
 
-export async function eraseUploadsOf(
-  tx: Tx,
-  userId: string,
-  keepIds: readonly string[],
-): Promise<void> {
-  const owned = upload('userId', '=', userId);
-  await erase(tx, keepIds.length > 0 ? owned.and('id', 'not in', keepIds) : owned);
+/** Erases a user's photos now, apart from those that a record still uses. */
+export function eraseUploadsOf(tx: Tx, userId: string): Promise<void> {
+  return eraseUnused(tx, upload('userId', '=', userId));
 }
 
-/** Removes uploads that no record has used for their first week, and what failures left behind. */
+/** Removes uploads that are a week old and unused, and what failures left behind. */
 export async function removeUnusedUploads(services: Services): Promise<void> {
   await transact(services, async (tx) => {
-    const isUnused = upload.not(
-      upload.exists(
-        upload.selectFrom('attachments').select('uploadId').whereRef('uploadId', '=', 'uploads.id'),
-      ),
-    );
-    const unused = await tx.db
+    const due = tx.db
       .selectFrom('uploads')
       .select('id')
-      .where('createdAt', '<=', tx.now - 7 * day)
-      .where(isUnused)
-      .limit(batchSize)
+      .where('sweepAt', '<=', tx.now)
+      .orderBy('sweepAt')
+      .limit(sweptAtOnce)
       .forUpdate()
-      .skipLocked()
+      .skipLocked();
+    // Those in use are not looked at again, so a round costs the same however many there are.
+    const swept = await tx.db
+      .updateTable('uploads')
+      .set({ sweepAt: null })
+      .where('id', 'in', due)
+      .returning('id')
       .execute();
-    if (unused.length === 0) return;
-    // Asked again under the lock, which shows an attachment that committed during the first read.
-    const ids = unused.map(({ id }) => id);
-    await erase(tx, upload.and([upload('id', 'in', ids), isUnused]));
+    const ids = swept.map(({ id }) => id);
+    if (ids.length > 0) await eraseUnused(tx, upload('id', 'in', ids));
   });
-
-  const abandoned = await services.db
-    .selectFrom('uploads')
-    .select('id')
-    .where('status', '!=', 'stored')
-    .where((eb) => eb('status', '=', 'erased').or('createdAt', '<', services.clock.now() - hour))
-    .execute();
-  await removeAll(services, abandoned);
 }
 
-async function erase(tx: Tx, which: Expression<SqlBool>): Promise<void> {
+/** Their links stop working with the commit. Their files go right after it, or at the next sweep. */
+async function eraseUnused(tx: Tx, which: Expression<SqlBool>): Promise<void> {
   const erased = await tx.db
     .updateTable('uploads')
-    .set({ status: 'erased' })
+    .set({ status: 'erased', sweepAt: tx.now })
     .where(which)
+    .where(isUnused)
     .returning('id')
     .execute();
   tx.afterCommit((services) => removeAll(services, erased));
 }
 
 async function removeAll(services: Services, uploads: { id: string }[]): Promise<void> {
-  for (let start = 0; start < uploads.length; start += removalsAtOnce) {
-    const some = uploads.slice(start, start + removalsAtOnce);
-    await Promise.all(some.map(({ id }) => removeUpload(services, id)));
+  const inTurn = pLimit(removalsAtOnce);
+  try {
+    await inTurn.map(uploads, ({ id }) => removeUpload(services, id));
+  } finally {
+    // After one failure the store is likely down, and the rest would each wait for it.
+    inTurn.clearQueue();
   }
 }

@@ -1,5 +1,5 @@
 export { attachUploads, detachUploads } from './attachments';
-export { eraseUploads, eraseUploadsOf, removeUnusedUploads } from './erasure';
+export { eraseUploadsOf, eraseUploadsOn, removeUnusedUploads } from './erasure';
 export { photoKey, photoSizes } from './files';
 export { photoLink, uploadIdOf } from './links';
 export { storePhoto, uploadHandlers } from './photos';

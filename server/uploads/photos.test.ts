@@ -155,6 +155,9 @@ describe('attaching', () => {
     await server.runHousekeeping();
     expect(await stored(server)).toEqual({ files: 2, rows: 1 });
     await expect(attach(server, user.id, [unused])).rejects.toThrow('A photo is missing');
+    // A photo in use costs later rounds nothing.
+    const left = await server.services.db.selectFrom('uploads').select('sweepAt').execute();
+    expect(left).toEqual([{ sweepAt: null }]);
 
     await transact(server.services, (tx) => detachUploads(tx, records));
     await server.runHousekeeping();
@@ -191,8 +194,10 @@ describe('when the store fails', () => {
     const { uploadPhoto, user } = await server.signIn();
     const [erased, kept] = [await uploadPhoto(), await uploadPhoto()];
 
+    await attach(server, user.id, [kept]);
+
     isDown = true;
-    await transact(server.services, (tx) => eraseUploadsOf(tx, user.id, [uploadIdOf(kept) ?? '']));
+    await transact(server.services, (tx) => eraseUploadsOf(tx, user.id));
     expect([await statusOf(server, erased), await statusOf(server, kept)]).toEqual([404, 503]);
 
     isDown = false;

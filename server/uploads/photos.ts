@@ -3,8 +3,9 @@ import { randomUUID } from 'node:crypto';
 import type { Handlers } from '../handlers';
 import { notFound, rateLimited } from '../refusal';
 import type { Services } from '../services';
-import { day } from '../time';
+import { day, hour } from '../time';
 import { lock, transact } from '../transact';
+import { unusedLifetime } from './attachments';
 import { readFile, removeUpload, writeFiles } from './files';
 import { preparePhoto } from './images';
 import { photoLink, secondsLeft } from './links';
@@ -43,7 +44,7 @@ export async function storePhoto(
     await writeFiles(services, id, await preparePhoto(bytes));
     await services.db
       .updateTable('uploads')
-      .set({ status: 'stored' })
+      .set((eb) => ({ status: 'stored', sweepAt: eb('createdAt', '+', unusedLifetime) }))
       .where('id', '=', id)
       .where('status', '=', 'writing')
       .returning('id')
@@ -73,7 +74,7 @@ function reserveUpload(services: Services, userId: string): Promise<string> {
     const id = randomUUID();
     await tx.db
       .insertInto('uploads')
-      .values({ id, userId, status: 'writing', createdAt: tx.now })
+      .values({ id, userId, status: 'writing', createdAt: tx.now, sweepAt: tx.now + hour })
       .execute();
     return id;
   });

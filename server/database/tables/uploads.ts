@@ -6,6 +6,8 @@ export interface UploadTables {
     /** The row outlasts its files at both ends, so a crash never leaves a file that nothing names. */
     status: 'writing' | 'stored' | 'erased';
     createdAt: number;
+    /** When housekeeping removes it, unless a record uses it. Null once one is known to. */
+    sweepAt: number | null;
   };
   /** Which bookings, payments and messages use an upload. */
   attachments: { recordId: string; uploadId: string };

@@ -9,11 +9,19 @@ export async function createUploadTables(schema: SchemaModule): Promise<void> {
     .addColumn('userId', column.text, mayReferTo('users'))
     .addColumn('status', column.text, required)
     .addColumn('createdAt', column.integer, required)
+    .addColumn('sweepAt', column.integer)
     .execute();
   await schema
     .createIndex('uploadsByUser')
     .on('uploads')
     .columns(['userId', 'createdAt'])
+    .execute();
+
+  await schema
+    .createIndex('uploadsToSweep')
+    .on('uploads')
+    .column('sweepAt')
+    .where('sweepAt', 'is not', null)
     .execute();
 
   await schema
