@@ -1,7 +1,14 @@
 import { afterAll, expect, it } from 'vitest';
 
 import { connectSocket, startTestServer, type SignedInClient } from '../testing';
-import { actOn, claimedChat, samplePlan, say, type TestChat } from '../testing/chats';
+import {
+  actOn,
+  claimedChat,
+  openConsultation,
+  samplePlan,
+  say,
+  type TestChat,
+} from '../testing/chats';
 
 const server = await startTestServer();
 afterAll(() => server.close());
@@ -64,4 +71,19 @@ it('keeps an unclaimed chat from consultants, and every chat from operators', as
       await staff.refusal('listMessages', { params: { id } }),
     ]).toMatchObject(Array(3).fill({ code: expect.stringMatching(/NOT_FOUND|FORBIDDEN/) }));
   }
+});
+
+it("takes the customer's words out of the notifications of a consultant who releases her", async () => {
+  const { id, customer, consultant } = await claimedChat(server);
+  const keptId = await openConsultation(customer);
+  await actOn(consultant, keptId, 'claim');
+  const socket = await customer.connect();
+  await say(socket, id, 'Private');
+  await say(socket, keptId, 'Still yours');
+
+  await actOn(consultant, id, 'release');
+  expect((await consultant.call('listNotifications')).items).toMatchObject([
+    { body: 'Still yours' },
+  ]);
+  expect((await customer.call('listNotifications')).items).toHaveLength(2);
 });

@@ -3,7 +3,7 @@ import { v7 as orderedId } from 'uuid';
 import type { CheckedOf, Consultation } from '#contract';
 
 import type { Call, Caller } from '../handlers';
-import { notify } from '../notifications';
+import { notify, withdrawNotifications } from '../notifications';
 import { notFound, Refusal } from '../refusal';
 import { lock, type Tx } from '../transact';
 import { announceQueueChange, lockOwn, refuseIfClosed } from './access';
@@ -123,15 +123,15 @@ async function claim(tx: Tx, user: Caller, id: string): Promise<void> {
 
 async function release(tx: Tx, user: Caller, id: string): Promise<void> {
   refuseIfClosed(await lockOwn(tx, user, id));
-  await releaseWhere(tx, 'id', id);
+  await releaseConsultations(tx, user.id, id);
 }
 
-export function releaseConsultations(tx: Tx, consultantId: string): Promise<void> {
-  return releaseWhere(tx, 'consultantId', consultantId);
-}
-
-/** A released chat returns to its old place in the queue, ahead of those opened since. */
-async function releaseWhere(tx: Tx, column: 'id' | 'consultantId', value: string): Promise<void> {
+/** All of a consultant's chats, or one. Each returns to its old place in the queue. */
+export async function releaseConsultations(
+  tx: Tx,
+  consultantId: string,
+  id?: string,
+): Promise<void> {
   const released = await tx.db
     .updateTable('consultations')
     .set(({ fn, val }) => ({
@@ -139,11 +139,16 @@ async function releaseWhere(tx: Tx, column: 'id' | 'consultantId', value: string
       consultantId: null,
       waitingSince: fn.coalesce('waitingSince', val(tx.now)),
     }))
-    .where(column, '=', value)
+    .where((eb) => eb.and({ consultantId, id }))
     .where('status', '=', 'claimed')
     .returning(['id', 'customerId'])
     .execute();
   for (const row of released) announceQueueChange(tx, row);
+  await withdrawNotifications(
+    tx,
+    consultantId,
+    released.map((row) => row.id),
+  );
 }
 
 async function close(tx: Tx, user: Caller, id: string): Promise<void> {

@@ -61,6 +61,20 @@ export async function markNotificationsRead(
   await (consultationId ? unread.where('consultationId', '=', consultationId) : unread).execute();
 }
 
+/** For a consultant who leaves chats: these quote the customer, and open nothing any more. */
+export async function withdrawNotifications(
+  { db }: Services,
+  userId: string,
+  consultationIds: readonly string[],
+): Promise<void> {
+  if (consultationIds.length === 0) return;
+  await db
+    .deleteFrom('notifications')
+    .where('userId', '=', userId)
+    .where('consultationId', 'in', consultationIds)
+    .execute();
+}
+
 /** Works in batches, since a long delete would hold up every other write on SQLite. */
 export async function pruneNotifications({ db, clock }: Services): Promise<void> {
   const batch = db

@@ -1,5 +1,10 @@
 export { googleFcm, type FcmOptions } from './fcm';
-export { markNotificationsRead, notificationHandlers, pruneNotifications } from './inbox';
+export {
+  markNotificationsRead,
+  notificationHandlers,
+  pruneNotifications,
+  withdrawNotifications,
+} from './inbox';
 export { notify, type Notice, type NotificationTexts } from './notify';
 export { startPushSender } from './pushSender';
 export { shorten } from './shorten';
