@@ -6,7 +6,8 @@ export type MessageProblem = 'MESSAGE_EMPTY' | 'MESSAGE_TOO_LONG';
 
 /** Why a message cannot be sent. The app asks before queueing it, and the server on arrival. */
 export function messageProblem({ text, photoUrl }: MessageContent): MessageProblem | null {
-  const length = text?.trim().length ?? 0;
+  // Counted as the schemas count: an emoji is one character.
+  const { length } = [...(text?.trim() ?? '')];
   if (length > limits.messageLength) return 'MESSAGE_TOO_LONG';
   return length === 0 && !photoUrl ? 'MESSAGE_EMPTY' : null;
 }

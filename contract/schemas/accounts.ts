@@ -48,7 +48,9 @@ export type SignedIn = z.infer<typeof signedIn>;
 export const profileChanges = z
   .strictObject({
     name,
-    pushToken: text(2_000).nullable(),
+    pushToken: text(2_000)
+      .regex(/^[ -~]*$/, issueMessage('BAD_CHARACTERS'))
+      .nullable(),
     notificationsEnabled: z.boolean(),
     language: z.enum(languages),
   })

@@ -96,7 +96,7 @@ export const instant = z.string().meta({ format: 'date-time' });
 
 export const pageQuery = z.strictObject({
   limit: z.coerce.number<number>().pipe(wholeNumber(1, limits.pageSize)).default(20),
-  cursor: text(2_000).optional(),
+  cursor: optionalText(2_000).optional(),
 });
 
 export const searchQuery = pageQuery.extend({ q: optionalText(limits.nameLength).optional() });

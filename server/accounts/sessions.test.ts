@@ -1,3 +1,5 @@
+import { randomBytes } from 'node:crypto';
+
 import { describe, expect, it } from 'vitest';
 
 import { serverForTest } from '../testing';
@@ -88,6 +90,15 @@ describe('a push token', () => {
     await Promise.all(clients.map((it) => it.call('updateMe', { body: { pushToken: 'one' } })));
     const profiles = await Promise.all(clients.map((it) => it.call('getMe')));
     expect(profiles.filter(({ pushToken }) => pushToken === 'one')).toHaveLength(1);
+  });
+
+  it('is plain text, so that even the longest fits an index', async () => {
+    const customer = await (await serverForTest()).signIn();
+    await customer.call('updateMe', { body: { pushToken: randomBytes(1_500).toString('base64') } });
+    const pushToken = String.fromCodePoint(
+      ...Array.from(randomBytes(2_000), (byte) => 0x4e00 + byte * 80),
+    );
+    expect((await customer.refusal('updateMe', { body: { pushToken } })).status).toBe(422);
   });
 
   it('is not used while notifications are off', async () => {

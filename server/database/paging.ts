@@ -7,10 +7,13 @@ import { invalidInput } from '../refusal';
 type KeyKind = 'integer' | 'text';
 type KeyValue = number | string;
 
-interface Keyset<Column extends string> {
+interface KeyOrder<Column extends string> {
   /** The sort columns in order, the last one unique. Each is selected under its own name. */
   by: Partial<Record<Column, KeyKind>>;
   direction: 'asc' | 'desc';
+}
+
+interface Keyset<Column extends string> extends KeyOrder<Column> {
   limit: number;
   cursor?: string | undefined;
 }
@@ -18,27 +21,38 @@ interface Keyset<Column extends string> {
 /** Reads one page by keyset, so a page costs the same however deep it lies and ties are never skipped. */
 export async function readPage<Db, Table extends keyof Db, Row extends object>(
   query: SelectQueryBuilder<Db, Table, Row>,
-  { by, direction, limit, cursor }: Keyset<StringReference<Db, Table>>,
+  keyset: Keyset<StringReference<Db, Table>>,
 ): Promise<Page<Row>> {
-  const columns = Object.keys(by);
-  const references = columns.map((name) => sql.ref(name));
-
-  let paged = references.reduce((sorted, key) => sorted.orderBy(key, direction), query);
+  const { by, direction, limit, cursor } = keyset;
+  let paged = inKeyOrder(query, keyset);
   if (cursor !== undefined) {
+    const keys = Object.keys(by).map((name) => sql.ref(name));
     const last = decodeCursor(cursor, Object.values<KeyKind | undefined>(by));
     const beyond = direction === 'asc' ? sql`>` : sql`<`;
-    paged = paged.where(sql<SqlBool>`(${sql.join(references)}) ${beyond} (${sql.join(last)})`);
+    paged = paged.where(sql<SqlBool>`(${sql.join(keys)}) ${beyond} (${sql.join(last)})`);
   }
 
   const rows: Row[] = await paged
     .limit(limit + 1)
     .$castTo<never>()
     .execute();
+  return cutPage(rows, keyset);
+}
+
+export function inKeyOrder<Db, Table extends keyof Db, Row>(
+  query: SelectQueryBuilder<Db, Table, Row>,
+  { by, direction }: KeyOrder<StringReference<Db, Table>>,
+): SelectQueryBuilder<Db, Table, Row> {
+  return Object.keys(by).reduce((sorted, key) => sorted.orderBy(sql.ref(key), direction), query);
+}
+
+/** Makes a page of rows in key order. A row beyond the limit means that another page follows. */
+export function cutPage<Row extends object>(rows: Row[], { by, limit }: Keyset<string>): Page<Row> {
   const items = rows.slice(0, limit);
   const lastRow = rows.length > limit ? items.at(-1) : undefined;
   return {
     items,
-    nextCursor: lastRow ? encodeCursor(columns.map((name) => keyOf(lastRow, name))) : null,
+    nextCursor: lastRow ? encodeCursor(Object.keys(by).map((name) => keyOf(lastRow, name))) : null,
   };
 }
 
