@@ -284,6 +284,25 @@ test.describe('at a desk', () => {
     await expect(page.getByText('All caught up')).toBeVisible();
   });
 
+  test('Enter verifies a proof, and a short amount is pointed out first', async ({ signedIn }) => {
+    const operator = await signedIn('operator', {
+      viewport: deskSize,
+      path: '?filter=proofToCheck',
+    });
+    const booking = await sample(operator, { task: 'proofToCheck' });
+    const { page } = operator;
+    await openAction(page, 'Verify payment');
+    await expect(dialog(page).getByLabel('Amount received')).toBeFocused();
+    await fillDialog(page, { 'Amount received': `${booking.totalIdr - 2_500}` });
+    await expect(dialog(page).getByText('This is Rp2,500 short')).toBeVisible();
+    await page.keyboard.press('Enter');
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+    expect(await read(operator, booking)).toMatchObject({
+      status: 'paid',
+      receivedIdr: booking.totalIdr - 2_500,
+    });
+  });
+
   test('a late start is explained, and an overdue job is completed', async ({
     apiUser,
     signedIn,

@@ -115,5 +115,5 @@ test('an operator sets up an empty server, and its first booking is paid', async
   await uploadProof(customer);
   await verifyPayment(page);
   await expect(shown(page, 'booking-status')).toContainText('Paid');
-  await expect(customer.getByText('+62 812-5550-0001')).toBeVisible();
+  await expect(customer.getByText('+62 812 5550 0001')).toBeVisible();
 });

@@ -53,7 +53,7 @@ const useStyles = makeStyles(({ surface, tones }) => ({
     gap: spacing.sm,
     minHeight: touchTarget,
     minWidth: touchTarget,
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.sm,
     borderRadius: radius,
     borderWidth: 1,
     borderColor: 'transparent',

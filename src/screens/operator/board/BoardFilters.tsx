@@ -25,7 +25,7 @@ export function ViewSwitch({ board }: { board: Board }): ReactElement {
 }
 
 /** The tasks of "Needs action", or the statuses of "All bookings". */
-export function FilterRow({ board }: { board: Board }): ReactElement {
+export function FilterRow({ board }: { board: Board }): ReactElement | null {
   const t = useT();
   const format = useFormat();
   const { data: counts } = useBookingCounts();
@@ -49,6 +49,7 @@ export function FilterRow({ board }: { board: Board }): ReactElement {
             .map((task) => option(task, t(`board.task.${task}`), counts?.tasks[task])),
         ];
 
+  if (options.length === 1) return null;
   return (
     <FilterChips
       label={t('board.filterLabel')}

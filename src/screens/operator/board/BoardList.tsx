@@ -34,12 +34,16 @@ export function BoardList({ board, onOpen }: Props): ReactElement {
         <BoardRow booking={item} selected={item.id === board.selectedId} onOpen={onOpen} />
       )}
       empty={
-        <EmptyState
-          icon={emptyIcons[reason]}
-          tone={reason === 'needsAction' ? 'trust' : undefined}
-          title={t(`board.empty.${reason}.title`)}
-          message={t(`board.empty.${reason}.message`)}
-        />
+        showsChecklist ? (
+          <></>
+        ) : (
+          <EmptyState
+            icon={emptyIcons[reason]}
+            tone={reason === 'needsAction' ? 'trust' : undefined}
+            title={t(`board.empty.${reason}.title`)}
+            message={t(`board.empty.${reason}.message`)}
+          />
+        )
       }
     />
   );

@@ -64,7 +64,9 @@ export function EntryDialog<Kind extends EntryKind, Typed extends FieldValues>({
   function refusal(): ReactElement | undefined {
     const { error } = command;
     if (hasCode(error, 'WORKER_ASSIGNED')) {
-      return <Restaff {...(error.details as { bookings: BookingReference[] })} />;
+      return (
+        <Restaff {...(error.details as { bookings: BookingReference[] })} onLeave={command.reset} />
+      );
     }
     if (command.error?.code !== 'NAME_IN_USE' || entry) return undefined;
     const twin = command.error.details as { id: string; active: boolean };
@@ -110,7 +112,12 @@ export function EntryDialog<Kind extends EntryKind, Typed extends FieldValues>({
   );
 }
 
-function Restaff({ bookings }: { bookings: BookingReference[] }): ReactElement {
+interface RestaffProps {
+  bookings: BookingReference[];
+  onLeave: () => void;
+}
+
+function Restaff({ bookings, onLeave }: RestaffProps): ReactElement {
   const t = useT();
   const navigation = useAppNavigation();
   return (
@@ -121,7 +128,10 @@ function Restaff({ bookings }: { bookings: BookingReference[] }): ReactElement {
             key={id}
             icon="open-in-new"
             label={code}
-            onPress={() => navigation.navigate('Order', { id })}
+            onPress={() => {
+              onLeave();
+              navigation.navigate('Order', { id });
+            }}
           />
         ))}
       </Row>

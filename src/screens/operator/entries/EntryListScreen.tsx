@@ -77,7 +77,7 @@ export function EntryListScreen<Kind extends EntryKind>({
       footer={
         <ActionBar
           needsConnection
-          icon="plus"
+          icon={secondary ? undefined : 'plus'}
           label={t(`catalogue.${kind}.add`)}
           secondary={secondary}
           onPress={() => setEditing({})}

@@ -5,6 +5,7 @@ import * as z from 'zod';
 
 import { fields, limits, parseRupiah, type Payment } from '#contract';
 
+import { useIsWide } from '../../../../components/theme';
 import { Chip, FormField, MoneyField, Notice, Row } from '../../../../components/ui';
 import { useDecidePayment } from '../../../../store/queries/board';
 import { useFormat } from '../../../../utils/format';
@@ -42,6 +43,8 @@ function ProofForm({ context, payment }: ActionProps & { payment: Payment }): Re
   const format = useFormat();
   const { action, booking, onSuccess } = context;
   const decide = useDecidePayment(payment);
+  // At a desk Enter then submits. On a phone the keyboard would cover the proof.
+  const focusesField = useIsWide();
   const isVerifying = action === 'verifyPayment';
   const isRejecting = action === 'rejectPayment';
 
@@ -79,6 +82,7 @@ function ProofForm({ context, payment }: ActionProps & { payment: Payment }): Re
             name="note"
             label={t('board.proof.note')}
             hint={t('board.customerSeesThis')}
+            autoFocus={focusesField}
           />
           <Row wrap>
             {commonFaults.map((fault) => (
@@ -102,6 +106,7 @@ function ProofForm({ context, payment }: ActionProps & { payment: Payment }): Re
         label={t('board.proof.received')}
         hint={t(isRejecting ? 'board.proof.receivedIfAny' : 'board.proof.receivedHint')}
         optional={isRejecting}
+        autoFocus={focusesField && !isRejecting}
       />
       {isVerifying && isCancelled && <Notice tone="warning" message={t('board.proof.refunds')} />}
       {isVerifying && !isCancelled && shortIdr > 0 && (

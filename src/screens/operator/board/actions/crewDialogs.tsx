@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
-import { dateIn, lastWorkDay, limits, reschedulableDates, type BookingDetail } from '#contract';
+import { lastWorkDay, limits, reschedulableDates } from '#contract';
 
 import { DateField } from '../../../../components/platform/DateField';
 import { Card, Notice, ReceiptLine, TextField } from '../../../../components/ui';
@@ -13,10 +13,7 @@ import { ActionDialog } from './ActionDialog';
 import { CrewPicker } from './CrewPicker';
 import type { ActionProps } from './useBookingDialogs';
 import { useCrewChoice } from './useCrewChoice';
-
-function todayAt({ timeZone }: BookingDetail): string {
-  return dateIn(timeZone, Date.now());
-}
+import { useToday } from './useToday';
 
 export function ConfirmBookingDialog({ context }: ActionProps): ReactElement {
   const t = useT();
@@ -25,6 +22,7 @@ export function ConfirmBookingDialog({ context }: ActionProps): ReactElement {
   const { booking, onSuccess } = context;
   const crew = useCrewChoice(booking, { suggest: true });
   const confirm = useConfirmWithCrew(booking);
+  const today = useToday(booking.timeZone);
   const lacksBankAccount = useMissingSetup().includes('bankAccount');
 
   return (
@@ -46,7 +44,7 @@ export function ConfirmBookingDialog({ context }: ActionProps): ReactElement {
           }}
         />
       )}
-      {booking.startDate < todayAt(booking) && (
+      {booking.startDate < today && (
         <Notice
           tone="warning"
           message={t('board.confirm.startPassed')}
@@ -97,7 +95,7 @@ export function RescheduleDialog({ context }: ActionProps): ReactElement {
   const t = useT();
   const format = useFormat();
   const { booking, onSuccess } = context;
-  const dates = reschedulableDates(todayAt(booking));
+  const dates = reschedulableDates(useToday(booking.timeZone));
   const [startDate, setStartDate] = useState(
     booking.startDate < dates.min ? dates.min : booking.startDate,
   );

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { dateIn, lastWorkDay } from '#contract';
+import { lastWorkDay } from '#contract';
 
 import { Notice } from '../../../../components/ui';
 import { hasCode } from '../../../../store/api/ApiError';
@@ -9,13 +9,14 @@ import { useFormat } from '../../../../utils/format';
 import { useT } from '../../../../utils/i18n';
 import { ActionDialog } from './ActionDialog';
 import type { ActionProps } from './useBookingDialogs';
+import { useToday } from './useToday';
 
 export function StartDialog({ context }: ActionProps): ReactElement {
   const t = useT();
   const format = useFormat();
   const { booking, onSuccess } = context;
   const command = useBookingCommand(booking.id);
-  const today = dateIn(booking.timeZone, Date.now());
+  const today = useToday(booking.timeZone);
   const reschedule = {
     label: t('board.start.changeCrew'),
     onPress: () => context.open('reschedule'),
