@@ -76,14 +76,17 @@ export async function submitOrder(page: Page, label = 'Submit order'): Promise<s
   return page.url().slice(-36);
 }
 
-export async function choosePhoto(page: Page): Promise<void> {
+export async function choosePhoto(
+  page: Page,
+  library = button(page, 'Choose from library'),
+): Promise<void> {
   const buffer = await sharp({
     create: { width: 600, height: 900, channels: 3, background: '#2f6fb0' },
   })
     .jpeg()
     .toBuffer();
   const chooser = page.waitForEvent('filechooser');
-  await button(page, 'Choose from library').click();
+  await library.click();
   await (await chooser).setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
 }
 

@@ -111,7 +111,12 @@ function visitOn(device: Device, language: Language, atStop: Parameters<typeof t
       test.step(name, async () => {
         await expect(page.getByRole('heading').first()).toBeAttached();
         const busy = page.getByRole('progressbar').or(page.locator('[aria-busy=true]:visible'));
-        await (isLoading ? expect(busy).not.toHaveCount(0) : expect(busy).toHaveCount(0));
+        // A long list ends in a spinner, far below the screen.
+        const isBusy = () =>
+          busy.evaluateAll((all) =>
+            all.some((one) => one.getBoundingClientRect().top < innerHeight),
+          );
+        await expect.poll(isBusy, { message: 'is loading' }).toBe(isLoading);
         await page.mouse.move(0, 0);
         await atStop(page, name);
       }),

@@ -1,0 +1,97 @@
+import type { NextStep } from '#contract';
+
+import type { ApiUser } from '../../../support/apiUser';
+import { choosePhoto } from '../../steps/customer';
+import type { Walk } from '../walk';
+
+/** The sample customer has an order at nearly every step. */
+async function orderAt(her: ApiUser, step: NextStep, status?: string): Promise<string> {
+  const { items } = await her.call('listBookings', { query: {} });
+  const matching = items.filter(({ nextStep }) => nextStep === step);
+  return matching.find((order) => (status ?? order.status) === order.status)!.id;
+}
+
+export const orderWalks: Walk[] = [
+  {
+    name: 'paying',
+    async run({ open, apiUser }) {
+      const her = await apiUser('customer');
+      const visit = await open(her, `orders/${await orderAt(her, 'awaitConfirmation')}`);
+      const { page, tap, control, see, go, stop } = visit;
+      await stop('submitted');
+      await tap('orders.cancel.action');
+      await stop('cancel');
+      await go(`orders/${await orderAt(her, 'payAgain')}`);
+      await stop('proof rejected');
+      await go(`orders/${await orderAt(her, 'pay')}`);
+      await stop('confirmed');
+      await tap('orders.proof.upload');
+      await choosePhoto(page, control('common.chooseFromLibrary'));
+      await see('orders.proof.title');
+      await stop('proof chosen');
+      await tap('orders.proof.send');
+      await see('orders.next.awaitProofCheck');
+      await stop('proof sent');
+      await tap('booking.proof.photo');
+      await stop('photo');
+      await tap('common.close');
+      await tap('orders.support.contact');
+      await stop('support');
+    },
+  },
+  {
+    name: 'working',
+    async run({ open, apiUser }) {
+      const her = await apiUser('customer');
+      const { tap, see, go, stop } = await open(her, `orders/${await orderAt(her, 'awaitStart')}`);
+      await stop('paid');
+      await go(`orders/${await orderAt(her, 'complete')}`);
+      await stop('in progress');
+      await tap('orders.complete.action');
+      await stop('complete');
+      await go(`orders/${await orderAt(her, 'rate')}`);
+      await stop('completed');
+      await tap('orders.rate.action');
+      await tap(/^4/, 'radio');
+      await stop('rate');
+      await tap('orders.rate.send');
+      await see('orders.next.finished');
+      await tap('orders.showAll');
+      await stop('rated');
+      await go('orders/00000000-0000-4000-8000-000000000000');
+      await see('errors.NOT_FOUND');
+      await stop('not found');
+    },
+  },
+  {
+    name: 'refund',
+    async run({ open, apiUser }) {
+      const [her, operator] = [await apiUser('customer'), await apiUser('operator')];
+      const { tap, fill, see, go, stop } = await open(
+        her,
+        `orders/${await orderAt(her, 'none', 'cancelled')}`,
+      );
+      await stop('cancelled');
+      const params = { id: await orderAt(her, 'awaitStart') };
+      const reason = 'Tukang berhalangan, dan pelanggan tidak ingin menjadwalkan ulang.';
+      await operator.call('actOnBooking', { params, body: { action: 'cancel', reason } });
+      await go(`orders/${params.id}`);
+      await see('orders.next.giveRefundAccount');
+      await stop('refund due');
+      await tap('orders.refund.giveAccount');
+      await fill('bank.bank', 'BRI');
+      await fill('bank.holder', 'Siti Rahayu');
+      await fill('bank.number', '12');
+      await tap('common.save');
+      await see('issues.ACCOUNT_NUMBER_FORMAT');
+      await stop('refund account');
+      await fill('bank.number', '001201034567508');
+      await tap('common.save');
+      await see('orders.next.awaitRefund');
+      const body = { action: 'recordRefund', reference: 'TRF-20270105-77' } as const;
+      await operator.call('actOnBooking', { params, body });
+      await see('orders.next.refunded');
+      await stop('refunded');
+    },
+  },
+];
