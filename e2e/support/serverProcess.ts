@@ -38,8 +38,9 @@ export async function runCommand(args: string[], settings: Settings): Promise<st
 export async function startServerProcess(
   mode: 'demo' | 'serve',
   settings: Settings,
+  entry = command,
 ): Promise<ServerProcess> {
-  const child = spawn(process.execPath, [command, mode], { env: environmentWith(settings) });
+  const child = spawn(process.execPath, [entry, mode], { env: environmentWith(settings) });
   const exited = once(child, 'close');
   const output: string[] = [];
 

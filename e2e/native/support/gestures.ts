@@ -1,6 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler, DeviceEventEmitter, Platform } from 'react-native';
 import type { Position } from '../../../src/utils/device/types';
+import { topDialog } from './user';
 
 /** Where the map's pin points. */
 export function pinPosition(): Position {
@@ -23,4 +24,13 @@ export async function pickDay(day: string): Promise<void> {
     await fireEvent.press(screen.getByTestId('next-month'));
   }
   await fireEvent.press(screen.getByTestId(`day-${day}`));
+}
+
+/** Android gives the press to an open dialog, then to the app, and closes an app that ignores it. */
+export async function pressBackButton(): Promise<'stays' | 'leaves'> {
+  const exitApp = jest.spyOn(BackHandler, 'exitApp').mockClear().mockImplementation();
+  const dialog = topDialog();
+  if (dialog) await fireEvent(dialog, 'requestClose');
+  else await act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+  return exitApp.mock.calls.length > 0 ? 'leaves' : 'stays';
 }

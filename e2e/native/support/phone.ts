@@ -1,3 +1,4 @@
+import { clock } from './standIns/clock';
 import { documents } from './standIns/documents';
 import { location } from './standIns/location';
 import { network } from './standIns/network';
@@ -7,6 +8,6 @@ import { storage, system } from './standIns/system';
 
 /**
  * The phone that a test holds: what its user answers, and what its hardware does. Each test starts
- * with a new one. A call that reaches a mounted screen belongs inside `act`.
+ * with a new one. In a test of one component, a call that reaches it belongs inside `act`.
  */
-export const phone = { documents, location, network, photos, push, storage, system };
+export const phone = { clock, documents, location, network, photos, push, storage, system };

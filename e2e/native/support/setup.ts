@@ -1,6 +1,6 @@
 import { documentModules } from './standIns/documents';
 import { locationModules } from './standIns/location';
-import { networkModules, startRelay } from './standIns/network';
+import { networkModules, relay } from './standIns/network';
 import { photoModules } from './standIns/photos';
 import { pushModules } from './standIns/push';
 import { systemModules } from './standIns/system';
@@ -25,6 +25,6 @@ Object.assign(globalThis, { FormData: PhoneFormData });
 
 // Jest awaits this before it loads a test, so the app finds its build settings in place.
 module.exports = async () => {
-  process.env.RENOVASI_SERVER_URL = await startRelay();
+  process.env.RENOVASI_SERVER_URL = await relay.start();
   process.env.RENOVASI_MAPS_KEY = 'a-key-for-tests';
 };

@@ -1,48 +1,51 @@
-import { once } from 'node:events';
-import { connect, createServer } from 'node:net';
-import type { AddressInfo, Socket } from 'node:net';
 import { Listeners } from './listeners';
+import { createRelay, type Call, type Leg } from './relay';
+
+interface Gate {
+  released: Promise<void>;
+  release(): void;
+}
+
+interface Hold extends Gate {
+  leg: Leg;
+  line: RegExp;
+  isHolding: boolean;
+}
+
+function createGate(): Gate {
+  let release = (): void => {};
+  const released = new Promise<void>((resolve) => (release = resolve));
+  return { released, release };
+}
 
 const changes = new Listeners<{ isConnected: boolean | null }>();
-const sockets = new Set<Socket>();
 let serverPort: number | undefined;
 let isConnected: boolean | null = true;
 let carriesTraffic = true;
+let carriesSockets = true;
+let proxyStatus: number | undefined;
+let stall: Gate | undefined;
+let holds: Hold[] = [];
 
-// The app's server address is this relay, so going offline really breaks requests and sockets.
-const relay = createServer({ noDelay: true }, (app) => {
-  if (!carriesTraffic || serverPort === undefined) return void app.resetAndDestroy();
-  const server = connect({ port: serverPort, host: '127.0.0.1', noDelay: true });
-  forward(app, server);
-  forward(server, app);
+export const relay = createRelay({
+  port: () => (carriesTraffic ? serverPort : undefined),
+  carriesSockets: () => carriesSockets,
+  async pass(leg, call) {
+    if (leg === 'request') network.calls.push(call);
+    const hold = holds.find((it) => !it.isHolding && it.leg === leg && it.line.test(call.line));
+    if (hold) await Object.assign(hold, { isHolding: true }).released;
+    await stall?.released;
+    return proxyStatus;
+  },
 });
 
-function forward(from: Socket, to: Socket): void {
-  sockets.add(from);
-  from.on('close', () => sockets.delete(from));
-  from.on('error', () => to.destroy());
-  from.pipe(to);
-}
-
-function dropConnections(): void {
-  for (const socket of sockets) socket.destroy();
-}
-
-export async function startRelay(): Promise<string> {
-  await once(relay.listen(0, '127.0.0.1').unref(), 'listening');
-  return `http://127.0.0.1:${(relay.address() as AddressInfo).port}`;
-}
-
-export async function stopRelay(): Promise<void> {
-  dropConnections();
-  await once(relay.close(), 'close');
-}
-
 export const network = {
+  /** Every call that has left the phone. */
+  calls: [] as Call[],
   /** Sends the app's traffic to a server on 127.0.0.1, for the rest of the test file. */
   connectTo(serverUrl: string): void {
     serverPort = Number(new URL(serverUrl).port);
-    dropConnections();
+    relay.dropConnections();
   },
   /** Aeroplane mode. */
   goOffline(): void {
@@ -52,11 +55,38 @@ export const network = {
   /** A weak signal: the phone claims a connection, but nothing gets through. */
   loseServer(): void {
     carriesTraffic = false;
-    dropConnections();
+    relay.dropConnections();
+  },
+  /** The live connection breaks and stays broken, while calls still get through. */
+  loseSockets(): void {
+    carriesSockets = false;
+    relay.dropSockets();
+  },
+  /** Calls leave the phone, and no answer comes. */
+  stall(): void {
+    stall = createGate();
+    network.loseSockets();
+  },
+  /** A proxy answers every call with this status and a page of its own. */
+  failWith(status: number): void {
+    proxyStatus = status;
+  },
+  /** Calls get through again, and nothing tells the app. */
+  regainServer(): void {
+    carriesTraffic = true;
+    carriesSockets = true;
+    proxyStatus = undefined;
+    stall?.release();
   },
   goOnline(): void {
-    carriesTraffic = true;
+    network.regainServer();
     network.report(true);
+  },
+  /** Keeps the request or the reply of the next matching call on its way until it is released. */
+  hold(leg: Leg, line: RegExp): Pick<Hold, 'isHolding' | 'release'> {
+    const hold = { ...createGate(), leg, line, isHolding: false };
+    holds.push(hold);
+    return hold;
   },
   /** Changes only what NetInfo says. Null is its "not known yet". */
   report(connected: boolean | null): void {
@@ -64,8 +94,10 @@ export const network = {
     changes.emit({ isConnected });
   },
   reset(): void {
+    network.regainServer();
+    network.calls = [];
     isConnected = true;
-    carriesTraffic = true;
+    holds = [];
   },
 };
 

@@ -1,4 +1,4 @@
-import { AppState, I18nManager, Linking, Platform, Share } from 'react-native';
+import { AppState, Dimensions, I18nManager, Linking, Platform, Share } from 'react-native';
 import type { AppStateStatus } from 'react-native';
 import { Listeners } from './listeners';
 
@@ -17,6 +17,9 @@ export const storage = {
 const newPhone = () => ({
   locale: 'en-US',
   androidApiLevel: 34,
+  colorScheme: 'light' as 'light' | 'dark',
+  /** The notch and the home bar. */
+  insets: { top: 47, bottom: 34, left: 0, right: 0 },
   clipboard: '',
   shared: [] as string[],
   shareSheet: 'shares' as 'shares' | 'dismissed' | 'fails',
@@ -40,6 +43,9 @@ export const system = {
     Object.assign(AppState, { currentState: 'active' });
   },
 };
+
+const display = { width: 360, height: 740, scale: 2, fontScale: 1 };
+Dimensions.set({ window: display, screen: display });
 
 Object.assign(AppState, {
   addEventListener: (type: string, listener: (state: AppStateStatus) => void) => ({
@@ -77,6 +83,7 @@ if (Platform.OS === 'android') {
 }
 
 export const systemModules = {
+  'react-native/Libraries/Utilities/useColorScheme': () => ({ default: () => system.colorScheme }),
   'react-native/Libraries/Settings/Settings': () => ({
     default: { get: (key: string) => (key === 'AppleLanguages' ? [system.locale] : undefined) },
   }),

@@ -1,4 +1,3 @@
-import { File } from 'node:buffer';
 import { readFile } from './disk';
 
 interface FilePart {
@@ -9,10 +8,10 @@ interface FilePart {
 
 /** Takes what React Native's FormData takes, and reads a `uri` as its network layer would. */
 export class PhoneFormData extends FormData {
-  override append(field: string, value: string | FilePart): void {
+  override append(field: string, value: string | Blob | FilePart): void {
     const part =
-      typeof value === 'object'
-        ? new File([readFile(value.uri)], value.name, { type: value.type })
+      typeof value === 'object' && 'uri' in value
+        ? new File([new Uint8Array(readFile(value.uri))], value.name, { type: value.type })
         : value;
     super.append(field, part);
   }

@@ -1,8 +1,10 @@
 import { useEffect, useEffectEvent, useImperativeHandle, useState } from 'react';
-import type { ReactElement, Ref } from 'react';
+import type { PropsWithChildren, ReactElement, Ref } from 'react';
 import { Platform, View } from 'react-native';
 import type { DatePickerProps } from 'react-native-date-picker';
 import type { MapViewProps, Region } from 'react-native-maps';
+import type * as SafeArea from 'react-native-safe-area-context';
+import { system } from './system';
 
 interface MapHandle {
   animateToRegion(region: Region): void;
@@ -28,6 +30,17 @@ function DatePicker(props: DatePickerProps): ReactElement | null {
 
 const libraryMock = (path: string) => jest.requireActual<{ default: object }>(path);
 
+function safeAreaModule(): object {
+  const library = jest.requireActual<typeof SafeArea>('react-native-safe-area-context');
+  const SafeAreaProvider = ({ children }: PropsWithChildren) => (
+    <library.SafeAreaInsetsContext value={system.insets}>{children}</library.SafeAreaInsetsContext>
+  );
+  return {
+    ...libraryMock('react-native-safe-area-context/jest/mock').default,
+    SafeAreaProvider,
+  };
+}
+
 /** The gesture handler tries to load these, and works without them. */
 function needsSecondThread(): never {
   throw new Error('Worklets do not run under Jest');
@@ -40,8 +53,7 @@ export const viewModules = {
     return { default: DatePicker };
   },
   'react-native-keyboard-controller': () => libraryMock('react-native-keyboard-controller/jest'),
-  'react-native-safe-area-context': () =>
-    libraryMock('react-native-safe-area-context/jest/mock').default,
+  'react-native-safe-area-context': safeAreaModule,
   'react-native-reanimated': needsSecondThread,
   'react-native-worklets': needsSecondThread,
 };

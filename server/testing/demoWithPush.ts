@@ -1,0 +1,15 @@
+/**
+ * The demo server, run from source with two things that its command does not offer: pushes, which
+ * go to the FCM stand-in, and a clock that starts at `STARTS_AT`.
+ */
+import { demoOptions } from '../cli/options';
+import { runServer } from '../cli/run';
+
+const { FCM_URL = '', FCM_PROJECT = '', FCM_TOKEN = '', STARTS_AT } = process.env;
+const offsetMs = STARTS_AT ? Date.parse(STARTS_AT) - Date.now() : 0;
+
+void runServer({
+  ...demoOptions(process.env),
+  clock: { now: () => Date.now() + offsetMs },
+  fcm: { baseUrl: FCM_URL, projectId: FCM_PROJECT, accessToken: async () => FCM_TOKEN },
+});
