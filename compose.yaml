@@ -6,7 +6,6 @@ services:
     build: .
     init: true
     restart: unless-stopped
-    stop_grace_period: 20s
     env_file: .env
     environment:
       HOST: 0.0.0.0

@@ -6,6 +6,7 @@ import { pipeline as pipe } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { createGunzip, createGzip } from 'node:zlib';
 
+import { isDatabaseUnavailable } from '../database';
 import { SetupError } from '../setupError';
 import { addTo, entry, header, type Entry, type Header, type Totals } from './format';
 
@@ -99,5 +100,7 @@ async function* readLines(path: string): AsyncGenerator<string> {
 
 function isFileError(error: unknown): error is Error {
   const syscall = error instanceof Error && 'syscall' in error ? String(error.syscall) : '';
-  return ['open', 'read', 'write', 'fsync', 'rename'].includes(syscall);
+  return (
+    ['open', 'read', 'write', 'fsync', 'rename'].includes(syscall) && !isDatabaseUnavailable(error)
+  );
 }

@@ -23,7 +23,11 @@ export function targetOf(first: ServerProcess, settings: Settings) {
           onAcknowledged();
           return answer;
         } catch (error) {
-          if (!killed.has(server) || error instanceof WrongAnswer) throw error;
+          if (!killed.has(server) || error instanceof WrongAnswer) {
+            throw new Error(`A write failed. The server printed:\n${server.output.join('\n')}`, {
+              cause: error,
+            });
+          }
           counts.cutOff++;
         }
       }
