@@ -101,7 +101,7 @@ test('7: worker phone numbers are hidden until the operator verifies the payment
   await see(`${order.code}: payment verified`);
 
   await openAppAs(her, `orders/${order.id}`);
-  await seeIn('workers', new RegExp(`\\+62 [\\d-]+${worker.phone!.slice(-2)}`));
+  await seeIn('workers', new RegExp([...worker.phone!.slice(1)].join('\\D?')));
   await press(`Call ${worker.name}`);
   expect(phone.system.openedUrls).toEqual([`tel:${worker.phone}`]);
 });

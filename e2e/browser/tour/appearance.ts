@@ -6,6 +6,8 @@ export const schemes = ['light', 'dark'] as const;
 export async function settle(page: Page): Promise<void> {
   await page.evaluate(async () => {
     for (let frame = 0; frame < 3; frame++) await new Promise(requestAnimationFrame);
+    const transitions = document.getAnimations().filter((one) => one instanceof CSSTransition);
+    for (const transition of transitions) transition.finish();
     await document.fonts.ready;
     await Promise.allSettled([...document.images].map((image) => image.decode()));
   });

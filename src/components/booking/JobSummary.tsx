@@ -6,6 +6,7 @@ import { photoLink } from '../../utils/device/photoLink';
 import { useFormat } from '../../utils/format';
 import { useT } from '../../utils/i18n';
 import { Icon, IconTile, PhotoThumb, Row, Stack, Text, type IconName } from '../ui';
+import { tradeTone } from './tradeTone';
 
 type Job = Pick<
   BookingDetail,
@@ -20,7 +21,7 @@ export function JobSummary({ job }: { job: Job }): ReactElement {
   return (
     <Stack testID="job-summary">
       <Row gap="md">
-        <IconTile icon={trade.icon} />
+        <IconTile icon={trade.icon} tone={tradeTone[trade.icon]} />
         <Stack gap="none" grow>
           <Text variant="title">{format.name(trade)}</Text>
           <Text variant="small" quiet>

@@ -8,16 +8,20 @@ interface Props {
   /** Null while nobody has taken the other side of the chat. */
   name: string | null;
   tone?: Tone;
+  size?: number;
 }
 
-export function Avatar({ name, tone = 'trust' }: Props): ReactElement {
+export function Avatar({ name, tone = 'trust', size = 44 }: Props): ReactElement {
   const { soft } = useTheme().tones[tone];
   return (
-    <View aria-hidden style={[styles.circle, { backgroundColor: soft }]}>
+    <View
+      aria-hidden
+      style={[styles.circle, { minWidth: size, minHeight: size, backgroundColor: soft }]}
+    >
       {name === null ? (
         <Icon name="forum-outline" tone={tone} />
       ) : (
-        <Text variant="subtitle" tone={tone} numberOfLines={1}>
+        <Text variant={size > 44 ? 'headline' : 'subtitle'} tone={tone} numberOfLines={1}>
           {initialsOf(name)}
         </Text>
       )}
@@ -32,8 +36,6 @@ function initialsOf(name: string): string {
 
 const styles = StyleSheet.create({
   circle: {
-    minWidth: 44,
-    minHeight: 44,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: fullRadius,

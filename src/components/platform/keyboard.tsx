@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
-import type { ScrollViewProps } from 'react-native';
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
   KeyboardProvider as ControllerProvider,
 } from 'react-native-keyboard-controller';
-import type { KeyboardAvoiderProps, KeyboardProviderProps } from './types';
+import type { KeyboardAvoiderProps, KeyboardProviderProps, KeyboardScrollViewProps } from './types';
 
 // Room under the focused field for its error and for a bottom bar that rides on the keyboard.
 const ROOM_BELOW_FIELD = 120;
@@ -24,7 +23,7 @@ export function KeyboardAvoider({ children, style }: KeyboardAvoiderProps): Reac
 }
 
 /** Scrolls the focused field into view, and lets a button be pressed with the keyboard open. */
-export function KeyboardScrollView(props: ScrollViewProps): ReactElement {
+export function KeyboardScrollView(props: KeyboardScrollViewProps): ReactElement {
   return (
     <KeyboardAwareScrollView
       bottomOffset={ROOM_BELOW_FIELD}

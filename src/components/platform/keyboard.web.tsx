@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { ScrollView, View, type ScrollViewProps } from 'react-native';
-import type { KeyboardAvoiderProps, KeyboardProviderProps } from './types';
+import { ScrollView, View } from 'react-native';
+import type { KeyboardAvoiderProps, KeyboardProviderProps, KeyboardScrollViewProps } from './types';
 
 // A browser makes room for its keyboard itself.
 
@@ -12,6 +12,6 @@ export function KeyboardAvoider({ children, style }: KeyboardAvoiderProps): Reac
   return <View style={[{ flex: 1 }, style]}>{children}</View>;
 }
 
-export function KeyboardScrollView(props: ScrollViewProps): ReactElement {
+export function KeyboardScrollView(props: KeyboardScrollViewProps): ReactElement {
   return <ScrollView keyboardShouldPersistTaps="handled" {...props} />;
 }

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import type { ReactNode, RefCallback } from 'react';
+import type { ScrollViewInstance, ScrollViewProps, StyleProp, ViewStyle } from 'react-native';
 import type { CalendarDate } from '#contract';
 import type { Position } from '../../utils/device/types';
 
@@ -30,4 +30,10 @@ export interface DatePickerProps {
   max?: CalendarDate;
   onPick: (day: CalendarDate) => void;
   onDismiss: () => void;
+}
+
+export type Scroller = Pick<ScrollViewInstance, 'scrollTo'>;
+
+export interface KeyboardScrollViewProps extends ScrollViewProps {
+  ref?: RefCallback<Scroller>;
 }

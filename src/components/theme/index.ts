@@ -1,6 +1,6 @@
 export { makeStyles } from './makeStyles';
 export { columnWidth, fullRadius, radius, spacing, touchTarget, type Space } from './metrics';
-export { brand, type Tone } from './palette';
+export { brand, sceneColors, type Tone } from './palette';
 export { ThemeProvider, useNavigationTheme, useTheme } from './ThemeProvider';
 export type { Theme } from './themes';
 export { typography, type TextVariant } from './typography';

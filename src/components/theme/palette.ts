@@ -70,3 +70,35 @@ export const brand = {
   lime: lightPalette.ground,
   glaze: darkPalette.tones.trust.main,
 };
+
+/** The picture on the sign-in screen. In the dark it is evening, and the lamps are lit. */
+export const sceneColors = {
+  day: {
+    sun: '#F5A65B',
+    haze: '#FFF8F2',
+    wall: '#FFFDF9',
+    shade: '#EBD9C8',
+    roof: '#B0431F',
+    brick: '#D2764F',
+    door: '#0B5F5B',
+    glass: '#CDE9E4',
+    leaf: '#5E9C6B',
+    deepLeaf: '#33785A',
+    wood: '#7A4B31',
+    soil: '#DFAE92',
+  },
+  night: {
+    sun: '#FFE0BF',
+    haze: '#6B3A26',
+    wall: '#C9B2A3',
+    shade: '#A88F80',
+    roof: '#C8552D',
+    brick: '#A85A3A',
+    door: '#0B4744',
+    glass: '#FFC582',
+    leaf: '#3F7350',
+    deepLeaf: '#2A5A44',
+    wood: '#8A5A3E',
+    soil: '#2F1A11',
+  },
+};

@@ -45,7 +45,8 @@ const styles = StyleSheet.create({
     minHeight: 64,
     paddingLeft: spacing.lg,
     paddingRight: spacing.xs,
-    paddingVertical: spacing.sm,
+    paddingTop: spacing.lg,
+    paddingBottom: spacing.sm,
   },
-  withBack: { paddingLeft: spacing.xs },
+  withBack: { paddingLeft: spacing.xs, paddingTop: spacing.md },
 });

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { fullRadius, useTheme, type Tone } from '../theme';
+import { fullRadius, spacing, useTheme, type Tone } from '../theme';
 import { Text } from './Text';
 
-const largestShown = 99;
+const largestShown = 9;
 
 /** A count of things waiting. Draws nothing at zero. */
 export function Badge({
@@ -26,10 +26,10 @@ export function Badge({
 
 const styles = StyleSheet.create({
   badge: {
-    minWidth: 20,
+    minWidth: 18,
     alignItems: 'center',
-    paddingHorizontal: 6,
-    paddingVertical: 2,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: 1,
     borderRadius: fullRadius,
   },
 });

@@ -73,7 +73,7 @@ export function Dialog({
               ]}
             >
               <Row style={styles.titleBar}>
-                <Text variant="title" role="heading" aria-level={2} grow>
+                <Text variant="title" role="heading" aria-level={2} grow style={styles.title}>
                   {title}
                 </Text>
                 <IconButton icon="close" label={t('common.close')} onPress={onDismiss} />
@@ -113,6 +113,7 @@ const useStyles = makeStyles((theme) => ({
   centredSheet: { width: 520, borderRadius: radius },
   fill: { flex: 1 },
   titleBar: { paddingLeft: spacing.lg, paddingRight: spacing.xs, paddingVertical: spacing.sm },
+  title: { paddingVertical: spacing.sm },
   header: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
   scroller: { flexGrow: 0 },
   content: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },

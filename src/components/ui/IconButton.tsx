@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { fullRadius, spacing, touchTarget, useTheme, type Tone } from '../theme';
+import { fullRadius, touchTarget, useTheme, type Tone } from '../theme';
 import { Badge } from './Badge';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -53,5 +53,5 @@ const styles = StyleSheet.create({
     borderRadius: fullRadius,
   },
   disabled: { opacity: 0.38 },
-  badge: { position: 'absolute', top: spacing.xs, right: 0, pointerEvents: 'none' },
+  badge: { position: 'absolute', top: 2, left: touchTarget / 2 + 2, pointerEvents: 'none' },
 });

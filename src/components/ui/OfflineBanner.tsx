@@ -28,6 +28,7 @@ export function OfflineBanner(): ReactElement | null {
 
 const useStyles = makeStyles(({ tones }) => ({
   banner: {
+    marginBottom: spacing.xs,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
     backgroundColor: tones.warning.soft,

@@ -19,33 +19,26 @@ interface Props {
 export function ReceiptLine({ label, detail, value, total, tone, testID }: Props): ReactElement {
   const styles = useStyles();
   return (
-    <Row
-      wrap
-      gap="none"
-      align="flex-start"
-      justify="flex-end"
-      testID={testID}
-      style={[styles.line, total && styles.total]}
-    >
-      <Stack gap="none" style={styles.words}>
-        <Text variant={total ? 'title' : 'body'} tone={tone}>
+    <Stack gap="none" testID={testID} style={total && styles.total}>
+      <Row wrap gap="none" align="flex-start" justify="flex-end" style={styles.line}>
+        <Text variant={total ? 'title' : 'body'} tone={tone} style={styles.label}>
           {label}
         </Text>
-        {detail !== undefined && (
-          <Text variant="small" quiet tabular>
-            {detail}
-          </Text>
-        )}
-      </Stack>
-      <Text variant={total ? 'title' : 'body'} tone={tone} tabular align="right">
-        {value}
-      </Text>
-    </Row>
+        <Text variant={total ? 'title' : 'body'} tone={tone} tabular align="right">
+          {value}
+        </Text>
+      </Row>
+      {detail !== undefined && (
+        <Text variant="small" quiet tabular>
+          {detail}
+        </Text>
+      )}
+    </Stack>
   );
 }
 
 const useStyles = makeStyles((theme) => ({
   line: { columnGap: spacing.md },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: '40%' },
+  label: { flexGrow: 1, flexBasis: '40%' },
   total: { paddingTop: spacing.md, borderTopWidth: 1, borderTopColor: theme.outline },
 }));

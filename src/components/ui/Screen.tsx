@@ -1,11 +1,13 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useContext, useRef, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { KeyboardAvoider, KeyboardScrollView } from '../platform/keyboard';
+import type { Scroller } from '../platform/types';
 import { columnWidth, makeStyles, spacing, useIsWide } from '../theme';
 import { AppBar, type AppBarProps } from './AppBar';
 import { OfflineBanner } from './OfflineBanner';
+import { ScrollerContext } from './ScrollHere';
 import { DetailPaneContext } from './SplitView';
 import { Stack } from './Stack';
 
@@ -34,6 +36,8 @@ export function Screen({
 }: Props): ReactElement {
   const styles = useStyles();
   const { top, left, right, bottom } = useSafeAreaInsets();
+  const scroller = useRef<Scroller>(null);
+  const keepScroller = useCallback((view: Scroller | null) => void (scroller.current = view), []);
   const isDetailPane = useContext(DetailPaneContext);
   const inTabs = useContext(BottomTabBarHeightContext) !== undefined;
   // A tab bar already clears the home indicator; the rail of a wide window does not.
@@ -50,13 +54,14 @@ export function Screen({
         {header ? <Stack style={[column, styles.header]}>{header}</Stack> : null}
         {scroll ? (
           <KeyboardScrollView
+            ref={keepScroller}
             contentContainerStyle={[
               column,
               styles.content,
               !footer && { paddingBottom: paddingBottom + spacing.xl },
             ]}
           >
-            {children}
+            <ScrollerContext value={scroller}>{children}</ScrollerContext>
           </KeyboardScrollView>
         ) : (
           <View style={[styles.fill, column, !footer && { paddingBottom }]}>{children}</View>

@@ -25,7 +25,9 @@ export function SelectField<Value extends string | number>({
   const [search, setSearch] = useState('');
   const chosen = options.find((option) => option.value === value);
   const wanted = foldText(search);
-  const matches = options.filter((option) => foldText(option.label).includes(wanted));
+  const matches = options.filter(
+    ({ label, isCatchAll }) => isCatchAll || foldText(label).includes(wanted),
+  );
 
   function close(): void {
     setOpen(false);
@@ -58,7 +60,7 @@ export function SelectField<Value extends string | number>({
               title={option.label}
               subtitle={option.description}
               icon={option.icon}
-              tone="primary"
+              tone={option.tone ?? 'primary'}
               checked={option === chosen}
               onPress={() => {
                 close();

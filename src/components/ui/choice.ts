@@ -1,9 +1,14 @@
+import type { Tone } from '../theme';
 import type { IconName } from './Icon';
 
 export interface Option<Value> {
   value: Value;
   label: string;
   icon?: IconName;
+  /** The icon's colour, in a select. */
+  tone?: Tone;
+  /** In a select, it stays listed whatever is searched for. */
+  isCatchAll?: boolean;
   /** A second line, in a select. */
   description?: string;
   /** A figure after the label, in filter chips. */

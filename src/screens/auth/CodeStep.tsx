@@ -1,10 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 
 import { codeCheck } from '#contract';
 
 import { useBackButton } from '../../components/platform/useBackButton';
+import { spacing, typography } from '../../components/theme';
 import { ActionBar, Button, ErrorNotice, FormField, Notice, Screen } from '../../components/ui';
 import { hasCode } from '../../store/api/ApiError';
 import { useSignIn } from '../../store/queries/signIn';
@@ -70,6 +72,7 @@ export function CodeStep({ phone, codes, onBack }: Props): ReactElement {
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus
+        style={styles.code}
         onSubmit={submit}
       />
       <ErrorNotice error={codes.error} />
@@ -87,3 +90,12 @@ export function CodeStep({ phone, codes, onBack }: Props): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  code: {
+    fontSize: typography.display.fontSize,
+    fontWeight: '700',
+    letterSpacing: spacing.sm,
+    textAlign: 'center',
+  },
+});

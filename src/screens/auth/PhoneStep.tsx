@@ -4,8 +4,7 @@ import { useForm, useWatch } from 'react-hook-form';
 
 import { codeRequest, parsePhone } from '#contract';
 
-import { spacing } from '../../components/theme';
-import { ActionBar, FormField, Logo, Notice, Row, Screen, Stack, Text } from '../../components/ui';
+import { ActionBar, FormField, Notice, Screen } from '../../components/ui';
 import { useSignOutReason } from '../../store/queries/signIn';
 import { useT } from '../../utils/i18n';
 import { LanguageSwitch } from '../shared/LanguageSwitch';
@@ -13,6 +12,7 @@ import { DemoAccounts } from './DemoAccounts';
 import { Heading } from './Heading';
 import type { CodeRequests } from './useCodeRequests';
 import { formatCountdown, useCountdown } from './useCountdown';
+import { Welcome } from './Welcome';
 
 interface Props {
   initialPhone: string;
@@ -57,20 +57,15 @@ export function PhoneStep({ initialPhone, codes, onContinue }: Props): ReactElem
         />
       }
     >
-      <Stack gap="xl" style={topSpace}>
-        <Row gap="md">
-          <Logo size={44} />
-          <Text variant="title">{t('common.appName')}</Text>
-        </Row>
-        <Heading title={t('auth.tagline')} message={t('auth.intro')} />
-      </Stack>
+      <Welcome />
+      <Heading title={t('auth.tagline')} message={t('auth.intro')} />
       {(reason === 'expired' || reason === 'deleted') && <Notice message={t(`auth.${reason}`)} />}
       <FormField
         control={control}
         name="phone"
         label={t('auth.phone')}
         hint={t('auth.phoneHint')}
-        placeholder="0812 3456 7890"
+        placeholder={t('auth.phoneExample')}
         inputMode="tel"
         autoComplete="tel"
         onSubmit={submit}
@@ -81,11 +76,7 @@ export function PhoneStep({ initialPhone, codes, onContinue }: Props): ReactElem
           submit();
         }}
       />
-      <Stack grow justify="flex-end">
-        <LanguageSwitch />
-      </Stack>
+      <LanguageSwitch />
     </Screen>
   );
 }
-
-const topSpace = { paddingTop: spacing.lg };

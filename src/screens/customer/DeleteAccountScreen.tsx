@@ -2,23 +2,14 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { bankAccountInput, type BookingReference, type DeletionPreview } from '#contract';
+import { bankAccountInput } from '#contract';
 
 import { BankAccountFields } from '../../components/booking/BankAccountFields';
-import {
-  ActionBar,
-  Button,
-  ConfirmDialog,
-  Notice,
-  QueryState,
-  Row,
-  Screen,
-  Section,
-  Text,
-} from '../../components/ui';
+import { ActionBar, ConfirmDialog, QueryState, Screen, Section } from '../../components/ui';
 import { useDeleteAccount, useDeletionPreview } from '../../store/queries/profile';
 import { useT } from '../../utils/i18n';
 import { useAppNavigation } from '../shared/useAppNavigation';
+import { DeletionConsequences } from './DeletionConsequences';
 
 export function DeleteAccountScreen(): ReactElement {
   const t = useT();
@@ -53,7 +44,7 @@ export function DeleteAccountScreen(): ReactElement {
       <QueryState query={preview}>
         {(consequences) => (
           <>
-            <Consequences {...consequences} />
+            <DeletionConsequences {...consequences} />
             {consequences.needsRefundAccount && consequences.blocking.length === 0 && (
               <Section title={t('profile.deletion.refundAccount')}>
                 <BankAccountFields control={control} />
@@ -75,47 +66,5 @@ export function DeleteAccountScreen(): ReactElement {
         onDismiss={() => setConfirming(null)}
       />
     </Screen>
-  );
-}
-
-function Consequences({ blocking, toCancel, unsettled }: DeletionPreview): ReactElement {
-  const t = useT();
-  if (blocking.length > 0) {
-    return <OrdersNotice tone="error" message={t('profile.deletion.blocked')} orders={blocking} />;
-  }
-  return (
-    <>
-      <Text>{t('profile.deletion.erased')}</Text>
-      <Text quiet>{t('profile.deletion.kept')}</Text>
-      <OrdersNotice tone="warning" message={t('profile.deletion.cancels')} orders={toCancel} />
-      <OrdersNotice tone="info" message={t('profile.deletion.unsettled')} orders={unsettled} />
-    </>
-  );
-}
-
-interface OrdersNoticeProps {
-  tone: 'error' | 'warning' | 'info';
-  message: string;
-  orders: BookingReference[];
-}
-
-function OrdersNotice({ tone, message, orders }: OrdersNoticeProps): ReactElement | null {
-  const navigation = useAppNavigation();
-  if (orders.length === 0) return null;
-  return (
-    <Notice tone={tone} message={message}>
-      <Row wrap>
-        {orders.map(({ id, code }) => (
-          <Button
-            key={id}
-            compact
-            variant="outlined"
-            tone={tone}
-            label={code}
-            onPress={() => navigation.navigate('Order', { id })}
-          />
-        ))}
-      </Row>
-    </Notice>
   );
 }

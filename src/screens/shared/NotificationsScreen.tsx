@@ -7,7 +7,7 @@ import {
   EmptyState,
   ListRow,
   PagedList,
-  Pill,
+  Row,
   Screen,
   Text,
   type IconName,
@@ -65,16 +65,22 @@ function NotificationRow({ notification }: { notification: Notification }): Reac
       tone={isRead ? 'neutral' : 'primary'}
       title={title}
       subtitle={body}
-      trailing={!isRead && <Pill tone="primary" label={t('profile.notifications.unread')} />}
       onPress={
         destination
           ? () => navigation.navigate(destination.name, { id: destination.id })
           : undefined
       }
     >
-      <Text variant="caption" quiet>
-        {format.dateTime(createdAt)}
-      </Text>
+      <Row wrap>
+        <Text variant="caption" quiet>
+          {format.dateTime(createdAt)}
+        </Text>
+        {!isRead && (
+          <Text variant="caption" bold tone="primary">
+            {t('profile.notifications.unread')}
+          </Text>
+        )}
+      </Row>
     </ListRow>
   );
 }

@@ -1,5 +1,6 @@
 import { useContext, useState, type ReactElement } from 'react';
 
+import { Avatar } from '../../components/chat/Avatar';
 import {
   Card,
   ConfirmDialog,
@@ -9,9 +10,12 @@ import {
   IconButton,
   ListRow,
   OfflineContext,
+  Row,
   Screen,
   Section,
+  Stack,
   SwitchRow,
+  Text,
 } from '../../components/ui';
 import { useUpdateProfile } from '../../store/queries/profile';
 import { useAccount, useUser } from '../../store/session/useSession';
@@ -33,30 +37,35 @@ export function ProfileScreen(): ReactElement {
 
   return (
     <Screen title={t('navigation.Profile')}>
-      <Card list>
-        <ListRow
-          icon="account-outline"
-          tone="primary"
-          title={name ?? ''}
-          subtitle={`${format.phone(phone)} · ${t(`profile.role.${role}`)}`}
-          actions={
-            <IconButton
-              icon="pencil-outline"
-              label={t('profile.editName')}
-              onPress={() => setDialog('name')}
-            />
-          }
+      <Row gap="lg">
+        <Avatar name={name} tone="primary" size={64} />
+        <Stack gap="none" grow>
+          <Text variant="title">{name}</Text>
+          <Text quiet>{format.phone(phone)}</Text>
+          {!isCustomer && (
+            <Text variant="label" tone="trust">
+              {t(`profile.role.${role}`)}
+            </Text>
+          )}
+        </Stack>
+        <IconButton
+          icon="pencil-outline"
+          label={t('profile.editName')}
+          onPress={() => setDialog('name')}
         />
+      </Row>
+
+      <Card list>
         {isCustomer && (
           <ListRow
             icon="map-marker-outline"
-            title={t('profile.addresses')}
+            tone="primary"
+            title={t('address.saved')}
             onPress={() => navigation.navigate('Addresses')}
           />
         )}
+        <PushSetting />
       </Card>
-
-      <PushSetting />
 
       <Section title={t('profile.language')}>
         <LanguageSwitch />
@@ -99,16 +108,15 @@ function PushSetting(): ReactElement {
   const update = useUpdateProfile();
   return (
     <>
-      <Card list>
-        <SwitchRow
-          icon="bell-outline"
-          title={t('profile.push')}
-          subtitle={t(isOffline ? 'common.needsConnection' : 'profile.pushHint')}
-          value={update.isPending ? !notificationsEnabled : notificationsEnabled}
-          disabled={isOffline}
-          onChange={(enabled) => update.mutate({ notificationsEnabled: enabled })}
-        />
-      </Card>
+      <SwitchRow
+        icon="bell-outline"
+        tone="primary"
+        title={t('profile.push')}
+        subtitle={t(isOffline ? 'common.needsConnection' : 'profile.pushHint')}
+        value={update.isPending ? !notificationsEnabled : notificationsEnabled}
+        disabled={isOffline}
+        onChange={(enabled) => update.mutate({ notificationsEnabled: enabled })}
+      />
       <ErrorNotice error={update.error} />
     </>
   );

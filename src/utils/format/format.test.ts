@@ -82,11 +82,11 @@ test.each([
 });
 
 test.each([
-  ['+62812345678', '+62 812-345-678'],
-  ['+6281234567890', '+62 812-3456-7890'],
-  ['+628123456789012', '+62 812-3456-789012'],
+  ['+62812345678', '+62 812 345 678'],
+  ['+6281234567890', '+62 812 3456 7890'],
+  ['+628123456789012', '+62 812 3456 789012'],
 ])('%s is shown as %s', (phone, text) => {
-  expect(en.phone(phone)).toBe(text);
+  expect(en.phone(phone)).toBe(text.replaceAll(' ', '\u00a0'));
 });
 
 test('an entry has its English name in English only, and only if it was given one', () => {

@@ -2,8 +2,9 @@ export {
   getLanguage,
   onLanguageChange,
   setLanguage,
+  translatorFor,
   useLanguage,
   useT,
   type Translate,
 } from './language';
-export { useErrorText, useIssueText } from './problems';
+export { codeOf, useErrorText, useIssueText } from './problems';

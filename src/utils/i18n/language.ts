@@ -10,6 +10,10 @@ export function useT(): Translate {
   return useTranslation().t;
 }
 
+export function translatorFor(language: Language): Translate {
+  return i18n.getFixedT(language);
+}
+
 export function getLanguage(): Language {
   return i18n.language === 'id' ? 'id' : 'en';
 }

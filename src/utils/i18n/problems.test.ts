@@ -7,7 +7,7 @@ test('an error is told by its code, in the current language', async () => {
   const { result } = await renderHook(useErrorText);
   expect(result.current({ code: 'CITY_NOT_SERVED' })).toBe('Not yet served in this city');
   await act(() => setLanguage('id'));
-  expect(result.current({ code: 'CITY_NOT_SERVED' })).toBe('Belum melayani kota ini');
+  expect(result.current({ code: 'CITY_NOT_SERVED' })).toBe('Kota ini belum kami layani');
 });
 
 test.each([

@@ -8,16 +8,16 @@ function isKnownCode(code: unknown): code is keyof typeof errors.en {
   return typeof code === 'string' && Object.hasOwn(errors.en, code);
 }
 
+/** The code of anything thrown. */
+export function codeOf(error: unknown): keyof typeof errors.en {
+  const code = typeof error === 'object' && error !== null && 'code' in error && error.code;
+  return isKnownCode(code) ? code : 'UNKNOWN';
+}
+
 /** Gives the sentence for anything thrown, by its `code`. */
 export function useErrorText(): (error: unknown) => string {
   const t = useT();
-  return useCallback(
-    (error) => {
-      const code = typeof error === 'object' && error !== null && 'code' in error && error.code;
-      return t(`errors.${isKnownCode(code) ? code : 'UNKNOWN'}`);
-    },
-    [t],
-  );
+  return useCallback((error) => t(`errors.${codeOf(error)}`), [t]);
 }
 
 /** Gives the sentence for a schema's message, such as `TOO_LONG:120`. */

@@ -14,12 +14,13 @@ export const homeWalks: Walk[] = [
       await tap('navigation.Consult', 'tab');
       await stop('consultations');
       await loseServer();
-      await go('orders');
-      await see('common.offline');
-      await stop('orders offline');
       await go('delete-account');
       await see('common.loadFailed');
       await stop('not loaded');
+      await tap('common.back');
+      await tap('navigation.Orders', 'tab');
+      await see('common.offline');
+      await stop('orders offline');
     },
   },
   {

@@ -111,7 +111,7 @@ function Form({
         icon="city-variant-outline"
         options={[
           ...cities.map(({ id, name }) => ({ value: id, label: name })),
-          { value: anotherCity, label: t('address.anotherCity') },
+          { value: anotherCity, label: t('address.anotherCity'), isCatchAll: true },
         ]}
         value={isAnotherCity ? anotherCity : (servedCity?.id ?? '')}
         error={isAnotherCity ? undefined : issueText(formState.errors.city?.message)}

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
-import { Button, Card, Screen, Text } from '../../../components/ui';
+import { Button, Card, Screen, ScrollHere, Text } from '../../../components/ui';
 import { useDraft, useHasUnsentPhotos } from '../../../store/draft/useDraft';
 import { useT } from '../../../utils/i18n';
 import { useAppNavigation, type ScreenProps } from '../../shared/useAppNavigation';
@@ -42,6 +42,9 @@ export function BookJobScreen({ route }: ScreenProps<'BookJob'>): ReactElement {
   const errorFor = (need: keyof typeof needs): string | undefined =>
     hasTried && needs[need] ? t('issues.REQUIRED') : undefined;
 
+  const stopAt = (...these: (keyof typeof needs)[]): ReactElement | false =>
+    hasTried && these.some((need) => need === firstNeed) && <ScrollHere />;
+
   function proceed(): void {
     setHasTried(firstNeed !== undefined);
     if (!firstNeed) navigation.navigate(asksOnlySite ? 'Review' : 'AddMaterials');
@@ -60,6 +63,7 @@ export function BookJobScreen({ route }: ScreenProps<'BookJob'>): ReactElement {
         />
       }
     >
+      {stopAt('trade', 'counts')}
       {asksOnlySite ? (
         <Card>
           <DraftSummary caption={t('draft.fromPlan')} tone="trust" />
@@ -77,14 +81,18 @@ export function BookJobScreen({ route }: ScreenProps<'BookJob'>): ReactElement {
       ) : (
         <CrewFields tradeError={errorFor('trade')} onValidChange={counts.report} />
       )}
+      {stopAt('address')}
       <JobAddressField isUnserved={site.isUnserved} error={errorFor('address')} />
+      {stopAt('startDate')}
       <StartDateField
         dates={site.dates}
         error={site.dateProblem ? t(`errors.${site.dateProblem}`) : errorFor('startDate')}
       />
       {!asksOnlySite && (
         <>
+          {stopAt('description')}
           <DescriptionField />
+          {stopAt('photos')}
           <PhotosField />
         </>
       )}

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { limits } from '#contract';
 
+import { tradeTone } from '../../../components/booking/tradeTone';
 import { spacing } from '../../../components/theme';
 import {
   Button,
@@ -47,6 +48,7 @@ export function CrewFields({ tradeError, onValidChange }: Props): ReactElement {
           value: option.id,
           label: format.name(option),
           icon: option.icon,
+          tone: tradeTone[option.icon],
           description: t('draft.dayRate', { rate: format.rupiah(option.dayRateIdr) }),
         }))}
         value={trade?.id ?? ''}

@@ -4,7 +4,16 @@ import type { MissingUploads, UnavailableItems } from '#contract';
 
 import { JobSummary } from '../../../components/booking/JobSummary';
 import { PriceLines } from '../../../components/booking/PriceLines';
-import { ActionBar, Card, EmptyState, ErrorNotice, Screen, Section } from '../../../components/ui';
+import {
+  ActionBar,
+  Card,
+  EmptyState,
+  ErrorNotice,
+  Notice,
+  Screen,
+  ScrollHere,
+  Section,
+} from '../../../components/ui';
 import type { ApiErrorCode } from '../../../store/api/ApiError';
 import { priceChanges, priceOf, type Draft } from '../../../store/draft/draft';
 import { useDraft } from '../../../store/draft/useDraft';
@@ -67,6 +76,7 @@ function Review({ draft }: { draft: FilledDraft }): ReactElement {
     site.dateProblem ??
     (code === 'START_DATE_TOO_EARLY' || code === 'START_DATE_TOO_LATE' ? code : null);
   const isFixable = code !== undefined && fixableCodes.includes(code);
+  const isExplained = isFixable || (code === 'PRICE_CHANGED' && changes.length > 0);
   const isBlocked = isFixable || isUnserved || needsAddress || dateProblem !== null;
 
   return (
@@ -82,11 +92,12 @@ function Review({ draft }: { draft: FilledDraft }): ReactElement {
           loading={isBusy && !isBlocked}
           disabled={!priced && !isBusy}
           disabledReason={isBlocked ? t('draft.review.blocked') : undefined}
-          error={priced && !isFixable ? refusal : undefined}
+          error={priced && !isExplained ? refusal : undefined}
           onPress={submit}
         />
       }
     >
+      {(isBlocked || changes.length > 0) && <ScrollHere key={code} />}
       {!priced && !isFixable && !isOffline && <ErrorNotice error={refusal} onRetry={priceAgain} />}
       {(isUnserved || needsAddress) && (
         <JobAddressField
@@ -117,7 +128,6 @@ function Review({ draft }: { draft: FilledDraft }): ReactElement {
       </Section>
       <Section
         title={t('orders.price')}
-        description={t('draft.review.payLater')}
         action={{
           label: t(
             draft.materials.length > 0 ? 'draft.review.editMaterials' : 'draft.review.addMaterials',
@@ -128,6 +138,7 @@ function Review({ draft }: { draft: FilledDraft }): ReactElement {
         <Card>
           <PriceLines job={job} totalIdr={job.totalIdr} />
         </Card>
+        <Notice tone="trust" message={t('draft.review.payLater')} />
       </Section>
       <PremiumRow from="Review" />
     </Screen>

@@ -46,7 +46,7 @@ export function useReview(draft: Draft): Review {
       ],
     });
     store.clear();
-    if (!submission.data) toast(t('draft.review.alreadySubmitted'));
+    toast(t(submission.data ? 'draft.review.submitted' : 'draft.review.alreadySubmitted'));
   });
   useEffect(() => {
     if (orderId) openOrder(orderId);

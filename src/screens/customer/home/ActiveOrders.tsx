@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { tradeTone } from '../../../components/booking/tradeTone';
 import { Card, ErrorNotice, ListRow, Section, Text } from '../../../components/ui';
 import { useBookings } from '../../../store/queries/bookings';
 import { useOrdersKeptReady } from '../../../store/queries/orders';
@@ -39,7 +40,7 @@ export function ActiveOrders(): ReactElement | null {
           <ListRow
             key={order.id}
             icon={order.trade.icon}
-            tone="primary"
+            tone={tradeTone[order.trade.icon]}
             title={format.name(order.trade)}
             onPress={() => navigation.navigate('Order', { id: order.id })}
           >

@@ -3,7 +3,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Trade } from '#contract';
 
-import { columnWidth, spacing } from '../../../components/theme';
+import { tradeTone } from '../../../components/booking/tradeTone';
+import { columnWidth, radius, spacing } from '../../../components/theme';
 import {
   Card,
   Dialog,
@@ -13,6 +14,7 @@ import {
   QueryState,
   Stack,
   Text,
+  Touchable,
 } from '../../../components/ui';
 import { hasDetails } from '../../../store/draft/draft';
 import { useDraftStore } from '../../../store/draft/useDraft';
@@ -21,7 +23,7 @@ import { useFormat } from '../../../utils/format';
 import { useT } from '../../../utils/i18n';
 import { useAppNavigation } from '../../shared/useAppNavigation';
 
-const narrowestTile = 96;
+const narrowestTile = 80;
 const mostColumns = 5;
 
 export function TradeGrid(): ReactElement {
@@ -63,9 +65,9 @@ export function TradeGrid(): ReactElement {
             message={t('home.noTradesHint')}
           />
         ) : (
-          <View style={styles.grid}>
+          <Card gap="none" style={styles.grid}>
             {offered.map((trade) => (
-              <View key={trade.id} style={[styles.cell, { width: `${100 / columns}%` }]}>
+              <View key={trade.id} style={{ width: `${100 / columns}%` }}>
                 <TradeTile trade={trade} onPress={() => pick(trade)} />
               </View>
             ))}
@@ -92,7 +94,7 @@ export function TradeGrid(): ReactElement {
                 />
               </Dialog>
             )}
-          </View>
+          </Card>
         )
       }
     </QueryState>
@@ -105,28 +107,37 @@ function TradeTile({ trade, onPress }: { trade: Trade; onPress: () => void }): R
   const name = format.name(trade);
   const rate = format.rupiah(trade.dayRateIdr);
   return (
-    <Card
-      gap="sm"
-      accessibilityLabel={`${name}, ${t('draft.dayRate', { rate })}`}
+    <Touchable
+      aria-label={`${name}, ${t('draft.dayRate', { rate })}`}
       onPress={onPress}
       style={styles.tile}
     >
-      <IconTile icon={trade.icon} />
-      <Stack gap="none" justify="center" style={styles.words}>
+      <IconTile icon={trade.icon} tone={tradeTone[trade.icon]} size={52} />
+      <Stack justify="center" style={styles.name}>
         <Text variant="caption" bold align="center">
           {name}
         </Text>
-        <Text variant="caption" quiet align="center">
-          {rate}
-        </Text>
       </Stack>
-    </Card>
+      <Text variant="caption" quiet align="center">
+        {rate}
+      </Text>
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
-  cell: { padding: spacing.xs },
-  tile: { flexGrow: 1, alignItems: 'center', padding: spacing.xs, paddingTop: spacing.md },
-  words: { flexGrow: 1, alignSelf: 'stretch', paddingBottom: spacing.xs },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', padding: spacing.xs },
+  tile: {
+    flexGrow: 1,
+    alignItems: 'center',
+    paddingVertical: spacing.sm,
+    borderRadius: radius,
+  },
+  // It takes the spare height, so that a row's rates line up.
+  name: {
+    flexGrow: 1,
+    alignSelf: 'stretch',
+    paddingTop: spacing.xs,
+    paddingHorizontal: spacing.xs,
+  },
 });

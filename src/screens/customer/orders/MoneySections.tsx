@@ -27,15 +27,23 @@ export function PaymentSection({ order, onAct }: Props): ReactElement | null {
   const acceptsLateProof = status === 'cancelled' && allowedActions.includes('uploadProof');
   if (!instructions && payments.length === 0 && !acceptsLateProof) return null;
 
+  const isBeingChecked = order.nextStep === 'awaitProofCheck';
+  const isDue = instructions !== null && allowedActions.includes('uploadProof');
+  const advice = isBeingChecked ? t('orders.payment.noNeedToRepeat') : undefined;
+  const proofs = payments.length > 0 && (
+    <Card list>
+      {[...payments].reverse().map((payment) => (
+        <ProofRow key={payment.id} payment={payment} />
+      ))}
+    </Card>
+  );
+
   return (
     <Section
       title={t('orders.payment.title')}
-      description={
-        instructions && allowedActions.includes('uploadProof')
-          ? t('orders.payment.howTo')
-          : undefined
-      }
+      description={isDue ? t('orders.payment.howTo') : advice}
     >
+      {!isDue && proofs}
       {instructions && (
         <Card list testID="payment-instructions">
           <CopyRow label={t('bank.bank')} value={instructions.bank} />
@@ -49,13 +57,7 @@ export function PaymentSection({ order, onAct }: Props): ReactElement | null {
           <CopyRow label={t('orders.payment.code')} value={instructions.orderCode} />
         </Card>
       )}
-      {payments.length > 0 && (
-        <Card list>
-          {[...payments].reverse().map((payment) => (
-            <ProofRow key={payment.id} payment={payment} />
-          ))}
-        </Card>
-      )}
+      {isDue && proofs}
       {acceptsLateProof && (
         <Notice
           title={t('orders.payment.lateTitle')}

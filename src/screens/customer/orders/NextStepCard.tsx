@@ -43,11 +43,14 @@ export function NextStepCard({ order }: { order: BookingDetail }): ReactElement 
 
 function sentenceFor(order: BookingDetail, t: Translate, format: Format): string {
   const { nextStep } = order;
+  const dueIdr = order.paymentInstructions?.amountIdr ?? order.totalIdr;
   switch (nextStep) {
     case 'pay':
-      return t('orders.next.pay', {
-        amount: format.rupiah(order.paymentInstructions?.amountIdr ?? order.totalIdr),
-      });
+      return t('orders.next.pay', { amount: format.rupiah(dueIdr) });
+    case 'payAgain':
+      return dueIdr > 0 && dueIdr < order.totalIdr
+        ? t('orders.next.payRest', { amount: format.rupiah(dueIdr) })
+        : t('orders.next.payAgain');
     case 'awaitStart':
       return t('orders.next.awaitStart', { date: format.date(order.startDate) });
     case 'complete':

@@ -3,6 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { lastWorkDay, type Booking } from '#contract';
 
 import { StatusPill } from '../../../components/booking/StatusPill';
+import { tradeTone } from '../../../components/booking/tradeTone';
 import {
   Card,
   Divider,
@@ -54,7 +55,7 @@ function OrderCardView({ order }: { order: Booking }): ReactElement {
   return (
     <Card testID="order-card" onPress={() => navigation.navigate('Order', { id: order.id })}>
       <Row gap="md">
-        <IconTile icon={order.trade.icon} />
+        <IconTile icon={order.trade.icon} tone={tradeTone[order.trade.icon]} />
         <Stack gap="none" grow>
           <Text variant="subtitle">{format.name(order.trade)}</Text>
           <Text variant="small" quiet>

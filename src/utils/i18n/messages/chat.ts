@@ -144,7 +144,7 @@ export const chat = defineMessages({
       offlineTitle: 'Tidak ada pesan tersimpan',
       offline: 'Anda tetap bisa menulis. Pesan dikirim begitu Anda kembali online.',
     },
-    unclaimed: 'Menunggu konsultan. Silakan tulis dulu, kami kabari begitu konsultan bergabung.',
+    unclaimed: 'Silakan tulis dulu. Kami kabari begitu konsultan bergabung.',
     messages: 'Daftar pesan',
     message: 'Pesan',
     placeholder: 'Tulis pesan',
@@ -152,7 +152,7 @@ export const chat = defineMessages({
     toLatest: 'Ke pesan terbaru',
     tooLong:
       'Pesan ini {{length}} karakter, batasnya {{limit}}. Persingkat atau kirim dalam beberapa bagian.',
-    state: { pending: 'Tertunda', delivered: 'Terkirim', refused: 'Tidak terkirim' },
+    state: { pending: 'Menunggu', delivered: 'Terkirim', refused: 'Tidak terkirim' },
     refused: 'Tidak terkirim. {{reason}}',
     photoAt: 'Foto dikirim pukul {{time}}',
     sendingPhotos: 'Mengirim foto',
@@ -168,7 +168,7 @@ export const chat = defineMessages({
       action: 'Tutup konsultasi',
       title: 'Tutup konsultasi ini?',
       message:
-        'Setelah ditutup, tidak ada pesan baru. Riwayatnya tetap ada dan rencananya tetap bisa dipesan.',
+        'Setelah ditutup, Anda tidak bisa mengirim pesan lagi. Riwayatnya tetap ada dan rencananya tetap bisa dipesan.',
       done: 'Konsultasi ditutup',
     },
     closed: 'Konsultasi ini sudah ditutup. Rencananya tetap bisa dipesan.',

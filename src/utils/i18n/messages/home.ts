@@ -10,11 +10,8 @@ export const home = defineMessages({
     ratesHint: 'Rates are per worker per day.',
     noTrades: 'Booking opens soon',
     noTradesHint: 'Until then, plan your renovation with a free consultation.',
-    consult: {
-      title: 'Free consultation',
-      message: 'A consultant works out the materials, workers and days with you.',
-    },
-    premium: 'Extra care for your job, from {{price}}.',
+    consult: 'We work out the materials, workers and cost',
+    premium: 'Extra care for your job, from {{price}}',
     draft: {
       title: 'Unfinished order',
       continue: 'Continue order',
@@ -36,11 +33,8 @@ export const home = defineMessages({
     ratesHint: 'Tarif per tukang per hari.',
     noTrades: 'Pemesanan segera dibuka',
     noTradesHint: 'Sambil menunggu, rencanakan renovasi Anda lewat konsultasi gratis.',
-    consult: {
-      title: 'Konsultasi gratis',
-      message: 'Konsultan membantu menghitung material, tukang, dan lama pengerjaan.',
-    },
-    premium: 'Layanan ekstra untuk pekerjaan Anda, mulai {{price}}.',
+    consult: 'Kami bantu hitung material, tukang, dan biaya',
+    premium: 'Lebih tenang, mulai {{price}}',
     draft: {
       title: 'Pesanan belum diajukan',
       continue: 'Lanjutkan pesanan',

@@ -35,6 +35,7 @@ export const orders = defineMessages({
       pay: 'Transfer {{amount}} to the account below, then upload the proof of payment.',
       payAgain:
         'We could not accept your proof of payment, so please read the note and upload a new one.',
+      payRest: 'Transfer the remaining {{amount}} to the account below, then upload its proof.',
       awaitProofCheck: 'We are checking your proof of payment, and will tell you the result.',
       awaitStart: 'You have paid, and your workers start on {{date}}.',
       complete: 'The work is planned until {{date}}: mark the job complete once it is done.',
@@ -49,6 +50,7 @@ export const orders = defineMessages({
     payment: {
       title: 'Payment',
       howTo: 'Transfer only to this account, with the order code in the transfer note.',
+      noNeedToRepeat: 'We have your proof. There is no need to transfer again.',
       amount: 'Amount',
       code: 'Order code',
       lateTitle: 'Already transferred?',
@@ -120,8 +122,8 @@ export const orders = defineMessages({
     price: 'Rincian biaya',
     timeline: 'Riwayat',
     showAll: 'Lihat semua',
-    showLess: 'Ringkas',
-    emptyTitle: 'Pesan pekerjaan pertama Anda',
+    showLess: 'Sembunyikan',
+    emptyTitle: 'Buat pesanan pertama Anda',
     emptyMessage: 'Pesan tukang dan material sekaligus. Bayar setelah kami konfirmasi.',
     yourTurn: 'Giliran Anda',
     ourTurn: 'Sedang kami urus',
@@ -143,29 +145,30 @@ export const orders = defineMessages({
     next: {
       submit: 'Pesanan ini belum diajukan.',
       awaitConfirmation:
-        'Kami sedang mencarikan tukang, dan akan mengabari Anda saat pesanan dikonfirmasi dan siap dibayar.',
+        'Kami sedang mencarikan tukang dan akan mengabari Anda begitu pesanan siap dibayar.',
       pay: 'Transfer {{amount}} ke rekening di bawah, lalu unggah bukti pembayarannya.',
       payAgain:
-        'Bukti pembayaran Anda belum bisa kami terima, jadi baca catatannya lalu unggah bukti baru.',
-      awaitProofCheck:
-        'Kami sedang memeriksa bukti pembayaran Anda, dan akan mengabarkan hasilnya.',
-      awaitStart: 'Pembayaran sudah lunas, dan tukang mulai bekerja pada {{date}}.',
-      complete: 'Pekerjaan dijadwalkan sampai {{date}}: tandai selesai jika sudah beres.',
+        'Bukti pembayaran belum bisa kami terima, mohon baca catatannya lalu unggah bukti baru.',
+      payRest: 'Transfer kekurangannya, {{amount}}, ke rekening di bawah, lalu unggah buktinya.',
+      awaitProofCheck: 'Bukti pembayaran sedang kami periksa dan hasilnya segera kami kabari.',
+      awaitStart: 'Pesanan sudah lunas dan tukang mulai bekerja {{date}}.',
+      complete: 'Tukang bekerja sampai {{date}}, silakan tandai selesai jika sudah beres.',
       rate: 'Pekerjaan sudah selesai, silakan beri penilaian.',
       giveRefundAccount: 'Isi rekening tujuan untuk pengembalian dana Anda sebesar {{amount}}.',
       awaitRefund:
-        'Kami sedang mengembalikan dana Anda sebesar {{amount}}, dan akan mengabari setelah terkirim.',
+        'Kami sedang mengembalikan dana Anda sebesar {{amount}} dan akan mengabari setelah terkirim.',
       finished: 'Pekerjaan ini sudah selesai. Terima kasih atas penilaian Anda.',
-      refunded: 'Pesanan ini dibatalkan, dan dana Anda sudah dikembalikan.',
+      refunded: 'Pesanan ini dibatalkan dan dana Anda sudah dikembalikan.',
       cancelled: 'Pesanan ini dibatalkan.',
     },
     payment: {
       title: 'Pembayaran',
-      howTo: 'Transfer hanya ke rekening ini, dan tulis kode pesanan di berita transfer.',
-      amount: 'Jumlah',
+      howTo: 'Transfer hanya ke rekening ini dan tulis kode pesanan di berita transfer.',
+      noNeedToRepeat: 'Bukti sudah masuk. Anda tidak perlu transfer lagi.',
+      amount: 'Jumlah transfer',
       code: 'Kode pesanan',
       lateTitle: 'Sudah telanjur transfer?',
-      lateMessage: 'Unggah buktinya, dan dana yang masuk akan kami kembalikan.',
+      lateMessage: 'Unggah buktinya agar dana Anda bisa kami kembalikan.',
     },
     proof: {
       upload: 'Unggah bukti pembayaran',
@@ -191,7 +194,7 @@ export const orders = defineMessages({
       assigned: '{{assigned}} dari {{wanted}} ditugaskan',
       none: 'Belum ada tukang',
       noneHint: 'Namanya muncul di sini setelah ditugaskan.',
-      phoneHidden: 'Nomor telepon tampil setelah lunas',
+      phoneHidden: 'Nomor HP tampil setelah lunas',
       call: 'Telepon {{name}}',
     },
     cancel: {
@@ -199,9 +202,9 @@ export const orders = defineMessages({
       title: 'Batalkan pesanan ini?',
       keep: 'Tidak jadi',
       reason: 'Alasan',
-      message: 'Pembatalan tidak dikenai biaya, dan tidak bisa diurungkan.',
+      message: 'Tidak ada biaya. Pesanan yang dibatalkan tidak bisa diaktifkan lagi.',
       mayHavePaid:
-        'Pembatalan tidak bisa diurungkan. Jika Anda sudah transfer, dananya kami kembalikan setelah buktinya diperiksa.',
+        'Pesanan yang dibatalkan tidak bisa diaktifkan lagi. Jika Anda sudah transfer, dananya kami kembalikan setelah buktinya diperiksa.',
     },
     complete: {
       action: 'Tandai selesai',
@@ -209,7 +212,7 @@ export const orders = defineMessages({
       confirm: 'Ya, selesai',
       notYet: 'Belum',
       message:
-        'Periksa dulu hasilnya, karena langkah ini tidak bisa diurungkan. Jika ada masalah, hubungi bantuan.',
+        'Periksa dulu hasilnya, karena status selesai tidak bisa diubah lagi. Jika ada masalah, hubungi tim kami.',
     },
     rate: {
       action: 'Beri penilaian',
@@ -218,7 +221,7 @@ export const orders = defineMessages({
       send: 'Kirim penilaian',
     },
     support: {
-      contact: 'Hubungi bantuan',
+      contact: 'Hubungi tim kami',
       whatsApp: 'Kirim pesan WhatsApp',
       call: 'Telepon kami',
       chat: 'Chat dengan tim kami',

@@ -149,7 +149,7 @@ export const plan = defineMessages({
     },
     book: {
       action: 'Pesan rencana ini',
-      assurance: 'Anda periksa dulu, belum perlu membayar.',
+      assurance: 'Bisa diperiksa dulu, belum perlu bayar.',
       replaceTitle: 'Ganti pesanan yang sedang diisi?',
       replaceMessage: 'Ada pesanan yang belum selesai Anda isi. Rencana ini akan menggantikannya.',
       replace: 'Pakai rencana ini',

@@ -4,7 +4,6 @@ export const profile = defineMessages({
   en: {
     role: { customer: 'Customer', consultant: 'Consultant', operator: 'Operator' },
     editName: 'Edit name',
-    addresses: 'Saved addresses',
     push: 'Push notifications',
     pushHint: 'For orders, payments and messages',
     language: 'Language',
@@ -19,8 +18,11 @@ export const profile = defineMessages({
     },
     deletion: {
       title: 'Delete account',
+      erasedTitle: 'What is erased',
+      keptTitle: 'What stays',
+      blockedTitle: 'We are still working for you',
       erased:
-        'Your name, phone number, addresses, job descriptions, chats, notifications and photos will be erased.',
+        'Your name, phone number, addresses, job descriptions, chats, notifications and photos.',
       kept: 'The amounts and dates of past orders stay in our books, tied to no one.',
       blocked:
         'You cannot delete your account while an order is paid or in progress. Come back once these are finished:',
@@ -59,9 +61,8 @@ export const profile = defineMessages({
   id: {
     role: { customer: 'Pelanggan', consultant: 'Konsultan', operator: 'Operator' },
     editName: 'Ubah nama',
-    addresses: 'Alamat tersimpan',
     push: 'Notifikasi push',
-    pushHint: 'Untuk pesanan, pembayaran, dan pesan',
+    pushHint: 'Untuk pesanan, pembayaran, dan chat',
     language: 'Bahasa',
     signOut: 'Keluar',
     signOutTitle: 'Keluar dari akun?',
@@ -70,21 +71,23 @@ export const profile = defineMessages({
       title: 'Notifikasi',
       unread: 'Baru',
       emptyTitle: 'Belum ada notifikasi',
-      emptyMessage: 'Kabar tentang pesanan, pembayaran, dan pesan akan muncul di sini.',
+      emptyMessage: 'Kabar tentang pesanan, pembayaran, dan chat akan muncul di sini.',
     },
     deletion: {
       title: 'Hapus akun',
-      erased:
-        'Nama, nomor HP, alamat, deskripsi pekerjaan, chat, notifikasi, dan foto Anda akan dihapus.',
+      erasedTitle: 'Yang dihapus',
+      keptTitle: 'Yang tetap tersimpan',
+      blockedTitle: 'Masih ada pesanan berjalan',
+      erased: 'Nama, nomor HP, alamat, uraian pekerjaan, chat, notifikasi, dan foto Anda.',
       kept: 'Nominal dan tanggal pesanan lama tetap ada di pembukuan kami, tanpa identitas Anda.',
       blocked:
-        'Akun tidak bisa dihapus selama ada pesanan yang sudah dibayar atau sedang dikerjakan. Coba lagi setelah pesanan ini selesai:',
-      cancels: 'Pesanan ini akan dibatalkan:',
+        'Akun tidak bisa dihapus selama ada pesanan yang sudah dibayar atau sedang dikerjakan. Coba lagi setelah pesanan berikut selesai:',
+      cancels: 'Pesanan berikut akan dibatalkan:',
       unsettled:
-        'Pesanan ini punya pembayaran yang masih perlu diperiksa atau dikembalikan. Kami hanya menyimpan buktinya dan rekening Anda, lalu menghapus keduanya setelah urusan dana selesai.',
+        'Pembayaran pesanan berikut masih perlu diperiksa atau dikembalikan. Kami hanya menyimpan buktinya dan rekening Anda, lalu menghapus keduanya setelah urusan dana selesai.',
       refundAccount: 'Ke mana dana dikembalikan?',
       delete: 'Hapus akun saya',
-      confirmTitle: 'Hapus akun untuk selamanya?',
+      confirmTitle: 'Hapus akun secara permanen?',
       confirmMessage:
         'Tindakan ini tidak bisa dibatalkan. Jika masuk lagi, Anda mulai sebagai pengguna baru.',
     },

@@ -1,0 +1,86 @@
+import type { ReactElement } from 'react';
+
+import type { BookingReference, DeletionPreview } from '#contract';
+
+import { tradeTone } from '../../components/booking/tradeTone';
+import { Card, EmptyState, ListRow, Notice, Stack } from '../../components/ui';
+import { useBookings } from '../../store/queries/bookings';
+import { useFormat } from '../../utils/format';
+import { useT } from '../../utils/i18n';
+import { useAppNavigation } from '../shared/useAppNavigation';
+
+/** What deleting the account would do, or what stands in its way. */
+export function DeletionConsequences({
+  blocking,
+  toCancel,
+  unsettled,
+}: DeletionPreview): ReactElement {
+  const t = useT();
+  if (blocking.length > 0) {
+    return (
+      <Stack gap="none">
+        <EmptyState
+          icon="account-hard-hat-outline"
+          title={t('profile.deletion.blockedTitle')}
+          message={t('profile.deletion.blocked')}
+        />
+        <OrderLinks orders={blocking} />
+      </Stack>
+    );
+  }
+  return (
+    <>
+      <Card list>
+        <ListRow
+          icon="trash-can-outline"
+          tone="primary"
+          title={t('profile.deletion.erasedTitle')}
+          subtitle={t('profile.deletion.erased')}
+        />
+        <ListRow
+          icon="book-open-outline"
+          title={t('profile.deletion.keptTitle')}
+          subtitle={t('profile.deletion.kept')}
+        />
+      </Card>
+      {toCancel.length > 0 && (
+        <Stack gap="sm">
+          <Notice tone="warning" message={t('profile.deletion.cancels')} />
+          <OrderLinks orders={toCancel} />
+        </Stack>
+      )}
+      {unsettled.length > 0 && (
+        <Stack gap="sm">
+          <Notice message={t('profile.deletion.unsettled')} />
+          <OrderLinks orders={unsettled} />
+        </Stack>
+      )}
+    </>
+  );
+}
+
+function OrderLinks({ orders }: { orders: BookingReference[] }): ReactElement {
+  const t = useT();
+  const format = useFormat();
+  const navigation = useAppNavigation();
+  const recent = useBookings().data;
+  return (
+    <Card list>
+      {orders.map(({ id, code }) => {
+        const order = recent?.find((one) => one.id === id);
+        return (
+          <ListRow
+            key={id}
+            icon={order?.trade.icon ?? 'clipboard-text-outline'}
+            tone={order && tradeTone[order.trade.icon]}
+            title={code}
+            subtitle={
+              order && `${format.name(order.trade)} · ${t(`booking.status.${order.status}`)}`
+            }
+            onPress={() => navigation.navigate('Order', { id })}
+          />
+        );
+      })}
+    </Card>
+  );
+}
