@@ -1,14 +1,18 @@
 import type { ExpressionBuilder, ExpressionWrapper, SqlBool } from 'kysely';
 
-import type { BookingStatus } from '#contract';
+import type { BookingStatus, Role } from '#contract';
 
-import type { Tables } from '../database';
-import type { Caller } from '../handlers';
+import type { OrSlot, Tables } from '../database';
 import type { TaskRange } from './tasks';
 
 export type Condition = (
   eb: ExpressionBuilder<Tables, 'bookings'>,
 ) => ExpressionWrapper<Tables, 'bookings', SqlBool>;
+
+export interface Viewer {
+  role: Role;
+  id: OrSlot<string>;
+}
 
 export const always: Condition = (eb) => eb.and([]);
 
@@ -22,7 +26,7 @@ export function unindexed(condition: Condition): Condition {
 }
 
 /** A customer sees her own bookings, and an operator every one that has been submitted. */
-export function visibleTo(user: Caller): Condition {
+export function visibleTo(user: Viewer): Condition {
   return (eb) =>
     user.role === 'customer' ? eb('customerId', '=', user.id) : eb('submittedAt', 'is not', null);
 }

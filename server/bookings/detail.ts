@@ -3,7 +3,14 @@ import { expressionBuilder, type SelectQueryBuilder } from 'kysely';
 import type { BankAccount, BookingDetail, Role } from '#contract';
 
 import { readBankAccount } from '../catalogue';
-import { jsonArrayFrom, jsonElements, type Database, type Tables } from '../database';
+import {
+  isOneOf,
+  jsonArrayFrom,
+  precompiled,
+  type Database,
+  type Slots,
+  type Tables,
+} from '../database';
 import type { Caller } from '../handlers';
 import { notFound } from '../refusal';
 import type { Services } from '../services';
@@ -11,15 +18,19 @@ import { visibleTo } from './conditions';
 import { presentDetail, type DetailRow } from './present';
 import type { BookingRow } from './rows';
 
+interface Ids {
+  id: string;
+  userId: string;
+}
+
 const booking = expressionBuilder<Tables, 'bookings'>();
 
-// Built once: only the booking's id differs from one request to the next.
 const related = [
   jsonArrayFrom(
     booking
       .selectFrom('workers')
       .select(['workers.id', 'name', 'workers.tradeId', 'phone'])
-      .where('workers.id', 'in', jsonElements('bookings.assignedWorkerIds'))
+      .where(isOneOf('workers.id', booking.ref('bookings.assignedWorkerIds')))
       .orderBy('name'),
   ).as('workers'),
   jsonArrayFrom(
@@ -44,15 +55,24 @@ export function selectDetail(db: Database): SelectQueryBuilder<Tables, 'bookings
   return db.selectFrom('bookings').selectAll().select(related);
 }
 
+function finderFor(role: Role): (db: Database, ids: Ids) => Promise<DetailRow[]> {
+  return precompiled((db, { id, userId }: Slots<Ids>) =>
+    selectDetail(db)
+      .where('id', '=', id)
+      .where(visibleTo({ role, id: userId })),
+  );
+}
+
+const finders = { customer: finderFor('customer'), operator: finderFor('operator') };
+
 export async function readBooking(
   services: Services,
   user: Caller,
   id: string,
 ): Promise<BookingDetail> {
-  const row = await selectDetail(services.db)
-    .where('id', '=', id)
-    .where(visibleTo(user))
-    .executeTakeFirstOrThrow(notFound);
+  const find = user.role === 'customer' ? finders.customer : finders.operator;
+  const [row] = await find(services.db, { id, userId: user.id });
+  if (!row) throw notFound();
   const bankAccount = await bankAccountFor(services.db, row, user.role);
   return presentDetail(services, row, { role: user.role, bankAccount });
 }

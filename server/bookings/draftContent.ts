@@ -4,7 +4,7 @@ import type { BookingInput, Place, Price } from '#contract';
 
 import { quoteJob } from '../catalogue';
 import { consultationOfPlan } from '../consultations';
-import type { Database, Tables } from '../database';
+import type { Database, OrSlot, Tables } from '../database';
 import { invalidInput, Refusal } from '../refusal';
 import type { BookingRow } from './rows';
 
@@ -18,8 +18,8 @@ export type PricedOrder = Pick<
 
 export function selectAddress(
   db: Database,
-  customerId: string,
-  addressId: string,
+  customerId: OrSlot<string>,
+  addressId: OrSlot<string>,
 ): SelectQueryBuilder<Tables, 'addresses', Place> {
   return db
     .selectFrom('addresses')

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { defaultTimeZone, type BookingDetail, type BookingInput } from '#contract';
 
-import { jsonArrayFrom, type Database } from '../database';
+import { jsonArrayFrom, precompiled, type Database, type OrSlot, type Slots } from '../database';
 import type { Caller } from '../handlers';
 import type { Services } from '../services';
 import { day } from '../time';
@@ -14,11 +14,25 @@ import { readBooking } from './detail';
 import { consultationBehind, priceOrder, selectAddress, type PricedOrder } from './draftContent';
 import { newOrderCode } from './orderCode';
 import { presentDetail } from './present';
-import { stored, type BookingRow } from './rows';
+import { stored, type BookingRow, type StoredRow } from './rows';
 
 const draftsPerCustomer = 100;
 const draftLifetime = 30 * day;
 const removedAtOnce = 500;
+
+const lookAround = precompiled(
+  (db, ids: Slots<Record<'id' | 'customerId' | 'addressId', string>>) => {
+    const bookings = db.selectFrom('bookings');
+    return db.selectNoFrom((eb) => [
+      eb.exists(bookings.select('id').where('id', '=', ids.id)).as('exists'),
+      bookings
+        .select(eb.fn.countAll<number>().as('count'))
+        .where(draftsOf(ids.customerId))
+        .as('drafts'),
+      jsonArrayFrom(selectAddress(db, ids.customerId, ids.addressId)).as('addresses'),
+    ]);
+  },
+);
 
 export async function saveDraft(
   services: Services,
@@ -27,22 +41,15 @@ export async function saveDraft(
 ): Promise<BookingDetail> {
   const { db } = services;
   const id = input.id ?? randomUUID();
-  const bookings = db.selectFrom('bookings');
-  const found = await db
-    .selectNoFrom((eb) => [
-      eb.exists(bookings.select('id').where('id', '=', id)).as('exists'),
-      bookings.select(eb.fn.countAll<number>().as('count')).where(draftsOf(user.id)).as('drafts'),
-      jsonArrayFrom(selectAddress(db, user.id, input.addressId)).as('addresses'),
-    ])
-    .executeTakeFirstOrThrow();
-  if (found.exists) return replaceDraft(services, user, { ...input, id });
+  const [found] = await lookAround(db, { id, customerId: user.id, addressId: input.addressId });
+  if (found?.exists) return replaceDraft(services, user, { ...input, id });
 
   const draft: BookingRow = {
     ...emptyDraft(id, user, services.clock.now()),
-    ...(await priceOrder(db, input, found.addresses[0])),
+    ...(await priceOrder(db, input, found?.addresses[0])),
     consultationId: await consultationBehind(db, user.id, input.planId),
   };
-  if (Number(found.drafts) >= draftsPerCustomer) await makeRoom(services, user.id);
+  if (Number(found?.drafts) >= draftsPerCustomer) await makeRoom(services, user.id);
 
   const urls = input.photoUrls ?? [];
   const saved = await (urls.length === 0
@@ -101,13 +108,16 @@ export function emptyDraft(
   };
 }
 
-async function insert(db: Database, draft: BookingRow): Promise<BookingRow | null> {
-  const { numInsertedOrUpdatedRows } = await db
+const insertUnlessTaken = precompiled((db, row: Slots<StoredRow<BookingRow>>) =>
+  db
     .insertInto('bookings')
-    .values(stored(draft))
+    .values(row)
     .onConflict((conflict) => conflict.doNothing())
-    .executeTakeFirstOrThrow();
-  return numInsertedOrUpdatedRows ? draft : null;
+    .returning('id'),
+);
+
+async function insert(db: Database, draft: BookingRow): Promise<BookingRow | null> {
+  return (await insertUnlessTaken(db, stored(draft))).length > 0 ? draft : null;
 }
 
 async function insertWithPhotos(
@@ -125,7 +135,7 @@ async function insertWithPhotos(
   return { ...draft, photoIds };
 }
 
-function draftsOf(customerId: string): Condition {
+function draftsOf(customerId: OrSlot<string>): Condition {
   return (eb) => eb.and([eb('customerId', '=', customerId), eb('submittedAt', 'is', null)]);
 }
 

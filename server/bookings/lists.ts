@@ -1,13 +1,33 @@
+import type { SelectQueryBuilder } from 'kysely';
+
 import { liveStatuses, parseRupiah, type Booking, type CheckedOf, type Page } from '#contract';
 
-import { mapPage, readPage, type Database } from '../database';
+import {
+  cutPage,
+  inKeyOrder,
+  mapPage,
+  precompiled,
+  readPage,
+  type Database,
+  type Slots,
+  type Tables,
+} from '../database';
 import type { Call } from '../handlers';
 import type { Services } from '../services';
-import { allOf, always, hasStatus, inRange, unindexed, type Condition } from './conditions';
+import {
+  allOf,
+  always,
+  hasStatus,
+  inRange,
+  unindexed,
+  visibleTo,
+  type Condition,
+  type Viewer,
+} from './conditions';
 import { matchCustomers, type Match } from './customerSearch';
 import { readOrderCode } from './orderCode';
 import { presentBooking } from './present';
-import { listColumns } from './rows';
+import { listColumns, type ListRow } from './rows';
 import { taskRanges } from './tasks';
 
 type Query = CheckedOf<'listBookings', 'query'>;
@@ -15,22 +35,48 @@ type Query = CheckedOf<'listBookings', 'query'>;
 const newestFirst = { by: { submittedAt: 'integer', id: 'text' }, direction: 'desc' } as const;
 const longestWaitingFirst = { by: { taskDueAt: 'integer', id: 'text' }, direction: 'asc' } as const;
 
+export async function listBookings(
+  services: Services,
+  call: Call<'listBookings'>,
+): Promise<Page<Booking>> {
+  const { limit, ...narrowing } = call.query;
+  const isOrdersScreen = call.user.role === 'customer' && Object.keys(narrowing).length === 0;
+  const page = isOrdersScreen
+    ? await readLatest(services.db, call.user.id, limit)
+    : await readRuns(services, call);
+  return mapPage(page, (row) => presentBooking(services, row));
+}
+
+function submittedTo(db: Database, viewer: Viewer): SelectQueryBuilder<Tables, 'bookings', object> {
+  const submitted = db.selectFrom('bookings').where('submittedAt', 'is not', null);
+  return viewer.role === 'customer' ? submitted.where(visibleTo(viewer)) : submitted;
+}
+
+const findLatest = precompiled((db, { id, count }: Slots<{ id: string; count: number }>) =>
+  inKeyOrder(submittedTo(db, { role: 'customer', id }), newestFirst)
+    .select(listColumns)
+    .limit(count),
+);
+
+/** A customer's first page, which is read far more often than any other. */
+async function readLatest(db: Database, id: string, limit: number): Promise<Page<ListRow>> {
+  return cutPage(await findLatest(db, { id, count: limit + 1 }), { ...newestFirst, limit });
+}
+
 /**
  * A list is read as one or more runs, each an unbroken stretch of one index. With several, the head
  * of each is read and the page is cut from those, so no page costs more as the history grows.
  */
-export async function listBookings(
-  services: Services,
+async function readRuns(
+  { db, clock }: Services,
   { user, query }: Call<'listBookings'>,
-): Promise<Page<Booking>> {
-  const { db, clock } = services;
+): Promise<Page<ListRow>> {
   const isOwn = user.role === 'customer';
   const isQueue = query.view === 'needsAction' || query.task !== undefined;
   const { limit, cursor } = query;
   const paging = { ...(isQueue ? longestWaitingFirst : newestFirst), limit, cursor };
 
-  const submitted = db.selectFrom('bookings').where('submittedAt', 'is not', null);
-  const visible = isOwn ? submitted.where('customerId', '=', user.id) : submitted;
+  const visible = submittedTo(db, user);
   const matches = query.q ? await search(db, query.q) : [{ where: always, isIndexed: false }];
   const runs = matches.flatMap((match) =>
     filtersOf(query, clock.now(), isOwn || match.isIndexed).map((filter) =>
@@ -49,8 +95,7 @@ export async function listBookings(
     if (ids.length === 0) return { items: [], nextCursor: null };
     source = db.selectFrom('bookings').where('id', 'in', ids);
   }
-  const page = await readPage(source.select(listColumns), paging);
-  return mapPage(page, (row) => presentBooking(services, row));
+  return readPage(source.select(listColumns), paging);
 }
 
 /** What is typed may be a code, an amount, a name or a phone, and is tried as each. */

@@ -45,7 +45,7 @@ export const listColumns = [
 export type ListRow = Pick<BookingRow, (typeof listColumns)[number]>;
 
 type Stored<Value> = Value extends object ? string : Value;
-type StoredRow<Fields> = { [Key in keyof Fields]: Stored<Fields[Key]> };
+export type StoredRow<Fields> = { [Key in keyof Fields]: Stored<Fields[Key]> };
 
 /** The same fields as they are written, with JSON as text. */
 export function stored<Fields extends BookingChanges>(fields: Fields): StoredRow<Fields> {

@@ -10,7 +10,7 @@ import {
   type UnavailableItems,
 } from '#contract';
 
-import { jsonArrayFrom, type Database } from '../database';
+import { isOneOf, jsonArrayFrom, precompiled, type Database, type Slots } from '../database';
 import { Refusal } from '../refusal';
 import { keyOf } from './keys';
 import { cities } from './kinds';
@@ -23,53 +23,54 @@ interface Quote {
   price: Price;
 }
 
+interface Wanted {
+  tradeId: string;
+  /** A JSON array. */
+  materialIds: string;
+  packageId: string | null;
+}
+
+const findOffers = precompiled((db, { tradeId, materialIds, packageId }: Slots<Wanted>) =>
+  db.selectNoFrom([
+    jsonArrayFrom(
+      db
+        .selectFrom('trades')
+        .select(['name', 'nameEn', 'icon', 'dayRateIdr'])
+        .where('id', '=', tradeId)
+        .where('active', '=', true),
+    ).as('trades'),
+    jsonArrayFrom(
+      db
+        .selectFrom('materials')
+        .select(['id as materialId', 'name', 'nameEn', 'unit', 'priceIdr as unitPriceIdr'])
+        .where(isOneOf('id', materialIds))
+        .where('active', '=', true),
+    ).as('materials'),
+    jsonArrayFrom(
+      db
+        .selectFrom('packages')
+        .select(['name', 'nameEn', 'description', 'descriptionEn', 'priceIdr'])
+        .where('id', '=', packageId)
+        .where('active', '=', true),
+    ).as('packages'),
+  ]),
+);
+
 /** Prices a job in one query, so all its prices are of one moment. Names every withdrawn item. */
 export async function quoteJob(
   db: Database,
   job: JobInput & { premiumPackageId?: string | null },
 ): Promise<Quote> {
   const { tradeId, premiumPackageId, materials: wanted = [] } = job;
-  const found = await db
-    .selectNoFrom([
-      jsonArrayFrom(
-        db
-          .selectFrom('trades')
-          .select(['name', 'nameEn', 'icon', 'dayRateIdr'])
-          .where('id', '=', tradeId)
-          .where('active', '=', true),
-      ).as('trades'),
-    ])
-    .$if(wanted.length > 0, (query) =>
-      query.select(
-        jsonArrayFrom(
-          db
-            .selectFrom('materials')
-            .select(['id as materialId', 'name', 'nameEn', 'unit', 'priceIdr as unitPriceIdr'])
-            .where(
-              'id',
-              'in',
-              wanted.map((line) => line.materialId),
-            )
-            .where('active', '=', true),
-        ).as('materials'),
-      ),
-    )
-    .$if(Boolean(premiumPackageId), (query) =>
-      query.select(
-        jsonArrayFrom(
-          db
-            .selectFrom('packages')
-            .select(['name', 'nameEn', 'description', 'descriptionEn', 'priceIdr'])
-            .where('id', '=', premiumPackageId ?? null)
-            .where('active', '=', true),
-        ).as('packages'),
-      ),
-    )
-    .executeTakeFirstOrThrow();
+  const [found] = await findOffers(db, {
+    tradeId,
+    materialIds: JSON.stringify(wanted.map((line) => line.materialId)),
+    packageId: premiumPackageId ?? null,
+  });
 
-  const [trade] = found.trades;
-  const [offer] = found.packages ?? [];
-  const materialsById = new Map(found.materials?.map((each) => [each.materialId, each]));
+  const trade = found?.trades[0];
+  const offer = found?.packages[0];
+  const materialsById = new Map(found?.materials.map((each) => [each.materialId, each]));
   const materials: MaterialLine[] = [];
   const items: UnavailableItems['items'] = trade ? [] : [{ kind: 'trade', id: tradeId }];
   for (const { materialId, quantity } of wanted) {

@@ -25,7 +25,7 @@ export async function readPage<Db, Table extends keyof Db, Row extends object>(
 ): Promise<Page<Row>> {
   const { by, direction, limit, cursor } = keyset;
   let paged = inKeyOrder(query, keyset);
-  if (cursor !== undefined) {
+  if (cursor) {
     const keys = Object.keys(by).map((name) => sql.ref(name));
     const last = decodeCursor(cursor, Object.values<KeyKind | undefined>(by));
     const beyond = direction === 'asc' ? sql`>` : sql`<`;

@@ -1,0 +1,39 @@
+import { sql, type Compilable, type CompiledQuery, type Expression } from 'kysely';
+
+import type { Database } from './tables';
+
+/** A query's arguments while it is being built, before they have values. */
+export type Slots<Args> = { [Name in keyof Args]: Expression<Args[Name]> };
+
+/** For the parts that precompiled and ordinary queries share. */
+export type OrSlot<Value> = Value | Expression<Value>;
+
+class Slot {
+  constructor(readonly name: string) {}
+}
+
+/**
+ * For the busiest queries, where building the SQL would cost more than sending it. It is built once
+ * for each database, so `build` cannot depend on values and every call must name the same arguments.
+ */
+export function precompiled<Args extends object, Row>(
+  build: (db: Database, slots: Slots<Args>) => Compilable<Row>,
+): (db: Database, args: Args) => Promise<Row[]> {
+  const compiled = new WeakMap<object, CompiledQuery<Row>>();
+
+  function compile(db: Database, args: Args): CompiledQuery<Row> {
+    const slots = Object.keys(args).map((name) => [name, sql.val(new Slot(name))]);
+    return build(db, Object.fromEntries(slots) as Slots<Args>).compile();
+  }
+
+  return async (db, args) => {
+    // A database and its transactions share one adapter.
+    const { adapter } = db.getExecutor();
+    const query = compiled.get(adapter) ?? compile(db, args);
+    compiled.set(adapter, query);
+    const parameters = query.parameters.map((value) =>
+      value instanceof Slot ? args[value.name as keyof Args] : value,
+    );
+    return (await db.executeQuery<Row>({ ...query, parameters })).rows;
+  };
+}
