@@ -28,6 +28,11 @@ export function dateIn(zone: TimeZone, instantMs: number): CalendarDate {
   return dateOf(instantMs + utcOffsetHours[zone] * hourMs);
 }
 
+/** The instant at which a day begins. */
+export function midnightOf(date: CalendarDate, zone: TimeZone): number {
+  return Date.parse(date) - utcOffsetHours[zone] * hourMs;
+}
+
 export function addDays(date: CalendarDate, days: number): CalendarDate {
   return dateOf(Date.parse(date) + days * dayMs);
 }

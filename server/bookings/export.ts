@@ -4,7 +4,7 @@ import { setImmediate } from 'node:timers/promises';
 import { stringify } from 'csv-stringify';
 import { sql, type SelectQueryBuilder, type StringReference } from 'kysely';
 
-import { addDays, dateIn, type Language } from '#contract';
+import { addDays, dateIn, midnightOf, type Language } from '#contract';
 
 import { readPage, type Database } from '../database';
 import type { Call, CsvFile } from '../handlers';
@@ -12,7 +12,6 @@ import { invalidInput } from '../refusal';
 import type { Services } from '../services';
 import { headers, words } from './exportTexts';
 import { listColumns, refundDueIdr, type BookingRow } from './rows';
-import { midnightOf } from './tasks';
 
 type Line = Partial<Record<keyof typeof headers, string | number | null>> & { date: string };
 

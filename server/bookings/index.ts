@@ -13,7 +13,6 @@ export { bookingsHolding } from './crew';
 export { renameCustomer } from './customerSearch';
 export { removeStaleDrafts } from './drafts';
 export { hasBookings, leaveBookings, previewLeaving } from './leaving';
-export { midnightOf } from './tasks';
 
 export function bookingHandlers(
   services: Services,

@@ -2,21 +2,16 @@ import {
   addDays,
   completionGraceDays,
   lastWorkDay,
+  midnightOf,
   operatorTask,
-  utcOffsetHours,
   type CalendarDate,
   type OperatorTask,
-  type TimeZone,
 } from '#contract';
 
-import { day, hour } from '../time';
+import { day } from '../time';
 import { progressOf, type BookingRow } from './rows';
 
 type TaskSchedule = Pick<BookingRow, 'taskKind' | 'taskDueAt'>;
-
-export function midnightOf(date: CalendarDate, zone: TimeZone): number {
-  return Date.parse(date) - utcOffsetHours[zone] * hour;
-}
 
 /** The first task that a booking will have if nobody touches it, and from when. */
 export function scheduleTask(booking: BookingRow, now: number): TaskSchedule {

@@ -29,6 +29,13 @@ it.each([
   const { tasks } = await operator.call('countBookings');
   expect(Object.entries(tasks).filter(([, count]) => count === 0)).toEqual([]);
 
+  for (const person of [customer, operator]) {
+    const notices = (await person.call('listNotifications', { query: { limit: 200 } })).items;
+    expect(notices[0]?.isRead).toBe(false);
+    expect(notices.slice(3).filter(({ isRead }) => !isRead)).toEqual([]);
+    expect(notices.filter(({ createdAt }) => Date.parse(createdAt) > Date.parse(now))).toEqual([]);
+  }
+
   for (const { id, updatedAt } of (await operator.call('listBookings', { query: { limit: 200 } }))
     .items) {
     expect(Date.parse(updatedAt)).toBeLessThan(Date.parse(now));
