@@ -8,19 +8,16 @@ import {
   renameCustomer,
 } from './bookings';
 import { catalogueHandlers } from './catalogue';
-import {
-  consultationCalls,
-  consultationHandlers,
-  hasConsultations,
-  releaseConsultations,
-} from './consultations';
+import { consultationHandlers, hasConsultations, releaseConsultations } from './consultations';
 import { emptyJournal } from './database';
 import { deletionHandlers } from './deletion';
-import type { Handlers, SocketHandlers } from './handlers';
+import type { Handlers } from './handlers';
 import type { HousekeepingJobs } from './housekeeping';
 import { notificationHandlers, pruneNotifications } from './notifications';
 import type { Services } from './services';
 import { removeUnusedUploads, uploadHandlers } from './uploads';
+
+export { socketHandlers } from './consultations';
 
 export type FeatureHandlers = Omit<Handlers, 'checkHealth' | 'getServerInfo'>;
 
@@ -41,10 +38,6 @@ export function featureHandlers(services: Services): FeatureHandlers {
     ...bookingHandlers(services),
     ...deletionHandlers(services),
   };
-}
-
-export function socketHandlers(services: Services): SocketHandlers {
-  return consultationCalls(services);
 }
 
 export const housekeepingJobs: HousekeepingJobs = {

@@ -18,7 +18,7 @@ import {
   type TestServer,
 } from './testing';
 import { actOn, openConsultation, samplePlan } from './testing/chats';
-import { openFirm, openingTime } from './testing/firm';
+import { openFirm } from './testing/firm';
 
 const rowCount = 5;
 
@@ -33,7 +33,7 @@ let operator: SignedInClient;
 let forms: Partial<Record<EndpointName, [SignedInClient, LooseRequest][]>>;
 
 beforeAll(async () => {
-  server = await startTestServer({ now: openingTime });
+  server = await startTestServer();
   const firm = await openFirm(server);
   const { customer } = firm;
   const consultant = await server.signIn('consultant');

@@ -1,5 +1,7 @@
 import { errorTable, type ErrorBody, type ErrorCode, type FieldIssue } from '#contract';
 
+import { second } from './time';
+
 /** An answer that the contract foresees. Throwing one rolls back the transaction it is in. */
 export class Refusal extends Error {
   readonly status: number;
@@ -19,7 +21,7 @@ export function invalidInput(...fields: FieldIssue[]): Refusal {
 
 export function rateLimited(waitMs: number): Refusal {
   const refusal = new Refusal('RATE_LIMITED');
-  refusal.body.retryAfterSeconds = Math.max(1, Math.ceil(waitMs / 1000));
+  refusal.body.retryAfterSeconds = Math.max(1, Math.ceil(waitMs / second));
   return refusal;
 }
 

@@ -1,4 +1,4 @@
-import { createHmac, timingSafeEqual } from 'node:crypto';
+import { createHmac, hash, timingSafeEqual } from 'node:crypto';
 
 import type { Services } from './services';
 
@@ -10,4 +10,9 @@ export function sign({ signingKey }: Services, purpose: string, text: string): s
 export function isSameSignature(expected: string, given: string): boolean {
   const [left, right] = [Buffer.from(expected), Buffer.from(given)];
   return left.length === right.length && timingSafeEqual(left, right);
+}
+
+/** What is stored in place of a token. */
+export function digest(token: string): string {
+  return hash('sha256', token, 'base64url');
 }

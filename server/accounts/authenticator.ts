@@ -3,8 +3,9 @@ import { LRUCache } from 'lru-cache';
 import type { Caller } from '../handlers';
 import { Refusal } from '../refusal';
 import type { Services } from '../services';
+import { digest } from '../signing';
 import { hour, second } from '../time';
-import { hashToken, idleLimit } from './sessions';
+import { idleLimit } from './sessions';
 
 /** Gives the caller behind a token, or throws `UNAUTHORIZED`. */
 export type Authenticate = (token: string) => Promise<Caller>;
@@ -29,7 +30,7 @@ export function createAuthenticator(services: Services): Authenticate {
   });
 
   return async (token) => {
-    const tokenHash = hashToken(token);
+    const tokenHash = digest(token);
     const now = services.clock.now();
     const cached = cache.get(tokenHash);
     if (cached && Math.abs(now - cached.readAt) < trustedFor) return cached.caller;

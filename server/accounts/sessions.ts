@@ -1,17 +1,19 @@
-import { createHash, randomBytes, randomUUID } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
+
+import { expressionBuilder, type Expression, type SqlBool } from 'kysely';
 
 import type { Role } from '#contract';
 
+import type { Tables } from '../database';
 import type { Services } from '../services';
+import { digest } from '../signing';
 import { day } from '../time';
 import { transact, type Tx } from '../transact';
 
+const session = expressionBuilder<Tables, 'sessions'>();
+
 export function idleLimit(role: Role): number {
   return (role === 'customer' ? 90 : 7) * day;
-}
-
-export function hashToken(token: string): string {
-  return createHash('sha256').update(token).digest('base64url');
 }
 
 /** Gives the new session's token, which is not stored. */
@@ -22,7 +24,7 @@ export async function startSession(tx: Tx, user: { id: string; role: Role }): Pr
     .values({
       id: randomUUID(),
       userId: user.id,
-      tokenHash: hashToken(token),
+      tokenHash: digest(token),
       createdAt: tx.now,
       expiresAt: tx.now + idleLimit(user.role),
     })
@@ -30,33 +32,24 @@ export async function startSession(tx: Tx, user: { id: string; role: Role }): Pr
   return token;
 }
 
-/** Ends one session or all of a user's. Their push tokens go with them, and their sockets close. */
-export async function endSessions(
-  tx: Tx,
-  which: { id: string } | { userId: string },
-): Promise<void> {
+/** Ends one session or all of a user's. */
+export function endSessions(tx: Tx, which: { id: string } | { userId: string }): Promise<void> {
+  return endWhere(tx, session.and(which));
+}
+
+export function endIdleSessions(services: Services): Promise<void> {
+  return transact(services, (tx) => endWhere(tx, session('expiresAt', '<=', tx.now)));
+}
+
+/** Their push tokens go with them, and their sockets close. */
+async function endWhere(tx: Tx, which: Expression<SqlBool>): Promise<void> {
   const ended = await tx.db
     .deleteFrom('sessions')
-    .where((eb) => eb.and(which))
+    .where(which)
     .returning(['id', 'userId'])
     .execute();
-  announceEnd(tx, ended);
-}
-
-export async function endIdleSessions(services: Services): Promise<void> {
-  await transact(services, async (tx) => {
-    const ended = await tx.db
-      .deleteFrom('sessions')
-      .where('expiresAt', '<=', tx.now)
-      .returning(['id', 'userId'])
-      .execute();
-    announceEnd(tx, ended);
-  });
-}
-
-function announceEnd(tx: Tx, sessions: { id: string; userId: string }[]): void {
   tx.afterCommit(() => {
-    for (const { id, userId } of sessions) {
+    for (const { id, userId } of ended) {
       tx.signals.send('userChanged', { userId, endedSessionIds: [id] });
     }
   });

@@ -13,8 +13,8 @@ import {
   type Role,
 } from '#contract';
 
-import type { SignedInClient } from '../testing';
-import { openFirm, openingTime, refundAccount, type Firm } from '../testing/firm';
+import { openingTime, type SignedInClient } from '../testing';
+import { openFirm, refundAccount, type Firm } from '../testing/firm';
 
 type Allowed = Partial<Record<BookingAction, BookingStatus>>;
 

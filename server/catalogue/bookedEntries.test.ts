@@ -1,46 +1,20 @@
 import { describe, expect, it } from 'vitest';
 
-import { serverForTest } from '../testing';
+import { openFirm } from '../testing/firm';
 
 async function setUp() {
-  const server = await serverForTest({ now: '2027-03-01T03:00:00Z' });
-  const [operator, customer] = [await server.signIn('operator'), await server.signIn('customer')];
-  const place = { lat: -6.4, lng: 106.8 };
-  const city = await operator.call('createCity', {
-    body: { name: 'Depok', timeZone: 'Asia/Jakarta', ...place },
-  });
-  const trade = await operator.call('createTrade', {
-    body: { name: 'Tukang', dayRateIdr: 150_000 },
-  });
-  const material = await operator.call('createMaterial', {
-    body: { name: 'Semen', unit: 'sak', priceIdr: 65_000 },
-  });
+  const { operator, customer, trade, cement: material } = await openFirm();
   const offer = await operator.call('createPackage', {
     body: { name: 'Garansi', description: '90 hari', priceIdr: 350_000 },
   });
-  const address = await customer.call('createAddress', {
-    body: { label: 'Rumah', line: 'Jl. Contoh 1', city: 'kota depok', ...place },
-  });
-  const job = {
-    tradeId: trade.id,
-    workerCount: 2,
-    days: 3,
-    startDate: '2027-03-10',
-    description: 'Dinding retak',
-    addressId: address.id,
-    materials: [{ materialId: material.id, quantity: 10 }],
-    premiumPackageId: offer.id,
-  };
-  const params = { id: (await customer.call('createBooking', { body: job })).id };
-  const booking = await customer.call('actOnBooking', {
-    params,
-    body: { action: 'submit', expectedTotalIdr: 1_978_000 },
-  });
-  return { operator, customer, city, trade, material, offer, job, booking, params };
+  const job = { ...customer.input, premiumPackageId: offer.id };
+  const booking = await customer.book('submitted', job);
+  return { operator, customer, trade, material, offer, job, booking, params: { id: booking.id } };
 }
 
 it('leaves a submitted booking as it was, and names each withdrawn item to the next', async () => {
-  const { operator, customer, city, trade, material, offer, job, booking, params } = await setUp();
+  const { operator, customer, trade, material, offer, job, booking, params } = await setUp();
+  const city = (await operator.call('listCities', { query: { q: 'Jakarta' } })).items[0]!;
   const change = <Fields>({ id }: { id: string }, fields: Fields) => ({
     params: { id },
     body: { name: 'Lain', active: false, ...fields },

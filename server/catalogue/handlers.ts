@@ -1,13 +1,11 @@
-import { expressionBuilder, type Expression, type SqlBool } from 'kysely';
+import type { EndpointName, Endpoints } from '#contract';
 
-import type { CheckedOf, EndpointName, Endpoints, Page } from '#contract';
-
-import type { Database, Tables } from '../database';
 import type { Handlers } from '../handlers';
 import type { Services } from '../services';
 import { missingSetupSteps } from './checklist';
 import { createEntry, listEntries, updateEntry } from './entries';
 import { cities, materials, packages, trades, workersWith, type LiveBookingsOf } from './kinds';
+import { listCategories, materialFilters } from './materials';
 import { importPriceList } from './priceList/importPriceList';
 import { readSettings, updateSettings } from './settings';
 
@@ -58,28 +56,4 @@ export function catalogueHandlers(
     updateSettings: ({ user, body }) => updateSettings(services, user, body),
     getSetupChecklist: async () => ({ missing: await missingSetupSteps(services.db) }),
   };
-}
-
-function materialFilters({
-  category,
-  linked,
-}: CheckedOf<'listMaterials', 'query'>): Expression<SqlBool>[] {
-  const eb = expressionBuilder<Tables, 'materials'>();
-  return [
-    ...(category === undefined ? [] : [eb('category', '=', category)]),
-    ...(linked ? [eb('normMaterial', 'is not', null)] : []),
-  ];
-}
-
-async function listCategories(db: Database): Promise<Page<string>> {
-  const rows = await db
-    .selectFrom('materials')
-    .select('category')
-    .distinct()
-    .where('category', 'is not', null)
-    .where('active', '=', true)
-    .orderBy('category')
-    .$narrowType<{ category: string }>()
-    .execute();
-  return { items: rows.map((row) => row.category), nextCursor: null };
 }

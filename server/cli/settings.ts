@@ -8,7 +8,7 @@ import { SetupError } from '../setupError';
 export type Environment = Record<string, string | undefined>;
 
 /** Each setting's description serves its `--help` line and the message when it is wrong. */
-export type SettingsGroup = z.ZodObject<Record<string, z.ZodType>>;
+type SettingsGroup = z.ZodObject<Record<string, z.ZodType>>;
 
 function wholeNumber(min: number, max: number): z.ZodType<number, string> {
   return z.string().regex(/^\d+$/).transform(Number).pipe(z.number().min(min).max(max));

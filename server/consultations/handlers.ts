@@ -33,7 +33,7 @@ export function consultationHandlers(services: Services): Handlers<ConsultationE
   };
 }
 
-export function consultationCalls(services: Services): SocketHandlers {
+export function socketHandlers(services: Services): SocketHandlers {
   return {
     // Events go to a chat's parties by user, so there is no room to enter, or to be left in.
     async join({ user, payload: id }) {

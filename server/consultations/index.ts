@@ -1,4 +1,4 @@
-export { consultationCalls, consultationHandlers } from './handlers';
+export { consultationHandlers, socketHandlers } from './handlers';
 export { releaseConsultations } from './lifecycle';
 export { consultationOfPlan } from './plans';
 export { eraseConsultations, hasConsultations } from './records';

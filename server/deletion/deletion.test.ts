@@ -1,10 +1,10 @@
 import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
-import { sql } from 'kysely';
 import { describe, expect, it } from 'vitest';
 
 import type { TestServer } from '../testing';
+import { contentsOf } from '../testing/contents';
 import { openFirm, outcomeOf, race, type Firm } from '../testing/firm';
 
 const phone = '+6281277766655';
@@ -12,13 +12,9 @@ const account = { bank: 'Zzbank', holder: 'Zzholder', number: '90807060504' };
 const accountTraces = [account.bank, account.holder, account.number];
 
 /** Which of these texts are anywhere in any table. */
-async function tracesOf({ services: { db } }: TestServer, texts: string[]): Promise<string[]> {
-  let everything = '';
-  for (const { name } of await db.introspection.getTables()) {
-    const { rows } = await sql`select * from ${sql.table(name)}`.execute(db);
-    everything += JSON.stringify(rows).toLowerCase();
-  }
-  return texts.filter((text) => everything.includes(text.toLowerCase()));
+async function tracesOf({ services }: TestServer, texts: string[]): Promise<string[]> {
+  const { tables } = await contentsOf(services.db, services.photoStore);
+  return foundIn(JSON.stringify(tables), texts);
 }
 
 /** Which of these texts are in the bytes of any file, SQLite's journal included. */
@@ -27,7 +23,12 @@ async function tracesOnDisk({ storage }: TestServer, texts: string[]): Promise<s
   for (const entry of await readdir(storage.dataDir, { recursive: true, withFileTypes: true })) {
     if (entry.isFile()) everything += await readFile(join(entry.parentPath, entry.name), 'latin1');
   }
-  return texts.filter((text) => everything.toLowerCase().includes(text.toLowerCase()));
+  return foundIn(everything, texts);
+}
+
+function foundIn(haystack: string, texts: string[]): string[] {
+  const folded = haystack.toLowerCase();
+  return texts.filter((text) => folded.includes(text.toLowerCase()));
 }
 
 /** The uploads that still have a file. */

@@ -3,6 +3,7 @@ import * as z from 'zod';
 
 import type { Notification } from '#contract';
 
+import { minute, second } from '../time';
 import { shorten } from './shorten';
 
 export interface FcmOptions {
@@ -22,8 +23,8 @@ export type PushOutcome =
 
 export type SendPush = (token: string, push: Push) => Promise<PushOutcome>;
 
-const fcmTimeoutMs = 15_000;
-const quotaWaitMs = 60_000;
+const fcmTimeoutMs = 15 * second;
+const quotaWaitMs = minute;
 const androidChannel = 'renovasi';
 
 const fcmFailure = z.object({
@@ -125,7 +126,7 @@ function blamesToken({ message, details }: FcmFailure): boolean {
 function retryAfterMs(headers: Headers): number | undefined {
   const value = headers.get('retry-after') ?? '';
   const ms = /^\d+$/.test(value)
-    ? Number(value) * 1000
+    ? Number(value) * second
     : Date.parse(value) - Date.parse(headers.get('date') ?? '');
   return Number.isNaN(ms) ? undefined : ms;
 }

@@ -5,6 +5,6 @@ export {
   pruneNotifications,
   withdrawNotifications,
 } from './inbox';
-export { notify, type Notice, type NotificationTexts } from './notify';
+export { notify, type NotificationTexts } from './notify';
 export { startPushSender } from './pushSender';
 export { shorten } from './shorten';

@@ -6,7 +6,7 @@ import { pushNextBatch } from './pushes';
 /** New pushes go at once. This finds the retries, and what a stopped process left behind. */
 const pollMs = 5 * second;
 
-export interface RunningPushSender extends PushSender {
+interface RunningPushSender extends PushSender {
   /** Waits for the pushes under way. The rest stay stored. */
   stop(): Promise<void>;
 }

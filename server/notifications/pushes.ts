@@ -1,8 +1,7 @@
-import { createHash } from 'node:crypto';
-
 import { dropPushToken, findPushTokens } from '../accounts';
 import type { Row } from '../database';
 import type { Services } from '../services';
+import { digest } from '../signing';
 import { minute, second } from '../time';
 import type { SendPush } from './fcm';
 
@@ -88,8 +87,4 @@ async function attempt(services: Services, send: SendPush, due: Due): Promise<vo
 
 function backOffMs(attempts: number): number {
   return Math.round(firstRetryMs * 2 ** (attempts - 1) * (1 + Math.random() / 2));
-}
-
-function digest(token: string): string {
-  return createHash('sha256').update(token).digest('base64url');
 }

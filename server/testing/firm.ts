@@ -8,16 +8,17 @@ import type {
 
 import { serverForTest, type SignedInClient, type TestServer } from '.';
 
-/** Tests begin on the morning of 1 March 2027, and their jobs run from the 10th to the 12th. */
-export const openingTime = '2027-03-01T03:00:00Z';
 export const refundAccount = { bank: 'BRI', holder: 'Siti Rahayu', number: '001122334455' };
 
 export type Firm = Awaited<ReturnType<typeof openFirm>>;
 type Ref = { id: string };
 
-/** A firm that is ready for orders, with shortcuts through the booking process. All is over HTTP. */
+/**
+ * A firm that is ready for orders, with shortcuts through the booking process. All is over HTTP.
+ * Its jobs run from 10 to 12 March 2027.
+ */
 export async function openFirm(given?: TestServer) {
-  const server = given ?? (await serverForTest({ now: openingTime }));
+  const server = given ?? (await serverForTest());
   const operator = await server.signIn('operator', { name: 'Olivia', language: 'en' });
   const bankAccount = { bank: 'BCA', holder: 'PT Renovasi', number: '1234567890' };
   await operator.call('updateSettings', { body: { bankAccount } });

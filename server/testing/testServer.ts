@@ -49,11 +49,14 @@ export interface TestServerOptions extends Partial<Omit<ServerOptions, 'http' | 
   storage?: TestStorage;
 }
 
+/** Tests begin on the morning of 1 March 2027. */
+export const openingTime = '2027-03-01T03:00:00Z';
+
 const plenty = 1_000_000;
 
 /** The real server on a loopback port, with a database of its own and a clock that the test moves. */
 export async function startTestServer(options: TestServerOptions = {}): Promise<TestServer> {
-  const { now = '2027-03-01T03:00:00Z', http, allowances, storage: shared, ...chosen } = options;
+  const { now = openingTime, http, allowances, storage: shared, ...chosen } = options;
   const storage = shared ?? (await createStorage());
   const clock = createClock(now);
   const logLines: string[] = [];
