@@ -6,6 +6,8 @@ import { version } from '../../package.json';
 
 type JsonSchema = z.core.JSONSchema.BaseSchema;
 
+const refusal = { $ref: '#/components/responses/Refusal' };
+
 /** Describes the endpoint table as OpenAPI 3.1. */
 export function describeApi(): object {
   const paths: Record<string, Record<string, object>> = {};
@@ -17,6 +19,7 @@ export function describeApi(): object {
   return {
     openapi: '3.1.0',
     info: { title: 'Renovasi', version },
+    servers: [{ url: '/' }],
     paths,
     components: {
       securitySchemes: { session: { type: 'http', scheme: 'bearer' } },
@@ -29,11 +32,12 @@ function operationOf(endpoint: Endpoint): object {
   const { summary, access } = endpoint;
   return {
     summary,
+    tags: [endpoint.path.split('/')[1]],
     description: access === 'public' ? 'Needs no session.' : `For: ${access.join(', ')}.`,
     security: access === 'public' ? [] : [{ session: [] }],
     parameters: parametersOf(endpoint),
     requestBody: requestBodyOf(endpoint),
-    responses: { ...successOf(endpoint), default: { $ref: '#/components/responses/Refusal' } },
+    responses: { ...successOf(endpoint), '4XX': refusal, '5XX': refusal },
   };
 }
 
