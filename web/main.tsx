@@ -3,12 +3,8 @@ import './withoutEval';
 
 import iconFontUrl from '@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf';
 import { createRoot } from 'react-dom/client';
-import { enableScreens } from 'react-native-screens';
 import { App } from '../App';
 import { getLanguage, onLanguageChange } from '../src/utils/i18n';
-
-// Off by default in a browser, where a tab that was left would stay within the keyboard's reach.
-enableScreens();
 
 document.fonts.add(
   new FontFace('MaterialDesignIcons', `url(${iconFontUrl})`, { display: 'block' }),
@@ -19,6 +15,11 @@ function declareLanguage(): void {
 }
 declareLanguage();
 onLanguageChange(declareLanguage);
+
+// Typing a number and waiting for the code is time enough to fetch the screens that come next.
+const prefetches = document.querySelector<HTMLTemplateElement>('#prefetches');
+if (prefetches)
+  addEventListener('input', () => document.head.append(prefetches.content), { once: true });
 
 const root = document.getElementById('root');
 if (!root) throw new Error('The page has no #root');

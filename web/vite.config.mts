@@ -2,6 +2,7 @@ import { resolve } from 'node:path';
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
 import { compression } from 'vite-plugin-compression2';
+import { listPrefetches } from './listPrefetches.mts';
 import { subsetIcons } from './subsetIcons.mts';
 
 const fromProject = (path: string): string => resolve(import.meta.dirname, '..', path);
@@ -13,6 +14,14 @@ const iconFolders = ['src', 'contract', 'node_modules/react-native-paper/src/com
 // index would put all of it, and the list library, on the first screen.
 const pureModules = /[\\/](src[\\/]components|@shopify[\\/]flash-list)[\\/].*\.(tsx?|js)$/;
 
+const unusedModules = [
+  // Every list here is a FlashList.
+  './components/AnimatedFlatList.js',
+  './components/AnimatedSectionList.js',
+  // The icon library's way to load fonts under Expo, which requires the whole of React Native.
+  './asset-registry.js',
+];
+
 export default defineConfig(({ mode }) => ({
   root: import.meta.dirname,
   base: '/app/',
@@ -20,10 +29,17 @@ export default defineConfig(({ mode }) => ({
   plugins: [
     react(),
     subsetIcons(iconFolders.map(fromProject)),
+    listPrefetches('CustomerNavigator'),
     compression({ algorithms: ['gzip', 'brotliCompress'] }),
   ],
   define: { __DEV__: JSON.stringify(mode === 'development'), global: 'globalThis' },
-  resolve: { alias: { 'react-native': 'react-native-web' }, extensions },
+  resolve: {
+    alias: [
+      { find: 'react-native', replacement: 'react-native-web' },
+      ...unusedModules.map((find) => ({ find, replacement: fromProject('web/leftOut.ts') })),
+    ],
+    extensions,
+  },
   optimizeDeps: { rolldownOptions: { resolve: { extensions }, moduleTypes: { '.ttf': 'empty' } } },
   build: {
     outDir: fromProject(`${process.env.BUILD_DIR ?? 'dist'}/web`),

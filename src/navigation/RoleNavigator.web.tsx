@@ -1,4 +1,4 @@
-import { lazy, Suspense, useEffect, type ComponentType, type ReactElement } from 'react';
+import { createElement, useEffect, useState, type ReactElement } from 'react';
 
 import type { Role } from '#contract';
 
@@ -6,35 +6,35 @@ import { TileUrlContext } from '../components/platform/tileUrl.web';
 import { ErrorState, Screen, Skeleton } from '../components/ui';
 import { useServerInfo } from '../store/queries/signIn';
 
-function onDemand(download: () => Promise<ComponentType>): ComponentType {
-  return lazy(async () => ({ default: await download().catch(() => DownloadFailed) }));
-}
-
 // One download a role, so nobody pays for another's screens and none is missing once offline.
-const navigators: Record<Role, ComponentType> = {
-  customer: onDemand(async () => (await import('./CustomerNavigator')).CustomerNavigator),
-  consultant: onDemand(async () => (await import('./ConsultantNavigator')).ConsultantNavigator),
-  operator: onDemand(async () => (await import('./OperatorNavigator')).OperatorNavigator),
+const downloads: Record<Role, () => Promise<ReactElement>> = {
+  customer: async () => createElement((await import('./CustomerNavigator')).CustomerNavigator),
+  consultant: async () =>
+    createElement((await import('./ConsultantNavigator')).ConsultantNavigator),
+  operator: async () => createElement((await import('./OperatorNavigator')).OperatorNavigator),
 };
 
 export function RoleNavigator({ role }: { role: Role }): ReactElement {
-  const Navigator = navigators[role];
   const tileUrl = useServerInfo().data?.mapTileUrl;
+
+  // Not `lazy`: Suspense holds its fallback for 300 ms, even when the screens come from the cache.
+  const [navigators, setNavigators] = useState<Partial<Record<Role, ReactElement>>>({});
+  useEffect(() => {
+    void downloads[role]()
+      .catch(() => <DownloadFailed />)
+      .then((navigator) => setNavigators((known) => ({ ...known, [role]: navigator })));
+  }, [role]);
 
   // The next user starts at home, not at the address where this one left off.
   useEffect(() => () => window.history.replaceState(null, '', import.meta.env.BASE_URL), []);
 
   return (
     <TileUrlContext value={tileUrl}>
-      <Suspense
-        fallback={
-          <Screen>
-            <Skeleton />
-          </Screen>
-        }
-      >
-        <Navigator />
-      </Suspense>
+      {navigators[role] ?? (
+        <Screen>
+          <Skeleton />
+        </Screen>
+      )}
     </TileUrlContext>
   );
 }
