@@ -3,7 +3,6 @@ import {
   useInfiniteQuery,
   useMutation,
   useQuery,
-  type InfiniteData,
   type UseInfiniteQueryResult,
   type UseMutationResult,
   type UseQueryResult,
@@ -14,6 +13,7 @@ import { limits, type EndpointName, type Page, type ResponseOf } from '#contract
 import type { ApiError } from '../api/ApiError';
 import type { Api, ApiRequest } from '../api/client';
 import type { Session } from '../session/openSession';
+import { joinedLength, type Pages } from '../session/pages';
 import type { QueryKey } from '../session/queryCache';
 import { useSession } from '../session/useSession';
 
@@ -60,7 +60,9 @@ function fetchPage<Name extends ListName>(
   return page as Promise<Page<ItemOf<Name>>>;
 }
 
-function allItems<Item>({ pages }: InfiniteData<Page<Item>>): Item[] {
+const firstPage: { cursor?: string; index: number } = { index: 0 };
+
+function allItems<Item>({ pages }: Pages<Item>): Item[] {
   return pages.flatMap(({ items }) => items);
 }
 
@@ -73,10 +75,13 @@ export function usePagedQuery<Name extends ListName>(
   const { api } = useSession();
   return useInfiniteQuery({
     queryKey: [name, request, 'paged'],
-    queryFn: ({ pageParam, signal }) =>
-      fetchPage(api, name, request, { cursor: pageParam }, signal),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: ({ nextCursor }) => nextCursor,
+    queryFn({ client, queryKey, pageParam: { cursor, index }, signal }) {
+      const limit = joinedLength(client.getQueryData(queryKey), index);
+      return fetchPage(api, name, request, { cursor, limit }, signal);
+    },
+    initialPageParam: firstPage,
+    getNextPageParam: ({ nextCursor }, pages) =>
+      nextCursor === null ? null : { cursor: nextCursor, index: pages.length },
     select: allItems,
     placeholderData: keepPreviousData,
     ...options,

@@ -1,5 +1,7 @@
 import { AppState } from 'react-native';
 
+import type { EndpointName } from '#contract';
+
 import type { Connection } from './connection';
 import type { QueryCache } from './queryCache';
 import type { AppSocket } from './socket';
@@ -10,6 +12,18 @@ interface Parts {
   connection: Connection;
   closed: AbortSignal;
 }
+
+/** Everything that the events below refresh. */
+const followed: EndpointName[] = [
+  'listBookings',
+  'countBookings',
+  'listCrewOptions',
+  'getBooking',
+  'listConsultations',
+  'getConsultation',
+  'listNotifications',
+  'getSettings',
+];
 
 /** Keeps open screens current without polling. */
 export function followLiveUpdates({ socket, queries, connection, closed }: Parts): void {
@@ -30,7 +44,11 @@ export function followLiveUpdates({ socket, queries, connection, closed }: Parts
   });
 
   // The server buffers nothing, so whatever happened while the socket was away must be fetched.
-  socket.on('connect', refreshAll);
+  socket.once('connect', () => {
+    // The session has only just begun, so nothing else has had time to go out of date.
+    queries.refreshNow(...followed);
+    socket.on('connect', refreshAll);
+  });
   socket.on('resync', refreshAll);
 
   // A dead socket can take 45 seconds to notice by itself.

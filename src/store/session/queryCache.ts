@@ -2,6 +2,7 @@ import { QueryClient } from '@tanstack/react-query';
 
 import type { EndpointName } from '#contract';
 
+import { joinLaterPages, type Pages } from './pages';
 import { keepQueriesOnPhone } from './savedQueries';
 import type { UserStorage } from './userStorage';
 
@@ -13,6 +14,8 @@ export interface QueryCache {
   restored: Promise<void>;
   /** Fetches the matching queries again if they are on screen, and otherwise when next shown. */
   refresh(...keys: (QueryKey | EndpointName)[]): void;
+  /** Does not wait for a burst to end, and so spares the queries that start a moment later. */
+  refreshNow(...names: EndpointName[]): void;
   refreshAll(): void;
 }
 
@@ -38,11 +41,18 @@ export function createQueryCache(storage: UserStorage, closed: AbortSignal): Que
 
   function fetchStale(): void {
     refreshTimer = undefined;
-    for (const queryKey of stale.values()) {
-      // A first fetch that is still under way may predate the change, and invalidating keeps it.
-      void client.cancelQueries({ queryKey }).then(() => client.invalidateQueries({ queryKey }));
-    }
+    for (const queryKey of stale.values()) void fetchAgain(queryKey);
     stale.clear();
+  }
+
+  async function fetchAgain(queryKey: readonly unknown[]): Promise<void> {
+    // A first fetch that is still under way may predate the change, and invalidating keeps it.
+    await client.cancelQueries({ queryKey });
+    client.setQueriesData<Pages<unknown>>(
+      { queryKey, predicate: (query) => query.queryKey[2] === 'paged' },
+      (list) => (list && list.pages.length > 2 ? joinLaterPages(list) : undefined),
+    );
+    await client.invalidateQueries({ queryKey });
   }
 
   closed.addEventListener('abort', () => {
@@ -54,6 +64,7 @@ export function createQueryCache(storage: UserStorage, closed: AbortSignal): Que
     client,
     restored: keepQueriesOnPhone(client, storage, closed),
     refresh: (...keys) => keys.forEach((key) => markStale(typeof key === 'string' ? [key] : key)),
+    refreshNow: (...names) => names.forEach((name) => void fetchAgain([name])),
     refreshAll: () => markStale([]),
   };
 }

@@ -83,11 +83,12 @@ function snapshot(client: QueryClient): Saved {
     serializeData: firstPageOnly,
   });
   // A refresh that failed while offline says nothing about the data, which is still good to show.
-  const succeeded = { status: 'success', error: null } as const;
+  // However soon the app starts again, it is fetched anew once it is shown.
+  const onRestart = { status: 'success', error: null, isInvalidated: true } as const;
   return {
     formatVersion,
     mutations: [],
-    queries: queries.map((query) => ({ ...query, state: { ...query.state, ...succeeded } })),
+    queries: queries.map((query) => ({ ...query, state: { ...query.state, ...onRestart } })),
   };
 }
 
