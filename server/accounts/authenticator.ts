@@ -12,33 +12,44 @@ export type Authenticate = (token: string) => Promise<Caller>;
 
 /** Changes reach the cache at once by a signal. This bounds the harm should one be lost. */
 const trustedFor = 30 * second;
+const cachedSessions = 20_000;
+
+interface Cached {
+  caller: Caller;
+  readAt: number;
+  /** How many changes had been signalled when the read began. A later one may not be in it. */
+  changesBefore: number;
+}
 
 export function createAuthenticator(services: Services): Authenticate {
-  const cache = new LRUCache<string, { caller: Caller; readAt: number }>({ max: 20_000 });
-  let changesSeen = 0;
+  const cache = new LRUCache<string, Cached>({ max: cachedSessions });
+  const lastChangeOf = new Map<string, number>();
+  let changes = 0;
+  let lastChangeOfAll = 0;
 
+  function distrustAll(): void {
+    lastChangeOfAll = ++changes;
+    lastChangeOf.clear();
+  }
+  services.signals.on('changesMissed', distrustAll);
   services.signals.on('userChanged', ({ userId }) => {
-    changesSeen++;
-    for (const [tokenHash, { caller }] of [...cache.entries()]) {
-      if (caller.id === userId) cache.delete(tokenHash);
-    }
+    lastChangeOf.set(userId, ++changes);
+    if (lastChangeOf.size > cachedSessions) distrustAll();
   });
 
-  services.signals.on('changesMissed', () => {
-    changesSeen++;
-    cache.clear();
-  });
+  const isTrusted = ({ caller, readAt, changesBefore }: Cached, now: number): boolean =>
+    Math.abs(now - readAt) < trustedFor &&
+    changesBefore >= (lastChangeOf.get(caller.id) ?? lastChangeOfAll);
 
   return async (token) => {
     const tokenHash = digest(token);
     const now = services.clock.now();
     const cached = cache.get(tokenHash);
-    if (cached && Math.abs(now - cached.readAt) < trustedFor) return cached.caller;
+    if (cached && isTrusted(cached, now)) return cached.caller;
 
-    const changesBefore = changesSeen;
+    const changesBefore = changes;
     const caller = await readCaller(services, tokenHash, now);
-    // A change that committed during the read may not be in it.
-    if (changesSeen === changesBefore) cache.set(tokenHash, { caller, readAt: now });
+    cache.set(tokenHash, { caller, readAt: now, changesBefore });
     return caller;
   };
 }
