@@ -2,23 +2,18 @@ import { randomUUID } from 'node:crypto';
 
 import { defaultTimeZone, type BookingDetail, type BookingInput } from '#contract';
 
-import { jsonArrayFrom, precompiled, type Database, type OrSlot, type Slots } from '../database';
+import { jsonArrayFrom, precompiled, type Database, type Slots } from '../database';
 import type { Caller } from '../handlers';
 import type { Services } from '../services';
-import { day } from '../time';
 import { transact, type Tx } from '../transact';
-import { attachUploads, detachUploads } from '../uploads';
+import { attachUploads } from '../uploads';
 import { editIfDraft } from './actions/ordering';
-import type { Condition } from './conditions';
 import { readBooking } from './detail';
 import { consultationBehind, priceOrder, selectAddress, type PricedOrder } from './draftContent';
+import { draftsOf, draftsPerCustomer, makeRoom } from './draftRemoval';
 import { newOrderCode } from './orderCode';
 import { presentDetail } from './present';
 import { stored, type BookingRow, type StoredRow } from './rows';
-
-const draftsPerCustomer = 100;
-const draftLifetime = 30 * day;
-const removedAtOnce = 500;
 
 const lookAround = precompiled(
   (db, ids: Slots<Record<'id' | 'customerId' | 'addressId', string>>) => {
@@ -133,48 +128,4 @@ async function insertWithPhotos(
     .where('id', '=', draft.id)
     .execute();
   return { ...draft, photoIds };
-}
-
-function draftsOf(customerId: OrSlot<string>): Condition {
-  return (eb) => eb.and([eb('customerId', '=', customerId), eb('submittedAt', 'is', null)]);
-}
-
-/** A customer cannot see her server drafts, so at the cap the older half goes and she carries on. */
-async function makeRoom(services: Services, customerId: string): Promise<void> {
-  await transact(services, (tx) => {
-    const newest = tx.db
-      .selectFrom('bookings')
-      .select('id')
-      .where(draftsOf(customerId))
-      .orderBy('updatedAt', 'desc')
-      .limit(draftsPerCustomer / 2);
-    return removeDrafts(tx, (eb) => eb.and([draftsOf(customerId)(eb), eb('id', 'not in', newest)]));
-  });
-}
-
-export async function removeStaleDrafts(services: Services): Promise<void> {
-  const removed = await transact(services, (tx) => {
-    const stale = tx.db
-      .selectFrom('bookings')
-      .select('id')
-      .where('status', '=', 'draft')
-      .where('updatedAt', '<=', tx.now - draftLifetime)
-      .limit(removedAtOnce)
-      .forUpdate();
-    return removeDrafts(tx, (eb) => eb('id', 'in', stale));
-  });
-  if (removed === removedAtOnce) await removeStaleDrafts(services);
-}
-
-export async function removeDraftsOf(tx: Tx, customerId: string): Promise<void> {
-  await removeDrafts(tx, draftsOf(customerId));
-}
-
-async function removeDrafts(tx: Tx, which: Condition): Promise<number> {
-  const removed = await tx.db.deleteFrom('bookings').where(which).returning('id').execute();
-  await detachUploads(
-    tx,
-    removed.map(({ id }) => id),
-  );
-  return removed.length;
 }

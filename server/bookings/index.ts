@@ -11,7 +11,7 @@ import { addPayment, decidePayment } from './payments';
 
 export { bookingsHolding } from './crew';
 export { renameCustomer } from './customerSearch';
-export { removeStaleDrafts } from './drafts';
+export { removeStaleDrafts } from './draftRemoval';
 export { hasBookings, leaveBookings, previewLeaving } from './leaving';
 
 export function bookingHandlers(

@@ -5,7 +5,7 @@ import type { Caller } from '../handlers';
 import { Refusal } from '../refusal';
 import type { Tx } from '../transact';
 import { runCommand } from './commands';
-import { removeDraftsOf } from './drafts';
+import { removeDraftsOf } from './draftRemoval';
 import { anonymise } from './erasure';
 import { hasUnsettledMoney, type BookingRow } from './rows';
 
