@@ -8,6 +8,8 @@ export default defineConfig(({ mode }) => ({
     include: [mode === 's3' ? 'server/**/*.s3.test.ts' : '{contract,server,e2e/chat}/**/*.test.ts'],
     exclude: ['postgres', 's3'].filter((it) => it !== mode).map((it) => `**/*.${it}.test.ts`),
     globalSetup: 'server/testing/globalSetup.ts',
+    // Each test makes its own server and no module is mocked, so a worker loads the code just once.
+    isolate: false,
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },
