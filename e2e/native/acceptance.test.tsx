@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { openApp, openAppAs, storedText } from './support/app';
+import { openApp, openAppAs } from './support/app';
 import { openFirm } from './support/firm';
 import { phone } from './support/phone';
 import {
@@ -14,6 +14,7 @@ import {
   signIn,
   uploadProof,
 } from './support/steps';
+import { storedText } from './support/stored';
 import { button, openTab, press, see, seeIn, seeLabel, seeNo, type, until } from './support/user';
 
 const firm = openFirm();

@@ -12,10 +12,11 @@ test('typing redraws no bubble, and a new message only its own', async () => {
   const id = await firm.chatWith(her);
   const Bubble = jest.spyOn(bubbles, 'Bubble');
   const drawn = () => new Set(Bubble.mock.calls.map(([{ message }]) => message.text));
-  for (const text of ['One', 'Two', 'Three']) await firm.say(firm.consultant, id, text);
+  const earlier = ['One', 'Two', 'Three'];
+  for (const text of earlier) await firm.say(firm.consultant, id, text);
   await openAppAs(her, `chats/${id}`);
-  await see('Three');
-  expect(drawn()).toEqual(new Set(['One', 'Two', 'Three']));
+  for (const text of earlier) await see(text);
+  expect(drawn()).toEqual(new Set(earlier));
 
   Bubble.mockClear();
   await type('Message', 'Four');

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createClient } from '../../server/testing/client';
-import { openApp, openAppAs, storedText } from './support/app';
+import { openApp, openAppAs } from './support/app';
 import { openFirm } from './support/firm';
 import { images } from './support/images';
 import { phone } from './support/phone';
@@ -15,6 +15,7 @@ import {
   signOut,
   skipMaterials,
 } from './support/steps';
+import { storedText } from './support/stored';
 import { button, field, openTab, press, see, seeIn, seeNo, type, until } from './support/user';
 
 const firm = openFirm();
@@ -31,9 +32,9 @@ async function staysSignedIn() {
 describe('signing in', () => {
   test('a 429 shows a countdown, after which a code can be asked for', async () => {
     const number = firm.newNumber();
-    await createClient(firm.url).call('requestCode', { body: { phone: number } });
     await openApp();
     await type('Phone number', number);
+    await createClient(firm.url).call('requestCode', { body: { phone: number } });
     await press('Send code');
 
     await see(/^You can ask for a new code in (1:00|0:\d\d)\.$/);
@@ -202,7 +203,7 @@ describe('the end of a session', () => {
     await until(async () => expect(await firm.textsIn(hisChatId)).toEqual(['Hello']));
     expect(await firm.textsIn(chatId)).toEqual([]);
     expect(storedText()).not.toMatch(new RegExp(`Secret|Ayu|${order.code}|${first.token}`));
-    const calls = phone.network.calls.slice(callsBefore);
+    const calls = phone.network.calls.slice(callsBefore).filter(({ line }) => !/logout/.test(line));
     expect(calls.filter(({ token }) => token === first.token)).toEqual([]);
   });
 

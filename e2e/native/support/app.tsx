@@ -39,7 +39,3 @@ export async function openAppAs({ token, user }: SignedIn, path?: string): Promi
   phone.storage.entries.set('signedIn:1', JSON.stringify({ token, user }));
   await openApp(path);
 }
-
-export function storedText(): string {
-  return [...phone.storage.entries].flat().join('\n');
-}

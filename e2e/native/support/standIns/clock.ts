@@ -17,7 +17,8 @@ function setSkippableTimeout(run: (...args: unknown[]) => void, ms = 0, ...args:
       run(...args);
     },
   };
-  const id = real.setTimeout(timer.run, ms);
+  // The cache's five-minute clean-up must not keep Jest waiting.
+  const id = real.setTimeout(timer.run, ms).unref();
   timers.set(id, timer);
   return id;
 }

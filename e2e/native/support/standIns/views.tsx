@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useImperativeHandle, useState } from 'react';
 import type { PropsWithChildren, ReactElement, Ref } from 'react';
-import { Platform, View } from 'react-native';
+import { Platform, UIManager, View } from 'react-native';
 import type { DatePickerProps } from 'react-native-date-picker';
 import type { MapViewProps, Region } from 'react-native-maps';
 import type * as SafeArea from 'react-native-safe-area-context';
@@ -45,6 +45,12 @@ function safeAreaModule(): object {
 function needsSecondThread(): never {
   throw new Error('Worklets do not run under Jest');
 }
+
+// react-native-screens asks whether its native view is linked.
+const { getViewManagerConfig } = UIManager;
+Object.assign(UIManager, {
+  getViewManagerConfig: (name: string) => (name === 'RNSScreen' ? {} : getViewManagerConfig(name)),
+});
 
 export const viewModules = {
   'react-native-maps': () => ({ default: MapView }),
