@@ -1,6 +1,6 @@
 import type { Expression, ExpressionBuilder, SqlBool } from 'kysely';
 
-import type { Row, Tables } from '../database';
+import type { OrSlot, Row, Tables } from '../database';
 import type { Caller } from '../handlers';
 import { notFound, Refusal } from '../refusal';
 import type { Services } from '../services';
@@ -10,7 +10,7 @@ export type ConsultationRow = Row<'consultations'>;
 
 /** Only its customer and its present consultant can read or write a chat. */
 export function isParty(
-  userId: string,
+  userId: OrSlot<string>,
 ): (eb: ExpressionBuilder<Tables, 'consultations'>) => Expression<SqlBool> {
   return (eb) => eb('customerId', '=', userId).or('consultantId', '=', userId);
 }

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { messageProblem, type Message, type MessageInput, type Plan } from '#contract';
 
-import { isUniqueViolation } from '../database';
+import { isUniqueViolation, precompiled, type Database, type Row, type Slots } from '../database';
 import type { Caller } from '../handlers';
 import { notify } from '../notifications';
 import { Refusal } from '../refusal';
@@ -63,7 +63,7 @@ export async function appendMessage(
     planId: plan?.id ?? null,
     sentAt: tx.now,
   };
-  await tx.db.insertInto('messages').values(row).execute();
+  await insertMessage(tx.db, row);
 
   const message = presentMessage(tx, row, plan);
   const parties = { userIds: [customerId, consultantId] };
@@ -82,29 +82,41 @@ export async function appendMessage(
   return message;
 }
 
+const insertMessage = precompiled((db, row: Slots<Row<'messages'>>) =>
+  db.insertInto('messages').values(row),
+);
+
+type Turn = Pick<ConsultationRow, 'lastSeq' | 'customerId' | 'consultantId'>;
+type Sending = { id: string; senderId: string; now: number };
+
+function countingOn(isCustomer: boolean): (db: Database, sending: Sending) => Promise<Turn[]> {
+  return precompiled((db, { id, senderId, now }: Slots<Sending>) =>
+    db
+      .updateTable('consultations')
+      .set((eb) => ({
+        lastSeq: eb('lastSeq', '+', 1),
+        activeAt: now,
+        ...(isCustomer
+          ? {
+              consultantUnread: eb('consultantUnread', '+', 1),
+              waitingSince: eb.fn.coalesce('waitingSince', now),
+            }
+          : { customerUnread: eb('customerUnread', '+', 1), waitingSince: null }),
+      }))
+      .where('id', '=', id)
+      .where(isParty(senderId))
+      .where('status', '!=', 'closed')
+      .returning(['lastSeq', 'customerId', 'consultantId']),
+  );
+}
+
+const countOnForCustomer = countingOn(true);
+const countOnForConsultant = countingOn(false);
+
 /** Checks access, locks the chat and counts on in one statement. A rollback returns the number. */
-async function takeNextSeq(
-  tx: Tx,
-  user: Caller,
-  id: string,
-): Promise<Pick<ConsultationRow, 'lastSeq' | 'customerId' | 'consultantId'>> {
-  const taken = await tx.db
-    .updateTable('consultations')
-    .set((eb) => ({
-      lastSeq: eb('lastSeq', '+', 1),
-      activeAt: tx.now,
-      ...(user.role === 'customer'
-        ? {
-            consultantUnread: eb('consultantUnread', '+', 1),
-            waitingSince: eb.fn.coalesce('waitingSince', eb.val(tx.now)),
-          }
-        : { customerUnread: eb('customerUnread', '+', 1), waitingSince: null }),
-    }))
-    .where('id', '=', id)
-    .where(isParty(user.id))
-    .where('status', '!=', 'closed')
-    .returning(['lastSeq', 'customerId', 'consultantId'])
-    .executeTakeFirst();
+async function takeNextSeq(tx: Tx, user: Caller, id: string): Promise<Turn> {
+  const countOn = user.role === 'customer' ? countOnForCustomer : countOnForConsultant;
+  const [taken] = await countOn(tx.db, { id, senderId: user.id, now: tx.now });
   if (taken) return taken;
   const { status } = await findOwn(tx, user, id);
   throw new Refusal(status === 'closed' ? 'CONSULTATION_CLOSED' : 'NOT_FOUND');

@@ -82,7 +82,8 @@ async function createBookings(schema: SchemaModule): Promise<void> {
   const indexes: [name: string, columns: string[], onlyWith?: string][] = [
     ['bookingsByCustomer', ['customerId', 'submittedAt', 'id']],
     ['bookingsByStatus', ['status', 'submittedAt', 'id']],
-    ['bookingsBySubmission', ['submittedAt', 'id'], 'submittedAt'],
+    // With the search text, a search for a common name passes over bookings without opening them.
+    ['bookingsBySubmission', ['submittedAt', 'id', 'searchText'], 'submittedAt'],
     ['bookingsByTotal', ['totalIdr', 'submittedAt', 'id', 'status'], 'submittedAt'],
     ['bookingsByDueTime', ['taskDueAt', 'id'], 'taskDueAt'],
     ['bookingsByStatusAndDueTime', ['status', 'taskDueAt', 'id'], 'taskDueAt'],
