@@ -9,7 +9,6 @@ import { useT } from '../utils/i18n';
 import { Tab } from './navigators';
 import type { TabRoutes } from './routes';
 import { TabBar } from './TabBar';
-import { withPushParams } from './withPushParams';
 
 const icons: Record<keyof TabRoutes, IconName> = {
   Home: 'home-variant-outline',
@@ -45,7 +44,6 @@ export function RoleTabs({ children }: Props): ReactElement {
   return (
     <Tab.Navigator
       backBehavior={isRail || role === 'operator' ? 'fullHistory' : 'history'}
-      UNSTABLE_router={withPushParams}
       screenOptions={({ route }) => optionsFor(route.name)}
       tabBar={(props) => <TabBar {...props} icons={icons} isRail={isRail} />}
     >

@@ -24,9 +24,13 @@ export function saveAddress(customer: ApiUser, city = 'Jakarta Selatan'): Promis
 }
 
 /** 2 masons for 3 days some weeks ahead, submitted through the API. */
-export async function submittedOrder(customer: ApiUser, addressId: string): Promise<BookingDetail> {
+export async function submittedOrder(
+  customer: ApiUser,
+  addressId: string,
+  daysAhead = 40,
+): Promise<BookingDetail> {
   const trades = await customer.call('listTrades', { query: { q: 'Tukang Bangunan' } });
-  const startDate = addDays(dateIn('Asia/Jakarta', Date.now()), 40);
+  const startDate = addDays(dateIn('Asia/Jakarta', Date.now()), daysAhead);
   const { id, totalIdr } = await customer.call('createBooking', {
     body: {
       tradeId: trades.items[0]!.id,

@@ -100,9 +100,10 @@ export async function choosePriceList(
   page: Page,
   name: string,
   content: string | Buffer,
+  pick = page.getByRole('button', { name: 'Choose file' }),
 ): Promise<void> {
   const chooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Choose file' }).click();
+  await pick.click();
   const buffer = Buffer.from(content);
   await (await chooser).setFiles({ name, mimeType: 'application/octet-stream', buffer });
 }

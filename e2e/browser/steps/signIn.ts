@@ -8,6 +8,12 @@ export async function askForCode(page: Page, phone: string): Promise<void> {
   await expect(page.getByRole('heading', { name: 'Enter your code' })).toBeVisible();
 }
 
+export async function printedCode(server: ServerProcess, fromLine = 0): Promise<string> {
+  const code = () => /\b\d{6}\b/.exec(server.output.slice(fromLine).join('\n'))?.[0];
+  await expect.poll(code).toBeDefined();
+  return code()!;
+}
+
 /** Signs in through the screens. The demo fills the code in; `serve` prints it on its console. */
 export async function signIn(
   page: Page,
@@ -16,9 +22,7 @@ export async function signIn(
   const linesBefore = codeFrom?.output.length;
   await askForCode(page, phone);
   if (codeFrom) {
-    const printedCode = () => /\b\d{6}\b/.exec(codeFrom.output.slice(linesBefore).join('\n'))?.[0];
-    await expect.poll(printedCode).toBeDefined();
-    await page.getByLabel('Code', { exact: true }).fill(printedCode()!);
+    await page.getByLabel('Code', { exact: true }).fill(await printedCode(codeFrom, linesBefore));
   }
   await page.getByRole('button', { name: 'Sign in' }).click();
   if (name) {

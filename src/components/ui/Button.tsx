@@ -1,5 +1,11 @@
-import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { useEffect, useRef, type ComponentRef, type ReactElement } from 'react';
+import {
+  ActivityIndicator,
+  StyleSheet,
+  type StyleProp,
+  type View,
+  type ViewStyle,
+} from 'react-native';
 import { radius, spacing, touchTarget, useTheme, type Theme, type Tone } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { useWaitsForConnection } from './offline';
@@ -18,6 +24,8 @@ export interface ButtonProps {
   disabled?: boolean;
   /** Disables the button while offline. */
   needsConnection?: boolean;
+  /** Takes the keyboard's focus once, as soon as it can be pressed. */
+  autoFocus?: boolean;
   /** Narrower, for use inside a row or card. It keeps its full height. */
   compact?: boolean;
   /** For when the label alone is ambiguous, as with one "Remove" on each row. */
@@ -36,6 +44,7 @@ export function Button({
   loading = false,
   disabled,
   needsConnection,
+  autoFocus,
   compact,
   accessibilityLabel,
   style,
@@ -44,8 +53,18 @@ export function Button({
   const theme = useTheme();
   const unavailable = useWaitsForConnection(needsConnection) || disabled === true;
   const { color, ...fill } = colorsOf(theme, variant, unavailable ? 'neutral' : tone);
+
+  const ref = useRef<ComponentRef<typeof View>>(null);
+  const hasFocused = useRef(false);
+  useEffect(() => {
+    if (!autoFocus || unavailable || hasFocused.current) return;
+    hasFocused.current = true;
+    ref.current?.focus();
+  }, [autoFocus, unavailable]);
+
   return (
     <Touchable
+      ref={ref}
       aria-label={accessibilityLabel ?? label}
       aria-busy={loading}
       disabled={unavailable || loading}

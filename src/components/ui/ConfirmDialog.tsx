@@ -21,6 +21,8 @@ export interface ConfirmDialogProps {
   loading?: boolean;
   disabled?: boolean;
   needsConnection?: boolean;
+  /** Lets Enter confirm, where there is no field to press it in. */
+  autoFocus?: boolean;
   /** What the request threw. It shows above the buttons, and the dialog stays open. */
   error?: unknown;
   /** Stays in view above the buttons, like the error. */

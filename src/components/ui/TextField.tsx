@@ -31,6 +31,7 @@ export interface TextFieldProps
       | 'enterKeyHint'
       | 'maxLength'
       | 'multiline'
+      | 'selectTextOnFocus'
       | 'style'
       | 'testID'
     > {

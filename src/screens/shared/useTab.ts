@@ -1,4 +1,10 @@
-import { CommonActions, useNavigation, useRoute } from '@react-navigation/native';
+import {
+  CommonActions,
+  useNavigation,
+  useRoute,
+  type NavigationAction,
+  type NavigationState,
+} from '@react-navigation/native';
 import { useMemo } from 'react';
 
 interface Tab<Params> {
@@ -12,12 +18,22 @@ interface Tab<Params> {
 /** What a tab keeps in its URL. */
 export function useTab<Params extends Record<string, string | undefined>>(): Tab<Params> {
   const { dispatch } = useNavigation();
+  const { key, params = {} } = useRoute();
   const setters = useMemo(
     () => ({
-      setParams: (params: object) => dispatch(CommonActions.setParams(params)),
-      pushParams: (payload: object) => dispatch({ type: 'PUSH_PARAMS', payload }),
+      setParams: (next: object) => dispatch(CommonActions.setParams(next)),
+      pushParams: (next: object) => dispatch((tabs) => revisit(tabs, key, next)),
     }),
-    [dispatch],
+    [dispatch, key],
   );
-  return { params: useRoute().params ?? {}, ...setters };
+  return { params, ...setters };
+}
+
+/** Navigating to the tab that is open would overwrite its history entry. This adds one. */
+function revisit(tabs: NavigationState, key: string, params: object): NavigationAction {
+  return CommonActions.reset({
+    ...tabs,
+    routes: tabs.routes.map((route) => (route.key === key ? { ...route, params } : route)),
+    history: [...(tabs.history ?? []), { type: 'route', key, params }],
+  });
 }

@@ -1,2 +1,2 @@
 export { localDay } from './dates';
-export { useFormat, type Format } from './useFormat';
+export { createFormat, useFormat, type Format } from './useFormat';

@@ -13,11 +13,12 @@ import { inUnits } from './words';
 
 interface Props {
   job: TypedJob;
+  autoFocus: boolean;
   onChange: (changes: Partial<TypedJob>) => void;
   onRemove: () => void;
 }
 
-export function JobMeasurements({ job, onChange, onRemove }: Props): ReactElement {
+export function JobMeasurements({ job, autoFocus, onChange, onRemove }: Props): ReactElement {
   const t = useT();
   const format = useFormat();
   const issueText = useIssueText();
@@ -38,6 +39,7 @@ export function JobMeasurements({ job, onChange, onRemove }: Props): ReactElemen
           label={label}
           suffix={t(`plan.units.${unit}`)}
           inputMode="decimal"
+          autoFocus={autoFocus && (field === 'amount' || field === 'length')}
           maxLength={9}
           value={job[field]}
           error={problemOf(field)}

@@ -4,18 +4,22 @@ import type { WorkNormId } from '#contract';
 
 import { Button, Card, Section } from '../../../components/ui';
 import type { TypedJob } from '../../../store/plans/planDraft';
+import { readJob } from '../../../store/plans/planFigures';
 import { useT } from '../../../utils/i18n';
 import { JobMeasurements } from './JobMeasurements';
 import { JobPicker } from './JobPicker';
 import type { SectionProps } from './sectionProps';
 
 interface Props extends SectionProps {
+  /** Gives the keyboard to the first job that has no size, as it appears. */
+  autoFocus: boolean;
   onAdd: (normIds: WorkNormId[]) => void;
 }
 
-export function JobsSection({ draft: { jobs }, edit, onAdd }: Props): ReactElement {
+export function JobsSection({ draft: { jobs }, edit, autoFocus, onAdd }: Props): ReactElement {
   const t = useT();
   const [isPicking, setIsPicking] = useState(false);
+  const firstToMeasure = jobs.find((job) => readJob(job).amount === null);
 
   function change(key: string, changes: Partial<TypedJob>): void {
     edit((draft) => ({
@@ -38,6 +42,7 @@ export function JobsSection({ draft: { jobs }, edit, onAdd }: Props): ReactEleme
             <JobMeasurements
               key={job.key}
               job={job}
+              autoFocus={autoFocus && job === firstToMeasure}
               onChange={(changes) => change(job.key, changes)}
               onRemove={() => remove(job.key)}
             />

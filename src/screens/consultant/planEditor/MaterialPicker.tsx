@@ -36,6 +36,7 @@ export function MaterialPicker({ lines, onChange, onDismiss }: Props): ReactElem
     >
       <PagedList
         divided
+        search={search.q}
         query={materials}
         renderItem={({ item }) => (
           <MaterialRow

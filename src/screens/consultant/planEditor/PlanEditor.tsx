@@ -19,6 +19,9 @@ function PlanEditorView({ consultationId, onLeave }: Props): ReactElement {
   const [blank, setBlank] = useState(() => blankDraft());
   // Once the empty form has become a draft, the next one must start as a form of its own.
   if (unsent?.shownKey === blank.key) setBlank(blankDraft());
+  // Until jobs are added, the keyboard belongs to the chat beside the editor.
+  const [isMeasuring, setIsMeasuring] = useState(false);
+
   const drafts = unsent?.drafts ?? [];
   const draft = drafts.find(({ key }) => key === unsent?.shownKey) ?? blank;
 
@@ -37,6 +40,8 @@ function PlanEditorView({ consultationId, onLeave }: Props): ReactElement {
       draft={draft}
       drafts={drafts}
       catalogue={catalogue.data}
+      isMeasuring={isMeasuring}
+      onJobsAdded={() => setIsMeasuring(true)}
       onLeave={onLeave}
     />
   );

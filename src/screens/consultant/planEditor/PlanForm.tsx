@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
-import { limits, planInput, type EstimatorCatalogue } from '#contract';
+import { limits, planInput, type EstimatorCatalogue, type WorkNormId } from '#contract';
 
 import { PriceLines } from '../../../components/booking/PriceLines';
 import { ActionBar, Card, Notice, Screen, Section, TextField } from '../../../components/ui';
@@ -23,6 +23,8 @@ interface Props {
   draft: PlanDraft;
   drafts: readonly PlanDraft[];
   catalogue: EstimatorCatalogue;
+  isMeasuring: boolean;
+  onJobsAdded: () => void;
   onLeave?: () => void;
 }
 
@@ -31,6 +33,8 @@ export function PlanForm({
   draft,
   drafts,
   catalogue,
+  isMeasuring,
+  onJobsAdded,
   onLeave,
 }: Props): ReactElement {
   const t = useT();
@@ -60,6 +64,11 @@ export function PlanForm({
       return t('plan.needs.fewerLines', { limit: limits.materialLines });
     }
     return refusedFields > 0 || notesIssue ? t('plan.needs.corrections') : undefined;
+  }
+
+  function addJobs(normIds: WorkNormId[]): void {
+    onJobsAdded();
+    edits.addJobs(normIds, catalogue.trades);
   }
 
   function send(): void {
@@ -97,7 +106,7 @@ export function PlanForm({
       }
     >
       {draft.replacesId !== null && <Notice icon="pencil-outline" message={t('plan.revising')} />}
-      <JobsSection {...section} onAdd={(normIds) => edits.addJobs(normIds, catalogue.trades)} />
+      <JobsSection {...section} autoFocus={isMeasuring} onAdd={addJobs} />
       <CrewSection {...section} trades={catalogue.trades} />
       <MaterialsSection {...section} sendError={sending.error} />
       <WorkingSection estimate={figures.estimate} />

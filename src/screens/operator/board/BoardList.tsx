@@ -28,6 +28,7 @@ export function BoardList({ board, onOpen }: Props): ReactElement {
     <PagedList
       divided
       query={board.bookings}
+      search={`${board.filter} ${board.searchText}`}
       extraData={board.selectedId}
       header={showsChecklist ? <SetupChecklist missing={missing} /> : undefined}
       renderItem={({ item }) => (

@@ -42,18 +42,20 @@ export const BoardRow = memo(function BoardRow({ booking, selected, onOpen }: Pr
           {format.rupiah(booking.totalIdr)}
         </Text>
       </Row>
-      <Text variant="small" quiet>
-        {[format.name(booking.trade), isShortHanded && crew, booking.city]
-          .filter(Boolean)
-          .join(' · ')}
-      </Text>
-      <Text variant="small" quiet>
-        {format.dateRange(startDate, lastWorkDay(booking))}
-      </Text>
+      <Row align="flex-start" gap="md">
+        <Text variant="small" quiet grow>
+          {[format.name(booking.trade), isShortHanded && crew, booking.city]
+            .filter(Boolean)
+            .join(' · ')}
+        </Text>
+        <Text variant="small" quiet tabular style={styles.code}>
+          {booking.code}
+        </Text>
+      </Row>
       <Row wrap justify="space-between" style={styles.last}>
         {task ? <TaskPill task={task} /> : <StatusPill status={status} />}
-        <Text variant="label" quiet tabular>
-          {booking.code}
+        <Text variant="small" tabular>
+          {format.dateRange(startDate, lastWorkDay(booking))}
         </Text>
       </Row>
     </Touchable>
@@ -72,6 +74,8 @@ const useStyles = makeStyles((theme) => ({
   },
   selected: { borderLeftColor: theme.tones.primary.main, backgroundColor: theme.surface },
   line: { columnGap: spacing.md },
-  name: { flexShrink: 1 },
-  last: { paddingTop: spacing.sm },
+  // The amount keeps to the right of a long name, and goes below it only in large text.
+  name: { flexGrow: 1, flexBasis: '50%' },
+  code: { flexShrink: 0 },
+  last: { paddingTop: spacing.xs, rowGap: spacing.xs },
 }));

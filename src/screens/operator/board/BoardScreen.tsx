@@ -1,53 +1,20 @@
-import { useCallback, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { useIsWide } from '../../../components/theme';
-import { Screen, SearchField } from '../../../components/ui';
-import { useT } from '../../../utils/i18n';
-import { NotificationsButton } from '../../shared/NotificationsButton';
-import { useAppNavigation } from '../../shared/useAppNavigation';
-import { BookingAdmin } from './admin/BookingAdmin';
-import { FilterRow, ViewSwitch } from './BoardFilters';
-import { BoardList } from './BoardList';
+import type { OpenAction } from './actions/actionContext';
+import { BookingDialogs } from './actions/BookingDialogs';
 import { DeskBoard } from './DeskBoard';
+import { PhoneBoard } from './PhoneBoard';
 import { useBoard } from './useBoard';
 
 export function BoardScreen(): ReactElement {
-  const t = useT();
-  const navigation = useAppNavigation();
   const board = useBoard();
-  const open = useCallback((id: string) => navigation.navigate('Order', { id }), [navigation]);
-
-  if (useIsWide()) return <DeskBoard board={board} />;
-
-  // A desk's link opened on a phone, or a tablet turned upright.
-  if (board.selectedId) {
-    return (
-      <BookingAdmin
-        key={board.selectedId}
-        id={board.selectedId}
-        onBack={() => board.replaceSelection(undefined)}
-      />
-    );
-  }
-
+  const [opened, setOpened] = useState<OpenAction | null>(null);
+  const Layout = useIsWide() ? DeskBoard : PhoneBoard;
   return (
-    <Screen
-      title={t('navigation.Board')}
-      scroll={false}
-      actions={<NotificationsButton />}
-      header={
-        <>
-          <SearchField
-            label={t('board.search')}
-            value={board.searchText}
-            onChangeText={board.setSearchText}
-          />
-          {!board.isSearching && <ViewSwitch board={board} />}
-          {!board.isSearching && <FilterRow board={board} />}
-        </>
-      }
-    >
-      <BoardList board={board} onOpen={open} />
-    </Screen>
+    <>
+      <Layout board={board} onAction={setOpened} />
+      {opened && <BookingDialogs opened={opened} onChange={setOpened} onTaskDone={board.moveOn} />}
+    </>
   );
 }

@@ -18,13 +18,13 @@ import { NotificationsButton } from '../../shared/NotificationsButton';
 import { BookingAdmin } from './admin/BookingAdmin';
 import { FilterRow, ViewSwitch } from './BoardFilters';
 import { BoardList } from './BoardList';
-import { nextInQueue, type Board } from './useBoard';
+import type { BoardLayoutProps } from './useBoard';
 
 // The outer screen has already cleared the edges of a tablet.
 const noInsets = { top: 0, right: 0, bottom: 0, left: 0 };
 
 /** The queue beside its booking. Finishing one booking's task opens the next. */
-export function DeskBoard({ board }: { board: Board }): ReactElement {
+export function DeskBoard({ board, onAction }: BoardLayoutProps): ReactElement {
   const t = useT();
   const styles = useStyles();
   const { selectedId, select, replaceSelection, bookings } = board;
@@ -35,19 +35,20 @@ export function DeskBoard({ board }: { board: Board }): ReactElement {
     if (toOpen) replaceSelection(toOpen);
   }, [toOpen, replaceSelection]);
 
-  function moveOn(doneId: string): void {
-    if (board.view !== 'needsAction' || board.isSearching) return;
-    const next = nextInQueue(bookings.data, doneId);
-    if (next) select(next.id);
-  }
-
   const detail = selectedId ? (
     <SafeAreaInsetsContext value={noInsets}>
-      <BookingAdmin key={selectedId} id={selectedId} onTaskDone={() => moveOn(selectedId)} />
+      <BookingAdmin
+        key={selectedId}
+        id={selectedId}
+        autoFocus={board.isChosen}
+        onAction={onAction}
+      />
     </SafeAreaInsetsContext>
   ) : (
     <Stack grow justify="center">
-      <EmptyState icon="clipboard-text-outline" tone="neutral" title={t('board.noSelection')} />
+      {bookings.data && (
+        <EmptyState icon="clipboard-text-outline" tone="neutral" title={t('board.noSelection')} />
+      )}
     </Stack>
   );
 

@@ -1,8 +1,10 @@
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 
 import { useIsWide } from '../../../components/theme';
 import { useBookings } from '../../../store/queries/bookings';
 import { useAppNavigation, type ScreenProps } from '../../shared/useAppNavigation';
+import type { OpenAction } from './actions/actionContext';
+import { BookingDialogs } from './actions/BookingDialogs';
 import { BookingAdmin } from './admin/BookingAdmin';
 import { nextInQueue } from './useBoard';
 
@@ -10,20 +12,26 @@ import { nextInQueue } from './useBoard';
 export function OrderScreen({ route }: ScreenProps<'Order'>): ReactElement | null {
   const { id } = route.params;
   const navigation = useAppNavigation();
-  const isWide = useIsWide();
+  const [opened, setOpened] = useState<OpenAction | null>(null);
+  // A window that grows waits for the open dialog, which would not survive the move.
+  const movesToDesk = useIsWide() && !opened;
   const next = nextInQueue(useBookings({ view: 'needsAction' }).data, id);
 
   useEffect(() => {
-    if (isWide) navigation.popTo('Tabs', { screen: 'Board', params: { order: id } });
-  }, [isWide, id, navigation]);
+    if (movesToDesk) navigation.popTo('Tabs', { screen: 'Board', params: { order: id } });
+  }, [movesToDesk, id, navigation]);
 
-  if (isWide) return null;
+  if (movesToDesk) return null;
   return (
-    <BookingAdmin
-      key={id}
-      id={id}
-      onBack={navigation.goBack}
-      onNext={next && (() => navigation.setParams({ id: next.id }))}
-    />
+    <>
+      <BookingAdmin
+        key={id}
+        id={id}
+        onBack={navigation.goBack}
+        onAction={setOpened}
+        onNext={next && (() => navigation.setParams({ id: next.id }))}
+      />
+      {opened && <BookingDialogs opened={opened} onChange={setOpened} />}
+    </>
   );
 }

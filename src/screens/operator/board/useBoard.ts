@@ -1,4 +1,4 @@
-import { useCallback } from 'react';
+import { useCallback, useState } from 'react';
 
 import type { Booking } from '#contract';
 
@@ -6,6 +6,7 @@ import { useBookings } from '../../../store/queries/bookings';
 import type { PagedQuery } from '../../../store/queries/useApi';
 import { useTab } from '../../shared/useTab';
 import { useSearch } from '../../shared/useSearch';
+import type { OpenAction } from './actions/actionContext';
 import { readFilter, type BoardFilter, type BoardView } from './filters';
 
 export interface Board {
@@ -21,7 +22,16 @@ export interface Board {
   selectedId: string | undefined;
   /** Leaves a step in the browser's history, so that Back returns to the booking before. */
   select: (id: string) => void;
+  /** The operator went to the open booking, as against the board opening its first. */
+  isChosen: boolean;
   replaceSelection: (id: string | undefined) => void;
+  /** Opens the next booking in the queue. */
+  moveOn: (doneId: string) => void;
+}
+
+export interface BoardLayoutProps {
+  board: Board;
+  onAction: (opened: OpenAction) => void;
 }
 
 /** The filter and the selection live in the URL. A search can name a person, so it stays out. */
@@ -31,6 +41,16 @@ export function useBoard(): Board {
   const search = useSearch();
   // Whoever is on the phone wants their order found, whatever the board was showing.
   const bookings = useBookings(search.q ? { q: search.q } : query);
+  const isSearching = search.text.trim() !== '';
+
+  const [chosenId, setChosenId] = useState<string>();
+  const select = useCallback(
+    (order: string) => {
+      setChosenId(order);
+      pushParams({ filter: params.filter, order });
+    },
+    [pushParams, params.filter],
+  );
 
   return {
     filter,
@@ -44,15 +64,23 @@ export function useBoard(): Board {
       search.setText(text);
       if (params.order) setParams({ order: undefined });
     },
-    isSearching: search.text.trim() !== '',
+    isSearching,
     bookings,
     isSettled: !search.isTyping && !bookings.isPlaceholderData && !bookings.isFetching,
     selectedId: params.order,
-    select: useCallback(
-      (order) => pushParams({ filter: params.filter, order }),
-      [pushParams, params.filter],
+    select,
+    isChosen: chosenId === params.order,
+    replaceSelection: useCallback(
+      (order) => {
+        setChosenId(undefined);
+        setParams({ order });
+      },
+      [setParams],
     ),
-    replaceSelection: useCallback((order) => setParams({ order }), [setParams]),
+    moveOn(doneId) {
+      const next = nextInQueue(bookings.data, doneId);
+      if (next && view === 'needsAction' && !isSearching) select(next.id);
+    },
   };
 }
 

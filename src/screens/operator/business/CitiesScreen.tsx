@@ -25,8 +25,8 @@ import {
   type EntryView,
 } from '../entries/EntryListScreen';
 import { EntryRow } from '../entries/EntryRow';
-import { asTyped, Suggestions } from '../entries/Suggestions';
-import { typedNumber } from '../typedNumber';
+import { Suggestions } from '../entries/Suggestions';
+import { asTyped, typedNumber } from '../typedValues';
 
 const zoneNames = { 'Asia/Jakarta': 'WIB', 'Asia/Makassar': 'WITA', 'Asia/Jayapura': 'WIT' };
 const jakarta = { lat: -6.2, lng: 106.8 };

@@ -19,8 +19,8 @@ import { useT } from '../../../utils/i18n';
 import { EntryDialog } from '../entries/EntryDialog';
 import type { EntryFormProps, EntryRowProps, EntryView } from '../entries/EntryListScreen';
 import { EntryRow } from '../entries/EntryRow';
-import { asTyped, Suggestions } from '../entries/Suggestions';
-import { typedNumber, typedRupiah } from '../typedNumber';
+import { Suggestions } from '../entries/Suggestions';
+import { asTyped, typedNumber, typedRupiah } from '../typedValues';
 
 /** A sack of sand holds 0.025 m³. After a leading zero, three digits cannot be thousands. */
 function parseContents(typed: string): Parsed<number> {

@@ -10,7 +10,7 @@ import { useT } from '../../../utils/i18n';
 import { EntryDialog } from '../entries/EntryDialog';
 import type { EntryFormProps, EntryRowProps, EntryView } from '../entries/EntryListScreen';
 import { EntryRow } from '../entries/EntryRow';
-import { typedRupiah } from '../typedNumber';
+import { typedRupiah } from '../typedValues';
 
 const packageForm = packageInput.extend({ priceIdr: typedRupiah(limits.unitPriceIdr) });
 

@@ -4,6 +4,7 @@ import { useController, useForm } from 'react-hook-form';
 
 import { limits, normTrades, tradeIcons, tradeInput, type NormTrade } from '#contract';
 
+import { tradeTone } from '../../../components/booking/tradeTone';
 import { Card, ChoiceRow, Field, FormField, MoneyField, SelectField } from '../../../components/ui';
 import { useAllTrades } from '../../../store/queries/catalogueAdmin';
 import { useFormat } from '../../../utils/format';
@@ -11,7 +12,7 @@ import { useT } from '../../../utils/i18n';
 import { EntryDialog } from '../entries/EntryDialog';
 import type { EntryFormProps, EntryRowProps, EntryView } from '../entries/EntryListScreen';
 import { EntryRow } from '../entries/EntryRow';
-import { typedRupiah } from '../typedNumber';
+import { typedRupiah } from '../typedValues';
 
 const tradeForm = tradeInput.extend({ dayRateIdr: typedRupiah(limits.unitPriceIdr) });
 
@@ -28,6 +29,7 @@ function TradeRow({ entry, onPress }: EntryRowProps<'trades'>): ReactElement {
   return (
     <EntryRow
       icon={entry.icon}
+      tone={tradeTone[entry.icon]}
       title={format.name(entry)}
       subtitle={t('catalogue.trades.perDay', { rate: format.rupiah(entry.dayRateIdr) })}
       active={entry.active}

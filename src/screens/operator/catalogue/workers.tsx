@@ -4,6 +4,7 @@ import { useController, useForm, useWatch } from 'react-hook-form';
 
 import { workerInput } from '#contract';
 
+import { tradeTone } from '../../../components/booking/tradeTone';
 import { ErrorNotice, FormField, SelectField } from '../../../components/ui';
 import { useServedCities } from '../../../store/queries/catalogue';
 import { useAllTrades } from '../../../store/queries/catalogueAdmin';
@@ -12,7 +13,8 @@ import { useIssueText, useT } from '../../../utils/i18n';
 import { EntryDialog } from '../entries/EntryDialog';
 import type { EntryFormProps, EntryRowProps, EntryView } from '../entries/EntryListScreen';
 import { EntryRow } from '../entries/EntryRow';
-import { asTyped, Suggestions } from '../entries/Suggestions';
+import { Suggestions } from '../entries/Suggestions';
+import { asTyped } from '../typedValues';
 
 export const workers: EntryView<'workers'> = {
   kind: 'workers',
@@ -28,6 +30,7 @@ function WorkerRow({ entry, onPress }: EntryRowProps<'workers'>): ReactElement {
   return (
     <EntryRow
       icon={trade?.icon ?? workers.icon}
+      tone={trade && tradeTone[trade.icon]}
       title={entry.name}
       subtitle={`${work}\n${format.phone(entry.phone)}`}
       active={entry.active}

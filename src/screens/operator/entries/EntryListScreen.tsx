@@ -111,6 +111,7 @@ function Entries<Kind extends EntryKind>({ view, q, onEdit }: EntriesProps<Kind>
   return (
     <PagedList<EntryOf<Kind>>
       divided
+      search={q}
       query={useEntries(view.kind, q)}
       renderItem={({ item }) => <view.Row entry={item} onPress={() => onEdit(item)} />}
       empty={empty}

@@ -27,6 +27,3 @@ export function Suggestions({ names = [], typed, onPick }: Props): ReactElement 
     </Row>
   );
 }
-
-/** For `setValue`, so that a picked value counts like a typed one. */
-export const asTyped = { shouldDirty: true, shouldValidate: true };

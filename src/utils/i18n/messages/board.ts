@@ -110,6 +110,7 @@ export const board = defineMessages({
     crew: {
       title: 'Crew',
       count: '{{assigned}} of {{wanted}} assigned',
+      chosen: '{{assigned}} of {{wanted}} chosen',
       assign: 'Assign workers',
       change: 'Change crew',
       nobody: 'Nobody yet',
@@ -117,7 +118,7 @@ export const board = defineMessages({
       search: 'Search workers',
       free: 'Free · {{city}}',
       freeElsewhere: 'Free, but based in another city: {{city}}',
-      busy: 'On {{code}}, {{dates}}',
+      busy: 'Busy with {{code}}, {{dates}}',
       noneFree: 'Nobody of this trade is free on these days. Try other dates, or add a worker.',
       noRoster: 'This trade has no active workers.',
       more: '{{more}} more. Search to find them.',
@@ -128,7 +129,7 @@ export const board = defineMessages({
       startPassed: 'The start date has passed. Agree a new one with the customer first.',
     },
     reschedule: {
-      message: 'Now due to start on {{start}}. The customer is told of the new date.',
+      message: 'It is due to start on {{start}}. The customer is told of the new date.',
       date: 'New start date',
       lastDay: 'Last work day: {{day}}',
       clash: 'Someone in the crew is busy on the new dates. Replace them below.',
@@ -157,9 +158,10 @@ export const board = defineMessages({
       sent: 'Sent',
       received: 'Amount received',
       receivedHint: 'As the bank statement shows it.',
-      receivedIfAny: 'If some money did arrive, so that it is counted.',
+      receivedIfAny: 'Money that did arrive counts towards the total.',
       note: 'Note',
       short: 'This is {{short}} short. Verifying marks the booking as paid all the same.',
+      askForRest: 'Ask for the rest instead',
       refunds: 'This booking stays cancelled. Verifying makes a refund of this amount due.',
       fault: {
         unreadable: {
@@ -184,22 +186,18 @@ export const board = defineMessages({
       sentAt: 'Sent {{at}}',
       needsAccount: 'Waiting for the customer’s bank account.',
       message: 'Make the transfer first, then record its reference here.',
-      toSource: 'The customer deleted her account. Return the money to the account it came from.',
+      toSource: 'The customer has left Renovasi. Return the money to the account it came from.',
     },
     sheet: {
       share: 'Share job sheet',
       copied: 'Job sheet copied. Paste it into a chat.',
       failed: 'The job sheet could not be shared.',
-      heading: 'Renovasi job {{code}}',
-      address: 'Address',
-      work: 'Work',
-      materials: 'Materials',
     },
   },
   id: {
     search: 'Kode, nama, HP, atau nominal',
     viewLabel: 'Tampilan',
-    filterLabel: 'Saring',
+    filterLabel: 'Filter',
     view: { needsAction: 'Perlu tindakan', all: 'Semua pesanan' },
     any: 'Semua',
     task: {
@@ -213,7 +211,7 @@ export const board = defineMessages({
     empty: {
       search: {
         title: 'Tidak ada pesanan yang cocok',
-        message: 'Coba kode pesanan, awal nama atau nomor HP, atau total persisnya.',
+        message: 'Coba kode pesanan, awal nama atau nomor HP, atau nominal totalnya.',
       },
       needsAction: {
         title: 'Semua sudah beres',
@@ -221,10 +219,10 @@ export const board = defineMessages({
       },
       all: {
         title: 'Belum ada pesanan di sini',
-        message: 'Pesanan muncul di sini setelah dikirim pelanggan.',
+        message: 'Pesanan muncul di sini begitu pelanggan memesan.',
       },
     },
-    noSelection: 'Pesanan terbuka di sini',
+    noSelection: 'Detail pesanan tampil di sini',
     deletedCustomer: 'Akun dihapus',
     setup: {
       title: 'Sebelum pelanggan bisa memesan',
@@ -245,12 +243,11 @@ export const board = defineMessages({
     next: 'Pesanan berikutnya',
     openMap: 'Buka di peta',
     reason: 'Alasan',
-    customerSeesThis: 'Pelanggan bisa membacanya.',
+    customerSeesThis: 'Akan dibaca pelanggan.',
     stage: {
       toConfirm:
         'Pilih tukang dan konfirmasi harga {{total}}. Setelah itu pelanggan bisa membayar.',
-      proofToCheck:
-        'Pelanggan menyatakan sudah mentransfer {{due}}. Cocokkan dengan mutasi rekening.',
+      proofToCheck: 'Pelanggan mengirim bukti transfer {{due}}. Cocokkan dengan mutasi rekening.',
       proofAfterCancel:
         'Pesanan ini dibatalkan, tetapi buktinya tetap perlu diperiksa. Dana yang masuk harus dikembalikan.',
       startsToday: 'Mulai pekerjaan saat tukang berangkat.',
@@ -264,7 +261,7 @@ export const board = defineMessages({
       awaitPayment: 'Menunggu pelanggan membayar {{due}}.',
       awaitStart: 'Sudah dibayar. Pekerjaan bisa Anda mulai pada {{start}}.',
       working:
-        'Sedang dikerjakan. Pelanggan yang menandainya selesai, atau Anda mulai {{completable}}.',
+        'Sedang dikerjakan. Jika pelanggan tidak menandainya selesai, Anda bisa melakukannya mulai {{completable}}.',
       completed: 'Pekerjaan ini selesai. Pelanggan belum memberi nilai.',
       rated: 'Pekerjaan ini selesai. Pelanggan memberi nilai {{rating}} dari 5.',
       cancelled: 'Pesanan ini dibatalkan.',
@@ -273,17 +270,17 @@ export const board = defineMessages({
     action: {
       assignWorkers: 'Tugaskan tukang',
       confirm: 'Tugaskan dan konfirmasi',
-      verifyPayment: 'Verifikasi pembayaran',
+      verifyPayment: 'Verifikasi',
       rejectPayment: 'Tolak bukti',
       noteReceived: 'Catat dana diterima',
       reschedule: 'Jadwalkan ulang',
       start: 'Mulai pekerjaan',
-      complete: 'Selesaikan pekerjaan',
+      complete: 'Tandai selesai',
       cancel: 'Batalkan pesanan',
       recordRefund: 'Catat pengembalian',
     },
     done: {
-      assignWorkers: '{{code}}: tukang disimpan',
+      assignWorkers: '{{code}}: penugasan disimpan',
       confirm: '{{code}}: dikonfirmasi',
       verifyPayment: '{{code}}: pembayaran terverifikasi',
       rejectPayment: '{{code}}: bukti ditolak',
@@ -309,8 +306,9 @@ export const board = defineMessages({
     crew: {
       title: 'Tukang',
       count: '{{assigned}} dari {{wanted}} ditugaskan',
+      chosen: '{{assigned}} dari {{wanted}} dipilih',
       assign: 'Tugaskan tukang',
-      change: 'Ubah tukang',
+      change: 'Ganti tukang',
       nobody: 'Belum ada',
       suggested: 'Tukang sekota yang tersedia sudah dicentang.',
       search: 'Cari tukang',
@@ -318,13 +316,13 @@ export const board = defineMessages({
       freeElsewhere: 'Tersedia, tetapi dari kota lain: {{city}}',
       busy: 'Bertugas di {{code}}, {{dates}}',
       noneFree:
-        'Tidak ada tukang keahlian ini yang tersedia di tanggal itu. Coba tanggal lain, atau tambah tukang.',
+        'Semua tukang dengan keahlian ini sudah bertugas di tanggal itu. Coba tanggal lain, atau tambah tukang.',
       noRoster: 'Keahlian ini belum punya tukang aktif.',
       more: 'Masih ada {{more}} lagi. Gunakan pencarian.',
     },
     confirm: {
-      price: 'Harga yang dikonfirmasi',
-      submit: 'Konfirmasi pesanan',
+      price: 'Total harga',
+      submit: 'Konfirmasi',
       startPassed: 'Tanggal mulai sudah lewat. Sepakati dulu tanggal baru dengan pelanggan.',
     },
     reschedule: {
@@ -336,14 +334,15 @@ export const board = defineMessages({
     start: {
       message:
         'Pelanggan diberi tahu bahwa pekerjaan dimulai, dan tanggalnya tidak bisa diubah lagi. Tukang: {{crew}}.',
-      lateTitle: 'Mulai terlambat',
+      lateTitle: 'Terlambat dimulai',
       late: 'Tanggal mulai bergeser dari {{start}} ke hari ini, jadi hari kerjanya menjadi {{dates}}. Tukang harus tersedia di tanggal itu.',
       changeCrew: 'Ubah tanggal atau tukang',
     },
     completeMessage:
       'Pekerjaan ditutup dan tukangnya bisa ditugaskan lagi. Pelanggan tetap bisa memberi nilai.',
     cancel: {
-      message: 'Tukang dilepas dan pelanggan diberi tahu. Pembatalan tidak bisa diurungkan.',
+      message:
+        'Penugasan tukang dicabut dan pelanggan diberi tahu. Pembatalan tidak bisa diurungkan.',
       keep: 'Jangan batalkan',
       refund: '{{received}} sudah diterima. Seluruhnya harus dikembalikan.',
       mayLower:
@@ -358,9 +357,10 @@ export const board = defineMessages({
       sent: 'Dikirim',
       received: 'Dana diterima',
       receivedHint: 'Sesuai mutasi rekening.',
-      receivedIfAny: 'Jika ada dana yang masuk, agar ikut terhitung.',
+      receivedIfAny: 'Isi jika ada dana yang masuk, agar ikut dihitung.',
       note: 'Catatan',
       short: 'Masih kurang {{short}}. Jika diverifikasi, pesanan tetap dianggap lunas.',
+      askForRest: 'Minta kekurangannya',
       refunds: 'Pesanan ini tetap batal. Jika diverifikasi, dana ini harus dikembalikan.',
       fault: {
         unreadable: {
@@ -385,13 +385,9 @@ export const board = defineMessages({
       toSource: 'Pelanggan sudah menghapus akunnya. Kembalikan dana ke rekening asalnya.',
     },
     sheet: {
-      share: 'Bagikan lembar kerja',
-      copied: 'Lembar kerja disalin. Tempel di chat.',
-      failed: 'Lembar kerja gagal dibagikan.',
-      heading: 'Pekerjaan Renovasi {{code}}',
-      address: 'Alamat',
-      work: 'Pekerjaan',
-      materials: 'Material',
+      share: 'Bagikan surat tugas',
+      copied: 'Surat tugas disalin. Tempel di chat.',
+      failed: 'Surat tugas gagal dibagikan.',
     },
   },
 });

@@ -39,7 +39,7 @@ export const catalogue = defineMessages({
       unit: 'Unit',
       price: 'Price per unit',
       category: 'Category',
-      norm: 'Stands for in the work norms',
+      norm: 'Link to the work norms',
       normHint:
         'The estimator then puts this material in plans, in place of the one linked before.',
       noNorm: 'Not linked',
@@ -150,7 +150,7 @@ export const catalogue = defineMessages({
         unreadable: 'Unreadable',
         same: 'Unchanged',
       },
-      noRows: 'No such rows',
+      noRows: 'No rows in this group',
       line: 'Row {{line}}',
       was: 'was {{price}}',
       apply: 'Apply prices',
@@ -176,12 +176,12 @@ export const catalogue = defineMessages({
   },
   id: {
     name: 'Nama',
-    nameEn: 'Nama Inggris',
+    nameEn: 'Nama dalam bahasa Inggris',
     phone: 'Nomor HP',
     active: 'Aktif',
     inactive: 'Nonaktif',
     suggestions: 'Saran',
-    inactiveTwin: 'Ini sudah ada, tetapi nonaktif.',
+    inactiveTwin: 'Data ini sudah ada, tetapi nonaktif.',
     reactivate: 'Aktifkan lagi dengan isian ini',
     trades: {
       title: 'Keahlian',
@@ -192,12 +192,12 @@ export const catalogue = defineMessages({
       purpose:
         'Pelanggan memulai pesanan dengan memilih keahlian, misalnya tukang bangunan atau ledeng.',
       whenInactive:
-        'Jika nonaktif, pelanggan tidak bisa memesannya. Pesanan yang sudah dikirim tidak berubah.',
+        'Jika nonaktif, pelanggan tidak bisa memesannya. Pesanan yang sudah masuk tidak berubah.',
       perDay: '{{rate}} per hari',
       dayRate: 'Upah harian per tukang',
       icon: 'Ikon',
-      norms: 'Pekerjaannya dalam rencana',
-      normsHint: 'Kalkulator konsultan memberikan jenis pekerjaan ini ke keahlian ini.',
+      norms: 'Jenis pekerjaan yang ditangani',
+      normsHint: 'Dipakai kalkulator konsultan untuk menentukan jenis tukang.',
       heldBy: 'Kini dikerjakan {{trade}}',
       takenFrom: 'Pindah ke sini dari {{trade}}',
     },
@@ -209,17 +209,17 @@ export const catalogue = defineMessages({
       empty: 'Belum ada material',
       purpose: 'Tambahkan satu per satu, atau impor daftar harga dari pemasok.',
       whenInactive:
-        'Jika nonaktif, pelanggan tidak bisa memesannya. Pesanan yang sudah dikirim tidak berubah.',
+        'Jika nonaktif, pelanggan tidak bisa memesannya. Pesanan yang sudah masuk tidak berubah.',
       per: 'per {{unit}}',
       linked: 'dipakai kalkulator',
       unit: 'Satuan',
       price: 'Harga per satuan',
       category: 'Kategori',
-      norm: 'Padanan dalam analisa pekerjaan',
+      norm: 'Padanan bahan di AHSP',
       normHint:
         'Kalkulator akan memakai material ini dalam rencana, menggantikan padanan sebelumnya.',
       noNorm: 'Tidak ada',
-      holds: 'Isi satu {{unit}}',
+      holds: 'Isi per {{unit}}',
     },
     packages: {
       title: 'Premium',
@@ -230,10 +230,10 @@ export const catalogue = defineMessages({
       purpose:
         'Pelanggan bisa menambahkan satu paket ke pesanannya, misalnya pengawasan atau garansi.',
       whenInactive:
-        'Jika nonaktif, pelanggan tidak bisa memesannya. Pesanan yang sudah dikirim tidak berubah.',
+        'Jika nonaktif, pelanggan tidak bisa memesannya. Pesanan yang sudah masuk tidak berubah.',
       price: 'Harga',
       description: 'Keterangan',
-      descriptionEn: 'Keterangan Inggris',
+      descriptionEn: 'Keterangan dalam bahasa Inggris',
     },
     workers: {
       title: 'Tukang',
@@ -256,7 +256,7 @@ export const catalogue = defineMessages({
       empty: 'Belum ada kota',
       purpose: 'Pelanggan hanya bisa memesan di kota-kota ini.',
       whenInactive:
-        'Jika nonaktif, pesanan baru di kota ini ditolak. Yang sudah dikirim tetap berjalan.',
+        'Jika nonaktif, pesanan baru di kota ini ditolak. Yang sudah masuk tetap berjalan.',
       zone: 'Zona waktu',
       centre: 'Pusat kota',
       centreHint: 'Geser peta di bawah pin. Peta pelanggan terbuka di titik ini.',
@@ -270,7 +270,8 @@ export const catalogue = defineMessages({
       search: 'Cari staf',
       empty: 'Belum ada staf',
       purpose: 'Konsultan dan operator yang bisa masuk.',
-      whenInactive: 'Jika nonaktif, ia langsung keluar dan chat-nya kembali ke antrean.',
+      whenInactive:
+        'Jika nonaktif, staf ini tidak bisa masuk lagi dan chat-nya kembali ke antrean.',
       phoneHint: 'Nomor ini dipakai untuk masuk.',
       role: 'Peran',
       consultant: 'Menjawab chat dan menyusun rencana',
@@ -308,9 +309,9 @@ export const catalogue = defineMessages({
         title: 'Tidak ada yang diimpor',
         UNREADABLE:
           'Berkas ini rusak, atau bukan CSV maupun XLSX. Simpan sebagai XLSX di Excel, lalu coba lagi.',
-        NO_PRICES: 'Berkas ini tidak punya baris berisi nama, satuan, dan harga.',
-        rows: 'Berkas ini berisi lebih dari {{rows}} baris. Bagi menjadi beberapa berkas.',
-        size: 'Berkas ini lebih dari {{megabytes}} MB. Bagi berkasnya, atau hapus gambarnya.',
+        NO_PRICES: 'Berkas ini tidak memuat baris berisi nama, satuan, dan harga.',
+        rows: 'Berkas ini berisi lebih dari {{rows}} baris. Pecah menjadi beberapa berkas.',
+        size: 'Berkas ini lebih dari {{megabytes}} MB. Pecah berkasnya, atau hapus gambarnya.',
         unpacked: 'Berkas ini terlalu besar saat dibuka. Simpan lembar harganya saja sebagai CSV.',
       },
       columnsTitle: 'Pilih kolom',
@@ -329,14 +330,14 @@ export const catalogue = defineMessages({
         unreadable: 'Tak terbaca',
         same: 'Tetap',
       },
-      noRows: 'Tidak ada baris seperti ini',
+      noRows: 'Tidak ada baris di kelompok ini',
       line: 'Baris {{line}}',
       was: 'semula {{price}}',
       apply: 'Terapkan harga',
       nothingToApply: 'Tidak ada yang perlu ditambah atau diubah.',
       applyTitle: 'Terapkan daftar harga ini?',
       applyMessage:
-        '{{added}} baru, {{changed}} berubah, {{skipped}} tak terbaca dan dilewati. Pelanggan langsung melihat harga baru. Harga pesanan yang sudah dikirim tidak berubah.',
+        '{{added}} baru, {{changed}} berubah, {{skipped}} tak terbaca dan dilewati. Pelanggan langsung melihat harga baru. Harga pesanan yang sudah masuk tidak berubah.',
       applied: 'Diimpor: {{added}} baru, {{changed}} berubah',
       problem: {
         NAME_MISSING: 'Nama kosong.',

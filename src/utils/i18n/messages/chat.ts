@@ -128,7 +128,7 @@ export const chat = defineMessages({
       emptyMessage: 'Ambil konsultasi dari antrean untuk memulai.',
       toQueue: 'Buka antrean',
       pickTitle: 'Pilih chat',
-      pickMessage: 'Chat terbuka di sini, di samping editor rencananya.',
+      pickMessage: 'Chat tampil di sini, berdampingan dengan rencananya.',
       showAll: 'Tampilkan semua chat',
     },
     status: { open: 'Menunggu konsultan', closed: 'Ditutup' },

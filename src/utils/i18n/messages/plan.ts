@@ -121,7 +121,7 @@ export const plan = defineMessages({
     },
   },
   id: {
-    title: 'Editor Rencana',
+    title: 'Susun rencana',
     total: 'Perkiraan total',
     write: 'Buat rencana',
     continue: 'Lanjutkan draf rencana',
@@ -188,7 +188,8 @@ export const plan = defineMessages({
       title: 'Tukang',
       trade: 'Jenis tukang',
       dayRate: '{{price}} per hari',
-      tradeMissing: 'Katalog tidak punya tukang untuk pekerjaan ini. Pilih yang paling dekat.',
+      tradeMissing:
+        'Belum ada jenis tukang untuk pekerjaan ini di katalog. Pilih yang paling sesuai.',
       workers: 'Jumlah tukang',
       days: 'Jumlah hari',
       working: '{{personDays}} orang-hari ÷ {{workers}}, dibulatkan menjadi {{days}}',

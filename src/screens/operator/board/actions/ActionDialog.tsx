@@ -6,7 +6,7 @@ import { hasCode } from '../../../../store/api/ApiError';
 import type { Command } from '../../../../store/queries/useApi';
 import { useT } from '../../../../utils/i18n';
 import { isOffered } from './offers';
-import type { ActionProps } from './useBookingDialogs';
+import type { ActionProps } from './actionContext';
 
 type Props = ActionProps &
   Omit<ComponentProps<typeof FormDialog>, 'visible' | 'title' | 'onDismiss'> & {
@@ -32,7 +32,7 @@ export function ActionDialog({ context, command, disabled, ...dialog }: Props): 
       {...dialog}
       visible={useIsFocused()}
       needsConnection
-      title={`${t(`board.action.${action}`)} · ${booking.code}`}
+      title={`${t(`board.action.${action}`)} (${booking.code})`}
       loading={isSending}
       disabled={disabled || isOvertaken}
       error={isExplained ? undefined : command.error}

@@ -5,17 +5,19 @@ import * as z from 'zod';
 
 import { fields, limits, mayLowerRefund } from '#contract';
 
+import { useIsWide } from '../../../../components/theme';
 import { FormField, MoneyField, Notice } from '../../../../components/ui';
 import { useBookingCommand } from '../../../../store/queries/bookings';
 import { useFormat } from '../../../../utils/format';
 import { useT } from '../../../../utils/i18n';
-import { typedRupiah } from '../../typedNumber';
+import { typedRupiah } from '../../typedValues';
 import { ActionDialog } from './ActionDialog';
-import type { ActionProps } from './useBookingDialogs';
+import type { ActionProps } from './actionContext';
 
 export function CancelDialog({ context }: ActionProps): ReactElement {
   const t = useT();
   const format = useFormat();
+  const isWide = useIsWide();
   const { booking, onSuccess } = context;
   const { receivedIdr, version } = booking;
   const command = useBookingCommand(booking.id);
@@ -56,6 +58,7 @@ export function CancelDialog({ context }: ActionProps): ReactElement {
         label={t('board.reason')}
         hint={t('board.customerSeesThis')}
         autoFocus
+        multiline={!isWide}
       />
       {isAdjustable && (
         <MoneyField

@@ -37,7 +37,7 @@ export function CrewPicker({ booking, crew }: Props): ReactElement {
           role="status"
           tone={count.assigned === count.wanted ? 'success' : 'warning'}
         >
-          {t('board.crew.count', count)}
+          {t('board.crew.chosen', count)}
         </Text>
       </Row>
       {crew.isSuggested && (

@@ -10,10 +10,10 @@ import { Chip, FormField, MoneyField, Notice, Row } from '../../../../components
 import { useDecidePayment } from '../../../../store/queries/board';
 import { useFormat } from '../../../../utils/format';
 import { useT } from '../../../../utils/i18n';
-import { typedNumber, typedRupiah } from '../../typedNumber';
+import { asTyped, typedNumber, typedRupiah } from '../../typedValues';
 import { ActionDialog } from './ActionDialog';
 import { ProofBesideAmount } from './ProofBesideAmount';
-import type { ActionProps } from './useBookingDialogs';
+import type { ActionProps } from './actionContext';
 
 const amountForm = z.object({
   receivedIdr: typedRupiah(),
@@ -43,13 +43,14 @@ function ProofForm({ context, payment }: ActionProps & { payment: Payment }): Re
   const format = useFormat();
   const { action, booking, onSuccess } = context;
   const decide = useDecidePayment(payment);
-  // At a desk Enter then submits. On a phone the keyboard would cover the proof.
-  const focusesField = useIsWide();
+  // At a desk a field takes the focus and Enter submits. On a phone the keyboard would cover the
+  // proof, and a note needs more than one line.
+  const isWide = useIsWide();
   const isVerifying = action === 'verifyPayment';
   const isRejecting = action === 'rejectPayment';
 
   const amount = isVerifying ? payment.amountIdr : payment.receivedIdr;
-  const { control, handleSubmit, formState, setValue } = useForm({
+  const { control, handleSubmit, formState, getValues, setValue } = useForm({
     resolver: zodResolver(isRejecting ? rejectionForm : amountForm),
     defaultValues: {
       receivedIdr: amount === null ? '' : format.quantity(amount),
@@ -60,6 +61,16 @@ function ProofForm({ context, payment }: ActionProps & { payment: Payment }): Re
     const status = isRejecting || payment.status === 'rejected' ? 'rejected' : 'verified';
     decide.mutate({ ...values, status, version: booking.version }, { onSuccess });
   });
+
+  function explain(fault: (typeof commonFaults)[number]): void {
+    setValue('note', t(`board.proof.fault.${fault}.note`), asTyped);
+  }
+
+  /** The same form goes on as a rejection, with the amount that was typed. */
+  function askForTheRest(): void {
+    if (!getValues('note')) explain('short');
+    context.open('rejectPayment');
+  }
 
   const typed = parseRupiah(useWatch({ control, name: 'receivedIdr' }));
   const shortIdr = typed.ok ? booking.totalIdr - booking.receivedIdr - typed.value : 0;
@@ -82,19 +93,15 @@ function ProofForm({ context, payment }: ActionProps & { payment: Payment }): Re
             name="note"
             label={t('board.proof.note')}
             hint={t('board.customerSeesThis')}
-            autoFocus={focusesField}
+            autoFocus={isWide}
+            multiline={!isWide}
           />
           <Row wrap>
             {commonFaults.map((fault) => (
               <Chip
                 key={fault}
                 label={t(`board.proof.fault.${fault}.label`)}
-                onPress={() =>
-                  setValue('note', t(`board.proof.fault.${fault}.note`), {
-                    shouldDirty: true,
-                    shouldValidate: true,
-                  })
-                }
+                onPress={() => explain(fault)}
               />
             ))}
           </Row>
@@ -106,13 +113,15 @@ function ProofForm({ context, payment }: ActionProps & { payment: Payment }): Re
         label={t('board.proof.received')}
         hint={t(isRejecting ? 'board.proof.receivedIfAny' : 'board.proof.receivedHint')}
         optional={isRejecting}
-        autoFocus={focusesField && !isRejecting}
+        selectTextOnFocus
+        autoFocus={isWide && !isRejecting}
       />
       {isVerifying && isCancelled && <Notice tone="warning" message={t('board.proof.refunds')} />}
       {isVerifying && !isCancelled && shortIdr > 0 && (
         <Notice
           tone="warning"
           message={t('board.proof.short', { short: format.rupiah(shortIdr) })}
+          action={{ label: t('board.proof.askForRest'), onPress: askForTheRest }}
         />
       )}
       {isVerifying && (

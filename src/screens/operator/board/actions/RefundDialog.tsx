@@ -5,17 +5,19 @@ import * as z from 'zod';
 
 import { fields } from '#contract';
 
+import { useIsWide } from '../../../../components/theme';
 import { FormField } from '../../../../components/ui';
 import { useBookingCommand } from '../../../../store/queries/bookings';
 import { useT } from '../../../../utils/i18n';
 import { RefundDetails } from '../admin/RefundSection';
 import { ActionDialog } from './ActionDialog';
-import type { ActionProps } from './useBookingDialogs';
+import type { ActionProps } from './actionContext';
 
 const refundForm = z.object({ reference: fields.name });
 
 export function RefundDialog({ context }: ActionProps): ReactElement {
   const t = useT();
+  const isWide = useIsWide();
   const { booking, onSuccess } = context;
   const command = useBookingCommand(booking.id);
   const { control, handleSubmit, formState } = useForm({
@@ -40,6 +42,7 @@ export function RefundDialog({ context }: ActionProps): ReactElement {
         name="reference"
         label={t('board.refund.reference')}
         autoCapitalize="characters"
+        autoFocus={isWide}
       />
     </ActionDialog>
   );

@@ -11,7 +11,7 @@ import { useT } from '../../../../utils/i18n';
 import { useAppNavigation } from '../../../shared/useAppNavigation';
 import { ActionDialog } from './ActionDialog';
 import { CrewPicker } from './CrewPicker';
-import type { ActionProps } from './useBookingDialogs';
+import type { ActionProps } from './actionContext';
 import { useCrewChoice } from './useCrewChoice';
 import { useToday } from './useToday';
 
@@ -29,6 +29,7 @@ export function ConfirmBookingDialog({ context }: ActionProps): ReactElement {
     <ActionDialog
       context={context}
       command={confirm}
+      autoFocus
       submitLabel={t('board.confirm.submit')}
       disabled={crew.workerIds.length === 0 || crew.hasClash || lacksBankAccount}
       onSubmit={() => confirm.mutate(crew.workerIds, { onSuccess })}

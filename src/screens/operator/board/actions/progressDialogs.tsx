@@ -8,7 +8,7 @@ import { useBookingCommand } from '../../../../store/queries/bookings';
 import { useFormat } from '../../../../utils/format';
 import { useT } from '../../../../utils/i18n';
 import { ActionDialog } from './ActionDialog';
-import type { ActionProps } from './useBookingDialogs';
+import type { ActionProps } from './actionContext';
 import { useToday } from './useToday';
 
 export function StartDialog({ context }: ActionProps): ReactElement {
@@ -26,6 +26,7 @@ export function StartDialog({ context }: ActionProps): ReactElement {
     <ActionDialog
       context={context}
       command={command}
+      autoFocus
       message={t('board.start.message', {
         crew: booking.workers.map(({ name }) => name).join(', '),
       })}
@@ -54,6 +55,7 @@ export function CompleteDialog({ context }: ActionProps): ReactElement {
     <ActionDialog
       context={context}
       command={command}
+      autoFocus
       message={t('board.completeMessage')}
       onSubmit={() =>
         command.mutate({ action: 'complete', version: booking.version }, { onSuccess })

@@ -10,8 +10,7 @@ import { Timeline } from '../../../../components/booking/Timeline';
 import { Card, QueryState, Row, Screen, Section, Stack } from '../../../../components/ui';
 import { useBooking } from '../../../../store/queries/bookings';
 import { useT } from '../../../../utils/i18n';
-import { BookingDialogs } from '../actions/BookingDialogs';
-import { useBookingDialogs } from '../actions/useBookingDialogs';
+import type { BookingPartProps, OpenAction } from '../actions/actionContext';
 import { ContactRow } from './ContactRow';
 import { CrewSection } from './CrewSection';
 import { MainAction } from './MainAction';
@@ -26,20 +25,19 @@ const twoColumnsFrom = 1200;
 interface Props {
   id: string;
   onBack?: () => void;
-  /** Called once the operator has done what the booking was in the queue for. */
-  onTaskDone?: () => void;
+  onAction: (opened: OpenAction) => void;
+  /** Gives the main action the keyboard's focus. */
+  autoFocus?: boolean;
   /** Offered as the main action when this booking needs nothing. */
   onNext?: () => void;
 }
 
-export function BookingAdmin({ id, onBack, onTaskDone, onNext }: Props): ReactElement {
+export function BookingAdmin({ id, ...props }: Props): ReactElement {
   const t = useT();
   const query = useBooking(id);
-  if (query.data) {
-    return <Loaded booking={query.data} onBack={onBack} onTaskDone={onTaskDone} onNext={onNext} />;
-  }
+  if (query.data) return <Loaded booking={query.data} {...props} />;
   return (
-    <Screen title={t('board.booking')} onBack={onBack} fullWidth>
+    <Screen title={t('board.booking')} onBack={props.onBack} fullWidth>
       <QueryState query={query}>{() => null}</QueryState>
     </Screen>
   );
@@ -48,13 +46,15 @@ export function BookingAdmin({ id, onBack, onTaskDone, onNext }: Props): ReactEl
 function Loaded({
   booking,
   onBack,
-  onTaskDone,
-  onNext,
+  onAction,
+  ...mainAction
 }: Omit<Props, 'id'> & { booking: BookingDetail }): ReactElement {
   const t = useT();
   const hasTwoColumns = useWindowDimensions().width >= twoColumnsFrom;
-  const { open, context } = useBookingDialogs(booking, onTaskDone);
-  const parts = { booking, open };
+  const parts: BookingPartProps = {
+    booking,
+    open: (action, paymentId) => onAction({ action, booking, paymentId }),
+  };
 
   const job = (
     <Card list>
@@ -100,7 +100,7 @@ function Loaded({
           <StatusPill status={booking.status} />
         </Stack>
       }
-      footer={(booking.task || onNext) && <MainAction {...parts} onNext={onNext} />}
+      footer={(booking.task || mainAction.onNext) && <MainAction {...parts} {...mainAction} />}
     >
       <StageNotice booking={booking} />
       {hasTwoColumns ? (
@@ -124,7 +124,6 @@ function Loaded({
           {timeline}
         </>
       )}
-      {context && <BookingDialogs context={context} />}
     </Screen>
   );
 }

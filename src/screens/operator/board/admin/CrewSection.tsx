@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Card, ListRow, Section } from '../../../../components/ui';
 import { useT } from '../../../../utils/i18n';
-import type { BookingPartProps } from '../actions/useBookingDialogs';
+import type { BookingPartProps } from '../actions/actionContext';
 import { ContactRow } from './ContactRow';
 
 export function CrewSection({ booking, open }: BookingPartProps): ReactElement | null {

@@ -1,17 +1,25 @@
 import type { ReactElement } from 'react';
 
+import { useIsWide } from '../../../../components/theme';
 import { ActionBar, type ButtonProps } from '../../../../components/ui';
+import { useFormat } from '../../../../utils/format';
 import { useT } from '../../../../utils/i18n';
 import { isOffered, taskActionOf, type OperatorAction } from '../actions/offers';
-import type { BookingPartProps } from '../actions/useBookingDialogs';
+import type { BookingPartProps } from '../actions/actionContext';
 
 interface Props extends BookingPartProps {
+  autoFocus?: boolean;
   onNext?: () => void;
 }
 
-export function MainAction({ booking, open, onNext }: Props): ReactElement | null {
+export function MainAction({ booking, open, autoFocus, onNext }: Props): ReactElement | null {
   const t = useT();
+  const format = useFormat();
   const action = taskActionOf(booking);
+  // The price lines are often below the fold, and a desk has room for their sum.
+  const total = useIsWide()
+    ? { label: t('booking.price.total'), value: format.rupiah(booking.totalIdr) }
+    : undefined;
 
   function buttonFor(name: OperatorAction): ButtonProps {
     return { label: t(`board.action.${name}`), needsConnection: true, onPress: () => open(name) };
@@ -19,10 +27,18 @@ export function MainAction({ booking, open, onNext }: Props): ReactElement | nul
 
   if (action && isOffered(action, booking)) {
     const reject = action === 'verifyPayment' ? buttonFor('rejectPayment') : undefined;
-    return <ActionBar {...buttonFor(action)} secondary={reject} />;
+    return (
+      <ActionBar {...buttonFor(action)} total={total} secondary={reject} autoFocus={autoFocus} />
+    );
   }
   if (onNext) return <ActionBar icon="arrow-right" label={t('board.next')} onPress={onNext} />;
   return (
-    action && <ActionBar {...buttonFor(action)} disabledReason={t('board.refund.needsAccount')} />
+    action && (
+      <ActionBar
+        {...buttonFor(action)}
+        total={total}
+        disabledReason={t('board.refund.needsAccount')}
+      />
+    )
   );
 }

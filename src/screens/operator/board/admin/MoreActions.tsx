@@ -3,15 +3,13 @@ import { useContext, type ReactElement } from 'react';
 import { Card, ListRow, OfflineContext, useToast } from '../../../../components/ui';
 import { openUrl } from '../../../../utils/device/links';
 import { shareText } from '../../../../utils/device/share';
-import { useFormat } from '../../../../utils/format';
 import { useT } from '../../../../utils/i18n';
 import { isOffered, type OperatorAction } from '../actions/offers';
-import type { BookingPartProps } from '../actions/useBookingDialogs';
+import type { BookingPartProps } from '../actions/actionContext';
 import { jobSheet, mapLink } from './jobSheet';
 
 export function MoreActions({ booking, open }: BookingPartProps): ReactElement | null {
   const t = useT();
-  const format = useFormat();
   const toast = useToast();
   const isOffline = useContext(OfflineContext);
   const { address } = booking;
@@ -19,7 +17,7 @@ export function MoreActions({ booking, open }: BookingPartProps): ReactElement |
   if (!isOffered('cancel', booking)) return null;
 
   async function shareJobSheet(): Promise<void> {
-    const outcome = await shareText(jobSheet(booking, t, format));
+    const outcome = await shareText(jobSheet(booking));
     if (outcome === 'copied') toast(t('board.sheet.copied'));
     if (outcome === 'failed') toast(t('board.sheet.failed'), 'error');
   }

@@ -5,7 +5,7 @@ import { ProofRow } from '../../../../components/booking/ProofRow';
 import { Button, Card, Section } from '../../../../components/ui';
 import { useFormat } from '../../../../utils/format';
 import { useT } from '../../../../utils/i18n';
-import type { BookingPartProps } from '../actions/useBookingDialogs';
+import type { BookingPartProps } from '../actions/actionContext';
 
 export function PaymentsSection({ booking, open }: BookingPartProps): ReactElement | null {
   const t = useT();

@@ -1,23 +1,28 @@
 import { lastWorkDay, type BookingDetail, type Place } from '#contract';
 
-import type { Format } from '../../../../utils/format';
-import type { Translate } from '../../../../utils/i18n';
+import { createFormat } from '../../../../utils/format';
+import { translatorFor } from '../../../../utils/i18n';
 
 export function mapLink({ lat, lng }: Place): string {
   return `https://www.google.com/maps/search/?api=1&query=${lat.toFixed(6)},${lng.toFixed(6)}`;
 }
 
-/** What the crew needs, as text for a messenger. It leaves out prices and the customer's phone. */
-export function jobSheet(booking: BookingDetail, t: Translate, format: Format): string {
+/**
+ * What the crew needs, as text for a messenger. It is Indonesian whatever the operator's language,
+ * and leaves out prices and the customer's phone.
+ */
+export function jobSheet(booking: BookingDetail): string {
+  const t = translatorFor('id');
+  const format = createFormat('id', t);
   const { address, premiumPackage } = booking;
   const dates = format.dateRange(booking.startDate, lastWorkDay(booking));
   const parts: [heading: string, lines: (string | null | undefined)[]][] = [
     [
-      t('board.sheet.heading', { code: booking.code }),
+      `Pekerjaan Renovasi ${booking.code}`,
       [format.name(booking.trade), `${dates} (${t('common.days', { count: booking.days })})`],
     ],
     [
-      t('board.sheet.address'),
+      'Alamat',
       address
         ? [
             booking.customerName,
@@ -27,14 +32,14 @@ export function jobSheet(booking: BookingDetail, t: Translate, format: Format): 
           ]
         : [],
     ],
-    [t('board.sheet.work'), [booking.description, premiumPackage && format.name(premiumPackage)]],
+    ['Pekerjaan', [booking.description, premiumPackage && format.name(premiumPackage)]],
     [
-      t('board.sheet.materials'),
+      'Material',
       booking.materials.map(
         (line) => `- ${format.name(line)}: ${format.quantity(line.quantity)} ${line.unit}`,
       ),
     ],
-    [t('board.crew.title'), booking.workers.map(({ name }) => `- ${name}`)],
+    ['Tukang', booking.workers.map(({ name }) => `- ${name}`)],
   ];
   return parts
     .filter(([, lines]) => lines.some(Boolean))

@@ -17,3 +17,6 @@ export function typedNumber<Value extends number | undefined>(
 export function typedRupiah(max?: number): z.ZodType<number, string> {
   return typedNumber((typed) => parseRupiah(typed, max));
 }
+
+/** For `setValue`, so that a picked value counts like a typed one. */
+export const asTyped = { shouldDirty: true, shouldValidate: true };

@@ -1,0 +1,49 @@
+import { useCallback, type ReactElement } from 'react';
+
+import { Screen, SearchField } from '../../../components/ui';
+import { useT } from '../../../utils/i18n';
+import { NotificationsButton } from '../../shared/NotificationsButton';
+import { useAppNavigation } from '../../shared/useAppNavigation';
+import { BookingAdmin } from './admin/BookingAdmin';
+import { FilterRow, ViewSwitch } from './BoardFilters';
+import { BoardList } from './BoardList';
+import type { BoardLayoutProps } from './useBoard';
+
+export function PhoneBoard({ board, onAction }: BoardLayoutProps): ReactElement {
+  const t = useT();
+  const navigation = useAppNavigation();
+  const open = useCallback((id: string) => navigation.navigate('Order', { id }), [navigation]);
+
+  // A desk's link opened on a phone, or a tablet turned upright.
+  if (board.selectedId) {
+    return (
+      <BookingAdmin
+        key={board.selectedId}
+        id={board.selectedId}
+        onAction={onAction}
+        onBack={() => board.replaceSelection(undefined)}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      title={t('navigation.Board')}
+      scroll={false}
+      actions={<NotificationsButton />}
+      header={
+        <>
+          <SearchField
+            label={t('board.search')}
+            value={board.searchText}
+            onChangeText={board.setSearchText}
+          />
+          {!board.isSearching && <ViewSwitch board={board} />}
+          {!board.isSearching && <FilterRow board={board} />}
+        </>
+      }
+    >
+      <BoardList board={board} onOpen={open} />
+    </Screen>
+  );
+}
