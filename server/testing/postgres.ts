@@ -63,7 +63,7 @@ export async function startPostgres(
 }
 
 /** Debian keeps the server's programs off the PATH, in a folder for each version. */
-function findPrograms(): string {
+export function findPrograms(): string {
   const debian = '/usr/lib/postgresql';
   const versions = existsSync(debian) ? readdirSync(debian).reverse() : [];
   const found = [
