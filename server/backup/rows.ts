@@ -32,7 +32,7 @@ export const tableKeys: { [Name in keyof Tables]: Key<Tables[Name]> } = {
   payments: byId,
   timelineEntries: { bookingId: 'text', version: 'integer' },
   workerDays: { workerId: 'text', day: 'text' },
-  customerTerms: { term: 'text', searchText: 'text', customerId: 'text' },
+  customerTerms: { customerId: 'text', term: 'text' },
 };
 
 /** What a server writes merely by starting. */

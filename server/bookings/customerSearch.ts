@@ -15,6 +15,8 @@ const searchedWords = 4;
 
 /** Up to this many customers are looked up one by one. More than that fill a page quickly. */
 const fewCustomers = 100;
+/** Among up to this many, the few who ordered last can be picked out. */
+const mostToPickFrom = 500;
 
 function wordsOf(text: string): string[] {
   const plain = foldText(text)
@@ -26,7 +28,7 @@ function wordsOf(text: string): string[] {
 /** What a customer is found by: her terms, and the text that her bookings are matched by. */
 export function searchEntryOf({ id, name, phone }: Customer): {
   searchText: string;
-  terms: Row<'customerTerms'>[];
+  terms: Omit<Row<'customerTerms'>, 'latestAt'>[];
 } {
   const words = wordsOf(name ?? '');
   const digits = phone.slice('+62'.length);
@@ -39,25 +41,37 @@ export function searchEntryOf({ id, name, phone }: Customer): {
 }
 
 /** Makes a customer findable on the board, and gives her search text. */
-export async function indexCustomer({ db }: Tx, customer: Customer): Promise<string> {
+export async function indexCustomer(
+  { db }: Tx,
+  customer: Customer,
+  latestAt: number,
+): Promise<string> {
   const { searchText, terms } = searchEntryOf(customer);
   await db
     .insertInto('customerTerms')
-    .values(terms)
+    .values(terms.map((term) => ({ ...term, latestAt })))
     .onConflict((conflict) => conflict.doNothing())
+    .execute();
+  await db
+    .updateTable('customerTerms')
+    .set({ latestAt })
+    .where('customerId', '=', customer.id)
+    .where('latestAt', '<', latestAt)
     .execute();
   return searchText;
 }
 
 export async function renameCustomer(tx: Tx, customer: Customer): Promise<void> {
-  const { numDeletedRows } = await tx.db
+  const former = await tx.db
     .deleteFrom('customerTerms')
     .where('customerId', '=', customer.id)
-    .executeTakeFirstOrThrow();
-  if (numDeletedRows === 0n) return;
+    .returning('latestAt')
+    .executeTakeFirst();
+  if (!former) return;
+  const searchText = await indexCustomer(tx, customer, former.latestAt);
   await tx.db
     .updateTable('bookings')
-    .set({ customerName: customer.name, searchText: await indexCustomer(tx, customer) })
+    .set({ customerName: customer.name, searchText })
     .where('customerId', '=', customer.id)
     .execute();
 }
@@ -89,26 +103,49 @@ export interface Match {
   isIndexed: boolean;
 }
 
+/** All that is wanted are the newest `count` bookings from before an instant, whatever their state. */
+export interface Newest {
+  count: number;
+  before: number;
+}
+
 /** The ways in which a booking's customer can match a name, or a phone or part of one. */
-export async function matchCustomers(db: Database, typed: string): Promise<Match[]> {
+export async function matchCustomers(
+  db: Database,
+  typed: string,
+  newest?: Newest,
+): Promise<Match[]> {
   const sought = /\p{L}/u.test(typed) ? [readName(typed)] : readPhoneParts(typed);
-  const matches = await Promise.all(sought.map((each) => each && matchOne(db, each)));
+  const matches = await Promise.all(sought.map((each) => each && matchOne(db, each, newest)));
   return matches.filter((match) => match !== null);
 }
 
-async function matchOne(db: Database, { term, pieces }: Sought): Promise<Match | null> {
+async function matchOne(
+  db: Database,
+  { term, pieces }: Sought,
+  newest?: Newest,
+): Promise<Match | null> {
   const holdsPieces = pieces.map((piece) => contains('searchText', piece));
+  const most = newest ? mostToPickFrom : fewCustomers;
   const found = await db
     .selectFrom('customerTerms')
-    .select('customerId')
+    .select(['customerId', 'latestAt'])
     .where((eb) => eb.and([startsWith('term', term), ...holdsPieces]))
     .orderBy('term')
-    .limit(fewCustomers + 1)
+    .limit(most + 1)
     .execute();
-
   if (found.length === 0) return null;
-  if (found.length > fewCustomers)
-    return { where: unindexed((eb) => eb.and(holdsPieces)), isIndexed: false };
-  const ids = found.map(({ customerId }) => customerId);
-  return { where: (eb) => eb('customerId', 'in', ids), isIndexed: true };
+
+  const latestOf = new Map(found.map(({ customerId, latestAt }) => [customerId, latestAt]));
+  const ids = newest ? whoOrderedLast(latestOf, newest) : [...latestOf.keys()];
+  return found.length > most || ids.length > fewCustomers
+    ? { where: unindexed((eb) => eb.and(holdsPieces)), isIndexed: false }
+    : { where: (eb) => eb('customerId', 'in', ids), isIndexed: true };
+}
+
+/** Once enough customers have a later booking to offer, those who last ordered before them have none. */
+function whoOrderedLast(latestOf: Map<string, number>, { count, before }: Newest): string[] {
+  const offered = [...latestOf.values()].filter((at) => at < before).sort((a, b) => b - a);
+  const earliest = offered[count - 1] ?? 0;
+  return [...latestOf].filter(([, at]) => at >= earliest).map(([id]) => id);
 }

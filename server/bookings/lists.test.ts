@@ -99,6 +99,25 @@ describe('search', () => {
     ]);
   });
 
+  it('pages through namesakes who order in turn, in the order of the board', async () => {
+    const { server, operator, addCustomer } = await openFirm();
+    const namesakes = [];
+    for (let made = 0; made < 7; made++) namesakes.push(await addCustomer({ name: 'Agus Agus' }));
+    for (const [turn, who] of [0, 1, 2, 3, 4, 5, 6, 0, 0, 3, 1, 1, 6].entries()) {
+      // Some share a millisecond.
+      if (turn % 3 > 0) server.clock.advance(1);
+      await namesakes[who]!.book('submitted');
+    }
+    await namesakes[0]!.call('updateMe', { body: { name: 'Agus Baru' } });
+
+    const board = await listAll(operator);
+    expect(board).toHaveLength(13);
+    for (const limit of [1, 2, 3]) {
+      expect(await listAll(operator, { q: 'agus', limit })).toEqual(board);
+    }
+    expect(await listAll(namesakes[2]!, { q: 'agus', limit: 1 })).toHaveLength(1);
+  });
+
   it('misses nobody when a name is very common', async () => {
     const { operator, addCustomer } = await openFirm();
     await (await addCustomer({ name: 'Budi Bagus' })).book('submitted');

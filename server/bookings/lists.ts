@@ -5,6 +5,7 @@ import { liveStatuses, parseRupiah, type Booking, type CheckedOf, type Page } fr
 import {
   cutPage,
   inKeyOrder,
+  lastKeysOf,
   mapPage,
   precompiled,
   readPage,
@@ -24,7 +25,7 @@ import {
   type Condition,
   type Viewer,
 } from './conditions';
-import { matchCustomers, type Match } from './customerSearch';
+import { matchCustomers, type Match, type Newest } from './customerSearch';
 import { readOrderCode } from './orderCode';
 import { presentBooking } from './present';
 import { listColumns, type ListRow } from './rows';
@@ -77,7 +78,13 @@ async function readRuns(
   const paging = { ...(isQueue ? longestWaitingFirst : newestFirst), limit, cursor };
 
   const visible = submittedTo(db, user);
-  const matches = query.q ? await search(db, query.q) : [{ where: always, isIndexed: false }];
+  const newest =
+    isOwn || isFiltered(query)
+      ? undefined
+      : { count: limit + 1, before: Number(lastKeysOf(paging)?.[0] ?? Infinity) };
+  const matches = query.q
+    ? await search(db, query.q, newest)
+    : [{ where: always, isIndexed: false }];
   const runs = matches.flatMap((match) =>
     filtersOf(query, clock.now(), isOwn || match.isIndexed).map((filter) =>
       visible.where(allOf(isOwn && query.q ? unindexed(match.where) : match.where, filter)),
@@ -99,8 +106,8 @@ async function readRuns(
 }
 
 /** What is typed may be a code, an amount, a name or a phone, and is tried as each. */
-async function search(db: Database, typed: string): Promise<Match[]> {
-  const matches = await matchCustomers(db, typed);
+async function search(db: Database, typed: string, newest?: Newest): Promise<Match[]> {
+  const matches = await matchCustomers(db, typed, newest);
   const code = readOrderCode(typed);
   if (code) matches.push({ where: (eb) => eb('code', '=', code), isIndexed: true });
   const amount = parseRupiah(typed);
@@ -109,8 +116,13 @@ async function search(db: Database, typed: string): Promise<Match[]> {
   return matches;
 }
 
+function isFiltered({ status, view, task }: Query): boolean {
+  return Boolean(status ?? view ?? task);
+}
+
 /** One filter for each run. Where a customer or a search leads, they are checked along its index. */
-function filtersOf({ status, view, task }: Query, now: number, isLed: boolean): Condition[] {
+function filtersOf(query: Query, now: number, isLed: boolean): Condition[] {
+  const { status, view, task } = query;
   let statuses = status ? [hasStatus(status)] : [always];
   if (view === 'active') {
     statuses = liveStatuses.filter((live) => !status || live === status).map(hasStatus);
@@ -120,7 +132,6 @@ function filtersOf({ status, view, task }: Query, now: number, isLed: boolean): 
   if (task) queues = taskRanges(task, now).map(inRange);
 
   const filters = statuses.flatMap((first) => queues.map((second) => allOf(first, second)));
-  const isUnfiltered = !status && !view && !task;
-  if (!isLed || isUnfiltered) return filters;
+  if (!isLed || !isFiltered(query)) return filters;
   return [unindexed((eb) => eb.or(filters.map((filter) => filter(eb))))];
 }

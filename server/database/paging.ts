@@ -23,11 +23,11 @@ export async function readPage<Db, Table extends keyof Db, Row extends object>(
   query: SelectQueryBuilder<Db, Table, Row>,
   keyset: Keyset<StringReference<Db, Table>>,
 ): Promise<Page<Row>> {
-  const { by, direction, limit, cursor } = keyset;
+  const { by, direction, limit } = keyset;
+  const last = lastKeysOf(keyset);
   let paged = inKeyOrder(query, keyset);
-  if (cursor) {
+  if (last) {
     const keys = Object.keys(by).map((name) => sql.ref(name));
-    const last = decodeCursor(cursor, Object.values<KeyKind | undefined>(by));
     const beyond = direction === 'asc' ? sql`>` : sql`<`;
     paged = paged.where(sql<SqlBool>`(${sql.join(keys)}) ${beyond} (${sql.join(last)})`);
   }
@@ -70,7 +70,10 @@ function encodeCursor(values: KeyValue[]): string {
   return Buffer.from(JSON.stringify(values)).toString('base64url');
 }
 
-function decodeCursor(cursor: string, kinds: (KeyKind | undefined)[]): unknown[] {
+/** The keys of the row that the previous page ended on. */
+export function lastKeysOf({ by, cursor }: Keyset<string>): KeyValue[] | undefined {
+  if (!cursor) return undefined;
+  const kinds = Object.values(by);
   const values = parseJson(Buffer.from(cursor, 'base64url').toString());
   const fits = (value: unknown, index: number): boolean =>
     kinds[index] === 'integer'

@@ -79,7 +79,7 @@ export async function submit(
       city: city.name,
       timeZone: city.timeZone,
       customerName: user.name,
-      searchText: await indexCustomer(tx, user),
+      searchText: await indexCustomer(tx, user, tx.now),
       submittedAt: tx.now,
     },
     entry: { amountIdr: order.totalIdr, startDate: order.startDate },

@@ -109,5 +109,11 @@ export interface BookingTables {
   /** The days that live bookings hold. Its key makes double-booking a worker impossible. */
   workerDays: { workerId: string; day: CalendarDate; bookingId: string };
   /** Each word of a customer's name and each ending of her phone, to be found by their start. */
-  customerTerms: { term: string; searchText: string; customerId: string };
+  customerTerms: {
+    customerId: string;
+    term: string;
+    searchText: string;
+    /** When she last submitted a booking. */
+    latestAt: number;
+  };
 }

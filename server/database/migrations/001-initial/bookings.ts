@@ -21,12 +21,13 @@ export async function createBookingTables(schema: SchemaModule): Promise<void> {
     .addColumn('term', column.text, required)
     .addColumn('searchText', column.text, required)
     .addColumn('customerId', column.text, belongsTo('users'))
-    .addPrimaryKeyConstraint('customerTermsKey', ['term', 'searchText', 'customerId'])
+    .addColumn('latestAt', column.integer, required)
+    .addPrimaryKeyConstraint('customerTermsKey', ['customerId', 'term'])
     .execute();
   await schema
-    .createIndex('customerTermsByCustomer')
+    .createIndex('customersByTerm')
     .on('customerTerms')
-    .column('customerId')
+    .columns(['term', 'searchText', 'customerId', 'latestAt'])
     .execute();
 }
 
