@@ -6,6 +6,8 @@ export async function expectAccessible(page: Page, onlyRule?: string): Promise<v
   // Colours are half-blended while a dialog fades in.
   await expect(async () => {
     const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
+    // A dialog under another one is out of reach, and react-native-web takes its role away.
+    axe.exclude('[aria-modal=true]:not([role])');
     const { violations } = await (onlyRule ? axe.withRules(onlyRule) : axe).analyze();
     const grave = violations
       .filter(({ impact }) => impact === 'serious' || impact === 'critical')

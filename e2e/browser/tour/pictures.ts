@@ -16,6 +16,20 @@ export const readmePictures: Composite[] = [
   {
     file: 'docs/screenshots/customer.webp',
     isDesk: false,
-    stops: [{ walk: 'customer-tabs', name: 'home' }],
+    stops: [
+      { walk: 'tabs', name: 'home' },
+      { walk: 'plan', name: 'plan card' },
+      { walk: 'review', name: 'materials' },
+      { walk: 'review', name: 'review' },
+      { walk: 'paying', name: 'confirmed' },
+    ],
+  },
+  {
+    file: 'docs/screenshots/staff.webp',
+    isDesk: true,
+    stops: [
+      { walk: 'payments', name: 'proof to check' },
+      { walk: 'planning', name: 'measured' },
+    ],
   },
 ];

@@ -92,7 +92,7 @@ function visitOn(device: Device, language: Language, atStop: Parameters<typeof t
     ...device,
     control,
     tap: (words, role) => control(words, role).click(),
-    fill: (label, text) => control(label, 'textbox').fill(text),
+    fill: (label, text) => control(label, 'textbox').or(control(label, 'searchbox')).fill(text),
     see: (words) =>
       expect(page.getByText(pattern(words)).filter({ visible: true }).first()).toBeVisible(),
     async go(path) {

@@ -11,7 +11,6 @@ interface Props extends FieldProps {
   min?: CalendarDate;
   max?: CalendarDate;
   onChange: (day: CalendarDate) => void;
-  testID?: string;
 }
 
 export function DateField({ value, min, max, onChange, ...field }: Props): ReactElement {

@@ -8,7 +8,6 @@ interface Props {
   children: ReactNode;
   /** Makes the whole card one button, which must then hold no other control. */
   onPress?: () => void;
-  accessibilityLabel?: string;
   tone?: Tone;
   selected?: boolean;
   /** For rows: no padding, and a hairline between children. */
@@ -21,7 +20,6 @@ interface Props {
 export function Card({
   children,
   onPress,
-  accessibilityLabel,
   tone,
   selected,
   list,
@@ -40,7 +38,7 @@ export function Card({
   ];
   const content = list ? withDividers(children) : children;
   return onPress ? (
-    <Touchable aria-label={accessibilityLabel} onPress={onPress} style={look} testID={testID}>
+    <Touchable onPress={onPress} style={look} testID={testID}>
       {content}
     </Touchable>
   ) : (

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { Icon } from './Icon';
 import { RowContent, rowStyles, type RowContentProps } from './RowContent';
 import { Touchable } from './Touchable';
@@ -13,8 +13,6 @@ interface Props extends RowContentProps {
   checked: boolean;
   onPress: () => void;
   disabled?: boolean;
-  trailing?: ReactNode;
-  testID?: string;
 }
 
 /** A radio button or checkbox as wide as its row. */
@@ -23,8 +21,6 @@ export function ChoiceRow({
   checked,
   onPress,
   disabled,
-  trailing,
-  testID,
   ...content
 }: Props): ReactElement {
   return (
@@ -33,11 +29,9 @@ export function ChoiceRow({
       aria-checked={checked}
       disabled={disabled}
       onPress={onPress}
-      testID={testID}
       style={[rowStyles.row, disabled && rowStyles.disabled]}
     >
       <RowContent {...content} />
-      {trailing}
       <Icon name={marks[kind][checked ? 'on' : 'off']} tone={checked ? 'primary' : 'neutral'} />
     </Touchable>
   );

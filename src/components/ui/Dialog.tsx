@@ -9,7 +9,7 @@ import { Row } from './Row';
 import { Stack } from './Stack';
 import { Text } from './Text';
 
-export interface DialogProps {
+interface Props {
   visible: boolean;
   title: string;
   /** Called by the close button, Escape, Android's back button and a tap outside. */
@@ -35,7 +35,7 @@ export function Dialog({
   footer,
   flush,
   scroll = true,
-}: DialogProps): ReactElement | null {
+}: Props): ReactElement | null {
   const t = useT();
   const styles = useStyles();
   const insets = useSafeAreaInsets();

@@ -14,7 +14,6 @@ export interface FieldButtonProps extends FieldProps {
   icon?: IconName;
   disabled?: boolean;
   onPress: () => void;
-  testID?: string;
 }
 
 /** Looks like a field, and opens whatever picks its value. */
@@ -24,7 +23,6 @@ export function FieldButton({
   icon,
   disabled,
   onPress,
-  testID,
   ...frame
 }: FieldButtonProps): ReactElement {
   const t = useT();
@@ -36,7 +34,6 @@ export function FieldButton({
         aria-label={`${frame.label}: ${shown}`}
         disabled={disabled}
         onPress={onPress}
-        testID={testID}
         style={[
           field.box,
           field.padded,

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing, useTheme } from '../theme';
+import { spacing } from '../theme';
 import { Icon } from './Icon';
 import { Row } from './Row';
 import { RowContent, rowStyles, type RowContentProps } from './RowContent';
@@ -12,19 +12,10 @@ interface Props extends RowContentProps {
   trailing?: ReactNode;
   /** Buttons at the end. They sit outside the row's own press area. */
   actions?: ReactNode;
-  selected?: boolean;
   testID?: string;
 }
 
-export function ListRow({
-  onPress,
-  trailing,
-  actions,
-  selected,
-  testID,
-  ...content
-}: Props): ReactElement {
-  const { tones } = useTheme();
+export function ListRow({ onPress, trailing, actions, testID, ...content }: Props): ReactElement {
   const hasActions = Boolean(actions);
   const look = [rowStyles.row, styles.main, hasActions && styles.beforeActions];
   const body = (
@@ -34,7 +25,7 @@ export function ListRow({
     </>
   );
   return (
-    <Row gap="none" testID={testID} style={selected && { backgroundColor: tones.primary.soft }}>
+    <Row gap="none" testID={testID}>
       {onPress ? (
         <Touchable onPress={onPress} style={look}>
           {body}

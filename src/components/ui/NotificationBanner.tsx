@@ -5,6 +5,7 @@ import { useT } from '../../utils/i18n';
 import { makeStyles, radius, spacing } from '../theme';
 import { IconButton } from './IconButton';
 import { ListRow } from './ListRow';
+import { Text } from './Text';
 
 const shownMs = 6000;
 
@@ -40,10 +41,13 @@ export function NotificationBanner({
           icon="bell-ring-outline"
           tone="primary"
           title={notification.title}
-          subtitle={notification.body}
           onPress={onPress}
           actions={<IconButton icon="close" label={t('common.dismiss')} onPress={onDismiss} />}
-        />
+        >
+          <Text variant="small" quiet numberOfLines={2}>
+            {notification.body}
+          </Text>
+        </ListRow>
       </View>
     </View>
   );

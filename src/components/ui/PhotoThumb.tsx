@@ -1,7 +1,8 @@
-import { useState, type ReactElement } from 'react';
+import { useContext, useState, type ReactElement } from 'react';
 import { Image, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { makeStyles, radius } from '../theme';
 import { Icon } from './Icon';
+import { OfflineContext } from './offline';
 import { PhotoViewer } from './PhotoViewer';
 import { Touchable } from './Touchable';
 
@@ -29,6 +30,8 @@ export function PhotoThumb({
 }: Props): ReactElement {
   const styles = useStyles();
   const [open, setOpen] = useState(false);
+  const [hasFailed, setHasFailed] = useState(false);
+  const isOffline = useContext(OfflineContext);
   return (
     <>
       <Touchable
@@ -38,7 +41,10 @@ export function PhotoThumb({
       >
         <Icon name="image-outline" />
         <Image
+          // One that failed is fetched again when the connection returns.
+          key={String(hasFailed && isOffline)}
           aria-hidden
+          onError={() => setHasFailed(true)}
           source={{ uri: thumbnailUri }}
           resizeMode={fit}
           style={StyleSheet.absoluteFill}

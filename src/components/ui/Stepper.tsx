@@ -22,9 +22,7 @@ interface Props extends FieldProps {
   onValidChange?: (valid: boolean) => void;
   /** A material's quantity: up to two decimals, and zero for none. */
   quantity?: boolean;
-  min?: number;
   max?: number;
-  testID?: string;
 }
 
 /** A number that can be stepped or typed. In a recycled row, give it the item's id as its key. */
@@ -33,9 +31,7 @@ export function Stepper({
   onChange,
   onValidChange,
   quantity,
-  min = quantity ? 0 : 1,
   max = limits.quantity,
-  testID,
   ...frame
 }: Props): ReactElement {
   const t = useT();
@@ -45,6 +41,7 @@ export function Stepper({
   const { fontScale } = useWindowDimensions();
   const [focused, setFocused] = useState(false);
   const [typed, setTyped] = useState<string>();
+  const min = quantity ? 0 : 1;
   const read = (text: string): Parsed<number> =>
     quantity ? parseQuantityOrNone(text) : parseWholeNumber(text, min, max);
   const parsed = typed === undefined ? undefined : read(typed);
@@ -108,7 +105,6 @@ export function Stepper({
           onChangeText={type}
           onFocus={() => setFocused(true)}
           onBlur={leave}
-          testID={testID}
           style={[field.input, styles.input, { width: (quantity ? 64 : touchTarget) * fontScale }]}
         />
         <IconButton

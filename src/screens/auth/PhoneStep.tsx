@@ -59,7 +59,9 @@ export function PhoneStep({ initialPhone, codes, onContinue }: Props): ReactElem
     >
       <Welcome />
       <Heading title={t('auth.tagline')} message={t('auth.intro')} />
-      {(reason === 'expired' || reason === 'deleted') && <Notice message={t(`auth.${reason}`)} />}
+      {(reason === 'expired' || reason === 'deleted') && (
+        <Notice message={t(`auth.signedOut.${reason}`)} />
+      )}
       <FormField
         control={control}
         name="phone"

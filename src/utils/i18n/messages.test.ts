@@ -1,3 +1,5 @@
+import { readdirSync, readFileSync } from 'node:fs';
+
 import type { MessageTree } from './defineMessages';
 import { i18n, messagesIn } from './setup';
 
@@ -37,6 +39,19 @@ test('every plural has both forms', () => {
         .map((key) => key.slice(0, -suffix.length)),
     );
   expect(stems('_one')).toEqual(stems('_other'));
+});
+
+test('every text is asked for somewhere in the app', () => {
+  const source = readdirSync('src', { recursive: true, encoding: 'utf8' })
+    .filter((file) => /\.tsx?$/.test(file) && !/\.test\.|messages|^store/.test(file))
+    .map((file) => readFileSync(`src/${file}`, 'utf8'))
+    .join('\n');
+  // A key is written whole, or as a template such as `booking.status.${status}`.
+  const written = source.match(/(?<=['`])\w+\.([\w.]|\${[^}|]+})+(?=['`])/g) ?? [];
+  const patterns = written.map((key) => key.replace(/\${.+?}/g, '[^.]+'));
+  const asked = new RegExp(`^(${patterns.join('|')})(_one|_other)?$`);
+
+  expect([...english.keys()].filter((key) => !asked.test(key))).toEqual([]);
 });
 
 test('plurals work on a phone without Intl.PluralRules', () => {

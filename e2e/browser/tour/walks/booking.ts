@@ -52,19 +52,16 @@ export const bookingWalks: Walk[] = [
       const [her, operator] = [await apiUser('newCustomer'), await apiUser('operator')];
       await saveAddress(her, 'Bekasi');
       const visit = await open(her);
-      const { page, tap, fill, see, stop, loseServer } = visit;
+      const { tap, fill, see, stop, loseServer } = visit;
       await tap(mason);
       await describeJob(visit);
       await tap('common.continue');
       await tap('draft.materials.chosen', 'radio');
       await stop('no materials chosen');
-      const search = page
-        .getByRole('searchbox')
-        .or(visit.control('draft.materials.search', 'textbox'));
-      await search.fill('xyz');
+      await fill('draft.materials.search', 'xyz');
       await see('draft.materials.noneFound');
       await stop('no materials found');
-      await search.fill('semen');
+      await fill('draft.materials.search', 'semen');
       await fill(cement, '0,125');
       await see('issues.TOO_MANY_DECIMALS');
       await stop('bad quantity');

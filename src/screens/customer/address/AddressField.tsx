@@ -27,6 +27,12 @@ export function AddressField({ value, onChange, onConsult, ...field }: Props): R
   const [isAdding, setIsAdding] = useState(false);
   const chosen = addresses.data?.find(({ id }) => id === value);
 
+  // With nothing to choose from, she goes straight to the form, even if the list arrives late.
+  if (isChoosing && addresses.data?.length === 0) {
+    setIsChoosing(false);
+    setIsAdding(true);
+  }
+
   function close(): void {
     setIsAdding(false);
     setIsChoosing(false);
@@ -59,7 +65,7 @@ export function AddressField({ value, onChange, onConsult, ...field }: Props): R
         icon="map-marker-outline"
         text={chosen && `${chosen.label} · ${chosen.line}, ${chosen.city}`}
         placeholder={t('address.choose')}
-        onPress={() => (addresses.data?.length === 0 ? setIsAdding(true) : setIsChoosing(true))}
+        onPress={() => setIsChoosing(true)}
       />
       <Dialog
         flush

@@ -134,7 +134,6 @@ function Form({
         autoComplete="street-address"
         autoCapitalize="words"
       />
-      <PinField position={{ lat, lng }} onChange={setPlacedPin} />
       <FormField
         optional
         control={control}
@@ -142,6 +141,7 @@ function Form({
         label={t('address.directions')}
         placeholder={t('address.directionsExample')}
       />
+      <PinField position={{ lat, lng }} onChange={setPlacedPin} />
       <FormField
         control={control}
         name="label"

@@ -41,7 +41,7 @@ export function PinField({ position, onChange }: Props): ReactElement {
       )}
       {(lookup === 'denied' || lookup === 'unavailable') && (
         <Notice
-          title={t(`address.${lookup}`)}
+          title={t(`address.location.${lookup}`)}
           message={t(isMapAvailable ? 'address.placeByHand' : 'address.describeInstead')}
         />
       )}

@@ -102,7 +102,7 @@ export const booking = defineMessages({
       },
       ahead: {
         confirmed: 'Konfirmasi pesanan',
-        paid: 'Pelunasan',
+        paid: 'Verifikasi pembayaran',
         in_progress: 'Pengerjaan',
         completed: 'Serah terima',
       },

@@ -87,7 +87,7 @@ export const common = defineMessages({
     loadFailed: 'Gagal memuat',
     notFound: 'Tidak ditemukan',
     offline: 'Offline. Menampilkan data tersimpan.',
-    needsConnection: 'Bisa dilanjutkan setelah koneksi pulih.',
+    needsConnection: 'Tersedia lagi setelah koneksi pulih.',
     discardTitle: 'Buang perubahan?',
     discardMessage: 'Yang Anda ketik belum disimpan.',
     discard: 'Buang',

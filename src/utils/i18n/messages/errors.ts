@@ -57,7 +57,7 @@ export const errors = defineMessages({
     STORAGE_UNAVAILABLE: 'We could not save this just now. Please try again later.',
   } satisfies Record<ErrorCode | 'NETWORK' | 'TIMEOUT' | 'UNKNOWN', string>,
   id: {
-    NETWORK: 'Tidak ada koneksi. Periksa sinyal Anda, lalu coba lagi.',
+    NETWORK: 'Koneksi terputus. Periksa sinyal Anda, lalu coba lagi.',
     TIMEOUT: 'Koneksi terlalu lambat. Periksa sinyal Anda, lalu coba lagi.',
     UNKNOWN: 'Terjadi kesalahan. Silakan coba lagi.',
     UNAUTHORIZED: 'Sesi Anda berakhir. Silakan masuk lagi.',

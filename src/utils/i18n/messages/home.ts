@@ -10,8 +10,8 @@ export const home = defineMessages({
     ratesHint: 'Rates are per worker per day.',
     noTrades: 'Booking opens soon',
     noTradesHint: 'Until then, plan your renovation with a free consultation.',
-    consult: 'We work out the materials, workers and cost',
-    premium: 'Extra care for your job, from {{price}}',
+    consult: 'We work out the materials and cost',
+    premium: 'Extra care, from {{price}}',
     draft: {
       title: 'Unfinished order',
       continue: 'Continue order',
@@ -33,7 +33,7 @@ export const home = defineMessages({
     ratesHint: 'Tarif per tukang per hari.',
     noTrades: 'Pemesanan segera dibuka',
     noTradesHint: 'Sambil menunggu, rencanakan renovasi Anda lewat konsultasi gratis.',
-    consult: 'Kami bantu hitung material, tukang, dan biaya',
+    consult: 'Kami hitungkan material dan biayanya',
     premium: 'Lebih tenang, mulai {{price}}',
     draft: {
       title: 'Pesanan belum diajukan',

@@ -150,7 +150,7 @@ export const orders = defineMessages({
       payAgain:
         'Bukti pembayaran belum bisa kami terima, mohon baca catatannya lalu unggah bukti baru.',
       payRest: 'Transfer kekurangannya, {{amount}}, ke rekening di bawah, lalu unggah buktinya.',
-      awaitProofCheck: 'Bukti pembayaran sedang kami periksa dan hasilnya segera kami kabari.',
+      awaitProofCheck: 'Kami sedang memeriksa bukti pembayaran Anda dan akan mengabarkan hasilnya.',
       awaitStart: 'Pesanan sudah lunas dan tukang mulai bekerja {{date}}.',
       complete: 'Tukang bekerja sampai {{date}}, silakan tandai selesai jika sudah beres.',
       rate: 'Pekerjaan sudah selesai, silakan beri penilaian.',
