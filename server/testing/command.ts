@@ -2,7 +2,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 
-export interface Command {
+interface Command {
   output: { stdout: string; stderr: string };
   /** Resolves to the pattern's first group once it is printed, and rejects if the command ends first. */
   printed(pattern: RegExp): Promise<string>;

@@ -60,7 +60,7 @@ export const fcmFailures = {
   unavailable: failure(503, 'UNAVAILABLE', 'The service is currently unavailable.'),
 } satisfies Record<string, Answer>;
 
-export interface FcmStandIn {
+interface FcmStandIn {
   options: FcmOptions;
   /** The well-formed requests, whether or not they were then refused. */
   attempts: FcmMessage[];
