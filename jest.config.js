@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 // These packages ship JSX or ES modules, so Babel has to read them first.
 const untranspiled = [
   'react-native',
@@ -24,4 +26,8 @@ module.exports = {
   projects: [project('ios'), project('android')],
   // The first render of a screen loads much of React Native, which is slow on a busy machine.
   testTimeout: 120_000,
+  // Jest would leave one of two cores idle, though these tests often wait for the server.
+  maxWorkers: Math.min(availableParallelism(), 4),
+  // A worker keeps a copy of the app for each file that it has run.
+  workerIdleMemoryLimit: '400MB',
 };
