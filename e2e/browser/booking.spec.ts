@@ -29,6 +29,17 @@ test('a new customer is invited to book her first job', async ({ signedIn }) => 
   await expect(button(page, 'Continue')).toBeDisabled();
 });
 
+test('Continue brings a missing field into view', async ({ signedIn, apiUser }) => {
+  const customer = await apiUser('newCustomer');
+  await saveAddress(customer);
+  const { page } = await signedIn(customer, { viewport: { width: 320, height: 568 } });
+  await button(page, /^Mason/).click();
+  await expect(button(page, /^Address: Home/)).toBeAttached();
+  await expect(button(page, /^Start date:/)).not.toBeInViewport();
+  await button(page, 'Continue').click();
+  await expect(button(page, /^Start date:/)).toBeInViewport({ ratio: 1 });
+});
+
 test('labour, materials and the fee add up, and the order keeps what she entered', async ({
   signedIn,
 }) => {
@@ -129,6 +140,7 @@ test('an unserved city says so at once, blocks Submit and offers the free consul
   await describeJob(page);
   await button(page, /^Address:/).click();
   await button(page, /^City:/).click();
+  await page.getByRole('searchbox').fill('Cikarang');
   await page.getByRole('radio', { name: 'Another city' }).click();
   await field(page, 'City or regency').fill('kota  BEKASI');
   await expect(notServed).toBeHidden();

@@ -118,8 +118,10 @@ test('a price that changed is shown, and she is asked again', async ({ customer,
   const { page } = customer;
   await review(page);
   await changeCement(await apiUser('operator'), { priceIdr: 70_000 });
+  await button(page, /Add a premium service/).scrollIntoViewIfNeeded();
   await button(page, 'Submit order').click();
 
+  await expect(shown(page, 'price-changes')).toBeInViewport({ ratio: 1 });
   await expect(shown(page, 'price-changes')).toContainText(
     'Cement, 40 kgWas Rp65,000, now Rp70,000',
   );
@@ -207,4 +209,19 @@ test('a photo that failed to upload holds the form until it is sent again', asyn
   await button(page, 'Upload photo 1 again').click();
   await review(page);
   await expect(shown(page, 'job-summary').getByRole('button', { name: 'Photo 1' })).toBeVisible();
+});
+
+test('a photo that could not be shown appears once the server is back', async ({ customer }) => {
+  const { page } = customer;
+  await button(page, /Add photo/).click();
+  await choosePhoto(page);
+  const thumbnail = button(page, 'Photo 1').locator('img');
+  await expect(thumbnail).toHaveAttribute('src', /size=thumb/);
+
+  await customer.loseServer();
+  await page.reload();
+  await expect(shown(page, 'offline-banner')).toBeVisible();
+  await expect(thumbnail).toHaveCount(0);
+  customer.regainServer();
+  await expect(thumbnail).toHaveAttribute('src', /size=thumb/);
 });

@@ -2,7 +2,14 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { columnWidth, fullRadius, makeStyles, spacing, touchTarget } from '../components/theme';
+import {
+  columnWidth,
+  confinedTextScale,
+  fullRadius,
+  makeStyles,
+  spacing,
+  touchTarget,
+} from '../components/theme';
 import { Badge, Icon, Logo, Text, Touchable, type IconName } from '../components/ui';
 
 interface Props extends BottomTabBarProps {
@@ -10,7 +17,7 @@ interface Props extends BottomTabBarProps {
   isRail: boolean;
 }
 
-/** Unlike the stock bar it grows with large text, and it turns into a Material rail. */
+/** Unlike the stock bar it makes room for larger labels, and it turns into a Material rail. */
 export function TabBar({
   state,
   descriptors,
@@ -49,7 +56,13 @@ export function TabBar({
                   </View>
                 ) : null}
               </View>
-              <Text variant="caption" tone={tone} bold={isCurrent} align="center">
+              <Text
+                variant="caption"
+                tone={tone}
+                bold={isCurrent}
+                align="center"
+                maxFontSizeMultiplier={confinedTextScale}
+              >
                 {title}
               </Text>
             </Touchable>

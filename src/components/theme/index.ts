@@ -3,6 +3,6 @@ export { columnWidth, fullRadius, radius, spacing, touchTarget, type Space } fro
 export { brand, sceneColors, type Tone } from './palette';
 export { ThemeProvider, useNavigationTheme, useTheme } from './ThemeProvider';
 export type { Theme } from './themes';
-export { typography, type TextVariant } from './typography';
+export { confinedTextScale, typography, type TextVariant } from './typography';
 export { useHasLargeText } from './useHasLargeText';
 export { useIsWide } from './useIsWide';

@@ -9,4 +9,7 @@ export const typography = {
   caption: { fontSize: 12, lineHeight: 16, fontWeight: '400', letterSpacing: 0.1 },
 } as const;
 
+/** How far text grows where its room is fixed: a tab's label, a badge on an icon. */
+export const confinedTextScale = 1.3;
+
 export type TextVariant = keyof typeof typography;

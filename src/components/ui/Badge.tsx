@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { fullRadius, spacing, useTheme, type Tone } from '../theme';
+import { confinedTextScale, fullRadius, spacing, useTheme, type Tone } from '../theme';
 import { Text } from './Text';
 
 const largestShown = 9;
@@ -17,7 +17,13 @@ export function Badge({
   if (count === 0) return null;
   return (
     <View style={[styles.badge, { backgroundColor: main }]}>
-      <Text variant="caption" bold tabular style={{ color: onMain }}>
+      <Text
+        variant="caption"
+        bold
+        tabular
+        maxFontSizeMultiplier={confinedTextScale}
+        style={{ color: onMain }}
+      >
         {count > largestShown ? `${largestShown}+` : count}
       </Text>
     </View>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import type { Tone } from '../theme';
+import { useHasLargeText, type Tone } from '../theme';
 import { Button, type ButtonProps } from './Button';
 import type { IconName } from './Icon';
 import { Illustration } from './Illustration';
@@ -16,9 +16,10 @@ interface Props {
 }
 
 export function EmptyState({ icon, title, message, tone, action }: Props): ReactElement {
+  const hasLargeText = useHasLargeText();
   return (
     <Stack gap="xl" padding="xl" align="center" justify="center" style={styles.state}>
-      <Illustration icon={icon} tone={tone} />
+      {!hasLargeText && <Illustration icon={icon} tone={tone} />}
       <Stack gap="sm" style={styles.words}>
         <Text variant="title" align="center" role="heading" aria-level={2}>
           {title}

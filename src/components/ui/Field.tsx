@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useT } from '../../utils/i18n';
 import { makeStyles, radius, spacing, touchTarget, typography } from '../theme';
 import { Icon } from './Icon';
@@ -27,7 +28,7 @@ export function Field({
 }: FieldProps & { children: ReactNode }): ReactElement {
   const t = useT();
   return (
-    <Stack gap="xs">
+    <Stack gap="xs" style={styles.field}>
       {!hideLabel && (
         <Row gap="xs" wrap>
           <Text variant="label">{label}</Text>
@@ -55,6 +56,8 @@ export function Field({
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({ field: { maxWidth: '100%' } });
 
 /** The box and the typed text that all fields share. */
 export const useFieldStyles = makeStyles(({ surface, outline, ink, tones }) => ({

@@ -5,7 +5,7 @@ import { typography, useTheme, type TextVariant, type Tone } from '../theme';
 
 interface Props extends Pick<
   TextProps,
-  'numberOfLines' | 'selectable' | 'role' | 'testID' | 'id' | 'aria-label'
+  'numberOfLines' | 'maxFontSizeMultiplier' | 'selectable' | 'role' | 'testID' | 'id' | 'aria-label'
 > {
   children: ReactNode;
   /** A heading's rank, in a browser. */

@@ -1,6 +1,7 @@
 import { useContext, useState, type ReactElement } from 'react';
 
 import { Avatar } from '../../components/chat/Avatar';
+import { useHasLargeText } from '../../components/theme';
 import {
   Card,
   ConfirmDialog,
@@ -33,15 +34,18 @@ export function ProfileScreen(): ReactElement {
   const { name, phone, role } = useUser();
   const [dialog, setDialog] = useState<'name' | 'signOut' | null>(null);
   const closeDialog = (): void => setDialog(null);
+  const hasLargeText = useHasLargeText();
   const isCustomer = role === 'customer';
 
   return (
     <Screen title={t('navigation.Profile')}>
       <Row gap="lg">
-        <Avatar name={name} tone="primary" size={64} />
+        {!hasLargeText && <Avatar name={name} tone="primary" size={64} />}
         <Stack gap="none" grow>
           <Text variant="title">{name}</Text>
-          <Text quiet>{format.phone(phone)}</Text>
+          <Text variant="small" quiet>
+            {format.phone(phone)}
+          </Text>
           {!isCustomer && (
             <Text variant="label" tone="trust">
               {t(`profile.role.${role}`)}

@@ -38,6 +38,7 @@ export const accountWalks: Walk[] = [
     async run({ open, apiUser }) {
       const her = await apiUser('customer');
       const { tap, fill, see, go, stop } = await open(her, 'profile');
+      await see('profile.language');
       await stop('profile');
       await tap('profile.editName');
       await fill('auth.name', 'Siti');

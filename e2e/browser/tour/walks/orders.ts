@@ -22,7 +22,8 @@ export const orderWalks: Walk[] = [
       await tap('orders.cancel.action');
       await stop('cancel');
       await go(`orders/${await orderAt(her, 'payAgain')}`);
-      await stop('proof rejected');
+      await see('orders.next.payRest');
+      await stop('paid too little');
       await go(`orders/${await orderAt(her, 'pay')}`);
       await stop('confirmed');
       await tap('orders.proof.upload');
