@@ -16,12 +16,24 @@ import { notFound } from '../refusal';
 import type { Services } from '../services';
 import { visibleTo } from './conditions';
 import { presentDetail, type DetailRow } from './present';
-import type { BookingRow } from './rows';
+import { listColumns, type BookingRow } from './rows';
 
 interface Ids {
   id: string;
   userId: string;
 }
+
+const detailColumns = [
+  ...listColumns,
+  'version',
+  'customerPhone',
+  'searchText',
+  'address',
+  'premiumPackage',
+  'materials',
+  'cancelledFrom',
+  'taskKind',
+] as const;
 
 const booking = expressionBuilder<Tables, 'bookings'>();
 
@@ -52,7 +64,7 @@ const related = [
 ] as const;
 
 export function selectDetail(db: Database): SelectQueryBuilder<Tables, 'bookings', DetailRow> {
-  return db.selectFrom('bookings').selectAll().select(related);
+  return db.selectFrom('bookings').select(detailColumns).select(related);
 }
 
 function finderFor(role: Role): (db: Database, ids: Ids) => Promise<DetailRow[]> {

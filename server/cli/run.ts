@@ -6,14 +6,12 @@ import { housekeepingJobs } from '../features';
 import { startHousekeeping } from '../housekeeping';
 import { startServer, type ServerOptions } from '../server';
 import { second } from '../time';
-import { tuneGarbageCollector } from './garbageCollector';
 
 /** Inside the ten seconds after which Docker kills a container. */
 const shutdownGrace = 8 * second;
 
 /** Runs the server until it is told to stop. */
 export async function runServer(options: ServerOptions): Promise<void> {
-  tuneGarbageCollector();
   const server = await startServer(options);
   const stopHousekeeping = startHousekeeping(server.services, housekeepingJobs);
   const stopped = untilSignal();

@@ -24,6 +24,8 @@ import { jsonArrayFrom as sqliteJsonArray } from 'kysely/helpers/sqlite';
 import { LRUCache } from 'lru-cache';
 import pg from 'pg';
 
+import { preparing } from './preparing';
+
 import type { Database } from './tables';
 
 /** How long a statement waits for another process that holds the file. */
@@ -124,7 +126,7 @@ postgresTypes.setTypeParser(pg.types.builtins.INT8, Number);
 postgresTypes.setTypeParser(pg.types.builtins.NUMERIC, Number);
 
 export function postgresDialect(pool: pg.Pool): Dialect {
-  return Object.assign(new PostgresDialect({ pool }), {
+  return Object.assign(new PostgresDialect({ pool: preparing(pool) }), {
     createQueryCompiler: () => new PostgresCompiler(),
   });
 }

@@ -1,5 +1,6 @@
 import { sql, type Compilable, type CompiledQuery, type Expression } from 'kysely';
 
+import { keepPrepared } from './preparing';
 import type { Database } from './tables';
 
 /** A query's arguments while it is being built, before they have values. */
@@ -13,8 +14,9 @@ class Slot {
 }
 
 /**
- * For the busiest queries, where building the SQL would cost more than sending it. It is built once
+ * For the busiest queries, where building and planning cost more than running. The SQL is built once
  * for each database, so `build` cannot depend on values and every call must name the same arguments.
+ * Name the columns too: PostgreSQL refuses a prepared `select *` once a migration has added one.
  */
 export function precompiled<Args extends object, Row>(
   build: (db: Database, slots: Slots<Args>) => Compilable<Row>,
@@ -23,7 +25,9 @@ export function precompiled<Args extends object, Row>(
 
   function compile(db: Database, args: Args): CompiledQuery<Row> {
     const slots = Object.keys(args).map((name) => [name, sql.val(new Slot(name))]);
-    return build(db, Object.fromEntries(slots) as Slots<Args>).compile();
+    const query = build(db, Object.fromEntries(slots) as Slots<Args>).compile();
+    keepPrepared(query.sql);
+    return query;
   }
 
   return async (db, args) => {
