@@ -23,6 +23,7 @@ test('acceptance 1: a new customer is prompted to start a free consultation, and
   await page.keyboard.press('Enter');
   await say(page, 'It is two metres long');
   await expect(bubble(page, 'two metres').getByLabel('Sent')).toBeVisible();
+  await expect(messageBox(page)).toBeFocused();
 
   const queue = consultant.getByTestId('queued-consultation');
   await expect(queue.last()).toContainText('A cracked kitchen wall');

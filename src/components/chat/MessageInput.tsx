@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ComponentRef, type ReactElement, type ReactNode } from 'react';
 import { Platform, TextInput, View, type TextInputKeyPressEvent } from 'react-native';
 
 import { useT } from '../../utils/i18n';
@@ -29,6 +29,13 @@ export function MessageInput({
   const field = useFieldStyles();
   const isAtDesk = useIsWide() && Platform.OS === 'web';
   const [focused, setFocused] = useState(false);
+  const input = useRef<ComponentRef<typeof TextInput>>(null);
+
+  function send(): void {
+    onSend();
+    // A browser moves the focus to the button, which would close a phone's keyboard.
+    input.current?.focus();
+  }
 
   function sendOnEnter(event: TextInputKeyPressEvent): void {
     // A browser passes its own keyboard event, which says more than React Native's.
@@ -52,6 +59,7 @@ export function MessageInput({
           ]}
         >
           <TextInput
+            ref={input}
             multiline
             autoFocus={isAtDesk}
             aria-label={t('chat.message')}
@@ -67,7 +75,7 @@ export function MessageInput({
             style={[field.input, styles.input]}
           />
         </View>
-        <IconButton filled tone="trust" icon="send" label={t('chat.send')} onPress={onSend} />
+        <IconButton filled tone="trust" icon="send" label={t('chat.send')} onPress={send} />
       </Row>
     </Field>
   );

@@ -100,12 +100,28 @@ describe('a draft with a trade, materials and a package', () => {
       trade: { ...mason, dayRateIdr: 160_000 },
       materials: [line('cement', 10, 64_000), line('sand', 1)],
       premiumPackageId: warranty.id,
+      premiumPackage: warranty,
       premiumIdr: 300_000,
     });
     expect(changes).toMatchObject([
       { id: 'mason', wasIdr: 150_000, priceIdr: 160_000 },
       { id: 'cement', wasIdr: 65_000, priceIdr: 64_000 },
       { id: 'warranty', wasIdr: 350_000, priceIdr: 300_000 },
+    ]);
+  });
+
+  test('lists a new unit or new terms at the same price', () => {
+    const changes = priceChanges(draft, {
+      tradeId: mason.id,
+      trade: mason,
+      materials: [line('cement', 10), { ...line('sand', 1), unit: 'kg' }],
+      premiumPackageId: warranty.id,
+      premiumPackage: { ...warranty, description: '30 hari' },
+      premiumIdr: warranty.priceIdr,
+    });
+    expect(changes).toMatchObject([
+      { id: 'sand', hasNewTerms: true },
+      { id: 'warranty', hasNewTerms: true },
     ]);
   });
 

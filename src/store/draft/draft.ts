@@ -76,23 +76,24 @@ export function bookingInputOf(draft: Draft): BookingInput | null {
 
 type ServerPrices = Pick<
   BookingDetail,
-  'tradeId' | 'trade' | 'materials' | 'premiumPackageId' | 'premiumIdr'
+  'tradeId' | 'trade' | 'materials' | 'premiumPackageId' | 'premiumPackage' | 'premiumIdr'
 >;
 
-/** The same choices at the server's prices. Whatever it has not priced stays as it is. */
+/** The same choices at the server's prices and terms. Whatever it has not priced stays as it is. */
 export function repriced(draft: Draft, priced: ServerPrices): Draft {
   const { trade, premiumPackage } = draft;
-  const unitPrices = new Map(priced.materials.map((line) => [line.materialId, line.unitPriceIdr]));
+  const offers = new Map(priced.materials.map((line) => [line.materialId, line]));
   return {
     ...draft,
     trade: trade?.id === priced.tradeId ? { ...priced.trade, id: trade.id } : trade,
     materials: draft.materials.map((line) => ({
       ...line,
-      unitPriceIdr: unitPrices.get(line.materialId) ?? line.unitPriceIdr,
+      ...offers.get(line.materialId),
+      quantity: line.quantity,
     })),
     premiumPackage:
       premiumPackage?.id === priced.premiumPackageId
-        ? { ...premiumPackage, priceIdr: priced.premiumIdr }
+        ? { ...premiumPackage, ...priced.premiumPackage, priceIdr: priced.premiumIdr }
         : premiumPackage,
   };
 }
@@ -102,27 +103,38 @@ export interface DraftItem {
   name: string;
   nameEn: string | null;
   priceIdr: number;
+  /** What the price buys: a material's unit, or a package's description. */
+  terms?: string;
 }
 
 /** Everything in the draft that comes from the catalogue, with its unit price. */
 export function itemsOf({ trade, materials, premiumPackage }: Draft): DraftItem[] {
   return [
     ...(trade ? [{ ...trade, priceIdr: trade.dayRateIdr }] : []),
-    ...materials.map((line) => ({ ...line, id: line.materialId, priceIdr: line.unitPriceIdr })),
-    ...(premiumPackage ? [premiumPackage] : []),
+    ...materials.map((line) => ({
+      ...line,
+      id: line.materialId,
+      priceIdr: line.unitPriceIdr,
+      terms: line.unit,
+    })),
+    ...(premiumPackage ? [{ ...premiumPackage, terms: premiumPackage.description }] : []),
   ];
 }
 
 export interface PriceChange extends DraftItem {
   wasIdr: number;
+  hasNewTerms: boolean;
 }
 
-/** The prices that differ from those the customer saw while choosing. */
+/** The prices and terms that differ from those the customer saw while choosing. */
 export function priceChanges(draft: Draft, priced: ServerPrices): PriceChange[] {
-  const seen = new Map(itemsOf(draft).map(({ id, priceIdr }) => [id, priceIdr]));
+  const seen = new Map(itemsOf(draft).map((item) => [item.id, item]));
   return itemsOf(repriced(draft, priced))
-    .map((item) => ({ ...item, wasIdr: seen.get(item.id) ?? item.priceIdr }))
-    .filter(({ priceIdr, wasIdr }) => priceIdr !== wasIdr);
+    .map((item) => {
+      const was = seen.get(item.id) ?? item;
+      return { ...item, wasIdr: was.priceIdr, hasNewTerms: was.terms !== item.terms };
+    })
+    .filter(({ priceIdr, wasIdr, hasNewTerms }) => priceIdr !== wasIdr || hasNewTerms);
 }
 
 export function withoutItems(draft: Draft, ids: string[]): Draft {

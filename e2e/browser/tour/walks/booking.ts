@@ -48,7 +48,7 @@ export const bookingWalks: Walk[] = [
   },
   {
     name: 'review',
-    async run({ open, apiUser }) {
+    async run({ open, apiUser, language }) {
       const [her, operator] = [await apiUser('newCustomer'), await apiUser('operator')];
       await saveAddress(her, 'Bekasi');
       const visit = await open(her);
@@ -61,7 +61,7 @@ export const bookingWalks: Walk[] = [
       await fill('draft.materials.search', 'xyz');
       await see('draft.materials.noneFound');
       await stop('no materials found');
-      await fill('draft.materials.search', 'semen');
+      await fill('draft.materials.search', language === 'id' ? 'semen' : 'cement');
       await fill(cement, '0,125');
       await see('issues.TOO_MANY_DECIMALS');
       await stop('bad quantity');

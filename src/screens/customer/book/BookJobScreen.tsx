@@ -21,7 +21,7 @@ export function BookJobScreen({ route }: ScreenProps<'BookJob'>): ReactElement {
   const counts = useRefusedFields();
   const hasTrade = useDraft((draft) => draft.trade !== null);
   const hasStartDate = useDraft((draft) => draft.startDate !== null);
-  const hasPackage = useDraft((draft) => draft.premiumPackage !== null);
+  const premiumPackage = useDraft((draft) => draft.premiumPackage);
   const isFromPlan = useDraft((draft) => draft.planId !== null);
   const hasBadDescription = useDraft((draft) => descriptionIssue(draft) !== undefined);
   const hasUnsentPhotos = useHasUnsentPhotos();
@@ -96,7 +96,7 @@ export function BookJobScreen({ route }: ScreenProps<'BookJob'>): ReactElement {
           <PhotosField />
         </>
       )}
-      {hasPackage && <PremiumRow from="BookJob" />}
+      {premiumPackage && <PremiumRow chosen={premiumPackage} from="BookJob" />}
     </Screen>
   );
 }

@@ -1,19 +1,24 @@
 import type { ReactElement } from 'react';
 
-import { Card, IconButton, ListRow } from '../../../components/ui';
-import { useDraft, useDraftStore } from '../../../store/draft/useDraft';
+import { Card, IconButton, ListRow, Text } from '../../../components/ui';
+import type { Draft } from '../../../store/draft/draft';
+import { useDraftStore } from '../../../store/draft/useDraft';
 import { usePackages } from '../../../store/queries/catalogue';
 import { useFormat } from '../../../utils/format';
 import { useT } from '../../../utils/i18n';
 import { useAppNavigation } from '../../shared/useAppNavigation';
 
+interface Props {
+  chosen: Draft['premiumPackage'];
+  from: 'BookJob' | 'Review';
+}
+
 /** The draft's premium package, or the way to one. */
-export function PremiumRow({ from }: { from: 'BookJob' | 'Review' }): ReactElement | null {
+export function PremiumRow({ chosen, from }: Props): ReactElement | null {
   const t = useT();
   const format = useFormat();
   const navigation = useAppNavigation();
   const draft = useDraftStore();
-  const chosen = useDraft(({ premiumPackage }) => premiumPackage);
   const isOffered = usePackages().data?.length !== 0;
   if (!chosen && !isOffered) return null;
   return (
@@ -33,7 +38,11 @@ export function PremiumRow({ from }: { from: 'BookJob' | 'Review' }): ReactEleme
             />
           )
         }
-      />
+      >
+        {chosen && (
+          <Text variant="small">{format.text(chosen.description, chosen.descriptionEn)}</Text>
+        )}
+      </ListRow>
     </Card>
   );
 }

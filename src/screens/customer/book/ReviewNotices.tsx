@@ -12,22 +12,26 @@ import { useAppNavigation } from '../../shared/useAppNavigation';
 export function PriceChangeNotice({ changes }: { changes: PriceChange[] }): ReactElement {
   const t = useT();
   const format = useFormat();
+  const isRepriced = changes.some(({ wasIdr, priceIdr }) => wasIdr !== priceIdr);
   return (
     <Notice
       tone="warning"
-      title={t('draft.review.pricesChanged')}
+      title={t(isRepriced ? 'draft.review.pricesChanged' : 'draft.review.termsChanged')}
       message={t('draft.review.pricesChangedHint')}
       testID="price-changes"
     >
       {changes.map((change) => (
         <Stack key={change.id} gap="none">
           <Text variant="label">{format.name(change)}</Text>
-          <Text variant="small" tabular>
-            {t('draft.review.wasNow', {
-              was: format.rupiah(change.wasIdr),
-              now: format.rupiah(change.priceIdr),
-            })}
-          </Text>
+          {change.wasIdr !== change.priceIdr && (
+            <Text variant="small" tabular>
+              {t('draft.review.wasNow', {
+                was: format.rupiah(change.wasIdr),
+                now: format.rupiah(change.priceIdr),
+              })}
+            </Text>
+          )}
+          {change.hasNewTerms && <Text variant="small">{t('draft.review.newTerms')}</Text>}
         </Stack>
       ))}
     </Notice>

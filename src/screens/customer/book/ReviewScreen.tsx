@@ -15,7 +15,7 @@ import {
   Section,
 } from '../../../components/ui';
 import type { ApiErrorCode } from '../../../store/api/ApiError';
-import { priceChanges, priceOf, type Draft } from '../../../store/draft/draft';
+import { priceChanges, priceOf, repriced, type Draft } from '../../../store/draft/draft';
 import { useDraft } from '../../../store/draft/useDraft';
 import { useIsOffline } from '../../../store/session/useSession';
 import { useFormat } from '../../../utils/format';
@@ -113,6 +113,7 @@ function Review({ draft }: { draft: FilledDraft }): ReactElement {
         <ExpiredPhotosNotice {...(refusal?.details as MissingUploads)} />
       )}
       {changes.length > 0 && <PriceChangeNotice changes={changes} />}
+      <Notice tone="trust" message={t('draft.review.payLater')} />
 
       <Section
         title={t('orders.job')}
@@ -138,9 +139,11 @@ function Review({ draft }: { draft: FilledDraft }): ReactElement {
         <Card>
           <PriceLines job={job} totalIdr={job.totalIdr} />
         </Card>
-        <Notice tone="trust" message={t('draft.review.payLater')} />
       </Section>
-      <PremiumRow from="Review" />
+      <PremiumRow
+        chosen={(priced ? repriced(draft, priced) : draft).premiumPackage}
+        from="Review"
+      />
     </Screen>
   );
 }
