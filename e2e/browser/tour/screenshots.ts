@@ -7,7 +7,7 @@ import sharp, { type OverlayOptions, type Sharp } from 'sharp';
 import { picturesDir, readmePictures, sheetsDir } from './pictures';
 
 const gap = 28;
-const sheetWidth = 2_200;
+const sheetWidth = 2_700;
 
 const svg = (width: number, height: number, shapes: string): Buffer =>
   Buffer.from(`<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}">

@@ -5,7 +5,6 @@ import { spacing } from '../theme';
 import { Divider } from './Divider';
 import { ErrorNotice } from './ErrorNotice';
 import { QueryState, type Loadable } from './QueryState';
-import { Skeleton } from './Skeleton';
 import { Spinner } from './Spinner';
 import { Stack } from './Stack';
 
@@ -72,9 +71,7 @@ export function PagedList<Item extends { id: string }>({
       ListHeaderComponent={header && <View style={[styles.header, gutter]}>{header}</View>}
       ListEmptyComponent={
         <View style={gutter}>
-          <QueryState query={query} skeleton={<Skeleton rows={5} />}>
-            {() => empty}
-          </QueryState>
+          <QueryState query={query}>{() => empty}</QueryState>
         </View>
       }
       ListFooterComponent={

@@ -1,7 +1,10 @@
 import type { Walk } from '../walk';
 import { accountWalks } from './account';
+import { boardWalks } from './board';
 import { bookingWalks } from './booking';
+import { businessWalks } from './business';
 import { consultWalks } from './consult';
+import { consultantWalks } from './consultant';
 import { homeWalks } from './home';
 import { orderWalks } from './orders';
 
@@ -11,4 +14,7 @@ export const walks: Walk[] = [
   ...bookingWalks,
   ...orderWalks,
   ...consultWalks,
+  ...consultantWalks,
+  ...boardWalks,
+  ...businessWalks,
 ];

@@ -109,7 +109,6 @@ export function PlanForm({
       <JobsSection {...section} autoFocus={isMeasuring} onAdd={addJobs} />
       <CrewSection {...section} trades={catalogue.trades} />
       <MaterialsSection {...section} sendError={sending.error} />
-      <WorkingSection estimate={figures.estimate} />
       <TextField
         multiline
         optional
@@ -129,6 +128,7 @@ export function PlanForm({
           </Card>
         </Section>
       )}
+      <WorkingSection estimate={figures.estimate} />
     </Screen>
   );
 }

@@ -92,7 +92,6 @@ function MaterialForm({ entry, onClose }: EntryFormProps<'materials'>): ReactEle
   return (
     <EntryDialog kind="materials" entry={entry} form={form} onClose={onClose}>
       <FormField control={control} name="name" label={t('catalogue.name')} autoFocus={!entry} />
-      <FormField control={control} name="nameEn" label={t('catalogue.nameEn')} optional />
       <FormField
         control={control}
         name="unit"
@@ -101,6 +100,7 @@ function MaterialForm({ entry, onClose }: EntryFormProps<'materials'>): ReactEle
         autoCapitalize="none"
       />
       <MoneyField control={control} name="priceIdr" label={t('catalogue.materials.price')} />
+      <FormField control={control} name="nameEn" label={t('catalogue.nameEn')} optional />
       <FormField
         control={control}
         name="category"

@@ -58,8 +58,8 @@ function TradeForm({ entry, onClose }: EntryFormProps<'trades'>): ReactElement {
   return (
     <EntryDialog kind="trades" entry={entry} form={form} onClose={onClose}>
       <FormField control={control} name="name" label={t('catalogue.name')} autoFocus={!entry} />
-      <FormField control={control} name="nameEn" label={t('catalogue.nameEn')} optional />
       <MoneyField control={control} name="dayRateIdr" label={t('catalogue.trades.dayRate')} />
+      <FormField control={control} name="nameEn" label={t('catalogue.nameEn')} optional />
       <SelectField
         label={t('catalogue.trades.icon')}
         options={tradeIcons.map((value) => ({

@@ -56,6 +56,7 @@ function WorkerForm({ entry, onClose }: EntryFormProps<'workers'>): ReactElement
   const { control } = form;
   const trade = useController({ control, name: 'tradeId' });
   const choices = trades.data?.filter(({ id, active }) => active || id === entry?.tradeId);
+  const noTrades = choices?.length === 0 ? t('catalogue.workers.noTrades') : undefined;
 
   return (
     <EntryDialog kind="workers" entry={entry} form={form} onClose={onClose}>
@@ -70,8 +71,8 @@ function WorkerForm({ entry, onClose }: EntryFormProps<'workers'>): ReactElement
       <SelectField
         label={t('catalogue.workers.trade')}
         placeholder={t('common.choose')}
-        hint={choices?.length === 0 ? t('catalogue.workers.noTrades') : undefined}
-        error={issueText(trade.fieldState.error?.message)}
+        hint={noTrades}
+        error={trade.fieldState.error && (noTrades ?? issueText(trade.fieldState.error.message))}
         disabled={!choices?.length}
         options={(choices ?? []).map((choice) => ({
           value: choice.id,

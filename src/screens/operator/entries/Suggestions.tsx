@@ -17,7 +17,10 @@ interface Props {
 export function Suggestions({ names = [], typed, onPick }: Props): ReactElement | null {
   const t = useT();
   const wanted = foldText(typed ?? '');
-  const matches = names.filter((name) => name !== typed && foldText(name).includes(wanted));
+  const position = (name: string): number => foldText(name).indexOf(wanted);
+  const matches = names
+    .filter((name) => name !== typed && position(name) >= 0)
+    .sort((a, b) => position(a) - position(b));
   if (matches.length === 0) return null;
   return (
     <Row wrap role="group" aria-label={t('catalogue.suggestions')}>

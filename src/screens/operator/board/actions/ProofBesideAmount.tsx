@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import type { BookingDetail, Payment } from '#contract';
 
-import { useIsWide } from '../../../../components/theme';
+import { useHasLargeText, useIsWide } from '../../../../components/theme';
 import { PhotoThumb, Row, Stack, Text } from '../../../../components/ui';
 import { photoLink } from '../../../../utils/device/photoLink';
 import { useFormat } from '../../../../utils/format';
@@ -19,6 +19,7 @@ export function ProofBesideAmount({ booking, payment }: Props): ReactElement {
   const t = useT();
   const format = useFormat();
   const size = useIsWide() ? styles.deskPhoto : styles.photo;
+  const isStacked = useHasLargeText();
   const sentAt = format.dateTime(payment.createdAt);
   const earlierIdr = booking.receivedIdr - (payment.receivedIdr ?? 0);
   const facts = [
@@ -37,7 +38,7 @@ export function ProofBesideAmount({ booking, payment }: Props): ReactElement {
           style={size}
         />
       )}
-      <Stack style={styles.facts}>
+      <Stack style={isStacked ? styles.factsBelow : styles.facts}>
         <Stack gap="none">
           <Text variant="caption" quiet>
             {t('board.proof.expected')}
@@ -63,4 +64,5 @@ const styles = StyleSheet.create({
   photo: { width: 136, height: 200 },
   deskPhoto: { width: 260, height: 320 },
   facts: { flexGrow: 1, flexBasis: 130 },
+  factsBelow: { width: '100%' },
 });

@@ -7,6 +7,7 @@ import { JobSummary } from '../../../../components/booking/JobSummary';
 import { PriceLines } from '../../../../components/booking/PriceLines';
 import { StatusPill } from '../../../../components/booking/StatusPill';
 import { Timeline } from '../../../../components/booking/Timeline';
+import { useHasLargeText } from '../../../../components/theme';
 import { Card, QueryState, Row, Screen, Section, Stack } from '../../../../components/ui';
 import { useBooking } from '../../../../store/queries/bookings';
 import { useT } from '../../../../utils/i18n';
@@ -51,11 +52,17 @@ function Loaded({
 }: Omit<Props, 'id'> & { booking: BookingDetail }): ReactElement {
   const t = useT();
   const hasTwoColumns = useWindowDimensions().width >= twoColumnsFrom;
+  const hasLargeText = useHasLargeText();
   const parts: BookingPartProps = {
     booking,
     open: (action, paymentId) => onAction({ action, booking, paymentId }),
   };
 
+  const status = (
+    <Stack testID="booking-status">
+      <StatusPill status={booking.status} />
+    </Stack>
+  );
   const job = (
     <Card list>
       <Stack padding="lg">
@@ -95,13 +102,10 @@ function Loaded({
       title={booking.code}
       onBack={onBack}
       fullWidth={hasTwoColumns}
-      actions={
-        <Stack padding="md" testID="booking-status">
-          <StatusPill status={booking.status} />
-        </Stack>
-      }
+      actions={!hasLargeText && <Stack padding="md">{status}</Stack>}
       footer={(booking.task || mainAction.onNext) && <MainAction {...parts} {...mainAction} />}
     >
+      {hasLargeText && status}
       <StageNotice booking={booking} />
       {hasTwoColumns ? (
         <Row gap="lg" align="flex-start">

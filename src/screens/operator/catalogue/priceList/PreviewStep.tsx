@@ -7,21 +7,18 @@ import {
   ConfirmDialog,
   EmptyState,
   FilterChips,
-  ListRow,
   PagedList,
   Screen,
-  Stack,
-  Text,
   useToast,
 } from '../../../../components/ui';
 import { useApplyPriceList, type PriceListFile } from '../../../../store/queries/catalogueAdmin';
 import { useFormat } from '../../../../utils/format';
 import { useT } from '../../../../utils/i18n';
 import { useAppNavigation } from '../../../shared/useAppNavigation';
+import { LineRow, type Line } from './LineRow';
 
 const groups = ['changed', 'new', 'unreadable', 'same'] as const;
 type Group = (typeof groups)[number];
-type Line = (PriceListImport['rows'] | PriceListImport['problems'])[number] & { id: string };
 
 function groupLines({ rows, problems }: PriceListImport): Record<Group, Line[]> {
   const lines: Record<Group, Line[]> = { changed: [], new: [], unreadable: [], same: [] };
@@ -112,46 +109,5 @@ export function PreviewStep({ source, preview, onBack }: Props): ReactElement {
         onDismiss={() => setIsAsking(false)}
       />
     </Screen>
-  );
-}
-
-function LineRow({ line }: { line: Line }): ReactElement {
-  const t = useT();
-  const format = useFormat();
-  const where = t('catalogue.priceList.line', { line: line.line });
-
-  if ('code' in line) {
-    return (
-      <ListRow
-        testID="price-list-row"
-        title={line.name || where}
-        subtitle={[line.name && where, line.price && `“${line.price}”`].filter(Boolean).join(' · ')}
-      >
-        <Text variant="small" tone="error">
-          {t(`catalogue.priceList.problem.${line.code}`)}
-        </Text>
-      </ListRow>
-    );
-  }
-
-  const before = line.change === 'changed' ? line.previousPriceIdr : null;
-  return (
-    <ListRow
-      testID="price-list-row"
-      title={line.name}
-      subtitle={`${t('catalogue.materials.per', { unit: line.unit })} · ${where}`}
-      trailing={
-        <Stack gap="none" align="flex-end">
-          <Text variant="label" tabular>
-            {format.rupiah(line.priceIdr)}
-          </Text>
-          {before !== null && (
-            <Text variant="caption" quiet tabular>
-              {t('catalogue.priceList.was', { price: format.rupiah(before) })}
-            </Text>
-          )}
-        </Stack>
-      }
-    />
   );
 }

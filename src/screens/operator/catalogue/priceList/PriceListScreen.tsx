@@ -1,18 +1,16 @@
 import { useState, type ReactElement } from 'react';
 
-import { limits, type NotAPriceList, type UnclearColumns } from '#contract';
+import { limits, type UnclearColumns } from '#contract';
 
 import { ActionBar, EmptyState, Notice, Screen, Skeleton, Text } from '../../../../components/ui';
-import type { ApiError } from '../../../../store/api/ApiError';
 import { usePreviewPriceList, type PriceListFile } from '../../../../store/queries/catalogueAdmin';
 import { pickSpreadsheet } from '../../../../utils/device/files';
 import { useFormat } from '../../../../utils/format';
-import { useErrorText, useT } from '../../../../utils/i18n';
+import { useT } from '../../../../utils/i18n';
 import { useAppNavigation } from '../../../shared/useAppNavigation';
 import { ColumnsStep } from './ColumnsStep';
 import { PreviewStep } from './PreviewStep';
-
-const megabyte = 1_000_000;
+import { megabyteLimit, Refusal } from './Refusal';
 
 /** Pick a file, choose its columns if they are unclear, preview, apply. */
 export function PriceListScreen(): ReactElement {
@@ -88,52 +86,21 @@ export function PriceListScreen(): ReactElement {
         <Skeleton rows={5} />
       ) : (
         <>
-          <EmptyState
-            icon="file-table-outline"
-            title={t('catalogue.priceList.introTitle')}
-            message={t('catalogue.priceList.intro')}
-          />
+          {!refusal && (
+            <EmptyState
+              icon="file-table-outline"
+              title={t('catalogue.priceList.introTitle')}
+              message={t('catalogue.priceList.intro')}
+            />
+          )}
           <Text variant="small" quiet align="center">
             {t('catalogue.priceList.limits', {
-              megabytes: limits.priceListBytes / megabyte,
+              megabytes: megabyteLimit,
               rows: format.quantity(limits.priceListRows),
             })}
           </Text>
         </>
       )}
     </Screen>
-  );
-}
-
-function Refusal({ error, onRetry }: { error: ApiError; onRetry: () => void }): ReactElement {
-  const t = useT();
-  const format = useFormat();
-  const errorText = useErrorText();
-  const details = (error.details ?? {}) as Partial<NotAPriceList> & { unpacked?: boolean };
-
-  function cause(): string {
-    switch (error.code) {
-      case 'NOT_A_PRICE_LIST':
-        return t(`catalogue.priceList.refusal.${details.reason ?? 'UNREADABLE'}`);
-      case 'TOO_MANY_ROWS':
-        return t('catalogue.priceList.refusal.rows', {
-          rows: format.quantity(limits.priceListRows),
-        });
-      case 'TOO_LARGE':
-        return details.unpacked
-          ? t('catalogue.priceList.refusal.unpacked')
-          : t('catalogue.priceList.refusal.size', { megabytes: limits.priceListBytes / megabyte });
-      default:
-        return errorText(error);
-    }
-  }
-
-  return (
-    <Notice
-      tone="error"
-      title={t('catalogue.priceList.refusal.title')}
-      message={cause()}
-      action={error.isOutage ? { label: t('common.retry'), onPress: onRetry } : undefined}
-    />
   );
 }
