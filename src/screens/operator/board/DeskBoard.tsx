@@ -46,7 +46,7 @@ export function DeskBoard({ board, onAction }: BoardLayoutProps): ReactElement {
     </SafeAreaInsetsContext>
   ) : (
     <Stack grow justify="center">
-      {bookings.data && (
+      {bookings.data && !board.isSearching && (
         <EmptyState icon="clipboard-text-outline" tone="neutral" title={t('board.noSelection')} />
       )}
     </Stack>

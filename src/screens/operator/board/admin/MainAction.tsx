@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 
+import type { BookingDetail } from '#contract';
+
 import { useIsWide } from '../../../../components/theme';
 import { ActionBar, type ButtonProps } from '../../../../components/ui';
 import { useFormat } from '../../../../utils/format';
@@ -16,10 +18,9 @@ export function MainAction({ booking, open, autoFocus, onNext }: Props): ReactEl
   const t = useT();
   const format = useFormat();
   const action = taskActionOf(booking);
-  // The price lines are often below the fold, and a desk has room for their sum.
-  const total = useIsWide()
-    ? { label: t('booking.price.total'), value: format.rupiah(booking.totalIdr) }
-    : undefined;
+  // The price lines are often below the fold, and a desk has room for the sum in question.
+  const { label, amountIdr } = sumInQuestion(booking);
+  const total = useIsWide() ? { label: t(label), value: format.rupiah(amountIdr) } : undefined;
 
   function buttonFor(name: OperatorAction): ButtonProps {
     return { label: t(`board.action.${name}`), needsConnection: true, onPress: () => open(name) };
@@ -41,4 +42,14 @@ export function MainAction({ booking, open, autoFocus, onNext }: Props): ReactEl
       />
     )
   );
+}
+
+function sumInQuestion({ payments, refund, totalIdr }: BookingDetail): {
+  label: 'board.proof.expected' | 'board.refund.amount' | 'booking.price.total';
+  amountIdr: number;
+} {
+  const proof = payments.find(({ status }) => status === 'pending');
+  if (proof) return { label: 'board.proof.expected', amountIdr: proof.amountIdr };
+  if (refund) return { label: 'board.refund.amount', amountIdr: refund.amountIdr };
+  return { label: 'booking.price.total', amountIdr: totalIdr };
 }
