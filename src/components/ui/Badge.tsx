@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { confinedTextScale, fullRadius, spacing, useTheme, type Tone } from '../theme';
 import { Text } from './Text';
 
-const largestShown = 9;
+const largestShown = 99;
 
 /** A count of things waiting. Draws nothing at zero. */
 export function Badge({
