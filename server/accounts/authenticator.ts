@@ -1,5 +1,6 @@
 import { LRUCache } from 'lru-cache';
 
+import { precompiled, type Slots } from '../database';
 import type { Caller } from '../handlers';
 import { Refusal } from '../refusal';
 import type { Services } from '../services';
@@ -54,16 +55,22 @@ export function createAuthenticator(services: Services): Authenticate {
   };
 }
 
+const findSession = precompiled(
+  (db, { tokenHash, now }: Slots<{ tokenHash: string; now: number }>) =>
+    db
+      .selectFrom('sessions')
+      .innerJoin('users', 'users.id', 'sessions.userId')
+      .select(['users.id', 'sessions.id as sessionId', 'role', 'name', 'phone', 'language'])
+      .select('expiresAt')
+      .where('tokenHash', '=', tokenHash)
+      .where('expiresAt', '>', now)
+      .where('active', '=', true),
+);
+
 async function readCaller(services: Services, tokenHash: string, now: number): Promise<Caller> {
-  const { expiresAt, ...caller } = await services.db
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'sessions.userId')
-    .select(['users.id', 'sessions.id as sessionId', 'role', 'name', 'phone', 'language'])
-    .select('expiresAt')
-    .where('tokenHash', '=', tokenHash)
-    .where('expiresAt', '>', now)
-    .where('active', '=', true)
-    .executeTakeFirstOrThrow(() => new Refusal('UNAUTHORIZED'));
+  const [session] = await findSession(services.db, { tokenHash, now });
+  if (!session) throw new Refusal('UNAUTHORIZED');
+  const { expiresAt, ...caller } = session;
 
   const extended = now + idleLimit(caller.role);
   if (extended - expiresAt >= hour) await extend(services, caller.sessionId, extended);

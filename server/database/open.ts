@@ -6,11 +6,15 @@ import { Kysely } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 
+import { minute } from '../time';
 import { postgresDialect, postgresTypes, sqliteDialect, sqliteWaitMs } from './dialect';
 import type { Database, Tables } from './tables';
 
 export type DatabaseLocation =
   { kind: 'sqlite'; file: string } | { kind: 'postgres'; url: string; poolSize: number };
+
+/** A new connection starts with cold caches and nothing prepared, so a lull does not close them. */
+export const connectionIdleMs = 4 * minute;
 
 export function openDatabase(location: DatabaseLocation, log: Logger): Database {
   const dialect =
@@ -43,6 +47,7 @@ function openPool(url: string, size: number, log: Logger): pg.Pool {
     types: postgresTypes,
     application_name: 'renovasi',
     connectionTimeoutMillis: 10_000,
+    idleTimeoutMillis: connectionIdleMs,
     keepAlive: true,
   });
   // Without listeners, a database restart would end the process. The pool drops the connection,
