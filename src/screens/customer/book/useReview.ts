@@ -30,7 +30,8 @@ export function useReview(draft: Draft): Review {
   const pricing = usePricedDraft(useIsFocused() ? bookingInputOf(draft) : null);
   const submission = useSubmitDraft();
   const booking = submission.data ?? pricing.data;
-  const priced = pricing.error && !pricing.error.isOutage ? undefined : pricing.data;
+  const pricingRefusal = pricing.error?.isOutage ? null : pricing.error;
+  const priced = pricingRefusal ? undefined : pricing.data;
 
   // A refusal is about the draft as it was.
   useEffect(() => store.state.subscribe(submission.reset), [store, submission.reset]);
@@ -54,7 +55,8 @@ export function useReview(draft: Draft): Review {
 
   return {
     priced,
-    refusal: pricing.error ?? submission.error,
+    // An outage comes last, so that losing the signal does not hide what she has to put right.
+    refusal: pricingRefusal ?? submission.error ?? pricing.error,
     isBusy: submission.isPending || pricing.isLoading,
     priceAgain: () => void pricing.refetch(),
     submit: () => priced && submission.mutate(priced),
