@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import pLimit from 'p-limit';
+
 import type { Handlers } from '../handlers';
 import { notFound, rateLimited } from '../refusal';
 import type { Services } from '../services';
@@ -9,6 +11,9 @@ import { unusedLifetime } from './attachments';
 import { readFile, removeUpload, writeFiles } from './files';
 import { preparePhoto } from './images';
 import { photoLink, secondsLeft } from './links';
+
+// A burst of uploads would otherwise take every database connection, and chat would queue behind it.
+const reserving = pLimit(2);
 
 export function uploadHandlers(services: Services): Handlers<'uploadPhoto' | 'getPhoto'> {
   return {
@@ -39,7 +44,7 @@ export async function storePhoto(
   userId: string,
   bytes: Buffer,
 ): Promise<string> {
-  const id = await reserveUpload(services, userId);
+  const id = await reserving(reserveUpload, services, userId);
   try {
     await writeFiles(services, id, await preparePhoto(bytes));
     await services.db
