@@ -126,15 +126,19 @@ it('holds one listening connection however often it is dropped', async () => {
 
   // Just after a gap, an event may still be replaced by a resync. Soon they cross again.
   const customer = await addCustomer();
+  const submitted: { id: string }[] = [];
   await expect
     .poll(
       async () => {
-        await submit(customer);
+        submitted.push({ id: (await submit(customer)).id });
         return sockets.map((socket) => socket.received('booking:changed').length > 0);
       },
       { interval: 1_000 },
     )
     .toEqual([true, true]);
+  for (const socket of sockets) {
+    expect(submitted).toContainEqual(await socket.next('booking:changed'));
+  }
   expect(await pids()).toHaveLength(2);
 });
 
