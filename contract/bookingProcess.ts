@@ -13,6 +13,9 @@ export const bookingStatuses = [
 ] as const;
 export type BookingStatus = (typeof bookingStatuses)[number];
 
+/** Those that lists show. A draft is in none. */
+export const listedStatuses = bookingStatuses.filter((status) => status !== 'draft');
+
 /** Submitted and not yet over. A booking holds its workers while it is in one of these. */
 export const liveStatuses = ['submitted', 'confirmed', 'paid', 'in_progress'] as const;
 
@@ -159,4 +162,12 @@ export function revealsWorkerPhones(status: BookingStatus): boolean {
 /** Once work has started, the firm may keep part of the money when it cancels. */
 export function mayLowerRefund(status: BookingStatus): boolean {
   return status === 'in_progress';
+}
+
+/** Whether these are the workers already assigned, in whatever order. */
+export function isCrewOf(
+  { assignedWorkerIds: crew }: { assignedWorkerIds: readonly string[] },
+  workerIds: readonly string[],
+): boolean {
+  return crew.length === workerIds.length && workerIds.every((id) => crew.includes(id));
 }

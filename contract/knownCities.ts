@@ -7,6 +7,9 @@ export interface KnownCity {
   timeZone: TimeZone;
 }
 
+/** Where a map opens before any city is known: Jakarta. */
+export const defaultCentre = { lat: -6.1754, lng: 106.8272 };
+
 /**
  * Suggestions for the operator who adds a served city. Centres are from GeoNames (geonames.org,
  * CC BY 4.0); the five of Jakarta are centroids from cahyadsn/wilayah_boundaries (MIT).

@@ -1,3 +1,5 @@
+import type { Language } from './schemas/accounts';
+
 /** Text as it is compared and searched: one case, single spaces, `m²` as `m2`. */
 export function foldText(text: string): string {
   return text.normalize('NFKC').toLowerCase().replace(/\s+/g, ' ').trim();
@@ -19,4 +21,13 @@ export function findCity<City extends { name: string }>(
 ): City | undefined {
   const key = cityKey(typedName);
   return cities.find((city) => cityKey(city.name) === key);
+}
+
+/** The catalogue is written in Indonesian, and its English is optional. */
+export function inLanguage(
+  indonesian: string,
+  english: string | null | undefined,
+  language: Language,
+): string {
+  return language === 'en' && english ? english : indonesian;
 }

@@ -3,7 +3,7 @@ import * as z from 'zod';
 import { bookingActions, bookingStatuses, paymentStatuses } from '../bookingProcess';
 import { timeZones } from '../calendar';
 import { nextSteps, operatorTasks } from '../nextStep';
-import { bookingReference, place, roles } from './accounts';
+import { bookingReference, languages, place, roles } from './accounts';
 import { bankAccount } from './business';
 import { worker } from './catalogue';
 import { calendarDate, instant, searchQuery } from './fields';
@@ -97,6 +97,8 @@ export const bookingDetail = booking.extend({
   /** Rises with every change. Send it with an action to act only on what you saw. */
   version: z.number(),
   customerPhone: z.string().nullable(),
+  /** The language to write to her in. */
+  customerLanguage: z.enum(languages).nullable(),
   address: place.nullable(),
   timeZone: z.enum(timeZones),
   premiumPackage: packageTerms.nullable(),

@@ -18,6 +18,9 @@ export const priceListProblems = [
 ] as const;
 export type PriceListProblem = (typeof priceListProblems)[number];
 
+export const columnRoles = ['nameColumn', 'unitColumn', 'priceColumn'] as const;
+export type ColumnRole = (typeof columnRoles)[number];
+
 const columnIndex = z.coerce.number<number>().pipe(wholeNumber(0, 1_000));
 
 /** Form fields beside the file. Columns count from 0. */

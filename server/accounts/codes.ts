@@ -2,6 +2,7 @@ import { randomInt, randomUUID } from 'node:crypto';
 
 import type { Language } from '#contract';
 
+import { nextAllowedAt } from '../allowance';
 import { rateLimited, Refusal } from '../refusal';
 import type { Services } from '../services';
 import { isSameSignature, sign } from '../signing';
@@ -130,17 +131,9 @@ function nextSendAt(latestFirst: number[], gap: number): number {
   return Math.max((latestFirst[0] ?? never) + gap, (latestFirst[sendsPerHour - 1] ?? never) + hour);
 }
 
-async function nextSendAtForIp(tx: Tx, ipHash: string): Promise<number> {
-  const oldestOfAFullHour = await tx.db
-    .selectFrom('codeSends')
-    .select('sentAt')
-    .where('ipHash', '=', ipHash)
-    .where('sentAt', '>', tx.now - hour)
-    .orderBy('sentAt', 'desc')
-    .limit(1)
-    .offset(tx.allowances.codesPerHourPerIp - 1)
-    .executeTakeFirst();
-  return oldestOfAFullHour ? oldestOfAFullHour.sentAt + hour : tx.now;
+function nextSendAtForIp({ db, allowances, now }: Tx, ipHash: string): Promise<number> {
+  const sends = db.selectFrom('codeSends').where('ipHash', '=', ipHash);
+  return nextAllowedAt(sends, 'sentAt', { most: allowances.codesPerHourPerIp, perMs: hour }, now);
 }
 
 function hashCode(services: Services, phone: string, code: string): string {

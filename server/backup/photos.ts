@@ -1,4 +1,4 @@
-import { readPage, type Database } from '../database';
+import { readPages, type Database } from '../database';
 import type { PhotoStore } from '../services';
 import { SetupError } from '../setupError';
 import { photoKey, photoSizes } from '../uploads';
@@ -46,17 +46,7 @@ export function photoCopier(store: PhotoStore): PhotoCopier {
 
 export async function* storedUploads(db: Database): AsyncGenerator<string[]> {
   const query = db.selectFrom('uploads').select('id').where('status', '=', 'stored');
-  let cursor: string | undefined;
-  do {
-    const page = await readPage(query, {
-      by: { id: 'text' },
-      direction: 'asc',
-      limit: 2_000,
-      cursor,
-    });
-    yield page.items.map(({ id }) => id);
-    cursor = page.nextCursor ?? undefined;
-  } while (cursor);
+  for await (const rows of readPages(query, { id: 'text' }, 2_000)) yield rows.map(({ id }) => id);
 }
 
 export interface PhotoWriter {

@@ -1,6 +1,6 @@
 import { sql, type Kysely } from 'kysely';
 
-import { readPage, type Database, type Tables } from '../database';
+import { readPages, type Database, type Tables } from '../database';
 import type { RowsEntry } from './format';
 
 type Key<Table> = { [Column in keyof Table]?: 'integer' | 'text' };
@@ -57,13 +57,10 @@ export async function* readRows(db: Database): AsyncGenerator<RowsEntry> {
     );
     const query = untyped(db).selectFrom(table).select(selections).$castTo<AnyTables[string]>();
 
-    let cursor: string | undefined;
-    do {
-      const page = await readPage(query, { by, direction: 'asc', limit: batchSize, cursor });
-      const values = page.items.map((row) => columns.map((name) => row[name] ?? null));
-      if (values.length > 0) yield { type: 'rows', table, columns, values };
-      cursor = page.nextCursor ?? undefined;
-    } while (cursor);
+    for await (const rows of readPages(query, by, batchSize)) {
+      const values = rows.map((row) => columns.map((name) => row[name] ?? null));
+      yield { type: 'rows', table, columns, values };
+    }
   }
 }
 

@@ -1,6 +1,6 @@
 import { sql, type RawBuilder } from 'kysely';
 
-import { bookingStatuses, limits, operatorTasks, type BookingCounts } from '#contract';
+import { limits, listedStatuses, operatorTasks, type BookingCounts } from '#contract';
 
 import type { Services } from '../services';
 import { hasStatus, inRange, type Condition } from './conditions';
@@ -12,12 +12,12 @@ export async function countBookings({ db, clock }: Services): Promise<BookingCou
     const rows = db.selectFrom('bookings').select(order).where(where).orderBy(order, 'desc');
     return sql`(select count(*) from ${rows.limit(limits.countedBookings)} as counted)`;
   };
-  const statuses = bookingStatuses.filter((status) => status !== 'draft');
+
   const now = clock.now();
 
   const counts = await db
     .selectNoFrom([
-      ...statuses.map((status) => count(hasStatus(status), 'submittedAt').as(status)),
+      ...listedStatuses.map((status) => count(hasStatus(status), 'submittedAt').as(status)),
       ...operatorTasks.map((task) => {
         const parts = taskRanges(task, now).map((range) => count(inRange(range), 'taskDueAt'));
         return sql<number>`${sql.join(parts, sql` + `)}`.as(task);
@@ -29,5 +29,5 @@ export async function countBookings({ db, clock }: Services): Promise<BookingCou
     Object.fromEntries(
       keys.map((key) => [key, Math.min(counts[key], limits.countedBookings)]),
     ) as Record<Key, number>;
-  return { statuses: pick(statuses), tasks: pick(operatorTasks) };
+  return { statuses: pick(listedStatuses), tasks: pick(operatorTasks) };
 }

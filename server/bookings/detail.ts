@@ -1,6 +1,6 @@
 import { expressionBuilder, type SelectQueryBuilder } from 'kysely';
 
-import type { BankAccount, BookingDetail, Role } from '#contract';
+import type { BankAccount, BookingDetail, Language, Role } from '#contract';
 
 import { readBankAccount } from '../catalogue';
 import {
@@ -86,7 +86,14 @@ export async function readBooking(
   const [row] = await find(services.db, { id, userId: user.id });
   if (!row) throw notFound();
   const bankAccount = await bankAccountFor(services.db, row, user.role);
-  return presentDetail(services, row, { role: user.role, bankAccount });
+  const customerLanguage =
+    user.role === 'customer' ? user.language : await languageOf(services.db, row.customerId);
+  return presentDetail(services, row, { role: user.role, bankAccount, customerLanguage });
+}
+
+async function languageOf(db: Database, userId: string | null): Promise<Language | null> {
+  const user = db.selectFrom('users').select('language').where('id', '=', userId);
+  return (await user.executeTakeFirst())?.language ?? null;
 }
 
 /** Read only where it matters: to confirm a booking, and to pay for one. */

@@ -54,7 +54,8 @@ export async function saveDraft(
   if (!saved) return saveDraft(services, user, input);
 
   const detail = { ...saved, workers: [], payments: [], timeline: [] };
-  return presentDetail(services, detail, { role: user.role, bankAccount: null });
+  const { role, language: customerLanguage } = user;
+  return presentDetail(services, detail, { role, bankAccount: null, customerLanguage });
 }
 
 function replaceDraft(

@@ -1,12 +1,11 @@
 import { pipeline, Readable } from 'node:stream';
-import { setImmediate } from 'node:timers/promises';
 
 import { stringify } from 'csv-stringify';
-import { sql, type SelectQueryBuilder, type StringReference } from 'kysely';
+import { sql } from 'kysely';
 
-import { addDays, dateIn, midnightOf, type Language } from '#contract';
+import { addDays, dateIn, inLanguage, midnightOf, type Language } from '#contract';
 
-import { readPage, type Database } from '../database';
+import { readPages, type Database } from '../database';
 import type { Call, CsvFile } from '../handlers';
 import { invalidInput } from '../refusal';
 import type { Services } from '../services';
@@ -42,7 +41,8 @@ export function exportBookings(
 
   async function* lines(): AsyncGenerator<Line> {
     for (const linesOf of [bookingLines, paymentLines, refundLines]) {
-      for await (const line of linesOf(scope)) if (line.date >= from && line.date <= to) yield line;
+      for await (const page of linesOf(scope))
+        yield* page.filter(({ date }) => date >= from && date <= to);
     }
   }
   const csv = stringify({
@@ -60,29 +60,38 @@ export function exportBookings(
   return { fileName: `renovasi-${from}-${to}.csv`, content };
 }
 
-async function* bookingLines({ db, language, from, before }: Scope): AsyncGenerator<Line> {
+async function* bookingLines({ db, language, from, before }: Scope): AsyncGenerator<Line[]> {
   const bookings = db
     .selectFrom('bookings')
     .select([...listColumns, 'customerPhone'])
     .where('submittedAt', '>=', from)
     .where('submittedAt', '<', before);
-  for await (const row of inPages(bookings, { submittedAt: 'integer', id: 'text' })) {
-    const { workerCount, days, laborIdr, materialsIdr, premiumIdr, serviceFeeIdr, totalIdr } = row;
-    yield {
+  for await (const rows of readPages(
+    bookings,
+    { submittedAt: 'integer', id: 'text' },
+    rowsPerRead,
+  )) {
+    yield rows.map((row) => ({
       ...aboutBooking(row, row.submittedAt ?? row.createdAt),
-      ...{ workerCount, days, laborIdr, materialsIdr, premiumIdr, serviceFeeIdr, totalIdr },
+      workerCount: row.workerCount,
+      days: row.days,
+      laborIdr: row.laborIdr,
+      materialsIdr: row.materialsIdr,
+      premiumIdr: row.premiumIdr,
+      serviceFeeIdr: row.serviceFeeIdr,
+      totalIdr: row.totalIdr,
       record: words.booking[language],
       status: words[row.status][language],
       city: row.city,
-      trade: (language === 'en' && row.trade.nameEn) || row.trade.name,
+      trade: inLanguage(row.trade.name, row.trade.nameEn, language),
       startDate: row.startDate,
       refundDueIdr: refundDueIdr(row) || null,
       note: row.cancelReason,
-    };
+    }));
   }
 }
 
-async function* paymentLines({ db, language, from, before }: Scope): AsyncGenerator<Line> {
+async function* paymentLines({ db, language, from, before }: Scope): AsyncGenerator<Line[]> {
   const payments = db
     .selectFrom('payments')
     .innerJoin('bookings', 'bookings.id', 'bookingId')
@@ -92,19 +101,19 @@ async function* paymentLines({ db, language, from, before }: Scope): AsyncGenera
     .where('payments.createdAt', '>=', from)
     .where('payments.createdAt', '<', before);
   const by = { 'payments.createdAt': 'integer', 'payments.id': 'text' } as const;
-  for await (const row of inPages(payments, by)) {
-    yield {
+  for await (const rows of readPages(payments, by, rowsPerRead)) {
+    yield rows.map((row) => ({
       ...aboutBooking(row, row.createdAt),
       record: words.payment[language],
       status: words[row.status][language],
       receivedIdr: row.receivedIdr,
       staff: row.staff,
       note: row.note,
-    };
+    }));
   }
 }
 
-async function* refundLines({ db, language, from, before }: Scope): AsyncGenerator<Line> {
+async function* refundLines({ db, language, from, before }: Scope): AsyncGenerator<Line[]> {
   const refunds = db
     .selectFrom('timelineEntries as entry')
     .innerJoin('bookings', 'bookings.id', 'bookingId')
@@ -121,8 +130,8 @@ async function* refundLines({ db, language, from, before }: Scope): AsyncGenerat
     .where('at', '>=', from)
     .where('at', '<', before);
   const by = { at: 'integer', bookingId: 'text', 'entry.version': 'integer' } as const;
-  for await (const row of inPages(refunds, by)) {
-    yield {
+  for await (const rows of readPages(refunds, by, rowsPerRead)) {
+    yield rows.map((row) => ({
       ...aboutBooking(row, row.at),
       record: words.refund[language],
       status: words.sent[language],
@@ -130,7 +139,7 @@ async function* refundLines({ db, language, from, before }: Scope): AsyncGenerat
       staff: row.staffName,
       // A bare reference would be read as a number, and lose its leading zeros.
       note: `Ref. ${row.note}`,
-    };
+    }));
   }
 }
 
@@ -145,18 +154,4 @@ function aboutBooking(
     // `0812-3456-7890` stays text in a spreadsheet, where `+62812…` becomes a number.
     phone: booking.customerPhone?.replace(/^\+62(\d{3})(\d{4})/, '0$1-$2-'),
   };
-}
-
-async function* inPages<Db, Table extends keyof Db, Row extends object>(
-  query: SelectQueryBuilder<Db, Table, Row>,
-  by: Partial<Record<StringReference<Db, Table>, 'integer' | 'text'>>,
-): AsyncGenerator<Row> {
-  let cursor: string | undefined;
-  do {
-    const page = await readPage(query, { by, direction: 'asc', limit: rowsPerRead, cursor });
-    yield* page.items;
-    cursor = page.nextCursor ?? undefined;
-    // SQLite answers without yielding, so a long export would otherwise hold up other requests.
-    await setImmediate();
-  } while (cursor);
 }

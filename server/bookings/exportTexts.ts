@@ -32,7 +32,7 @@ export const words = {
   draft: { id: 'Draf', en: 'Draft' },
   submitted: { id: 'Diajukan', en: 'Submitted' },
   confirmed: { id: 'Dikonfirmasi', en: 'Confirmed' },
-  paid: { id: 'Dibayar', en: 'Paid' },
+  paid: { id: 'Lunas', en: 'Paid' },
   in_progress: { id: 'Dikerjakan', en: 'In progress' },
   completed: { id: 'Selesai', en: 'Completed' },
   cancelled: { id: 'Dibatalkan', en: 'Cancelled' },

@@ -1,4 +1,4 @@
-import type { BookingAction, CalendarDate, Language } from '#contract';
+import { inLanguage, type BookingAction, type CalendarDate, type Language } from '#contract';
 
 import { notify } from '../notifications';
 import { noticeTexts, type Figures, type NoticeName } from './noticeTexts';
@@ -33,11 +33,11 @@ const toOperators: Partial<Record<BookingAction, NoticeName>> = {
 export async function announce({ tx, user, booking }: Acting, change: Change): Promise<void> {
   const send = (to: Parameters<typeof notify>[1]['to'], name: NoticeName): Promise<void> => {
     const { kind, ...write } = noticeTexts[name];
-    const inLanguage = (language: Language): { title: string; body: string } => {
+    const textIn = (language: Language): { title: string; body: string } => {
       const [title, body] = write[language](figuresOf(change, language));
       return { title, body };
     };
-    const texts = { id: inLanguage('id'), en: inLanguage('en') };
+    const texts = { id: textIn('id'), en: textIn('en') };
     return notify(tx, { to, kind, texts, bookingId: booking.id });
   };
 
@@ -76,7 +76,7 @@ function figuresOf({ after, amountIdr, note }: Change, language: Language): Figu
   const { rupiah, date } = formats[language];
   return {
     code: after.code,
-    trade: (language === 'en' && after.trade.nameEn) || after.trade.name,
+    trade: inLanguage(after.trade.name, after.trade.nameEn, language),
     start: date(after.startDate),
     total: rupiah(after.totalIdr),
     amount: rupiah(amountIdr ?? 0),

@@ -7,6 +7,7 @@ import {
   type BankAccount,
   type Booking,
   type BookingDetail,
+  type Language,
   type Payment,
   type Refund,
   type Role,
@@ -69,15 +70,23 @@ export function presentBooking(services: Services, row: ListRow): Booking {
   };
 }
 
+/** Who is looking, and what a detail shows from outside the booking's own rows. */
+interface DetailContext {
+  role: Role;
+  bankAccount: BankAccount | null;
+  customerLanguage: Language | null;
+}
+
 export function presentDetail(
   services: Services,
   row: DetailRow,
-  { role, bankAccount }: { role: Role; bankAccount: BankAccount | null },
+  { role, bankAccount, customerLanguage }: DetailContext,
 ): BookingDetail {
   const showsPhones = role === 'operator' || revealsWorkerPhones(row.status);
   return Object.assign(presentBooking(services, row), {
     version: row.version,
     customerPhone: row.customerPhone,
+    customerLanguage,
     address: row.address,
     timeZone: row.timeZone,
     premiumPackage: row.premiumPackage,

@@ -1,4 +1,4 @@
-import type { Expression, ExpressionBuilder, SqlBool } from 'kysely';
+import type { Expression, ExpressionBuilder, SelectQueryBuilder, SqlBool } from 'kysely';
 
 import type { OrSlot, Row, Tables } from '../database';
 import type { Caller } from '../handlers';
@@ -15,24 +15,21 @@ export function isParty(
   return (eb) => eb('customerId', '=', userId).or('consultantId', '=', userId);
 }
 
-export function findOwn({ db }: Services, user: Caller, id: string): Promise<ConsultationRow> {
-  return db
-    .selectFrom('consultations')
-    .selectAll()
-    .where('id', '=', id)
-    .where(isParty(user.id))
-    .executeTakeFirstOrThrow(notFound);
+function selectOwn(
+  { db }: Services,
+  user: Caller,
+  id: string,
+): SelectQueryBuilder<Tables, 'consultations', ConsultationRow> {
+  return db.selectFrom('consultations').selectAll().where('id', '=', id).where(isParty(user.id));
+}
+
+export function findOwn(services: Services, user: Caller, id: string): Promise<ConsultationRow> {
+  return selectOwn(services, user, id).executeTakeFirstOrThrow(notFound);
 }
 
 /** Every write to a chat holds its row, which is what puts messages and claims in one order. */
-export function lockOwn({ db }: Tx, user: Caller, id: string): Promise<ConsultationRow> {
-  return db
-    .selectFrom('consultations')
-    .selectAll()
-    .where('id', '=', id)
-    .where(isParty(user.id))
-    .forUpdate()
-    .executeTakeFirstOrThrow(notFound);
+export function lockOwn(tx: Tx, user: Caller, id: string): Promise<ConsultationRow> {
+  return selectOwn(tx, user, id).forUpdate().executeTakeFirstOrThrow(notFound);
 }
 
 export function refuseIfClosed({ status }: ConsultationRow): void {

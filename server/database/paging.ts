@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+
 import { sql, type SelectQueryBuilder, type SqlBool, type StringReference } from 'kysely';
 
 import type { Page } from '#contract';
@@ -37,6 +39,22 @@ export async function readPage<Db, Table extends keyof Db, Row extends object>(
     .$castTo<never>()
     .execute();
   return cutPage(rows, keyset);
+}
+
+/** Every row of a query, a page at a time, so that memory stays level however many there are. */
+export async function* readPages<Db, Table extends keyof Db, Row extends object>(
+  query: SelectQueryBuilder<Db, Table, Row>,
+  by: KeyOrder<StringReference<Db, Table>>['by'],
+  limit: number,
+): AsyncGenerator<Row[]> {
+  let cursor: string | undefined;
+  do {
+    const page = await readPage(query, { by, direction: 'asc', limit, cursor });
+    if (page.items.length > 0) yield page.items;
+    cursor = page.nextCursor ?? undefined;
+    // SQLite answers without yielding, so a long read would otherwise hold up other requests.
+    await setImmediate();
+  } while (cursor);
 }
 
 export function inKeyOrder<Db, Table extends keyof Db, Row>(

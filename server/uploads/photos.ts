@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import pLimit from 'p-limit';
 
+import { nextAllowedAt } from '../allowance';
 import type { Handlers } from '../handlers';
 import { notFound, rateLimited } from '../refusal';
 import type { Services } from '../services';
@@ -65,16 +66,10 @@ export async function storePhoto(
 function reserveUpload(services: Services, userId: string): Promise<string> {
   return transact(services, async (tx) => {
     await lock(tx, `uploads:${userId}`);
-    const oldestOfAFullDay = await tx.db
-      .selectFrom('uploads')
-      .select('createdAt')
-      .where('userId', '=', userId)
-      .where('createdAt', '>', tx.now - day)
-      .orderBy('createdAt', 'desc')
-      .limit(1)
-      .offset(tx.allowances.uploadsPerDayPerUser - 1)
-      .executeTakeFirst();
-    if (oldestOfAFullDay) throw rateLimited(oldestOfAFullDay.createdAt + day - tx.now);
+    const uploads = tx.db.selectFrom('uploads').where('userId', '=', userId);
+    const allowance = { most: tx.allowances.uploadsPerDayPerUser, perMs: day };
+    const allowedAt = await nextAllowedAt(uploads, 'createdAt', allowance, tx.now);
+    if (allowedAt > tx.now) throw rateLimited(allowedAt - tx.now);
 
     const id = randomUUID();
     await tx.db

@@ -1,4 +1,10 @@
-import { dateIn, reschedulableDates, startDateRefusal, type CalendarDate } from '#contract';
+import {
+  dateIn,
+  isCrewOf,
+  reschedulableDates,
+  startDateRefusal,
+  type CalendarDate,
+} from '#contract';
 
 import { Refusal } from '../../refusal';
 import { holdCrew, releaseCrew } from '../crew';
@@ -8,7 +14,7 @@ export async function assignWorkers(
   acting: Acting,
   { workerIds }: { workerIds: string[] },
 ): Promise<Outcome | null> {
-  if (isCrewOf(acting, workerIds)) return null;
+  if (isCrewOf(acting.booking, workerIds)) return null;
   await holdCrew(acting, workerIds, acting.booking.startDate);
   return { changes: { assignedWorkerIds: workerIds }, entry: { crewSize: workerIds.length } };
 }
@@ -26,7 +32,7 @@ export async function reschedule(
   const refusal = startDateRefusal(startDate, reschedulableDates(dateIn(booking.timeZone, tx.now)));
   if (refusal) throw new Refusal(refusal);
 
-  const keepsCrew = isCrewOf(acting, workerIds);
+  const keepsCrew = isCrewOf(booking, workerIds);
   if (keepsCrew && startDate === booking.startDate) return null;
   await holdCrew(acting, workerIds, startDate);
   return {
@@ -52,9 +58,4 @@ export async function complete(acting: Acting, { rating }: { rating?: number }):
 
 export function rate({ rating }: { rating: number }): Outcome {
   return { changes: { rating }, entry: { rating } };
-}
-
-function isCrewOf({ booking }: Acting, workerIds: readonly string[]): boolean {
-  const crew = booking.assignedWorkerIds;
-  return crew.length === workerIds.length && workerIds.every((id) => crew.includes(id));
 }

@@ -1,8 +1,8 @@
-import type { ColumnChoices, UnclearColumns } from '#contract';
+import { columnRoles, type ColumnChoices, type ColumnRole, type UnclearColumns } from '#contract';
 
 import { invalidInput, Refusal } from '../../refusal';
 import type { Table } from './header';
-import { meaningOfHeader, roles, type Role } from './headerWords';
+import { meaningOfHeader } from './headerWords';
 import { looksLikePrice } from './prices';
 import { notAPriceList } from './refusals';
 import { textAt } from './sheet';
@@ -14,9 +14,9 @@ const sampleLength = 80;
 
 /** The operator's choices, completed from the headers. Whatever is not plain is asked. */
 export function chooseColumns(table: Table, choices: ColumnChoices): Columns {
-  const chosen = roles.map((role) => choices[role]);
+  const chosen = columnRoles.map((role) => choices[role]);
   const found: ColumnChoices = {};
-  for (const [position, role] of roles.entries()) {
+  for (const [position, role] of columnRoles.entries()) {
     const choice = choices[role];
     if (choice === undefined) {
       const matches = columnsHeadedAs(role, table).filter((column) => !chosen.includes(column));
@@ -35,11 +35,11 @@ export function chooseColumns(table: Table, choices: ColumnChoices): Columns {
     return { nameColumn, unitColumn, priceColumn };
   }
   const candidates = candidatesOf(table);
-  if (candidates.length < roles.length) throw notAPriceList('NO_PRICES');
+  if (candidates.length < columnRoles.length) throw notAPriceList('NO_PRICES');
   throw new Refusal('COLUMNS_UNCLEAR', { candidates, found } satisfies UnclearColumns);
 }
 
-function columnsHeadedAs(role: Role, { headers, body }: Table): number[] {
+function columnsHeadedAs(role: ColumnRole, { headers, body }: Table): number[] {
   const matches = headers
     .map((header, column) => ({ column, ...meaningOfHeader(header) }))
     .filter((match) => match.role === role);

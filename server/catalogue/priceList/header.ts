@@ -1,4 +1,6 @@
-import { meaningOfHeader, roles } from './headerWords';
+import { columnRoles } from '#contract';
+
+import { meaningOfHeader } from './headerWords';
 import { looksLikePrice } from './prices';
 import { filledCount, textAt, type SheetRow } from './sheet';
 
@@ -30,7 +32,7 @@ export function clearest<Option extends { rows: SheetRow[] }>(
     const table = findTable(rows.slice(0, headRows));
     if (!table) return 0;
     const hasPrices = table.body.some(isPricedRow);
-    return 1 + roleCount(table.headers) + (hasPrices ? roles.length : 0);
+    return 1 + roleCount(table.headers) + (hasPrices ? columnRoles.length : 0);
   });
   return options[scores.indexOf(Math.max(...scores))];
 }
@@ -48,7 +50,7 @@ function roleCount(headers: string[]): number {
 }
 
 function isPricedRow(row: SheetRow): boolean {
-  return filledCount(row) >= roles.length && row.cells.some(looksLikePrice);
+  return filledCount(row) >= columnRoles.length && row.cells.some(looksLikePrice);
 }
 
 function tableUnder(rows: SheetRow[], start: number): Table {
@@ -105,7 +107,7 @@ function unlabelledTable(rows: SheetRow[]): Table | null {
   const head = body.slice(0, headRows);
   if (head.filter(isPricedRow).length * 2 < head.length) return null;
 
-  const header = rows.slice(0, start).findLast((row) => filledCount(row) >= roles.length);
+  const header = rows.slice(0, start).findLast((row) => filledCount(row) >= columnRoles.length);
   const width = widthOf(header ? [header] : body.slice(0, 1));
   const columns = Array.from({ length: Math.min(width, maxColumns) });
   return { headers: columns.map((_, column) => textAt(header, column)), width, body };

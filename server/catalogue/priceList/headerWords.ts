@@ -1,14 +1,11 @@
-import { foldText } from '#contract';
-
-export const roles = ['nameColumn', 'unitColumn', 'priceColumn'] as const;
-export type Role = (typeof roles)[number];
+import { foldText, type ColumnRole } from '#contract';
 
 function anyOf(words: string): RegExp {
   return new RegExp(`\\b(${words.replaceAll(' ', '|')})\\b`);
 }
 
 /** The first match decides, so "Harga satuan" is a price and "Kode barang" is nothing. */
-const vocabulary: { words: RegExp; role?: Role; isWeak?: true }[] = [
+const vocabulary: { words: RegExp; role?: ColumnRole; isWeak?: true }[] = [
   {
     words: anyOf('harga hrg price prices tarif biaya cost rate hpp het rp idr'),
     role: 'priceColumn',
@@ -32,7 +29,7 @@ const vocabulary: { words: RegExp; role?: Role; isWeak?: true }[] = [
 const longestHeader = 80;
 
 /** What a header says its column is. A weak word counts only where no column has a strong one. */
-export function meaningOfHeader(header: string): { role?: Role; isWeak?: true } {
+export function meaningOfHeader(header: string): { role?: ColumnRole; isWeak?: true } {
   if (header.length > longestHeader) return {};
   const spaced = header.replace(/([a-z])([A-Z])/g, '$1 $2').replaceAll('_', ' ');
   // Forms are often headed "U R A I A N".
