@@ -6,9 +6,10 @@ import { errorBody, type Message, type Page } from '#contract';
 import type { SignedInClient, TestServer } from '../../server/testing';
 import { ApiError } from '../../src/store/api/ApiError';
 import { createChats } from '../../src/store/chat/createChats';
-import type { ChatApi, ChatSocket, ChatStorage } from '../../src/store/chat/dependencies';
+import type { ChatApi, ChatSocket } from '../../src/store/chat/dependencies';
+import type { UserStorage } from '../../src/store/session/userStorage';
 
-export type MemoryStorage = ChatStorage & { entries: Map<string, string>; isFull: boolean };
+export type MemoryStorage = UserStorage & { entries: Map<string, string>; isFull: boolean };
 
 export function memoryStorage(): MemoryStorage {
   const entries = new Map<string, string>();

@@ -14,7 +14,7 @@ export async function printedCode(server: ServerProcess, fromLine = 0): Promise<
   return code()!;
 }
 
-/** Signs in through the screens. The demo fills the code in; `serve` prints it on its console. */
+/** Signs in through the screens. The demo fills the code in; `serve` prints it, and typed it goes in at once. */
 export async function signIn(
   page: Page,
   { phone, name, codeFrom }: { phone: string; name?: string; codeFrom?: ServerProcess },
@@ -23,8 +23,9 @@ export async function signIn(
   await askForCode(page, phone);
   if (codeFrom) {
     await page.getByLabel('Code', { exact: true }).fill(await printedCode(codeFrom, linesBefore));
+  } else {
+    await page.getByRole('button', { name: 'Sign in' }).click();
   }
-  await page.getByRole('button', { name: 'Sign in' }).click();
   if (name) {
     await page.getByLabel('Your name').fill(name);
     await page.getByRole('button', { name: 'Continue' }).click();

@@ -25,17 +25,12 @@ export function PriceLines({ job, totalIdr, totalLabel }: Props): ReactElement {
   const t = useT();
   const format = useFormat();
   const styles = useStyles();
-  const labourWorking = [
-    t('common.workers', { count: job.workerCount }),
-    t('common.days', { count: job.days }),
-    format.rupiah(job.trade.dayRateIdr),
-  ].join(' × ');
 
   return (
     <Stack>
       <ReceiptLine
         label={t('booking.price.labour')}
-        detail={labourWorking}
+        detail={`${format.labour(job)} × ${format.rupiah(job.trade.dayRateIdr)}`}
         value={format.rupiah(job.laborIdr)}
         testID="price-labour"
       />

@@ -47,10 +47,7 @@ export function PlanCard({ plan, isMine, onShare, children }: Props): ReactEleme
       <Stack padding="lg">
         {isReplaced ? (
           <>
-            <ReceiptLine
-              label={`${t('common.workers', { count: plan.workerCount })} × ${t('common.days', { count: plan.days })}`}
-              value={format.rupiah(plan.estimateIdr)}
-            />
+            <ReceiptLine label={format.labour(plan)} value={format.rupiah(plan.estimateIdr)} />
             <Pill icon="swap-horizontal" label={t('plan.card.replaced')} />
           </>
         ) : (

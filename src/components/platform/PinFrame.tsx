@@ -4,9 +4,9 @@ import { makeStyles, radius } from '../theme';
 import { lightPalette } from '../theme/palette';
 import { Icon } from '../ui/Icon';
 
-const PIN_SIZE = 48;
+const pinSize = 48;
 // The glyph's tip is 22/24 of the way down its box.
-const LIFT = PIN_SIZE * (22 / 24 - 1 / 2);
+const lift = pinSize * (22 / 24 - 1 / 2);
 
 /** A map under a pin that stays put, with its tip on the centre. Maps stay light in dark mode. */
 export function PinFrame({ children }: { children: ReactNode }): ReactElement {
@@ -15,7 +15,7 @@ export function PinFrame({ children }: { children: ReactNode }): ReactElement {
     <View style={styles.frame}>
       {children}
       <View style={[StyleSheet.absoluteFill, styles.pin]}>
-        <Icon name="map-marker" size={PIN_SIZE} color={lightPalette.tones.primary.main} />
+        <Icon name="map-marker" size={pinSize} color={lightPalette.tones.primary.main} />
       </View>
     </View>
   );
@@ -33,7 +33,7 @@ const useStyles = makeStyles(({ hairline }) => ({
   pin: {
     alignItems: 'center',
     justifyContent: 'center',
-    paddingBottom: LIFT * 2,
+    paddingBottom: lift * 2,
     pointerEvents: 'none',
   },
 }));

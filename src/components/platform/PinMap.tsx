@@ -11,10 +11,10 @@ import { usePinPosition } from './usePinPosition';
 /** Google's map crashes Android when mounted without a key. Apple Maps needs none. */
 export const isMapAvailable: boolean = Platform.OS === 'ios' || hasMapsKey;
 
-const A_FEW_STREETS = { latitudeDelta: 0.005, longitudeDelta: 0.005 };
+const aFewStreets = { latitudeDelta: 0.005, longitudeDelta: 0.005 };
 
 function regionAround({ lat, lng }: Position): Region {
-  return { latitude: lat, longitude: lng, ...A_FEW_STREETS };
+  return { latitude: lat, longitude: lng, ...aFewStreets };
 }
 
 export function PinMap(props: PinMapProps): ReactElement | null {

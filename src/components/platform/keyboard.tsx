@@ -7,7 +7,7 @@ import {
 import type { KeyboardAvoiderProps, KeyboardProviderProps, KeyboardScrollViewProps } from './types';
 
 // Room under the focused field for its error and for a bottom bar that rides on the keyboard.
-const ROOM_BELOW_FIELD = 120;
+const roomBelowField = 120;
 
 export function KeyboardProvider({ children }: KeyboardProviderProps): ReactElement {
   return <ControllerProvider>{children}</ControllerProvider>;
@@ -26,7 +26,7 @@ export function KeyboardAvoider({ children, style }: KeyboardAvoiderProps): Reac
 export function KeyboardScrollView(props: KeyboardScrollViewProps): ReactElement {
   return (
     <KeyboardAwareScrollView
-      bottomOffset={ROOM_BELOW_FIELD}
+      bottomOffset={roomBelowField}
       keyboardShouldPersistTaps="handled"
       {...props}
     />

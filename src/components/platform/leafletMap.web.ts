@@ -3,9 +3,9 @@ import 'leaflet/dist/leaflet.css';
 import './leafletMap.web.css';
 import type { Position } from '../../utils/device/types';
 
-const ATTRIBUTION =
+const attribution =
   '© <a href="https://www.openstreetmap.org/copyright" target="_blank">OpenStreetMap</a> contributors';
-const STREET_ZOOM = 16;
+const streetZoom = 16;
 
 export interface WebMap {
   moveTo: (position: Position) => void;
@@ -26,7 +26,7 @@ export function showMap(
 ): WebMap {
   const map = createMap(element, {
     center: centre,
-    zoom: STREET_ZOOM,
+    zoom: streetZoom,
     zoomControl: false,
     // Zooming must not move the pin, and the wheel belongs to the form around the map.
     doubleClickZoom: 'center',
@@ -38,7 +38,7 @@ export function showMap(
   map.attributionControl.setPrefix(false);
   control.zoom(titles).addTo(map);
   tileLayer(tileUrl, {
-    attribution: ATTRIBUTION,
+    attribution,
     maxZoom: 19,
     // OpenStreetMap refuses requests that do not say which site they come from.
     referrerPolicy: 'origin',
@@ -60,7 +60,7 @@ export function showMap(
   resizes.observe(element);
 
   return {
-    moveTo: (position) => void map.setView(position, STREET_ZOOM, { animate: false }),
+    moveTo: (position) => void map.setView(position, streetZoom, { animate: false }),
     remove() {
       resizes.disconnect();
       map.remove();

@@ -3,10 +3,10 @@ import type { Position } from '../../utils/device/types';
 import type { PinMapProps } from './types';
 
 // About two metres. A map rounds its centre to a pixel, and that is not the user moving it.
-const SAME_PLACE_DEGREES = 0.00002;
+const samePlaceDegrees = 0.00002;
 
 function isSamePlace(a: Position, b: Position): boolean {
-  return Math.max(Math.abs(a.lat - b.lat), Math.abs(a.lng - b.lng)) < SAME_PLACE_DEGREES;
+  return Math.max(Math.abs(a.lat - b.lat), Math.abs(a.lng - b.lng)) < samePlaceDegrees;
 }
 
 /**

@@ -9,6 +9,8 @@ export interface FormFieldProps<Values extends FieldValues, Output> extends Omit
 > {
   control: Control<Values, unknown, Output>;
   name: FieldPath<Values>;
+  /** Told of what the user types, once the form has it. */
+  onTyped?: (text: string) => void;
 }
 
 /** A text field bound to a form. The schema's issue code shows as a sentence in the user's language. */
@@ -16,6 +18,7 @@ export function FormField<Values extends FieldValues, Output>({
   control,
   name,
   error,
+  onTyped,
   ...rest
 }: FormFieldProps<Values, Output>): ReactElement {
   const issueText = useIssueText();
@@ -28,7 +31,10 @@ export function FormField<Values extends FieldValues, Output>({
       {...rest}
       ref={ref}
       value={String(value ?? '')}
-      onChangeText={onChange}
+      onChangeText={(text) => {
+        onChange(text);
+        onTyped?.(text);
+      }}
       onBlur={onBlur}
       error={issueText(fieldState.error?.message) ?? error}
     />

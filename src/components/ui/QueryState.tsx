@@ -11,7 +11,8 @@ export interface Loadable<Data> {
 
 interface Props<Data> {
   query: Loadable<Data>;
-  children: (data: Data) => ReactNode;
+  /** Left out where the caller shows the data itself, and this only the wait or the failure. */
+  children?: (data: Data) => ReactNode;
   skeleton?: ReactNode;
 }
 
@@ -22,7 +23,7 @@ export function QueryState<Data>({
   skeleton = <Skeleton />,
 }: Props<Data>): ReactNode {
   const offline = useContext(OfflineContext);
-  if (query.data !== undefined) return children(query.data);
+  if (query.data !== undefined) return children?.(query.data);
   // Offline, a request waits instead of failing, and a skeleton would never end.
   const error = query.error ?? (offline ? { code: 'NETWORK' } : undefined);
   return error ? <ErrorState error={error} onRetry={query.refetch} /> : skeleton;

@@ -73,6 +73,7 @@ export function CodeStep({ phone, codes, onBack }: Props): ReactElement {
         autoComplete="one-time-code"
         autoFocus
         style={styles.code}
+        onTyped={(code) => codeCheck.shape.code.safeParse(code).success && submit()}
         onSubmit={submit}
       />
       <ErrorNotice error={codes.error} />

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { useBackButton } from '../../components/platform/useBackButton';
-import { ActionBar, FormField, Screen } from '../../components/ui';
+import { ActionBar, Screen } from '../../components/ui';
 import { useAccount } from '../../store/session/useSession';
 import { useT } from '../../utils/i18n';
-import { useNameForm } from '../shared/useNameForm';
+import { NameField, useNameForm } from '../shared/nameForm';
 import { Heading } from './Heading';
 
 /** The last step of a first sign-in. */
@@ -28,15 +28,7 @@ export function NameScreen(): ReactElement {
       }
     >
       <Heading title={t('auth.nameTitle')} message={t('auth.nameMessage')} />
-      <FormField
-        control={form.control}
-        name="name"
-        label={t('auth.name')}
-        autoComplete="name"
-        autoCapitalize="words"
-        autoFocus
-        onSubmit={form.submit}
-      />
+      <NameField form={form} />
     </Screen>
   );
 }

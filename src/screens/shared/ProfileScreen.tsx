@@ -1,4 +1,4 @@
-import { useContext, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { Avatar } from '../../components/chat/Avatar';
 import { useHasLargeText } from '../../components/theme';
@@ -7,10 +7,8 @@ import {
   ConfirmDialog,
   ErrorNotice,
   FormDialog,
-  FormField,
   IconButton,
   ListRow,
-  OfflineContext,
   Row,
   Screen,
   Section,
@@ -19,12 +17,12 @@ import {
   Text,
 } from '../../components/ui';
 import { useUpdateProfile } from '../../store/queries/profile';
-import { useAccount, useUser } from '../../store/session/useSession';
+import { useAccount, useIsOffline, useUser } from '../../store/session/useSession';
 import { useFormat } from '../../utils/format';
 import { useT } from '../../utils/i18n';
 import { LanguageSwitch } from './LanguageSwitch';
+import { NameField, useNameForm } from './nameForm';
 import { useAppNavigation } from './useAppNavigation';
-import { useNameForm } from './useNameForm';
 
 export function ProfileScreen(): ReactElement {
   const t = useT();
@@ -108,7 +106,7 @@ export function ProfileScreen(): ReactElement {
 function PushSetting(): ReactElement {
   const t = useT();
   const { notificationsEnabled } = useUser();
-  const isOffline = useContext(OfflineContext);
+  const isOffline = useIsOffline();
   const update = useUpdateProfile();
   return (
     <>
@@ -140,14 +138,7 @@ function NameDialog({ onClose }: { onClose: () => void }): ReactElement {
       onSubmit={form.submit}
       onDismiss={onClose}
     >
-      <FormField
-        control={form.control}
-        name="name"
-        label={t('auth.name')}
-        autoComplete="name"
-        autoCapitalize="words"
-        autoFocus
-      />
+      <NameField form={form} />
     </FormDialog>
   );
 }

@@ -1,12 +1,7 @@
 import type { Message } from '#contract';
 
-import {
-  realTiming,
-  type ChatApi,
-  type ChatSocket,
-  type ChatStorage,
-  type ChatTiming,
-} from './dependencies';
+import type { UserStorage } from '../session/userStorage';
+import { realTiming, type ChatApi, type ChatSocket, type ChatTiming } from './dependencies';
 import { createHistory, type History } from './history';
 import { createHistoryCache } from './historyCache';
 import type { MessageList } from './messageList';
@@ -27,7 +22,7 @@ interface ChatsDependencies {
   userId: string;
   api: ChatApi;
   socket: ChatSocket;
-  storage: ChatStorage;
+  storage: UserStorage;
   timing?: ChatTiming;
 }
 

@@ -10,13 +10,6 @@ export type ChatApi = {
 
 export type ChatSocket = Socket<ServerToClientEvents, ClientToServerEvents>;
 
-/** Storage that belongs to one user. Other browser tabs of that user share it. */
-export interface ChatStorage {
-  getItem(key: string): Promise<string | null>;
-  setItem(key: string, value: string): Promise<void>;
-  removeItem(key: string): Promise<void>;
-}
-
 export interface ChatTiming {
   now(): number;
   ackTimeoutMs: number;

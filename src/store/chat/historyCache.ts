@@ -2,8 +2,8 @@ import * as z from 'zod';
 
 import { message } from '#contract';
 
+import type { UserStorage } from '../session/userStorage';
 import { coalesce } from './coalesce';
-import type { ChatStorage } from './dependencies';
 import type { MessageList } from './messageList';
 import { storedList } from './storedList';
 
@@ -21,7 +21,7 @@ export interface HistoryCache {
   write(consultationId: string, messages: MessageList): void;
 }
 
-export function createHistoryCache(storage: ChatStorage): HistoryCache {
+export function createHistoryCache(storage: UserStorage): HistoryCache {
   const chats = storedList(storage, version, message);
   const recentIds = storedList(storage, 1, z.string());
   const unwritten = new Map<string, MessageList>();

@@ -10,7 +10,8 @@ import {
 } from '#contract';
 
 import { newId } from '../../utils/device/ids';
-import type { ChatSocket, ChatStorage, ChatTiming } from './dependencies';
+import type { UserStorage } from '../session/userStorage';
+import type { ChatSocket, ChatTiming } from './dependencies';
 import { createQueue, type QueuedMessage } from './queue';
 
 export interface Outbox {
@@ -29,7 +30,7 @@ export interface Outbox {
 
 interface OutboxDependencies {
   socket: ChatSocket;
-  storage: ChatStorage;
+  storage: UserStorage;
   timing: ChatTiming;
   onAcknowledged(message: Message): void;
 }

@@ -3,8 +3,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { errorCodes, type ErrorCode } from '#contract';
 
+import type { UserStorage } from '../session/userStorage';
 import { coalesce } from './coalesce';
-import type { ChatStorage } from './dependencies';
 import { storedList } from './storedList';
 
 const storageKey = 'outbox';
@@ -31,7 +31,7 @@ export interface Queue {
   firstToSend(): QueuedMessage | undefined;
 }
 
-export function createQueue(storage: ChatStorage, now: () => number): Queue {
+export function createQueue(storage: UserStorage, now: () => number): Queue {
   const stored = storedList(storage, 1, queuedMessage);
   const store = createStore<readonly QueuedMessage[]>(() => []);
   /** A stored message that is not among these was queued by someone else, and must be kept. */

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import type { ChatStorage } from './dependencies';
+import type { UserStorage } from '../session/userStorage';
 
 export interface StoredList<Item> {
   /** Empty when nothing is stored, or what is stored is damaged or of another version. */
@@ -9,7 +9,7 @@ export interface StoredList<Item> {
 }
 
 export function storedList<Item>(
-  storage: ChatStorage,
+  storage: UserStorage,
   version: number,
   item: z.ZodType<Item>,
 ): StoredList<Item> {

@@ -1,11 +1,12 @@
-import type {
-  BookingCounts,
-  BookingDetail,
-  CalendarDate,
-  CrewOption,
-  InputOf,
-  Payment,
-  SetupStep,
+import {
+  isCrewOf,
+  type BookingCounts,
+  type BookingDetail,
+  type CalendarDate,
+  type CrewOption,
+  type InputOf,
+  type Payment,
+  type SetupStep,
 } from '#contract';
 
 import { bookingKey } from './bookings';
@@ -26,15 +27,12 @@ export function useCrewOptions(id: string, startDate: CalendarDate): Query<CrewO
 
 /** Assigns the crew and confirms. Each call names the version that the one before it left. */
 export function useConfirmWithCrew(booking: BookingDetail): Command<string[], BookingDetail> {
-  const { id, assignedWorkerIds } = booking;
+  const { id } = booking;
   return useCommand(
     async ({ api, queries }, workerIds) => {
       const params = { id };
       let { version } = booking;
-      const isSameCrew =
-        workerIds.length === assignedWorkerIds.length &&
-        workerIds.every((workerId) => assignedWorkerIds.includes(workerId));
-      if (!isSameCrew) {
+      if (!isCrewOf(booking, workerIds)) {
         const body = { action: 'assignWorkers', workerIds, version } as const;
         ({ version } = await api.actOnBooking({ params, body }));
       }

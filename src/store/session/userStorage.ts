@@ -1,13 +1,9 @@
-import { deviceStorage } from '../../utils/device/storage';
+import { deviceStorage, type DeviceStorage } from '../../utils/device/storage';
 
 const userKeyPrefix = 'user:';
 
-/** One user's part of the phone's storage. */
-export interface UserStorage {
-  getItem(key: string): Promise<string | null>;
-  setItem(key: string, value: string): Promise<void>;
-  removeItem(key: string): Promise<void>;
-}
+/** One user's part of the phone's storage. Her other browser tabs share it. */
+export type UserStorage = Pick<DeviceStorage, 'getItem' | 'setItem' | 'removeItem'>;
 
 /** Writes stop when `closed` fires, so a slow reply cannot leave data behind after sign-out. */
 export function createUserStorage(userId: string, closed: AbortSignal): UserStorage {

@@ -3,17 +3,17 @@ import { Platform } from 'react-native';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import type { Asset, OptionsCommon } from 'react-native-image-picker';
 import { request } from 'react-native-permissions';
-import { LONGEST_SIDE, shrinkPhotos } from './shrinkPhotos';
+import { largestSide, shrinkPhotos } from './shrinkPhotos';
 import type { SourcePhoto } from './shrinkPhotos';
 import type { PickPhotos } from './types';
 
 export type { PhotoSource, PhotosResult } from './types';
 
 // The picker's own resizing saves memory, but leaves a PNG a PNG and promises no file size.
-const OPTIONS: OptionsCommon = {
+const pickerOptions: OptionsCommon = {
   mediaType: 'photo',
-  maxWidth: LONGEST_SIDE,
-  maxHeight: LONGEST_SIDE,
+  maxWidth: largestSide,
+  maxHeight: largestSide,
   quality: 0.9,
   assetRepresentationMode: 'compatible',
 };
@@ -21,8 +21,8 @@ const OPTIONS: OptionsCommon = {
 export const pickPhotos: PickPhotos = async (source, limit) => {
   if (source === 'camera' && !(await mayUseCamera())) return { status: 'cameraUnavailable' };
   const { errorCode, assets = [] } = await (source === 'camera'
-    ? launchCamera(OPTIONS)
-    : launchImageLibrary({ ...OPTIONS, selectionLimit: limit }));
+    ? launchCamera(pickerOptions)
+    : launchImageLibrary({ ...pickerOptions, selectionLimit: limit }));
   if (errorCode) return { status: source === 'camera' ? 'cameraUnavailable' : 'unreadable' };
   // Android's older pickers ignore the limit.
   return shrinkPhotos(assets.slice(0, limit), readAsset);

@@ -17,7 +17,7 @@ import type { Push, PushMessage, Unsubscribe } from './types';
 
 export type { PushMessage } from './types';
 
-const ANDROID_13 = 33;
+const android13 = 33;
 
 let deletion: Promise<unknown> = Promise.resolve();
 
@@ -79,7 +79,7 @@ function subscribe(start: (messaging: Messaging) => Unsubscribe): Unsubscribe {
 async function askPermission(messaging: Messaging): Promise<boolean> {
   // Firebase's own request always answers yes on Android, without asking.
   if (Platform.OS === 'android') {
-    if (Platform.Version < ANDROID_13) return true;
+    if (Platform.Version < android13) return true;
     const answer = await PermissionsAndroid.request('android.permission.POST_NOTIFICATIONS');
     return answer === 'granted';
   }

@@ -1,15 +1,15 @@
 import type { PositionResult } from './types';
 
 // Left alone, a phone waits ten minutes and accepts a position of any age.
-const OPTIONS = { timeout: 8_000, maximumAge: 60_000 };
-const PERMISSION_DENIED = 1;
+const patience = { timeout: 8_000, maximumAge: 60_000 };
+const permissionDenied = 1;
 
 /** The part of the W3C geolocation API that browsers and the phone library share. */
 interface Geolocation {
   getCurrentPosition(
     onPosition: (position: { coords: { latitude: number; longitude: number } }) => void,
     onError: (error: { code: number }) => void,
-    options: typeof OPTIONS & { enableHighAccuracy: boolean },
+    options: typeof patience & { enableHighAccuracy: boolean },
   ): void;
 }
 
@@ -24,8 +24,8 @@ function attempt(geolocation: Geolocation, enableHighAccuracy: boolean): Promise
     geolocation.getCurrentPosition(
       ({ coords }) =>
         resolve({ status: 'found', position: { lat: coords.latitude, lng: coords.longitude } }),
-      ({ code }) => resolve({ status: code === PERMISSION_DENIED ? 'denied' : 'unavailable' }),
-      { ...OPTIONS, enableHighAccuracy },
+      ({ code }) => resolve({ status: code === permissionDenied ? 'denied' : 'unavailable' }),
+      { ...patience, enableHighAccuracy },
     );
   });
 }

@@ -14,11 +14,11 @@ export interface SourcePhoto {
 }
 
 /** Enough to read a transfer receipt or see a hairline crack. */
-export const LONGEST_SIDE = 1600;
+export const largestSide = 1600;
 
 // Nearly every photo fits at once. Gravel and foliage can need the later steps.
-const ATTEMPTS = [
-  { longestSide: LONGEST_SIDE, quality: 0.8 },
+const attempts = [
+  { longestSide: largestSide, quality: 0.8 },
   { longestSide: 1280, quality: 0.7 },
   { longestSide: 800, quality: 0.6 },
 ];
@@ -43,7 +43,7 @@ export async function shrinkPhotos<Picked>(
 }
 
 async function shrink(source: SourcePhoto): Promise<LocalFile | null> {
-  for (const { longestSide, quality } of ATTEMPTS) {
+  for (const { longestSide, quality } of attempts) {
     const { bytes, ...file } = await source.toJpeg(fitWithin(source.size, longestSide), quality);
     if (bytes < limits.photoBytes) return { ...file, name: 'photo.jpg', type: 'image/jpeg' };
   }

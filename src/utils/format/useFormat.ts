@@ -1,10 +1,10 @@
 import { useMemo } from 'react';
-import type { CalendarDate, Language } from '#contract';
+import { inLanguage, type CalendarDate, type Language } from '#contract';
 import { useLanguage, useT, type Translate } from '../i18n';
 import * as dates from './dates';
 import type { Instant } from './dates';
 import { formatNumber, formatRupiah } from './numbers';
-import { formatPhone, inLanguage } from './words';
+import { formatPhone } from './phone';
 
 export interface Format {
   rupiah: (amountIdr: number) => string;
@@ -19,6 +19,8 @@ export interface Format {
   day: (instant: Instant, now?: Instant) => string;
   recent: (instant: Instant, now?: Instant) => string;
   waiting: (since: Instant, now?: Instant) => string;
+  /** `2 workers × 3 days` */
+  labour: (job: { workerCount: number; days: number }) => string;
   phone: (phone: string) => string;
   name: (entry: { name: string; nameEn?: string | null }) => string;
   text: (indonesian: string, english: string | null | undefined) => string;
@@ -38,6 +40,8 @@ export function createFormat(language: Language, t: Translate): Format {
     day: (instant, now = Date.now()) => dates.formatDay(instant, now, language, t),
     recent: (instant, now = Date.now()) => dates.formatRecent(instant, now, language, t),
     waiting: (since, now = Date.now()) => dates.formatWaiting(since, now, t),
+    labour: ({ workerCount, days }) =>
+      `${t('common.workers', { count: workerCount })} × ${t('common.days', { count: days })}`,
     phone: formatPhone,
     name: ({ name, nameEn }) => inLanguage(name, nameEn, language),
     text: (indonesian, english) => inLanguage(indonesian, english, language),

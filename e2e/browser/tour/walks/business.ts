@@ -17,7 +17,7 @@ export const businessWalks: Walk[] = [
       await fill('auth.phone', firstOperator.phone);
       await tap('auth.sendCode');
       await fill('auth.code', await printedCode(server));
-      await tap('auth.signIn');
+
       await see('board.setup.title');
       await stop('checklist');
       await tap('board.setup.step.cities');

@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { limits, type Trade } from '#contract';
 
-import { Notice, Row, Section, SelectField, Stepper, Text } from '../../../components/ui';
+import { TradeField } from '../../../components/booking/TradeField';
+import { Notice, Row, Section, Stepper, Text } from '../../../components/ui';
 import { useFormat } from '../../../utils/format';
 import { useT } from '../../../utils/i18n';
 import { BackToEstimate } from './BackToEstimate';
@@ -23,17 +24,11 @@ export function CrewSection({ draft, figures, edit, onValidChange, trades }: Pro
 
   return (
     <Section title={t('plan.crew.title')}>
-      <SelectField
-        label={t('plan.crew.trade')}
-        options={trades.map((one) => ({
-          value: one.id,
-          label: format.name(one),
-          icon: one.icon,
-          description: t('plan.crew.dayRate', { price: format.rupiah(one.dayRateIdr) }),
-        }))}
-        value={trade?.id}
+      <TradeField
+        trades={trades}
+        value={trade}
         error={isTradeMissing ? t('plan.crew.tradeMissing') : undefined}
-        onChange={(tradeId) => edit(() => ({ tradeId }))}
+        onChange={({ id }) => edit(() => ({ tradeId: id }))}
       />
       <Row wrap align="flex-start">
         <View style={styles.stepper}>
@@ -42,7 +37,7 @@ export function CrewSection({ draft, figures, edit, onValidChange, trades }: Pro
             max={limits.workers}
             value={draft.workerCount}
             onChange={(workerCount) => edit(() => ({ workerCount }))}
-            onValidChange={onValidChange}
+            onValidChange={(valid) => onValidChange(valid, 'workerCount')}
           />
         </View>
         <View style={styles.stepper}>
@@ -51,7 +46,7 @@ export function CrewSection({ draft, figures, edit, onValidChange, trades }: Pro
             max={limits.days}
             value={days}
             onChange={(next) => edit(() => ({ days: next === estimatedDays ? null : next }))}
-            onValidChange={onValidChange}
+            onValidChange={(valid) => onValidChange(valid, 'days')}
           />
         </View>
       </Row>

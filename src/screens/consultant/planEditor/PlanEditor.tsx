@@ -28,7 +28,7 @@ function PlanEditorView({ consultationId, onLeave }: Props): ReactElement {
   if (!catalogue.data) {
     return (
       <Screen title={t('plan.title')} onBack={onLeave}>
-        <QueryState query={catalogue}>{() => null}</QueryState>
+        <QueryState query={catalogue} />
       </Screen>
     );
   }

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { limits, planInput, type EstimatorCatalogue, type WorkNormId } from '#contract';
 
@@ -9,6 +9,7 @@ import { figuresOf } from '../../../store/plans/planFigures';
 import { usePlanEdits, useSendPlan } from '../../../store/plans/usePlans';
 import { useFormat } from '../../../utils/format';
 import { useIssueText, useT } from '../../../utils/i18n';
+import { useRefusedFields } from '../../shared/useRefusedFields';
 import { CrewSection } from './CrewSection';
 import { DiscardButton } from './DiscardButton';
 import { DraftTabs } from './DraftTabs';
@@ -42,7 +43,7 @@ export function PlanForm({
   const issueText = useIssueText();
   const edits = usePlanEdits(consultationId);
   const sending = useSendPlan(consultationId);
-  const [refusedFields, setRefusedFields] = useState(0);
+  const refusedFields = useRefusedFields();
 
   const figures = figuresOf(draft, catalogue);
   const { trade, days, materials, price } = figures;
@@ -53,7 +54,7 @@ export function PlanForm({
     draft,
     figures,
     edit: (change) => edits.edit(draft.key, change),
-    onValidChange: (valid) => setRefusedFields((count) => count + (valid ? -1 : 1)),
+    onValidChange: refusedFields.report,
   };
 
   function obstacle(): string | undefined {
@@ -63,7 +64,7 @@ export function PlanForm({
     if (materials.length > limits.materialLines) {
       return t('plan.needs.fewerLines', { limit: limits.materialLines });
     }
-    return refusedFields > 0 || notesIssue ? t('plan.needs.corrections') : undefined;
+    return refusedFields.hasAny || notesIssue ? t('plan.needs.corrections') : undefined;
   }
 
   function addJobs(normIds: WorkNormId[]): void {

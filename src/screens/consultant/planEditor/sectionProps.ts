@@ -6,5 +6,5 @@ export interface SectionProps {
   figures: PlanFigures;
   edit: (change: (draft: PlanDraft) => Partial<PlanDraft>) => void;
   /** Told when a stepper starts or stops holding text that cannot be used. */
-  onValidChange: (valid: boolean) => void;
+  onValidChange: (valid: boolean, field: string) => void;
 }

@@ -34,7 +34,7 @@ export function AddressForm(props: Props): ReactElement {
   if (cities.data) return <Form {...props} title={title} cities={cities.data} />;
   return (
     <Dialog visible title={title} onDismiss={props.onDismiss}>
-      <QueryState query={cities}>{() => null}</QueryState>
+      <QueryState query={cities} />
     </Dialog>
   );
 }

@@ -5,11 +5,11 @@ import { useDraft, useDraftStore } from '../../../store/draft/useDraft';
 import { useCategories } from '../../../store/queries/catalogue';
 import { useT } from '../../../utils/i18n';
 import { useAppNavigation } from '../../shared/useAppNavigation';
+import { useRefusedFields } from '../../shared/useRefusedFields';
 import { BookingSteps } from './BookingSteps';
 import { CatalogueMaterials, ChosenMaterials } from './MaterialLists';
 import { MaterialSearch } from './MaterialSearch';
 import { SubtotalBar } from './SubtotalBar';
-import { useRefusedFields } from './useRefusedFields';
 
 // A category's name is trimmed, so none can be the same as these.
 const all = ' all';

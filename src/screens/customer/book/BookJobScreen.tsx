@@ -4,6 +4,7 @@ import { Button, Card, Screen, ScrollHere, Text } from '../../../components/ui';
 import { useDraft, useHasUnsentPhotos } from '../../../store/draft/useDraft';
 import { useT } from '../../../utils/i18n';
 import { useAppNavigation, type ScreenProps } from '../../shared/useAppNavigation';
+import { useRefusedFields } from '../../shared/useRefusedFields';
 import { BookingSteps } from './BookingSteps';
 import { CrewFields } from './CrewFields';
 import { DescriptionField, descriptionIssue, PhotosField } from './DescriptionFields';
@@ -12,7 +13,6 @@ import { PremiumRow } from './PremiumRow';
 import { JobAddressField, StartDateField } from './SiteFields';
 import { SubtotalBar } from './SubtotalBar';
 import { useJobSite, useUsualAddress } from './useJobSite';
-import { useRefusedFields } from './useRefusedFields';
 
 export function BookJobScreen({ route }: ScreenProps<'BookJob'>): ReactElement {
   const t = useT();

@@ -3,17 +3,9 @@ import { StyleSheet } from 'react-native';
 
 import { limits } from '#contract';
 
-import { tradeTone } from '../../../components/booking/tradeTone';
+import { TradeField } from '../../../components/booking/TradeField';
 import { spacing } from '../../../components/theme';
-import {
-  Button,
-  ErrorNotice,
-  ReceiptLine,
-  Row,
-  SelectField,
-  Stack,
-  Stepper,
-} from '../../../components/ui';
+import { Button, ErrorNotice, ReceiptLine, Row, Stack, Stepper } from '../../../components/ui';
 import { priceOf } from '../../../store/draft/draft';
 import { useDraft, useDraftStore } from '../../../store/draft/useDraft';
 import { useTrades } from '../../../store/queries/catalogue';
@@ -42,20 +34,7 @@ export function CrewFields({ tradeError, onValidChange }: Props): ReactElement {
   return (
     <Stack>
       {!trades.data && <ErrorNotice error={trades.error} onRetry={() => void trades.refetch()} />}
-      <SelectField
-        label={t('draft.trade')}
-        options={offered.map((option) => ({
-          value: option.id,
-          label: format.name(option),
-          icon: option.icon,
-          tone: tradeTone[option.icon],
-          description: t('draft.dayRate', { rate: format.rupiah(option.dayRateIdr) }),
-        }))}
-        value={trade?.id ?? ''}
-        hint={trade ? t('draft.dayRate', { rate: format.rupiah(trade.dayRateIdr) }) : undefined}
-        error={tradeError}
-        onChange={(id) => draft.chooseTrade(offered.find((option) => option.id === id) ?? trade)}
-      />
+      <TradeField trades={offered} value={trade} error={tradeError} onChange={draft.chooseTrade} />
       <Stack gap="sm">
         <Row wrap gap="md" align="flex-start">
           <Stack style={styles.count}>

@@ -33,7 +33,7 @@ export function OrderScreen({ route }: ScreenProps<'Order'>): ReactElement {
   if (query.data) return <OrderDetail key={query.data.id} order={query.data} />;
   return (
     <Screen title={t('orders.order')} onBack={navigation.goBack}>
-      <QueryState query={query}>{() => null}</QueryState>
+      <QueryState query={query} />
     </Screen>
   );
 }

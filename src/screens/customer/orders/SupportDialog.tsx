@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 
 import { Dialog, ListRow, QueryState } from '../../../components/ui';
 import { useSettings } from '../../../store/queries/catalogue';
-import { dial, openWhatsApp } from '../../../utils/device/links';
 import { useFormat } from '../../../utils/format';
 import { useT } from '../../../utils/i18n';
 import { useAppNavigation } from '../../shared/useAppNavigation';
+import { useOtherApps } from '../../shared/useOtherApps';
 
 interface Props {
   visible: boolean;
@@ -19,6 +19,7 @@ export function SupportDialog({ visible, orderCode, onClose }: Props): ReactElem
   const format = useFormat();
   const navigation = useAppNavigation();
   const settings = useSettings();
+  const apps = useOtherApps();
 
   function chatInstead(): void {
     onClose();
@@ -45,7 +46,7 @@ export function SupportDialog({ visible, orderCode, onClose }: Props): ReactElem
                 title={t('orders.support.whatsApp')}
                 subtitle={t('orders.support.mentionCode', { code: orderCode })}
                 onPress={() =>
-                  void openWhatsApp(supportPhone, t('orders.support.opening', { code: orderCode }))
+                  apps.whatsApp(supportPhone, t('orders.support.opening', { code: orderCode }))
                 }
               />
               <ListRow
@@ -53,7 +54,7 @@ export function SupportDialog({ visible, orderCode, onClose }: Props): ReactElem
                 tone="trust"
                 title={t('orders.support.call')}
                 subtitle={format.phone(supportPhone)}
-                onPress={() => void dial(supportPhone)}
+                onPress={() => apps.call(supportPhone)}
               />
             </>
           )

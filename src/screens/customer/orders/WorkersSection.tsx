@@ -3,13 +3,14 @@ import type { ReactElement } from 'react';
 import type { BookingDetail } from '#contract';
 
 import { Card, IconButton, ListRow, Section, Text } from '../../../components/ui';
-import { dial } from '../../../utils/device/links';
 import { useFormat } from '../../../utils/format';
 import { useT } from '../../../utils/i18n';
+import { useOtherApps } from '../../shared/useOtherApps';
 
 export function WorkersSection({ order }: { order: BookingDetail }): ReactElement | null {
   const t = useT();
   const format = useFormat();
+  const apps = useOtherApps();
   const { workers, workerCount } = order;
   if (order.status === 'cancelled') return null;
   return (
@@ -38,7 +39,7 @@ export function WorkersSection({ order }: { order: BookingDetail }): ReactElemen
                   icon="phone-outline"
                   tone="trust"
                   label={t('orders.workers.call', { name })}
-                  onPress={() => void dial(phone)}
+                  onPress={() => apps.call(phone)}
                 />
               )
             }

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { operatorTasks } from '#contract';
+import { listedStatuses, operatorTasks } from '#contract';
 
 import { FilterChips, SegmentedControl, type Option } from '../../../components/ui';
 import { useBookingCounts } from '../../../store/queries/board';
 import { useFormat } from '../../../utils/format';
 import { useT } from '../../../utils/i18n';
-import { boardStatuses, cappedCount, taskTotal, type BoardFilter } from './filters';
+import { cappedCount, taskTotal, type BoardFilter } from './filters';
 import type { Board } from './useBoard';
 
 export function ViewSwitch({ board }: { board: Board }): ReactElement {
@@ -38,7 +38,7 @@ export function FilterRow({ board }: { board: Board }): ReactElement | null {
     board.view === 'all' || board.isSearching
       ? [
           option('all', t('board.any')),
-          ...boardStatuses.map((status) =>
+          ...listedStatuses.map((status) =>
             option(status, t(`booking.status.${status}`), counts?.statuses[status]),
           ),
         ]

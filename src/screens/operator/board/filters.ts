@@ -1,6 +1,6 @@
 import {
-  bookingStatuses,
   limits,
+  listedStatuses,
   operatorTasks,
   type BookingCounts,
   type BookingStatus,
@@ -15,8 +15,6 @@ export type BoardView = 'needsAction' | 'all';
 /** A whole view, or one task of "Needs action", or one status of "All". */
 export type BoardFilter = BoardView | OperatorTask | Exclude<BookingStatus, 'draft'>;
 
-export const boardStatuses = bookingStatuses.filter((status) => status !== 'draft');
-
 interface Reading {
   filter: BoardFilter;
   view: BoardView;
@@ -25,7 +23,7 @@ interface Reading {
 
 /** Reads the filter in the URL, where anything may have been typed. */
 export function readFilter(param: string | undefined): Reading {
-  const status = boardStatuses.find((known) => known === param);
+  const status = listedStatuses.find((known) => known === param);
   if (status) return { filter: status, view: 'all', query: { status } };
   if (param === 'all') return { filter: 'all', view: 'all', query: {} };
   const task = operatorTasks.find((known) => known === param);

@@ -4,6 +4,7 @@ import { useController, useForm, useWatch } from 'react-hook-form';
 
 import {
   cityInput,
+  defaultCentre,
   defaultTimeZone,
   findCity,
   knownCities,
@@ -29,7 +30,6 @@ import { Suggestions } from '../entries/Suggestions';
 import { asTyped, typedNumber } from '../typedValues';
 
 const zoneNames = { 'Asia/Jakarta': 'WIB', 'Asia/Makassar': 'WITA', 'Asia/Jayapura': 'WIT' };
-const jakarta = { lat: -6.2, lng: 106.8 };
 
 function parseDegrees(typed: string): Parsed<number> {
   if (typed.trim() === '') return { ok: false, issue: 'REQUIRED' };
@@ -118,7 +118,10 @@ function CityForm({ entry, onClose }: EntryFormProps<'cities'>): ReactElement {
       </Field>
       {isMapAvailable && (
         <Field label={t('catalogue.cities.centre')} hint={t('catalogue.cities.centreHint')}>
-          <PinMap centre={centreForm.safeParse({ lat, lng }).data ?? jakarta} onMove={place} />
+          <PinMap
+            centre={centreForm.safeParse({ lat, lng }).data ?? defaultCentre}
+            onMove={place}
+          />
         </Field>
       )}
       <Row gap="md" align="flex-start">

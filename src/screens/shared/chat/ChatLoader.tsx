@@ -29,7 +29,7 @@ export function ChatLoader({ id, onBack, children }: Props): ReactElement {
           message={t('chat.outOfReach.message')}
         />
       ) : (
-        <QueryState query={query}>{() => null}</QueryState>
+        <QueryState query={query} />
       )}
     </Screen>
   );

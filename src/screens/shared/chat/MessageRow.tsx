@@ -7,12 +7,12 @@ import { Bubble } from '../../../components/chat/Bubble';
 import { DayDivider } from '../../../components/chat/DayDivider';
 import { PlanCard } from '../../../components/chat/PlanCard';
 import { spacing } from '../../../components/theme';
-import { Button, Row, Stack, Text, useToast } from '../../../components/ui';
+import { Button, Row, Stack, Text } from '../../../components/ui';
 import type { ChatRow } from '../../../store/chat/rows';
 import { useChatActions } from '../../../store/chat/useChat';
-import { shareText } from '../../../utils/device/share';
 import { useFormat } from '../../../utils/format';
 import { useErrorText, useT } from '../../../utils/i18n';
+import { useOtherApps } from '../useOtherApps';
 import { planText } from './planText';
 
 /** The button on a plan card, which differs by role. */
@@ -57,16 +57,13 @@ interface PlanProps {
 function SharablePlan({ plan, isMine, PlanAction }: PlanProps): ReactElement {
   const t = useT();
   const format = useFormat();
-  const toast = useToast();
-
-  async function share(): Promise<void> {
-    const outcome = await shareText(planText(plan, t, format));
-    if (outcome === 'copied') toast(t('plan.card.copied'));
-    if (outcome === 'failed') toast(t('plan.card.shareFailed'), 'error');
-  }
-
+  const apps = useOtherApps();
   return (
-    <PlanCard plan={plan} isMine={isMine} onShare={() => void share()}>
+    <PlanCard
+      plan={plan}
+      isMine={isMine}
+      onShare={() => apps.share(planText(plan, t, format), t('plan.card.copied'))}
+    >
       <PlanAction key={plan.id} plan={plan} />
     </PlanCard>
   );

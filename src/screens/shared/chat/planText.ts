@@ -6,17 +6,12 @@ import type { Translate } from '../../../utils/i18n';
 /** A plan as it reads when pasted into a message, for whoever else has a say in the spending. */
 export function planText(plan: Plan, t: Translate, format: Format): string {
   const { rupiah } = format;
-  const crew = [
-    t('common.workers', { count: plan.workerCount }),
-    t('common.days', { count: plan.days }),
-    rupiah(plan.trade.dayRateIdr),
-  ].join(' × ');
   const materials = plan.materials.map(
     (line) =>
       `- ${format.name(line)}: ${format.quantity(line.quantity)} ${line.unit} × ${rupiah(line.unitPriceIdr)} = ${rupiah(lineTotalIdr(line))}`,
   );
   const prices = [
-    `${t('booking.price.labour')}: ${crew} = ${rupiah(plan.laborIdr)}`,
+    `${t('booking.price.labour')}: ${format.labour(plan)} × ${rupiah(plan.trade.dayRateIdr)} = ${rupiah(plan.laborIdr)}`,
     ...(materials.length > 0
       ? [`${t('booking.price.materials')}: ${rupiah(plan.materialsIdr)}`, ...materials]
       : []),

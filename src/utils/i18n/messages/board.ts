@@ -48,6 +48,7 @@ export const board = defineMessages({
     openMap: 'Open in maps',
     reason: 'Reason',
     customerSeesThis: 'The customer sees this.',
+    customerReadsOtherLanguage: 'The customer sees this, and uses the app in Indonesian.',
     stage: {
       toConfirm: 'Choose the crew and confirm the price of {{total}}. The customer can then pay.',
       proofToCheck:
@@ -105,7 +106,6 @@ export const board = defineMessages({
     contact: {
       call: 'Call {{name}}',
       whatsApp: 'WhatsApp {{name}}',
-      failed: 'No app on this device can do that.',
     },
     crew: {
       title: 'Crew',
@@ -162,6 +162,8 @@ export const board = defineMessages({
       note: 'Note',
       short: 'This is {{short}} short. Verifying marks the booking as paid all the same.',
       askForRest: 'Ask for the rest instead',
+      excess:
+        'This is {{excess}} more than is due. Check the amount. If it is right, return the difference to the customer.',
       refunds: 'This booking stays cancelled. Verifying makes a refund of this amount due.',
       fault: {
         unreadable: {
@@ -191,7 +193,6 @@ export const board = defineMessages({
     sheet: {
       share: 'Share job sheet',
       copied: 'Job sheet copied. Paste it into a chat.',
-      failed: 'The job sheet could not be shared.',
     },
   },
   id: {
@@ -244,6 +245,7 @@ export const board = defineMessages({
     openMap: 'Buka di peta',
     reason: 'Alasan',
     customerSeesThis: 'Akan dibaca pelanggan.',
+    customerReadsOtherLanguage: 'Akan dibaca pelanggan, yang memakai bahasa Inggris.',
     stage: {
       toConfirm:
         'Pilih tukang dan konfirmasi harga {{total}}. Setelah itu pelanggan bisa membayar.',
@@ -301,7 +303,6 @@ export const board = defineMessages({
     contact: {
       call: 'Telepon {{name}}',
       whatsApp: 'WhatsApp {{name}}',
-      failed: 'Tidak ada aplikasi di perangkat ini untuk membukanya.',
     },
     crew: {
       title: 'Tukang',
@@ -361,6 +362,8 @@ export const board = defineMessages({
       note: 'Catatan',
       short: 'Masih kurang {{short}}. Jika diverifikasi, pesanan tetap dianggap lunas.',
       askForRest: 'Minta kekurangannya',
+      excess:
+        'Lebih {{excess}} dari tagihan. Periksa nominalnya. Jika benar, kembalikan selisihnya ke pelanggan.',
       refunds: 'Pesanan ini tetap batal. Jika diverifikasi, dana ini harus dikembalikan.',
       fault: {
         unreadable: {
@@ -387,7 +390,6 @@ export const board = defineMessages({
     sheet: {
       share: 'Bagikan surat tugas',
       copied: 'Surat tugas disalin. Tempel di chat.',
-      failed: 'Surat tugas gagal dibagikan.',
     },
   },
 });

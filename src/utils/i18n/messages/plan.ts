@@ -26,7 +26,6 @@ export const plan = defineMessages({
       sharedTitle: 'Renovasi plan: {{trade}}',
       pricedOn: 'An estimate at the prices of {{date}}.',
       copied: 'Plan copied. Paste it where you like.',
-      shareFailed: 'The plan could not be shared.',
     },
     book: {
       action: 'Book this plan',
@@ -67,8 +66,6 @@ export const plan = defineMessages({
     },
     crew: {
       title: 'Crew',
-      trade: 'Trade',
-      dayRate: '{{price}} a day',
       tradeMissing: 'The catalogue has no trade for this work. Choose the closest.',
       workers: 'Workers',
       days: 'Days',
@@ -145,7 +142,6 @@ export const plan = defineMessages({
       sharedTitle: 'Rencana Renovasi: {{trade}}',
       pricedOn: 'Perkiraan dengan harga per {{date}}.',
       copied: 'Rencana disalin. Tinggal tempel.',
-      shareFailed: 'Rencana gagal dibagikan.',
     },
     book: {
       action: 'Pesan rencana ini',
@@ -186,8 +182,6 @@ export const plan = defineMessages({
     },
     crew: {
       title: 'Tukang',
-      trade: 'Jenis tukang',
-      dayRate: '{{price}} per hari',
       tradeMissing:
         'Belum ada jenis tukang untuk pekerjaan ini di katalog. Pilih yang paling sesuai.',
       workers: 'Jumlah tukang',

@@ -9,7 +9,7 @@ import { useIsWide } from '../../../../components/theme';
 import { Chip, FormField, MoneyField, Notice, Row } from '../../../../components/ui';
 import { useDecidePayment } from '../../../../store/queries/board';
 import { useFormat } from '../../../../utils/format';
-import { useT } from '../../../../utils/i18n';
+import { translatorFor, useLanguage, useT } from '../../../../utils/i18n';
 import { asTyped, typedNumber, typedRupiah } from '../../typedValues';
 import { ActionDialog } from './ActionDialog';
 import { ProofBesideAmount } from './ProofBesideAmount';
@@ -43,6 +43,8 @@ function ProofForm({ context, payment }: ActionProps & { payment: Payment }): Re
   const format = useFormat();
   const { action, booking, onSuccess } = context;
   const decide = useDecidePayment(payment);
+  const language = useLanguage();
+  const herLanguage = booking.customerLanguage ?? language;
   // At a desk a field takes the focus and Enter submits. On a phone the keyboard would cover the
   // proof, and a note needs more than one line.
   const isWide = useIsWide();
@@ -63,7 +65,7 @@ function ProofForm({ context, payment }: ActionProps & { payment: Payment }): Re
   });
 
   function explain(fault: (typeof commonFaults)[number]): void {
-    setValue('note', t(`board.proof.fault.${fault}.note`), asTyped);
+    setValue('note', translatorFor(herLanguage)(`board.proof.fault.${fault}.note`), asTyped);
   }
 
   /** The same form goes on as a rejection, with the amount that was typed. */
@@ -92,7 +94,11 @@ function ProofForm({ context, payment }: ActionProps & { payment: Payment }): Re
             control={control}
             name="note"
             label={t('board.proof.note')}
-            hint={t('board.customerSeesThis')}
+            hint={t(
+              herLanguage === language
+                ? 'board.customerSeesThis'
+                : 'board.customerReadsOtherLanguage',
+            )}
             autoFocus={isWide}
             multiline={!isWide}
           />
@@ -122,6 +128,12 @@ function ProofForm({ context, payment }: ActionProps & { payment: Payment }): Re
           tone="warning"
           message={t('board.proof.short', { short: format.rupiah(shortIdr) })}
           action={{ label: t('board.proof.askForRest'), onPress: askForTheRest }}
+        />
+      )}
+      {isVerifying && !isCancelled && shortIdr < 0 && (
+        <Notice
+          tone="warning"
+          message={t('board.proof.excess', { excess: format.rupiah(-shortIdr) })}
         />
       )}
       {isVerifying && (

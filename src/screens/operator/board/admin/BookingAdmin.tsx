@@ -39,7 +39,7 @@ export function BookingAdmin({ id, ...props }: Props): ReactElement {
   if (query.data) return <Loaded booking={query.data} {...props} />;
   return (
     <Screen title={t('board.booking')} onBack={props.onBack} fullWidth>
-      <QueryState query={query}>{() => null}</QueryState>
+      <QueryState query={query} />
     </Screen>
   );
 }

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { useHasLargeText } from '../../../../components/theme';
-import { IconButton, ListRow, Row, useToast } from '../../../../components/ui';
-import { dial, openWhatsApp } from '../../../../utils/device/links';
+import { IconButton, ListRow, Row } from '../../../../components/ui';
 import { useFormat } from '../../../../utils/format';
 import { useT } from '../../../../utils/i18n';
+import { useOtherApps } from '../../../shared/useOtherApps';
 
 interface Props {
   name: string;
@@ -14,13 +14,9 @@ interface Props {
 export function ContactRow({ name, phone }: Props): ReactElement {
   const t = useT();
   const format = useFormat();
-  const toast = useToast();
+  const apps = useOtherApps();
   const isStacked = useHasLargeText();
   if (!phone) return <ListRow title={name} />;
-
-  async function reach(opened: Promise<boolean>): Promise<void> {
-    if (!(await opened)) toast(t('board.contact.failed'), 'error');
-  }
 
   const buttons = (
     <Row gap="none">
@@ -28,13 +24,13 @@ export function ContactRow({ name, phone }: Props): ReactElement {
         icon="whatsapp"
         tone="trust"
         label={t('board.contact.whatsApp', { name })}
-        onPress={() => void reach(openWhatsApp(phone))}
+        onPress={() => apps.whatsApp(phone)}
       />
       <IconButton
         icon="phone-outline"
         tone="trust"
         label={t('board.contact.call', { name })}
-        onPress={() => void reach(dial(phone))}
+        onPress={() => apps.call(phone)}
       />
     </Row>
   );

@@ -1,26 +1,20 @@
-import { useContext, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
-import { Card, ListRow, OfflineContext, useToast } from '../../../../components/ui';
-import { openUrl } from '../../../../utils/device/links';
-import { shareText } from '../../../../utils/device/share';
+import { Card, ListRow } from '../../../../components/ui';
+import { useIsOffline } from '../../../../store/session/useSession';
 import { useT } from '../../../../utils/i18n';
+import { useOtherApps } from '../../../shared/useOtherApps';
 import { isOffered, type OperatorAction } from '../actions/offers';
 import type { BookingPartProps } from '../actions/actionContext';
 import { jobSheet, mapLink } from './jobSheet';
 
 export function MoreActions({ booking, open }: BookingPartProps): ReactElement | null {
   const t = useT();
-  const toast = useToast();
-  const isOffline = useContext(OfflineContext);
+  const apps = useOtherApps();
+  const isOffline = useIsOffline();
   const { address } = booking;
   // Only a booking that is still live can be cancelled, and one that is over needs none of these.
   if (!isOffered('cancel', booking)) return null;
-
-  async function shareJobSheet(): Promise<void> {
-    const outcome = await shareText(jobSheet(booking));
-    if (outcome === 'copied') toast(t('board.sheet.copied'));
-    if (outcome === 'failed') toast(t('board.sheet.failed'), 'error');
-  }
 
   function rowFor(action: OperatorAction): {
     title: string;
@@ -38,13 +32,13 @@ export function MoreActions({ booking, open }: BookingPartProps): ReactElement |
       <ListRow
         icon="share-variant-outline"
         title={t('board.sheet.share')}
-        onPress={() => void shareJobSheet()}
+        onPress={() => apps.share(jobSheet(booking), t('board.sheet.copied'))}
       />
       {address && (
         <ListRow
           icon="map-outline"
           title={t('board.openMap')}
-          onPress={() => void openUrl(mapLink(address))}
+          onPress={() => apps.open(mapLink(address))}
         />
       )}
       {isOffered('reschedule', booking) && (

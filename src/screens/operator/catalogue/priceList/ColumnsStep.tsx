@@ -1,11 +1,9 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 
-import type { ColumnChoices, UnclearColumns } from '#contract';
+import { columnRoles, type ColumnChoices, type UnclearColumns } from '#contract';
 
 import { ActionBar, Notice, Screen, SelectField } from '../../../../components/ui';
 import { useT } from '../../../../utils/i18n';
-
-const roles = ['nameColumn', 'unitColumn', 'priceColumn'] as const;
 
 interface Props {
   fileName: string;
@@ -31,8 +29,8 @@ export function ColumnsStep({
     label: header || t('catalogue.priceList.column', { number: index + 1 }),
     description: samples.join(' · '),
   }));
-  const chosen = new Set(roles.map((role) => columns[role]));
-  const isComplete = !chosen.has(undefined) && chosen.size === roles.length;
+  const chosen = new Set(columnRoles.map((role) => columns[role]));
+  const isComplete = !chosen.has(undefined) && chosen.size === columnRoles.length;
 
   return (
     <Screen
@@ -50,7 +48,7 @@ export function ColumnsStep({
       }
     >
       {refusal || <Notice message={t('catalogue.priceList.columnsUnclear')} />}
-      {roles.map((role) => (
+      {columnRoles.map((role) => (
         <SelectField
           key={role}
           label={t(`catalogue.priceList.${role}`)}
