@@ -2,14 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import {
-  columnWidth,
-  confinedTextScale,
-  fullRadius,
-  makeStyles,
-  spacing,
-  touchTarget,
-} from '../components/theme';
+import { columnWidth, fullRadius, makeStyles, spacing, touchTarget } from '../components/theme';
 import { Badge, Icon, Logo, Text, Touchable, type IconName } from '../components/ui';
 
 interface Props extends BottomTabBarProps {
@@ -56,13 +49,7 @@ export function TabBar({
                   </View>
                 ) : null}
               </View>
-              <Text
-                variant="caption"
-                tone={tone}
-                bold={isCurrent}
-                align="center"
-                maxFontSizeMultiplier={confinedTextScale}
-              >
+              <Text variant="confined" tone={tone} bold={isCurrent} align="center">
                 {title}
               </Text>
             </Touchable>

@@ -31,10 +31,15 @@ export interface Device {
   close(): Promise<void>;
 }
 
+export interface DeviceOptions extends BrowserContextOptions {
+  /** The browser's own text size setting. */
+  textScale?: number;
+}
+
 export async function openDevice(
   browser: Browser,
   serverUrl: string,
-  options: BrowserContextOptions = {},
+  { textScale, ...options }: DeviceOptions = {},
 ): Promise<Device> {
   const context = await browser.newContext({
     baseURL: serverUrl,
@@ -68,8 +73,14 @@ export async function openDevice(
       problems.push(message.text());
   });
 
+  const page = await context.newPage();
+  if (textScale) {
+    const settings = await context.newCDPSession(page);
+    await settings.send('Page.setFontSizes', { fontSizes: { standard: 16 * textScale } });
+  }
+
   return {
-    page: await context.newPage(),
+    page,
     async loseServer() {
       isServerLost = true;
       await Promise.all([...sockets].map((socket) => socket.close()));

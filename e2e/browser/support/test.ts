@@ -1,4 +1,4 @@
-import { test as base, expect, type BrowserContextOptions } from '@playwright/test';
+import { expect, test as base } from '@playwright/test';
 
 import { demoPhones, signInToDemo, type ApiUser } from '../../support/apiUser';
 import {
@@ -7,7 +7,7 @@ import {
   startServerProcess,
   type ServerProcess,
 } from '../../support/serverProcess';
-import { openDevice, signedInState, type Device } from './device';
+import { openDevice, signedInState, type Device, type DeviceOptions } from './device';
 
 export { expect };
 
@@ -21,13 +21,13 @@ interface Fixtures {
   mode: 'demo' | 'serve';
   server: ServerProcess;
   /** A browser at the sign-in screen. */
-  visitor(options?: BrowserContextOptions): Promise<Device>;
+  visitor(options?: DeviceOptions): Promise<Device>;
   /** Someone who acts through the API alone. */
   apiUser(who: Who): Promise<ApiUser>;
   /** A browser that is already signed in, at `path` under `/app/`. */
   signedIn(
     who: Who | ApiUser,
-    options?: BrowserContextOptions & { path?: string },
+    options?: DeviceOptions & { path?: string },
   ): Promise<Device & ApiUser>;
 }
 

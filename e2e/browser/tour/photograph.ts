@@ -45,6 +45,13 @@ function photographAll(): void {
         });
       }
     }
+
+    let stops = 10;
+    take(walk, { language: 'id', isDesk: false, hasLargeText: true }, async (page, name) => {
+      await settle(page);
+      const sheet = `${walk.name} id large-text`;
+      await page.screenshot({ path: join(picturesDir, sheet, `${stops++} ${name}.png`) });
+    });
   }
 }
 

@@ -10,8 +10,14 @@ import { take } from './walk';
 import { walks } from './walks';
 import { messagesIn, rawMessage } from './words';
 
-function checkIn(language: Language): (page: Page) => Promise<void> {
+function layoutCheckIn(language: Language): (page: Page) => Promise<void> {
   const ownTexts = [...messagesIn(language).values()];
+  return (page) =>
+    expect.soft.poll(() => page.evaluate(layoutFaults, ownTexts), { timeout: 5_000 }).toEqual([]);
+}
+
+function checkIn(language: Language): (page: Page) => Promise<void> {
+  const checkLayout = layoutCheckIn(language);
   return async (page) => {
     for (const scheme of schemes) {
       await showIn(page, scheme);
@@ -19,15 +25,21 @@ function checkIn(language: Language): (page: Page) => Promise<void> {
       await expectAccessible(page, scheme === 'dark' ? 'color-contrast' : undefined);
     }
     await showIn(page, 'light');
-    await expect.soft
-      .poll(() => page.evaluate(layoutFaults, ownTexts), { timeout: 5_000 })
-      .toEqual([]);
+    await checkLayout(page);
     expect.soft(await page.locator('body').ariaSnapshot()).not.toMatch(rawMessage);
   };
 }
 
-// Indonesian has the longer words, so it gets the narrow screen.
+async function checkLargeText(page: Page): Promise<void> {
+  const heading = page.getByRole('heading').first();
+  const size = await heading.evaluate((text) => parseFloat(getComputedStyle(text).fontSize));
+  expect(size).toBeGreaterThanOrEqual(32);
+  await layoutCheckIn('id')(page);
+}
+
+// Indonesian has the longer words, so it gets the narrow screen and the large text.
 for (const walk of walks) {
   take(walk, { language: 'id', isDesk: false }, checkIn('id'));
+  take(walk, { language: 'id', isDesk: false, hasLargeText: true }, checkLargeText);
   if (walk.hasDeskLayout) take(walk, { language: 'en', isDesk: true }, checkIn('en'));
 }

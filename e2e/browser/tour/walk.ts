@@ -4,7 +4,7 @@ import type { Language } from '#contract';
 
 import type { ApiUser } from '../../support/apiUser';
 import type { ServerProcess } from '../../support/serverProcess';
-import { deskSize, type Device } from '../support/device';
+import { deskSize, phoneSize, type Device } from '../support/device';
 import { expect, test, type Who } from '../support/test';
 import { messagesIn, patternOf, type MessageKey } from './words';
 
@@ -48,6 +48,13 @@ export interface Walk {
 export interface Pass {
   language: Language;
   isDesk: boolean;
+  /** Sets the browser's text size to 200%, on a phone of the usual width. */
+  hasLargeText?: boolean;
+}
+
+function windowOf({ isDesk, hasLargeText }: Pass): typeof deskSize {
+  if (isDesk) return deskSize;
+  return hasLargeText ? phoneSize : smallPhone;
 }
 
 /** Declares the test that takes a walk, and calls `atStop` at each of its stops. */
@@ -58,12 +65,13 @@ export function take(
 ): void {
   test.describe(walk.name, () => {
     test.use({ mode: walk.mode ?? 'demo' });
-    const title = `${pass.language} ${pass.isDesk ? 'desk' : 'phone'}`;
+    const title = `${pass.language} ${pass.isDesk ? 'desk' : 'phone'}${pass.hasLargeText ? ' 200%' : ''}`;
     test(title, async ({ server, apiUser, visitor, signedIn }) => {
       test.slow();
       const options = {
         locale: pass.language === 'id' ? 'id-ID' : 'en-GB',
-        viewport: pass.isDesk ? deskSize : smallPhone,
+        viewport: windowOf(pass),
+        textScale: pass.hasLargeText ? 2 : undefined,
       };
       await walk.run({
         ...pass,

@@ -2,7 +2,7 @@ import { useRef, useState, type ComponentRef, type ReactElement, type ReactNode 
 import { Platform, TextInput, View, type TextInputKeyPressEvent } from 'react-native';
 
 import { useT } from '../../utils/i18n';
-import { makeStyles, spacing, useIsWide, useTheme } from '../theme';
+import { makeStyles, spacing, typography, useIsWide, useTheme } from '../theme';
 import { Field, IconButton, Row } from '../ui';
 import { useFieldStyles } from '../ui/Field';
 
@@ -84,5 +84,10 @@ export function MessageInput({
 const useStyles = makeStyles(({ ground, tones }) => ({
   box: { flex: 1, marginRight: spacing.xs, backgroundColor: ground },
   focused: { borderColor: tones.trust.main, boxShadow: `inset 0 0 0 1px ${tones.trust.main}` },
-  input: { flexBasis: 0, minHeight: 46, maxHeight: 136, lineHeight: 22 },
+  input: {
+    flexBasis: 0,
+    minHeight: 46,
+    maxHeight: 136,
+    lineHeight: typography.subtitle.lineHeight,
+  },
 }));

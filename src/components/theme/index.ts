@@ -4,5 +4,5 @@ export { brand, sceneColors, type Tone } from './palette';
 export { ThemeProvider, useNavigationTheme, useTheme } from './ThemeProvider';
 export type { Theme } from './themes';
 export { confinedTextScale, typography, type TextVariant } from './typography';
-export { useHasLargeText } from './useHasLargeText';
 export { useIsWide } from './useIsWide';
+export { useHasLargeText, useTextScale } from './useTextScale';

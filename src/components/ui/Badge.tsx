@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { confinedTextScale, fullRadius, spacing, useTheme, type Tone } from '../theme';
+import { fullRadius, spacing, useTheme, type Tone } from '../theme';
 import { Text } from './Text';
 
 const largestShown = 99;
@@ -18,10 +18,10 @@ export function Badge({
   return (
     <View style={[styles.badge, { backgroundColor: main }]}>
       <Text
-        variant="caption"
+        variant="confined"
         bold
         tabular
-        maxFontSizeMultiplier={confinedTextScale}
+
         style={{ color: onMain }}
       >
         {count > largestShown ? `${largestShown}+` : count}

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
-import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, TextInput, View } from 'react-native';
 import {
   issueMessage,
   limits,
@@ -10,7 +10,7 @@ import {
 } from '#contract';
 import { useFormat } from '../../utils/format';
 import { useIssueText, useT } from '../../utils/i18n';
-import { touchTarget } from '../theme';
+import { touchTarget, useTextScale } from '../theme';
 import { Field, useFieldStyles, type FieldProps } from './Field';
 import { IconButton } from './IconButton';
 
@@ -38,7 +38,7 @@ export function Stepper({
   const format = useFormat();
   const issueText = useIssueText();
   const field = useFieldStyles();
-  const { fontScale } = useWindowDimensions();
+  const textScale = useTextScale();
   const [focused, setFocused] = useState(false);
   const [typed, setTyped] = useState<string>();
   const min = quantity ? 0 : 1;
@@ -105,7 +105,7 @@ export function Stepper({
           onChangeText={type}
           onFocus={() => setFocused(true)}
           onBlur={leave}
-          style={[field.input, styles.input, { width: (quantity ? 64 : touchTarget) * fontScale }]}
+          style={[field.input, styles.input, { width: (quantity ? 64 : touchTarget) * textScale }]}
         />
         <IconButton
           icon="plus"

@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type TextProps, type TextStyle } from 'react-native';
 import { Text as PaperText } from 'react-native-paper';
-import { typography, useTheme, type TextVariant, type Tone } from '../theme';
+import { confinedTextScale, typography, useTheme, type TextVariant, type Tone } from '../theme';
 
 interface Props extends Pick<
   TextProps,
-  'numberOfLines' | 'maxFontSizeMultiplier' | 'selectable' | 'role' | 'testID' | 'id' | 'aria-label'
+  'numberOfLines' | 'selectable' | 'role' | 'testID' | 'id' | 'aria-label'
 > {
   children: ReactNode;
   /** A heading's rank, in a browser. */
@@ -39,6 +39,7 @@ export function Text({
   return (
     <PaperText
       {...rest}
+      maxFontSizeMultiplier={variant === 'confined' ? confinedTextScale : undefined}
       style={[
         styles.text,
         variants[variant],

@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Trade } from '#contract';
 
 import { tradeTone } from '../../../components/booking/tradeTone';
-import { columnWidth, radius, spacing } from '../../../components/theme';
+import { columnWidth, radius, spacing, useTextScale } from '../../../components/theme';
 import {
   Card,
   Dialog,
@@ -33,9 +33,10 @@ export function TradeGrid(): ReactElement {
   const draft = useDraftStore();
   const trades = useTrades();
   const [askingAbout, setAskingAbout] = useState<Trade>();
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const textScale = useTextScale();
   const room = Math.min(width, columnWidth) - 2 * spacing.lg;
-  const columns = Math.min(mostColumns, Math.floor(room / (narrowestTile * fontScale)) || 1);
+  const columns = Math.min(mostColumns, Math.floor(room / (narrowestTile * textScale)) || 1);
 
   function book(trade: Trade): void {
     setAskingAbout(undefined);
