@@ -3,7 +3,7 @@ WORKDIR /app
 COPY package.json package-lock.json ./
 RUN npm ci --ignore-scripts
 COPY . .
-RUN npm run build
+RUN npm run prepare
 
 # Only what the server needs when it runs. This image has the compiler that better-sqlite3 may need.
 FROM node:24-bookworm AS dependencies

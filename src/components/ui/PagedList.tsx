@@ -10,7 +10,7 @@ import { Stack } from './Stack';
 
 interface Paged<Item> extends Loadable<readonly Item[]> {
   hasNextPage?: boolean;
-  isFetchingNextPage?: boolean;
+  isFetching?: boolean;
   fetchNextPage?: () => unknown;
 }
 
@@ -37,6 +37,7 @@ export function PagedList<Item extends { id: string }>({
   ...list
 }: Props<Item>): ReactElement {
   const [refreshing, setRefreshing] = useState(false);
+  const [height, setHeight] = useState(0);
   const gutter = divided && styles.gutter;
 
   const listRef = useRef<FlashListRef<Item>>(null);
@@ -53,15 +54,21 @@ export function PagedList<Item extends { id: string }>({
     }
   }
 
-  function loadMore(): void {
-    if (query.hasNextPage && !query.isFetchingNextPage) query.fetchNextPage?.();
-  }
+  // The end is reported once, and a refresh can cancel the fetch that follows. So the wish for
+  // more is kept until the rows change, and waits for any refresh, which it would in turn cancel.
+  const { data, error, hasNextPage, isFetching, fetchNextPage } = query;
+  const [readToTheEnd, setReadToTheEnd] = useState<readonly Item[]>();
+  const needsMore = hasNextPage && data === readToTheEnd && !isFetching && !error;
+  useEffect(() => {
+    if (needsMore) fetchNextPage?.();
+  }, [needsMore, fetchNextPage]);
 
   return (
     <FlashList
       {...list}
       ref={listRef}
-      data={query.data}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      data={data}
       keyExtractor={idOf}
       keyboardShouldPersistTaps="handled"
       // Otherwise a new first row would arrive out of sight, above the old one.
@@ -70,22 +77,22 @@ export function PagedList<Item extends { id: string }>({
       ItemSeparatorComponent={divided ? Divider : Gap}
       ListHeaderComponent={header && <View style={[styles.header, gutter]}>{header}</View>}
       ListEmptyComponent={
-        <View style={gutter}>
+        <View style={[gutter, !header && { minHeight: height - 2 * spacing.xl }]}>
           <QueryState query={query}>{() => empty}</QueryState>
         </View>
       }
       ListFooterComponent={
-        query.hasNextPage ? (
+        hasNextPage ? (
           <Stack padding="lg">
-            {query.error && !query.isFetchingNextPage ? (
-              <ErrorNotice error={query.error} onRetry={loadMore} />
+            {error && !isFetching ? (
+              <ErrorNotice error={error} onRetry={fetchNextPage} />
             ) : (
               <Spinner />
             )}
           </Stack>
         ) : null
       }
-      onEndReached={loadMore}
+      onEndReached={() => setReadToTheEnd(data)}
       onEndReachedThreshold={1}
       refreshing={refreshing}
       onRefresh={() => void refresh()}

@@ -64,7 +64,7 @@ interface CatalogueProps extends ListProps {
 
 function CatalogueMaterialsView({ search, category, onValidChange }: CatalogueProps): ReactElement {
   const t = useT();
-  const { data, error, refetch, hasNextPage, isFetchingNextPage, fetchNextPage } = useMaterials({
+  const { data, error, refetch, hasNextPage, isFetching, fetchNextPage } = useMaterials({
     q: search,
     category,
   });
@@ -77,7 +77,7 @@ function CatalogueMaterialsView({ search, category, onValidChange }: CataloguePr
   return (
     <OfferList
       search={search}
-      query={{ data: offers, error, refetch, hasNextPage, isFetchingNextPage, fetchNextPage }}
+      query={{ data: offers, error, refetch, hasNextPage, isFetching, fetchNextPage }}
       onValidChange={onValidChange}
       empty={
         <EmptyState
