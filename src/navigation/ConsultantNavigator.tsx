@@ -1,33 +1,33 @@
 import type { ReactElement } from 'react';
 
+import { Badge } from '../components/ui';
 import { MineScreen } from '../screens/consultant/MineScreen';
 import { ConsultantChatScreen, PlanEditorScreen } from '../screens/consultant/phoneScreens';
 import { QueueScreen } from '../screens/consultant/QueueScreen';
-import { useQueue, useUnreadMessages } from '../store/queries/consultations';
+import { useQueue } from '../store/queries/consultations';
 import type { RolePaths } from './links';
-import { Stack, Tab } from './navigators';
+import { Stack } from './navigators';
 import { RoleStack } from './RoleStack';
-import { RoleTabs } from './RoleTabs';
+import { profileTab, UnreadCount, type TabItem } from './tabs';
 
 const paths: RolePaths = {
   tabs: { Queue: '', Mine: 'mine/:id?' },
   screens: { Chat: 'chats/:id', PlanEditor: 'chats/:consultationId/plan' },
 };
 
-function ConsultantTabs(): ReactElement {
-  const waiting = useQueue().data?.length;
-  const unread = useUnreadMessages();
-  return (
-    <RoleTabs>
-      <Tab.Screen name="Queue" component={QueueScreen} options={{ tabBarBadge: waiting }} />
-      <Tab.Screen name="Mine" component={MineScreen} options={{ tabBarBadge: unread }} />
-    </RoleTabs>
-  );
+function WaitingCount(): ReactElement {
+  return <Badge count={useQueue().data?.length ?? 0} />;
 }
+
+const tabs: TabItem[] = [
+  { name: 'Queue', icon: 'inbox-arrow-down-outline', component: QueueScreen, Count: WaitingCount },
+  { name: 'Mine', icon: 'forum-outline', component: MineScreen, Count: UnreadCount },
+  profileTab,
+];
 
 export function ConsultantNavigator(): ReactElement {
   return (
-    <RoleStack paths={paths} tabs={ConsultantTabs}>
+    <RoleStack paths={paths} tabs={tabs}>
       <Stack.Screen name="Chat" component={ConsultantChatScreen} />
       <Stack.Screen name="PlanEditor" component={PlanEditorScreen} />
     </RoleStack>

@@ -12,11 +12,10 @@ import { DeleteAccountScreen } from '../screens/customer/DeleteAccountScreen';
 import { HomeScreen } from '../screens/customer/home/HomeScreen';
 import { OrderScreen } from '../screens/customer/orders/OrderScreen';
 import { OrdersScreen } from '../screens/customer/orders/OrdersScreen';
-import { useUnreadMessages } from '../store/queries/consultations';
 import type { RolePaths } from './links';
-import { Stack, Tab } from './navigators';
+import { Stack } from './navigators';
 import { RoleStack } from './RoleStack';
-import { RoleTabs } from './RoleTabs';
+import { profileTab, UnreadCount, type TabItem } from './tabs';
 
 const paths: RolePaths = {
   tabs: { Home: '', Orders: 'orders', Consult: 'consult' },
@@ -33,20 +32,16 @@ const paths: RolePaths = {
   },
 };
 
-function CustomerTabs(): ReactElement {
-  const unread = useUnreadMessages();
-  return (
-    <RoleTabs>
-      <Tab.Screen name="Home" component={HomeScreen} />
-      <Tab.Screen name="Orders" component={OrdersScreen} />
-      <Tab.Screen name="Consult" component={ConsultScreen} options={{ tabBarBadge: unread }} />
-    </RoleTabs>
-  );
-}
+const tabs: TabItem[] = [
+  { name: 'Home', icon: 'home-variant-outline', component: HomeScreen },
+  { name: 'Orders', icon: 'clipboard-text-outline', component: OrdersScreen },
+  { name: 'Consult', icon: 'forum-outline', component: ConsultScreen, Count: UnreadCount },
+  profileTab,
+];
 
 export function CustomerNavigator(): ReactElement {
   return (
-    <RoleStack paths={paths} tabs={CustomerTabs}>
+    <RoleStack paths={paths} tabs={tabs}>
       <Stack.Screen name="BookJob" component={BookJobScreen} />
       <Stack.Screen name="AddMaterials" component={AddMaterialsScreen} />
       <Stack.Screen name="PremiumServices" component={PremiumServicesScreen} />

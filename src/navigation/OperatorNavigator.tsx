@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { Badge } from '../components/ui';
 import { BoardScreen } from '../screens/operator/board/BoardScreen';
 import { taskTotal } from '../screens/operator/board/filters';
 import { OrderScreen } from '../screens/operator/board/OrderScreen';
@@ -10,9 +11,9 @@ import { CatalogueScreen } from '../screens/operator/catalogue/CatalogueScreen';
 import { PriceListScreen } from '../screens/operator/catalogue/priceList/PriceListScreen';
 import { useBookingCounts } from '../store/queries/board';
 import type { RolePaths } from './links';
-import { Stack, Tab } from './navigators';
+import { Stack } from './navigators';
 import { RoleStack } from './RoleStack';
-import { RoleTabs } from './RoleTabs';
+import { profileTab, type TabItem } from './tabs';
 
 const paths: RolePaths = {
   tabs: { Board: '', Catalogue: 'catalogue', Business: 'business' },
@@ -24,21 +25,21 @@ const paths: RolePaths = {
   },
 };
 
-function OperatorTabs(): ReactElement {
-  const { data: counts } = useBookingCounts();
-  const tabBarBadge = (counts && taskTotal(counts)) || undefined;
-  return (
-    <RoleTabs>
-      <Tab.Screen name="Board" component={BoardScreen} options={{ tabBarBadge }} />
-      <Tab.Screen name="Catalogue" component={CatalogueScreen} />
-      <Tab.Screen name="Business" component={BusinessScreen} />
-    </RoleTabs>
-  );
+function TaskCount(): ReactElement {
+  const counts = useBookingCounts().data;
+  return <Badge count={counts ? taskTotal(counts) : 0} />;
 }
+
+const tabs: TabItem[] = [
+  { name: 'Board', icon: 'clipboard-list-outline', component: BoardScreen, Count: TaskCount },
+  { name: 'Catalogue', icon: 'package-variant-closed', component: CatalogueScreen },
+  { name: 'Business', icon: 'storefront-outline', component: BusinessScreen },
+  profileTab,
+];
 
 export function OperatorNavigator(): ReactElement {
   return (
-    <RoleStack paths={paths} tabs={OperatorTabs}>
+    <RoleStack paths={paths} tabs={tabs}>
       <Stack.Screen name="Order" component={OrderScreen} />
       <Stack.Screen name="PriceList" component={PriceListScreen} />
       <Stack.Screen name="Cities" component={CitiesScreen} />

@@ -1,26 +1,22 @@
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
-import {
-  useContext,
-  useMemo,
-  useState,
-  type ComponentType,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { useContext, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 
 import { useNavigationTheme } from '../components/theme';
 import { NotificationsScreen } from '../screens/shared/NotificationsScreen';
 import { PrivacyScreen } from '../screens/shared/PrivacyScreen';
 import { useT } from '../utils/i18n';
+import { BesideRail } from './BesideRail';
 import { IncomingLinksContext } from './incomingLinks';
 import { linkingFor, type RolePaths } from './links';
 import { LiveNotifications } from './LiveNotifications';
 import { Stack } from './navigators';
+import { RoleTabs } from './RoleTabs';
 import type { StackRoutes } from './routes';
+import type { TabItem } from './tabs';
 
 interface Props {
   paths: RolePaths;
-  tabs: ComponentType;
+  tabs: TabItem[];
   /** The role's own `Stack.Screen`s. */
   children: ReactNode;
 }
@@ -46,10 +42,14 @@ export function RoleStack({ paths, tabs, children }: Props): ReactElement {
       onReady={() => setIsReady(true)}
     >
       <Stack.Navigator screenOptions={screenOptions}>
-        <Stack.Screen name="Tabs" component={tabs} />
-        <Stack.Screen name="Notifications" component={NotificationsScreen} />
-        <Stack.Screen name="Privacy" component={PrivacyScreen} />
-        {children}
+        <Stack.Screen name="Tabs">{() => <RoleTabs tabs={tabs} />}</Stack.Screen>
+        <Stack.Group
+          screenLayout={(screen) => <BesideRail tabs={tabs}>{screen.children}</BesideRail>}
+        >
+          <Stack.Screen name="Notifications" component={NotificationsScreen} />
+          <Stack.Screen name="Privacy" component={PrivacyScreen} />
+          {children}
+        </Stack.Group>
       </Stack.Navigator>
       {isReady && <LiveNotifications navigation={navigation} />}
     </NavigationContainer>

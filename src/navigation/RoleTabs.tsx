@@ -1,54 +1,30 @@
-import type { BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 
-import type { IconName } from '../components/ui';
-import { useIsWide } from '../components/theme';
-import { ProfileScreen } from '../screens/shared/ProfileScreen';
 import { useUser } from '../store/session/useSession';
-import { useT } from '../utils/i18n';
 import { Tab } from './navigators';
-import type { TabRoutes } from './routes';
 import { TabBar } from './TabBar';
+import { useHasRail, type TabItem } from './tabs';
 
-const icons: Record<keyof TabRoutes, IconName> = {
-  Home: 'home-variant-outline',
-  Orders: 'clipboard-text-outline',
-  Consult: 'forum-outline',
-  Queue: 'inbox-arrow-down-outline',
-  Mine: 'forum-outline',
-  Board: 'clipboard-list-outline',
-  Catalogue: 'package-variant-closed',
-  Business: 'storefront-outline',
-  Profile: 'account-circle-outline',
-};
-
-interface Props {
-  /** The role's own `Tab.Screen`s. Profile follows them. */
-  children: ReactNode;
-}
-
-/** Tabs at the bottom, or a rail for staff at a desk. */
-export function RoleTabs({ children }: Props): ReactElement {
-  const t = useT();
+export function RoleTabs({ tabs }: { tabs: TabItem[] }): ReactElement {
   const { role } = useUser();
-  const isRail = useIsWide() && role !== 'customer';
-
-  function optionsFor(name: keyof TabRoutes): BottomTabNavigationOptions {
-    return {
-      headerShown: false,
-      title: t(`navigation.${name}`),
-      tabBarPosition: isRail ? 'left' : 'bottom',
-    };
-  }
-
+  const hasRail = useHasRail();
   return (
     <Tab.Navigator
-      backBehavior={isRail || role === 'operator' ? 'fullHistory' : 'history'}
-      screenOptions={({ route }) => optionsFor(route.name)}
-      tabBar={(props) => <TabBar {...props} icons={icons} isRail={isRail} />}
+      backBehavior={hasRail || role === 'operator' ? 'fullHistory' : 'history'}
+      screenOptions={{ headerShown: false, tabBarPosition: hasRail ? 'left' : 'bottom' }}
+      tabBar={({ state: { routes, index }, navigation }) => (
+        <TabBar
+          tabs={tabs}
+          current={routes[index]?.name}
+          onPress={(name) =>
+            navigation.navigate(name, routes.find((tab) => tab.name === name)?.params)
+          }
+        />
+      )}
     >
-      {children}
-      <Tab.Screen name="Profile" component={ProfileScreen} />
+      {tabs.map(({ name, component }) => (
+        <Tab.Screen key={name} name={name} component={component} />
+      ))}
     </Tab.Navigator>
   );
 }

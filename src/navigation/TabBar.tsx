@@ -1,24 +1,23 @@
-import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { columnWidth, fullRadius, makeStyles, spacing, touchTarget } from '../components/theme';
-import { Badge, Icon, Logo, Text, Touchable, type IconName } from '../components/ui';
+import { Icon, Logo, Text, Touchable } from '../components/ui';
+import { useT } from '../utils/i18n';
+import { useHasRail, type TabItem } from './tabs';
 
-interface Props extends BottomTabBarProps {
-  icons: Record<string, IconName>;
-  isRail: boolean;
+interface Props {
+  tabs: TabItem[];
+  current: string | undefined;
+  onPress: (name: TabItem['name']) => void;
 }
 
 /** Unlike the stock bar it makes room for larger labels, and it turns into a Material rail. */
-export function TabBar({
-  state,
-  descriptors,
-  navigation,
-  insets,
-  icons,
-  isRail,
-}: Props): ReactElement {
+export function TabBar({ tabs, current, onPress }: Props): ReactElement {
+  const t = useT();
+  const insets = useSafeAreaInsets();
+  const isRail = useHasRail();
   const styles = useStyles();
   const frame = isRail
     ? [styles.rail, { paddingTop: insets.top + spacing.lg, paddingLeft: insets.left }]
@@ -28,26 +27,26 @@ export function TabBar({
     <View role="navigation" style={frame}>
       {isRail && <Logo size={40} />}
       <View role="tablist" style={isRail ? styles.railTabs : styles.barTabs}>
-        {state.routes.map(({ key, name, params }, index) => {
-          const { title, tabBarBadge } = descriptors[key]?.options ?? {};
-          const isCurrent = index === state.index;
+        {tabs.map(({ name, icon, Count }) => {
+          const title = t(`navigation.${name}`);
+          const isCurrent = name === current;
           const tone = isCurrent ? 'primary' : 'neutral';
           return (
             <Touchable
-              key={key}
+              key={name}
               role="tab"
               aria-label={title}
               aria-selected={isCurrent}
-              onPress={() => navigation.navigate(name, params)}
+              onPress={() => onPress(name)}
               style={[styles.tab, !isRail && styles.share]}
             >
               <View style={[styles.indicator, isCurrent && styles.current]}>
-                <Icon name={icons[name] ?? 'circle-outline'} tone={tone} />
-                {tabBarBadge ? (
+                <Icon name={icon} tone={tone} />
+                {Count && (
                   <View style={styles.badge}>
-                    <Badge count={Number(tabBarBadge)} />
+                    <Count />
                   </View>
-                ) : null}
+                )}
               </View>
               <Text variant="confined" tone={tone} bold={isCurrent} align="center">
                 {title}

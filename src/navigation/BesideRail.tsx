@@ -1,0 +1,32 @@
+import { getFocusedRouteNameFromRoute, useNavigationState } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+
+import { Row, Stack } from '../components/ui';
+import { useAppNavigation } from '../screens/shared/useAppNavigation';
+import { TabBar } from './TabBar';
+import { useHasRail, type TabItem } from './tabs';
+
+interface Props {
+  tabs: TabItem[];
+  children: ReactNode;
+}
+
+/** Keeps the rail in view beside a screen that opens over the tabs. */
+export function BesideRail({ tabs, children }: Props): ReactElement {
+  const navigation = useAppNavigation();
+  const beneath = useNavigationState(
+    ({ routes: [first] }) => first && getFocusedRouteNameFromRoute(first),
+  );
+  return (
+    <Row grow gap="none" align="stretch">
+      {useHasRail() && (
+        <TabBar
+          tabs={tabs}
+          current={beneath}
+          onPress={(screen) => navigation.popTo('Tabs', { screen })}
+        />
+      )}
+      <Stack grow>{children}</Stack>
+    </Row>
+  );
+}

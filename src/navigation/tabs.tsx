@@ -1,0 +1,32 @@
+import type { ComponentType, ReactElement } from 'react';
+
+import { useIsWide } from '../components/theme';
+import { Badge, type IconName } from '../components/ui';
+import { ProfileScreen } from '../screens/shared/ProfileScreen';
+import { useUnreadMessages } from '../store/queries/consultations';
+import { useUser } from '../store/session/useSession';
+import type { TabRoutes } from './routes';
+
+export interface TabItem {
+  name: keyof TabRoutes;
+  icon: IconName;
+  component: ComponentType;
+  /** A component, so that a new count redraws nothing else. */
+  Count?: ComponentType;
+}
+
+export const profileTab: TabItem = {
+  name: 'Profile',
+  icon: 'account-circle-outline',
+  component: ProfileScreen,
+};
+
+export function UnreadCount(): ReactElement {
+  return <Badge count={useUnreadMessages()} />;
+}
+
+/** Staff at a desk have a rail in place of the tab bar. */
+export function useHasRail(): boolean {
+  const { role } = useUser();
+  return useIsWide() && role !== 'customer';
+}
