@@ -24,6 +24,8 @@ it.each<[Partial<BookingProgress>, NextStep, OperatorTask | null]>([
   [{ status: 'paid' }, 'awaitStart', null],
   [{ status: 'paid', today: '2027-03-10' }, 'awaitStart', 'startsToday'],
   [{ status: 'paid', today: '2027-03-11' }, 'awaitStart', 'startPassed'],
+  [{ status: 'in_progress', today: '2027-03-11' }, 'awaitFinish', null],
+  [{ status: 'in_progress', today: '2027-03-12' }, 'complete', null],
   [{ status: 'in_progress', today: '2027-03-14' }, 'complete', null],
   [{ status: 'in_progress', today: '2027-03-15' }, 'complete', 'canComplete'],
   [{ status: 'completed' }, 'rate', null],

@@ -1,4 +1,5 @@
 import { isPastCompletionGrace, type BookingProgress } from './bookingProcess';
+import { lastWorkDay } from './calendar';
 
 export const nextSteps = [
   'submit',
@@ -7,6 +8,7 @@ export const nextSteps = [
   'payAgain',
   'awaitProofCheck',
   'awaitStart',
+  'awaitFinish',
   'complete',
   'rate',
   'giveRefundAccount',
@@ -28,7 +30,7 @@ export function nextStep(booking: BookingProgress): NextStep {
     case 'paid':
       return 'awaitStart';
     case 'in_progress':
-      return 'complete';
+      return booking.today < lastWorkDay(booking) ? 'awaitFinish' : 'complete';
     case 'completed':
       return booking.isRated ? 'none' : 'rate';
     case 'cancelled':

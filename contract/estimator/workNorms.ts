@@ -41,7 +41,7 @@ const norms = {
   },
   plaster: {
     item: '3.7.4',
-    name: 'Plesteran 1:4 tebal 15 mm',
+    name: 'Plesteran 1:4 tebal 15 mm (satu sisi)',
     nameEn: 'Plaster 1:4, 15 mm (one face)',
     unit: 'm2',
     trade: 'mason',
@@ -50,7 +50,7 @@ const norms = {
   },
   skimCoat: {
     item: '3.7.8',
-    name: 'Acian',
+    name: 'Acian (satu sisi)',
     nameEn: 'Skim coat (one face)',
     unit: 'm2',
     trade: 'mason',
@@ -95,7 +95,7 @@ const norms = {
   },
   paintNew: {
     item: '3.8.10.1',
-    name: 'Cat tembok baru interior',
+    name: 'Cat tembok baru interior (dasar + 2 lapis)',
     nameEn: 'Paint new interior wall (primer + 2 coats)',
     unit: 'm2',
     trade: 'painter',
@@ -104,7 +104,7 @@ const norms = {
   },
   paintNewExterior: {
     item: '3.8.10.2',
-    name: 'Cat tembok baru eksterior',
+    name: 'Cat tembok baru eksterior (dasar + 2 lapis)',
     nameEn: 'Paint new exterior wall (primer + 2 coats)',
     unit: 'm2',
     trade: 'painter',
@@ -113,7 +113,7 @@ const norms = {
   },
   repaint: {
     item: '3.8.11.1',
-    name: 'Cat ulang tembok interior',
+    name: 'Cat ulang tembok interior (dasar + 2 lapis)',
     nameEn: 'Repaint interior wall (primer + 2 coats)',
     unit: 'm2',
     trade: 'painter',
@@ -122,7 +122,7 @@ const norms = {
   },
   gypsumCeiling: {
     item: '3.5.2.1',
-    name: 'Plafon gypsum 9 mm',
+    name: 'Plafon gypsum 9 mm (tanpa rangka)',
     nameEn: 'Gypsum ceiling, 9 mm (boards only)',
     unit: 'm2',
     trade: 'carpenter',
@@ -140,7 +140,7 @@ const norms = {
   },
   clayRoof: {
     item: '3.1.1.1',
-    name: 'Atap genteng palentong kecil',
+    name: 'Atap genteng palentong kecil (tanpa rangka)',
     nameEn: 'Clay roof tiles (tiles only)',
     unit: 'm2',
     trade: 'carpenter',
@@ -176,7 +176,7 @@ const norms = {
   },
   lightPoint: {
     item: '5.3.1.1',
-    name: 'Instalasi titik lampu',
+    name: 'Instalasi titik lampu (hanya jalur kabel)',
     nameEn: 'Light point (wiring only)',
     unit: 'titik',
     trade: 'electrician',
@@ -196,7 +196,7 @@ const norms = {
   },
   socketPoint: {
     item: '5.1.5.13',
-    name: 'Instalasi titik stop kontak',
+    name: 'Instalasi titik stop kontak (hanya jalur kabel)',
     nameEn: 'Socket point (wiring only)',
     unit: 'titik',
     trade: 'electrician',

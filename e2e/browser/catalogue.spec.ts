@@ -27,7 +27,7 @@ test('a material is added with its norm link, edited, deactivated and brought ba
 
   await button(page, 'Add material').click();
   await fillDialog(page, { ...sand, Price: 'murah', Category: 'Pasir' });
-  await choose(page, 'Link to the work norms', 'Masonry sand');
+  await choose(page, 'Matching material in the work norms', 'Masonry sand');
   await fillDialog(page, { 'One karung holds': '0,025' });
   await dialogButton(page, 'Save').click();
   await expect(dialog(page).getByText('Enter a number.')).toBeVisible();

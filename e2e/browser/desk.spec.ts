@@ -74,7 +74,7 @@ test('a payment found short is rejected with the amount already typed', async ({
   expect(await call('getBooking', { params: { id: items[0]!.id } })).toMatchObject({
     status: 'confirmed',
     receivedIdr: 100_000,
-    payments: [{ status: 'rejected', note: expect.stringContaining('transfer the rest') }],
+    payments: [{ status: 'rejected', note: expect.stringContaining('transfer sisanya') }],
   });
 });
 

@@ -127,7 +127,7 @@ test('a price that changed is shown, and she is asked again', async ({ customer,
   );
   await expect(shown(page, 'running-total')).toHaveText('Rp1,680,000');
   expect(await ordersOf(customer)).toEqual([]);
-  await submitOrder(page, 'Submit at new price');
+  await submitOrder(page, 'Accept, submit');
   expect(await ordersOf(customer)).toMatchObject([{ totalIdr: 1_680_000 }]);
 });
 

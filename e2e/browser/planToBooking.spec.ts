@@ -105,7 +105,7 @@ test('booking a plan asks before it replaces an order in progress', async ({
   await page.goto(`/app/chats/${id}`);
   await button(page, 'Book this plan').click();
   await button(page, 'Use this plan').click();
-  await expect(shown(page, 'running-total')).toHaveText('Rp1,550,000');
+  await expect(shown(page, 'running-total')).toHaveText('Rp1,628,000');
 });
 
 test('an unserved city leads to a consultation, with what was typed carried over', async ({

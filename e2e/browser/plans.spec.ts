@@ -36,9 +36,9 @@ test('20 m² of wall with 40 m² of plaster becomes a priced plan, which outlive
     .click();
   await measurement(page, wall, 'Length').fill('9');
   await measurement(page, wall, 'Height or width').fill('2,5');
-  await measurement(page, wall, 'Less openings').fill('30');
+  await measurement(page, wall, 'Less doors and windows').fill('30');
   await expect(page.getByText('The openings must leave some area')).toBeVisible();
-  await measurement(page, wall, 'Less openings').fill('2.5');
+  await measurement(page, wall, 'Less doors and windows').fill('2.5');
   await measurement(page, plaster).fill('40');
   await page.reload();
 
@@ -95,7 +95,9 @@ test('a result past the limits is explained, not clipped', async ({ desk: page }
   await addJobs(page, [wall]);
   await measurement(page, wall).fill('1000');
 
-  await expect(page.getByText('This takes 157 days, and a plan holds at most 90.')).toBeVisible();
+  await expect(
+    page.getByText('This takes 157 days, and a plan can cover at most 90 days.'),
+  ).toBeVisible();
   await expect(page.getByText(/71,910 buah is more than the 10,000/)).toBeVisible();
   await expect(figure(page, 'Red brick')).toHaveValue('71,910');
   await page.getByRole('button', { name: 'Use 4 workers' }).click();

@@ -242,7 +242,7 @@ describe('deep links', () => {
     await seeHome();
 
     phone.system.openLink(`renovasi://orders/${order.id}`);
-    await see('We could not find this. It may have been removed.');
+    await see('Check the link, or go back to the list. This may belong to another account.');
   });
 
   test('one that arrives at the sign-in screen is followed after signing in, and only once', async () => {

@@ -4,9 +4,9 @@ import type { Consultation, Page } from '#contract';
 
 import { mapPage, readPage, type Database } from '../database';
 import type { Call } from '../handlers';
-import { shorten } from '../notifications';
 import { notFound, Refusal } from '../refusal';
 import type { Services } from '../services';
+import { shorten } from '../shorten';
 import { toInstant } from '../time';
 import type { ConsultationRow } from './access';
 

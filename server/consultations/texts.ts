@@ -1,6 +1,7 @@
 import type { Row } from '../database';
 import type { Caller } from '../handlers';
-import { shorten, type NotificationTexts } from '../notifications';
+import type { NotificationTexts } from '../notifications';
+import { shorten } from '../shorten';
 import { excerptLength } from './reading';
 
 const unnamed = {

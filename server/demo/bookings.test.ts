@@ -19,7 +19,7 @@ it.each([
     'confirmed pay',
     'confirmed payAgain',
     'paid awaitStart',
-    'in_progress complete',
+    'in_progress awaitFinish',
     'completed rate',
     'cancelled none',
     'completed none',

@@ -3,8 +3,8 @@ import * as z from 'zod';
 
 import type { Notification } from '#contract';
 
+import { shorten } from '../shorten';
 import { minute, second } from '../time';
-import { shorten } from './shorten';
 
 export interface FcmOptions {
   baseUrl: string;

@@ -7,4 +7,3 @@ export {
 } from './inbox';
 export { notify, type NotificationTexts } from './notify';
 export { startPushSender } from './pushSender';
-export { shorten } from './shorten';

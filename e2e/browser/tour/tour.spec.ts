@@ -37,9 +37,10 @@ async function checkLargeText(page: Page): Promise<void> {
   await layoutCheckIn('id')(page);
 }
 
-// Indonesian has the longer words, so it gets the narrow screen and the large text.
+// Indonesian has the longer sentences, so it gets the large text.
 for (const walk of walks) {
   take(walk, { language: 'id', isDesk: false }, checkIn('id'));
   take(walk, { language: 'id', isDesk: false, hasLargeText: true }, checkLargeText);
+  take(walk, { language: 'en', isDesk: false }, layoutCheckIn('en'));
   if (walk.hasDeskLayout) take(walk, { language: 'en', isDesk: true }, checkIn('en'));
 }

@@ -5,7 +5,7 @@ import { images } from './images';
 import { phone } from './phone';
 import { field, openTab, press, see, seeIn, topDialog, type, until } from './user';
 
-export const offlineBanner = 'You are offline. Showing saved data.';
+export const offlineBanner = 'You are offline. Reconnecting…';
 export const needsConnection = 'Available once you are back online.';
 export const masonTile = /^Mason, .* per day$/;
 export const cement = 'Cement, 40 kg';

@@ -1,6 +1,7 @@
 import { columnRoles, type ColumnChoices, type ColumnRole, type UnclearColumns } from '#contract';
 
 import { invalidInput, Refusal } from '../../refusal';
+import { shorten } from '../../shorten';
 import type { Table } from './header';
 import { meaningOfHeader } from './headerWords';
 import { looksLikePrice } from './prices';
@@ -57,7 +58,7 @@ function candidatesOf({ headers, body }: Table): UnclearColumns['candidates'] {
       .map((row) => textAt(row, index))
       .filter(Boolean)
       .slice(0, samplesShown)
-      .map((text) => text.slice(0, sampleLength));
-    return samples.length > 0 ? [{ index, header: header.slice(0, sampleLength), samples }] : [];
+      .map((text) => shorten(text, sampleLength));
+    return samples.length > 0 ? [{ index, header: shorten(header, sampleLength), samples }] : [];
   });
 }

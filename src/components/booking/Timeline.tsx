@@ -40,7 +40,13 @@ export function Timeline({ entries, status }: Props): ReactElement {
               {t(`booking.timeline.action.${entry.action}`)}
             </Text>
             {figures !== '' && <Text variant="small">{figures}</Text>}
-            {entry.note !== null && <Text variant="small">{`“${entry.note}”`}</Text>}
+            {entry.note !== null && (
+              <Text variant="small">
+                {entry.action === 'recordRefund'
+                  ? t('booking.reference', { reference: entry.note })
+                  : `“${entry.note}”`}
+              </Text>
+            )}
             <Text variant="caption" quiet>{`${format.dateTime(entry.at)} · ${actor}`}</Text>
           </Step>
         );
@@ -64,11 +70,17 @@ function figuresOf(entry: TimelineEntry, t: Translate, format: Format): string {
   return [
     startDate !== undefined && t('booking.timeline.startsOn', { date: format.date(startDate) }),
     crewSize !== undefined && t('common.workers', { count: crewSize }),
-    amountIdr !== undefined && format.rupiah(amountIdr),
+    amountIdr !== undefined && amountInWords(entry, format.rupiah(amountIdr), t),
     rating !== undefined && t('booking.timeline.rating', { rating }),
   ]
     .filter(Boolean)
     .join(' · ');
+}
+
+/** Under these two, a bare amount would read as refused or as charged. */
+function amountInWords({ action }: TimelineEntry, amount: string, t: Translate): string {
+  if (action === 'rejectPayment') return t('booking.proof.received', { amount });
+  return action === 'cancel' ? t('booking.timeline.refund', { amount }) : amount;
 }
 
 interface StepProps {

@@ -1,11 +1,12 @@
 import { memo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { Consultation } from '#contract';
 
 import { useFormat } from '../../utils/format';
 import { useT } from '../../utils/i18n';
-import { makeStyles, spacing, useHasLargeText } from '../theme';
-import { Badge, Pill, Row, Stack, Text, Touchable } from '../ui';
+import { spacing, useHasLargeText } from '../theme';
+import { Badge, Pill, Row, Stack, Text, Touchable, useSelectionStyles } from '../ui';
 import { Avatar } from './Avatar';
 import { WaitingTime } from './WaitingTime';
 
@@ -19,7 +20,7 @@ interface Props {
 function ConsultationRowView({ consultation, viewer, selected, onOpen }: Props): ReactElement {
   const t = useT();
   const format = useFormat();
-  const styles = useStyles();
+  const selection = useSelectionStyles();
   const hasLargeText = useHasLargeText();
   const { id, topic, status, lastMessage, unreadCount, waitingSince } = consultation;
   const isCustomer = viewer === 'customer';
@@ -38,7 +39,7 @@ function ConsultationRowView({ consultation, viewer, selected, onOpen }: Props):
     <Touchable
       testID="consultation"
       onPress={() => onOpen(id)}
-      style={[styles.row, selected && styles.selected]}
+      style={[styles.row, selection.row, selected && selection.selected]}
     >
       {!hasLargeText && <Avatar name={other} tone={status === 'closed' ? 'neutral' : 'trust'} />}
       <Stack gap="none" grow>
@@ -56,7 +57,13 @@ function ConsultationRowView({ consultation, viewer, selected, onOpen }: Props):
           </Text>
         )}
         <Row>
-          <Text variant="small" quiet={!isUnread} bold={isUnread} grow numberOfLines={1}>
+          <Text
+            variant="small"
+            quiet={!isUnread}
+            bold={isUnread}
+            grow
+            numberOfLines={hasLargeText ? 3 : 1}
+          >
             {preview()}
           </Text>
           {isUnread && (
@@ -87,15 +94,13 @@ function ConsultationRowView({ consultation, viewer, selected, onOpen }: Props):
 /** A chat in a list. A customer knows it by its topic, and a consultant by its customer. */
 export const ConsultationRow = memo(ConsultationRowView);
 
-const useStyles = makeStyles(({ tones }) => ({
+const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'flex-start',
     gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
   },
-  selected: { backgroundColor: tones.primary.soft },
+
   time: { paddingTop: spacing.xs },
   status: { paddingTop: spacing.xs },
-}));
+});

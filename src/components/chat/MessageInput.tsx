@@ -54,7 +54,7 @@ export function MessageInput({
             field.box,
             field.padded,
             styles.box,
-            focused && styles.focused,
+            focused && field.focused,
             problem !== undefined && field.invalid,
           ]}
         >
@@ -81,9 +81,8 @@ export function MessageInput({
   );
 }
 
-const useStyles = makeStyles(({ ground, tones }) => ({
+const useStyles = makeStyles(({ ground }) => ({
   box: { flex: 1, marginRight: spacing.xs, backgroundColor: ground },
-  focused: { borderColor: tones.trust.main, boxShadow: `inset 0 0 0 1px ${tones.trust.main}` },
   input: {
     flexBasis: 0,
     minHeight: 46,

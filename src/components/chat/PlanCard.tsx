@@ -6,6 +6,7 @@ import type { Plan } from '#contract';
 import { useFormat } from '../../utils/format';
 import { useT } from '../../utils/i18n';
 import { PriceLines } from '../booking/PriceLines';
+import { tradeTone } from '../booking/tradeTone';
 import { makeStyles, radius, spacing, useHasLargeText } from '../theme';
 import { IconButton, IconTile, Pill, ReceiptLine, Row, Stack, Text } from '../ui';
 
@@ -28,7 +29,14 @@ export function PlanCard({ plan, isMine, onShare, children }: Props): ReactEleme
   return (
     <View testID="plan-card" style={[styles.card, isMine && styles.mine]}>
       <Row gap="md" style={[styles.head, isReplaced && styles.replacedHead]}>
-        {!hasLargeText && <IconTile solid icon={plan.trade.icon} tone={tone} size={40} />}
+        {!hasLargeText && (
+          <IconTile
+            solid
+            icon={plan.trade.icon}
+            tone={isReplaced ? tone : tradeTone[plan.trade.icon]}
+            size={40}
+          />
+        )}
         <Stack gap="none" grow>
           <Text variant="caption" tone={tone} bold>
             {`${t(plan.replacesId ? 'plan.card.revised' : 'plan.card.title')} · ${format.time(plan.createdAt)}`}

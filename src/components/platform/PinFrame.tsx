@@ -23,7 +23,7 @@ export function PinFrame({ children }: { children: ReactNode }): ReactElement {
 
 const useStyles = makeStyles(({ hairline }) => ({
   frame: {
-    height: 260,
+    height: 220,
     overflow: 'hidden',
     borderRadius: radius,
     borderWidth: 1,

@@ -13,24 +13,29 @@ export interface AppBarProps {
   onBack?: () => void;
   /** Icon buttons at the end of the bar. */
   actions?: ReactNode;
+  /** One line for each, where the screen needs its height. */
+  terse?: boolean;
 }
 
-export function AppBar({ title, subtitle, onBack, actions }: AppBarProps): ReactElement {
+export function AppBar({ title, subtitle, onBack, actions, terse }: AppBarProps): ReactElement {
   const t = useT();
   return (
-    <Row gap="xs" style={[styles.bar, onBack && styles.withBack]}>
+    <Row
+      gap="xs"
+      style={[styles.bar, onBack && styles.withBack, Boolean(actions) && styles.withActions]}
+    >
       {onBack && <IconButton icon="arrow-left" label={t('common.back')} onPress={onBack} />}
       <Stack gap="none" grow>
         <Text
           variant={onBack ? 'title' : 'headline'}
           role="heading"
           aria-level={1}
-          numberOfLines={3}
+          numberOfLines={terse ? 1 : 3}
         >
           {title}
         </Text>
         {subtitle !== undefined && (
-          <Text variant="small" quiet numberOfLines={2}>
+          <Text variant="small" quiet numberOfLines={terse ? 1 : 2}>
             {subtitle}
           </Text>
         )}
@@ -44,9 +49,10 @@ const styles = StyleSheet.create({
   bar: {
     minHeight: 64,
     paddingLeft: spacing.lg,
-    paddingRight: spacing.xs,
+    paddingRight: spacing.lg,
     paddingTop: spacing.lg,
     paddingBottom: spacing.sm,
   },
+  withActions: { paddingRight: spacing.xs },
   withBack: { paddingLeft: spacing.xs, paddingTop: spacing.md },
 });

@@ -37,7 +37,7 @@ export function Chip({ label, onPress, selected, count, icon }: Props): ReactEle
   );
 }
 
-const useStyles = makeStyles(({ surface, hairline, tones }) => ({
+const useStyles = makeStyles(({ surface, outline, tones }) => ({
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -47,7 +47,7 @@ const useStyles = makeStyles(({ surface, hairline, tones }) => ({
     paddingHorizontal: spacing.lg,
     borderRadius: radius,
     borderWidth: 1,
-    borderColor: hairline,
+    borderColor: outline,
     backgroundColor: surface,
   },
   selected: { borderColor: tones.primary.main, backgroundColor: tones.primary.soft },

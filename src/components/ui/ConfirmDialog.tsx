@@ -27,6 +27,8 @@ export interface ConfirmDialogProps {
   error?: unknown;
   /** Stays in view above the buttons, like the error. */
   notice?: ReactNode;
+  /** For two columns at a desk. */
+  wide?: boolean;
   children?: ReactNode;
 }
 
@@ -42,11 +44,14 @@ export function ConfirmDialog({
   destructive,
   error,
   notice,
+  wide,
   children,
   ...button
 }: ConfirmDialogProps): ReactElement {
   const t = useT();
   const waits = useWaitsForConnection(button.needsConnection);
+  // A bare question is narrower, which sets it apart from a form that it opens over.
+  const width = children ? 'usual' : 'narrow';
   const footer = (
     <>
       {notice}
@@ -75,7 +80,13 @@ export function ConfirmDialog({
     </>
   );
   return (
-    <Dialog visible={visible} title={title} onDismiss={onDismiss} footer={footer}>
+    <Dialog
+      visible={visible}
+      title={title}
+      onDismiss={onDismiss}
+      footer={footer}
+      width={wide ? 'wide' : width}
+    >
       {message !== undefined && <Text quiet>{message}</Text>}
       {children}
     </Dialog>

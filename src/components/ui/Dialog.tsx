@@ -1,5 +1,13 @@
-import type { ReactElement, ReactNode } from 'react';
-import { Modal, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import {
+  Modal,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useT } from '../../utils/i18n';
 import { KeyboardAvoider } from '../platform/keyboard';
@@ -8,6 +16,8 @@ import { IconButton } from './IconButton';
 import { Row } from './Row';
 import { Stack } from './Stack';
 import { Text } from './Text';
+
+const widths = { narrow: 420, usual: 520, wide: 820 };
 
 interface Props {
   visible: boolean;
@@ -23,6 +33,8 @@ interface Props {
   flush?: boolean;
   /** False when the content is a list that scrolls by itself. The dialog then takes its full height. */
   scroll?: boolean;
+  /** Where it is centred. */
+  width?: keyof typeof widths;
 }
 
 /** A sheet within the thumb's reach on a phone, and a centred dialog on anything wider. */
@@ -35,6 +47,7 @@ export function Dialog({
   footer,
   flush,
   scroll = true,
+  width = 'usual',
 }: Props): ReactElement | null {
   const t = useT();
   const styles = useStyles();
@@ -68,7 +81,9 @@ export function Dialog({
             <View
               style={[
                 styles.sheet,
-                centred ? styles.centredSheet : { paddingBottom: insets.bottom },
+                centred
+                  ? [styles.centredSheet, { width: widths[width] }]
+                  : { paddingBottom: insets.bottom },
                 !scroll && styles.fill,
               ]}
             >
@@ -80,15 +95,9 @@ export function Dialog({
               </Row>
               {header ? <Stack style={styles.header}>{header}</Stack> : null}
               {scroll ? (
-                <ScrollView
-                  keyboardShouldPersistTaps="handled"
-                  style={styles.scroller}
-                  contentContainerStyle={content}
-                >
-                  {children}
-                </ScrollView>
+                <Scroller contentStyle={content}>{children}</Scroller>
               ) : (
-                <View style={[styles.fill, content]}>{children}</View>
+                <View style={[styles.fill, styles.edges, content]}>{children}</View>
               )}
               {footer ? <Stack padding="lg">{footer}</Stack> : <View style={styles.end} />}
             </View>
@@ -96,6 +105,29 @@ export function Dialog({
         </KeyboardAvoider>
       </View>
     </Modal>
+  );
+}
+
+interface ScrollerProps {
+  contentStyle: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** Its edges show when the content goes on past them, so that a cut-off form does not look whole. */
+function Scroller({ contentStyle, children }: ScrollerProps): ReactElement {
+  const styles = useStyles();
+  const [room, setRoom] = useState(Infinity);
+  const [needed, setNeeded] = useState(0);
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      style={[styles.scroller, styles.edges, needed <= room + 1 && styles.unmarked]}
+      contentContainerStyle={contentStyle}
+      onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}
+      onContentSizeChange={(_width, height) => setNeeded(height)}
+    >
+      {children}
+    </ScrollView>
   );
 }
 
@@ -110,12 +142,19 @@ const useStyles = makeStyles((theme) => ({
     borderTopRightRadius: radius,
     backgroundColor: theme.surface,
   },
-  centredSheet: { width: 520, borderRadius: radius },
+  centredSheet: { borderRadius: radius },
   fill: { flex: 1 },
-  titleBar: { paddingLeft: spacing.lg, paddingRight: spacing.xs, paddingVertical: spacing.sm },
+  titleBar: {
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.xs,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xs,
+  },
   title: { paddingVertical: spacing.sm },
   header: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
   scroller: { flexGrow: 0 },
-  content: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  edges: { borderTopWidth: 1, borderBottomWidth: 1, borderColor: theme.hairline },
+  unmarked: { borderColor: 'transparent' },
+  content: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   end: { height: spacing.sm },
 }));

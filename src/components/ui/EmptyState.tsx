@@ -13,13 +13,15 @@ interface Props {
   message?: string;
   tone?: Tone;
   action?: ButtonProps;
+  /** Leaves out the picture. */
+  cramped?: boolean;
 }
 
-export function EmptyState({ icon, title, message, tone, action }: Props): ReactElement {
-  const hasLargeText = useHasLargeText();
+export function EmptyState({ icon, title, message, tone, action, cramped }: Props): ReactElement {
+  const lacksRoom = useHasLargeText() || cramped;
   return (
     <Stack gap="xl" padding="xl" align="center" justify="center" style={styles.state}>
-      {!hasLargeText && <Illustration icon={icon} tone={tone} />}
+      {!lacksRoom && <Illustration icon={icon} tone={tone} />}
       <Stack gap="sm" style={styles.words}>
         <Text variant="title" align="center" role="heading" aria-level={2}>
           {title}

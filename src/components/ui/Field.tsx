@@ -71,7 +71,8 @@ export const useFieldStyles = makeStyles(({ surface, outline, ink, tones }) => (
     backgroundColor: surface,
   },
   padded: { gap: spacing.sm, paddingHorizontal: spacing.md },
-  focused: { borderColor: tones.primary.main, boxShadow: `inset 0 0 0 1px ${tones.primary.main}` },
+  // Teal, because terracotta is too close to an error's red.
+  focused: { borderColor: tones.trust.main, boxShadow: `inset 0 0 0 1px ${tones.trust.main}` },
   invalid: { borderColor: tones.error.main, boxShadow: `inset 0 0 0 1px ${tones.error.main}` },
   disabled: { opacity: 0.6 },
   input: {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useT } from '../../utils/i18n';
-import { spacing } from '../theme';
+import { spacing, type Tone } from '../theme';
 import { Field, useFieldStyles, type FieldProps } from './Field';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -12,6 +12,8 @@ export interface FieldButtonProps extends FieldProps {
   text: string | undefined;
   placeholder?: string;
   icon?: IconName;
+  /** The icon's, once there is a value. */
+  tone?: Tone;
   disabled?: boolean;
   onPress: () => void;
 }
@@ -21,6 +23,7 @@ export function FieldButton({
   text,
   placeholder,
   icon,
+  tone = 'primary',
   disabled,
   onPress,
   ...frame
@@ -42,7 +45,7 @@ export function FieldButton({
           disabled && field.disabled,
         ]}
       >
-        {icon && <Icon name={icon} size={20} tone={text === undefined ? 'neutral' : 'primary'} />}
+        {icon && <Icon name={icon} size={20} tone={text === undefined ? 'neutral' : tone} />}
         <Text grow quiet={text === undefined}>
           {shown}
         </Text>

@@ -1,47 +1,46 @@
-import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
-import { spacing, useIsWide } from '../theme';
+import { useRef, type ReactElement } from 'react';
+import {
+  useWindowDimensions,
+  View,
+  type LayoutChangeEvent,
+  type ScrollViewInstance,
+} from 'react-native';
+import { spacing } from '../theme';
 import { Chip } from './Chip';
+import { ChipRow } from './ChipRow';
 import type { ChoiceProps } from './choice';
-import { Row } from './Row';
 
-/** Scrolls to the screen's edges on a phone, and wraps at a desk, where a mouse cannot swipe. */
 export function FilterChips<Value extends string>({
   label,
   options,
   value,
   onChange,
 }: ChoiceProps<Value>): ReactElement {
-  const isWide = useIsWide();
-  const chips = (
-    <Row role="radiogroup" aria-label={label} wrap={isWide}>
-      {options.map((option) => (
-        <Chip
-          key={option.value}
-          label={option.label}
-          icon={option.icon}
-          count={option.count}
-          selected={option.value === value}
-          onPress={() => onChange(option.value)}
-        />
-      ))}
-    </Row>
-  );
-  if (isWide) return chips;
+  const strip = useRef<ScrollViewInstance>(null);
+  const { width } = useWindowDimensions();
+
+  // A link or a saved draft can choose a chip that lies beyond the screen's edge.
+  function bringIntoView({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    const beyond = layout.x + layout.width + 2 * spacing.xxl - width;
+    if (beyond > 0) strip.current?.scrollTo({ x: beyond, animated: false });
+  }
+
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.strip}
-      contentContainerStyle={styles.content}
-    >
-      {chips}
-    </ScrollView>
+    <ChipRow ref={strip} role="radiogroup" aria-label={label}>
+      {options.map((option) => (
+        <View
+          key={option.value}
+          onLayout={(event) => option.value === value && bringIntoView(event)}
+        >
+          <Chip
+            label={option.label}
+            icon={option.icon}
+            count={option.count}
+            selected={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        </View>
+      ))}
+    </ChipRow>
   );
 }
-
-const styles = StyleSheet.create({
-  strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg },
-  content: { paddingHorizontal: spacing.lg },
-});

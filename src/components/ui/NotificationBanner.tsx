@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useT } from '../../utils/i18n';
-import { makeStyles, radius, spacing } from '../theme';
+import { makeStyles, radius, spacing, useIsWide } from '../theme';
 import { IconButton } from './IconButton';
 import { ListRow } from './ListRow';
 import { Text } from './Text';
@@ -25,6 +25,7 @@ export function NotificationBanner({
   const t = useT();
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
+  const isWide = useIsWide();
   const expire = useEffectEvent(onDismiss);
 
   useEffect(() => {
@@ -35,7 +36,7 @@ export function NotificationBanner({
 
   if (!notification) return null;
   return (
-    <View style={[styles.stage, { top: top + spacing.sm }]}>
+    <View style={[styles.stage, isWide && styles.corner, { top: top + spacing.sm }]}>
       <View role="alert" aria-live="polite" testID="notification-banner" style={styles.banner}>
         <ListRow
           icon="bell-ring-outline"
@@ -61,9 +62,10 @@ const useStyles = makeStyles((theme) => ({
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
+  corner: { alignItems: 'flex-end' },
   banner: {
     width: '100%',
-    maxWidth: 480,
+    maxWidth: 400,
     overflow: 'hidden',
     borderRadius: radius,
     borderWidth: 1,

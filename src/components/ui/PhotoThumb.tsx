@@ -55,9 +55,11 @@ export function PhotoThumb({
   );
 }
 
-const useStyles = makeStyles(({ tones }) => ({
+const useStyles = makeStyles(({ hairline, tones }) => ({
   frame: {
     maxWidth: '100%',
+    borderWidth: 1,
+    borderColor: hairline,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius,

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { spacing, makeStyles, type Tone } from '../theme';
+import { makeStyles, spacing, useHasLargeText, type Tone } from '../theme';
 import { Row } from './Row';
 import { Stack } from './Stack';
 import { Text } from './Text';
@@ -18,10 +18,15 @@ interface Props {
 /** Label left, figure right. A figure that has no room moves down whole instead of breaking. */
 export function ReceiptLine({ label, detail, value, total, tone, testID }: Props): ReactElement {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   return (
     <Stack gap="none" testID={testID} style={total && styles.total}>
       <Row wrap gap="none" align="flex-start" justify="flex-end" style={styles.line}>
-        <Text variant={total ? 'title' : 'body'} tone={tone} style={styles.label}>
+        <Text
+          variant={total ? 'title' : 'body'}
+          tone={tone}
+          style={[styles.label, !hasLargeText && styles.besideFigure]}
+        >
           {label}
         </Text>
         <Text variant={total ? 'title' : 'body'} tone={tone} tabular align="right">
@@ -39,6 +44,7 @@ export function ReceiptLine({ label, detail, value, total, tone, testID }: Props
 
 const useStyles = makeStyles((theme) => ({
   line: { columnGap: spacing.md },
-  label: { flexGrow: 1, flexBasis: '40%' },
+  label: { flexGrow: 1 },
+  besideFigure: { flexBasis: '40%' },
   total: { paddingTop: spacing.md, borderTopWidth: 1, borderTopColor: theme.outline },
 }));

@@ -1,5 +1,13 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useCallback, useContext, useRef, type ReactElement, type ReactNode } from 'react';
+import {
+  useCallback,
+  useContext,
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { KeyboardAvoider, KeyboardScrollView } from '../platform/keyboard';
@@ -21,6 +29,8 @@ interface Props extends Partial<AppBarProps> {
   scroll?: boolean;
   /** Uses the whole width instead of one centred column. */
   fullWidth?: boolean;
+  /** When this changes, the content returns to its top. */
+  resetKey?: string;
   testID?: string;
 }
 
@@ -31,6 +41,7 @@ export function Screen({
   footer,
   scroll = true,
   fullWidth,
+  resetKey,
   testID,
   ...appBar
 }: Props): ReactElement {
@@ -38,6 +49,10 @@ export function Screen({
   const { top, left, right, bottom } = useSafeAreaInsets();
   const scroller = useRef<Scroller>(null);
   const keepScroller = useCallback((view: Scroller | null) => void (scroller.current = view), []);
+  const [isScrolled, setIsScrolled] = useState(false);
+  useEffect(() => {
+    scroller.current?.scrollTo({ y: 0, animated: false });
+  }, [resetKey]);
   const isDetailPane = useContext(DetailPaneContext);
   const inTabs = useContext(BottomTabBarHeightContext) !== undefined;
   // A tab bar already clears the home indicator; the rail of a wide window does not.
@@ -55,6 +70,9 @@ export function Screen({
         {scroll ? (
           <KeyboardScrollView
             ref={keepScroller}
+            style={[styles.scroller, isScrolled && styles.scrolled]}
+            scrollEventThrottle={100}
+            onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
             contentContainerStyle={[
               column,
               styles.content,
@@ -79,6 +97,8 @@ export function Screen({
 const useStyles = makeStyles((theme) => ({
   screen: { flex: 1, backgroundColor: theme.ground },
   fill: { flex: 1 },
+  scroller: { borderTopWidth: 1, borderTopColor: 'transparent' },
+  scrolled: { borderTopColor: theme.hairline },
   column: { width: '100%', maxWidth: columnWidth, alignSelf: 'center' },
   header: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.sm },
   content: {

@@ -39,6 +39,7 @@ export function SelectField<Value extends string | number>({
       <FieldButton
         {...button}
         icon={chosen?.icon ?? button.icon}
+        tone={chosen?.tone}
         text={chosen?.label}
         onPress={() => setOpen(true)}
       />

@@ -77,16 +77,10 @@ export function Stepper({
     if (parsed?.ok) settle(parsed.value);
   }
 
-  return (
+  const inputWidth = (quantity ? 64 : touchTarget) * textScale;
+  const stepper = (
     <Field {...frame} error={error}>
-      <View
-        style={[
-          field.box,
-          frame.hideLabel && styles.hug,
-          focused && field.focused,
-          Boolean(error) && field.invalid,
-        ]}
-      >
+      <View style={[field.box, focused && field.focused, Boolean(error) && field.invalid]}>
         <IconButton
           icon="minus"
           tone="primary"
@@ -105,7 +99,7 @@ export function Stepper({
           onChangeText={type}
           onFocus={() => setFocused(true)}
           onBlur={leave}
-          style={[field.input, styles.input, { width: (quantity ? 64 : touchTarget) * textScale }]}
+          style={[field.input, styles.input, { width: inputWidth }]}
         />
         <IconButton
           icon="plus"
@@ -116,6 +110,12 @@ export function Stepper({
         />
       </View>
     </Field>
+  );
+  // In a row its width is fixed, so that an error does not move it from under the finger.
+  return frame.hideLabel ? (
+    <View style={{ width: inputWidth + 2 * (touchTarget + 1) }}>{stepper}</View>
+  ) : (
+    stepper
   );
 }
 
@@ -130,6 +130,5 @@ function parseQuantityOrNone(text: string): Parsed<number> {
 }
 
 const styles = StyleSheet.create({
-  hug: { alignSelf: 'flex-end' },
   input: { textAlign: 'center', fontWeight: '700', fontVariant: ['tabular-nums'] },
 });

@@ -89,7 +89,7 @@ export function TextField({
           accessibilityHint={error ?? hint}
           readOnly={disabled}
           placeholderTextColor={theme.quietInk}
-          cursorColor={theme.tones.primary.main}
+          cursorColor={theme.tones.trust.main}
           onSubmitEditing={submit && (() => submit())}
           onFocus={() => setFocused(true)}
           onBlur={() => {

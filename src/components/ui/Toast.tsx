@@ -19,7 +19,7 @@ const kinds = {
   error: { icon: 'alert-circle', shownMs: 6000 },
 } as const;
 /** Leaves the tab bar or the main action in view. */
-const bottomClearance = 96;
+const bottomClearance = 112;
 
 type Kind = keyof typeof kinds;
 type ShowToast = (message: string, kind?: Kind) => void;

@@ -7,7 +7,15 @@ import { codeCheck } from '#contract';
 
 import { useBackButton } from '../../components/platform/useBackButton';
 import { spacing, typography } from '../../components/theme';
-import { ActionBar, Button, ErrorNotice, FormField, Notice, Screen } from '../../components/ui';
+import {
+  ActionBar,
+  Button,
+  ErrorNotice,
+  FormField,
+  Notice,
+  Screen,
+  Text,
+} from '../../components/ui';
 import { hasCode } from '../../store/api/ApiError';
 import { useSignIn } from '../../store/queries/signIn';
 import { useFormat } from '../../utils/format';
@@ -77,17 +85,18 @@ export function CodeStep({ phone, codes, onBack }: Props): ReactElement {
         onSubmit={submit}
       />
       <ErrorNotice error={codes.error} />
-      <Button
-        variant="text"
-        label={
-          secondsLeft > 0
-            ? t('auth.resendIn', { time: formatCountdown(secondsLeft) })
-            : t('auth.resend')
-        }
-        disabled={secondsLeft > 0}
-        loading={codes.isSending}
-        onPress={() => codes.send(phone, signIn.reset)}
-      />
+      {secondsLeft > 0 ? (
+        <Text quiet align="center">
+          {t('auth.resendIn', { time: formatCountdown(secondsLeft) })}
+        </Text>
+      ) : (
+        <Button
+          variant="text"
+          label={t('auth.resend')}
+          loading={codes.isSending}
+          onPress={() => codes.send(phone, signIn.reset)}
+        />
+      )}
     </Screen>
   );
 }

@@ -49,7 +49,9 @@ export function ConsultantChat({ id, onLeave }: Props): ReactElement {
     const chat = (
       <Screen
         title={customerName ?? t('chat.title')}
-        subtitle={city ? `${topic} · ${city}` : topic}
+        subtitle={city ? `${city} · ${topic}` : topic}
+        terse={!isWide}
+        fullWidth={isWide}
         onBack={onBack}
         actions={
           isClaimed && (

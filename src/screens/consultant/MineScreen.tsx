@@ -5,6 +5,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { makeStyles, useIsWide } from '../../components/theme';
 import { EmptyState } from '../../components/ui';
 import { DetailPaneContext } from '../../components/ui/SplitView';
+import { useConsultations } from '../../store/queries/consultations';
 import { useT } from '../../utils/i18n';
 import { useTab } from '../shared/useTab';
 import { ChatStrip } from './ChatStrip';
@@ -22,6 +23,7 @@ export function MineScreen(): ReactElement {
   const open = useOpenChat();
   const isWide = useIsWide();
   const fitsList = useWindowDimensions().width >= threePanesWidth;
+  const hasChats = Boolean(useConsultations().data?.length);
   const { id } = params;
   const leave = useCallback(() => setParams({ id: undefined }), [setParams]);
   const select = useCallback((next: string) => pushParams({ id: next }), [pushParams]);
@@ -48,12 +50,14 @@ export function MineScreen(): ReactElement {
       </View>
       <View style={styles.rest}>
         {id === undefined ? (
-          <EmptyState
-            icon="message-text-outline"
-            tone="neutral"
-            title={t('chat.mine.pickTitle')}
-            message={t('chat.mine.pickMessage')}
-          />
+          hasChats && (
+            <EmptyState
+              icon="message-text-outline"
+              tone="neutral"
+              title={t('chat.mine.pickTitle')}
+              message={t('chat.mine.pickMessage')}
+            />
+          )
         ) : (
           <DetailPaneContext value={!isStrip}>
             <ConsultantChat key={id} id={id} onLeave={leave} />

@@ -35,10 +35,11 @@ export function QueueCard({ consultation, isClaiming, onClaim }: Props): ReactEl
           accessibilityLabel={`${t('chat.queue.claim')}: ${topic}`}
           loading={isClaiming}
           onPress={() => onClaim(id)}
+          style={styles.claim}
         />
       </Row>
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ facts: { flexShrink: 1 } });
+const styles = StyleSheet.create({ facts: { flexShrink: 1 }, claim: { marginLeft: 'auto' } });

@@ -45,7 +45,10 @@ export function DeletionConsequences({
       </Card>
       {toCancel.length > 0 && (
         <Stack gap="sm">
-          <Notice tone="warning" message={t('profile.deletion.cancels')} />
+          <Notice
+            tone="warning"
+            message={t('profile.deletion.cancels', { count: toCancel.length })}
+          />
           <OrderLinks orders={toCancel} />
         </Stack>
       )}
@@ -73,10 +76,8 @@ function OrderLinks({ orders }: { orders: BookingReference[] }): ReactElement {
             key={id}
             icon={order?.trade.icon ?? 'clipboard-text-outline'}
             tone={order && tradeTone[order.trade.icon]}
-            title={code}
-            subtitle={
-              order && `${format.name(order.trade)} · ${t(`booking.status.${order.status}`)}`
-            }
+            title={order ? format.name(order.trade) : code}
+            subtitle={order && `${code} · ${t(`booking.status.${order.status}`)}`}
             onPress={() => navigation.navigate('Order', { id })}
           />
         );

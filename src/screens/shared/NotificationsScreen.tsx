@@ -64,16 +64,19 @@ function NotificationRow({ notification }: { notification: Notification }): Reac
       icon={icons[kind]}
       tone={isRead ? 'neutral' : 'primary'}
       title={title}
-      subtitle={body}
+
       onPress={
         destination
           ? () => navigation.navigate(destination.name, { id: destination.id })
           : undefined
       }
     >
+      <Text variant="small" quiet numberOfLines={kind === 'message' ? 2 : undefined}>
+        {body}
+      </Text>
       <Row wrap>
         <Text variant="caption" quiet>
-          {format.dateTime(createdAt)}
+          {format.recent(createdAt)}
         </Text>
         {!isRead && (
           <Text variant="caption" bold tone="primary">

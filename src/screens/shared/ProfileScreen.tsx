@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Avatar } from '../../components/chat/Avatar';
 import { useHasLargeText } from '../../components/theme';
@@ -37,9 +38,9 @@ export function ProfileScreen(): ReactElement {
 
   return (
     <Screen title={t('navigation.Profile')}>
-      <Row gap="lg">
+      <Row gap="lg" wrap={hasLargeText}>
         {!hasLargeText && <Avatar name={name} tone="primary" size={64} />}
-        <Stack gap="none" grow>
+        <Stack gap="none" style={hasLargeText ? styles.wholeLine : styles.besideAvatar}>
           <Text variant="title">{name}</Text>
           <Text variant="small" quiet>
             {format.phone(phone)}
@@ -73,22 +74,28 @@ export function ProfileScreen(): ReactElement {
         <LanguageSwitch />
       </Section>
 
-      <Card list>
-        <ListRow
-          icon="shield-lock-outline"
-          title={t('profile.privacy.title')}
-          onPress={() => navigation.navigate('Privacy')}
-        />
-        <ListRow icon="logout" title={t('profile.signOut')} onPress={() => setDialog('signOut')} />
-        {isCustomer && (
+      <Section title={t('profile.account')}>
+        <Card list>
           <ListRow
-            icon="account-remove-outline"
-            tone="error"
-            title={t('profile.deletion.title')}
-            onPress={() => navigation.navigate('DeleteAccount')}
+            icon="shield-lock-outline"
+            title={t('profile.privacy.title')}
+            onPress={() => navigation.navigate('Privacy')}
           />
-        )}
-      </Card>
+          <ListRow
+            icon="logout"
+            title={t('profile.signOut')}
+            onPress={() => setDialog('signOut')}
+          />
+          {isCustomer && (
+            <ListRow
+              icon="account-remove-outline"
+              tone="error"
+              title={t('profile.deletion.title')}
+              onPress={() => navigation.navigate('DeleteAccount')}
+            />
+          )}
+        </Card>
+      </Section>
 
       {dialog === 'name' && <NameDialog onClose={closeDialog} />}
       <ConfirmDialog
@@ -142,3 +149,5 @@ function NameDialog({ onClose }: { onClose: () => void }): ReactElement {
     </FormDialog>
   );
 }
+
+const styles = StyleSheet.create({ besideAvatar: { flex: 1 }, wholeLine: { width: '100%' } });

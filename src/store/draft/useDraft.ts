@@ -13,6 +13,10 @@ export function useDraft<Part>(select: (draft: Draft) => Part): Part {
   return useStore(useDraftStore().state, select);
 }
 
-export function useHasUnsentPhotos(): boolean {
-  return useStore(useDraftStore().uploads.state, ({ pending }) => pending.length > 0);
+/** Why a photo is not in the draft yet, if one is not. */
+export function useUnsentPhotos(): 'failed' | 'uploading' | undefined {
+  return useStore(
+    useDraftStore().uploads.state,
+    ({ pending }) => (pending.find(({ status }) => status === 'failed') ?? pending[0])?.status,
+  );
 }

@@ -14,6 +14,7 @@ import type { UserStorage } from './userStorage';
 /** What opens with no network, and how many queries of each kind are kept. */
 const keptOnPhone: Partial<Record<EndpointName, number>> = {
   listBookings: 6,
+  countBookings: 1,
   getBooking: 40,
   listConsultations: 2,
   getConsultation: 30,

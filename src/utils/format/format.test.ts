@@ -71,8 +71,8 @@ test("yesterday ends at the phone's midnight", () => {
 });
 
 test.each([
-  [-5, 'under 1 min'],
-  [0.9, 'under 1 min'],
+  [-5, '< 1 min'],
+  [0.9, '< 1 min'],
   [59, '59 min'],
   [60, '1 h'],
   [24 * 60, '1 day'],

@@ -84,7 +84,7 @@ export const accountWalks: Walk[] = [
       await tap('address.removeNamed');
       await stop('remove');
       await go('delete-account');
-      await see('profile.deletion.cancels');
+      await see('profile.deletion.cancels_one');
       await stop('deletion');
       await tap('profile.deletion.delete');
       await stop('confirm deletion');

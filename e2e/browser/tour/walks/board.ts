@@ -50,7 +50,7 @@ export const boardWalks: Walk[] = [
       await stop('long name');
 
       await go('orders/00000000-0000-4000-8000-000000000000');
-      await see('errors.NOT_FOUND');
+      await see('common.notFoundHint');
       await stop('not found');
       await page.unroute('**/bookings/counts');
       await loseServer();

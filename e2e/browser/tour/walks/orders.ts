@@ -46,7 +46,7 @@ export const orderWalks: Walk[] = [
       const her = await apiUser('customer');
       const { tap, see, go, stop } = await open(her, `orders/${await orderAt(her, 'awaitStart')}`);
       await stop('paid');
-      await go(`orders/${await orderAt(her, 'complete')}`);
+      await go(`orders/${await orderAt(her, 'awaitFinish')}`);
       await stop('in progress');
       await tap('orders.complete.action');
       await stop('complete');
@@ -60,7 +60,7 @@ export const orderWalks: Walk[] = [
       await tap('orders.showAll');
       await stop('rated');
       await go('orders/00000000-0000-4000-8000-000000000000');
-      await see('errors.NOT_FOUND');
+      await see('common.notFoundHint');
       await stop('not found');
     },
   },

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { issueMessage, workNorms, type WorkNorm } from '#contract';
 
-import { spacing } from '../../../components/theme';
+import { spacing, useHasLargeText } from '../../../components/theme';
 import { Button, IconButton, Row, Stack, Text, TextField } from '../../../components/ui';
 import type { TypedJob } from '../../../store/plans/planDraft';
 import { readJob, type MeasureField } from '../../../store/plans/planFigures';
@@ -22,6 +22,7 @@ export function JobMeasurements({ job, autoFocus, onChange, onRemove }: Props): 
   const t = useT();
   const format = useFormat();
   const issueText = useIssueText();
+  const hasLargeText = useHasLargeText();
   const norm = workNorms[job.normId];
   const name = format.name(norm);
   const { amount, issues } = readJob(job);
@@ -34,7 +35,7 @@ export function JobMeasurements({ job, autoFocus, onChange, onRemove }: Props): 
 
   function input(field: MeasureField, label: string, unit: WorkNorm['unit']): ReactElement {
     return (
-      <View style={styles.field}>
+      <View style={hasLargeText ? styles.wholeLine : styles.field}>
         <TextField
           label={label}
           suffix={t(`plan.units.${unit}`)}
@@ -79,7 +80,7 @@ export function JobMeasurements({ job, autoFocus, onChange, onRemove }: Props): 
             tone="trust"
             label={t(job.bySides ? 'plan.jobs.byArea' : 'plan.jobs.bySides')}
             onPress={() => onChange({ bySides: !job.bySides })}
-            style={styles.switch}
+            style={hasLargeText ? styles.wholeLine : styles.switch}
           />
         )}
       </Row>
@@ -96,6 +97,7 @@ const styles = StyleSheet.create({
   job: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.lg },
   title: { marginRight: -spacing.md },
   name: { paddingVertical: spacing.sm },
+  wholeLine: { width: '100%' },
   field: { flexGrow: 1, flexBasis: '40%' },
   // Level with the box beside it, under that box's label.
   switch: { flexBasis: '48%', marginTop: spacing.xl, paddingHorizontal: spacing.xs },

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { findCity, type Address } from '#contract';
 
-import { Text } from '../../../components/ui';
+import { Icon, Row, Text } from '../../../components/ui';
 import { useServedCities } from '../../../store/queries/catalogue';
 import { useT } from '../../../utils/i18n';
 
@@ -14,9 +14,12 @@ export function AddressLines({ address }: { address: Address }): ReactElement {
     <>
       <Text variant="small" quiet>{`${address.line}, ${address.city}`}</Text>
       {cities && !findCity(cities, address.city) && (
-        <Text variant="small" tone="warning">
-          {t('errors.CITY_NOT_SERVED')}
-        </Text>
+        <Row gap="xs">
+          <Icon name="map-marker-off-outline" size={16} tone="warning" />
+          <Text variant="small" tone="warning">
+            {t('errors.CITY_NOT_SERVED')}
+          </Text>
+        </Row>
       )}
     </>
   );

@@ -1,16 +1,20 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { Address } from '#contract';
 
+import { spacing } from '../../../components/theme';
 import {
   ActionBar,
   Card,
   ConfirmDialog,
   EmptyState,
   IconButton,
-  ListRow,
   QueryState,
+  Row,
   Screen,
+  Stack,
+  Text,
 } from '../../../components/ui';
 import { useAddresses, useRemoveAddress } from '../../../store/queries/addresses';
 import { useT } from '../../../utils/i18n';
@@ -51,26 +55,24 @@ export function AddressesScreen(): ReactElement {
           ) : (
             <Card list>
               {saved.map((address) => (
-                <ListRow
-                  key={address.id}
-                  title={address.label}
-                  actions={
-                    <>
-                      <IconButton
-                        icon="pencil-outline"
-                        label={t('address.editNamed', { label: address.label })}
-                        onPress={() => setTask({ kind: 'edit', address })}
-                      />
-                      <IconButton
-                        icon="trash-can-outline"
-                        label={t('address.removeNamed', { label: address.label })}
-                        onPress={() => setTask({ kind: 'remove', address })}
-                      />
-                    </>
-                  }
-                >
+                <Stack key={address.id} gap="none" style={styles.address}>
+                  <Row gap="none">
+                    <Text variant="subtitle" grow>
+                      {address.label}
+                    </Text>
+                    <IconButton
+                      icon="pencil-outline"
+                      label={t('address.editNamed', { label: address.label })}
+                      onPress={() => setTask({ kind: 'edit', address })}
+                    />
+                    <IconButton
+                      icon="trash-can-outline"
+                      label={t('address.removeNamed', { label: address.label })}
+                      onPress={() => setTask({ kind: 'remove', address })}
+                    />
+                  </Row>
                   <AddressLines address={address} />
-                </ListRow>
+                </Stack>
               ))}
             </Card>
           )
@@ -110,6 +112,17 @@ function RemoveDialog({
       error={removal.error}
       onConfirm={() => removal.mutate(address.id, { onSuccess: onClose })}
       onDismiss={onClose}
-    />
+    >
+      <Text>{`${address.line}, ${address.city}`}</Text>
+    </ConfirmDialog>
   );
 }
+
+const styles = StyleSheet.create({
+  address: {
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.sm,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.lg,
+  },
+});

@@ -24,11 +24,6 @@ export function PinField({ position, onChange }: Props): ReactElement {
 
   return (
     <Stack gap="sm">
-      {isMapAvailable && (
-        <Field label={t('address.pin')} hint={t('address.pinHint')}>
-          <PinMap centre={position} onMove={onChange} />
-        </Field>
-      )}
       <Button
         variant="tonal"
         icon="crosshairs-gps"
@@ -44,6 +39,11 @@ export function PinField({ position, onChange }: Props): ReactElement {
           title={t(`address.location.${lookup}`)}
           message={t(isMapAvailable ? 'address.placeByHand' : 'address.describeInstead')}
         />
+      )}
+      {isMapAvailable && (
+        <Field label={t('address.pin')} hint={t('address.pinHint')}>
+          <PinMap centre={position} onMove={onChange} />
+        </Field>
       )}
     </Stack>
   );

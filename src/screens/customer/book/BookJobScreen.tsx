@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { Button, Card, Screen, ScrollHere, Text } from '../../../components/ui';
-import { useDraft, useHasUnsentPhotos } from '../../../store/draft/useDraft';
+import { useDraft, useUnsentPhotos } from '../../../store/draft/useDraft';
 import { useT } from '../../../utils/i18n';
 import { useAppNavigation, type ScreenProps } from '../../shared/useAppNavigation';
 import { useRefusedFields } from '../../shared/useRefusedFields';
@@ -24,8 +24,10 @@ export function BookJobScreen({ route }: ScreenProps<'BookJob'>): ReactElement {
   const premiumPackage = useDraft((draft) => draft.premiumPackage);
   const isFromPlan = useDraft((draft) => draft.planId !== null);
   const hasBadDescription = useDraft((draft) => descriptionIssue(draft) !== undefined);
-  const hasUnsentPhotos = useHasUnsentPhotos();
-  const [hasTried, setHasTried] = useState(false);
+  const unsentPhotos = useUnsentPhotos();
+  // What the latest press of the button ran into. The form scrolls to it then, and only then.
+  const [stoppedAt, setStoppedAt] = useState<string>();
+  const hasTried = stoppedAt !== undefined;
   useUsualAddress();
 
   // A plan has settled everything but where and when.
@@ -36,17 +38,18 @@ export function BookJobScreen({ route }: ScreenProps<'BookJob'>): ReactElement {
     address: site.needsAddress,
     startDate: !hasStartDate || site.dateProblem !== null,
     description: hasBadDescription,
-    photos: hasUnsentPhotos,
+    failedPhoto: unsentPhotos === 'failed',
+    photos: unsentPhotos === 'uploading',
   };
   const firstNeed = (Object.keys(needs) as (keyof typeof needs)[]).find((need) => needs[need]);
   const errorFor = (need: keyof typeof needs): string | undefined =>
     hasTried && needs[need] ? t('issues.REQUIRED') : undefined;
 
   const stopAt = (...these: (keyof typeof needs)[]): ReactElement | false =>
-    hasTried && these.some((need) => need === firstNeed) && <ScrollHere />;
+    these.some((need) => need === stoppedAt && needs[need]) && <ScrollHere />;
 
   function proceed(): void {
-    setHasTried(firstNeed !== undefined);
+    setStoppedAt(firstNeed);
     if (!firstNeed) navigation.navigate(asksOnlySite ? 'Review' : 'AddMaterials');
   }
 
@@ -57,6 +60,7 @@ export function BookJobScreen({ route }: ScreenProps<'BookJob'>): ReactElement {
       header={<BookingSteps current="job" />}
       footer={
         <SubtotalBar
+          withFee={asksOnlySite}
           label={t(asksOnlySite ? 'draft.toReview' : 'common.continue')}
           disabledReason={hasTried && firstNeed ? t(`draft.needs.${firstNeed}`) : undefined}
           onPress={proceed}
@@ -92,7 +96,7 @@ export function BookJobScreen({ route }: ScreenProps<'BookJob'>): ReactElement {
         <>
           {stopAt('description')}
           <DescriptionField />
-          {stopAt('photos')}
+          {stopAt('failedPhoto', 'photos')}
           <PhotosField />
         </>
       )}

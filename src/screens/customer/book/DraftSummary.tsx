@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { tradeTone } from '../../../components/booking/tradeTone';
 import { IconTile, Row, Stack, Text } from '../../../components/ui';
 import type { Tone } from '../../../components/theme';
 import { useDraft } from '../../../store/draft/useDraft';
@@ -29,7 +30,7 @@ export function DraftSummary({
   const subject = trade ?? premiumPackage;
   return (
     <Row gap="md">
-      <IconTile icon={trade?.icon ?? 'hammer-wrench'} tone={tone} />
+      <IconTile icon={trade?.icon ?? 'hammer-wrench'} tone={trade ? tradeTone[trade.icon] : tone} />
       <Stack gap="none" grow>
         <Text variant="caption" bold tone={tone}>
           {caption}

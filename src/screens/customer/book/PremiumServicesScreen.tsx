@@ -31,18 +31,24 @@ export function PremiumServicesScreen({ route }: ScreenProps<'PremiumServices'>)
   const packages = usePackages();
   const chosenId = useDraft(({ premiumPackage }) => premiumPackage?.id);
   const hasTrade = useDraft(({ trade }) => trade !== null);
-  const Bar = hasTrade ? SubtotalBar : ActionBar;
+
   const onward = route.params?.from === 'Review' ? 'Review' : 'BookJob';
+
+  const action = {
+    label: t('common.continue'),
+    onPress: () => navigation.popTo(onward, undefined, { merge: true }),
+  };
 
   return (
     <Screen
       title={t('draft.premium.title')}
       onBack={navigation.goBack}
       footer={
-        <Bar
-          label={t('common.continue')}
-          onPress={() => navigation.popTo(onward, undefined, { merge: true })}
-        />
+        hasTrade ? (
+          <SubtotalBar {...action} withFee={onward === 'Review'} />
+        ) : (
+          <ActionBar {...action} />
+        )
       }
     >
       <QueryState query={packages}>

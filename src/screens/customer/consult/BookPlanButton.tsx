@@ -19,7 +19,7 @@ export function BookPlanButton({ plan }: { plan: Plan }): ReactElement {
   function start(): void {
     setIsAsking(false);
     // Notes too long for a description stay in the chat rather than being cut in mid-sentence.
-    const withNotes = `${topic}\n${plan.notes}`.trim();
+    const withNotes = `${topic}\n\n${plan.notes}`.trim();
     const description = withNotes.length <= limits.descriptionLength ? withNotes : topic;
     draft.startFromPlan(plan, { description, addressId });
     navigation.navigate('BookJob');

@@ -28,6 +28,7 @@ function CustomerChat({ consultation }: { consultation: Consultation }): ReactEl
     <Screen
       title={consultantName ?? t('chat.freeConsultation')}
       subtitle={topic}
+      terse={consultantName !== null}
       onBack={navigation.goBack}
       actions={status !== 'closed' && <ChatMenu consultationId={id} endings={['close']} />}
       header={status === 'open' && <Notice icon="clock-outline" message={t('chat.unclaimed')} />}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import {
   spacing,
@@ -57,10 +57,11 @@ interface Props {
 function Offer({ tone, icon, title, message, onPress }: Props): ReactElement {
   const ink = { color: useTheme().tones[tone].onSoft };
   const hasLargeText = useHasLargeText();
+  const hasRoomForIcon = useWindowDimensions().width >= 360;
   return (
     <Card tone={tone} gap="xs" onPress={onPress} style={hasLargeText ? styles.whole : styles.half}>
-      <Row style={styles.head}>
-        <IconTile solid icon={icon} tone={tone} size={32} />
+      <Row style={hasRoomForIcon && styles.head}>
+        {hasRoomForIcon && <IconTile solid icon={icon} tone={tone} size={32} />}
         <Text grow variant="label" bold style={ink}>
           {title}
         </Text>

@@ -12,6 +12,7 @@ import {
   IconTile,
   ListRow,
   QueryState,
+  Skeleton,
   Stack,
   Text,
   Touchable,
@@ -57,7 +58,7 @@ export function TradeGrid(): ReactElement {
   }
 
   return (
-    <QueryState query={trades}>
+    <QueryState query={trades} skeleton={<Skeleton tiles={columns} />}>
       {(offered) =>
         offered.length === 0 ? (
           <EmptyState
@@ -114,7 +115,7 @@ function TradeTile({ trade, onPress }: { trade: Trade; onPress: () => void }): R
       style={styles.tile}
     >
       <IconTile icon={trade.icon} tone={tradeTone[trade.icon]} size={52} />
-      <Stack justify="center" style={styles.name}>
+      <Stack style={styles.name}>
         <Text variant="caption" bold align="center">
           {name}
         </Text>

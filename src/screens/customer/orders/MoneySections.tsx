@@ -47,8 +47,8 @@ export function PaymentSection({ order, onAct }: Props): ReactElement | null {
       {instructions && (
         <Card list testID="payment-instructions">
           <CopyRow label={t('bank.bank')} value={instructions.bank} />
-          <CopyRow label={t('bank.holder')} value={instructions.holder} />
           <CopyRow label={t('bank.number')} value={instructions.number} />
+          <CopyRow label={t('bank.holder')} value={instructions.holder} />
           <CopyRow
             label={t('orders.payment.amount')}
             value={format.rupiah(instructions.amountIdr)}
@@ -87,10 +87,7 @@ export function RefundSection({ order, onAct }: Props): ReactElement | null {
             label={t(`orders.refund.${refund.status}`)}
             detail={
               refund.sentAt
-                ? t('orders.refund.sentOn', {
-                    date: format.dateTime(refund.sentAt),
-                    reference: refund.reference ?? '',
-                  })
+                ? `${format.dateTime(refund.sentAt)}\n${t('booking.reference', { reference: refund.reference ?? '' })}`
                 : undefined
             }
             value={format.rupiah(refund.amountIdr)}

@@ -49,12 +49,15 @@ function sentenceFor(order: BookingDetail, t: Translate, format: Format): string
       return t('orders.next.pay', { amount: format.rupiah(dueIdr) });
     case 'payAgain':
       return dueIdr > 0 && dueIdr < order.totalIdr
-        ? t('orders.next.payRest', { amount: format.rupiah(dueIdr) })
+        ? t('orders.next.payRest', {
+            received: format.rupiah(order.receivedIdr),
+            amount: format.rupiah(dueIdr),
+          })
         : t('orders.next.payAgain');
     case 'awaitStart':
       return t('orders.next.awaitStart', { date: format.date(order.startDate) });
-    case 'complete':
-      return t('orders.next.complete', { date: format.date(lastWorkDay(order)) });
+    case 'awaitFinish':
+      return t('orders.next.awaitFinish', { date: format.date(lastWorkDay(order)) });
     case 'giveRefundAccount':
     case 'awaitRefund':
       return t(`orders.next.${nextStep}`, { amount: format.rupiah(order.refund?.amountIdr ?? 0) });

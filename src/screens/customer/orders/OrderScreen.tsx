@@ -51,6 +51,7 @@ function OrderDetail({ order }: { order: BookingDetail }): ReactElement {
     <Screen
       title={t('orders.orderWithCode', { code: order.code })}
       subtitle={format.name(order.trade)}
+      resetKey={order.status}
       onBack={navigation.goBack}
       footer={
         main &&
@@ -119,7 +120,10 @@ function TimelineSection({ order }: { order: BookingDetail }): ReactElement {
   const t = useT();
   const [isExpanded, setIsExpanded] = useState(false);
   const isPaymentDue = customersActions[order.nextStep]?.action === 'uploadProof';
-  const latest = order.timeline.slice(isPaymentDue ? -1 : -2);
+  // A rejection's note is already in the card above.
+  const latest = isPaymentDue
+    ? order.timeline.slice(-1).map((entry) => ({ ...entry, note: null }))
+    : order.timeline.slice(-2);
   const toggle = {
     label: t(isExpanded ? 'orders.showLess' : 'orders.showAll'),
     onPress: () => setIsExpanded(!isExpanded),

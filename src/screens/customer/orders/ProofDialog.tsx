@@ -1,15 +1,13 @@
 import { useState, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
-import {
-  ConfirmDialog,
-  PhotoSourceDialog,
-  PhotoThumb,
-  Stack,
-  useToast,
-} from '../../../components/ui';
+import { ConfirmDialog, PhotoSourceDialog, PhotoThumb, useToast } from '../../../components/ui';
 import { useSendProof } from '../../../store/queries/orders';
 import type { LocalFile } from '../../../utils/device/types';
 import { useT } from '../../../utils/i18n';
+
+/** How much of the window's height the preview takes. */
+const previewShare = 0.48;
 
 interface Props {
   orderId: string;
@@ -22,6 +20,7 @@ export function ProofDialog({ orderId, isPicking, onPickingEnd }: Props): ReactE
   const t = useT();
   const toast = useToast();
   const sending = useSendProof(orderId);
+  const { height } = useWindowDimensions();
   const [photo, setPhoto] = useState<LocalFile>();
 
   function close(): void {
@@ -56,9 +55,12 @@ export function ProofDialog({ orderId, isPicking, onPickingEnd }: Props): ReactE
       onConfirm={() => sending.mutate(photo, { onSuccess: finish })}
       onDismiss={close}
     >
-      <Stack align="center">
-        <PhotoThumb uri={photo.uri} label={t('orders.proof.preview')} fit="contain" size={240} />
-      </Stack>
+      <PhotoThumb
+        uri={photo.uri}
+        label={t('orders.proof.preview')}
+        fit="contain"
+        style={{ width: '100%', height: height * previewShare }}
+      />
     </ConfirmDialog>
   );
 }

@@ -8,11 +8,18 @@ interface CustomersAction {
   label: `orders.${'proof.upload' | 'proof.uploadAgain' | 'complete.action' | 'rate.action' | 'refund.giveAccount'}`;
 }
 
-/** The next steps that are hers, and the button for each. */
+const complete: CustomersAction = {
+  action: 'complete',
+  icon: 'check',
+  label: 'orders.complete.action',
+};
+
+/** The main button at each step that has one. */
 export const customersActions: Partial<Record<NextStep, CustomersAction>> = {
   pay: { action: 'uploadProof', icon: 'upload', label: 'orders.proof.upload' },
   payAgain: { action: 'uploadProof', icon: 'upload', label: 'orders.proof.uploadAgain' },
-  complete: { action: 'complete', icon: 'check', label: 'orders.complete.action' },
+  awaitFinish: complete,
+  complete,
   rate: { action: 'rate', icon: 'star-outline', label: 'orders.rate.action' },
   giveRefundAccount: {
     action: 'setRefundAccount',
@@ -22,5 +29,6 @@ export const customersActions: Partial<Record<NextStep, CustomersAction>> = {
 };
 
 export function isCustomersTurn({ nextStep }: { nextStep: NextStep }): boolean {
-  return nextStep in customersActions;
+  // She may complete a job that ends early, but nothing urges her to.
+  return nextStep in customersActions && nextStep !== 'awaitFinish';
 }

@@ -49,7 +49,7 @@ export function FilterRow({ board }: { board: Board }): ReactElement | null {
             .map((task) => option(task, t(`board.task.${task}`), counts?.tasks[task])),
         ];
 
-  if (options.length === 1) return null;
+  if (counts && options.length === 1) return null;
   return (
     <FilterChips
       label={t('board.filterLabel')}

@@ -1,10 +1,11 @@
 import { memo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { lastWorkDay, type Booking } from '#contract';
 
 import { StatusPill } from '../../../components/booking/StatusPill';
-import { makeStyles, spacing } from '../../../components/theme';
-import { Row, Text, Touchable } from '../../../components/ui';
+import { spacing } from '../../../components/theme';
+import { Row, Text, Touchable, useSelectionStyles } from '../../../components/ui';
 import { useFormat } from '../../../utils/format';
 import { useT } from '../../../utils/i18n';
 import { TaskPill } from './TaskPill';
@@ -18,7 +19,7 @@ interface Props {
 export const BoardRow = memo(function BoardRow({ booking, selected, onOpen }: Props): ReactElement {
   const t = useT();
   const format = useFormat();
-  const styles = useStyles();
+  const selection = useSelectionStyles();
   const { task, status, startDate } = booking;
   const crew = t('board.crew.count', {
     assigned: booking.assignedWorkerIds.length,
@@ -32,10 +33,10 @@ export const BoardRow = memo(function BoardRow({ booking, selected, onOpen }: Pr
       testID="board-row"
       aria-current={selected}
       onPress={() => onOpen(booking.id)}
-      style={[styles.row, selected && styles.selected]}
+      style={[selection.row, selected && selection.selected]}
     >
-      <Row wrap justify="space-between" gap="none" style={styles.line}>
-        <Text variant="subtitle" style={styles.name}>
+      <Row wrap align="flex-start" justify="space-between" gap="none" style={styles.line}>
+        <Text variant="subtitle" numberOfLines={2} style={styles.name}>
           {booking.customerName ?? t('board.deletedCustomer')}
         </Text>
         <Text variant="subtitle" tabular>
@@ -62,20 +63,10 @@ export const BoardRow = memo(function BoardRow({ booking, selected, onOpen }: Pr
   );
 });
 
-const markWidth = 4;
-
-const useStyles = makeStyles((theme) => ({
-  row: {
-    paddingVertical: spacing.md,
-    paddingLeft: spacing.lg - markWidth,
-    paddingRight: spacing.lg,
-    borderLeftWidth: markWidth,
-    borderLeftColor: 'transparent',
-  },
-  selected: { borderLeftColor: theme.tones.primary.main, backgroundColor: theme.surface },
+const styles = StyleSheet.create({
   line: { columnGap: spacing.md },
   // The amount keeps to the right of a long name, and goes below it only in large text.
   name: { flexGrow: 1, flexBasis: '50%' },
   code: { flexShrink: 0 },
   last: { paddingTop: spacing.xs, rowGap: spacing.xs },
-}));
+});

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import type { Settings } from '#contract';
 
 import { Card, ListRow, QueryState, Screen, Section, Text } from '../../../components/ui';
+import { useMissingSetup } from '../../../store/queries/board';
 import { useSettings } from '../../../store/queries/catalogue';
 import { useFormat } from '../../../utils/format';
 import { useT } from '../../../utils/i18n';
@@ -31,6 +32,7 @@ function Business({
   const format = useFormat();
   const navigation = useAppNavigation();
   const { params, setParams } = useTab<{ edit?: 'bankAccount' | 'supportPhone' | 'export' }>();
+  const hasNoCity = useMissingSetup().includes('cities');
   const close = (): void => setParams({ edit: undefined });
 
   return (
@@ -71,9 +73,9 @@ function Business({
         <Card list>
           <ListRow
             icon="map-marker-radius-outline"
-            tone="primary"
+            tone={hasNoCity ? 'warning' : 'primary'}
             title={t('catalogue.cities.title')}
-            subtitle={t('catalogue.cities.purpose')}
+            subtitle={t(hasNoCity ? 'business.noCity' : 'catalogue.cities.purpose')}
             onPress={() => navigation.navigate('Cities')}
           />
           <ListRow

@@ -116,6 +116,13 @@ function CityForm({ entry, onClose }: EntryFormProps<'cities'>): ReactElement {
           onChange={zone.onChange}
         />
       </Field>
+      <Row gap="md" align="flex-start">
+        {(['lat', 'lng'] as const).map((axis) => (
+          <Stack key={axis} grow>
+            <FormField control={control} name={axis} label={t(`catalogue.cities.${axis}`)} />
+          </Stack>
+        ))}
+      </Row>
       {isMapAvailable && (
         <Field label={t('catalogue.cities.centre')} hint={t('catalogue.cities.centreHint')}>
           <PinMap
@@ -124,13 +131,6 @@ function CityForm({ entry, onClose }: EntryFormProps<'cities'>): ReactElement {
           />
         </Field>
       )}
-      <Row gap="md" align="flex-start">
-        {(['lat', 'lng'] as const).map((axis) => (
-          <Stack key={axis} grow>
-            <FormField control={control} name={axis} label={t(`catalogue.cities.${axis}`)} />
-          </Stack>
-        ))}
-      </Row>
     </EntryDialog>
   );
 }

@@ -4,7 +4,7 @@ import { useController, useForm } from 'react-hook-form';
 
 import { staffInput, staffRoles } from '#contract';
 
-import { Card, ChoiceRow, FormField, Notice, Stack } from '../../../components/ui';
+import { Card, ChoiceRow, Field, FormField, Notice, Stack } from '../../../components/ui';
 import { useUser } from '../../../store/session/useSession';
 import { useFormat } from '../../../utils/format';
 import { useT } from '../../../utils/i18n';
@@ -80,19 +80,21 @@ function StaffForm({ entry, onClose }: EntryFormProps<'staff'>): ReactElement {
         disabled={entry !== undefined}
       />
       {!entry && (
-        <Stack role="radiogroup" aria-label={t('catalogue.staff.role')}>
-          <Card list>
-            {staffRoles.map((value) => (
-              <ChoiceRow
-                key={value}
-                title={t(`profile.role.${value}`)}
-                subtitle={t(`catalogue.staff.${value}`)}
-                checked={role.value === value}
-                onPress={() => role.onChange(value)}
-              />
-            ))}
-          </Card>
-        </Stack>
+        <Field label={t('catalogue.staff.role')}>
+          <Stack role="radiogroup" aria-label={t('catalogue.staff.role')}>
+            <Card list>
+              {staffRoles.map((value) => (
+                <ChoiceRow
+                  key={value}
+                  title={t(`profile.role.${value}`)}
+                  subtitle={t(`catalogue.staff.${value}`)}
+                  checked={role.value === value}
+                  onPress={() => role.onChange(value)}
+                />
+              ))}
+            </Card>
+          </Stack>
+        </Field>
       )}
       {isSelf && <Notice message={t('catalogue.staff.self')} />}
     </EntryDialog>

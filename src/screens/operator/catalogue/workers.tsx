@@ -5,6 +5,7 @@ import { useController, useForm, useWatch } from 'react-hook-form';
 import { workerInput } from '#contract';
 
 import { tradeTone } from '../../../components/booking/tradeTone';
+import { useIsWide } from '../../../components/theme';
 import { ErrorNotice, FormField, SelectField } from '../../../components/ui';
 import { useServedCities } from '../../../store/queries/catalogue';
 import { useAllTrades } from '../../../store/queries/catalogueAdmin';
@@ -26,13 +27,14 @@ export const workers: EntryView<'workers'> = {
 function WorkerRow({ entry, onPress }: EntryRowProps<'workers'>): ReactElement {
   const format = useFormat();
   const trade = useAllTrades().data?.find(({ id }) => id === entry.tradeId);
+  const separator = useIsWide() ? ' · ' : '\n';
   const work = [trade && format.name(trade), entry.city].filter(Boolean).join(' · ');
   return (
     <EntryRow
       icon={trade?.icon ?? workers.icon}
       tone={trade && tradeTone[trade.icon]}
       title={entry.name}
-      subtitle={`${work}\n${format.phone(entry.phone)}`}
+      subtitle={`${work}${separator}${format.phone(entry.phone)}`}
       active={entry.active}
       onPress={onPress}
     />
@@ -60,14 +62,6 @@ function WorkerForm({ entry, onClose }: EntryFormProps<'workers'>): ReactElement
 
   return (
     <EntryDialog kind="workers" entry={entry} form={form} onClose={onClose}>
-      <FormField
-        control={control}
-        name="name"
-        label={t('catalogue.name')}
-        autoCapitalize="words"
-        autoFocus={!entry}
-      />
-      <FormField control={control} name="phone" label={t('catalogue.phone')} inputMode="tel" />
       <SelectField
         label={t('catalogue.workers.trade')}
         placeholder={t('common.choose')}
@@ -78,11 +72,15 @@ function WorkerForm({ entry, onClose }: EntryFormProps<'workers'>): ReactElement
           value: choice.id,
           label: format.name(choice),
           icon: choice.icon,
+          tone: tradeTone[choice.icon],
         }))}
         value={trade.field.value}
         onChange={trade.field.onChange}
       />
       {!choices && <ErrorNotice error={trades.error} onRetry={() => void trades.refetch()} />}
+
+      <FormField control={control} name="name" label={t('catalogue.name')} autoCapitalize="words" />
+      <FormField control={control} name="phone" label={t('catalogue.phone')} inputMode="tel" />
       <FormField
         control={control}
         name="city"

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { foldText } from '#contract';
 
-import { Chip, Row } from '../../../components/ui';
+import { Chip, ChipRow } from '../../../components/ui';
 import { useT } from '../../../utils/i18n';
 
 const shown = 6;
@@ -23,10 +23,10 @@ export function Suggestions({ names = [], typed, onPick }: Props): ReactElement 
     .sort((a, b) => position(a) - position(b));
   if (matches.length === 0) return null;
   return (
-    <Row wrap role="group" aria-label={t('catalogue.suggestions')}>
+    <ChipRow role="group" aria-label={t('catalogue.suggestions')}>
       {matches.slice(0, shown).map((name) => (
         <Chip key={name} label={name} onPress={() => onPick(name)} />
       ))}
-    </Row>
+    </ChipRow>
   );
 }

@@ -26,7 +26,7 @@ export const board = defineMessages({
       },
       all: { title: 'No bookings here', message: 'Bookings appear here as customers submit them.' },
     },
-    noSelection: 'A booking opens here',
+    noSelection: 'Booking details appear here',
     deletedCustomer: 'Deleted account',
     setup: {
       title: 'Before customers can book',
@@ -59,7 +59,8 @@ export const board = defineMessages({
       startPassed: 'This job was due to start on {{start}}. Start it today, or reschedule it.',
       startPassedUnpaid:
         'This job was due to start on {{start}} and is still unpaid. Reschedule or cancel it.',
-      canComplete: 'The work days are over and the customer has not marked the job complete.',
+      canComplete:
+        'The work days are over and the customer has not marked the job complete. Check with them, then complete it.',
       refundDue: 'Transfer {{refund}} to the customer, then record it.',
       refundNeedsAccount:
         '{{refund}} is due back. The customer has not given an account for it yet.',
@@ -77,7 +78,7 @@ export const board = defineMessages({
       confirm: 'Assign and confirm',
       verifyPayment: 'Verify payment',
       rejectPayment: 'Reject proof',
-      noteReceived: 'Note amount received',
+      noteReceived: 'Correct the amount',
       reschedule: 'Reschedule',
       start: 'Start job',
       complete: 'Complete job',
@@ -98,7 +99,7 @@ export const board = defineMessages({
     },
     overtaken: {
       title: 'This booking has just changed',
-      change: '{{what}} ({{who}}).',
+      change: '{{what}} by {{who}}.',
       check: 'Your change has not been saved.',
       tooLate: 'This step no longer applies.',
       continue: 'Review and continue',
@@ -114,12 +115,14 @@ export const board = defineMessages({
       assign: 'Assign workers',
       change: 'Change crew',
       nobody: 'Nobody yet',
-      suggested: 'Free workers from the same city are ticked for you.',
+      released: 'No longer assigned',
+      suggested: 'We suggested a crew from the same city.',
       search: 'Search workers',
-      free: 'Free · {{city}}',
-      freeElsewhere: 'Free, but based in another city: {{city}}',
+      free: 'Available · {{city}}',
+      freeElsewhere: 'Available, but based in another city: {{city}}',
       busy: 'Busy with {{code}}, {{dates}}',
-      noneFree: 'Nobody of this trade is free on these days. Try other dates, or add a worker.',
+      noneFree:
+        'Nobody of this trade is available on these days. Try other dates, or add a worker.',
       noRoster: 'This trade has no active workers.',
       more: '{{more}} more. Search to find them.',
     },
@@ -129,8 +132,9 @@ export const board = defineMessages({
       startPassed: 'The start date has passed. Agree a new one with the customer first.',
     },
     reschedule: {
-      message: 'It is due to start on {{start}}. The customer is told of the new date.',
+      message: 'Now set for {{start}}. We will tell the customer the new date.',
       date: 'New start date',
+      chooseAnother: 'Choose a different date.',
       lastDay: 'Last work day: {{day}}',
       clash: 'Someone in the crew is busy on the new dates. Replace them below.',
     },
@@ -138,7 +142,7 @@ export const board = defineMessages({
       message:
         'The customer is told that work has begun, and the dates can no longer change. Crew: {{crew}}.',
       lateTitle: 'This is a late start',
-      late: 'The start moves from {{start}} to today, so the work days become {{dates}}. The crew must be free on them.',
+      late: 'The start moves from {{start}} to today, so the work days become {{dates}}. The crew must be available on those days.',
       changeCrew: 'Change date or crew',
     },
     completeMessage: 'This closes the job and frees its crew. The customer can still rate it.',
@@ -147,7 +151,7 @@ export const board = defineMessages({
       keep: 'Keep booking',
       refund: '{{received}} was received. All of it becomes due as a refund.',
       mayLower:
-        '{{received}} was received. If you refund less for work already done, say why in the reason.',
+        '{{received}} was received. If you refund less for work already done, explain it under Reason.',
       proofStays: 'The pending proof stays in your queue.',
     },
     payments: { title: 'Payment', received: '{{received}} of {{total}} received' },
@@ -160,7 +164,7 @@ export const board = defineMessages({
       receivedHint: 'As the bank statement shows it.',
       receivedIfAny: 'Money that did arrive counts towards the total.',
       note: 'Note',
-      short: 'This is {{short}} short. Verifying marks the booking as paid all the same.',
+      short: 'This is {{short}} short. If you verify it, the booking counts as fully paid.',
       askForRest: 'Ask for the rest instead',
       excess:
         'This is {{excess}} more than is due. Check the amount. If it is right, return the difference to the customer.',
@@ -257,7 +261,8 @@ export const board = defineMessages({
         'Pekerjaan ini seharusnya mulai {{start}}. Mulai hari ini, atau jadwalkan ulang.',
       startPassedUnpaid:
         'Pekerjaan ini seharusnya mulai {{start}} dan belum dibayar. Jadwalkan ulang atau batalkan.',
-      canComplete: 'Hari kerja sudah lewat dan pelanggan belum menandainya selesai.',
+      canComplete:
+        'Hari kerja sudah lewat dan pelanggan belum menandainya selesai. Pastikan ke pelanggan, lalu tandai selesai.',
       refundDue: 'Transfer {{refund}} ke pelanggan, lalu catat di sini.',
       refundNeedsAccount: '{{refund}} perlu dikembalikan. Pelanggan belum memberikan rekeningnya.',
       awaitPayment: 'Menunggu pelanggan membayar {{due}}.',
@@ -274,7 +279,7 @@ export const board = defineMessages({
       confirm: 'Tugaskan dan konfirmasi',
       verifyPayment: 'Verifikasi',
       rejectPayment: 'Tolak bukti',
-      noteReceived: 'Catat dana diterima',
+      noteReceived: 'Koreksi nominal',
       reschedule: 'Jadwalkan ulang',
       start: 'Mulai pekerjaan',
       complete: 'Tandai selesai',
@@ -295,7 +300,7 @@ export const board = defineMessages({
     },
     overtaken: {
       title: 'Pesanan ini baru saja berubah',
-      change: '{{what}} ({{who}}).',
+      change: '{{what}} oleh {{who}}.',
       check: 'Perubahan Anda belum disimpan.',
       tooLate: 'Langkah ini sudah tidak berlaku.',
       continue: 'Periksa dan lanjutkan',
@@ -311,7 +316,8 @@ export const board = defineMessages({
       assign: 'Tugaskan tukang',
       change: 'Ganti tukang',
       nobody: 'Belum ada',
-      suggested: 'Tukang sekota yang tersedia sudah dicentang.',
+      released: 'Penugasan dicabut',
+      suggested: 'Kami sarankan tukang dari kota yang sama.',
       search: 'Cari tukang',
       free: 'Tersedia · {{city}}',
       freeElsewhere: 'Tersedia, tetapi dari kota lain: {{city}}',
@@ -327,8 +333,9 @@ export const board = defineMessages({
       startPassed: 'Tanggal mulai sudah lewat. Sepakati dulu tanggal baru dengan pelanggan.',
     },
     reschedule: {
-      message: 'Saat ini dijadwalkan mulai {{start}}. Pelanggan diberi tahu tanggal barunya.',
+      message: 'Saat ini dijadwalkan mulai {{start}}. Pelanggan akan diberi tahu tanggal barunya.',
       date: 'Tanggal mulai baru',
+      chooseAnother: 'Pilih tanggal lain.',
       lastDay: 'Hari kerja terakhir: {{day}}',
       clash: 'Ada tukang yang sudah bertugas di tanggal baru. Ganti di bawah ini.',
     },
@@ -347,7 +354,7 @@ export const board = defineMessages({
       keep: 'Jangan batalkan',
       refund: '{{received}} sudah diterima. Seluruhnya harus dikembalikan.',
       mayLower:
-        '{{received}} sudah diterima. Jika dikurangi untuk pekerjaan yang sudah berjalan, jelaskan di alasan.',
+        '{{received}} sudah diterima. Jika dikurangi untuk pekerjaan yang sudah berjalan, jelaskan di kolom Alasan.',
       proofStays: 'Bukti yang belum diperiksa tetap ada di antrean Anda.',
     },
     payments: { title: 'Pembayaran', received: '{{received}} dari {{total}} diterima' },

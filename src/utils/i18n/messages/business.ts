@@ -4,12 +4,13 @@ export const business = defineMessages({
   en: {
     money: 'Money',
     service: 'Service',
+    noCity: 'None yet. Customers cannot book.',
     bank: {
       title: 'Bank account',
       missing: 'Not set. Bookings cannot be confirmed without it.',
       changed: 'Set by {{who}}, {{when}}',
       message:
-        'Customers transfer their payments here, so check every digit. All operators are told of a change.',
+        'Customers transfer their payments here, so check every digit. Every operator is notified when it changes.',
     },
     support: {
       title: 'Support contact',
@@ -18,8 +19,8 @@ export const business = defineMessages({
     },
     export: {
       title: 'Export for bookkeeping',
-      purpose: 'Bookings and payments, as a file for Excel',
-      message: 'The bookings and payments of these days, as a CSV file that opens in Excel.',
+      purpose: 'Bookings and payments, as a CSV file for Excel',
+      message: 'The bookings and payments in this period, as a CSV file that opens in Excel.',
       period: 'Period',
       thisMonth: 'This month',
       lastMonth: 'Last month',
@@ -32,6 +33,7 @@ export const business = defineMessages({
   id: {
     money: 'Keuangan',
     service: 'Layanan',
+    noCity: 'Belum ada. Pelanggan belum bisa memesan.',
     bank: {
       title: 'Rekening bank',
       missing: 'Belum diisi. Tanpa ini pesanan tidak bisa dikonfirmasi.',
@@ -47,7 +49,7 @@ export const business = defineMessages({
     },
     export: {
       title: 'Ekspor untuk pembukuan',
-      purpose: 'Pesanan dan pembayaran, sebagai berkas Excel',
+      purpose: 'Pesanan dan pembayaran, sebagai CSV untuk Excel',
       message:
         'Pesanan dan pembayaran pada rentang ini, sebagai berkas CSV yang bisa dibuka di Excel.',
       period: 'Periode',

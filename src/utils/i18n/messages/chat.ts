@@ -8,7 +8,7 @@ export const chat = defineMessages({
       subtitle: 'Plan your renovation with us, free of charge',
       emptyTitle: 'Start a free consultation',
       emptyMessage:
-        'Tell us what you have in mind. A consultant works out the materials, workers, days and cost. You pay nothing, and need not book.',
+        'Tell us what you have in mind. A consultant works out the materials, workers, days and cost. It is free, with no obligation to book.',
     },
     new: {
       title: 'New consultation',
@@ -79,14 +79,15 @@ export const chat = defineMessages({
     close: {
       action: 'Close consultation',
       title: 'Close this consultation?',
-      message: 'Nobody can write in it afterwards. Its messages stay, and its plans can be booked.',
+      message:
+        'Nobody can write in it afterwards. Its messages stay, and any plan in it can be booked.',
       done: 'Consultation closed',
     },
-    closed: 'This consultation is closed. Its plans can still be booked.',
+    closed: 'This consultation is closed. Any plan in it can still be booked.',
     unsent: 'Your unsent text: {{text}}',
     outOfReach: {
       title: 'This chat is not available',
-      message: 'It belongs to someone else, or it has been removed.',
+      message: 'It belongs to someone else, or it has been removed. Go back to your chats.',
     },
   },
   id: {
@@ -144,7 +145,7 @@ export const chat = defineMessages({
       offlineTitle: 'Tidak ada pesan tersimpan',
       offline: 'Anda tetap bisa menulis. Pesan dikirim begitu Anda kembali online.',
     },
-    unclaimed: 'Silakan tulis dulu. Kami kabari begitu konsultan bergabung.',
+    unclaimed: 'Menunggu konsultan. Silakan tulis dulu, nanti kami kabari.',
     messages: 'Daftar pesan',
     message: 'Pesan',
     placeholder: 'Tulis pesan',
@@ -152,7 +153,7 @@ export const chat = defineMessages({
     toLatest: 'Ke pesan terbaru',
     tooLong:
       'Pesan ini {{length}} karakter, batasnya {{limit}}. Persingkat atau kirim dalam beberapa bagian.',
-    state: { pending: 'Menunggu', delivered: 'Terkirim', refused: 'Tidak terkirim' },
+    state: { pending: 'Tertunda', delivered: 'Terkirim', refused: 'Tidak terkirim' },
     refused: 'Tidak terkirim. {{reason}}',
     photoAt: 'Foto dikirim pukul {{time}}',
     sendingPhotos: 'Mengirim foto',
@@ -168,14 +169,14 @@ export const chat = defineMessages({
       action: 'Tutup konsultasi',
       title: 'Tutup konsultasi ini?',
       message:
-        'Setelah ditutup, Anda tidak bisa mengirim pesan lagi. Riwayatnya tetap ada dan rencananya tetap bisa dipesan.',
+        'Setelah ditutup, Anda tidak bisa mengirim pesan lagi. Riwayatnya tetap ada. Jika ada rencana, tetap bisa dipesan.',
       done: 'Konsultasi ditutup',
     },
-    closed: 'Konsultasi ini sudah ditutup. Rencananya tetap bisa dipesan.',
+    closed: 'Konsultasi ini sudah ditutup. Jika ada rencana, tetap bisa dipesan.',
     unsent: 'Teks Anda yang belum terkirim: {{text}}',
     outOfReach: {
       title: 'Chat ini tidak tersedia',
-      message: 'Chat ini milik orang lain atau sudah dihapus.',
+      message: 'Chat ini milik orang lain atau sudah dihapus. Kembali ke daftar chat Anda.',
     },
   },
 });

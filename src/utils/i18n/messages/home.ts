@@ -44,7 +44,7 @@ export const home = defineMessages({
       switchTo: 'Ganti menjadi {{trade}}',
       switchHint: 'Uraian, foto, dan materialnya tetap tersimpan.',
       startNew: 'Mulai pesanan baru',
-      startNewHint: 'Pesanan yang belum diajukan dibuang.',
+      startNewHint: 'Pesanan yang belum diajukan akan dihapus.',
     },
   },
 });

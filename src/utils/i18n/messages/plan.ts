@@ -59,9 +59,9 @@ export const plan = defineMessages({
       amount: { m2: 'Area', m: 'Length', m3: 'Volume', titik: 'Count', buah: 'Count' },
       length: 'Length',
       height: 'Height or width',
-      openings: 'Less openings',
+      openings: 'Less doors and windows',
       bySides: 'Length × height',
-      byArea: 'Enter the area',
+      byArea: 'Use area instead',
       noAreaLeft: 'The openings must leave some area, and cannot be negative.',
     },
     crew: {
@@ -73,7 +73,7 @@ export const plan = defineMessages({
     },
     materials: {
       title: 'Materials',
-      none: 'None yet. Measured jobs bring their own, and you can add others.',
+      none: 'None yet. They fill in as you measure jobs, and you can add others.',
       add: 'Add materials',
       search: 'Search materials',
       withdrawn: 'This is no longer offered. Set it to 0.',
@@ -81,8 +81,8 @@ export const plan = defineMessages({
       unmatchedAdvice: 'These are not in the total. Add a substitute, or tell the customer.',
     },
     excess: {
-      days: 'This takes {{days}} days, and a plan holds at most {{limit}}.',
-      moreWorkers: '{{workers}} workers can do it in time.',
+      days: 'This takes {{days}} days, and a plan can cover at most {{limit}} days.',
+      moreWorkers: 'With {{workers}} workers it fits.',
       useWorkers: 'Use {{workers}} workers',
       split:
         'Even {{limit}} workers, the largest crew, are too few. Send the work as several plans.',
@@ -133,7 +133,7 @@ export const plan = defineMessages({
     useEstimate: 'Pakai hitungan',
     unsent: 'Rencana yang belum dikirim',
     noTrade: 'Tukang belum dipilih',
-    onePerTrade: '{{plans}} rencana belum dikirim, satu untuk tiap jenis tukang.',
+    onePerTrade: '{{plans}} rencana, satu per jenis tukang.',
     card: {
       title: 'Rencana biaya (RAB)',
       revised: 'Rencana revisi',
@@ -175,9 +175,9 @@ export const plan = defineMessages({
       amount: { m2: 'Luas', m: 'Panjang', m3: 'Volume', titik: 'Jumlah', buah: 'Jumlah' },
       length: 'Panjang',
       height: 'Tinggi atau lebar',
-      openings: 'Dikurangi bukaan',
+      openings: 'Dikurangi pintu dan jendela',
       bySides: 'Panjang × tinggi',
-      byArea: 'Isi luas langsung',
+      byArea: 'Pakai luas saja',
       noAreaLeft: 'Bukaan harus lebih kecil dari luasnya, dan tidak boleh minus.',
     },
     crew: {

@@ -7,6 +7,7 @@ export const profile = defineMessages({
     push: 'Push notifications',
     pushHint: 'For orders, payments and messages',
     language: 'Language',
+    account: 'Account',
     signOut: 'Sign out',
     signOutTitle: 'Sign out?',
     signOutMessage: 'Drafts and unsent messages on this device will be removed.',
@@ -20,13 +21,14 @@ export const profile = defineMessages({
       title: 'Delete account',
       erasedTitle: 'What is erased',
       keptTitle: 'What stays',
-      blockedTitle: 'We are still working for you',
+      blockedTitle: 'You still have active orders',
       erased:
         'Your name, phone number, addresses, job descriptions, chats, notifications and photos.',
-      kept: 'The amounts and dates of past orders stay in our books, tied to no one.',
+      kept: 'The amounts and dates of past orders stay in our books, with nothing that identifies you.',
       blocked:
         'You cannot delete your account while an order is paid or in progress. Come back once these are finished:',
-      cancels: 'These orders will be cancelled:',
+      cancels_one: 'This order will be cancelled:',
+      cancels_other: 'These orders will be cancelled:',
       unsettled:
         'These orders have a payment still to be checked or refunded. We keep only the proof and your refund account, and erase both once the money is settled.',
       refundAccount: 'Where should a refund go?',
@@ -38,7 +40,7 @@ export const profile = defineMessages({
       title: 'Privacy',
       kept: {
         title: 'What we keep',
-        body: 'Your name, phone number, addresses, orders, payment proofs, chats and photos. Photos are stored without the location that a camera hides in them. Your position is read only when you ask for it, to place the map pin.',
+        body: 'Your name, phone number, addresses, orders, payment proofs, chats and photos. Photos are stored without their location data. Your location is read only when you ask for it, to place the map pin.',
       },
       seen: {
         title: 'Who sees it',
@@ -53,8 +55,8 @@ export const profile = defineMessages({
         body: 'Recent orders and chats are saved here so that they open without a signal. Signing out removes them.',
       },
       deletion: {
-        title: 'Deleting it',
-        body: 'Customers can delete their account from Profile, here or in the web app. Only amounts and dates remain, tied to no one.',
+        title: 'Deleting your data',
+        body: 'Customers can delete their account from Profile, in the phone app or on the web. Only amounts and dates remain, with nothing that identifies you.',
       },
     },
   },
@@ -64,6 +66,7 @@ export const profile = defineMessages({
     push: 'Notifikasi push',
     pushHint: 'Untuk pesanan, pembayaran, dan chat',
     language: 'Bahasa',
+    account: 'Akun',
     signOut: 'Keluar',
     signOutTitle: 'Keluar dari akun?',
     signOutMessage: 'Draf dan pesan yang belum terkirim di perangkat ini akan dihapus.',
@@ -82,7 +85,8 @@ export const profile = defineMessages({
       kept: 'Nominal dan tanggal pesanan lama tetap ada di pembukuan kami, tanpa identitas Anda.',
       blocked:
         'Akun tidak bisa dihapus selama ada pesanan yang sudah dibayar atau sedang dikerjakan. Coba lagi setelah pesanan berikut selesai:',
-      cancels: 'Pesanan berikut akan dibatalkan:',
+      cancels_one: 'Pesanan berikut akan dibatalkan:',
+      cancels_other: 'Pesanan berikut akan dibatalkan:',
       unsettled:
         'Pembayaran pesanan berikut masih perlu diperiksa atau dikembalikan. Kami hanya menyimpan buktinya dan rekening Anda, lalu menghapus keduanya setelah urusan dana selesai.',
       refundAccount: 'Ke mana dana dikembalikan?',
@@ -111,7 +115,7 @@ export const profile = defineMessages({
       },
       deletion: {
         title: 'Menghapus data',
-        body: 'Pelanggan bisa menghapus akun dari Profil, di sini atau di aplikasi web. Yang tersisa hanya nominal dan tanggal, tanpa identitas.',
+        body: 'Pelanggan bisa menghapus akun dari Profil, di aplikasi HP maupun web. Yang tersisa hanya nominal dan tanggal, tanpa identitas.',
       },
     },
   },

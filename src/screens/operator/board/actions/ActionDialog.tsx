@@ -10,11 +10,19 @@ import type { ActionProps } from './actionContext';
 
 type Props = ActionProps &
   Omit<ComponentProps<typeof FormDialog>, 'visible' | 'title' | 'onDismiss'> & {
+    /** Left out, the action's name. */
+    title?: string;
     command: Pick<Command, 'isPending' | 'isSuccess' | 'error' | 'reset'>;
   };
 
 /** The frame of every action. When someone else acts first it says who, and keeps what was typed. */
-export function ActionDialog({ context, command, disabled, ...dialog }: Props): ReactElement {
+export function ActionDialog({
+  context,
+  command,
+  title,
+  disabled,
+  ...dialog
+}: Props): ReactElement {
   const t = useT();
   const { action, booking, latest } = context;
   const isSending = command.isPending || command.isSuccess;
@@ -32,7 +40,8 @@ export function ActionDialog({ context, command, disabled, ...dialog }: Props): 
       {...dialog}
       visible={useIsFocused()}
       needsConnection
-      title={`${t(`board.action.${action}`)} (${booking.code})`}
+
+      title={`${title ?? t(`board.action.${action}`)} (${booking.code})`}
       loading={isSending}
       disabled={disabled || isOvertaken}
       error={isExplained ? undefined : command.error}

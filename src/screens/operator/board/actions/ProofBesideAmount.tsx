@@ -1,9 +1,9 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { BookingDetail, Payment } from '#contract';
 
-import { useHasLargeText, useIsWide } from '../../../../components/theme';
+import { spacing, useHasLargeText, useIsWide } from '../../../../components/theme';
 import { PhotoThumb, Row, Stack, Text } from '../../../../components/ui';
 import { photoLink } from '../../../../utils/device/photoLink';
 import { useFormat } from '../../../../utils/format';
@@ -12,13 +12,15 @@ import { useT } from '../../../../utils/i18n';
 interface Props {
   booking: BookingDetail;
   payment: Payment;
+  /** The form: under both on a phone, and beside the receipt at a desk. */
+  children: ReactNode;
 }
 
 /** The receipt, large enough to read, beside what it has to show. */
-export function ProofBesideAmount({ booking, payment }: Props): ReactElement {
+export function ProofBesideAmount({ booking, payment, children }: Props): ReactElement {
   const t = useT();
   const format = useFormat();
-  const size = useIsWide() ? styles.deskPhoto : styles.photo;
+  const isWide = useIsWide();
   const isStacked = useHasLargeText();
   const sentAt = format.dateTime(payment.createdAt);
   const earlierIdr = booking.receivedIdr - (payment.receivedIdr ?? 0);
@@ -29,40 +31,47 @@ export function ProofBesideAmount({ booking, payment }: Props): ReactElement {
   ].filter((fact) => fact !== false);
 
   return (
-    <Row gap="lg" align="flex-start" wrap>
-      {payment.proofUrl !== null && (
-        <PhotoThumb
-          uri={photoLink(payment.proofUrl).uri}
-          fit="contain"
-          label={t('booking.proof.photo', { sentAt })}
-          style={size}
-        />
-      )}
-      <Stack style={isStacked ? styles.factsBelow : styles.facts}>
-        <Stack gap="none">
-          <Text variant="caption" quiet>
-            {t('board.proof.expected')}
-          </Text>
-          <Text variant="title" tabular>
-            {format.rupiah(payment.amountIdr)}
-          </Text>
-        </Stack>
-        {facts.map(({ label, value }) => (
-          <Stack key={label} gap="none">
-            <Text variant="caption" quiet>
-              {label}
-            </Text>
-            <Text variant="small">{value}</Text>
+    <>
+      <Row gap="lg" align="flex-start" wrap>
+        {payment.proofUrl !== null && (
+          <PhotoThumb
+            uri={photoLink(payment.proofUrl).uri}
+            fit="contain"
+            label={t('booking.proof.photo', { sentAt })}
+            style={isWide ? styles.deskPhoto : styles.photo}
+          />
+        )}
+        <Stack style={isStacked ? styles.factsBelow : styles.facts}>
+          <Stack style={isWide && styles.factsInLine}>
+            <Stack gap="none">
+              <Text variant="caption" quiet>
+                {t('board.proof.expected')}
+              </Text>
+              <Text variant="title" tabular>
+                {format.rupiah(payment.amountIdr)}
+              </Text>
+            </Stack>
+            {facts.map(({ label, value }) => (
+              <Stack key={label} gap="none">
+                <Text variant="caption" quiet>
+                  {label}
+                </Text>
+                <Text variant="small">{value}</Text>
+              </Stack>
+            ))}
           </Stack>
-        ))}
-      </Stack>
-    </Row>
+          {isWide && children}
+        </Stack>
+      </Row>
+      {!isWide && children}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   photo: { width: 136, height: 200 },
-  deskPhoto: { width: 260, height: 320 },
+  deskPhoto: { width: 300, height: 420 },
+  factsInLine: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xl },
   facts: { flexGrow: 1, flexBasis: 130 },
   factsBelow: { width: '100%' },
 });

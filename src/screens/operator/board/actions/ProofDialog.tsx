@@ -6,7 +6,7 @@ import * as z from 'zod';
 import { fields, limits, parseRupiah, type Payment } from '#contract';
 
 import { useIsWide } from '../../../../components/theme';
-import { Chip, FormField, MoneyField, Notice, Row } from '../../../../components/ui';
+import { Chip, ChipRow, FormField, MoneyField, Notice } from '../../../../components/ui';
 import { useDecidePayment } from '../../../../store/queries/board';
 import { useFormat } from '../../../../utils/format';
 import { translatorFor, useLanguage, useT } from '../../../../utils/i18n';
@@ -82,63 +82,65 @@ function ProofForm({ context, payment }: ActionProps & { payment: Payment }): Re
     <ActionDialog
       context={context}
       command={decide}
+      wide={isWide}
       destructive={isRejecting}
       submitLabel={action === 'noteReceived' ? t('common.save') : t(`board.action.${action}`)}
       dirty={formState.isDirty}
       onSubmit={() => void submit()}
     >
-      <ProofBesideAmount booking={booking} payment={payment} />
-      {isRejecting && (
-        <>
-          <FormField
-            control={control}
-            name="note"
-            label={t('board.proof.note')}
-            hint={t(
-              herLanguage === language
-                ? 'board.customerSeesThis'
-                : 'board.customerReadsOtherLanguage',
-            )}
-            autoFocus={isWide}
-            multiline={!isWide}
+      <ProofBesideAmount booking={booking} payment={payment}>
+        <MoneyField
+          control={control}
+          name="receivedIdr"
+          label={t('board.proof.received')}
+          hint={t(isRejecting ? 'board.proof.receivedIfAny' : 'board.proof.receivedHint')}
+          optional={isRejecting}
+          selectTextOnFocus
+          autoFocus={isWide && !isRejecting}
+        />
+        {isVerifying && isCancelled && <Notice tone="warning" message={t('board.proof.refunds')} />}
+        {isVerifying && !isCancelled && shortIdr > 0 && (
+          <Notice
+            tone="warning"
+            message={t('board.proof.short', { short: format.rupiah(shortIdr) })}
+            action={{ label: t('board.proof.askForRest'), onPress: askForTheRest }}
           />
-          <Row wrap>
-            {commonFaults.map((fault) => (
-              <Chip
-                key={fault}
-                label={t(`board.proof.fault.${fault}.label`)}
-                onPress={() => explain(fault)}
-              />
-            ))}
-          </Row>
-        </>
-      )}
-      <MoneyField
-        control={control}
-        name="receivedIdr"
-        label={t('board.proof.received')}
-        hint={t(isRejecting ? 'board.proof.receivedIfAny' : 'board.proof.receivedHint')}
-        optional={isRejecting}
-        selectTextOnFocus
-        autoFocus={isWide && !isRejecting}
-      />
-      {isVerifying && isCancelled && <Notice tone="warning" message={t('board.proof.refunds')} />}
-      {isVerifying && !isCancelled && shortIdr > 0 && (
-        <Notice
-          tone="warning"
-          message={t('board.proof.short', { short: format.rupiah(shortIdr) })}
-          action={{ label: t('board.proof.askForRest'), onPress: askForTheRest }}
-        />
-      )}
-      {isVerifying && !isCancelled && shortIdr < 0 && (
-        <Notice
-          tone="warning"
-          message={t('board.proof.excess', { excess: format.rupiah(-shortIdr) })}
-        />
-      )}
-      {isVerifying && (
-        <FormField control={control} name="note" label={t('board.proof.note')} optional />
-      )}
+        )}
+        {isVerifying && !isCancelled && shortIdr < 0 && (
+          <Notice
+            tone="warning"
+            message={t('board.proof.excess', { excess: format.rupiah(-shortIdr) })}
+          />
+        )}
+        {isVerifying && (
+          <FormField control={control} name="note" label={t('board.proof.note')} optional />
+        )}
+        {isRejecting && (
+          <>
+            <ChipRow role="group" aria-label={t('catalogue.suggestions')}>
+              {commonFaults.map((fault) => (
+                <Chip
+                  key={fault}
+                  label={t(`board.proof.fault.${fault}.label`)}
+                  onPress={() => explain(fault)}
+                />
+              ))}
+            </ChipRow>
+            <FormField
+              control={control}
+              name="note"
+              label={t('board.proof.note')}
+              hint={t(
+                herLanguage === language
+                  ? 'board.customerSeesThis'
+                  : 'board.customerReadsOtherLanguage',
+              )}
+              autoFocus={isWide}
+              multiline={!isWide}
+            />
+          </>
+        )}
+      </ProofBesideAmount>
     </ActionDialog>
   );
 }

@@ -80,6 +80,7 @@ export function CrewDialog({ context }: ActionProps): ReactElement {
     <ActionDialog
       context={context}
       command={command}
+      title={booking.workers.length > 0 ? t('board.crew.change') : undefined}
       message={format.dateRange(booking.startDate, lastWorkDay(booking))}
       submitLabel={t('common.save')}
       disabled={crew.hasClash}
@@ -122,9 +123,13 @@ export function RescheduleDialog({ context }: ActionProps): ReactElement {
       <DateField
         {...dates}
         label={t('board.reschedule.date')}
-        hint={t('board.reschedule.lastDay', {
-          day: format.date(lastWorkDay({ startDate, days: booking.days })),
-        })}
+        hint={
+          startDate === booking.startDate
+            ? t('board.reschedule.chooseAnother')
+            : t('board.reschedule.lastDay', {
+                day: format.date(lastWorkDay({ startDate, days: booking.days })),
+              })
+        }
         value={startDate}
         onChange={setStartDate}
       />

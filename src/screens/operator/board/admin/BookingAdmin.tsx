@@ -100,6 +100,7 @@ function Loaded({
     <Screen
       testID="booking-admin"
       title={booking.code}
+      resetKey={booking.status}
       onBack={onBack}
       fullWidth={hasTwoColumns}
       actions={!hasLargeText && <Stack padding="md">{status}</Stack>}

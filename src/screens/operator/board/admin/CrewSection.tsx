@@ -19,7 +19,11 @@ export function CrewSection({ booking, open }: BookingPartProps): ReactElement |
   return (
     <Section
       title={t('board.crew.title')}
-      description={t('board.crew.count', { assigned: workers.length, wanted: workerCount })}
+      description={
+        booking.status === 'cancelled'
+          ? t('board.crew.released')
+          : t('board.crew.count', { assigned: workers.length, wanted: workerCount })
+      }
       action={canChange ? change : undefined}
     >
       <Card list testID="crew">

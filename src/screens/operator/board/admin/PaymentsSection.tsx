@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { ProofRow } from '../../../../components/booking/ProofRow';
+import { spacing } from '../../../../components/theme';
 import { Button, Card, Section } from '../../../../components/ui';
 import { useFormat } from '../../../../utils/format';
 import { useT } from '../../../../utils/i18n';
@@ -28,8 +29,7 @@ export function PaymentsSection({ booking, open }: BookingPartProps): ReactEleme
               <Button
                 compact
                 needsConnection
-                variant="tonal"
-                tone="neutral"
+                variant="text"
                 label={t('board.action.noteReceived')}
                 onPress={() => open('noteReceived', payment.id)}
                 style={styles.button}
@@ -42,4 +42,6 @@ export function PaymentsSection({ booking, open }: BookingPartProps): ReactEleme
   );
 }
 
-const styles = StyleSheet.create({ button: { alignSelf: 'flex-start' } });
+const styles = StyleSheet.create({
+  button: { alignSelf: 'flex-start', marginLeft: -spacing.md, marginBottom: -spacing.md },
+});

@@ -27,7 +27,7 @@ export function ColumnsStep({
   const options = unclear.candidates.map(({ index, header, samples }) => ({
     value: index,
     label: header || t('catalogue.priceList.column', { number: index + 1 }),
-    description: samples.join(' · '),
+    description: t('catalogue.priceList.samples', { samples: samples.join(' · ') }),
   }));
   const chosen = new Set(columnRoles.map((role) => columns[role]));
   const isComplete = !chosen.has(undefined) && chosen.size === columnRoles.length;

@@ -7,6 +7,7 @@ import {
   ConfirmDialog,
   EmptyState,
   FilterChips,
+  Notice,
   PagedList,
   Screen,
   useToast,
@@ -92,6 +93,11 @@ export function PreviewStep({ source, preview, onBack }: Props): ReactElement {
         key={group}
         divided
         query={{ data: lines[group], error: null, refetch: () => undefined }}
+        header={
+          group === 'unreadable' && lines.unreadable.length > 0 ? (
+            <Notice message={t('catalogue.priceList.skipped')} />
+          ) : undefined
+        }
         renderItem={({ item }) => <LineRow line={item} />}
         empty={
           <EmptyState icon="check-all" tone="neutral" title={t('catalogue.priceList.noRows')} />
