@@ -26,7 +26,9 @@ test('a new customer is invited to book her first job', async ({ signedIn }) => 
 
   await button(page, 'Continue').click();
   await expect(page.getByText('Choose a trade to continue.')).toBeVisible();
-  await expect(button(page, 'Continue')).toBeDisabled();
+  await button(page, 'Continue').click();
+  await expect(page.getByText('Choose a trade to continue.')).toBeVisible();
+  await expect(page).toHaveURL(/\/book$/);
 });
 
 test('Continue brings a missing field into view', async ({ signedIn, apiUser }) => {

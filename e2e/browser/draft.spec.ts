@@ -204,9 +204,15 @@ test('a photo that failed to upload holds the form until it is sent again', asyn
   await button(page, /Add photo/).click();
   await choosePhoto(page);
   await button(page, 'Continue').click();
-  await expect(button(page, 'Continue')).toBeDisabled();
+  await expect(page.getByText('Retry or remove the photo that failed.')).toBeVisible();
+  // Each press leads back to the photo, and none to the next step.
+  await field(page, 'Workers').scrollIntoViewIfNeeded();
+  await button(page, 'Continue').click();
+  await expect(button(page, 'Upload photo 1 again')).toBeInViewport();
+  await expect(page.getByRole('heading', { name: 'Book a job' })).toBeVisible();
 
   await button(page, 'Upload photo 1 again').click();
+  await expect(page.getByText(/Retry or remove|Wait for the photos/)).toBeHidden();
   await review(page);
   await expect(shown(page, 'job-summary').getByRole('button', { name: 'Photo 1' })).toBeVisible();
 });

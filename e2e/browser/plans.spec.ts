@@ -36,9 +36,9 @@ test('20 m² of wall with 40 m² of plaster becomes a priced plan, which outlive
     .click();
   await measurement(page, wall, 'Length').fill('9');
   await measurement(page, wall, 'Height or width').fill('2,5');
-  await measurement(page, wall, 'Less doors and windows').fill('30');
+  await measurement(page, wall, 'Minus openings').fill('30');
   await expect(page.getByText('The openings must leave some area')).toBeVisible();
-  await measurement(page, wall, 'Less doors and windows').fill('2.5');
+  await measurement(page, wall, 'Minus openings').fill('2.5');
   await measurement(page, plaster).fill('40');
   await page.reload();
 

@@ -1,4 +1,4 @@
-import { getFocusedRouteNameFromRoute, useNavigationState } from '@react-navigation/native';
+import { useRoute } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 
 import { Row, Stack } from '../components/ui';
@@ -14,15 +14,14 @@ interface Props {
 /** Keeps the rail in view beside a screen that opens over the tabs. */
 export function BesideRail({ tabs, children }: Props): ReactElement {
   const navigation = useAppNavigation();
-  const beneath = useNavigationState(
-    ({ routes: [first] }) => first && getFocusedRouteNameFromRoute(first),
-  );
+  const route = useRoute();
+  const owner = tabs.find(({ opens }) => opens?.some((name) => name === route.name));
   return (
     <Row grow gap="none" align="stretch">
       {useHasRail() && (
         <TabBar
           tabs={tabs}
-          current={beneath}
+          current={owner?.name}
           onPress={(screen) => navigation.popTo('Tabs', { screen })}
         />
       )}

@@ -32,8 +32,18 @@ function TaskCount(): ReactElement {
 
 const tabs: TabItem[] = [
   { name: 'Board', icon: 'clipboard-list-outline', component: BoardScreen, Count: TaskCount },
-  { name: 'Catalogue', icon: 'package-variant-closed', component: CatalogueScreen },
-  { name: 'Business', icon: 'storefront-outline', component: BusinessScreen },
+  {
+    name: 'Catalogue',
+    icon: 'package-variant-closed',
+    component: CatalogueScreen,
+    opens: ['PriceList'],
+  },
+  {
+    name: 'Business',
+    icon: 'storefront-outline',
+    component: BusinessScreen,
+    opens: ['Cities', 'Staff'],
+  },
   profileTab,
 ];
 

@@ -5,7 +5,7 @@ import { Badge, type IconName } from '../components/ui';
 import { ProfileScreen } from '../screens/shared/ProfileScreen';
 import { useUnreadMessages } from '../store/queries/consultations';
 import { useUser } from '../store/session/useSession';
-import type { TabRoutes } from './routes';
+import type { StackRoutes, TabRoutes } from './routes';
 
 export interface TabItem {
   name: keyof TabRoutes;
@@ -13,12 +13,15 @@ export interface TabItem {
   component: ComponentType;
   /** A component, so that a new count redraws nothing else. */
   Count?: ComponentType;
+  /** The screens that open from it, for the rail to mark. */
+  opens?: (keyof StackRoutes)[];
 }
 
 export const profileTab: TabItem = {
   name: 'Profile',
   icon: 'account-circle-outline',
   component: ProfileScreen,
+  opens: ['Privacy'],
 };
 
 export function UnreadCount(): ReactElement {

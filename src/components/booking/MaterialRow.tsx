@@ -30,7 +30,7 @@ function MaterialRowView({ material, quantity, onChange, onValidChange }: Props)
   const name = format.name(material);
   const { materialId, unit, unitPriceIdr } = material;
   return (
-    <Row wrap justify="flex-end" style={styles.row} testID="material-row">
+    <Row wrap align="flex-start" justify="flex-end" style={styles.row} testID="material-row">
       <Stack gap="none" style={styles.words}>
         <Text variant="subtitle">{name}</Text>
         <Text variant="small" quiet tabular>

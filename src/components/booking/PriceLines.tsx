@@ -45,8 +45,8 @@ export function PriceLines({ job, totalIdr, totalLabel }: Props): ReactElement {
             {job.materials.map((line) => (
               <Stack key={line.materialId} gap="none" testID="price-material">
                 <Text variant="small">{format.name(line)}</Text>
-                <Row wrap justify="space-between" gap="none" style={styles.working}>
-                  <Text variant="small" quiet tabular>
+                <Row wrap justify="flex-end" gap="none" style={styles.working}>
+                  <Text variant="small" quiet tabular style={styles.sum}>
                     {`${format.quantity(line.quantity)} ${line.unit} × ${format.rupiah(line.unitPriceIdr)}`}
                   </Text>
                   <Text variant="small" quiet tabular>
@@ -85,5 +85,6 @@ export function PriceLines({ job, totalIdr, totalLabel }: Props): ReactElement {
 
 const useStyles = makeStyles((theme) => ({
   materials: { paddingLeft: spacing.md, borderLeftWidth: 2, borderLeftColor: theme.hairline },
+  sum: { flexGrow: 1 },
   working: { columnGap: spacing.md },
 }));

@@ -50,7 +50,7 @@ export function DatePicker({
         {/* Each day's label already says its weekday. */}
         <View aria-hidden style={[styles.week, styles.weekdays]}>
           {weekdays[language].map((weekday) => (
-            <Text key={weekday} variant="small" quiet grow align="center" numberOfLines={1}>
+            <Text key={weekday} variant="confined" quiet grow align="center" numberOfLines={1}>
               {weekday}
             </Text>
           ))}

@@ -14,6 +14,8 @@ interface Props extends ButtonProps {
   total?: { label: string; value: string };
   /** Disables the button, and says why. */
   disabledReason?: string;
+  /** Says what is missing, where a press of the button leads to it. */
+  hint?: string;
   /** A lesser action beside the main one. */
   secondary?: ButtonProps;
   /** What the action threw. */
@@ -24,6 +26,7 @@ interface Props extends ButtonProps {
 export function ActionBar({
   total,
   disabledReason,
+  hint,
   secondary,
   error,
   ...button
@@ -35,9 +38,9 @@ export function ActionBar({
   return (
     <Stack gap="sm" style={styles.bar}>
       <ErrorNotice error={error} />
-      {reason !== undefined && (
+      {(reason ?? hint) !== undefined && (
         <Text variant="small" quiet align="center" role="status">
-          {reason}
+          {reason ?? hint}
         </Text>
       )}
       <Row wrap style={styles.actions}>

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useT } from '../../utils/i18n';
-import { spacing } from '../theme';
+import { spacing, useHasLargeText } from '../theme';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
 import { Stack } from './Stack';
@@ -13,12 +13,13 @@ export interface AppBarProps {
   onBack?: () => void;
   /** Icon buttons at the end of the bar. */
   actions?: ReactNode;
-  /** One line for each, where the screen needs its height. */
+  /** As few lines as will do, where the screen needs its height. */
   terse?: boolean;
 }
 
 export function AppBar({ title, subtitle, onBack, actions, terse }: AppBarProps): ReactElement {
   const t = useT();
+  const hasLargeText = useHasLargeText();
   return (
     <Row
       gap="xs"
@@ -35,7 +36,7 @@ export function AppBar({ title, subtitle, onBack, actions, terse }: AppBarProps)
           {title}
         </Text>
         {subtitle !== undefined && (
-          <Text variant="small" quiet numberOfLines={terse ? 1 : 2}>
+          <Text variant="small" quiet numberOfLines={terse && !hasLargeText ? 1 : 2}>
             {subtitle}
           </Text>
         )}

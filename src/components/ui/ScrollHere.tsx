@@ -12,7 +12,7 @@ export function ScrollHere(): ReactElement {
     <View
       style={styles.marker}
       onLayout={({ nativeEvent: { layout } }) =>
-        scroller?.current?.scrollTo({ y: Math.max(0, layout.y - spacing.sm) })
+        scroller?.current?.scrollTo({ y: Math.max(0, layout.y - spacing.sm), animated: false })
       }
     />
   );

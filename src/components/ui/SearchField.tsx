@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { useT } from '../../utils/i18n';
+import { useHasLargeText } from '../theme';
 import { IconButton } from './IconButton';
 import { TextField, type TextFieldProps } from './TextField';
 
@@ -8,12 +9,13 @@ type Props = Pick<TextFieldProps, 'label' | 'value' | 'onChangeText' | 'autoFocu
 
 export function SearchField(props: Props): ReactElement {
   const t = useT();
+  const hasLargeText = useHasLargeText();
   return (
     <TextField
       {...props}
       hideLabel
       icon="magnify"
-      placeholder={props.label}
+      placeholder={hasLargeText ? t('common.search') : props.label}
       inputMode="search"
       enterKeyHint="search"
       autoCapitalize="none"

@@ -38,5 +38,5 @@ export function Section({ title, description, action, children }: Props): ReactE
 const styles = StyleSheet.create({
   section: { paddingTop: spacing.sm },
   // The button keeps its full target without making the heading taller.
-  action: { marginVertical: -spacing.md, marginRight: -spacing.md },
+  action: { marginVertical: -spacing.md, marginHorizontal: -spacing.md },
 });

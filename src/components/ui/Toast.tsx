@@ -18,8 +18,8 @@ const kinds = {
   success: { icon: 'check-circle', shownMs: 3000 },
   error: { icon: 'alert-circle', shownMs: 6000 },
 } as const;
-/** Leaves the tab bar or the main action in view. */
-const bottomClearance = 112;
+/** Leaves the tab bar and the main action in view. */
+const bottomClearance = 152;
 
 type Kind = keyof typeof kinds;
 type ShowToast = (message: string, kind?: Kind) => void;

@@ -55,7 +55,12 @@ export function ConsultantChat({ id, onLeave }: Props): ReactElement {
         onBack={onBack}
         actions={
           isClaimed && (
-            <ChatMenu consultationId={id} endings={['release', 'close']} onEnded={onEnded} />
+            <ChatMenu
+              consultationId={id}
+              topic={topic}
+              endings={['release', 'close']}
+              onEnded={onEnded}
+            />
           )
         }
         header={isClaimed && !isWide && <PlanEditorButton consultationId={id} />}

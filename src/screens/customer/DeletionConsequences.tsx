@@ -30,19 +30,6 @@ export function DeletionConsequences({
   }
   return (
     <>
-      <Card list>
-        <ListRow
-          icon="trash-can-outline"
-          tone="primary"
-          title={t('profile.deletion.erasedTitle')}
-          subtitle={t('profile.deletion.erased')}
-        />
-        <ListRow
-          icon="book-open-outline"
-          title={t('profile.deletion.keptTitle')}
-          subtitle={t('profile.deletion.kept')}
-        />
-      </Card>
       {toCancel.length > 0 && (
         <Stack gap="sm">
           <Notice
@@ -58,6 +45,19 @@ export function DeletionConsequences({
           <OrderLinks orders={unsettled} />
         </Stack>
       )}
+      <Card list>
+        <ListRow
+          icon="trash-can-outline"
+          tone="primary"
+          title={t('profile.deletion.erasedTitle')}
+          subtitle={t('profile.deletion.erased')}
+        />
+        <ListRow
+          icon="book-open-outline"
+          title={t('profile.deletion.keptTitle')}
+          subtitle={t('profile.deletion.kept')}
+        />
+      </Card>
     </>
   );
 }

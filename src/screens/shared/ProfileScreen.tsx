@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Avatar } from '../../components/chat/Avatar';
 import { useHasLargeText } from '../../components/theme';
 import {
+  Button,
   Card,
   ConfirmDialog,
   ErrorNotice,
@@ -34,6 +35,7 @@ export function ProfileScreen(): ReactElement {
   const [dialog, setDialog] = useState<'name' | 'signOut' | null>(null);
   const closeDialog = (): void => setDialog(null);
   const hasLargeText = useHasLargeText();
+  const editName = { label: t('profile.editName'), onPress: () => setDialog('name') };
   const isCustomer = role === 'customer';
 
   return (
@@ -51,11 +53,11 @@ export function ProfileScreen(): ReactElement {
             </Text>
           )}
         </Stack>
-        <IconButton
-          icon="pencil-outline"
-          label={t('profile.editName')}
-          onPress={() => setDialog('name')}
-        />
+        {hasLargeText ? (
+          <Button variant="outlined" {...editName} />
+        ) : (
+          <IconButton icon="pencil-outline" {...editName} />
+        )}
       </Row>
 
       <Card list>

@@ -26,8 +26,8 @@ export function BookJobScreen({ route }: ScreenProps<'BookJob'>): ReactElement {
   const hasBadDescription = useDraft((draft) => descriptionIssue(draft) !== undefined);
   const unsentPhotos = useUnsentPhotos();
   // What the latest press of the button ran into. The form scrolls to it then, and only then.
-  const [stoppedAt, setStoppedAt] = useState<string>();
-  const hasTried = stoppedAt !== undefined;
+  const [stop, setStop] = useState<{ need?: string; presses: number }>({ presses: 0 });
+  const hasTried = stop.need !== undefined;
   useUsualAddress();
 
   // A plan has settled everything but where and when.
@@ -46,10 +46,10 @@ export function BookJobScreen({ route }: ScreenProps<'BookJob'>): ReactElement {
     hasTried && needs[need] ? t('issues.REQUIRED') : undefined;
 
   const stopAt = (...these: (keyof typeof needs)[]): ReactElement | false =>
-    these.some((need) => need === stoppedAt && needs[need]) && <ScrollHere />;
+    these.some((need) => need === stop.need && needs[need]) && <ScrollHere key={stop.presses} />;
 
   function proceed(): void {
-    setStoppedAt(firstNeed);
+    setStop({ need: firstNeed, presses: stop.presses + 1 });
     if (!firstNeed) navigation.navigate(asksOnlySite ? 'Review' : 'AddMaterials');
   }
 
@@ -62,7 +62,7 @@ export function BookJobScreen({ route }: ScreenProps<'BookJob'>): ReactElement {
         <SubtotalBar
           withFee={asksOnlySite}
           label={t(asksOnlySite ? 'draft.toReview' : 'common.continue')}
-          disabledReason={hasTried && firstNeed ? t(`draft.needs.${firstNeed}`) : undefined}
+          hint={hasTried && firstNeed ? t(`draft.needs.${firstNeed}`) : undefined}
           onPress={proceed}
         />
       }

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { limits } from '#contract';
 
 import { TradeField } from '../../../components/booking/TradeField';
-import { spacing } from '../../../components/theme';
+import { spacing, useTextScale } from '../../../components/theme';
 import { Button, ErrorNotice, ReceiptLine, Row, Stack, Stepper } from '../../../components/ui';
 import { priceOf } from '../../../store/draft/draft';
 import { useDraft, useDraftStore } from '../../../store/draft/useDraft';
@@ -29,6 +29,7 @@ export function CrewFields({ tradeError, onValidChange }: Props): ReactElement {
   const workerCount = useDraft((current) => current.workerCount);
   const days = useDraft((current) => current.days);
   const laborIdr = useDraft((current) => priceOf(current).laborIdr);
+  const count = { flexGrow: 1, flexBasis: 148 * useTextScale() };
   const offered = trades.data ?? (trade ? [trade] : []);
 
   return (
@@ -37,7 +38,7 @@ export function CrewFields({ tradeError, onValidChange }: Props): ReactElement {
       <TradeField trades={offered} value={trade} error={tradeError} onChange={draft.chooseTrade} />
       <Stack gap="sm">
         <Row wrap gap="md" align="flex-start">
-          <Stack style={styles.count}>
+          <Stack style={count}>
             <Stepper
               label={t('draft.workers')}
               max={limits.workers}
@@ -46,7 +47,7 @@ export function CrewFields({ tradeError, onValidChange }: Props): ReactElement {
               onValidChange={(valid) => onValidChange(valid, 'workerCount')}
             />
           </Stack>
-          <Stack style={styles.count}>
+          <Stack style={count}>
             <Stepper
               label={t('draft.days')}
               max={limits.days}
@@ -78,6 +79,5 @@ export function CrewFields({ tradeError, onValidChange }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  count: { flexGrow: 1, flexBasis: 148 },
   help: { alignSelf: 'flex-start', marginLeft: -spacing.md, marginVertical: -spacing.sm },
 });

@@ -70,6 +70,8 @@ function CatalogueMaterialsView({ search, category, onValidChange }: CataloguePr
   });
   // Results are drawn in the background, so that they do not hold up the next keystroke.
   const results = useDeferredValue(data);
+  // Until a page has been drawn, the list is still at its old end and would ask for yet another.
+  const isBehind = isFetching || results !== data;
   const offers = useMemo(
     () => results?.map((material) => ({ id: material.id, material: offerOf(material) })),
     [results],
@@ -77,7 +79,7 @@ function CatalogueMaterialsView({ search, category, onValidChange }: CataloguePr
   return (
     <OfferList
       search={search}
-      query={{ data: offers, error, refetch, hasNextPage, isFetching, fetchNextPage }}
+      query={{ data: offers, error, refetch, hasNextPage, isFetching: isBehind, fetchNextPage }}
       onValidChange={onValidChange}
       empty={
         <EmptyState

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { Consultation } from '#contract';
 
+import { useHasLargeText } from '../../../components/theme';
 import { Notice, Screen } from '../../../components/ui';
 import { useT } from '../../../utils/i18n';
 import { ChatFooter } from '../../shared/chat/ChatFooter';
@@ -23,15 +24,25 @@ export function CustomerChatScreen({ route: { params } }: ScreenProps<'Chat'>): 
 function CustomerChat({ consultation }: { consultation: Consultation }): ReactElement {
   const t = useT();
   const navigation = useAppNavigation();
+  const hasLargeText = useHasLargeText();
   const { id, topic, status, consultantName } = consultation;
   return (
     <Screen
-      title={consultantName ?? t('chat.freeConsultation')}
+      title={consultantName ?? t(hasLargeText ? 'chat.title' : 'chat.freeConsultation')}
       subtitle={topic}
-      terse={consultantName !== null}
+      terse
       onBack={navigation.goBack}
-      actions={status !== 'closed' && <ChatMenu consultationId={id} endings={['close']} />}
-      header={status === 'open' && <Notice icon="clock-outline" message={t('chat.unclaimed')} />}
+      actions={
+        status !== 'closed' && <ChatMenu consultationId={id} topic={topic} endings={['close']} />
+      }
+      header={
+        status === 'open' && (
+          <Notice
+            icon="clock-outline"
+            message={t(hasLargeText ? 'chat.status.open' : 'chat.unclaimed')}
+          />
+        )
+      }
       scroll={false}
       footer={
         <ChatFooter

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { useHasLargeText } from '../../../components/theme';
 import { Screen, Section } from '../../../components/ui';
 import { useUser } from '../../../store/session/useSession';
 import { useT } from '../../../utils/i18n';
@@ -11,12 +12,13 @@ import { TradeGrid } from './TradeGrid';
 
 export function HomeScreen(): ReactElement {
   const t = useT();
+  const hasLargeText = useHasLargeText();
   // Two words greet her, and leave a long name to Profile.
   const name = useUser().name?.split(/\s+/, 2).join(' ') ?? '';
   return (
     <Screen
       title={t('home.greeting', { name })}
-      subtitle={t('home.tagline')}
+      subtitle={hasLargeText ? undefined : t('home.tagline')}
       actions={<NotificationsButton />}
     >
       <DraftCard />

@@ -15,10 +15,12 @@ const emptyIcons = {
 
 interface Props {
   board: Board;
+  /** Scrolls away with the list. */
+  header?: ReactElement;
   onOpen: (id: string) => void;
 }
 
-export function BoardList({ board, onOpen }: Props): ReactElement {
+export function BoardList({ board, header, onOpen }: Props): ReactElement {
   const t = useT();
   const missing = useMissingSetup();
   const showsChecklist = missing.length > 0 && !board.isSearching;
@@ -30,7 +32,16 @@ export function BoardList({ board, onOpen }: Props): ReactElement {
       query={board.bookings}
       search={`${board.filter} ${board.searchText}`}
       extraData={board.selectedId}
-      header={showsChecklist ? <SetupChecklist missing={missing} /> : undefined}
+      header={
+        showsChecklist ? (
+          <>
+            {header}
+            <SetupChecklist missing={missing} />
+          </>
+        ) : (
+          header
+        )
+      }
       renderItem={({ item }) => (
         <BoardRow booking={item} selected={item.id === board.selectedId} onOpen={onOpen} />
       )}

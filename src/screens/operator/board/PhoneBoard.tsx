@@ -1,6 +1,7 @@
 import { useCallback, type ReactElement } from 'react';
 
-import { Screen, SearchField } from '../../../components/ui';
+import { useHasLargeText } from '../../../components/theme';
+import { Screen, SearchField, Stack } from '../../../components/ui';
 import { useT } from '../../../utils/i18n';
 import { NotificationsButton } from '../../shared/NotificationsButton';
 import { useAppNavigation } from '../../shared/useAppNavigation';
@@ -12,6 +13,7 @@ import type { BoardLayoutProps } from './useBoard';
 export function PhoneBoard({ board, onAction }: BoardLayoutProps): ReactElement {
   const t = useT();
   const navigation = useAppNavigation();
+  const hasLargeText = useHasLargeText();
   const open = useCallback((id: string) => navigation.navigate('Order', { id }), [navigation]);
 
   // A desk's link opened on a phone, or a tablet turned upright.
@@ -26,6 +28,13 @@ export function PhoneBoard({ board, onAction }: BoardLayoutProps): ReactElement 
     );
   }
 
+  // Pinned in large text, they would leave the list room for one booking.
+  const filters = board.isSearching ? undefined : (
+    <Stack>
+      <ViewSwitch board={board} />
+      <FilterRow board={board} />
+    </Stack>
+  );
   return (
     <Screen
       title={t('navigation.Board')}
@@ -38,12 +47,11 @@ export function PhoneBoard({ board, onAction }: BoardLayoutProps): ReactElement 
             value={board.searchText}
             onChangeText={board.setSearchText}
           />
-          {!board.isSearching && <ViewSwitch board={board} />}
-          {!board.isSearching && <FilterRow board={board} />}
+          {!hasLargeText && filters}
         </>
       }
     >
-      <BoardList board={board} onOpen={open} />
+      <BoardList board={board} header={hasLargeText ? filters : undefined} onOpen={open} />
     </Screen>
   );
 }

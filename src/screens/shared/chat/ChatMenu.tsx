@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
-import { ConfirmDialog, Dialog, IconButton, ListRow } from '../../../components/ui';
+import { ConfirmDialog, Dialog, IconButton, ListRow, Text } from '../../../components/ui';
 import { useConsultationAction } from '../../../store/queries/consultations';
 import { useT } from '../../../utils/i18n';
 
@@ -10,12 +10,14 @@ const icons = { release: 'inbox-arrow-up-outline', close: 'lock-outline' } as co
 
 interface Props {
   consultationId: string;
+  /** Shown whole here, since the app bar has one line for it. */
+  topic: string;
   endings: readonly Ending[];
   onEnded?: (ending: Ending) => void;
 }
 
 /** The ways to end one's part in a chat. Each asks first. */
-export function ChatMenu({ consultationId, endings, onEnded }: Props): ReactElement {
+export function ChatMenu({ consultationId, topic, endings, onEnded }: Props): ReactElement {
   const t = useT();
   const action = useConsultationAction();
   const [shown, setShown] = useState<'menu' | Ending | null>(null);
@@ -36,7 +38,13 @@ export function ChatMenu({ consultationId, endings, onEnded }: Props): ReactElem
   return (
     <>
       <IconButton icon="dots-vertical" label={t('chat.options')} onPress={() => setShown('menu')} />
-      <Dialog flush visible={shown === 'menu'} title={t('chat.options')} onDismiss={dismiss}>
+      <Dialog
+        flush
+        visible={shown === 'menu'}
+        title={t('chat.options')}
+        header={<Text quiet>{topic}</Text>}
+        onDismiss={dismiss}
+      >
         {endings.map((ending) => (
           <ListRow
             key={ending}

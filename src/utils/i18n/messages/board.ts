@@ -165,6 +165,7 @@ export const board = defineMessages({
       receivedIfAny: 'Money that did arrive counts towards the total.',
       note: 'Note',
       short: 'This is {{short}} short. If you verify it, the booking counts as fully paid.',
+      verifyAnyway: 'Verify anyway',
       askForRest: 'Ask for the rest instead',
       excess:
         'This is {{excess}} more than is due. Check the amount. If it is right, return the difference to the customer.',
@@ -368,6 +369,7 @@ export const board = defineMessages({
       receivedIfAny: 'Isi jika ada dana yang masuk, agar ikut dihitung.',
       note: 'Catatan',
       short: 'Masih kurang {{short}}. Jika diverifikasi, pesanan tetap dianggap lunas.',
+      verifyAnyway: 'Tetap verifikasi',
       askForRest: 'Minta kekurangannya',
       excess:
         'Lebih {{excess}} dari tagihan. Periksa nominalnya. Jika benar, kembalikan selisihnya ke pelanggan.',

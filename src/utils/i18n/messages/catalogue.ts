@@ -160,7 +160,7 @@ export const catalogue = defineMessages({
       nothingToApply: 'There is nothing to add or change.',
       applyTitle: 'Apply this price list?',
       applyMessage:
-        'New materials: {{added}}. Changed prices: {{changed}}. Skipped rows: {{skipped}}. Customers see the new prices at once. Submitted bookings keep their prices.',
+        'New materials: {{added}}\nChanged prices: {{changed}}\nSkipped rows: {{skipped}}\n\nCustomers see the new prices at once. Submitted bookings keep their prices.',
       applied: 'Imported: {{added}} new, {{changed}} changed',
       problem: {
         NAME_MISSING: 'The name is missing.',
@@ -343,7 +343,7 @@ export const catalogue = defineMessages({
       nothingToApply: 'Tidak ada yang perlu ditambah atau diubah.',
       applyTitle: 'Terapkan daftar harga ini?',
       applyMessage:
-        'Material baru: {{added}}. Harga berubah: {{changed}}. Baris dilewati: {{skipped}}. Pelanggan langsung melihat harga baru. Harga pesanan yang sudah masuk tidak berubah.',
+        'Material baru: {{added}}\nHarga berubah: {{changed}}\nBaris dilewati: {{skipped}}\n\nPelanggan langsung melihat harga baru. Harga pesanan yang sudah masuk tidak berubah.',
       applied: 'Diimpor: {{added}} baru, {{changed}} berubah',
       problem: {
         NAME_MISSING: 'Nama kosong.',

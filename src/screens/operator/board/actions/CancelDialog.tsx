@@ -52,14 +52,6 @@ export function CancelDialog({ context }: ActionProps): ReactElement {
       dirty={Object.keys(formState.dirtyFields).length > 0}
       onSubmit={() => void submit()}
     >
-      <FormField
-        control={control}
-        name="reason"
-        label={t('board.reason')}
-        hint={t('board.customerSeesThis')}
-        autoFocus
-        multiline={!isWide}
-      />
       {isAdjustable && (
         <MoneyField
           control={control}
@@ -75,6 +67,14 @@ export function CancelDialog({ context }: ActionProps): ReactElement {
           message={t('board.cancel.refund', { received })}
         />
       )}
+      <FormField
+        control={control}
+        name="reason"
+        label={t('board.reason')}
+        hint={t('board.customerSeesThis')}
+        autoFocus={isWide || receivedIdr === 0}
+        multiline={!isWide}
+      />
       {booking.task === 'proofToCheck' && <Notice message={t('board.cancel.proofStays')} />}
     </ActionDialog>
   );

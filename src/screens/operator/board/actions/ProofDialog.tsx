@@ -77,6 +77,12 @@ function ProofForm({ context, payment }: ActionProps & { payment: Payment }): Re
   const typed = parseRupiah(useWatch({ control, name: 'receivedIdr' }));
   const shortIdr = typed.ok ? booking.totalIdr - booking.receivedIdr - typed.value : 0;
   const isCancelled = booking.status === 'cancelled';
+  const isShort = isVerifying && !isCancelled && shortIdr > 0;
+
+  function submitLabel(): string {
+    if (action === 'noteReceived') return t('common.save');
+    return t(isShort ? 'board.proof.verifyAnyway' : `board.action.${action}`);
+  }
 
   return (
     <ActionDialog
@@ -84,7 +90,7 @@ function ProofForm({ context, payment }: ActionProps & { payment: Payment }): Re
       command={decide}
       wide={isWide}
       destructive={isRejecting}
-      submitLabel={action === 'noteReceived' ? t('common.save') : t(`board.action.${action}`)}
+      submitLabel={submitLabel()}
       dirty={formState.isDirty}
       onSubmit={() => void submit()}
     >
@@ -99,7 +105,7 @@ function ProofForm({ context, payment }: ActionProps & { payment: Payment }): Re
           autoFocus={isWide && !isRejecting}
         />
         {isVerifying && isCancelled && <Notice tone="warning" message={t('board.proof.refunds')} />}
-        {isVerifying && !isCancelled && shortIdr > 0 && (
+        {isShort && (
           <Notice
             tone="warning"
             message={t('board.proof.short', { short: format.rupiah(shortIdr) })}
