@@ -1,4 +1,4 @@
-import type { BookingCommand, BookingDetail } from '#contract';
+import { addDays, type BookingCommand, type BookingDetail } from '#contract';
 
 import type { ApiUser } from '../support/apiUser';
 import {
@@ -177,4 +177,19 @@ test('someone else’s order is not found', async ({ signedIn, apiUser }) => {
   const { items } = await (await apiUser('customer')).call('listBookings', { query: {} });
   const { page } = await signedIn('newCustomer', { path: `orders/${items[0]!.id}` });
   await expect(page.getByText('This may belong to another account')).toBeVisible();
+});
+
+test('the reason for a new date shows while the order is waiting to be paid', async ({
+  apiUser,
+  signedIn,
+}) => {
+  const [her, operator] = [await apiUser('customer'), await apiUser('operator')];
+  const { items } = await her.call('listBookings', { query: { status: 'confirmed' } });
+  const { id, startDate } = items.find(({ nextStep }) => nextStep === 'pay')!;
+  await operator.call('actOnBooking', {
+    params: { id },
+    body: { action: 'reschedule', startDate: addDays(startDate, 30), reason: 'Heavy rain' },
+  });
+  const { page } = await signedIn(her, { path: `orders/${id}` });
+  await expect(page.getByTestId('timeline')).toContainText('Heavy rain');
 });

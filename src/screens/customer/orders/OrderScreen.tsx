@@ -121,9 +121,11 @@ function TimelineSection({ order }: { order: BookingDetail }): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
   const isPaymentDue = customersActions[order.nextStep]?.action === 'uploadProof';
   // A rejection's note is already in the card above.
-  const latest = isPaymentDue
-    ? order.timeline.slice(-1).map((entry) => ({ ...entry, note: null }))
-    : order.timeline.slice(-2);
+  const latest = order.timeline
+    .slice(isPaymentDue ? -1 : -2)
+    .map((entry) =>
+      isPaymentDue && entry.action === 'rejectPayment' ? { ...entry, note: null } : entry,
+    );
   const toggle = {
     label: t(isExpanded ? 'orders.showLess' : 'orders.showAll'),
     onPress: () => setIsExpanded(!isExpanded),
