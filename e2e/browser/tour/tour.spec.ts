@@ -30,11 +30,13 @@ function checkIn(language: Language): (page: Page) => Promise<void> {
   };
 }
 
+const checkIndonesianLayout = layoutCheckIn('id');
+
 async function checkLargeText(page: Page): Promise<void> {
   const heading = page.getByRole('heading').first();
   const size = await heading.evaluate((text) => parseFloat(getComputedStyle(text).fontSize));
   expect(size).toBeGreaterThanOrEqual(32);
-  await layoutCheckIn('id')(page);
+  await checkIndonesianLayout(page);
 }
 
 // Indonesian has the longer sentences, so it gets the large text.

@@ -35,12 +35,13 @@ export function ActionBar({
   const reason = useWaitsForConnection(button.needsConnection)
     ? t('common.needsConnection')
     : disabledReason;
+  const status = reason ?? hint;
   return (
     <Stack gap="sm" style={styles.bar}>
       <ErrorNotice error={error} />
-      {(reason ?? hint) !== undefined && (
+      {status !== undefined && (
         <Text variant="small" quiet align="center" role="status">
-          {reason ?? hint}
+          {status}
         </Text>
       )}
       <Row wrap style={styles.actions}>

@@ -15,39 +15,49 @@ interface Props {
 /** The outline of cards that are on their way. It keeps still, to spare a slow phone. */
 export function Skeleton({ rows = 3, tiles }: Props): ReactElement {
   const t = useT();
-  const styles = useStyles();
-  if (tiles) {
-    return (
-      <Stack accessible role="progressbar" aria-label={t('common.loading')}>
-        <Card gap="xl">
-          {Array.from({ length: rows }, (_row, row) => (
-            <Row key={row}>
-              {Array.from({ length: tiles }, (_tile, tile) => (
-                <Stack key={tile} gap="sm" align="center" grow>
-                  <View style={[styles.block, styles.tile]} />
-                  <View style={[styles.block, styles.line]} />
-                </Stack>
-              ))}
-            </Row>
-          ))}
-        </Card>
-      </Stack>
-    );
-  }
   return (
     <Stack accessible role="progressbar" aria-label={t('common.loading')}>
-      {Array.from({ length: rows }, (_, index) => (
-        <Card key={index} style={{ opacity: 1 - index / (rows + 1) }}>
-          <Row gap="md">
-            <View style={[styles.block, styles.tile]} />
-            <Stack gap="sm" grow>
-              <View style={[styles.block, styles.title]} />
+      {tiles ? (
+        <Grid rows={rows} tiles={tiles} />
+      ) : (
+        Array.from({ length: rows }, (_, index) => (
+          <ListCard key={index} opacity={1 - index / (rows + 1)} />
+        ))
+      )}
+    </Stack>
+  );
+}
+
+function ListCard({ opacity }: { opacity: number }): ReactElement {
+  const styles = useStyles();
+  return (
+    <Card style={{ opacity }}>
+      <Row gap="md">
+        <View style={[styles.block, styles.tile]} />
+        <Stack gap="sm" grow>
+          <View style={[styles.block, styles.title]} />
+          <View style={[styles.block, styles.line]} />
+        </Stack>
+      </Row>
+    </Card>
+  );
+}
+
+function Grid({ rows, tiles }: Required<Props>): ReactElement {
+  const styles = useStyles();
+  return (
+    <Card gap="xl">
+      {Array.from({ length: rows }, (_row, row) => (
+        <Row key={row}>
+          {Array.from({ length: tiles }, (_tile, tile) => (
+            <Stack key={tile} gap="sm" align="center" grow>
+              <View style={[styles.block, styles.tile]} />
               <View style={[styles.block, styles.line]} />
             </Stack>
-          </Row>
-        </Card>
+          ))}
+        </Row>
       ))}
-    </Stack>
+    </Card>
   );
 }
 
