@@ -16,7 +16,16 @@ const nativeModules = packages(
   'leaflet',
 );
 
-const features = 'accounts|bookings|catalogue|consultations|deletion|notifications|uploads';
+/** The server's floors, from the top. Code may import from its own floor and those below. */
+const floors = [
+  'cli',
+  'app',
+  'backup|demo|transport',
+  'features',
+  'services',
+  'database',
+  'basics',
+];
 
 module.exports = {
   forbidden: [
@@ -66,10 +75,19 @@ module.exports = {
     forbid('the-server-knows-no-app', { path: '^server/' }, { path: '^src/' }),
     forbid(
       'features-meet-through-their-index',
-      { path: '^server/([^/]+)' },
-      { path: `^server/(${features})/(?!index\\.ts)`, pathNot: '^server/$1/' },
+      { path: '^server/(features/[^/]+|[^/]+)' },
+      { path: '^server/features/[^/]+/(?!index\\.ts)', pathNot: '^server/$1/' },
     ),
-    forbid('routes-hold-no-sql', { path: '^server/http/' }, { path: packages('kysely') }),
+    ...floors
+      .slice(1)
+      .map((floor, above) =>
+        forbid(
+          'server-imports-run-downwards',
+          { path: `^server/(${floor})/` },
+          { path: `^server/(${floors.slice(0, above + 1).join('|')})/` },
+        ),
+      ),
+    forbid('routes-hold-no-sql', { path: '^server/transport/http/' }, { path: packages('kysely') }),
     forbid(
       'the-server-runs-without-dev-dependencies',
       // That file only starts the price-list thread when the server runs from source.

@@ -3,7 +3,7 @@ import { build } from 'esbuild';
 await build({
   entryPoints: {
     renovasi: 'server/cli/main.ts',
-    priceListThread: 'server/catalogue/priceList/readerThread.ts',
+    priceListThread: 'server/features/catalogue/priceList/readerThread.ts',
   },
   outdir: `${process.env.BUILD_DIR ?? 'dist'}/server`,
   outExtension: { '.js': '.mjs' },

@@ -1,6 +1,5 @@
 import * as z from 'zod';
 
-import { settings, settingsChanges, setupChecklist } from '../schemas/business';
 import {
   catalogueQuery,
   city,
@@ -161,27 +160,5 @@ export const catalogueEndpoints = {
     file: 'priceList',
     body: columnChoices,
     response: priceListImport,
-  },
-  getSettings: {
-    summary: 'Read the bank account and support contact',
-    method: 'GET',
-    path: '/settings',
-    access: everyone,
-    response: settings,
-  },
-  updateSettings: {
-    summary: 'Change the bank account or support contact',
-    method: 'PATCH',
-    path: '/settings',
-    access: operators,
-    body: settingsChanges,
-    response: settings,
-  },
-  getSetupChecklist: {
-    summary: 'See what is missing before customers can book',
-    method: 'GET',
-    path: '/setup',
-    access: operators,
-    response: setupChecklist,
   },
 } as const satisfies EndpointTable;

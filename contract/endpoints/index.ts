@@ -4,6 +4,7 @@ import { accountEndpoints } from './accounts';
 import { bookingEndpoints } from './bookings';
 import { catalogueEndpoints } from './catalogue';
 import { consultationEndpoints } from './consultations';
+import { firmEndpoints } from './firm';
 import { generalEndpoints } from './general';
 
 export type { Endpoint } from './endpoint';
@@ -13,6 +14,7 @@ export const endpoints = {
   ...generalEndpoints,
   ...accountEndpoints,
   ...catalogueEndpoints,
+  ...firmEndpoints,
   ...bookingEndpoints,
   ...consultationEndpoints,
 };

@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import { afterAll, expect, it } from 'vitest';
 
+import { day } from '../../server/basics/time';
 import { startTestServer } from '../../server/testing';
 import { actOn, claimedChat, samplePlan, say, type TestChat } from '../../server/testing/chats';
-import { day } from '../../server/time';
 import { cachedChats, cachedMessages, createHistoryCache } from '../../src/store/chat/historyCache';
 import { eventually, isNewMessage, memoryStorage, numbered, startDevice } from './device';
 

@@ -2,9 +2,9 @@ import { join } from 'node:path';
 
 import { expect, it, onTestFinished } from 'vitest';
 
+import { diskStore, s3Store } from '../../server/features/uploads';
 import { contentsOf } from '../../server/testing/contents';
 import type { TestStorage } from '../../server/testing/storage';
-import { diskStore, s3Store } from '../../server/uploads';
 import { runCommand, startServerProcess } from '../support/serverProcess';
 import { on, openBusiness } from './support/business';
 import { cableTo } from './support/cable';

@@ -5,10 +5,10 @@ import { sql } from 'kysely';
 import { expect, it, onTestFinished } from 'vitest';
 
 import type { Database } from '../../server/database';
+import { diskStore } from '../../server/features/uploads';
 import { say } from '../../server/testing/chats';
-import { plainImage } from '../../server/testing/photos';
 import { contentsOf } from '../../server/testing/contents';
-import { diskStore } from '../../server/uploads';
+import { plainImage } from '../../server/testing/photos';
 import { runCommand, type ServerProcess, type Settings } from '../support/serverProcess';
 import { openBusiness } from './support/business';
 import { cableTo } from './support/cable';

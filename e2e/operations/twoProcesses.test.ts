@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { expect, it } from 'vitest';
 
-import { housekeepingJobs } from '../../server/features';
+import { chores } from '../../server/features';
 import { say } from '../../server/testing/chats';
 import { createClient, type Outcome } from '../../server/testing/client';
 import { outcomeOf } from '../../server/testing/firm';
@@ -141,12 +141,12 @@ it('shares sign-in codes, their limits, the signing key and the photos', async (
   expect([photo.status, photo.headers.get('content-type')]).toEqual([200, 'image/jpeg']);
 });
 
-it('migrates once and runs each housekeeping job once', async () => {
+it('migrates once and runs each housekeeping chore once', async () => {
   const { first, second, settings, db } = await start();
   await Promise.all([first.stop('SIGTERM'), second.stop('SIGTERM')]);
   expect((await sql`select version from migrations`.execute(db)).rows).toEqual([{ version: 1 }]);
 
-  // A trigger counts the claims, and the statements of one job, which run even with nothing to remove.
+  // A trigger counts the claims, and the statements of one chore, which run even with nothing to remove.
   await sql
     .raw(
       `update housekeeping set "nextRunAt" = 0;
@@ -164,7 +164,7 @@ it('migrates once and runs each housekeeping job once', async () => {
   const runs = await sql`select name, count(*) from runs group by name order by name`.execute(db);
   expect(runs.rows).toEqual([
     { name: 'codeSends', count: 1 },
-    { name: 'housekeeping', count: Object.keys(housekeepingJobs).length },
+    { name: 'housekeeping', count: Object.keys(chores).length },
   ]);
 });
 

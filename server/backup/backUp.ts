@@ -1,7 +1,8 @@
+import { SetupError } from '../basics/setupError';
+import { toInstant } from '../basics/time';
 import { readSchemaVersion, schemaVersion, type Database } from '../database';
 import type { Clock } from '../services';
-import { SetupError } from '../setupError';
-import { toInstant } from '../time';
+import type { Copying } from './copying';
 import { writeBackupFile } from './file';
 import {
   addTo,
@@ -13,33 +14,32 @@ import {
   type RowsEntry,
   type Totals,
 } from './format';
-import type { Job } from './job';
 import { photoCopier, storedUploads } from './photos';
 import { readRows } from './rows';
 
-interface BackupJob extends Job {
+interface BackingUp extends Copying {
   clock: Clock;
   /** Goes on when the store has lost photos that the database names. */
   allowsMissingPhotos: boolean;
 }
 
 /** Writes the business as it stood at one moment, while servers go on using it. */
-export async function backUp(job: BackupJob): Promise<Totals> {
-  await checkSchemaVersion(job.db);
+export async function backUp(copying: BackingUp): Promise<Totals> {
+  await checkSchemaVersion(copying.db);
   const totals: Totals = { rows: 0, photos: 0 };
 
   async function* lines(): AsyncGenerator<Header | Entry> {
-    const createdAt = toInstant(job.clock.now());
+    const createdAt = toInstant(copying.clock.now());
     yield { format: formatName, version: formatVersion, schemaVersion, createdAt };
-    for await (const entry of readBusiness(job)) {
-      job.signal.throwIfAborted();
+    for await (const entry of readBusiness(copying)) {
+      copying.signal.throwIfAborted();
       yield entry;
       addTo(totals, entry);
-      job.onProgress('Copying', totals);
+      copying.onProgress('Copying', totals);
     }
     yield { type: 'end', ...totals };
   }
-  await writeBackupFile(job.file, lines());
+  await writeBackupFile(copying.file, lines());
   return totals;
 }
 
@@ -58,12 +58,12 @@ async function checkSchemaVersion(db: Database): Promise<void> {
  * A photo never changes, but it can be erased, and the store has no snapshots. So the photos go
  * first, and the rows come from the first snapshot of the database whose photos are all in hand.
  */
-async function* readBusiness(job: BackupJob): AsyncGenerator<PhotoEntry | RowsEntry> {
-  const photos = photoCopier(job.photoStore);
-  yield* photos.copyNew(job.db);
+async function* readBusiness(copying: BackingUp): AsyncGenerator<PhotoEntry | RowsEntry> {
+  const photos = photoCopier(copying.photoStore);
+  yield* photos.copyNew(copying.db);
 
   for (let isDone = false; !isDone;) {
-    const snapshot = await job.db
+    const snapshot = await copying.db
       .startTransaction()
       .setIsolationLevel('repeatable read')
       .setAccessMode('read only')
@@ -71,7 +71,7 @@ async function* readBusiness(job: BackupJob): AsyncGenerator<PhotoEntry | RowsEn
     try {
       // Erasing commits before the files go, so these, if the snapshot still has them, are lost.
       const missedEarlier = new Set(photos.missing);
-      if (!job.allowsMissingPhotos) await refuseIfAnyIsStored(snapshot, missedEarlier);
+      if (!copying.allowsMissingPhotos) await refuseIfAnyIsStored(snapshot, missedEarlier);
       yield* photos.copyNew(snapshot);
       isDone = photos.missing.size === missedEarlier.size;
       if (isDone) yield* readRows(snapshot);

@@ -4,16 +4,16 @@ import { gunzipSync, gzipSync } from 'node:zlib';
 
 import { expect, it, onTestFinished } from 'vitest';
 
-import { backUp, restore, type Job } from '.';
+import { createLog } from '../basics/log';
 import { openDatabase, readSchemaVersion } from '../database';
-import { housekeepingJobs } from '../features';
-import { runDueJobs } from '../housekeeping';
-import { createLog } from '../log';
+import { chores } from '../features';
+import { diskStore, photoKey, uploadIdOf } from '../features/uploads';
 import type { PhotoStore } from '../services';
+import { runDueChores } from '../services/housekeeping';
 import { createClient, createStorage, serverForTest, type TestStorage } from '../testing';
 import { contentsOf } from '../testing/contents';
 import { openFirm } from '../testing/firm';
-import { diskStore, photoKey, uploadIdOf } from '../uploads';
+import { backUp, restore, type Copying } from '.';
 import { tableKeys } from './rows';
 
 /** A second connection to a database, as the command opens beside a running server. */
@@ -22,7 +22,12 @@ function reach(storage: TestStorage) {
   onTestFinished(() => db.destroy());
   const photoDir = join(storage.dataDir, 'photos');
   const photoStore = diskStore(photoDir);
-  const job = { db, photoStore, signal: new AbortController().signal, onProgress: () => undefined };
+  const copying = {
+    db,
+    photoStore,
+    signal: new AbortController().signal,
+    onProgress: () => undefined,
+  };
   const folder = join(storage.dataDir, 'backups');
   const file = join(folder, 'business.backup');
   return {
@@ -38,10 +43,10 @@ function reach(storage: TestStorage) {
       ),
     async backUp(changes: Partial<Parameters<typeof backUp>[0]> = {}) {
       await mkdir(folder, { recursive: true });
-      return backUp({ ...job, file, clock: Date, allowsMissingPhotos: false, ...changes });
+      return backUp({ ...copying, file, clock: Date, allowsMissingPhotos: false, ...changes });
     },
-    restore: (from: string, changes: Partial<Job> = {}) =>
-      restore({ ...job, file: from, ...changes }),
+    restore: (from: string, changes: Partial<Copying> = {}) =>
+      restore({ ...copying, file: from, ...changes }),
   };
 }
 
@@ -70,7 +75,7 @@ it('reproduces every row of every table, and every photo', async () => {
   const server = await serverForTest({ isDemo: true });
   await server.signIn();
   await server.anonymous.call('requestCode', { body: { phone: '+628123456789' } });
-  await runDueJobs(server.services, housekeepingJobs);
+  await runDueChores(server.services, chores);
   const [source, target] = [reach(server.storage), await emptyTarget()];
 
   const totals = await source.backUp();
@@ -231,7 +236,7 @@ it('undoes a restore that fails part of the way, and spares photos that were alr
   const { source } = await firmWithProof();
   await source.backUp();
   const target = await emptyTarget();
-  const onProgress: Job['onProgress'] = (stage, { rows }) => {
+  const onProgress: Copying['onProgress'] = (stage, { rows }) => {
     if (stage === 'Restoring' && rows > 10) throw new Error('Failed');
   };
 

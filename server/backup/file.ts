@@ -6,8 +6,8 @@ import { pipeline as pipe } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { createGunzip, createGzip } from 'node:zlib';
 
+import { SetupError } from '../basics/setupError';
 import { isDatabaseUnavailable } from '../database';
-import { SetupError } from '../setupError';
 import { addTo, entry, header, type Entry, type Header, type Totals } from './format';
 
 const longestLine = 100_000_000;

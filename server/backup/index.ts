@@ -1,4 +1,4 @@
 export { backUp } from './backUp';
 export type { Totals } from './format';
-export type { Job } from './job';
+export type { Copying } from './copying';
 export { restore } from './restore';

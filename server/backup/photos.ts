@@ -1,7 +1,7 @@
+import { SetupError } from '../basics/setupError';
 import { readPages, type Database } from '../database';
+import { photoKey, photoSizes } from '../features/uploads';
 import type { PhotoStore } from '../services';
-import { SetupError } from '../setupError';
-import { photoKey, photoSizes } from '../uploads';
 import type { PhotoEntry } from './format';
 
 /** How many photos go to or from the store at once. */

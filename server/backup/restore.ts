@@ -1,44 +1,44 @@
+import { SetupError } from '../basics/setupError';
 import { migrate, readSchemaVersion, schemaVersion, type Database } from '../database';
-import { SetupError } from '../setupError';
+import type { Copying } from './copying';
 import { readEntries, readHeader } from './file';
 import { addTo, formatVersion, type Totals } from './format';
-import type { Job } from './job';
 import { photoWriter } from './photos';
 import { clearBookkeeping, findTableWithData, insertRows, recordsOf } from './rows';
 
 /** Fills an empty database and its photo store from a backup: all of it, or none. */
-export async function restore(job: Job): Promise<Totals> {
-  const header = await readHeader(job.file);
+export async function restore(copying: Copying): Promise<Totals> {
+  const header = await readHeader(copying.file);
   if (header.version > formatVersion || header.schemaVersion > schemaVersion) {
     throw new SetupError(
-      `${job.file} was made by a newer program. Install that one to restore it.`,
+      `${copying.file} was made by a newer program. Install that one to restore it.`,
     );
   }
-  await refuseIfInUse(job.db);
-  if ((await readSchemaVersion(job.db)) > header.schemaVersion) {
+  await refuseIfInUse(copying.db);
+  if ((await readSchemaVersion(copying.db)) > header.schemaVersion) {
     throw new SetupError(
       'The database is newer than the backup. Use one that no server has opened.',
     );
   }
-  const wantedPhotos = await checkWhole(job);
+  const wantedPhotos = await checkWhole(copying);
 
-  const photos = photoWriter(job.photoStore);
+  const photos = photoWriter(copying.photoStore);
   const totals: Totals = { rows: 0, photos: 0 };
   let isCommitting = false;
   try {
-    await job.db.transaction().execute(async (trx) => {
+    await copying.db.transaction().execute(async (trx) => {
       // This takes the lock that a starting server waits for.
       await migrate(trx, header.schemaVersion);
       await refuseIfInUse(trx);
       await clearBookkeeping(trx);
 
-      for await (const entry of readEntries(job.file)) {
-        job.signal.throwIfAborted();
+      for await (const entry of readEntries(copying.file)) {
+        copying.signal.throwIfAborted();
         if (entry.type === 'rows') await photos.finish().then(() => insertRows(trx, entry));
         else if (wantedPhotos.has(entry.id)) await photos.add(entry);
         else continue;
         addTo(totals, entry);
-        job.onProgress('Restoring', totals);
+        copying.onProgress('Restoring', totals);
       }
       await photos.finish();
       await migrate(trx);
@@ -46,7 +46,8 @@ export async function restore(job: Job): Promise<Totals> {
     });
   } catch (error) {
     // A commit whose answer was lost may have gone through, and then its photos are needed.
-    const mayHaveCommitted = isCommitting && (await findTableWithData(job.db).catch(() => true));
+    const mayHaveCommitted =
+      isCommitting && (await findTableWithData(copying.db).catch(() => true));
     if (!mayHaveCommitted) await photos.undo().catch(() => undefined);
     throw error;
   }
@@ -65,7 +66,7 @@ async function refuseIfInUse(db: Database): Promise<void> {
  * Reads the file to its end before anything is written. Gives the photos that its rows name, which
  * leaves out any that were erased while the backup ran.
  */
-async function checkWhole({ file, signal, onProgress }: Job): Promise<Set<unknown>> {
+async function checkWhole({ file, signal, onProgress }: Copying): Promise<Set<unknown>> {
   const stored = new Set<unknown>();
   const totals: Totals = { rows: 0, photos: 0 };
   for await (const entry of readEntries(file)) {

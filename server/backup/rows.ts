@@ -10,7 +10,7 @@ const byId = { id: 'text' } as const;
 /** Every table with its primary key, each after those that it refers to. Leaving one out fails to compile. */
 export const tableKeys: { [Name in keyof Tables]: Key<Tables[Name]> } = {
   installation: { id: 'integer' },
-  housekeeping: { job: 'text' },
+  housekeeping: { chore: 'text' },
   users: byId,
   sessions: byId,
   signInCodes: { phone: 'text' },

@@ -1,10 +1,10 @@
 import { fields, limits, parsePhone } from '#contract';
 
-import { appointStaff } from '../accounts';
+import { openServices, type ServiceOptions } from '../app/openServices';
+import { Refusal } from '../basics/refusal';
+import { SetupError } from '../basics/setupError';
 import { accountHooks } from '../features';
-import { openServices, type ServiceOptions } from '../openServices';
-import { Refusal } from '../refusal';
-import { SetupError } from '../setupError';
+import { appointStaff } from '../features/accounts';
 
 export async function addOperator(
   options: ServiceOptions,

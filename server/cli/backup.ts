@@ -1,10 +1,10 @@
 import { existsSync } from 'node:fs';
 
-import { backUp, restore, type Job, type Totals } from '../backup';
+import type { ServiceOptions } from '../app/openServices';
+import { backUp, restore, type Copying, type Totals } from '../backup';
+import { SetupError } from '../basics/setupError';
+import { second } from '../basics/time';
 import { openDatabase } from '../database';
-import type { ServiceOptions } from '../openServices';
-import { SetupError } from '../setupError';
-import { second } from '../time';
 
 export async function runBackup(
   options: ServiceOptions,
@@ -17,7 +17,9 @@ export async function runBackup(
       `There is no database at ${database.file}. Check DATA_DIR or DATABASE_URL.`,
     );
   }
-  const totals = await run(options, file, (job) => backUp({ ...job, clock, allowsMissingPhotos }));
+  const totals = await run(options, file, (copying) =>
+    backUp({ ...copying, clock, allowsMissingPhotos }),
+  );
   console.log(`Backed up ${describe(totals)} to ${file}.`);
 }
 
@@ -28,14 +30,14 @@ export async function runRestore(options: ServiceOptions, file: string): Promise
 async function run(
   { database, photoStore, log, clock }: ServiceOptions,
   file: string,
-  work: (job: Job) => Promise<Totals>,
+  work: (copying: Copying) => Promise<Totals>,
 ): Promise<Totals> {
   const stopping = new AbortController();
   const stop = (): void => stopping.abort(new SetupError('Stopped. Nothing was kept.'));
   process.once('SIGINT', stop).once('SIGTERM', stop);
 
   let shown = { stage: '', at: 0 };
-  const onProgress: Job['onProgress'] = (stage, done) => {
+  const onProgress: Copying['onProgress'] = (stage, done) => {
     if (stage === shown.stage && clock.now() - shown.at < second) return;
     shown = { stage, at: clock.now() };
     console.log(`${stage}: ${describe(done)} so far`);

@@ -1,5 +1,5 @@
+import { SetupError } from '../basics/setupError';
 import { isDatabaseError, isDatabaseUnavailable } from '../database';
-import { SetupError } from '../setupError';
 
 /** A sentence that names the setting to look at. Nothing for a fault in the program itself. */
 export function explainFailure(error: unknown): string | undefined {

@@ -2,13 +2,13 @@
 import { join, resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
-import { consoleSender, twilioSender, whatsAppSender } from '../accounts';
-import { createLog } from '../log';
-import { googleFcm, type FcmOptions } from '../notifications';
-import type { ServiceOptions } from '../openServices';
-import type { ServerOptions } from '../server';
+import type { ServiceOptions } from '../app/openServices';
+import type { ServerOptions } from '../app/server';
+import { createLog } from '../basics/log';
+import { consoleSender, twilioSender, whatsAppSender } from '../features/accounts';
+import { googleFcm, type FcmOptions } from '../features/notifications';
+import { diskStore, s3Store } from '../features/uploads';
 import type { CodeSender, PhotoStore } from '../services';
-import { diskStore, s3Store } from '../uploads';
 import {
   allowanceSettings,
   fcmSettings,

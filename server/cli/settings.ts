@@ -3,7 +3,7 @@ import { isIP } from 'node:net';
 
 import * as z from 'zod';
 
-import { SetupError } from '../setupError';
+import { SetupError } from '../basics/setupError';
 
 export type Environment = Record<string, string | undefined>;
 

@@ -1,7 +1,7 @@
 import { sql, type JSONColumnType } from 'kysely';
 import { describe, expect, it, onTestFinished } from 'vitest';
 
-import { createLog } from '../log';
+import { createLog } from '../basics/log';
 import { createStorage, serverForTest } from '../testing';
 import {
   emptyJournal,

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { sql } from 'kysely';
 import { expect, it, onTestFinished } from 'vitest';
 
-import { createLog } from '../log';
+import { createLog } from '../basics/log';
 import { createStorage, sampleAddress, serverForTest } from '../testing';
 
 it('a full SQLite file refuses a write clearly, goes on reading, and recovers', async () => {

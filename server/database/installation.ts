@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 
-import { SetupError } from '../setupError';
+import { SetupError } from '../basics/setupError';
 import type { Database, Row } from './tables';
 
 /** Marks a new database as a demo's or a real one, and refuses one that is marked the other way. */

@@ -1,11 +1,14 @@
 import { sql, type Transaction } from 'kysely';
 
-import { SetupError } from '../setupError';
+import { SetupError } from '../basics/setupError';
 import { column, namedLock } from './dialect';
 import { createInitialTables } from './migrations/001-initial';
+import { upgradeToRenovations } from './migrations/002-renovations';
+import type { Migration, Untyped } from './migrations/migration';
 import type { Database, Tables } from './tables';
 
-const migrations = [createInitialTables];
+/** Each gets the transaction, so it can move data too. None may import a rule that can change. */
+const migrations: Migration[] = [(trx) => createInitialTables(trx.schema), upgradeToRenovations];
 
 export const schemaVersion = migrations.length;
 
@@ -29,7 +32,7 @@ export async function migrate(trx: Transaction<Tables>, upTo = schemaVersion): P
   }
   for (const [index, apply] of migrations.slice(0, upTo).entries()) {
     if (index < applied) continue;
-    await apply(trx.schema);
+    await apply(trx as unknown as Untyped);
     await history
       .insertInto('migrations')
       .values({ version: index + 1 })

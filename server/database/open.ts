@@ -6,7 +6,7 @@ import { Kysely } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 
-import { minute } from '../time';
+import { minute } from '../basics/time';
 import { postgresDialect, postgresTypes, sqliteDialect, sqliteWaitMs } from './dialect';
 import type { Database, Tables } from './tables';
 

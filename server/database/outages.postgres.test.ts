@@ -1,8 +1,8 @@
 import { expect, it, onTestFinished } from 'vitest';
 
-import { createLog } from '../log';
+import { createLog } from '../basics/log';
+import { lock, transact } from '../services/transact';
 import { sampleAddress, serverForTest, startPostgres } from '../testing';
-import { lock, transact } from '../transact';
 
 it('says that storage is unavailable while PostgreSQL is down, and recovers by itself', async () => {
   const cluster = await startPostgres(['fsync=off']);

@@ -4,7 +4,7 @@ import { sql, type SelectQueryBuilder, type SqlBool, type StringReference } from
 
 import type { Page } from '#contract';
 
-import { invalidInput } from '../refusal';
+import { invalidInput } from '../basics/refusal';
 
 type KeyKind = 'integer' | 'text';
 type KeyValue = number | string;

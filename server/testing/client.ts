@@ -12,7 +12,7 @@ import {
   type ResponseOf,
 } from '#contract';
 
-import type { UploadedFile } from '../handlers';
+import type { UploadedFile } from '../services/handlers';
 import { plainImage } from './photos';
 import { connectSocket, type TestSocket } from './socket';
 

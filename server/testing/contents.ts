@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
 
 import type { Database } from '../database';
+import { photoKey, photoSizes } from '../features/uploads';
 import type { PhotoStore } from '../services';
-import { photoKey, photoSizes } from '../uploads';
 
 /** Every row of every table that the database has, and every photo, in a form fit for comparing. */
 export async function contentsOf(db: Database, store: PhotoStore) {

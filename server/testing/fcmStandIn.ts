@@ -4,7 +4,7 @@ import { json } from 'node:stream/consumers';
 
 import * as z from 'zod';
 
-import type { FcmOptions } from '../notifications';
+import type { FcmOptions } from '../features/notifications';
 import { listenOnLoopback } from './ports';
 
 const projectId = 'renovasi-test';

@@ -1,7 +1,7 @@
 import type { TestProject } from 'vitest/node';
 
+import { createLog } from '../basics/log';
 import { migrate, openDatabase } from '../database';
-import { createLog } from '../log';
 import { startPostgres } from './postgres';
 import { createStorage } from './storage';
 

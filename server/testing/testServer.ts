@@ -5,12 +5,12 @@ import { onTestFinished } from 'vitest';
 
 import type { Language, Role, User } from '#contract';
 
-import { appointStaff } from '../accounts';
-import { accountHooks, housekeepingJobs } from '../features';
-import { createLog } from '../log';
-import { startServer, type RunningServer, type ServerOptions } from '../server';
+import { startServer, type RunningServer, type ServerOptions } from '../app/server';
+import { createLog } from '../basics/log';
+import { accountHooks, chores } from '../features';
+import { appointStaff } from '../features/accounts';
+import { diskStore } from '../features/uploads';
 import type { Allowances, Clock, CodeSender } from '../services';
-import { diskStore } from '../uploads';
 import { createClient, type ApiClient } from './client';
 import { createStorage, type TestStorage } from './storage';
 
@@ -124,7 +124,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
     },
 
     async runHousekeeping() {
-      for (const job of Object.values(housekeepingJobs)) await job(services);
+      for (const chore of Object.values(chores)) await chore(services);
     },
 
     close: () => (closing ??= server.close().then(() => (shared ? undefined : storage.remove()))),

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { sql } from 'kysely';
 import { expect, it } from 'vitest';
 
-import { diskStore } from '../../../server/uploads';
+import { diskStore } from '../../../server/features/uploads';
 import { inspect, storageForTest } from '../support/fixtures';
 import { audit } from './audit';
 import { runDrill } from './drill';

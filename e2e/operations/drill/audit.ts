@@ -4,8 +4,8 @@ import { isDeepStrictEqual } from 'node:util';
 import type { BookingAction, BookingStatus } from '#contract';
 
 import type { Database } from '../../../server/database';
+import { photoKey, photoSizes } from '../../../server/features/uploads';
 import type { PhotoStore } from '../../../server/services';
-import { photoKey, photoSizes } from '../../../server/uploads';
 import type { BookingRecord, Ledger, MessageRecord } from './ledger';
 
 type Compare = (what: string, stored: unknown, expected: unknown) => void;

@@ -8,9 +8,9 @@ import type {
   Payment,
 } from '#contract';
 
+import { uploadIdOf } from '../../../server/features/uploads';
 import { createClient, type LooseRequest } from '../../../server/testing/client';
 import { plainImage } from '../../../server/testing/photos';
-import { uploadIdOf } from '../../../server/uploads';
 import type { ApiUser } from '../../support/apiUser';
 import { inDays, type Customer } from '../support/business';
 import type { BookingRecord, Ledger } from './ledger';

@@ -2,11 +2,11 @@ import { join } from 'node:path';
 
 import { InvalidArgumentError, Option, program } from 'commander';
 
+import { createLog } from '../../../server/basics/log';
 import { openDatabase } from '../../../server/database';
-import { createLog } from '../../../server/log';
+import { diskStore } from '../../../server/features/uploads';
 import { startPostgres } from '../../../server/testing/postgres';
 import { createStorage } from '../../../server/testing/storage';
-import { diskStore } from '../../../server/uploads';
 import { audit } from './audit';
 import { runDrill } from './drill';
 

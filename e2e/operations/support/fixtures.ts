@@ -1,7 +1,7 @@
 import { afterAll, beforeAll, onTestFinished } from 'vitest';
 
+import { createLog } from '../../../server/basics/log';
 import { openDatabase } from '../../../server/database';
-import { createLog } from '../../../server/log';
 import { startPostgres, type PostgresCluster } from '../../../server/testing/postgres';
 import { startSeaweedFs, type TestBucket } from '../../../server/testing/seaweedFs';
 import { createStorage, type TestStorage } from '../../../server/testing/storage';

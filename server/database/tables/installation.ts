@@ -6,5 +6,5 @@ export interface InstallationTables {
     /** Signs photo links and keys the hashes of sign-in codes. */
     signingKey: string;
   };
-  housekeeping: { job: string; nextRunAt: number };
+  housekeeping: { chore: string; nextRunAt: number };
 }

@@ -1,0 +1,111 @@
+import { DefaultQueryExecutor } from 'kysely';
+import { afterAll, beforeAll, expect, it, vi } from 'vitest';
+
+import {
+  endpointNames,
+  endpoints,
+  limits,
+  type Endpoint,
+  type EndpointName,
+  type Page,
+} from '#contract';
+
+import {
+  sampleAddress,
+  startTestServer,
+  type LooseRequest,
+  type SignedInClient,
+  type TestServer,
+} from '../testing';
+import { actOn, openConsultation, samplePlan } from '../testing/chats';
+import { openFirm } from '../testing/firm';
+
+const rowCount = 5;
+
+const pagedNames = endpointNames.filter((name) => {
+  const { query }: Endpoint = endpoints[name];
+  return query !== undefined && 'limit' in Object(Reflect.get(query, 'shape'));
+});
+
+let server: TestServer;
+let operator: SignedInClient;
+/** Lists that are not the operator's plain ones, or that are read in several ways. */
+let forms: Partial<Record<EndpointName, [SignedInClient, LooseRequest][]>>;
+
+beforeAll(async () => {
+  server = await startTestServer();
+  const firm = await openFirm(server);
+  const { customer } = firm;
+  const consultant = await server.signIn('consultant');
+  operator = firm.operator;
+
+  const chatId = await openConsultation(customer);
+  await actOn(consultant, chatId, 'claim');
+  const submitted = await customer.book('submitted');
+  for (let index = 0; index < rowCount; index++) {
+    const name = `Sample ${index}`;
+    await customer.book('paid', { photoUrls: [await customer.uploadPhoto()] });
+    await customer.book('submitted');
+    await customer.call('createAddress', { body: sampleAddress });
+    await server.signIn('consultant');
+    await operator.call('createPackage', { body: { name, description: name, priceIdr: 1 } });
+    await operator.call('createCity', {
+      body: { name, lat: 1, lng: 100, timeZone: 'Asia/Jakarta' },
+    });
+    await consultant.call('createPlan', { body: await samplePlan(operator, chatId) });
+    await openConsultation(customer);
+    await actOn(consultant, await openConsultation(customer), 'claim');
+  }
+
+  const boards = [
+    {},
+    { view: 'active' },
+    { view: 'needsAction' },
+    { q: 'siti' },
+    { task: 'toConfirm' },
+  ];
+  forms = {
+    listAddresses: [[customer, {}]],
+    listBookings: [
+      [customer, {}],
+      [customer, { query: { view: 'active' } }],
+      ...boards.map((query): [SignedInClient, LooseRequest] => [operator, { query }]),
+    ],
+    listCrewOptions: [[operator, { params: { id: submitted.id } }]],
+    listConsultations: [
+      [customer, {}],
+      [consultant, { query: { scope: 'mine' } }],
+      [consultant, { query: { scope: 'queue' } }],
+    ],
+    listMessages: [[customer, { params: { id: chatId } }]],
+  };
+});
+
+afterAll(() => server.close());
+
+async function read(
+  client: SignedInClient,
+  name: EndpointName,
+  request: LooseRequest,
+  limit: number,
+) {
+  const queries = vi.spyOn(DefaultQueryExecutor.prototype, 'executeQuery');
+  const { body } = await client.attempt(name, { ...request, query: { ...request.query, limit } });
+  const queryCount = queries.mock.calls.length;
+  queries.mockRestore();
+  return { queryCount, itemCount: (body as Page<unknown>).items.length };
+}
+
+it.each(pagedNames)('%s makes no more queries for a full page than for one row', async (name) => {
+  for (const [client, request] of forms[name] ?? [[operator, {}]]) {
+    // Puts the session in the cache, so that its lookup is not counted.
+    await client.call('getMe');
+    const one = await read(client, name, request, 1);
+    const full = await read(client, name, request, limits.pageSize);
+
+    expect(one.itemCount).toBe(1);
+    expect(full.itemCount).toBeGreaterThanOrEqual(rowCount);
+    expect(one.queryCount).toBeGreaterThan(0);
+    expect(full.queryCount).toBeLessThanOrEqual(one.queryCount);
+  }
+});

@@ -1,4 +1,0 @@
-export { catalogueHandlers } from './handlers';
-export { findServedCity, quoteJob } from './lookups';
-export { matchesSearch } from './search';
-export { readBankAccount } from './settings';

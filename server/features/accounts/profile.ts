@@ -1,0 +1,39 @@
+import type { User } from '#contract';
+
+import { Refusal } from '../../basics/refusal';
+import type { Services } from '../../services';
+import type { Caller, Handlers } from '../../services/handlers';
+import { transact } from '../../services/transact';
+import { setPushToken } from './pushTokens';
+import { changeUser, nameColumns, presentUser, type AccountHooks } from './users';
+
+export function profileHandlers(
+  services: Services,
+  hooks: AccountHooks,
+): Handlers<'getMe' | 'updateMe'> {
+  return {
+    getMe: ({ user }) => readProfile(services, user),
+
+    updateMe: ({ user, body: { pushToken, name, ...preferences } }) =>
+      transact(services, async (tx) => {
+        if (name !== undefined) {
+          await changeUser(tx, user.id, nameColumns(name));
+          await hooks.onRenamed(tx, { id: user.id, phone: user.phone, name });
+        }
+        if (Object.keys(preferences).length > 0) await changeUser(tx, user.id, preferences);
+        if (pushToken !== undefined) await setPushToken(tx, user.sessionId, pushToken);
+        return readProfile(tx, user);
+      }),
+  };
+}
+
+async function readProfile({ db }: Services, caller: Caller): Promise<User> {
+  const row = await db
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .selectAll('users')
+    .select('pushToken')
+    .where('sessions.id', '=', caller.sessionId)
+    .executeTakeFirstOrThrow(() => new Refusal('UNAUTHORIZED'));
+  return presentUser(row, row.pushToken);
+}

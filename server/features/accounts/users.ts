@@ -1,0 +1,81 @@
+import { randomUUID } from 'node:crypto';
+
+import { foldText, type Language, type Role, type User } from '#contract';
+
+import { notFound } from '../../basics/refusal';
+import { toInstant } from '../../basics/time';
+import type { Row } from '../../database';
+import type { Tx } from '../../services/transact';
+import { forgetCodes } from './codes';
+import { endSessions } from './sessions';
+
+export type UserRow = Row<'users'>;
+
+/** What other features do when an account changes. Each runs inside that change's transaction. */
+export interface AccountHooks {
+  /** Whether a customer has anything that becoming staff would strand. */
+  hasRecords(tx: Tx, userId: string): Promise<boolean>;
+  onRenamed(tx: Tx, user: { id: string; name: string; phone: string }): Promise<void>;
+  onStaffDeactivated(tx: Tx, userId: string): Promise<void>;
+}
+
+export function nameColumns(name: string | null): Pick<UserRow, 'name' | 'foldedName'> {
+  return { name, foldedName: foldText(name ?? '') };
+}
+
+export function createUser(
+  tx: Tx,
+  person: { phone: string; role: Role; name?: string; language?: Language },
+): Promise<UserRow> {
+  return tx.db
+    .insertInto('users')
+    .values({
+      id: randomUUID(),
+      phone: person.phone,
+      role: person.role,
+      ...nameColumns(person.name ?? null),
+      language: person.language ?? 'id',
+      notificationsEnabled: true,
+      active: true,
+      createdAt: tx.now,
+    })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+export function lockUserByPhone(tx: Tx, phone: string): Promise<UserRow | undefined> {
+  return tx.db
+    .selectFrom('users')
+    .selectAll()
+    .where('phone', '=', phone)
+    .forUpdate()
+    .executeTakeFirst();
+}
+
+/** Changes a user's row, and tells every process to drop what it has cached of it. */
+export function changeUser(tx: Tx, userId: string, changes: Partial<UserRow>): Promise<UserRow> {
+  tx.afterCommit(() => tx.signals.send('userChanged', { userId, endedSessionIds: [] }));
+  return tx.db
+    .updateTable('users')
+    .set(changes)
+    .where('id', '=', userId)
+    .returningAll()
+    .executeTakeFirstOrThrow(notFound);
+}
+
+/** Removes the user with their sessions, addresses and codes. The number is then a new one. */
+export async function eraseAccount(tx: Tx, userId: string): Promise<void> {
+  await endSessions(tx, { userId });
+  const erased = await tx.db
+    .deleteFrom('users')
+    .where('id', '=', userId)
+    .returning('phone')
+    .executeTakeFirst();
+  if (erased) await forgetCodes(tx, erased.phone);
+}
+
+export function presentUser(row: UserRow, pushToken: string | null): User {
+  const { id, phone, name, role, language, notificationsEnabled } = row;
+  const createdAt = toInstant(row.createdAt);
+  return { id, phone, name, role, createdAt, language, notificationsEnabled, pushToken };
+}

@@ -1,0 +1,206 @@
+import { randomUUID } from 'node:crypto';
+
+import { describe, expect, it } from 'vitest';
+
+import {
+  bookingActions,
+  bookingStatuses,
+  roles,
+  type BookingAction,
+  type BookingCommand,
+  type BookingDetail,
+  type BookingStatus,
+  type Role,
+} from '#contract';
+
+import { openingTime, type SignedInClient } from '../../testing';
+import { openFirm, refundAccount, type Firm } from '../../testing/firm';
+
+type Allowed = Partial<Record<BookingAction, BookingStatus>>;
+
+/** Written from the product's rules, not from the process table: what succeeds, and where it leads. */
+const rules: Record<BookingStatus, Partial<Record<Role, Allowed>>> = {
+  draft: { customer: { edit: 'draft', submit: 'submitted' } },
+  submitted: {
+    customer: { cancel: 'cancelled' },
+    operator: {
+      assignWorkers: 'submitted',
+      confirm: 'confirmed',
+      reschedule: 'submitted',
+      cancel: 'cancelled',
+    },
+  },
+  confirmed: {
+    customer: { uploadProof: 'confirmed', cancel: 'cancelled' },
+    operator: {
+      assignWorkers: 'confirmed',
+      verifyPayment: 'paid',
+      rejectPayment: 'confirmed',
+      noteReceived: 'confirmed',
+      reschedule: 'confirmed',
+      cancel: 'cancelled',
+    },
+  },
+  paid: {
+    operator: {
+      assignWorkers: 'paid',
+      noteReceived: 'paid',
+      reschedule: 'paid',
+      start: 'in_progress',
+      cancel: 'cancelled',
+    },
+  },
+  in_progress: {
+    customer: { complete: 'completed' },
+    operator: {
+      assignWorkers: 'in_progress',
+      noteReceived: 'in_progress',
+      complete: 'completed',
+      cancel: 'cancelled',
+    },
+  },
+  completed: { customer: { rate: 'completed' }, operator: { noteReceived: 'completed' } },
+  cancelled: {
+    customer: { uploadProof: 'cancelled', setRefundAccount: 'cancelled' },
+    operator: {
+      verifyPayment: 'cancelled',
+      rejectPayment: 'cancelled',
+      noteReceived: 'cancelled',
+      recordRefund: 'cancelled',
+    },
+  },
+};
+
+/** A booking in this status that meets every other condition of the action, so only status and role decide. */
+async function prepare(firm: Firm, status: BookingStatus, action: BookingAction) {
+  const { customer, operator } = firm;
+  await firm.travelTo(openingTime);
+  const booking = await customer.book(status === 'cancelled' ? 'confirmed' : status);
+
+  if (status === 'submitted') {
+    await operator.act(booking, { action: 'assignWorkers', workerIds: [(await firm.hire()).id] });
+  }
+  if (booking.status === 'confirmed') {
+    const short = { status: 'rejected', note: 'Kurang', receivedIdr: 1_000 } as const;
+    await operator.review(await customer.sendProof(booking), short);
+    if (action === 'verifyPayment' || action === 'rejectPayment') await customer.sendProof(booking);
+  }
+  if (status === 'cancelled') {
+    await customer.act(booking, { action: 'cancel' });
+    await customer.act(booking, { action: 'setRefundAccount', ...refundAccount, bank: 'BNI' });
+  }
+  if (status !== 'draft') await firm.travelTo('2027-03-15T03:00:00Z');
+  return customer.read(booking);
+}
+
+async function attempt(
+  firm: Firm,
+  client: SignedInClient,
+  booking: BookingDetail,
+  action: BookingAction,
+) {
+  const { id, payments } = booking;
+  const act = (body: BookingCommand) => client.attempt('actOnBooking', { params: { id }, body });
+  const latest = { id, paymentId: payments.at(-1)?.id ?? randomUUID() };
+  switch (action) {
+    case 'uploadProof':
+      return client.attempt('addPayment', {
+        params: { id },
+        body: { proofUrl: await client.uploadPhoto() },
+      });
+    case 'verifyPayment':
+      return client.attempt('decidePayment', { params: latest, body: { status: 'verified' } });
+    case 'rejectPayment':
+      return client.attempt('decidePayment', {
+        params: latest,
+        body: { status: 'rejected', note: 'Buram' },
+      });
+    case 'noteReceived': {
+      const status = payments[0]?.status === 'verified' ? 'verified' : 'rejected';
+      return client.attempt('decidePayment', {
+        params: latest,
+        body: { status, note: 'Cek', receivedIdr: 5 },
+      });
+    }
+    case 'edit':
+      return act({ action, days: 4 });
+    case 'submit':
+      return act({ action, expectedTotalIdr: booking.totalIdr });
+    case 'assignWorkers':
+      return act({ action, workerIds: [(await firm.hire()).id] });
+    case 'reschedule':
+      return act({ action, startDate: '2027-04-01' });
+    case 'rate':
+      return act({ action, rating: 4 });
+    case 'cancel':
+      return act({ action, reason: 'Batal' });
+    case 'setRefundAccount':
+      return act({ action, ...refundAccount });
+    case 'recordRefund':
+      return act({ action, reference: 'TRF-1' });
+    default:
+      return act({ action });
+  }
+}
+
+const operatorOnly = /assignWorkers|confirm|Payment|noteReceived|reschedule|start|recordRefund/;
+const customerOnly = /edit|submit|uploadProof|rate|setRefundAccount/;
+
+/** The HTTP status when nothing may change. A repeated submit is answered as if it had worked. */
+function answerWhenNotAllowed(status: BookingStatus, role: Role, action: BookingAction): number {
+  if (role === 'consultant') return 403;
+  if (role === 'customer') {
+    if (action === 'submit') return 200;
+    return operatorOnly.test(action) ? 403 : 409;
+  }
+  if (action === 'uploadProof') return 403;
+  if (status === 'draft') return 404;
+  if (status === 'submitted' && /Payment|noteReceived/.test(action)) return 404;
+  return customerOnly.test(action) ? 403 : 409;
+}
+
+describe.each(bookingStatuses)('a booking that is %s', (status) => {
+  it.each(roles)('lets the %s do just what the rules allow', async (role) => {
+    const firm = await openFirm();
+    const untouched = await prepare(firm, status, 'cancel');
+    const client = role === 'consultant' ? await firm.server.signIn(role) : firm[role];
+
+    for (const action of bookingActions) {
+      const leadsTo = rules[status][role]?.[action];
+      if (leadsTo) {
+        const booking = await prepare(firm, status, action);
+        const shown = await client.call('getBooking', { params: { id: booking.id } });
+        expect(shown.allowedActions, action).toContain(action);
+        expect((await attempt(firm, client, booking, action)).status, action).toBeLessThan(300);
+
+        const after = await firm.customer.read(booking);
+        expect([after.status, after.version], action).toEqual([leadsTo, booking.version + 1]);
+        const added = after.timeline.slice(booking.timeline.length);
+        expect(added, action).toMatchObject(
+          action === 'edit' ? [] : [{ action, actorRole: role, status: leadsTo }],
+        );
+      } else {
+        const answer = await attempt(firm, client, untouched, action);
+        expect(answer.status, action).toBe(answerWhenNotAllowed(status, role, action));
+        expect(await firm.customer.read(untouched), action).toEqual(untouched);
+        if (role === 'customer') expect(untouched.allowedActions).not.toContain(action);
+      }
+    }
+  });
+
+  it('does not exist for another customer', async () => {
+    const firm = await openFirm();
+    const booking = await prepare(firm, status, 'cancel');
+    const stranger = await firm.addCustomer();
+
+    const read = await stranger.refusal('getBooking', { params: { id: booking.id } });
+    const replace = await stranger.refusal('createBooking', {
+      body: { ...stranger.input, id: booking.id },
+    });
+    expect([read.status, replace.status]).toEqual([404, 404]);
+    for (const action of bookingActions.filter((each) => !/Payment|noteReceived/.test(each))) {
+      expect((await attempt(firm, stranger, booking, action)).status, action).toBe(404);
+    }
+    expect((await stranger.call('listBookings', { query: { q: booking.code } })).items).toEqual([]);
+  });
+});

@@ -1,0 +1,3 @@
+export { catalogueHandlers } from './handlers';
+export { findServedCity, quoteJob } from './lookups';
+export { matchesSearch } from './search';

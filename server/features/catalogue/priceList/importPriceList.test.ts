@@ -1,0 +1,121 @@
+import { sql } from 'kysely';
+import { expect, it } from 'vitest';
+
+import { limits, type ColumnChoices } from '#contract';
+
+import { serverForTest } from '../../../testing';
+import { workbook } from '../../../testing/workbook';
+
+async function setUp() {
+  const server = await serverForTest();
+  const operator = await server.signIn('operator');
+  const catalogue = async (q?: string) =>
+    (await operator.call('listMaterials', { query: { includeInactive: true, q } })).items;
+  return { server, operator, catalogue };
+}
+
+function upload(content: string | Buffer, apply = true, body: ColumnChoices = {}) {
+  return { file: { name: 'harga', bytes: Buffer.from(content) }, query: { apply }, body };
+}
+
+const longList = (length: number) =>
+  `Nama;Satuan;Harga\n${Array.from({ length }, (_, n) => `Bahan ${n};kg;${n + 1}`).join('\n')}`;
+
+it('previews a list, applies it, and finds nothing to do the second time', async () => {
+  const { operator, catalogue } = await setUp();
+  const add = (name: string, unit: string, priceIdr: number, more = {}) =>
+    operator.call('createMaterial', { body: { name, unit, priceIdr, ...more } });
+  const amplas = await add('Amplas', 'lembar', 3_900);
+  const pasir = await add('Pasir pasang', 'm³', 250_000);
+  const semen = await add('Semen 40 kg', 'sak', 65_000, {
+    nameEn: 'Cement',
+    active: false,
+    normLink: { normMaterial: 'cement', unitHolds: 40 },
+  });
+  const file =
+    'Nama;Satuan;Harga\nSEMEN 40KG;Sak;67.000\npasir  pasang;m3;250.000\nBata;buah;800\nKaso;batang;nego';
+
+  const preview = await operator.call('importPriceList', upload(file, false));
+  expect(preview).toMatchObject({
+    applied: false,
+    rows: [
+      { line: 2, priceIdr: 67_000, change: 'changed', previousPriceIdr: 65_000 },
+      { line: 3, priceIdr: 250_000, change: 'same' },
+      { line: 4, name: 'Bata', unit: 'buah', priceIdr: 800, change: 'new', previousPriceIdr: null },
+    ],
+    problems: [{ line: 5, code: 'PRICE_UNREADABLE', name: 'Kaso', price: 'nego' }],
+  });
+  expect(await catalogue()).toEqual([amplas, pasir, semen]);
+
+  expect(await operator.call('importPriceList', upload(file))).toEqual({
+    ...preview,
+    applied: true,
+  });
+  const imported = await catalogue();
+  expect(imported).toMatchObject([
+    amplas,
+    { name: 'Bata', active: true },
+    pasir,
+    { ...semen, priceIdr: 67_000 },
+  ]);
+
+  const again = await operator.call('importPriceList', upload(file));
+  expect(again.rows.map((row) => row.change)).toEqual(['same', 'same', 'same']);
+  expect(await catalogue()).toEqual(imported);
+});
+
+it('writes nothing until the operator has picked between two prices', async () => {
+  const { operator, catalogue } = await setUp();
+  const file = workbook({
+    Harga: [
+      ['Name', 'Unit', 'Retail price', 'Trade price'],
+      ['Semen', 'sak', 65_000, 62_000],
+    ],
+  });
+  expect(await operator.refusal('importPriceList', upload(file))).toMatchObject({
+    status: 422,
+    code: 'COLUMNS_UNCLEAR',
+    details: { found: { nameColumn: 0, unitColumn: 1 } },
+  });
+  expect(await catalogue()).toEqual([]);
+
+  await operator.call('importPriceList', upload(file, true, { priceColumn: 3 }));
+  expect(await catalogue()).toMatchObject([{ name: 'Semen', priceIdr: 62_000 }]);
+});
+
+it('imports 20,000 rows once when two operators send them together', async () => {
+  const { server, operator, catalogue } = await setUp();
+  const request = upload(longList(20_000));
+  const colleague = await server.signIn('operator');
+  await Promise.all([operator, colleague].map((each) => each.call('importPriceList', request)));
+
+  expect(await server.services.db.selectFrom('materials').select('id').execute()).toHaveLength(
+    20_000,
+  );
+  expect(await catalogue('19999 bahan')).toMatchObject([{ priceIdr: 20_000 }]);
+});
+
+it('keeps nothing when the database refuses a late row', async () => {
+  const { server, operator, catalogue } = await setUp();
+  await sql`create unique index "samePrice" on materials ("priceIdr")`.execute(server.services.db);
+  const { status } = await operator.attempt(
+    'importPriceList',
+    upload(`${longList(1_200)}\nAkhir;kg;1`),
+  );
+  expect(status).toBe(500);
+  expect(await catalogue()).toEqual([]);
+});
+
+// Stray cells far out make a grid of billions, from a file of a few hundred bytes.
+const vastSheet = '<row r="1000000"><c r="XFD1000000"><v>1</v></c></row>';
+
+it.each([
+  ['too many bytes', () => 'x'.repeat(limits.priceListBytes + 1), 413, 'TOO_LARGE'],
+  ['too many rows', () => longList(100_000), 413, 'TOO_MANY_ROWS'],
+  ['a vast grid', () => workbook({ Harga: vastSheet }), 413, 'TOO_LARGE'],
+  ['no prices', () => 'Selamat pagi', 422, 'NOT_A_PRICE_LIST'],
+])('refuses a file with %s, and writes nothing', async (_, file, status, code) => {
+  const { operator, catalogue } = await setUp();
+  expect(await operator.refusal('importPriceList', upload(file()))).toMatchObject({ status, code });
+  expect(await catalogue()).toEqual([]);
+});

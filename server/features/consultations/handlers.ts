@@ -1,0 +1,45 @@
+import type { Services } from '../../services';
+import type { Handlers, SocketHandlers } from '../../services/handlers';
+import { transact } from '../../services/transact';
+import { findOwn } from './access';
+import { listMessages, markChatRead } from './history';
+import { actOnConsultation, createConsultation } from './lifecycle';
+import { getPlan, revisePlan, sendPlan } from './plans';
+import { getConsultation, listConsultations } from './reading';
+import { sendMessage } from './sending';
+
+type ConsultationEndpoint =
+  | 'createConsultation'
+  | 'listConsultations'
+  | 'getConsultation'
+  | 'actOnConsultation'
+  | 'listMessages'
+  | 'markChatRead'
+  | 'createPlan'
+  | 'getPlan'
+  | 'revisePlan';
+
+export function consultationHandlers(services: Services): Handlers<ConsultationEndpoint> {
+  return {
+    createConsultation: (call) => transact(services, (tx) => createConsultation(tx, call)),
+    listConsultations: (call) => listConsultations(services, call),
+    getConsultation: (call) => getConsultation(services, call),
+    actOnConsultation: (call) => transact(services, (tx) => actOnConsultation(tx, call)),
+    listMessages: (call) => listMessages(services, call),
+    markChatRead: (call) => transact(services, (tx) => markChatRead(tx, call)),
+    createPlan: ({ user, body }) => transact(services, (tx) => sendPlan(tx, user, body)),
+    getPlan: (call) => getPlan(services, call),
+    revisePlan: (call) => transact(services, (tx) => revisePlan(tx, call)),
+  };
+}
+
+export function socketHandlers(services: Services): SocketHandlers {
+  return {
+    // Events go to a chat's parties by user, so there is no room to enter, or to be left in.
+    async join({ user, payload: id }) {
+      const { lastSeq } = await findOwn(services, user, id);
+      return { lastSeq };
+    },
+    'message:send': ({ user, payload }) => sendMessage(services, user, payload),
+  };
+}

@@ -1,0 +1,23 @@
+import { emptyJournal } from '../../database';
+import type { Services } from '../../services';
+import type { Handlers } from '../../services/handlers';
+import { transact } from '../../services/transact';
+import { eraseAccount } from '../accounts';
+import { leaveBookings, previewLeaving } from '../bookings';
+import { eraseConsultations } from '../consultations';
+import { eraseUploadsOf } from '../uploads';
+
+export function deletionHandlers(services: Services): Handlers<'previewDeletion' | 'deleteMe'> {
+  return {
+    previewDeletion: ({ user }) => previewLeaving(services.db, user.id),
+
+    deleteMe: ({ user, body }) =>
+      transact(services, async (tx) => {
+        await leaveBookings(tx, user, body?.refundAccount);
+        await eraseConsultations(tx, user.id);
+        await eraseUploadsOf(tx, user.id);
+        await eraseAccount(tx, user.id);
+        tx.afterCommit(({ db }) => emptyJournal(db));
+      }),
+  };
+}

@@ -1,0 +1,74 @@
+import type { BankAccount, CheckedOf, Settings } from '#contract';
+
+import { toInstant } from '../../basics/time';
+import type { Database, Row } from '../../database';
+import type { Services } from '../../services';
+import type { Caller } from '../../services/handlers';
+import { lock, transact, type Tx } from '../../services/transact';
+import { notify } from '../notifications';
+
+function readRow(db: Database): Promise<Row<'settings'> | undefined> {
+  return db.selectFrom('settings').selectAll().executeTakeFirst();
+}
+
+export async function readBankAccount(db: Database): Promise<BankAccount | null> {
+  const account = (await readRow(db))?.bankAccount;
+  return account ? { bank: account.bank, holder: account.holder, number: account.number } : null;
+}
+
+export async function readSettings(db: Database, user: Caller): Promise<Settings> {
+  const row = await readRow(db);
+  const account = user.role === 'operator' ? row?.bankAccount : null;
+  return {
+    bankAccount: account ? { ...account, changedAt: toInstant(account.changedAt) } : null,
+    supportPhone: row?.supportPhone ?? null,
+  };
+}
+
+export function updateSettings(
+  services: Services,
+  user: Caller,
+  { bankAccount, supportPhone }: CheckedOf<'updateSettings', 'body'>,
+): Promise<Settings> {
+  return transact(services, async (tx) => {
+    await lock(tx, 'settings');
+    if (supportPhone) await store(tx, { supportPhone });
+    if (bankAccount) await changeBankAccount(tx, user, bankAccount);
+    return readSettings(tx.db, user);
+  });
+}
+
+/** Customers' money goes to this account, so no one changes it unseen. */
+async function changeBankAccount(tx: Tx, user: Caller, account: BankAccount): Promise<void> {
+  const { bank, holder, number } = account;
+  const current = await readBankAccount(tx.db);
+  if (current?.bank === bank && current.holder === holder && current.number === number) return;
+
+  const changedBy = user.name ?? user.phone;
+  await store(tx, { bankAccount: JSON.stringify({ ...account, changedBy, changedAt: tx.now }) });
+  await notify(tx, {
+    to: { role: 'operator' },
+    kind: 'business',
+    texts: {
+      id: {
+        title: 'Rekening bank diubah',
+        body: `${changedBy} mengubah rekening pembayaran menjadi ${bank} ${number} a.n. ${holder}.`,
+      },
+      en: {
+        title: 'Bank account changed',
+        body: `${changedBy} changed the account for payments to ${bank} ${number}, held by ${holder}.`,
+      },
+    },
+  });
+}
+
+async function store(
+  tx: Tx,
+  change: { bankAccount?: string; supportPhone?: string },
+): Promise<void> {
+  await tx.db
+    .insertInto('settings')
+    .values({ id: 'business', ...change })
+    .onConflict((conflict) => conflict.column('id').doUpdateSet(change))
+    .execute();
+}

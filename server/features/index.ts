@@ -1,0 +1,52 @@
+/** Where the features meet. A handler that is missing here fails to compile. */
+import { emptyJournal } from '../database';
+import type { Services } from '../services';
+import type { Handlers } from '../services/handlers';
+import type { Chores } from '../services/housekeeping';
+import { accountHandlers, endIdleSessions, removeOldCodes, type AccountHooks } from './accounts';
+import {
+  bookingHandlers,
+  bookingsHolding,
+  hasBookings,
+  removeStaleDrafts,
+  renameCustomer,
+} from './bookings';
+import { catalogueHandlers } from './catalogue';
+import { consultationHandlers, hasConsultations, releaseConsultations } from './consultations';
+import { deletionHandlers } from './deletion';
+import { firmHandlers } from './firm';
+import { notificationHandlers, pruneNotifications } from './notifications';
+import { removeUnusedUploads, uploadHandlers } from './uploads';
+
+export { socketHandlers } from './consultations';
+
+export type FeatureHandlers = Omit<Handlers, 'checkHealth' | 'getServerInfo'>;
+
+export const accountHooks: AccountHooks = {
+  hasRecords: async ({ db }, userId) =>
+    (await hasBookings(db, userId)) || (await hasConsultations(db, userId)),
+  onRenamed: renameCustomer,
+  onStaffDeactivated: releaseConsultations,
+};
+
+export function featureHandlers(services: Services): FeatureHandlers {
+  return {
+    ...accountHandlers(services, accountHooks),
+    ...uploadHandlers(services),
+    ...notificationHandlers(services),
+    ...catalogueHandlers(services, { liveBookingsOf: ({ db }, id) => bookingsHolding(db, id) }),
+    ...firmHandlers(services),
+    ...consultationHandlers(services),
+    ...bookingHandlers(services),
+    ...deletionHandlers(services),
+  };
+}
+
+export const chores: Chores = {
+  endIdleSessions,
+  removeOldCodes,
+  pruneNotifications,
+  removeStaleDrafts,
+  removeUnusedUploads,
+  emptyJournal: ({ db }) => emptyJournal(db),
+};

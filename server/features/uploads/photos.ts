@@ -1,0 +1,81 @@
+import { randomUUID } from 'node:crypto';
+
+import pLimit from 'p-limit';
+
+import { notFound, rateLimited } from '../../basics/refusal';
+import { day, hour } from '../../basics/time';
+import type { Services } from '../../services';
+import { nextAllowedAt } from '../../services/allowance';
+import type { Handlers } from '../../services/handlers';
+import { lock, transact } from '../../services/transact';
+import { unusedLifetime } from './attachments';
+import { readFile, removeUpload, writeFiles } from './files';
+import { preparePhoto } from './images';
+import { photoLink, secondsLeft } from './links';
+
+// A burst of uploads would otherwise take every database connection, and chat would queue behind it.
+const reserving = pLimit(2);
+
+export function uploadHandlers(services: Services): Handlers<'uploadPhoto' | 'getPhoto'> {
+  return {
+    uploadPhoto: async ({ user, file }) => ({
+      url: await storePhoto(services, user.id, file.bytes),
+    }),
+
+    async getPhoto({ params: { id }, query }) {
+      const maxAgeSeconds = secondsLeft(services, id, query);
+      if (maxAgeSeconds <= 0) throw notFound();
+      await services.db
+        .selectFrom('uploads')
+        .select('id')
+        .where('id', '=', id)
+        .where('status', '=', 'stored')
+        .executeTakeFirstOrThrow(notFound);
+
+      const bytes = await readFile(services, id, query.size);
+      if (!bytes) throw notFound();
+      return { bytes, maxAgeSeconds };
+    },
+  };
+}
+
+/** Checks, cleans and stores a photo, and gives its link. */
+export async function storePhoto(
+  services: Services,
+  userId: string,
+  bytes: Buffer,
+): Promise<string> {
+  const id = await reserving(reserveUpload, services, userId);
+  try {
+    await writeFiles(services, id, await preparePhoto(bytes));
+    await services.db
+      .updateTable('uploads')
+      .set((eb) => ({ status: 'stored', sweepAt: eb('createdAt', '+', unusedLifetime) }))
+      .where('id', '=', id)
+      .where('status', '=', 'writing')
+      .returning('id')
+      .executeTakeFirstOrThrow(notFound);
+  } catch (error) {
+    // The row opens nothing and cannot be attached. If the store is down, housekeeping removes it.
+    await removeUpload(services, id).catch(() => undefined);
+    throw error;
+  }
+  return photoLink(services, id);
+}
+
+function reserveUpload(services: Services, userId: string): Promise<string> {
+  return transact(services, async (tx) => {
+    await lock(tx, `uploads:${userId}`);
+    const uploads = tx.db.selectFrom('uploads').where('userId', '=', userId);
+    const allowance = { most: tx.allowances.uploadsPerDayPerUser, perMs: day };
+    const allowedAt = await nextAllowedAt(uploads, 'createdAt', allowance, tx.now);
+    if (allowedAt > tx.now) throw rateLimited(allowedAt - tx.now);
+
+    const id = randomUUID();
+    await tx.db
+      .insertInto('uploads')
+      .values({ id, userId, status: 'writing', createdAt: tx.now, sweepAt: tx.now + hour })
+      .execute();
+    return id;
+  });
+}

@@ -1,0 +1,58 @@
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+
+import { limits, type Endpoint } from '#contract';
+
+import { invalidInput, Refusal } from '../../basics/refusal';
+import type { UploadedFile } from '../../services/handlers';
+
+const maxFileBytes: Record<NonNullable<Endpoint['file']>, number> = {
+  photo: limits.photoBytes,
+  priceList: limits.priceListBytes,
+};
+
+/** Bodies are JSON. An empty one is no body, whatever type the client's library gave it. */
+export function acceptJsonBodies(app: FastifyInstance): void {
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, text, done) => {
+      if (text === '') done(null, undefined);
+      else void parseJson(request, text, done);
+    },
+  );
+  app.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, bytes, done) => {
+    done(bytes.length === 0 ? null : invalidInput({ path: '', issue: 'INVALID' }), undefined);
+  });
+}
+
+/** Reads a multipart body: one `file`, and a few short fields before or after it. */
+export async function readForm(
+  request: FastifyRequest,
+  kind: NonNullable<Endpoint['file']>,
+): Promise<{ file: UploadedFile; fields: object }> {
+  const maxBytes = maxFileBytes[kind];
+  const fields = new Map<string, unknown>();
+  let file: UploadedFile | undefined;
+
+  try {
+    const parts = request.parts({
+      limits: { fileSize: maxBytes, files: 1, fields: 10, fieldSize: 1_000, parts: 11 },
+    });
+    for await (const part of parts) {
+      if (part.type === 'field') fields.set(part.fieldname, part.value);
+      else if (part.fieldname === 'file')
+        file = { name: part.filename, bytes: await part.toBuffer() };
+      else await part.toBuffer();
+    }
+  } catch (error) {
+    if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) {
+      throw new Refusal('TOO_LARGE', { limit: maxBytes });
+    }
+    throw invalidInput({ path: 'file', issue: request.isMultipart() ? 'INVALID' : 'REQUIRED' });
+  }
+
+  if (!file) throw invalidInput({ path: 'file', issue: 'REQUIRED' });
+  return { file, fields: Object.fromEntries(fields) };
+}

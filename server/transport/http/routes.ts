@@ -1,0 +1,95 @@
+import multipart from '@fastify/multipart';
+import type { FastifyInstance, FastifyReply, RouteOptions } from 'fastify';
+import * as z from 'zod';
+
+import { endpointNames, endpoints, fields, type Endpoint, type EndpointName } from '#contract';
+
+import { notFound, Refusal } from '../../basics/refusal';
+import type { Authenticate } from '../../features/accounts';
+import type { Caller, CsvFile, Handlers, Photo } from '../../services/handlers';
+import { checkerFor } from '../validation';
+import { readForm } from './bodies';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    caller: Caller | undefined;
+  }
+}
+
+const nothing = z.strictObject({});
+const pathIds = z.compile(z.record(z.string(), fields.id));
+
+/** Makes a route of each row of the endpoint table. */
+export function addRoutes(
+  app: FastifyInstance,
+  handlers: Handlers,
+  authenticate: Authenticate,
+): void {
+  app.decorateRequest('caller', undefined);
+  const takesFile = (name: EndpointName): boolean => 'file' in endpoints[name];
+  const route = (name: EndpointName): RouteOptions =>
+    routeFor(endpoints[name], handlers[name] as Handler, authenticate);
+
+  for (const name of endpointNames) if (!takesFile(name)) app.route(route(name));
+  void app.register(async (forms) => {
+    await forms.register(multipart);
+    for (const name of endpointNames.filter(takesFile)) forms.route(route(name));
+  });
+}
+
+/** A handler seen without its endpoint's types, which the checks below make true. */
+type Handler = (call: object) => Promise<unknown>;
+
+function routeFor(endpoint: Endpoint, handle: Handler, authenticate: Authenticate): RouteOptions {
+  const { access } = endpoint;
+  const checkQuery = checkerFor(endpoint.query ?? nothing);
+  const checkBody = checkerFor(endpoint.body ?? nothing);
+
+  return {
+    method: endpoint.method,
+    url: endpoint.path,
+
+    // Before the body is read, so a stranger cannot make the server take in an upload.
+    async onRequest(request) {
+      if (access === 'public') return;
+      const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+      if (token === undefined) throw new Refusal('UNAUTHORIZED');
+      request.caller = await authenticate(token);
+      if (!access.includes(request.caller.role)) throw new Refusal('FORBIDDEN');
+    },
+
+    async handler(request, reply) {
+      const params = pathIds.safeParse({ ...(request.params as object) }).data;
+      if (!params) throw notFound();
+      const query = checkQuery(request.query);
+      const form = endpoint.file && (await readForm(request, endpoint.file));
+      const body = checkBody(form?.fields ?? request.body ?? {});
+      const { caller: user, ip } = request;
+      const answer = await handle({ user, params, query, body, file: form?.file, ip });
+      return send(reply, endpoint, answer);
+    },
+  };
+}
+
+function send(reply: FastifyReply, endpoint: Endpoint, answer: unknown): FastifyReply {
+  switch (endpoint.response) {
+    case undefined:
+      return reply.code(204).send();
+    case 'text/csv': {
+      const { fileName, content } = answer as CsvFile;
+      return reply
+        .type('text/csv; charset=utf-8')
+        .header('content-disposition', `attachment; filename="${fileName}"`)
+        .send(content);
+    }
+    case 'image/jpeg': {
+      const { bytes, maxAgeSeconds } = answer as Photo;
+      return reply
+        .type('image/jpeg')
+        .header('cache-control', `private, max-age=${maxAgeSeconds}, immutable`)
+        .send(bytes);
+    }
+    default:
+      return reply.code(endpoint.creates ? 201 : 200).send(answer);
+  }
+}
