@@ -8,6 +8,8 @@ export interface SocketCalls {
   'message:send': { payload: MessageInput; result: Message };
 }
 
+type Nothing = Record<string, never>;
+
 /** What the server sends over Socket.IO. */
 export interface LiveEvents {
   'message:new': Message;
@@ -16,8 +18,14 @@ export interface LiveEvents {
   'consultation:changed': { id: string };
   'booking:changed': { id: string };
   'notification:new': Notification;
+  'notifications:changed': Nothing;
+  'catalogue:changed': Nothing;
+  'settings:changed': Nothing;
+  'addresses:changed': Nothing;
+  'profile:changed': Nothing;
+  'people:changed': Nothing;
   /** Events may have been lost between server processes: fetch what is on screen again. */
-  resync: Record<string, never>;
+  resync: Nothing;
 }
 
 export type ClientToServerEvents = {

@@ -19,6 +19,7 @@ export * from './phone';
 export * from './photos';
 export * from './pricing';
 export * from './schemas/accounts';
+export * from './schemas/addresses';
 export * from './schemas/bookingCommands';
 export * from './schemas/bookings';
 export * from './schemas/business';

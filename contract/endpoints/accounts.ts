@@ -1,6 +1,4 @@
 import {
-  address,
-  addressInput,
   codeCheck,
   codeRequest,
   codeSent,
@@ -13,7 +11,7 @@ import {
   staffMember,
   user,
 } from '../schemas/accounts';
-import { pageOf, pageQuery, searchQuery } from '../schemas/fields';
+import { pageOf, searchQuery } from '../schemas/fields';
 import { customers, everyone, operators, type EndpointTable } from './endpoint';
 
 export const accountEndpoints = {
@@ -67,37 +65,6 @@ export const accountEndpoints = {
     path: '/me',
     access: customers,
     body: deletionRequest,
-  },
-  listAddresses: {
-    summary: 'List your addresses',
-    method: 'GET',
-    path: '/addresses',
-    access: customers,
-    query: pageQuery,
-    response: pageOf(address),
-  },
-  createAddress: {
-    summary: 'Save an address',
-    method: 'POST',
-    path: '/addresses',
-    access: customers,
-    body: addressInput,
-    response: address,
-    creates: true,
-  },
-  updateAddress: {
-    summary: 'Change an address',
-    method: 'PATCH',
-    path: '/addresses/:id',
-    access: customers,
-    body: addressInput.partial(),
-    response: address,
-  },
-  deleteAddress: {
-    summary: 'Remove an address',
-    method: 'DELETE',
-    path: '/addresses/:id',
-    access: customers,
   },
   listStaff: {
     summary: 'List consultants and operators',

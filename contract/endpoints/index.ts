@@ -1,6 +1,7 @@
 import type * as z from 'zod';
 
 import { accountEndpoints } from './accounts';
+import { addressEndpoints } from './addresses';
 import { bookingEndpoints } from './bookings';
 import { catalogueEndpoints } from './catalogue';
 import { consultationEndpoints } from './consultations';
@@ -13,6 +14,7 @@ export type { Endpoint } from './endpoint';
 export const endpoints = {
   ...generalEndpoints,
   ...accountEndpoints,
+  ...addressEndpoints,
   ...catalogueEndpoints,
   ...firmEndpoints,
   ...bookingEndpoints,

@@ -1,9 +1,8 @@
 import * as z from 'zod';
 
 import { issueMessage } from '../issues';
-import { limits } from '../limits';
 import { bankAccountInput } from './business';
-import { clearableText, instant, latitude, longitude, name, phone, text } from './fields';
+import { instant, name, phone, text } from './fields';
 
 export const roles = ['customer', 'consultant', 'operator'] as const;
 export type Role = (typeof roles)[number];
@@ -79,28 +78,6 @@ export type StaffMember = z.infer<typeof staffMember>;
 
 export const staffInput = z.strictObject({ phone, name, role: z.enum(staffRoles) });
 export const staffChanges = z.strictObject({ name, active: z.boolean() }).partial();
-
-export const addressInput = z.strictObject({
-  label: name,
-  line: text(limits.addressLength),
-  city: name,
-  lat: latitude,
-  lng: longitude,
-  directions: clearableText(limits.addressLength),
-});
-
-export const place = z.object({
-  label: z.string(),
-  line: z.string(),
-  city: z.string(),
-  lat: z.number(),
-  lng: z.number(),
-  directions: z.string().nullable(),
-});
-export type Place = z.infer<typeof place>;
-
-export const address = place.extend({ id: z.string(), userId: z.string() });
-export type Address = z.infer<typeof address>;
 
 /** What the app needs to know before anyone signs in. */
 export const serverInfo = z.object({

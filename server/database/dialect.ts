@@ -74,7 +74,7 @@ export function isOneOf(column: string, jsonArray: Expression<unknown>): Express
 }
 
 /** Waits for a lock that lasts until the transaction ends. SQLite has one writer as it is. */
-export function namedLock(name: string): Expression<unknown> {
+export function namedLock(name: string | Expression<string>): Expression<unknown> {
   return byDialect(sql`pg_advisory_xact_lock(hashtextextended(${name}, 0))`, sql`1`);
 }
 

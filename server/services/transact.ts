@@ -17,9 +17,11 @@ type Effect = (services: Services) => unknown;
 
 const attempts = 3;
 
+export const deadlockWarning = 'A transaction was run again after a deadlock';
+
 /**
  * Runs `work` as one transaction, or as part of the one that it is given.
- * It runs again if PostgreSQL ends it to break a deadlock.
+ * A write for a signed-in caller goes through `transactAs`, which also gives the order of locks.
  */
 export async function transact<Result>(
   services: Services | Tx,
@@ -31,6 +33,7 @@ export async function transact<Result>(
       return await transactOnce(services, work);
     } catch (error) {
       if (!isDeadlock(error) || attempt === attempts) throw error;
+      services.log.warn({ err: error }, deadlockWarning);
     }
   }
 }

@@ -11,6 +11,7 @@ import { accountHooks, chores } from '../features';
 import { appointStaff } from '../features/accounts';
 import { diskStore } from '../features/uploads';
 import type { Allowances, Clock, CodeSender } from '../services';
+import { deadlockWarning } from '../services/transact';
 import { createClient, type ApiClient } from './client';
 import { createStorage, type TestStorage } from './storage';
 
@@ -96,6 +97,14 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
   const anonymous = createClient(url);
   let closing: Promise<void> | undefined;
 
+  /** A retry hides a deadlock from the caller, so every test looks for one here. */
+  async function close(): Promise<void> {
+    await server.close();
+    if (!shared) await storage.remove();
+    const deadlock = logLines.find((line) => line.includes(deadlockWarning));
+    if (deadlock) throw new Error(deadlock);
+  }
+
   return {
     url,
     services,
@@ -127,7 +136,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
       for (const chore of Object.values(chores)) await chore(services);
     },
 
-    close: () => (closing ??= server.close().then(() => (shared ? undefined : storage.remove()))),
+    close: () => (closing ??= close()),
   };
 }
 

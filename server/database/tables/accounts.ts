@@ -32,15 +32,4 @@ export interface AccountTables {
   };
   /** Recent sends, counted by number and by the caller's address. */
   codeSends: { id: string; phone: string | null; ipHash: string; sentAt: number };
-  addresses: {
-    id: string;
-    userId: string;
-    label: string;
-    line: string;
-    city: string;
-    lat: number;
-    lng: number;
-    directions: string | null;
-    createdAt: number;
-  };
 }

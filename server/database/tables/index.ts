@@ -1,6 +1,7 @@
 import type { Kysely, Selectable } from 'kysely';
 
 import type { AccountTables } from './accounts';
+import type { AddressTables } from './addresses';
 import type { BookingTables } from './bookings';
 import type { ConsultationTables } from './consultations';
 import type { CatalogueTables } from './catalogue';
@@ -12,6 +13,7 @@ export interface Tables
   extends
     InstallationTables,
     AccountTables,
+    AddressTables,
     UploadTables,
     CatalogueTables,
     NotificationTables,

@@ -6,7 +6,7 @@ import { notFound, Refusal } from '../../basics/refusal';
 import { mapPage, readPage, type Row } from '../../database';
 import type { Services } from '../../services';
 import type { Handlers } from '../../services/handlers';
-import { lock, transact } from '../../services/transact';
+import { transactAs } from '../../services/transactAs';
 
 const maxAddresses = 50;
 
@@ -24,8 +24,7 @@ export function addressHandlers(
     },
 
     createAddress: ({ user, body }) =>
-      transact(services, async (tx) => {
-        await lock(tx, `addresses:${user.id}`);
+      transactAs(services, user, async (tx) => {
         if ((await countAddresses(tx, user.id)) >= maxAddresses) {
           throw new Refusal('TOO_MANY_RECORDS', { limit: maxAddresses });
         }
@@ -38,24 +37,27 @@ export function addressHandlers(
       }),
 
     updateAddress: ({ user, params, body }) =>
-      db
-        .updateTable('addresses')
-        // Restating the owner keeps the statement valid when the body is empty.
-        .set({ ...body, userId: user.id })
-        .where('id', '=', params.id)
-        .where('userId', '=', user.id)
-        .returningAll()
-        .executeTakeFirstOrThrow(notFound)
-        .then(present),
+      transactAs(services, user, (tx) =>
+        tx.db
+          .updateTable('addresses')
+          // Restating the owner keeps the statement valid when the body is empty.
+          .set({ ...body, userId: user.id })
+          .where('id', '=', params.id)
+          .where('userId', '=', user.id)
+          .returningAll()
+          .executeTakeFirstOrThrow(notFound)
+          .then(present),
+      ),
 
-    async deleteAddress({ user, params }) {
-      await db
-        .deleteFrom('addresses')
-        .where('id', '=', params.id)
-        .where('userId', '=', user.id)
-        .returning('id')
-        .executeTakeFirstOrThrow(notFound);
-    },
+    deleteAddress: ({ user, params }) =>
+      transactAs(services, user, async (tx) => {
+        await tx.db
+          .deleteFrom('addresses')
+          .where('id', '=', params.id)
+          .where('userId', '=', user.id)
+          .returning('id')
+          .executeTakeFirstOrThrow(notFound);
+      }),
   };
 }
 

@@ -3,7 +3,7 @@ import type { User } from '#contract';
 import { Refusal } from '../../basics/refusal';
 import type { Services } from '../../services';
 import type { Caller, Handlers } from '../../services/handlers';
-import { transact } from '../../services/transact';
+import { transactAs } from '../../services/transactAs';
 import { setPushToken } from './pushTokens';
 import { changeUser, nameColumns, presentUser, type AccountHooks } from './users';
 
@@ -14,8 +14,8 @@ export function profileHandlers(
   return {
     getMe: ({ user }) => readProfile(services, user),
 
-    updateMe: ({ user, body: { pushToken, name, ...preferences } }) =>
-      transact(services, async (tx) => {
+    updateMe: ({ user: caller, body: { pushToken, name, ...preferences } }) =>
+      transactAs(services, caller, async (tx, user) => {
         if (name !== undefined) {
           await changeUser(tx, user.id, nameColumns(name));
           await hooks.onRenamed(tx, { id: user.id, phone: user.phone, name });

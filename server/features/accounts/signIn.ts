@@ -3,6 +3,7 @@ import { second } from '../../basics/time';
 import type { Services } from '../../services';
 import type { Handlers } from '../../services/handlers';
 import { transact } from '../../services/transact';
+import { transactAs } from '../../services/transactAs';
 import { forgetCodes, sendCode, tryCode } from './codes';
 import { endSessions, startSession } from './sessions';
 import { createUser, lockUserByPhone, presentUser } from './users';
@@ -33,6 +34,7 @@ export function signInHandlers(
       return outcome;
     },
 
-    signOut: ({ user }) => transact(services, (tx) => endSessions(tx, { id: user.sessionId })),
+    signOut: ({ user }) =>
+      transactAs(services, user, (tx) => endSessions(tx, { id: user.sessionId })),
   };
 }

@@ -6,6 +6,7 @@ import { contains, mapPage, readPage } from '../../database';
 import type { Services } from '../../services';
 import type { Handlers } from '../../services/handlers';
 import { lock, transact, type Tx } from '../../services/transact';
+import { transactAs } from '../../services/transactAs';
 import { countAddresses } from './addresses';
 import { lockPhone } from './codes';
 import { endSessions } from './sessions';
@@ -35,26 +36,31 @@ export function staffHandlers(
       return mapPage(await readPage(staff, { by, direction: 'asc', ...paging }), present);
     },
 
-    addStaff: ({ body }) => appointStaff(services, hooks, body),
+    addStaff: ({ user, body }) => transactAs(services, user, (tx) => appointStaff(tx, hooks, body)),
 
-    updateStaff: ({ params: { id }, body: { name, active } }) =>
-      transact(services, async (tx) => {
-        // Two operators who deactivate each other must not both see the other as remaining.
-        await lock(tx, 'staff');
-        let member = await tx.db
-          .selectFrom('users')
-          .selectAll()
-          .where('id', '=', id)
-          .where('role', 'in', staffRoles)
-          .executeTakeFirstOrThrow(notFound);
+    updateStaff: ({ user, params: { id }, body: { name, active } }) =>
+      transactAs(
+        services,
+        user,
+        async (tx) => {
+          // Two operators who deactivate each other must not both see the other as remaining.
+          await lock(tx, 'staff');
+          let member = await tx.db
+            .selectFrom('users')
+            .selectAll()
+            .where('id', '=', id)
+            .where('role', 'in', staffRoles)
+            .executeTakeFirstOrThrow(notFound);
 
-        if (name !== undefined) member = await changeUser(tx, id, nameColumns(name));
-        if (active !== undefined && active !== member.active) {
-          member = await changeUser(tx, id, { active });
-          if (!active) await dismiss(tx, hooks, member);
-        }
-        return present(member);
-      }),
+          if (name !== undefined) member = await changeUser(tx, id, nameColumns(name));
+          if (active !== undefined && active !== member.active) {
+            member = await changeUser(tx, id, { active });
+            if (!active) await dismiss(tx, hooks, member);
+          }
+          return present(member);
+        },
+        id,
+      ),
   };
 }
 

@@ -2,7 +2,8 @@ import type { BookingCommand, BookingDetail } from '#contract';
 
 import { Refusal } from '../../basics/refusal';
 import type { Services } from '../../services';
-import { transact, type Tx } from '../../services/transact';
+import type { Tx } from '../../services/transact';
+import { transactAs } from '../../services/transactAs';
 import { cancel, recordRefund, setRefundAccount } from './actions/cancelling';
 import { edit, editIfDraft, submit } from './actions/ordering';
 import { assignWorkers, complete, confirm, rate, reschedule, start } from './actions/work';
@@ -16,14 +17,14 @@ export async function actOnBooking(
   command: BookingCommand,
 ): Promise<BookingDetail> {
   try {
-    return await transact(services, async (tx) => {
-      await runCommand(tx, target, command);
+    return await transactAs(services, target.user, async (tx, user) => {
+      await runCommand(tx, { ...target, user }, command);
       return readBooking(tx, target.user, target.id);
     });
   } catch (error) {
     // The refusal rolled everything back, and Review needs the new prices to show what changed.
     if (error instanceof Refusal && error.body.code === 'PRICE_CHANGED') {
-      await transact(services, (tx) => editIfDraft(tx, target, {}));
+      await transactAs(services, target.user, (tx) => editIfDraft(tx, target, {}));
     }
     throw error;
   }

@@ -5,7 +5,8 @@ import { defaultTimeZone, type BookingDetail, type BookingInput } from '#contrac
 import { jsonArrayFrom, precompiled, type Database, type Slots } from '../../database';
 import type { Services } from '../../services';
 import type { Caller } from '../../services/handlers';
-import { transact, type Tx } from '../../services/transact';
+import type { Tx } from '../../services/transact';
+import { transactAs } from '../../services/transactAs';
 import { attachUploads } from '../uploads';
 import { editIfDraft } from './actions/ordering';
 import { readBooking } from './detail';
@@ -49,7 +50,7 @@ export async function saveDraft(
   const urls = input.photoUrls ?? [];
   const saved = await (urls.length === 0
     ? insert(db, draft)
-    : transact(services, (tx) => insertWithPhotos(tx, draft, { userId: user.id, urls })));
+    : transactAs(services, user, (tx) => insertWithPhotos(tx, draft, { userId: user.id, urls })));
   // A retry took the id a moment ago, or another booking has the order code.
   if (!saved) return saveDraft(services, user, input);
 
@@ -64,7 +65,7 @@ function replaceDraft(
   { id, ...input }: BookingInput & { id: string },
 ): Promise<BookingDetail> {
   const whole = { materials: [], photoUrls: [], premiumPackageId: null, planId: null, ...input };
-  return transact(services, async (tx) => {
+  return transactAs(services, user, async (tx) => {
     await editIfDraft(tx, { user, id }, whole);
     return readBooking(tx, user, id);
   });

@@ -59,9 +59,6 @@ export async function leaveBookings(
   user: Caller,
   refundAccount: BankAccount | undefined,
 ): Promise<void> {
-  // Bookings before the user, as every change locks them. With the user locked, no more can appear.
-  await bookingsOf(tx.db, user.id, { lock: true });
-  await tx.db.selectFrom('users').select('id').where('id', '=', user.id).forUpdate().execute();
   const bookings = await bookingsOf(tx.db, user.id, { lock: true });
 
   const blocking = bookings.filter(isActive).map(referenceTo);

@@ -6,7 +6,7 @@ import { invalidInput, notFound, Refusal } from '../../basics/refusal';
 import type { Database, Row } from '../../database';
 import type { Services } from '../../services';
 import type { Call } from '../../services/handlers';
-import { transact } from '../../services/transact';
+import { transactAs } from '../../services/transactAs';
 import { attachUploads, uploadIdOf } from '../uploads';
 import { changeBooking, checkVersion } from './change';
 import { presentPayment } from './present';
@@ -20,7 +20,7 @@ export function addPayment(
   services: Services,
   { user, params: { id }, body: { proofUrl } }: Call<'addPayment'>,
 ): Promise<Payment> {
-  return transact(services, async (tx) => {
+  return transactAs(services, user, async (tx) => {
     await changeBooking(tx, { user, id }, async ({ booking }) => {
       const isRepeat =
         booking.latestProof === 'pending' &&
@@ -37,7 +37,7 @@ export function decidePayment(
   services: Services,
   { user, params: { id, paymentId }, body }: Call<'decidePayment'>,
 ): Promise<Payment> {
-  return transact(services, async (tx) => {
+  return transactAs(services, user, async (tx) => {
     await changeBooking(tx, { user, id }, async ({ booking }) => {
       const payment = await findPayment(tx.db, id, paymentId);
       checkVersion(booking, body.version);

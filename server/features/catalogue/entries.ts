@@ -3,13 +3,14 @@ import { randomUUID } from 'node:crypto';
 
 import type { Expression, Insertable, SqlBool } from 'kysely';
 
-import type { CheckedOf, Page } from '#contract';
+import { roles, type CheckedOf, type Page } from '#contract';
 
 import { notFound, Refusal } from '../../basics/refusal';
 import { mapPage, readPage, type Row, type Tables } from '../../database';
 import type { Services } from '../../services';
 import type { Caller } from '../../services/handlers';
-import { lock, transact, type Tx } from '../../services/transact';
+import { lock, type Tx } from '../../services/transact';
+import { transactAs } from '../../services/transactAs';
 import { matchesSearch } from './search';
 
 type EntryTable = 'trades' | 'materials' | 'packages' | 'workers' | 'cities';
@@ -31,10 +32,12 @@ export interface Kind<Table extends EntryTable, Entry extends AnyEntry> {
 /** Catalogue writes are rare, so they take turns: no two can race for a name or a norm link. */
 export function changeCatalogue<Result>(
   services: Services,
+  user: Caller,
   work: (tx: Tx) => Promise<Result>,
 ): Promise<Result> {
-  return transact(services, async (tx) => {
+  return transactAs(services, user, async (tx) => {
     await lock(tx, 'catalogue');
+    tx.emit({ roles }, 'catalogue:changed', {});
     return work(tx);
   });
 }
@@ -59,18 +62,19 @@ export async function listEntries<Table extends EntryTable, Entry extends AnyEnt
 export function createEntry<Table extends EntryTable, Entry extends AnyEntry>(
   services: Services,
   kind: Kind<Table, Entry>,
+  user: Caller,
   fields: NoInfer<Omit<Entry, keyof AnyEntry>>,
 ): Promise<Entry> {
   const entry = { id: randomUUID(), active: true, ...fields } as Entry;
-  return changeCatalogue(services, (tx) => save(tx, kind, entry));
+  return changeCatalogue(services, user, (tx) => save(tx, kind, entry));
 }
 
 export function updateEntry<Table extends EntryTable, Entry extends AnyEntry>(
   services: Services,
   kind: Kind<Table, Entry>,
-  { params, body }: { params: { id: string }; body: NoInfer<Partial<Entry>> },
+  { user, params, body }: { user: Caller; params: { id: string }; body: NoInfer<Partial<Entry>> },
 ): Promise<Entry> {
-  return changeCatalogue(services, async (tx) => {
+  return changeCatalogue(services, user, async (tx) => {
     const row = await tx.db
       .selectFrom<EntryTable>(kind.table)
       .selectAll()

@@ -18,8 +18,8 @@ export function catalogueHandlers(
   const workers = workersWith(liveBookingsOf);
   return {
     listTrades: (call) => listEntries(services, trades, call),
-    createTrade: ({ body }) =>
-      createEntry(services, trades, {
+    createTrade: ({ user, body }) =>
+      createEntry(services, trades, user, {
         nameEn: null,
         icon: 'hammer-wrench',
         normTrades: [],
@@ -28,23 +28,28 @@ export function catalogueHandlers(
     updateTrade: (call) => updateEntry(services, trades, call),
 
     listMaterials: (call) => listEntries(services, materials, call, materialFilters(call.query)),
-    createMaterial: ({ body }) =>
-      createEntry(services, materials, { nameEn: null, category: null, normLink: null, ...body }),
+    createMaterial: ({ user, body }) =>
+      createEntry(services, materials, user, {
+        nameEn: null,
+        category: null,
+        normLink: null,
+        ...body,
+      }),
     updateMaterial: (call) => updateEntry(services, materials, call),
     listCategories: () => listCategories(services.db),
     importPriceList: (call) => importPriceList(services, call),
 
     listPackages: (call) => listEntries(services, packages, call),
-    createPackage: ({ body }) =>
-      createEntry(services, packages, { nameEn: null, descriptionEn: null, ...body }),
+    createPackage: ({ user, body }) =>
+      createEntry(services, packages, user, { nameEn: null, descriptionEn: null, ...body }),
     updatePackage: (call) => updateEntry(services, packages, call),
 
     listWorkers: (call) => listEntries(services, workers, call),
-    createWorker: ({ body }) => createEntry(services, workers, body),
+    createWorker: ({ user, body }) => createEntry(services, workers, user, body),
     updateWorker: (call) => updateEntry(services, workers, call),
 
     listCities: (call) => listEntries(services, cities, call),
-    createCity: ({ body }) => createEntry(services, cities, body),
+    createCity: ({ user, body }) => createEntry(services, cities, user, body),
     updateCity: (call) => updateEntry(services, cities, call),
   };
 }

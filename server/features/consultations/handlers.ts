@@ -1,6 +1,6 @@
 import type { Services } from '../../services';
 import type { Handlers, SocketHandlers } from '../../services/handlers';
-import { transact } from '../../services/transact';
+import { transactAs } from '../../services/transactAs';
 import { findOwn } from './access';
 import { listMessages, markChatRead } from './history';
 import { actOnConsultation, createConsultation } from './lifecycle';
@@ -21,15 +21,17 @@ type ConsultationEndpoint =
 
 export function consultationHandlers(services: Services): Handlers<ConsultationEndpoint> {
   return {
-    createConsultation: (call) => transact(services, (tx) => createConsultation(tx, call)),
+    createConsultation: (call) =>
+      transactAs(services, call.user, (tx) => createConsultation(tx, call)),
     listConsultations: (call) => listConsultations(services, call),
     getConsultation: (call) => getConsultation(services, call),
-    actOnConsultation: (call) => transact(services, (tx) => actOnConsultation(tx, call)),
+    actOnConsultation: (call) =>
+      transactAs(services, call.user, (tx) => actOnConsultation(tx, call)),
     listMessages: (call) => listMessages(services, call),
-    markChatRead: (call) => transact(services, (tx) => markChatRead(tx, call)),
-    createPlan: ({ user, body }) => transact(services, (tx) => sendPlan(tx, user, body)),
+    markChatRead: (call) => transactAs(services, call.user, (tx) => markChatRead(tx, call)),
+    createPlan: ({ user, body }) => transactAs(services, user, (tx) => sendPlan(tx, user, body)),
     getPlan: (call) => getPlan(services, call),
-    revisePlan: (call) => transact(services, (tx) => revisePlan(tx, call)),
+    revisePlan: (call) => transactAs(services, call.user, (tx) => revisePlan(tx, call)),
   };
 }
 

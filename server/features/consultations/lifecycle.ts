@@ -4,7 +4,7 @@ import type { CheckedOf, Consultation } from '#contract';
 
 import { notFound, Refusal } from '../../basics/refusal';
 import type { Call, Caller } from '../../services/handlers';
-import { lock, type Tx } from '../../services/transact';
+import type { Tx } from '../../services/transact';
 import { notify, withdrawNotifications } from '../notifications';
 import { announceQueueChange, lockOwn, refuseIfClosed } from './access';
 import { findSummary, presentConsultation } from './reading';
@@ -17,7 +17,6 @@ export async function createConsultation(
   tx: Tx,
   { user, body: { id = orderedId(), topic, addressId = null } }: Call<'createConsultation'>,
 ): Promise<Consultation> {
-  await lock(tx, `consultations:${user.id}`);
   const earlier = await tx.db
     .selectFrom('consultations')
     .select('customerId')
@@ -89,15 +88,6 @@ export async function actOnConsultation(
 }
 
 async function claim(tx: Tx, user: Caller, id: string): Promise<void> {
-  // A deactivation under way either comes first, or waits and then releases this chat too.
-  await tx.db
-    .selectFrom('users')
-    .select('id')
-    .where('id', '=', user.id)
-    .where('active', '=', true)
-    .forShare()
-    .executeTakeFirstOrThrow(() => new Refusal('UNAUTHORIZED'));
-
   const { numUpdatedRows } = await tx.db
     .updateTable('consultations')
     .set({ status: 'claimed', consultantId: user.id, activeAt: tx.now })

@@ -12,7 +12,8 @@ import {
 } from '../../database';
 import type { Services } from '../../services';
 import type { Caller } from '../../services/handlers';
-import { transact, type Tx } from '../../services/transact';
+import type { Tx } from '../../services/transact';
+import { transactAs } from '../../services/transactAs';
 import { notify } from '../notifications';
 import { attachUploads } from '../uploads';
 import { findOwn, isParty, type ConsultationRow } from './access';
@@ -28,7 +29,7 @@ export async function sendMessage(
   const problem = messageProblem(input);
   if (problem) throw new Refusal(problem);
   try {
-    return await transact(services, (tx) => appendMessage(tx, user, input));
+    return await transactAs(services, user, (tx) => appendMessage(tx, user, input));
   } catch (error) {
     // Repeats are rare, so they are looked for only after a failure, at no cost to the rest.
     if (!isUniqueViolation(error) && !(error instanceof Refusal)) throw error;

@@ -1,7 +1,7 @@
 import { emptyJournal } from '../../database';
 import type { Services } from '../../services';
 import type { Handlers } from '../../services/handlers';
-import { transact } from '../../services/transact';
+import { transactAs } from '../../services/transactAs';
 import { eraseAccount } from '../accounts';
 import { leaveBookings, previewLeaving } from '../bookings';
 import { eraseConsultations } from '../consultations';
@@ -12,7 +12,7 @@ export function deletionHandlers(services: Services): Handlers<'previewDeletion'
     previewDeletion: ({ user }) => previewLeaving(services.db, user.id),
 
     deleteMe: ({ user, body }) =>
-      transact(services, async (tx) => {
+      transactAs(services, user, async (tx) => {
         await leaveBookings(tx, user, body?.refundAccount);
         await eraseConsultations(tx, user.id);
         await eraseUploadsOf(tx, user.id);

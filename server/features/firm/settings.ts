@@ -1,10 +1,11 @@
-import type { BankAccount, CheckedOf, Settings } from '#contract';
+import { roles, type BankAccount, type CheckedOf, type Settings } from '#contract';
 
 import { toInstant } from '../../basics/time';
 import type { Database, Row } from '../../database';
 import type { Services } from '../../services';
 import type { Caller } from '../../services/handlers';
-import { lock, transact, type Tx } from '../../services/transact';
+import { lock, type Tx } from '../../services/transact';
+import { transactAs } from '../../services/transactAs';
 import { notify } from '../notifications';
 
 function readRow(db: Database): Promise<Row<'settings'> | undefined> {
@@ -30,10 +31,11 @@ export function updateSettings(
   user: Caller,
   { bankAccount, supportPhone }: CheckedOf<'updateSettings', 'body'>,
 ): Promise<Settings> {
-  return transact(services, async (tx) => {
+  return transactAs(services, user, async (tx) => {
     await lock(tx, 'settings');
     if (supportPhone) await store(tx, { supportPhone });
     if (bankAccount) await changeBankAccount(tx, user, bankAccount);
+    tx.emit({ roles }, 'settings:changed', {});
     return readSettings(tx.db, user);
   });
 }

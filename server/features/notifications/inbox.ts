@@ -8,6 +8,7 @@ import { day, toInstant } from '../../basics/time';
 import { mapPage, readPage, type Row } from '../../database';
 import type { Services } from '../../services';
 import type { Handlers } from '../../services/handlers';
+import { transactAs } from '../../services/transactAs';
 
 const keptDays = 90;
 const prunedAtOnce = 2_000;
@@ -42,7 +43,8 @@ export function notificationHandlers(
       );
       return mapPage(page, presentNotification);
     },
-    markNotificationsRead: ({ user }) => markNotificationsRead(services, user.id),
+    markNotificationsRead: ({ user }) =>
+      transactAs(services, user, (tx) => markNotificationsRead(tx, user.id)),
   };
 }
 

@@ -6,8 +6,8 @@ import { notFound, rateLimited } from '../../basics/refusal';
 import { day, hour } from '../../basics/time';
 import type { Services } from '../../services';
 import { nextAllowedAt } from '../../services/allowance';
-import type { Handlers } from '../../services/handlers';
-import { lock, transact } from '../../services/transact';
+import type { Caller, Handlers } from '../../services/handlers';
+import { transactAs } from '../../services/transactAs';
 import { unusedLifetime } from './attachments';
 import { readFile, removeUpload, writeFiles } from './files';
 import { preparePhoto } from './images';
@@ -19,7 +19,7 @@ const reserving = pLimit(2);
 export function uploadHandlers(services: Services): Handlers<'uploadPhoto' | 'getPhoto'> {
   return {
     uploadPhoto: async ({ user, file }) => ({
-      url: await storePhoto(services, user.id, file.bytes),
+      url: await storePhoto(services, user, file.bytes),
     }),
 
     async getPhoto({ params: { id }, query }) {
@@ -40,21 +40,19 @@ export function uploadHandlers(services: Services): Handlers<'uploadPhoto' | 'ge
 }
 
 /** Checks, cleans and stores a photo, and gives its link. */
-export async function storePhoto(
-  services: Services,
-  userId: string,
-  bytes: Buffer,
-): Promise<string> {
-  const id = await reserving(reserveUpload, services, userId);
+export async function storePhoto(services: Services, user: Caller, bytes: Buffer): Promise<string> {
+  const id = await reserving(reserveUpload, services, user);
   try {
     await writeFiles(services, id, await preparePhoto(bytes));
-    await services.db
-      .updateTable('uploads')
-      .set((eb) => ({ status: 'stored', sweepAt: eb('createdAt', '+', unusedLifetime) }))
-      .where('id', '=', id)
-      .where('status', '=', 'writing')
-      .returning('id')
-      .executeTakeFirstOrThrow(notFound);
+    await transactAs(services, user, (tx) =>
+      tx.db
+        .updateTable('uploads')
+        .set((eb) => ({ status: 'stored', sweepAt: eb('createdAt', '+', unusedLifetime) }))
+        .where('id', '=', id)
+        .where('status', '=', 'writing')
+        .returning('id')
+        .executeTakeFirstOrThrow(notFound),
+    );
   } catch (error) {
     // The row opens nothing and cannot be attached. If the store is down, housekeeping removes it.
     await removeUpload(services, id).catch(() => undefined);
@@ -63,9 +61,8 @@ export async function storePhoto(
   return photoLink(services, id);
 }
 
-function reserveUpload(services: Services, userId: string): Promise<string> {
-  return transact(services, async (tx) => {
-    await lock(tx, `uploads:${userId}`);
+function reserveUpload(services: Services, user: Caller): Promise<string> {
+  return transactAs(services, user, async (tx, { id: userId }) => {
     const uploads = tx.db.selectFrom('uploads').where('userId', '=', userId);
     const allowance = { most: tx.allowances.uploadsPerDayPerUser, perMs: day };
     const allowedAt = await nextAllowedAt(uploads, 'createdAt', allowance, tx.now);

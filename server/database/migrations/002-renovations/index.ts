@@ -1,6 +1,18 @@
 import type { Untyped } from '../migration';
+import { upgradeAccounts } from './accounts';
+import { upgradeAddresses } from './addresses';
+import { upgradeCatalogue } from './catalogue';
+import { upgradeConsultations } from './consultations';
+import { upgradeNotifications } from './notifications';
+import { upgradeUploads } from './uploads';
 
 /** Tables are added to and never rebuilt: on SQLite, dropping one empties those that refer to it. */
 export async function upgradeToRenovations(trx: Untyped): Promise<void> {
   await trx.schema.alterTable('housekeeping').renameColumn('job', 'chore').execute();
+  await upgradeAccounts(trx);
+  await upgradeAddresses(trx);
+  await upgradeUploads(trx);
+  await upgradeCatalogue(trx);
+  await upgradeNotifications(trx);
+  await upgradeConsultations(trx);
 }

@@ -18,7 +18,7 @@ const batchSize = 500;
 /** Compares the file with the catalogue and, when asked, applies it whole or not at all. */
 export async function importPriceList(
   services: Services,
-  { file, body, query }: Call<'importPriceList'>,
+  { user, file, body, query }: Call<'importPriceList'>,
 ): Promise<PriceListImport> {
   const { db } = services;
   const applied = query.apply ?? false;
@@ -37,7 +37,7 @@ export async function importPriceList(
   }
 
   if (writes.length > 0) {
-    await changeCatalogue(services, async (tx) => {
+    await changeCatalogue(services, user, async (tx) => {
       for (const write of writes) await tx.db.executeQuery(write);
     });
   }
