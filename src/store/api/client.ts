@@ -45,13 +45,15 @@ interface ApiOptions {
   closed?: AbortSignal;
   /** Sees every failure before its caller does. */
   onError?: (error: ApiError) => void;
+  /** Also after a failure, because a refusal or a lost reply often means that a screen is out of date. */
+  onSettled?: (name: EndpointName, id: string | undefined) => void;
 }
 
 const callTimeoutMs = 15_000;
 // A megabyte takes this long on a weak signal.
 const fileTimeoutMs = 120_000;
 
-export function createApi({ token, closed, onError }: ApiOptions = {}): Api {
+export function createApi({ token, closed, onError, onSettled }: ApiOptions = {}): Api {
   const http = axios.create({
     baseURL: serverUrl,
     headers: token ? { Authorization: `Bearer ${token}` } : {},
@@ -71,6 +73,8 @@ export function createApi({ token, closed, onError }: ApiOptions = {}): Api {
       const error = toApiError(cause);
       onError?.(error);
       throw error;
+    } finally {
+      onSettled?.(name, request.params?.id);
     }
   }
 

@@ -47,21 +47,18 @@ interface PlanToSend {
 
 export function useSendPlan(consultationId: string): Command<PlanToSend, Plan> {
   const edits = usePlanEdits(consultationId);
-  return useCommand(
-    async ({ api }, { draft, content }) => {
-      const body = { ...content, id: draft.planId, consultationId };
-      try {
-        const plan = await (draft.replacesId
-          ? api.revisePlan({ params: { id: draft.replacesId }, body })
-          : api.createPlan({ body }));
-        edits.markSent(draft);
-        return plan;
-      } catch (error) {
-        // It can no longer go out as a revision, but the work in it can as a plan of its own.
-        if (hasCode(error, 'PLAN_REPLACED')) edits.edit(draft.key, () => ({ replacesId: null }));
-        throw error;
-      }
-    },
-    ['listTrades', 'listMaterials'],
-  );
+  return useCommand(async ({ api }, { draft, content }) => {
+    const body = { ...content, id: draft.planId, consultationId };
+    try {
+      const plan = await (draft.replacesId
+        ? api.revisePlan({ params: { id: draft.replacesId }, body })
+        : api.createPlan({ body }));
+      edits.markSent(draft);
+      return plan;
+    } catch (error) {
+      // It can no longer go out as a revision, but the work in it can as a plan of its own.
+      if (hasCode(error, 'PLAN_REPLACED')) edits.edit(draft.key, () => ({ replacesId: null }));
+      throw error;
+    }
+  });
 }

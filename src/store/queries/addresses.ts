@@ -18,29 +18,23 @@ function showChange({ queries }: Session, change: (addresses: Address[]) => Addr
 
 /** Changes the address with this id, or adds one. */
 export function useSaveAddress(id?: string): Command<AddressInput, Address> {
-  return useCommand(
-    async (session, body) => {
-      const { api } = session;
-      const saved = await (id
-        ? api.updateAddress({ params: { id }, body })
-        : api.createAddress({ body }));
-      showChange(session, (addresses) =>
-        id
-          ? addresses.map((address) => (address.id === id ? saved : address))
-          : [...addresses, saved],
-      );
-      return saved;
-    },
-    ['listAddresses'],
-  );
+  return useCommand(async (session, body) => {
+    const { api } = session;
+    const saved = await (id
+      ? api.updateAddress({ params: { id }, body })
+      : api.createAddress({ body }));
+    showChange(session, (addresses) =>
+      id
+        ? addresses.map((address) => (address.id === id ? saved : address))
+        : [...addresses, saved],
+    );
+    return saved;
+  });
 }
 
 export function useRemoveAddress(): Command<string> {
-  return useCommand(
-    async (session, id) => {
-      await session.api.deleteAddress({ params: { id } });
-      showChange(session, (addresses) => addresses.filter((address) => address.id !== id));
-    },
-    ['listAddresses'],
-  );
+  return useCommand(async (session, id) => {
+    await session.api.deleteAddress({ params: { id } });
+    showChange(session, (addresses) => addresses.filter((address) => address.id !== id));
+  });
 }

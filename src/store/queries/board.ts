@@ -28,28 +28,22 @@ export function useCrewOptions(id: string, startDate: CalendarDate): Query<CrewO
 /** Assigns the crew and confirms. Each call names the version that the one before it left. */
 export function useConfirmWithCrew(booking: BookingDetail): Command<string[], BookingDetail> {
   const { id } = booking;
-  return useCommand(
-    async ({ api, queries }, workerIds) => {
-      const params = { id };
-      let { version } = booking;
-      if (!isCrewOf(booking, workerIds)) {
-        const body = { action: 'assignWorkers', workerIds, version } as const;
-        ({ version } = await api.actOnBooking({ params, body }));
-      }
-      const confirmed = await api.actOnBooking({ params, body: { action: 'confirm', version } });
-      queries.client.setQueryData(bookingKey(id), confirmed);
-      return confirmed;
-    },
-    ['listBookings', 'countBookings', 'listCrewOptions', bookingKey(id)],
-  );
+  return useCommand(async ({ api, queries }, workerIds) => {
+    const params = { id };
+    let { version } = booking;
+    if (!isCrewOf(booking, workerIds)) {
+      const body = { action: 'assignWorkers', workerIds, version } as const;
+      ({ version } = await api.actOnBooking({ params, body }));
+    }
+    const confirmed = await api.actOnBooking({ params, body: { action: 'confirm', version } });
+    queries.client.setQueryData(bookingKey(id), confirmed);
+    return confirmed;
+  });
 }
 
 export function useDecidePayment({
   id: paymentId,
   bookingId: id,
 }: Payment): Command<InputOf<'decidePayment', 'body'>, Payment> {
-  return useCommand(
-    ({ api }, body) => api.decidePayment({ params: { id, paymentId }, body }),
-    ['listBookings', 'countBookings', bookingKey(id)],
-  );
+  return useCommand(({ api }, body) => api.decidePayment({ params: { id, paymentId }, body }));
 }

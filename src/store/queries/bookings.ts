@@ -27,12 +27,9 @@ export function useBooking(id: string): Query<BookingDetail> {
 
 /** Takes a step in the booking process, and shows the booking that the server answers with. */
 export function useBookingCommand(id: string): Command<BookingCommandInput, BookingDetail> {
-  return useCommand(
-    async ({ api, queries }, command) => {
-      const booking = await api.actOnBooking({ params: { id }, body: command });
-      queries.client.setQueryData(bookingKey(id), booking);
-      return booking;
-    },
-    ['listBookings', 'countBookings', bookingKey(id)],
-  );
+  return useCommand(async ({ api, queries }, command) => {
+    const booking = await api.actOnBooking({ params: { id }, body: command });
+    queries.client.setQueryData(bookingKey(id), booking);
+    return booking;
+  });
 }

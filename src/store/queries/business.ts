@@ -4,10 +4,7 @@ import { saveTextFile } from '../../utils/device/files';
 import { useCommand, type Command } from './useApi';
 
 export function useUpdateSettings(): Command<InputOf<'updateSettings', 'body'>, Settings> {
-  return useCommand(
-    ({ api }, body) => api.updateSettings({ body }),
-    ['getSettings', 'getSetupChecklist', 'getBooking'],
-  );
+  return useCommand(({ api }, body) => api.updateSettings({ body }));
 }
 
 const byteOrderMark = '\uFEFF';

@@ -78,15 +78,12 @@ export function useAllTrades(): Query<Trade[]> {
 }
 
 export function useSaveEntry<Kind extends EntryKind>(kind: Kind): Command<EntrySave<Kind>> {
-  return useCommand(
-    ({ api }, save) => {
-      const { create, update } = writes[kind](api);
-      return 'id' in save
-        ? update({ params: { id: save.id }, body: save.changes })
-        : create({ body: save.input });
-    },
-    [lists[kind], 'listCategories', 'listCrewOptions', 'getSetupChecklist'],
-  );
+  return useCommand(({ api }, save) => {
+    const { create, update } = writes[kind](api);
+    return 'id' in save
+      ? update({ params: { id: save.id }, body: save.changes })
+      : create({ body: save.input });
+  });
 }
 
 export interface PriceListFile {
@@ -99,9 +96,7 @@ export function usePreviewPriceList(): Command<PriceListFile, PriceListImport> {
 }
 
 export function useApplyPriceList(): Command<PriceListFile, PriceListImport> {
-  return useCommand(
-    ({ api }, { file, columns }) =>
-      api.importPriceList({ file, body: columns, query: { apply: true } }),
-    ['listMaterials', 'getSetupChecklist'],
+  return useCommand(({ api }, { file, columns }) =>
+    api.importPriceList({ file, body: columns, query: { apply: true } }),
   );
 }

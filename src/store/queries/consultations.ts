@@ -40,16 +40,13 @@ export function useCreateConsultation(): Command<
   InputOf<'createConsultation', 'body'>,
   Consultation
 > {
-  return useCommand(
-    async (session, body) => remember(session, await session.api.createConsultation({ body })),
-    ['listConsultations'],
+  return useCommand(async (session, body) =>
+    remember(session, await session.api.createConsultation({ body })),
   );
 }
 
 export function useConsultationAction(): Command<ConsultationAction, Consultation> {
-  return useCommand(
-    async (session, { id, ...body }) =>
-      remember(session, await session.api.actOnConsultation({ params: { id }, body })),
-    ['listConsultations', 'getConsultation'],
+  return useCommand(async (session, { id, ...body }) =>
+    remember(session, await session.api.actOnConsultation({ params: { id }, body })),
   );
 }

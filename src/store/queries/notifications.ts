@@ -7,5 +7,5 @@ export function useNotifications(): PagedQuery<Notification> {
 }
 
 export function useMarkNotificationsRead(): Command {
-  return useCommand(({ api }) => api.markNotificationsRead({}), ['listNotifications']);
+  return useCommand(({ api }) => api.markNotificationsRead({}));
 }

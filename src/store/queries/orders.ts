@@ -26,28 +26,22 @@ export function usePricedDraft(body: BookingInput | null): Query<BookingDetail> 
 
 /** Submits at the total that is on screen. After a refusal the draft is priced again. */
 export function useSubmitDraft(): Command<BookingDetail, BookingDetail> {
-  return useCommand(
-    async ({ api, queries }, { id, totalIdr }) => {
-      const body = { action: 'submit', expectedTotalIdr: totalIdr } as const;
-      const booking = await api.actOnBooking({ params: { id }, body });
-      queries.client.setQueryData(bookingKey(id), booking);
-      return booking;
-    },
-    ['createBooking', 'listBookings', 'listAddresses', 'listCities'],
-  );
+  return useCommand(async ({ api, queries }, { id, totalIdr }) => {
+    const body = { action: 'submit', expectedTotalIdr: totalIdr } as const;
+    const booking = await api.actOnBooking({ params: { id }, body });
+    queries.client.setQueryData(bookingKey(id), booking);
+    return booking;
+  });
 }
 
 /** A retry sends the link of the first upload again, so a lost reply never makes a second proof. */
 export function useSendProof(id: string): Command<LocalFile> {
   const [uploaded] = useState(() => new WeakMap<LocalFile, string>());
-  return useCommand(
-    async ({ api }, file) => {
-      const proofUrl = uploaded.get(file) ?? (await api.uploadPhoto({ file })).url;
-      uploaded.set(file, proofUrl);
-      await api.addPayment({ params: { id }, body: { proofUrl } });
-    },
-    ['listBookings', bookingKey(id)],
-  );
+  return useCommand(async ({ api }, file) => {
+    const proofUrl = uploaded.get(file) ?? (await api.uploadPhoto({ file })).url;
+    uploaded.set(file, proofUrl);
+    await api.addPayment({ params: { id }, body: { proofUrl } });
+  });
 }
 
 /** Fetches the details of the first of these orders, so that they open with no network. */

@@ -14,11 +14,8 @@ export function useDeletionPreview(): Query<DeletionPreview> {
 
 export function useDeleteAccount(): Command<{ refundAccount?: BankAccount }> {
   const account = useAccount();
-  return useCommand(
-    async ({ api, token }, body) => {
-      await api.deleteMe({ body });
-      account.signOut('deleted', token);
-    },
-    ['previewDeletion'],
-  );
+  return useCommand(async ({ api, token }, body) => {
+    await api.deleteMe({ body });
+    account.signOut('deleted', token);
+  });
 }

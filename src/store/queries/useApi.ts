@@ -14,7 +14,6 @@ import type { ApiError } from '../api/ApiError';
 import type { Api, ApiRequest } from '../api/client';
 import type { Session } from '../session/openSession';
 import { joinedLength, type Pages } from '../session/pages';
-import type { QueryKey } from '../session/queryCache';
 import { useSession } from '../session/useSession';
 
 export type Query<Data> = UseQueryResult<Data, ApiError>;
@@ -117,17 +116,12 @@ export function useWholeList<Name extends ListName>(
   });
 }
 
-/**
- * A change on the server. What it `refreshes` is fetched again even after a failure, because a
- * refusal or a lost reply often means that the screen is out of date.
- */
+/** A change on the server. `staleness.ts` says what each call makes stale. */
 export function useCommand<Input = void, Result = unknown>(
   run: (session: Session, input: Input) => Promise<Result>,
-  refreshes: (QueryKey | EndpointName)[] = [],
 ): Command<Input, Result> {
   const session = useSession();
   return useMutation({
     mutationFn: (input) => run(session, input),
-    onSettled: () => session.queries.refresh(...refreshes),
   });
 }

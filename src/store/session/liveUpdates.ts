@@ -1,10 +1,11 @@
 import { AppState } from 'react-native';
 
-import type { EndpointName } from '#contract';
+import type { EndpointName, LiveEvents } from '#contract';
 
 import type { Connection } from './connection';
 import type { QueryCache } from './queryCache';
 import type { AppSocket } from './socket';
+import { staleAfter } from './staleness';
 
 interface Parts {
   socket: AppSocket;
@@ -29,19 +30,9 @@ const followed: EndpointName[] = [
 export function followLiveUpdates({ socket, queries, connection, closed }: Parts): void {
   const { refresh, refreshAll } = queries;
 
-  function refreshConsultation({ id }: { id: string }): void {
-    refresh('listConsultations', ['getConsultation', { params: { id } }]);
-  }
-
-  socket.on('booking:changed', ({ id }) => {
-    refresh('listBookings', 'countBookings', 'listCrewOptions', ['getBooking', { params: { id } }]);
-  });
-  socket.on('consultation:changed', refreshConsultation);
-  socket.on('consultation:claimed', refreshConsultation);
-  socket.on('notification:new', ({ kind }) => {
-    refresh('listNotifications');
-    if (kind === 'business') refresh('getSettings');
-  });
+  socket.onAny((event: keyof LiveEvents, { id }: { id?: string }) =>
+    refresh(...staleAfter(event, id)),
+  );
 
   // The server buffers nothing, so whatever happened while the socket was away must be fetched.
   socket.once('connect', () => {

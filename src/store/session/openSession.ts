@@ -10,6 +10,7 @@ import { followLiveUpdates } from './liveUpdates';
 import { createProfile, type Profile } from './profile';
 import { createQueryCache, type QueryCache } from './queryCache';
 import { createSocket, type AppSocket } from './socket';
+import { staleAfter } from './staleness';
 import { createStoredState, type StoredState } from './storedState';
 import { createUserStorage } from './userStorage';
 
@@ -40,9 +41,11 @@ export async function openSession(
 
   const storage = createUserStorage(user.id, closed);
   const connection = createConnection(closed);
+  const queries = createQueryCache(storage, closed);
   const api = createApi({
     token,
     closed,
+    onSettled: (name, id) => queries.refresh(...staleAfter(name, id)),
     onError(error) {
       if (error.code === 'UNAUTHORIZED') onExpired();
       else if (error.isOutage) connection.reportOutage();
@@ -56,7 +59,6 @@ export async function openSession(
     // Only a 401 ends a session, and this call gets one if the session is dead.
     onRefused: profile.sync,
   });
-  const queries = createQueryCache(storage, closed);
   const draft = createDraft(storage, api);
   const chats = createChats({ userId: user.id, api, socket, storage });
   const typedTexts = createStoredState<Record<string, string | undefined>>(storage, 'typed', {});

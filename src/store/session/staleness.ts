@@ -1,0 +1,85 @@
+import type { EndpointName, LiveEvents } from '#contract';
+
+import type { QueryKey } from './queryCache';
+
+/** The queries that show one kind of record. `id` names the record, where the change does. */
+type Shown = (id?: string) => QueryKey[];
+
+const all =
+  (...names: EndpointName[]): Shown =>
+  () =>
+    names.map((name) => [name]);
+
+const one =
+  (name: EndpointName, lists: Shown): Shown =>
+  (id) => [id ? [name, { params: { id } }] : [name], ...lists()];
+
+const booking = one(
+  'getBooking',
+  all('listBookings', 'countBookings', 'listCrewOptions', 'previewDeletion'),
+);
+const consultation = one('getConsultation', all('listConsultations'));
+const notifications = all('listNotifications');
+const pricedDraft = all('createBooking');
+const addresses = all('listAddresses');
+const catalogue = all(
+  'listTrades',
+  'listMaterials',
+  'listCategories',
+  'listPackages',
+  'listWorkers',
+  'listCities',
+  'listCrewOptions',
+  'getSetupChecklist',
+);
+const settings = all('getSettings', 'getSetupChecklist', 'getBooking');
+const people = all('listStaff', 'getSetupChecklist');
+
+type Change = EndpointName | keyof LiveEvents;
+
+/** What each change makes stale, whether this phone made it by a call or heard of it by an event. */
+const madeStale: Partial<Record<Change, Shown[]>> = {
+  'booking:changed': [booking],
+  actOnBooking: [booking, pricedDraft, addresses, all('listCities')],
+  addPayment: [booking],
+  decidePayment: [booking],
+  deleteMe: [all('previewDeletion')],
+
+  'consultation:changed': [consultation],
+  'consultation:claimed': [consultation],
+  createConsultation: [consultation],
+  actOnConsultation: [consultation],
+
+  'notification:new': [notifications],
+  'notifications:changed': [notifications],
+  markNotificationsRead: [notifications],
+
+  'addresses:changed': [addresses],
+  createAddress: [addresses],
+  updateAddress: [addresses],
+  deleteAddress: [addresses],
+
+  'catalogue:changed': [catalogue],
+  createTrade: [catalogue],
+  updateTrade: [catalogue],
+  createMaterial: [catalogue],
+  updateMaterial: [catalogue],
+  createPackage: [catalogue],
+  updatePackage: [catalogue],
+  createWorker: [catalogue],
+  updateWorker: [catalogue],
+  createCity: [catalogue],
+  updateCity: [catalogue],
+  importPriceList: [catalogue],
+
+  'settings:changed': [settings],
+  updateSettings: [settings],
+
+  'people:changed': [people],
+  addStaff: [people],
+  updateStaff: [people],
+};
+
+export function staleAfter(change: Change, id?: string): QueryKey[] {
+  return madeStale[change]?.flatMap((shown) => shown(id)) ?? [];
+}
