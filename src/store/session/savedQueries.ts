@@ -27,7 +27,7 @@ const keptOnPhone: Partial<Record<EndpointName, number>> = {
 };
 
 /** Raise this when a kept response changes shape. The cache then refills from the server. */
-const formatVersion = 1;
+const formatVersion = 2;
 const storageKey = 'queries';
 const saveGapMs = 500;
 

@@ -1,6 +1,7 @@
+import * as z from 'zod';
 import { createStore, type StoreApi } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
 
+import { storedValue, type StoredFormat } from './storedValue';
 import type { UserStorage } from './userStorage';
 
 export interface StoredState<State> extends StoreApi<State> {
@@ -8,26 +9,21 @@ export interface StoredState<State> extends StoreApi<State> {
   restored: Promise<void>;
 }
 
-/** Raising this needs a `migrate` step below: drafts must open in every later release. */
-const formatVersion = 1;
-
 /** State that survives a restart. */
 export function createStoredState<State extends object>(
   storage: UserStorage,
-  name: string,
+  key: string,
   initial: State,
+  format: StoredFormat<State> = { schema: z.custom<State>(), upgrades: [] },
 ): StoredState<State> {
-  const store = createStore<State>()(
-    persist(() => initial, {
-      name,
-      version: formatVersion,
-      skipHydration: true,
-      storage: createJSONStorage(() => ({
-        ...storage,
-        // On a full phone the state still lives in memory, and the next change tries again.
-        setItem: (key, value) => storage.setItem(key, value).catch(() => undefined),
-      })),
-    }),
-  );
-  return { ...store, restored: Promise.resolve(store.persist.rehydrate()) };
+  const stored = storedValue(storage, key, initial, format);
+  const store = createStore<State>(() => initial);
+
+  async function restore(): Promise<void> {
+    store.setState(await stored.read().catch(() => initial));
+    // On a full phone the state still lives in memory, and the next change tries again.
+    store.subscribe((state) => void stored.write(state).catch(() => undefined));
+  }
+
+  return { ...store, restored: restore() };
 }
