@@ -13,6 +13,9 @@ export interface SourcePhoto {
   toJpeg(size: Size, quality: number): Promise<{ bytes: number } & Pick<LocalFile, 'uri' | 'blob'>>;
 }
 
+/** What every picked photo has become. */
+export const jpegFile = { name: 'photo.jpg', type: 'image/jpeg' } as const;
+
 /** Enough to read a transfer receipt or see a hairline crack. */
 export const largestSide = 1600;
 
@@ -45,7 +48,7 @@ export async function shrinkPhotos<Picked>(
 async function shrink(source: SourcePhoto): Promise<LocalFile | null> {
   for (const { longestSide, quality } of attempts) {
     const { bytes, ...file } = await source.toJpeg(fitWithin(source.size, longestSide), quality);
-    if (bytes < limits.photoBytes) return { ...file, name: 'photo.jpg', type: 'image/jpeg' };
+    if (bytes < limits.photoBytes) return { ...file, ...jpegFile };
   }
   return null;
 }

@@ -43,6 +43,20 @@ export type PhotosResult =
 /** Never rejects. Gives at most `limit` JPEGs, each upright and below 1 MB. */
 export type PickPhotos = (source: PhotoSource, limit: number) => Promise<PhotosResult>;
 
+/** One user's picked photos, each under an id of the caller's, kept across restarts. None rejects. */
+export interface KeptPhotos {
+  /** On a full device nothing is kept, and `file` itself lasts until the app is closed. */
+  keep(id: string, file: LocalFile): Promise<void>;
+  /** Null when it was never kept, or the system has cleared it. */
+  find(id: string): Promise<LocalFile | null>;
+  remove(id: string): Promise<void>;
+}
+
+export type KeptPhotosOf = (userId: string) => KeptPhotos;
+
+/** Erases every user's kept photos, apart from those of the one who is named. */
+export type EraseKeptPhotos = (exceptUserId?: string) => Promise<void>;
+
 export type ShareText = (text: string) => Promise<'shared' | 'copied' | 'cancelled' | 'failed'>;
 
 /** Resolves with whether the text reached the clipboard. */

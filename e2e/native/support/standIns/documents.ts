@@ -1,5 +1,4 @@
-import { unlink, writeFile as writePath } from 'node:fs/promises';
-import { cacheFolder, readFile, writeFile } from './disk';
+import { fileAccess, readFile, writeFile } from './disk';
 
 let choices: { name: string; contents: Buffer | string }[] = [];
 
@@ -44,8 +43,5 @@ export const documentModules = {
     isErrorWithCode: (error: object) => 'code' in error,
     types: {},
   }),
-  'react-native-file-access': () => ({
-    Dirs: { CacheDir: cacheFolder },
-    FileSystem: { writeFile: writePath, unlink },
-  }),
+  'react-native-file-access': () => fileAccess,
 };
