@@ -6,6 +6,7 @@ import {
   type View,
   type ViewStyle,
 } from 'react-native';
+import { whenEnterRests } from '../platform/repeats';
 import { radius, spacing, touchTarget, useTheme, type Theme, type Tone } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { useWaitsForConnection } from './offline';
@@ -24,8 +25,11 @@ export interface ButtonProps {
   disabled?: boolean;
   /** Disables the button while offline. */
   needsConnection?: boolean;
-  /** Takes the keyboard's focus once, as soon as it can be pressed. */
-  autoFocus?: boolean;
+  /**
+   * Takes the keyboard's focus once, as soon as it can be pressed. `afterPause` waits until Enter
+   * has been left alone, so that presses meant for the record before do not reach this one.
+   */
+  autoFocus?: boolean | 'afterPause';
   /** Narrower, for use inside a row or card. It keeps its full height. */
   compact?: boolean;
   /** For when the label alone is ambiguous, as with one "Remove" on each row. */
@@ -57,9 +61,12 @@ export function Button({
   const ref = useRef<ComponentRef<typeof View>>(null);
   const hasFocused = useRef(false);
   useEffect(() => {
-    if (!autoFocus || unavailable || hasFocused.current) return;
-    hasFocused.current = true;
-    ref.current?.focus();
+    if (!autoFocus || unavailable || hasFocused.current) return undefined;
+    function focus(): void {
+      hasFocused.current = true;
+      ref.current?.focus();
+    }
+    return autoFocus === 'afterPause' ? whenEnterRests(focus) : focus();
   }, [autoFocus, unavailable]);
 
   return (

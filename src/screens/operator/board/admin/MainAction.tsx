@@ -29,7 +29,13 @@ export function MainAction({ booking, open, autoFocus, onNext }: Props): ReactEl
   if (action && isOffered(action, booking)) {
     const reject = action === 'verifyPayment' ? buttonFor('rejectPayment') : undefined;
     return (
-      <ActionBar {...buttonFor(action)} total={total} secondary={reject} autoFocus={autoFocus} />
+      <ActionBar
+        key={action}
+        {...buttonFor(action)}
+        total={total}
+        secondary={reject}
+        autoFocus={autoFocus && 'afterPause'}
+      />
     );
   }
   if (onNext) return <ActionBar icon="arrow-right" label={t('board.next')} onPress={onNext} />;
