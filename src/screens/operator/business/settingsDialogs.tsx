@@ -1,12 +1,17 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { useForm, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import type { FieldValues } from 'react-hook-form';
 
 import { bankAccountInput, settingsChanges, type BankAccount, type InputOf } from '#contract';
 
 import { BankAccountFields } from '../../../components/booking/BankAccountFields';
 import { FormDialog, FormField, useToast } from '../../../components/ui';
+import {
+  useRecordForm,
+  useReview,
+  type Facts,
+  type RecordForm,
+} from '../../../components/ui/useRecordForm';
 import { useUpdateSettings } from '../../../store/queries/business';
 import { useFormat } from '../../../utils/format';
 import { useT } from '../../../utils/i18n';
@@ -20,15 +25,14 @@ export function BankAccountDialog({
   account: BankAccount | null;
   onClose: () => void;
 }): ReactElement {
+  const t = useT();
   const { bank = '', holder = '', number = '' } = account ?? {};
-  const form = useForm({
-    resolver: zodResolver(bankAccountInput),
-    defaultValues: { bank, holder, number },
-  });
+  const form = useRecordForm(bankAccountInput, { bank, holder, number });
   return (
     <SettingDialog
       setting="bank"
       form={form}
+      facts={{ [t('bank.bank')]: bank, [t('bank.holder')]: holder, [t('bank.number')]: number }}
       toChanges={(bankAccount) => ({ bankAccount })}
       onClose={onClose}
     >
@@ -46,12 +50,16 @@ export function SupportDialog({
 }): ReactElement {
   const t = useT();
   const format = useFormat();
-  const form = useForm({
-    resolver: zodResolver(supportForm),
-    defaultValues: { supportPhone: phone ? format.phone(phone) : '' },
-  });
+  const supportPhone = phone ? format.phone(phone) : '';
+  const form = useRecordForm(supportForm, { supportPhone });
   return (
-    <SettingDialog setting="support" form={form} toChanges={(changes) => changes} onClose={onClose}>
+    <SettingDialog
+      setting="support"
+      form={form}
+      facts={{ [t('catalogue.phone')]: supportPhone }}
+      toChanges={(changes) => changes}
+      onClose={onClose}
+    >
       <FormField
         control={form.control}
         name="supportPhone"
@@ -63,21 +71,23 @@ export function SupportDialog({
   );
 }
 
-interface Props<Values extends FieldValues> {
+interface Props<Typed extends FieldValues, Values> {
   setting: 'bank' | 'support';
-  form: UseFormReturn<Values>;
+  form: RecordForm<Typed, Values>;
+  facts: Facts;
   toChanges: (values: Values) => InputOf<'updateSettings', 'body'>;
   onClose: () => void;
   children: ReactNode;
 }
 
-function SettingDialog<Values extends FieldValues>({
+function SettingDialog<Typed extends FieldValues, Values>({
   setting,
   form,
+  facts,
   toChanges,
   onClose,
   children,
-}: Props<Values>): ReactElement {
+}: Props<Typed, Values>): ReactElement {
   const t = useT();
   const toast = useToast();
   const update = useUpdateSettings();
@@ -95,7 +105,8 @@ function SettingDialog<Values extends FieldValues>({
       needsConnection
       title={t(`business.${setting}.title`)}
       message={t(`business.${setting}.message`)}
-      dirty={form.formState.isDirty}
+      dirty={form.isEdited}
+      review={useReview(facts)}
       loading={update.isPending}
       error={update.error}
       onSubmit={() => void submit()}

@@ -2,6 +2,13 @@ import { defineMessages } from '../defineMessages';
 
 export const business = defineMessages({
   en: {
+    review: {
+      title: 'This has just been changed',
+      unsaved: 'Your change has not been saved.',
+      change: '{{label}}: {{before}} → {{after}}',
+      nothing: 'none',
+      continue: 'Review and continue',
+    },
     money: 'Money',
     service: 'Service',
     noCity: 'None yet. Customers cannot book.',
@@ -31,6 +38,13 @@ export const business = defineMessages({
     },
   },
   id: {
+    review: {
+      title: 'Data ini baru saja diubah',
+      unsaved: 'Perubahan Anda belum disimpan.',
+      change: '{{label}}: {{before}} → {{after}}',
+      nothing: 'kosong',
+      continue: 'Periksa dan lanjutkan',
+    },
     money: 'Keuangan',
     service: 'Layanan',
     noCity: 'Belum ada. Pelanggan belum bisa memesan.',

@@ -1,0 +1,66 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import type * as z from 'zod';
+
+/** What a record says, as the user reads it: each text under its label. */
+export type Facts = Record<string, string | null | undefined>;
+
+export interface Change {
+  label: string;
+  before: Facts[string];
+  after: Facts[string];
+}
+
+/** What has changed under an open form. A `FormDialog` shows it, and saves nothing until it is accepted. */
+export interface Review {
+  changes: Change[];
+  accept: () => void;
+}
+
+/** Compares a live record with how it was when the form opened, or was last reviewed. */
+export function useReview(facts: Facts): Review {
+  const [seen, setSeen] = useState(facts);
+  return {
+    changes: Object.keys({ ...seen, ...facts })
+      .map((label) => ({ label, before: seen[label], after: facts[label] }))
+      .filter(({ before, after }) => (before ?? '') !== (after ?? '')),
+    accept: () => setSeen(facts),
+  };
+}
+
+export interface RecordForm<Typed extends FieldValues, Output> extends UseFormReturn<
+  Typed,
+  unknown,
+  Output
+> {
+  /** Whether the user has changed any field. */
+  isEdited: boolean;
+  /** Keeps the fields that the user changed, so that saving undoes nobody else's. */
+  editedIn: (output: Output) => Partial<Output>;
+}
+
+/**
+ * A form on a record that someone else may change while it is open. Pass `values` from the live
+ * record on every render: untouched fields follow it, and typed ones stay.
+ */
+export function useRecordForm<Typed extends FieldValues, Output extends FieldValues>(
+  schema: z.ZodType<Output, Typed>,
+  values: NoInfer<Typed>,
+): RecordForm<Typed, Output> {
+  const form = useForm<Typed, unknown, Output>({
+    resolver: zodResolver(schema),
+    values,
+    resetOptions: { keepDirtyValues: true, keepIsSubmitted: true },
+  });
+  // The form tracks this only once it has been read during a render.
+  const { dirtyFields } = form.formState;
+  return {
+    ...form,
+    isEdited: Object.keys(dirtyFields).length > 0,
+    editedIn: (output) =>
+      Object.fromEntries(
+        Object.entries(output).filter(([name]) => name in dirtyFields),
+      ) as Partial<Output>,
+  };
+}
