@@ -2,6 +2,7 @@
 export const errorTable = {
   UNAUTHORIZED: [401, 'Sign in to continue.'],
   FORBIDDEN: [403, 'Your role cannot do this.'],
+  CUSTOMER_BLOCKED: [403, 'This account cannot place orders or start consultations.'],
   NOT_FOUND: [404, 'There is no such record.'],
 
   INVALID_STATE: [409, 'This is not allowed in the current state.'],
@@ -24,6 +25,9 @@ export const errorTable = {
   ALREADY_CLAIMED: [409, 'Another consultant claimed this consultation first.'],
   CONSULTATION_CLOSED: [409, 'This consultation is closed.'],
   PLAN_REPLACED: [409, 'This plan has already been revised.'],
+  TOO_MANY_UNCONFIRMED: [409, 'Too many orders are waiting to be confirmed.'],
+  BALANCE_DUE: [409, 'The account owes a balance on finished work.'],
+  ALREADY_RECORDED: [409, 'This id was already used for another amount or action.'],
   TOO_MANY_RECORDS: [409, 'The account has reached its limit for this kind of record.'],
 
   TOO_LARGE: [413, 'The request is too large.'],
@@ -48,6 +52,7 @@ export const errorTable = {
   NOT_A_PRICE_LIST: [422, 'The file is not a CSV or XLSX price list.'],
   COLUMNS_UNCLEAR: [422, 'Choose the name, unit and price columns.'],
 
+  DAILY_LIMIT: [429, "The account has reached today's limit for this."],
   RATE_LIMITED: [429, 'Too many requests. Try again shortly.'],
 
   INTERNAL: [500, 'Something went wrong on the server.'],

@@ -15,6 +15,7 @@ export * from './messageProblem';
 export * from './names';
 export * from './nextStep';
 export * from './numbers';
+export * from './offer';
 export * from './phone';
 export * from './photos';
 export * from './pricing';

@@ -16,6 +16,8 @@ export const limits = {
   descriptionLength: 1_000,
   planNotesLength: 2_000,
   messageLength: 4_000,
+  unconfirmedOrders: 20,
+  consultationsPerDay: 50,
   pageSize: 200,
   priceListBytes: 5_000_000,
   /** An XLSX file is a zip archive, which can unpack to far more than it weighs. */

@@ -2,6 +2,8 @@ import type * as z from 'zod';
 
 import type { Role } from '../schemas/accounts';
 
+export const xlsxType = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
+
 export interface Endpoint {
   summary: string;
   method: 'GET' | 'POST' | 'PATCH' | 'DELETE';
@@ -14,7 +16,7 @@ export interface Endpoint {
   /** The request is multipart: a `file`, with `body` as the fields beside it. */
   file?: 'photo' | 'priceList';
   /** Left out, the answer is 204. */
-  response?: z.ZodType | 'text/csv' | 'image/jpeg';
+  response?: z.ZodType | 'text/csv' | typeof xlsxType | 'image/jpeg';
   /** The answer is 201. */
   creates?: true;
 }

@@ -5,10 +5,11 @@ import { addressEndpoints } from './addresses';
 import { bookingEndpoints } from './bookings';
 import { catalogueEndpoints } from './catalogue';
 import { consultationEndpoints } from './consultations';
+import type { xlsxType } from './endpoint';
 import { firmEndpoints } from './firm';
 import { generalEndpoints } from './general';
 
-export type { Endpoint } from './endpoint';
+export { xlsxType, type Endpoint } from './endpoint';
 
 /** The source of the server's routes, the app's typed calls, the OpenAPI file and the access tests. */
 export const endpoints = {
@@ -52,7 +53,9 @@ export type ResponseOf<Name extends EndpointName> = Endpoints[Name] extends {
 }
   ? Schema extends z.ZodType
     ? z.output<Schema>
-    : string
+    : Schema extends typeof xlsxType
+      ? ArrayBuffer
+      : string
   : void;
 
 /** The arguments of a call. A part can be left out where the endpoint needs nothing in it. */

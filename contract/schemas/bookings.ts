@@ -86,7 +86,7 @@ const assignedWorker = z.object({
 });
 export type AssignedWorker = z.infer<typeof assignedWorker>;
 
-const packageTerms = z.object({
+export const packageTerms = z.object({
   name: z.string(),
   nameEn: z.string().nullable(),
   description: z.string(),

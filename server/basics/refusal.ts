@@ -19,8 +19,11 @@ export function invalidInput(...fields: FieldIssue[]): Refusal {
   return new Refusal('INVALID_INPUT', { fields });
 }
 
-export function rateLimited(waitMs: number): Refusal {
-  const refusal = new Refusal('RATE_LIMITED');
+export function rateLimited(
+  waitMs: number,
+  code: 'RATE_LIMITED' | 'DAILY_LIMIT' = 'RATE_LIMITED',
+): Refusal {
+  const refusal = new Refusal(code);
   refusal.body.retryAfterSeconds = Math.max(1, Math.ceil(waitMs / second));
   return refusal;
 }

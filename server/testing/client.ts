@@ -5,6 +5,7 @@ import {
   errorBody,
   errorTable,
   pathOf,
+  xlsxType,
   type Endpoint,
   type EndpointName,
   type ErrorBody,
@@ -60,12 +61,14 @@ export function createClient(url: string, token?: string): ApiClient {
       body,
     });
     // Not `text()`, which would drop a byte order mark.
-    const text = Buffer.from(await response.arrayBuffer()).toString();
+    const bytes = await response.arrayBuffer();
+    const text = Buffer.from(bytes).toString();
+    const isWorkbook = response.headers.get('content-type') === xlsxType;
     const isJson = response.headers.get('content-type')?.startsWith('application/json');
     const outcome = {
       status: response.status,
       headers: response.headers,
-      body: isJson ? (JSON.parse(text) as unknown) : text || undefined,
+      body: isJson ? (JSON.parse(text) as unknown) : isWorkbook ? bytes : text || undefined,
     };
     holdToContract(endpoint, outcome);
     return outcome;

@@ -8,6 +8,8 @@ export const errors = defineMessages({
     UNKNOWN: 'Something went wrong. Please try again.',
     UNAUTHORIZED: 'Your session has ended. Sign in again.',
     FORBIDDEN: 'Your account cannot do this.',
+    CUSTOMER_BLOCKED:
+      'Your account cannot place new orders or start consultations. Please contact support.',
     NOT_FOUND: 'We could not find this. It may have been removed.',
     INVALID_STATE: 'This is no longer possible, because the status has changed.',
     BOOKING_CHANGED: 'Someone else just changed this order. Check it and try again.',
@@ -30,6 +32,12 @@ export const errors = defineMessages({
     ALREADY_CLAIMED: 'Another consultant claimed this consultation first.',
     CONSULTATION_CLOSED: 'This consultation is closed.',
     PLAN_REPLACED: 'This plan has been replaced by a newer one.',
+    TOO_MANY_UNCONFIRMED:
+      'You have many orders waiting to be confirmed. Wait for one, or cancel one, then submit this.',
+    BALANCE_DUE:
+      'You still have an amount to pay for finished work. You can delete your account once it is settled.',
+    ALREADY_RECORDED:
+      'This was already saved, with another amount. Check the statement, and correct it there if needed.',
     TOO_MANY_RECORDS: 'You have reached the limit for these. Remove or close one first.',
     TOO_LARGE: 'This is too large to send.',
     TOO_MANY_ROWS: 'The price list has too many rows. Split it into smaller files.',
@@ -51,6 +59,7 @@ export const errors = defineMessages({
     MESSAGE_TOO_LONG: 'This message is too long. Send it in parts.',
     NOT_A_PRICE_LIST: 'This file is not a CSV or XLSX price list.',
     COLUMNS_UNCLEAR: 'Choose the name, unit and price columns.',
+    DAILY_LIMIT: "You have reached today's limit for this. Please try again tomorrow.",
     RATE_LIMITED: 'Too many tries. Wait a moment and try again.',
     INTERNAL: 'Something went wrong on our side. Please try again.',
     CODE_NOT_SENT: 'We could not send the code. Please try again.',
@@ -62,6 +71,8 @@ export const errors = defineMessages({
     UNKNOWN: 'Terjadi kesalahan. Silakan coba lagi.',
     UNAUTHORIZED: 'Sesi Anda berakhir. Silakan masuk lagi.',
     FORBIDDEN: 'Akun Anda tidak punya akses untuk ini.',
+    CUSTOMER_BLOCKED:
+      'Akun Anda tidak bisa membuat pesanan atau konsultasi baru. Silakan hubungi tim kami.',
     NOT_FOUND: 'Yang Anda cari tidak ada. Mungkin sudah dihapus.',
     INVALID_STATE: 'Statusnya sudah berubah, jadi langkah ini tidak bisa dilakukan lagi.',
     BOOKING_CHANGED: 'Pesanan ini baru saja diubah orang lain. Periksa, lalu coba lagi.',
@@ -84,6 +95,12 @@ export const errors = defineMessages({
     ALREADY_CLAIMED: 'Konsultasi ini sudah diambil konsultan lain.',
     CONSULTATION_CLOSED: 'Konsultasi ini sudah ditutup.',
     PLAN_REPLACED: 'Rencana ini sudah diganti dengan yang lebih baru.',
+    TOO_MANY_UNCONFIRMED:
+      'Masih banyak pesanan Anda yang menunggu konfirmasi. Tunggu atau batalkan salah satunya, lalu ajukan lagi.',
+    BALANCE_DUE:
+      'Masih ada tagihan untuk pekerjaan yang sudah selesai. Akun bisa dihapus setelah tagihan itu lunas.',
+    ALREADY_RECORDED:
+      'Ini sudah tersimpan dengan jumlah lain. Periksa rinciannya, lalu koreksi di sana jika perlu.',
     TOO_MANY_RECORDS: 'Jumlahnya sudah mencapai batas. Hapus atau tutup salah satu dulu.',
     TOO_LARGE: 'Ukurannya terlalu besar untuk dikirim.',
     TOO_MANY_ROWS: 'Daftar harga terlalu panjang. Bagi menjadi beberapa berkas.',
@@ -105,6 +122,7 @@ export const errors = defineMessages({
     MESSAGE_TOO_LONG: 'Pesan terlalu panjang. Kirim dalam beberapa bagian.',
     NOT_A_PRICE_LIST: 'Berkas ini bukan daftar harga CSV atau XLSX.',
     COLUMNS_UNCLEAR: 'Pilih kolom nama, satuan, dan harga.',
+    DAILY_LIMIT: 'Batas harian untuk ini sudah tercapai. Silakan coba lagi besok.',
     RATE_LIMITED: 'Terlalu sering mencoba. Tunggu sebentar, lalu coba lagi.',
     INTERNAL: 'Ada gangguan di sistem kami. Silakan coba lagi.',
     CODE_NOT_SENT: 'Kode gagal dikirim. Silakan coba lagi.',
