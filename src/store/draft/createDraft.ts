@@ -1,6 +1,7 @@
 import { limits, type MaterialLine, type Plan } from '#contract';
 
 import { newId } from '../../utils/device/ids';
+import type { KeptPhotos } from '../../utils/device/types';
 import type { Api } from '../api/client';
 import { createStoredState, type StoredState } from '../session/storedState';
 import type { UserStorage } from '../session/userStorage';
@@ -9,6 +10,7 @@ import { createPhotoUploads, type PhotoUploads } from './photoUploads';
 
 export interface DraftStore {
   state: StoredState<Draft>;
+  restored: Promise<void>;
   /** Photos on their way into the draft. They carry on when Book Job is left. */
   uploads: PhotoUploads;
   update(changes: Partial<Draft>): void;
@@ -37,7 +39,11 @@ export function emptyDraft(): Draft {
   };
 }
 
-export function createDraft(storage: UserStorage, api: Pick<Api, 'uploadPhoto'>): DraftStore {
+export function createDraft(
+  storage: UserStorage,
+  api: Pick<Api, 'uploadPhoto'>,
+  _kept?: KeptPhotos,
+): DraftStore {
   const state = createStoredState(storage, 'draft', emptyDraft());
   const uploads = createPhotoUploads(api, (url) =>
     state.setState(({ photoUrls }) => ({ photoUrls: [...photoUrls, url] })),
@@ -60,6 +66,7 @@ export function createDraft(storage: UserStorage, api: Pick<Api, 'uploadPhoto'>)
 
   return {
     state,
+    restored: state.restored,
     uploads,
     setMaterial,
     update: (changes) => state.setState(changes),
