@@ -19,6 +19,8 @@ export interface Caller {
   name: string | null;
   phone: string;
   language: Language;
+  /** A blocked customer can follow what she has, and start nothing new. */
+  isBlocked?: boolean;
 }
 
 export interface UploadedFile {

@@ -14,15 +14,18 @@ export type TabRoutes = {
   /** `order` is the booking that is open beside the board. */
   Board: { filter?: string; order?: string } | undefined;
   Catalogue: { kind?: string } | undefined;
-  Business: { edit?: 'bankAccount' | 'supportPhone' | 'export' } | undefined;
+  Business: { edit?: 'bankAccount' | 'supportPhone' | 'deposit' | 'export' } | undefined;
 };
 
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Notifications: undefined;
   Privacy: undefined;
-  /** Order Detail for a customer, Booking Admin for an operator. */
-  Order: { id: string };
+  /**
+   * Order Detail for a customer, Booking Admin for an operator.
+   * `filter` is the board's, which "Next booking" keeps to.
+   */
+  Order: { id: string; filter?: string };
   Chat: { id: string };
 
   /** A draft made from a plan shows only what is missing, unless `details` is set. */
@@ -32,14 +35,18 @@ export type StackRoutes = {
   Review: undefined;
   Addresses: undefined;
   DeleteAccount: undefined;
-  /** With `fromDraft`, what was typed on Book Job is carried into the consultation. */
-  NewConsultation: { fromDraft?: true } | undefined;
+  /**
+   * With `fromDraft`, what was typed on Book Job is carried into the consultation.
+   * It is filed under `addressId`, or under `city` where she gave only that.
+   */
+  NewConsultation: { fromDraft?: true; addressId?: string; city?: string } | undefined;
 
   PlanEditor: { consultationId: string };
 
   PriceList: undefined;
   Cities: undefined;
   Staff: undefined;
+  Customers: undefined;
 };
 
 // Screens may not import from here, so they learn the routes through React Navigation's own type.

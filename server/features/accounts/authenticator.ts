@@ -61,7 +61,7 @@ const findSession = precompiled(
       .selectFrom('sessions')
       .innerJoin('users', 'users.id', 'sessions.userId')
       .select(['users.id', 'sessions.id as sessionId', 'role', 'name', 'phone', 'language'])
-      .select('expiresAt')
+      .select(['isBlocked', 'expiresAt'])
       .where('tokenHash', '=', tokenHash)
       .where('expiresAt', '>', now)
       .where('active', '=', true),

@@ -43,8 +43,8 @@ export async function sendCode(
   };
   await db
     .insertInto('signInCodes')
-    .values({ phone, wrongTriesInARow: 0, ...fresh })
-    .onConflict((conflict) => conflict.column('phone').doUpdateSet(fresh))
+    .values({ phone, asker: 'anyone', wrongTriesInARow: 0, ...fresh })
+    .onConflict((conflict) => conflict.columns(['phone', 'asker']).doUpdateSet(fresh))
     .execute();
   return { code, waitMs };
 }

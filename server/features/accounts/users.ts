@@ -5,17 +5,24 @@ import { foldText, type Language, type Role, type User } from '#contract';
 import { notFound } from '../../basics/refusal';
 import { toInstant } from '../../basics/time';
 import type { Row } from '../../database';
+import type { Caller } from '../../services/handlers';
 import type { Tx } from '../../services/transact';
 import { forgetCodes } from './codes';
 import { endSessions } from './sessions';
 
 export type UserRow = Row<'users'>;
 
+export type OperatorNotice = Record<Language, { title: string; body: string }>;
+
 /** What other features do when an account changes. Each runs inside that change's transaction. */
 export interface AccountHooks {
   /** Whether a customer has anything that becoming staff would strand. */
   hasRecords(tx: Tx, userId: string): Promise<boolean>;
-  onRenamed(tx: Tx, user: { id: string; name: string; phone: string }): Promise<void>;
+  /** Her name or her number changes. */
+  onRenamed(tx: Tx, user: Pick<UserRow, 'id' | 'name' | 'phone'>): Promise<void>;
+  /** Cancels her unpaid orders without a notice to staff, and gives how many there were. */
+  onBlocked?(tx: Tx, operator: Caller, customerId: string): Promise<number>;
+  tellOperators?(tx: Tx, texts: OperatorNotice, aboutUserId: string): Promise<void>;
   onStaffDeactivated(tx: Tx, userId: string): Promise<void>;
 }
 
