@@ -67,8 +67,10 @@ export function serviceOptions(environment: Environment, isDemo: boolean): Servi
     allowances: {
       requestsPerMinutePerIp: allowances.REQUESTS_PER_MINUTE_PER_IP,
       codesPerHourPerIp: allowances.CODES_PER_HOUR_PER_IP,
+      codesPerHourToNewNumbers: allowances.CODES_PER_HOUR_TO_NEW_NUMBERS,
       socketCallsPerMinutePerUser: allowances.SOCKET_CALLS_PER_MINUTE_PER_USER,
       uploadsPerDayPerUser: allowances.UPLOADS_PER_DAY_PER_USER,
+      ordersPerDayPerUser: allowances.ORDERS_PER_DAY_PER_USER,
     },
   };
 }

@@ -66,9 +66,11 @@ export const serverSettings = z.object({
 
 export const allowanceSettings = z.object({
   REQUESTS_PER_MINUTE_PER_IP: allowance.default(30_000).describe('a number from 1 up (30000)'),
-  CODES_PER_HOUR_PER_IP: allowance.default(1_000).describe('a number from 1 up (1000)'),
+  CODES_PER_HOUR_PER_IP: allowance.default(100).describe('a number from 1 up (100)'),
+  CODES_PER_HOUR_TO_NEW_NUMBERS: allowance.default(500).describe('a number from 1 up (500)'),
   SOCKET_CALLS_PER_MINUTE_PER_USER: allowance.default(300).describe('a number from 1 up (300)'),
   UPLOADS_PER_DAY_PER_USER: allowance.default(200).describe('a number from 1 up (200)'),
+  ORDERS_PER_DAY_PER_USER: allowance.default(50).describe('a number from 1 up (50)'),
 });
 
 export const networkSettings = z.object({

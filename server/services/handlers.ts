@@ -9,6 +9,7 @@ import type {
   ResponseOf,
   Role,
   SocketCalls,
+  xlsxType,
 } from '#contract';
 
 /** Who is calling, by a live session. */
@@ -49,7 +50,9 @@ export interface Call<Name extends EndpointName> {
 }
 
 /** An answer is sent as it is, so it holds the contract's fields and no others. */
-export type Answer<Name extends EndpointName> = Endpoints[Name] extends { response: 'text/csv' }
+export type Answer<Name extends EndpointName> = Endpoints[Name] extends {
+  response: 'text/csv' | typeof xlsxType;
+}
   ? CsvFile
   : Endpoints[Name] extends { response: 'image/jpeg' }
     ? Photo

@@ -79,7 +79,10 @@ export interface PushSender {
 /** The limits that an installation can change. */
 export interface Allowances {
   requestsPerMinutePerIp: number;
+  /** This and the next count only codes to numbers with no account. */
   codesPerHourPerIp: number;
+  codesPerHourToNewNumbers: number;
   socketCallsPerMinutePerUser: number;
   uploadsPerDayPerUser: number;
+  ordersPerDayPerUser: number;
 }

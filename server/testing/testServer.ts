@@ -80,8 +80,10 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
     allowances: {
       requestsPerMinutePerIp: plenty,
       codesPerHourPerIp: plenty,
+      codesPerHourToNewNumbers: plenty,
       socketCallsPerMinutePerUser: plenty,
       uploadsPerDayPerUser: plenty,
+      ordersPerDayPerUser: plenty,
       ...allowances,
     },
     http: {
