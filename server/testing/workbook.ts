@@ -12,7 +12,7 @@ function cellXml(value: string | number | null, address: string): string {
   return `<c r="${address}" t="inlineStr"><is><t>${text}</t></is></c>`;
 }
 
-function rowsXml(rows: WorkbookRows): string {
+export function rowsXml(rows: WorkbookRows): string {
   return rows
     .map((cells, index) => {
       const line = index + 1;
@@ -22,17 +22,32 @@ function rowsXml(rows: WorkbookRows): string {
     .join('');
 }
 
+interface Extras {
+  /** The names of the hidden sheets. */
+  hidden?: string[];
+  /** The XML of the parts that cells refer to. */
+  shared?: { sharedStrings?: string; styles?: string };
+}
+
 /** An XLSX file. A sheet is given by its rows (`null` is an empty cell) or by their XML. */
-export function workbook(sheets: Record<string, WorkbookRows | string>): Buffer {
+export function workbook(
+  sheets: Record<string, WorkbookRows | string>,
+  { hidden = [], shared = {} }: Extras = {},
+): Buffer {
   const parts: Record<string, string> = {};
   let [entries, links] = ['', ''];
   Object.entries(sheets).forEach(([name, rows], index) => {
     const [id, path] = [index + 1, `worksheets/sheet${index + 1}.xml`];
     const data = typeof rows === 'string' ? rows : rowsXml(rows);
-    entries += `<sheet name="${name}" sheetId="${id}" r:id="rId${id}"/>`;
+    const state = hidden.includes(name) ? 'hidden' : 'visible';
+    entries += `<sheet name="${name}" sheetId="${id}" state="${state}" r:id="rId${id}"/>`;
     links += `<Relationship Id="rId${id}" Type="${relationships}/worksheet" Target="${path}"/>`;
     parts[`xl/${path}`] = `<worksheet xmlns="${main}"><sheetData>${data}</sheetData></worksheet>`;
   });
+  for (const [type, xml] of Object.entries(shared)) {
+    links += `<Relationship Id="${type}" Type="${relationships}/${type}" Target="/xl/${type}.xml"/>`;
+    parts[`xl/${type}.xml`] = xml;
+  }
   parts['xl/workbook.xml'] =
     `<workbook xmlns="${main}" xmlns:r="${relationships}"><sheets>${entries}</sheets></workbook>`;
   parts['xl/_rels/workbook.xml.rels'] = `<Relationships>${links}</Relationships>`;

@@ -2,11 +2,10 @@ import { columnRoles } from '#contract';
 
 import { meaningOfHeader } from './headerWords';
 import { looksLikePrice } from './prices';
-import { filledCount, textAt, type SheetRow } from './sheet';
+import { filledCount, maxColumns, textAt, type SheetRow } from './sheet';
 
 /** The header is looked for among this many rows from the top. */
 export const headRows = 60;
-const maxColumns = 100;
 const maxHeaderRows = 4;
 
 export interface Table {
@@ -21,7 +20,15 @@ export interface Table {
 export function findTable(rows: SheetRow[]): Table | null {
   const scores = rows.slice(0, headRows).map(headerScore);
   const best = Math.max(0, ...scores);
-  return best >= 2 ? tableUnder(rows, scores.indexOf(best)) : unlabelledTable(rows);
+  const table = best >= 2 ? tableUnder(rows, scores.indexOf(best)) : unlabelledTable(rows);
+  if (!table) return null;
+  // A column with no header can still be chosen.
+  const length = Math.max(table.headers.length, widthOf(table.body.slice(0, headRows)));
+  const headers = Array.from(
+    { length: Math.min(length, maxColumns) },
+    (_, column) => table.headers[column] ?? '',
+  );
+  return { ...table, headers };
 }
 
 /** Of several sheets, or readings of one file, the first that is most plainly a price list. */
@@ -109,8 +116,7 @@ function unlabelledTable(rows: SheetRow[]): Table | null {
 
   const header = rows.slice(0, start).findLast((row) => filledCount(row) >= columnRoles.length);
   const width = widthOf(header ? [header] : body.slice(0, 1));
-  const columns = Array.from({ length: Math.min(width, maxColumns) });
-  return { headers: columns.map((_, column) => textAt(header, column)), width, body };
+  return { headers: header?.cells.map(String) ?? [], width, body };
 }
 
 function widthOf(rows: SheetRow[]): number {

@@ -4,7 +4,7 @@ import { expect, it } from 'vitest';
 import { limits, type ColumnChoices } from '#contract';
 
 import { serverForTest } from '../../../testing';
-import { workbook } from '../../../testing/workbook';
+import { rowsXml, workbook } from '../../../testing/workbook';
 
 async function setUp() {
   const server = await serverForTest();
@@ -106,13 +106,23 @@ it('keeps nothing when the database refuses a late row', async () => {
   expect(await catalogue()).toEqual([]);
 });
 
-// Stray cells far out make a grid of billions, from a file of a few hundred bytes.
-const vastSheet = '<row r="1000000"><c r="XFD1000000"><v>1</v></c></row>';
+it('imports four lists at once whose stray cells span a grid of billions', async () => {
+  const { operator, catalogue } = await setUp();
+  const list = rowsXml([
+    ['Nama', 'Satuan', 'Harga'],
+    ['Semen', 'sak', 65_000],
+  ]);
+  const imports = ['C', 'Z', 'CV', 'XFD'].map((column) => {
+    const stray = `<row r="1048576"><c r="${column}1048576"><v>1</v></c></row>`;
+    return operator.call('importPriceList', upload(workbook({ Harga: list + stray })));
+  });
+  for (const { rows } of await Promise.all(imports)) expect(rows).toMatchObject([{ line: 2 }]);
+  expect(await catalogue()).toMatchObject([{ name: 'Semen', priceIdr: 65_000 }]);
+});
 
 it.each([
   ['too many bytes', () => 'x'.repeat(limits.priceListBytes + 1), 413, 'TOO_LARGE'],
   ['too many rows', () => longList(100_000), 413, 'TOO_MANY_ROWS'],
-  ['a vast grid', () => workbook({ Harga: vastSheet }), 413, 'TOO_LARGE'],
   ['no prices', () => 'Selamat pagi', 422, 'NOT_A_PRICE_LIST'],
 ])('refuses a file with %s, and writes nothing', async (_, file, status, code) => {
   const { operator, catalogue } = await setUp();

@@ -6,8 +6,8 @@ import { CsvError, parse } from 'csv-parse/sync';
 import { limits } from '#contract';
 
 import { clearest, findTable, headRows } from './header';
-import { notAPriceList, tooManyRows } from './refusals';
-import { cleanText, filledCount, type Sheet, type SheetRow } from './sheet';
+import { notAPriceList } from './refusals';
+import { cleanCell, filledCount, type Sheet, type SheetRow } from './sheet';
 
 const separators = [';', '\t', ',', '|'];
 
@@ -25,8 +25,7 @@ export function readCsv(bytes: Uint8Array): Sheet {
   const rows = separator === undefined ? null : splitRows(text, separator, rowLimit);
   const isBinary = text.includes('\0') && !findTable(rows ?? []);
   if (!rows || isBinary) throw notAPriceList('UNREADABLE');
-  if (rows.length === rowLimit) throw tooManyRows();
-  return { rows };
+  return { name: '', isHidden: false, separator, readRows: (maxRows) => rows.slice(0, maxRows) };
 }
 
 /** Null when a quote is never closed. */
@@ -44,7 +43,7 @@ function splitRows(text: string, separator: string, maxRows: number): SheetRow[]
       to: maxRows,
       on_record: (record, { lines }) => {
         const breaksInside = record.join('').split('\n').length - 1;
-        const row = { line: lines - breaksInside, cells: record.map(cleanText) };
+        const row = { line: lines - breaksInside, cells: record.map(cleanCell) };
         if (filledCount(row) === 0) return null;
         rows.push(row);
         return record;

@@ -1,6 +1,8 @@
 import { once } from 'node:events';
 import { Worker } from 'node:worker_threads';
 
+import pLimit from 'p-limit';
+
 import type { ColumnChoices, ErrorBody } from '#contract';
 
 import { Refusal } from '../../../basics/refusal';
@@ -16,10 +18,15 @@ export interface ReaderJob {
 export type ReaderAnswer = { priceList: PriceList } | { refusal: ErrorBody };
 
 const patience = 45 * second;
-const heapMb = 384;
+const heapMb = 192;
+const oneAtATime = pLimit(1);
 
-/** A thread of its own keeps other requests moving, and bounds what one file can cost. */
-export async function readInThread(job: ReaderJob): Promise<PriceList> {
+/** A thread keeps other requests moving and bounds what a file can cost. Turns bound their sum. */
+export function readInThread(job: ReaderJob): Promise<PriceList> {
+  return oneAtATime(runThread, job);
+}
+
+async function runThread(job: ReaderJob): Promise<PriceList> {
   const thread = new Worker(new URL('./priceListThread.mjs', import.meta.url), {
     workerData: job,
     resourceLimits: { maxOldGenerationSizeMb: heapMb },

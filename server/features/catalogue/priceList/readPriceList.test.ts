@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 
 import { limits, type ColumnChoices } from '#contract';
 
-import { workbook, type WorkbookRows } from '../../../testing/workbook';
+import { rowsXml, workbook, type WorkbookRows } from '../../../testing/workbook';
 import { readPriceList } from './readPriceList';
 
 async function read(file: string | Buffer, choices: ColumnChoices = {}) {
@@ -187,6 +187,24 @@ it('reports a price that an unquoted comma cut in two', async () => {
     problems: [
       [2, 'TOO_MANY_CELLS'],
       [4, 'TOO_MANY_CELLS'],
+    ],
+  });
+});
+
+it('reads cells as Excel stores them, and never takes a date for a price', async () => {
+  const sharedStrings = `<x:sst xmlns:x="main"><x:si><x:t>sak</x:t></x:si>
+    <x:si><x:r><x:t>Cat &amp;_x000D_</x:t></x:r><x:r><x:t>lem</x:t></x:r><x:rPh><x:t>?</x:t></x:rPh></x:si></x:sst>`;
+  const styles = `<styleSheet><numFmts><numFmt numFmtId="164" formatCode="[$IDR]\\ #,##0"/>
+    <numFmt numFmtId="165" formatCode="d\\-mmm"/></numFmts><cellStyleXfs><xf numFmtId="14"/></cellStyleXfs>
+    <cellXfs><xf numFmtId="164"/><xf numFmtId="14"/><xf numFmtId="165"/></cellXfs></styleSheet>`;
+  const row = (style: number) =>
+    `<row><c t="s"><v>1</v></c><c t="s"><v>0</v></c><c s="${style}"><f>2*23000</f><v>46000</v></c><c/><c><v>7</v></c></row>`;
+  const sheet = rowsXml([header]) + row(0) + row(1) + row(2);
+  expect(await read(workbook({ sheet }, { shared: { sharedStrings, styles } }))).toMatchObject({
+    rows: [['Cat & lem', 'sak', 46_000]],
+    problems: [
+      [3, 'PRICE_UNREADABLE'],
+      [4, 'PRICE_UNREADABLE'],
     ],
   });
 });

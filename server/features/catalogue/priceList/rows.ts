@@ -20,7 +20,7 @@ export interface PriceList extends Pick<PriceListImport, 'problems' | 'sheet'> {
 }
 
 /** Every row comes out as a material or a problem, but for headings and exact repeats. */
-export function readRows({ body, width }: Table, columns: Columns): PriceList {
+export function readRows({ body, width }: Table, columns: Columns, separator?: string): PriceList {
   const { nameColumn, unitColumn, priceColumn } = columns;
   const rows = body.filter((row) => !isHeading(row, columns));
   const readPrice = priceReaderFor(rows.map((row) => row.cells[priceColumn] ?? ''));
@@ -35,8 +35,9 @@ export function readRows({ body, width }: Table, columns: Columns): PriceList {
   for (const row of rows) {
     const [name, unit] = [textAt(row, nameColumn), textAt(row, unitColumn)];
     const priceIdr =
-      (isShifted(row, width, priceColumn) ? 'TOO_MANY_CELLS' : problemWith(name, unit)) ??
-      readPrice(row.cells[priceColumn] ?? '');
+      (separator && isShifted(row, width, priceColumn)
+        ? 'TOO_MANY_CELLS'
+        : problemWith(name, unit)) ?? readPrice(row.cells[priceColumn] ?? '');
     if (typeof priceIdr === 'string') {
       report(row, priceIdr);
       continue;

@@ -8,12 +8,19 @@ export interface SheetRow {
 }
 
 export interface Sheet {
-  name?: string;
-  /** The rows that hold anything. */
-  rows: SheetRow[];
+  /** Blank for a CSV file. */
+  name: string;
+  isHidden: boolean;
+  /** What parts the cells of a CSV file. */
+  separator?: string;
+  /** The first rows that hold anything. */
+  readRows(maxRows: number): SheetRow[];
 }
 
-export function cleanText(text: string): string {
+/** Columns past this are not read. */
+export const maxColumns = 100;
+
+export function cleanCell(text: string): string {
   return text
     .normalize('NFC')
     .replace(/[\u00AD\u200B\u200E\u200F\u2060\uFEFF]/g, '')
