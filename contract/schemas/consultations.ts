@@ -1,7 +1,17 @@
 import * as z from 'zod';
 
 import { limits } from '../limits';
-import { id, instant, optionalText, pageQuery, photoUrl, text, wholeNumber } from './fields';
+import {
+  clearableText,
+  id,
+  instant,
+  listOf,
+  optionalText,
+  pageQuery,
+  photoUrl,
+  text,
+  wholeNumber,
+} from './fields';
 import { jobInput, materialLine, pricedJob } from './job';
 
 export const consultationStatuses = ['open', 'claimed', 'closed'] as const;
@@ -9,7 +19,17 @@ export type ConsultationStatus = (typeof consultationStatuses)[number];
 
 const seq = wholeNumber(0, 2 ** 31 - 1);
 
-/** In the queue, the customer's name and the last message are withheld until the claim. */
+/** A change of hands, or the end. It is no message, and so takes no `seq` of its own. */
+export const milestone = z.object({
+  kind: z.enum(['claimed', 'released', 'closedByCustomer', 'closedByConsultant']),
+  /** The latest message at the time, or 0. */
+  afterSeq: z.number(),
+  consultantName: z.string().nullable(),
+  at: instant,
+});
+export type Milestone = z.infer<typeof milestone>;
+
+/** In the queue, the customer's name and all that went on are withheld until the claim. */
 export const consultation = z.object({
   id: z.string(),
   customerId: z.string(),
@@ -27,23 +47,38 @@ export const consultation = z.object({
       kind: z.enum(['text', 'photo', 'plan']),
       excerpt: z.string(),
       senderId: z.string(),
+      senderName: z.string().nullable(),
       sentAt: instant,
     })
     .nullable(),
+  milestones: z.array(milestone),
   /** Since when the customer has waited for a consultant or for an answer. */
   waitingSince: instant.nullable(),
   createdAt: instant,
 });
 export type Consultation = z.infer<typeof consultation>;
 
-/** The client's own `id` makes a retry safe. */
+/** The client's own `id` makes a retry safe, and a retry saves what it changed. */
 export const consultationInput = z.strictObject({
   id: id.optional(),
   topic: text(limits.topicLength),
   addressId: id.nullable().optional(),
+  /** Where the job is, when no saved address says so. */
+  city: clearableText(limits.nameLength),
 });
 
-export const consultationQuery = pageQuery.extend({ scope: z.enum(['queue', 'mine']).optional() });
+/** As many as fit a URL with room to spare. */
+export const consultationIdsAtOnce = 100;
+
+export const consultationQuery = pageQuery.extend({
+  scope: z.enum(['queue', 'mine']).optional(),
+  /** Only these, separated by commas. */
+  ids: z
+    .string()
+    .transform((joined) => joined.split(','))
+    .pipe(listOf(id, consultationIdsAtOnce))
+    .optional(),
+});
 
 export const consultationCommand = z.strictObject({
   action: z.enum(['claim', 'release', 'close']),
@@ -80,6 +115,8 @@ export const message = z.object({
   seq: z.number(),
   clientId: z.string(),
   senderId: z.string(),
+  /** As it was when the message was sent. */
+  senderName: z.string().nullable(),
   text: z.string().nullable(),
   photoUrl: z.string().nullable(),
   planId: z.string().nullable(),

@@ -1,6 +1,6 @@
 import type { JSONColumnType } from 'kysely';
 
-import type { ConsultationStatus, MaterialLine, PricedTrade } from '#contract';
+import type { ConsultationStatus, MaterialLine, Milestone, PricedTrade } from '#contract';
 
 export interface ConsultationTables {
   consultations: {
@@ -9,13 +9,14 @@ export interface ConsultationTables {
     consultantId: string | null;
     topic: string;
     addressId: string | null;
-    /** Copied from the address, which can be deleted. */
+    /** As she typed it, or copied from the address, which can be deleted. */
     city: string | null;
     status: ConsultationStatus;
     lastSeq: number;
     customerUnread: number;
     consultantUnread: number;
     waitingSince: number | null;
+    milestones: JSONColumnType<Milestone[], string | undefined>;
     /** The latest message or claim. Lists are sorted by it. */
     activeAt: number;
     createdAt: number;
@@ -43,6 +44,7 @@ export interface ConsultationTables {
     seq: number;
     id: string;
     senderId: string;
+    senderName: string | null;
     clientId: string;
     text: string | null;
     photoId: string | null;

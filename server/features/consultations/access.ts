@@ -36,14 +36,15 @@ export function refuseIfClosed({ status }: ConsultationRow): void {
   if (status === 'closed') throw new Refusal('CONSULTATION_CLOSED');
 }
 
-export function unreadColumn(user: Caller): 'customerUnread' | 'consultantUnread' {
+export function unreadColumn(user: Pick<Caller, 'role'>): 'customerUnread' | 'consultantUnread' {
   return user.role === 'customer' ? 'customerUnread' : 'consultantUnread';
 }
 
-/** Tells the customer and every consultant, since it entered or left the queue. */
-export function announceQueueChange(
+/** Tells its parties, and every consultant while it is in the queue. */
+export function announceChange(
   tx: Tx,
-  { id, customerId }: Pick<ConsultationRow, 'id' | 'customerId'>,
+  { id, status, customerId, consultantId }: ConsultationRow,
 ): void {
-  tx.emit({ userIds: [customerId], roles: ['consultant'] }, 'consultation:changed', { id });
+  const roles = status === 'open' ? (['consultant'] as const) : [];
+  tx.emit({ userIds: [customerId, consultantId], roles }, 'consultation:changed', { id });
 }

@@ -3,10 +3,11 @@ import type { Handlers, SocketHandlers } from '../../services/handlers';
 import { transactAs } from '../../services/transactAs';
 import { findOwn } from './access';
 import { listMessages, markChatRead } from './history';
-import { actOnConsultation, createConsultation } from './lifecycle';
+import { actOnConsultation } from './lifecycle';
 import { getPlan, revisePlan, sendPlan } from './plans';
 import { getConsultation, listConsultations } from './reading';
 import { sendMessage } from './sending';
+import { createConsultation } from './starting';
 
 type ConsultationEndpoint =
   | 'createConsultation'
@@ -22,7 +23,7 @@ type ConsultationEndpoint =
 export function consultationHandlers(services: Services): Handlers<ConsultationEndpoint> {
   return {
     createConsultation: (call) =>
-      transactAs(services, call.user, (tx) => createConsultation(tx, call)),
+      transactAs(services, call.user, (tx, user) => createConsultation(tx, { ...call, user })),
     listConsultations: (call) => listConsultations(services, call),
     getConsultation: (call) => getConsultation(services, call),
     actOnConsultation: (call) =>

@@ -1,3 +1,4 @@
+export { countChats } from './counts';
 export { consultationHandlers, socketHandlers } from './handlers';
 export { releaseConsultations } from './lifecycle';
 export { consultationOfPlan } from './plans';

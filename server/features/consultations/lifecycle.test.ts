@@ -2,10 +2,12 @@ import { randomUUID } from 'node:crypto';
 
 import { afterAll, describe, expect, it } from 'vitest';
 
-import { minute } from '../../basics/time';
+import { limits } from '#contract';
+
+import { day, minute } from '../../basics/time';
 import { serverForTest, startTestServer } from '../../testing';
 import { actOn, claimedChat, openConsultation, say } from '../../testing/chats';
-import { maxUnclaimedPerCustomer } from './lifecycle';
+import { maxUnclaimedPerCustomer } from './starting';
 
 const server = await startTestServer();
 afterAll(() => server.close());
@@ -22,6 +24,19 @@ describe('starting a consultation', () => {
     expect(items).toMatchObject([{ ...body, status: 'open', consultantId: null }]);
   });
 
+  it('saves what a repeat changed, and takes a city where there is no address', async () => {
+    const customer = await server.signIn('customer');
+    const id = randomUUID();
+    const start = (body: object) =>
+      customer.call('createConsultation', { body: { id, topic: 'Roof', ...body } });
+    const { id: addressId } = await customer.call('createAddress', { body: home });
+
+    expect(await start({ city: 'Medan' })).toMatchObject({ city: 'Medan', addressId: null });
+    await start({ topic: 'Gutter', city: 'Medan', addressId });
+    const { items } = await customer.call('listConsultations', {});
+    expect(items).toMatchObject([{ id, topic: 'Gutter', city: 'Kupang', addressId }]);
+  });
+
   it("refuses another customer's id or address", async () => {
     const [owner, other] = [await server.signIn('customer'), await server.signIn('customer')];
     const id = await openConsultation(owner);
@@ -31,6 +46,21 @@ describe('starting a consultation', () => {
       other.refusal('createConsultation', { body: { topic: 'Mine', ...body } });
     expect(await refusal({ id })).toMatchObject({ status: 404 });
     expect(await refusal({ addressId })).toMatchObject({ code: 'ADDRESS_MISSING' });
+  });
+
+  it('bounds a day of opening and closing, and turns a blocked customer away', async () => {
+    const own = await serverForTest();
+    const customer = await own.signIn('customer');
+    const another = () => customer.refusal('createConsultation', { body: { topic: 'Again' } });
+    for (let opened = 0; opened < limits.consultationsPerDay; opened++) {
+      await actOn(customer, await openConsultation(customer), 'close');
+    }
+    expect(await another()).toMatchObject({ status: 429, code: 'DAILY_LIMIT' });
+
+    own.clock.advance(day);
+    await openConsultation(customer);
+    await own.services.db.updateTable('users').set({ isBlocked: true }).execute();
+    expect(await another()).toMatchObject({ status: 403, code: 'CUSTOMER_BLOCKED' });
   });
 
   it('stops one customer from filling the queue', async () => {

@@ -1,74 +1,16 @@
-import { v7 as orderedId } from 'uuid';
-
-import type { CheckedOf, Consultation } from '#contract';
+import type { CheckedOf, Consultation, Milestone } from '#contract';
 
 import { notFound, Refusal } from '../../basics/refusal';
+import { toInstant } from '../../basics/time';
 import type { Call, Caller } from '../../services/handlers';
 import type { Tx } from '../../services/transact';
-import { notify, withdrawNotifications } from '../notifications';
-import { announceQueueChange, lockOwn, refuseIfClosed } from './access';
+import { withdrawNotifications } from '../notifications';
+import { announceChange, lockOwn, refuseIfClosed, type ConsultationRow } from './access';
+import { tellOfMilestone, tellOfQueued, withdrawQueued } from './notices';
 import { findSummary, presentConsultation } from './reading';
-import { claimTexts } from './texts';
 
-/** Keeps one account from burying the queue. */
-export const maxUnclaimedPerCustomer = 20;
-
-export async function createConsultation(
-  tx: Tx,
-  { user, body: { id = orderedId(), topic, addressId = null } }: Call<'createConsultation'>,
-): Promise<Consultation> {
-  const earlier = await tx.db
-    .selectFrom('consultations')
-    .select('customerId')
-    .where('id', '=', id)
-    .executeTakeFirst();
-  if (earlier && earlier.customerId !== user.id) throw notFound();
-
-  if (!earlier) {
-    await refuseIfTooMany(tx, user);
-    await tx.db
-      .insertInto('consultations')
-      .values({
-        id,
-        customerId: user.id,
-        topic,
-        addressId,
-        city: addressId && (await cityOf(tx, user, addressId)),
-        status: 'open',
-        lastSeq: 0,
-        customerUnread: 0,
-        consultantUnread: 0,
-        waitingSince: tx.now,
-        activeAt: tx.now,
-        createdAt: tx.now,
-      })
-      .execute();
-    announceQueueChange(tx, { id, customerId: user.id });
-  }
-  return presentConsultation(await findSummary(tx, id), user.id);
-}
-
-async function refuseIfTooMany({ db }: Tx, user: Caller): Promise<void> {
-  const unclaimed = await db
-    .selectFrom('consultations')
-    .select('id')
-    .where('customerId', '=', user.id)
-    .where('status', '=', 'open')
-    .execute();
-  if (unclaimed.length >= maxUnclaimedPerCustomer) {
-    throw new Refusal('TOO_MANY_RECORDS', { limit: maxUnclaimedPerCustomer });
-  }
-}
-
-async function cityOf({ db }: Tx, user: Caller, addressId: string): Promise<string> {
-  const { city } = await db
-    .selectFrom('addresses')
-    .select('city')
-    .where('id', '=', addressId)
-    .where('userId', '=', user.id)
-    .executeTakeFirstOrThrow(() => new Refusal('ADDRESS_MISSING'));
-  return city;
-}
+/** Far above real use. It keeps a row small whatever staff do. */
+const keptMilestones = 50;
 
 type Action = CheckedOf<'actOnConsultation', 'body'>['action'];
 
@@ -88,27 +30,22 @@ export async function actOnConsultation(
 }
 
 async function claim(tx: Tx, user: Caller, id: string): Promise<void> {
-  const { numUpdatedRows } = await tx.db
-    .updateTable('consultations')
-    .set({ status: 'claimed', consultantId: user.id, activeAt: tx.now })
+  const row = await tx.db
+    .selectFrom('consultations')
+    .selectAll()
     .where('id', '=', id)
-    .where('status', '=', 'open')
-    .executeTakeFirstOrThrow();
-  const row = await findSummary(tx, id);
+    .forUpdate()
+    .executeTakeFirstOrThrow(notFound);
   refuseIfClosed(row);
-  if (row.consultantId !== user.id) throw new Refusal('ALREADY_CLAIMED');
-  if (numUpdatedRows === 0n) return;
+  if (row.consultantId === user.id) return;
+  if (row.status !== 'open') throw new Refusal('ALREADY_CLAIMED');
 
+  const changes = { status: 'claimed', consultantId: user.id, activeAt: tx.now } as const;
+  await move(tx, row, changes, { kind: 'claimed', consultantName: user.name });
+  const claimed = await findSummary(tx, id);
   for (const partyId of [row.customerId, user.id]) {
-    tx.emit({ userIds: [partyId] }, 'consultation:claimed', presentConsultation(row, partyId));
+    tx.emit({ userIds: [partyId] }, 'consultation:claimed', presentConsultation(claimed, partyId));
   }
-  announceQueueChange(tx, row);
-  await notify(tx, {
-    to: { userIds: [row.customerId] },
-    kind: 'consultation',
-    texts: claimTexts(user, row.topic),
-    consultationId: id,
-  });
 }
 
 async function release(tx: Tx, user: Caller, id: string): Promise<void> {
@@ -122,33 +59,66 @@ export async function releaseConsultations(
   consultantId: string,
   id?: string,
 ): Promise<void> {
-  const released = await tx.db
-    .updateTable('consultations')
-    .set(({ fn, val }) => ({
-      status: 'open',
-      consultantId: null,
-      waitingSince: fn.coalesce('waitingSince', val(tx.now)),
-    }))
+  const rows = await tx.db
+    .selectFrom('consultations')
+    .selectAll()
+    .select((eb) =>
+      eb.selectFrom('users').select('name').where('id', '=', consultantId).as('consultantName'),
+    )
     .where((eb) => eb.and({ consultantId, id }))
     .where('status', '=', 'claimed')
-    .returning(['id', 'customerId'])
+    .orderBy('id')
+    .forUpdate()
     .execute();
-  for (const row of released) announceQueueChange(tx, row);
+
+  for (const { consultantName, ...row } of rows) {
+    const waitingSince = row.waitingSince ?? tx.now;
+    const changes = { status: 'open', consultantId: null, waitingSince } as const;
+    await move(tx, row, changes, { kind: 'released', consultantName });
+    await tellOfQueued(tx, row);
+  }
   await withdrawNotifications(
     tx,
     consultantId,
-    released.map((row) => row.id),
+    rows.map((row) => row.id),
   );
+  // Each of her devices then asks which chats are still hers, and erases the rest.
+  tx.emit({ userIds: [consultantId] }, 'resync', {});
 }
 
 async function close(tx: Tx, user: Caller, id: string): Promise<void> {
   const row = await lockOwn(tx, user, id);
   if (row.status === 'closed') return;
+  await move(
+    tx,
+    row,
+    { status: 'closed', waitingSince: null },
+    user.id === row.customerId
+      ? { kind: 'closedByCustomer', consultantName: null }
+      : { kind: 'closedByConsultant', consultantName: user.name },
+  );
+}
+
+type Changes = Pick<ConsultationRow, 'status'> &
+  Partial<Pick<ConsultationRow, 'consultantId' | 'waitingSince' | 'activeAt'>>;
+
+/** Changes a locked chat's status, marks the place in its history, and tells the other party. */
+async function move(
+  tx: Tx,
+  row: ConsultationRow,
+  changes: Changes,
+  what: Pick<Milestone, 'kind' | 'consultantName'>,
+): Promise<void> {
+  const milestone = { ...what, afterSeq: row.lastSeq, at: toInstant(tx.now) };
+  const milestones = JSON.stringify([...row.milestones, milestone].slice(-keptMilestones));
   await tx.db
     .updateTable('consultations')
-    .set({ status: 'closed', waitingSince: null })
-    .where('id', '=', id)
+    .set({ ...changes, milestones })
+    .where('id', '=', row.id)
     .execute();
-  if (row.status === 'open') announceQueueChange(tx, row);
-  else tx.emit({ userIds: [row.customerId, row.consultantId] }, 'consultation:changed', { id });
+
+  const wasQueued = row.status === 'open';
+  announceChange(tx, wasQueued ? row : { ...row, ...changes });
+  if (wasQueued) await withdrawQueued(tx, row);
+  await tellOfMilestone(tx, row, milestone);
 }

@@ -18,6 +18,7 @@ interface Summary extends ConsultationRow {
   lastText: string | null;
   lastPlanId: string | null;
   lastSenderId: string | null;
+  lastSenderName: string | null;
   lastSentAt: number | null;
 }
 
@@ -40,6 +41,7 @@ function summaries(
       'last.text as lastText',
       'last.planId as lastPlanId',
       'last.senderId as lastSenderId',
+      'last.senderName as lastSenderName',
       'last.sentAt as lastSentAt',
     ]);
   return db.selectFrom(query.as('consultations')).selectAll();
@@ -62,25 +64,23 @@ export async function getConsultation(
 
 export async function listConsultations(
   { db }: Services,
-  { user, query: { scope, ...paging } }: Call<'listConsultations'>,
+  { user, query: { scope, ids, ...paging } }: Call<'listConsultations'>,
 ): Promise<Page<Consultation>> {
   const isCustomer = user.role === 'customer';
   if (scope === 'queue' && isCustomer) throw new Refusal('FORBIDDEN');
+  const asked = ids ? summaries(db).where('id', 'in', ids) : summaries(db);
   const page =
     scope === 'queue'
-      ? await readPage(summaries(db).where('status', '=', 'open'), {
+      ? await readPage(asked.where('status', '=', 'open'), {
           by: { createdAt: 'integer', id: 'text' },
           direction: 'asc',
           ...paging,
         })
-      : await readPage(
-          summaries(db).where(isCustomer ? 'customerId' : 'consultantId', '=', user.id),
-          {
-            by: { activeAt: 'integer', id: 'text' },
-            direction: 'desc',
-            ...paging,
-          },
-        );
+      : await readPage(asked.where(isCustomer ? 'customerId' : 'consultantId', '=', user.id), {
+          by: { activeAt: 'integer', id: 'text' },
+          direction: 'desc',
+          ...paging,
+        });
   return mapPage(page, (row) => presentConsultation(row, user.id));
 }
 
@@ -98,6 +98,7 @@ export function presentConsultation(row: Summary, viewerId: string): Consultatio
     lastSeq: row.lastSeq,
     unreadCount: 0,
     lastMessage: null,
+    milestones: [],
     waitingSince: row.waitingSince === null ? null : toInstant(row.waitingSince),
     createdAt: toInstant(row.createdAt),
   };
@@ -108,6 +109,7 @@ export function presentConsultation(row: Summary, viewerId: string): Consultatio
     addressId: row.addressId,
     unreadCount: viewerId === row.customerId ? row.customerUnread : row.consultantUnread,
     lastMessage: lastMessageOf(row),
+    milestones: row.milestones,
   };
 }
 
@@ -118,6 +120,7 @@ function lastMessageOf(row: Summary): Consultation['lastMessage'] {
     kind: row.lastText ? 'text' : kindWithoutText,
     excerpt: shorten(row.lastText ?? '', excerptLength),
     senderId: row.lastSenderId,
+    senderName: row.lastSenderName,
     sentAt: toInstant(row.lastSentAt),
   };
 }

@@ -1,7 +1,6 @@
 import type { Database } from '../../database';
 import type { Tx } from '../../services/transact';
 import { eraseUploadsOn } from '../uploads';
-import { announceQueueChange } from './access';
 
 export async function hasConsultations(db: Database, customerId: string): Promise<boolean> {
   const any = await db
@@ -13,18 +12,20 @@ export async function hasConsultations(db: Database, customerId: string): Promis
   return any !== undefined;
 }
 
-/** Erases a customer's chats, with their plans and photos. */
+/** Erases a customer's chats, with their plans and photos, in a few statements however many they are. */
 export async function eraseConsultations(tx: Tx, customerId: string): Promise<void> {
-  const consultations = await tx.db
-    .selectFrom('consultations')
-    .select(['id', 'customerId'])
-    .where('customerId', '=', customerId)
-    .forUpdate()
-    .execute();
-  if (consultations.length === 0) return;
-  const ids = consultations.map(({ id }) => id);
+  const hers = tx.db.selectFrom('consultations').select('id').where('customerId', '=', customerId);
+  const { locked } = await tx.db
+    .selectFrom(hers.orderBy('id').forUpdate().as('hers'))
+    .select(({ fn }) => fn.countAll<number>().as('locked'))
+    .executeTakeFirstOrThrow();
+  if (locked === 0) return;
 
-  await eraseUploadsOn(tx, ids);
-  await tx.db.deleteFrom('consultations').where('id', 'in', ids).execute();
-  for (const consultation of consultations) announceQueueChange(tx, consultation);
+  await eraseUploadsOn(
+    tx,
+    (await hers.execute()).map(({ id }) => id),
+  );
+  await tx.db.deleteFrom('consultations').where('customerId', '=', customerId).execute();
+  // Each consultant's device then asks which chats are still hers, and erases the rest.
+  tx.emit({ roles: ['consultant'] }, 'resync', {});
 }

@@ -65,6 +65,7 @@ export async function appendMessage(
     seq: lastSeq,
     clientId,
     senderId: user.id,
+    senderName: user.name,
     text: text || null,
     photoId,
     planId: plan?.id ?? null,

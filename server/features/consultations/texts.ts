@@ -1,3 +1,5 @@
+import type { Milestone } from '#contract';
+
 import { shorten } from '../../basics/shorten';
 import type { Row } from '../../database';
 import type { Caller } from '../../services/handlers';
@@ -27,9 +29,36 @@ export function messageTexts(
   };
 }
 
-export function claimTexts({ name }: Caller, topic: string): NotificationTexts {
+export function queuedTexts({
+  topic,
+  city,
+}: Pick<Row<'consultations'>, 'topic' | 'city'>): NotificationTexts {
+  const body = city ? `${city} · ${topic}` : topic;
   return {
-    id: { title: `${name ?? 'Konsultan'} siap membantu Anda`, body: topic },
-    en: { title: `${name ?? 'A consultant'} is ready to help you`, body: topic },
+    id: { title: 'Ada konsultasi di antrean', body },
+    en: { title: 'A consultation is waiting in the queue', body },
   };
+}
+
+export function milestoneTexts(
+  { kind, consultantName }: Milestone,
+  topic: string,
+): NotificationTexts {
+  const [id, en] = [consultantName ?? 'Konsultan', consultantName ?? 'A consultant'];
+  const titles = {
+    claimed: { id: `${id} siap membantu Anda`, en: `${en} is ready to help you` },
+    released: {
+      id: 'Konsultasi Anda dialihkan ke konsultan lain',
+      en: 'Your consultation is being passed to another consultant',
+    },
+    closedByConsultant: {
+      id: `${id} menutup konsultasi Anda`,
+      en: `${en} closed your consultation`,
+    },
+    closedByCustomer: {
+      id: 'Pelanggan menutup konsultasi',
+      en: 'The customer closed a consultation',
+    },
+  }[kind];
+  return { id: { title: titles.id, body: topic }, en: { title: titles.en, body: topic } };
 }
