@@ -11,6 +11,8 @@ export const inputIssues = [
   'NOT_A_NUMBER',
   'NOT_WHOLE',
   'TOO_MANY_DECIMALS',
+  'TOO_PRECISE',
+  'AMBIGUOUS_NUMBER',
   'NOT_A_DATE',
   'BAD_CHARACTERS',
   'LISTED_TWICE',
@@ -19,6 +21,7 @@ export const inputIssues = [
   'PHONE_LENGTH',
   'CODE_FORMAT',
   'ACCOUNT_NUMBER_FORMAT',
+  'OUTSIDE_INDONESIA',
 ] as const;
 
 export type InputIssue = (typeof inputIssues)[number];

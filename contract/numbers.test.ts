@@ -1,7 +1,14 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
-import { parseDecimal, parseQuantity, parseRupiah, parseWholeNumber } from './numbers';
+import {
+  parseDecimal,
+  parseMeasurement,
+  parseQuantity,
+  parseRupiah,
+  parseWholeNumber,
+  readingsOf,
+} from './numbers';
 
 describe('a quantity', () => {
   it.each([
@@ -24,12 +31,33 @@ describe('a quantity', () => {
     ['0', 'NOT_POSITIVE'],
     ['-1', 'NOT_POSITIVE'],
     ['0,125', 'TOO_MANY_DECIMALS'],
+    ['1,125', 'AMBIGUOUS_NUMBER'],
+    ['2.500', 'AMBIGUOUS_NUMBER'],
     ['10000,01', 'TOO_LARGE'],
     ['1.2.3', 'NOT_A_NUMBER'],
     ['1e3', 'NOT_A_NUMBER'],
     [',', 'NOT_A_NUMBER'],
   ])('typed as %j is refused as %s', (typed, issue) => {
     expect(parseQuantity(typed)).toMatchObject({ ok: false, issue });
+  });
+});
+
+describe('a measurement', () => {
+  it.each([
+    ['0,125', 0.125],
+    ['1.1250', 1.125],
+    ['1234,567', 1_234.567],
+    ['1.125,5', 1_125.5],
+    ['1 125', 1_125],
+    ['2.000', 2_000],
+  ])('typed as %j is %d', (typed, value) => {
+    expect(parseMeasurement(typed)).toEqual({ ok: true, value });
+  });
+
+  it('has three decimals, and is not guessed where they could be thousands', () => {
+    expect(parseMeasurement('1,1255')).toEqual({ ok: false, issue: 'TOO_PRECISE' });
+    expect(parseMeasurement(' 12.050 ')).toEqual({ ok: false, issue: 'AMBIGUOUS_NUMBER' });
+    expect(readingsOf(' 12.050 ')).toEqual([12.05, 12_050]);
   });
 });
 

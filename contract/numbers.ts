@@ -3,23 +3,56 @@ import { limits } from './limits';
 
 const grouped = /^([1-9]\d{0,2}([., ])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d+))?$/;
 const ungrouped = /^(\d*)(?:[.,](\d*))?$/;
+const ambiguous = /^([1-9]\d{0,2})[.,](?!000)(\d{3})$/;
 
-/**
- * Reads a number typed in either convention. With at most two decimals allowed, a separator before
- * exactly three digits can only be grouping, so `2,5` is 2.5 and `1.000` is a thousand.
- */
-export function parseDecimal(typed: string): Parsed<number> {
-  const text = typed.normalize('NFKC').trim();
-  if (text === '') return { ok: false, issue: 'REQUIRED' };
-  if (/^-\s*\d/.test(text)) return { ok: false, issue: 'NOT_POSITIVE' };
-
-  const digits = splitDigits(text);
-  if (!digits) return { ok: false, issue: 'NOT_A_NUMBER' };
-  if (digits.fraction.length > 2) return { ok: false, issue: 'TOO_MANY_DECIMALS' };
-  return { ok: true, value: Number(`0${digits.whole}.${digits.fraction}`) };
+interface Digits {
+  whole: string;
+  fraction: string;
 }
 
-function splitDigits(text: string): { whole: string; fraction: string } | null {
+/**
+ * Reads a number typed in either convention, with up to two decimals. A separator before exactly
+ * three digits is grouping, so `2,5` is 2.5 and `65.500` is 65500.
+ */
+export function parseDecimal(typed: string): Parsed<number> {
+  const digits = parseDigits(typed);
+  if (!digits.ok) return digits;
+  if (digits.value.fraction.length > 2) return { ok: false, issue: 'TOO_MANY_DECIMALS' };
+  return { ok: true, value: numberOf(digits.value) };
+}
+
+/** What `1,125` may mean where fractions are usual: 1.125 or 1125. Other text has no readings. */
+export function readingsOf(typed: string): number[] {
+  const [, whole, rest] = ambiguous.exec(tidied(typed)) ?? [];
+  return whole && rest ? [Number(`${whole}.${rest}`), Number(whole + rest)] : [];
+}
+
+/** A size, with up to three decimals. A zero after the third shows that they are decimals. */
+export function parseMeasurement(typed: string): Parsed<number> {
+  if (readingsOf(typed).length > 0) return { ok: false, issue: 'AMBIGUOUS_NUMBER' };
+  const digits = parseDigits(typed);
+  if (!digits.ok) return digits;
+  if (/[1-9]/.test(digits.value.fraction.slice(3))) return { ok: false, issue: 'TOO_PRECISE' };
+  return { ok: true, value: numberOf(digits.value) };
+}
+
+function tidied(typed: string): string {
+  return typed.normalize('NFKC').trim();
+}
+
+function numberOf({ whole, fraction }: Digits): number {
+  return Number(`0${whole}.${fraction}`);
+}
+
+function parseDigits(typed: string): Parsed<Digits> {
+  const text = tidied(typed);
+  if (text === '') return { ok: false, issue: 'REQUIRED' };
+  if (/^-\s*\d/.test(text)) return { ok: false, issue: 'NOT_POSITIVE' };
+  const digits = splitDigits(text);
+  return digits ? { ok: true, value: digits } : { ok: false, issue: 'NOT_A_NUMBER' };
+}
+
+function splitDigits(text: string): Digits | null {
   const withGroups = grouped.exec(text);
   if (withGroups) {
     const [, whole = '', , fraction = ''] = withGroups;
@@ -30,6 +63,7 @@ function splitDigits(text: string): { whole: string; fraction: string } | null {
 }
 
 export function parseQuantity(typed: string): Parsed<number> {
+  if (readingsOf(typed).length > 0) return { ok: false, issue: 'AMBIGUOUS_NUMBER' };
   const parsed = parseDecimal(typed);
   if (parsed.ok && parsed.value === 0) return { ok: false, issue: 'NOT_POSITIVE' };
   return within(parsed, 0, limits.quantity);

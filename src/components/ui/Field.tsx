@@ -17,6 +17,12 @@ export interface FieldProps {
   error?: string;
 }
 
+interface Props extends FieldProps {
+  children: ReactNode;
+  /** Under the error: a way to settle it. */
+  remedy?: ReactNode;
+}
+
 /** A label above a control, and its hint or error below. */
 export function Field({
   label,
@@ -25,7 +31,8 @@ export function Field({
   hint,
   error,
   children,
-}: FieldProps & { children: ReactNode }): ReactElement {
+  remedy,
+}: Props): ReactElement {
   const t = useT();
   return (
     <Stack gap="xs" style={styles.field}>
@@ -48,6 +55,7 @@ export function Field({
           </Text>
         </Row>
       ) : null}
+      {remedy}
       {!error && hint !== undefined && (
         <Text variant="small" quiet>
           {hint}

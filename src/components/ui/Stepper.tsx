@@ -6,6 +6,7 @@ import {
   parseDecimal,
   parseQuantity,
   parseWholeNumber,
+  readingsOf,
   type Parsed,
 } from '#contract';
 import { useFormat } from '../../utils/format';
@@ -13,10 +14,11 @@ import { useIssueText, useT } from '../../utils/i18n';
 import { touchTarget, useTextScale } from '../theme';
 import { Field, useFieldStyles, type FieldProps } from './Field';
 import { IconButton } from './IconButton';
+import { Readings } from './Readings';
 
 interface Props extends FieldProps {
   value: number;
-  /** Called with valid numbers only. */
+  /** Called with valid numbers only. Once an entry is refused, it gets the earlier value back. */
   onChange: (value: number) => void;
   /** Tells when what was typed cannot be used, so that the main action can wait. */
   onValidChange?: (valid: boolean) => void;
@@ -41,12 +43,15 @@ export function Stepper({
   const textScale = useTextScale();
   const [focused, setFocused] = useState(false);
   const [typed, setTyped] = useState<string>();
+  // `12000` passes through 1200 on its way to being refused, and must not leave that behind.
+  const [valueBeforeTyping, setValueBeforeTyping] = useState<number>();
   const min = quantity ? 0 : 1;
   const read = (text: string): Parsed<number> =>
     quantity ? parseQuantityOrNone(text) : parseWholeNumber(text, min, max);
   const parsed = typed === undefined ? undefined : read(typed);
   const error =
     parsed?.ok === false ? issueText(issueMessage(parsed.issue, parsed.limit)) : frame.error;
+  const readings = quantity ? readingsOf(typed ?? '').map(toHundredths) : [];
   const { label } = frame;
 
   const unsettled = parsed !== undefined && !isUsable(parsed);
@@ -60,16 +65,28 @@ export function Stepper({
   function type(text: string): void {
     setTyped(text);
     const next = read(text);
-    if (next.ok && isUsable(next)) onChange(next.value);
+    if (next.ok && isUsable(next)) {
+      setValueBeforeTyping(valueBeforeTyping ?? value);
+      onChange(next.value);
+    } else if (valueBeforeTyping !== undefined) {
+      setValueBeforeTyping(undefined);
+      onChange(valueBeforeTyping);
+    }
   }
 
   function settle(next: number): void {
     setTyped(undefined);
+    setValueBeforeTyping(undefined);
     onChange(next);
   }
 
+  function pick(reading: number): void {
+    if (reading <= max) settle(reading);
+    else type(format.typed(reading));
+  }
+
   function step(by: number): void {
-    settle(Math.min(max, Math.max(min, Math.round((value + by) * 100) / 100)));
+    settle(Math.min(max, Math.max(min, toHundredths(value + by))));
   }
 
   function leave(): void {
@@ -79,7 +96,7 @@ export function Stepper({
 
   const inputWidth = (quantity ? 64 : touchTarget) * textScale;
   const stepper = (
-    <Field {...frame} error={error}>
+    <Field {...frame} error={error} remedy={<Readings readings={readings} onPick={pick} />}>
       <View style={[field.box, focused && field.focused, Boolean(error) && field.invalid]}>
         <IconButton
           icon="minus"
@@ -122,6 +139,10 @@ export function Stepper({
 /** Zero waits until the field is left: it may be the start of `0,5`, and would remove its row. */
 function isUsable(parsed: Parsed<number>): boolean {
   return parsed.ok && parsed.value > 0;
+}
+
+function toHundredths(value: number): number {
+  return Math.round(value * 100) / 100;
 }
 
 function parseQuantityOrNone(text: string): Parsed<number> {

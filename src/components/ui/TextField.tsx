@@ -8,9 +8,13 @@ import {
   type Ref,
 } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { issueMessage, readingsOf } from '#contract';
+import { useFormat } from '../../utils/format';
+import { useIssueText } from '../../utils/i18n';
 import { spacing, useTheme } from '../theme';
 import { Field, useFieldStyles, type FieldProps } from './Field';
 import { Icon, type IconName } from './Icon';
+import { Readings } from './Readings';
 import { Text } from './Text';
 
 /** What Enter does in a single-line field that has no `onSubmit` of its own. */
@@ -44,6 +48,8 @@ export interface TextFieldProps
   suffix?: string;
   /** An icon button at the end of the box. */
   trailing?: ReactNode;
+  /** A size, read by `parseMeasurement`. Where it could mean two numbers, the field asks which. */
+  measurement?: boolean;
   disabled?: boolean;
   ref?: Ref<ComponentRef<typeof TextInput>>;
 }
@@ -53,24 +59,38 @@ export function TextField({
   hideLabel,
   optional,
   hint,
-  error,
+  error: givenError,
   onSubmit,
   onBlur,
   icon,
   prefix,
   suffix,
   trailing,
+  measurement,
   disabled,
   style,
   ...input
 }: TextFieldProps): ReactElement {
   const theme = useTheme();
+  const format = useFormat();
+  const issueText = useIssueText();
   const field = useFieldStyles();
   const submitForm = useContext(SubmitContext);
   const [focused, setFocused] = useState(false);
   const submit = input.multiline ? undefined : (onSubmit ?? submitForm);
+  const readings = measurement ? readingsOf(input.value) : [];
+  const error = readings.length > 0 ? issueText(issueMessage('AMBIGUOUS_NUMBER')) : givenError;
   return (
-    <Field label={label} hideLabel={hideLabel} optional={optional} hint={hint} error={error}>
+    <Field
+      label={label}
+      hideLabel={hideLabel}
+      optional={optional}
+      hint={hint}
+      error={error}
+      remedy={
+        <Readings readings={readings} onPick={(value) => input.onChangeText(format.typed(value))} />
+      }
+    >
       <View
         style={[
           field.box,
@@ -83,6 +103,7 @@ export function TextField({
         {icon && <Icon name={icon} size={20} />}
         {prefix !== undefined && <Text quiet>{prefix}</Text>}
         <TextInput
+          inputMode={measurement ? 'decimal' : undefined}
           {...input}
           aria-label={label}
           aria-invalid={Boolean(error)}

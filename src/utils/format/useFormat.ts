@@ -3,13 +3,15 @@ import { inLanguage, type CalendarDate, type Language } from '#contract';
 import { useLanguage, useT, type Translate } from '../i18n';
 import * as dates from './dates';
 import type { Instant } from './dates';
-import { formatNumber, formatRupiah } from './numbers';
+import { formatNumber, formatRupiah, formatTyped, formatUngrouped } from './numbers';
 import { formatPhone } from './phone';
 
 export interface Format {
   rupiah: (amountIdr: number) => string;
   quantity: (value: number) => string;
   decimal: (value: number, places: number) => string;
+  ungrouped: (value: number) => string;
+  typed: (value: number) => string;
   date: (date: CalendarDate) => string;
   shortDate: (date: CalendarDate) => string;
   nearDate: (date: CalendarDate) => string;
@@ -31,6 +33,8 @@ export function createFormat(language: Language, t: Translate): Format {
     rupiah: (amountIdr) => formatRupiah(amountIdr, language),
     quantity: (value) => formatNumber(value, language),
     decimal: (value, places) => formatNumber(value, language, places),
+    ungrouped: (value) => formatUngrouped(value, language),
+    typed: (value) => formatTyped(value, language),
     date: (date) => dates.formatDate(date, language),
     shortDate: (date) => dates.formatShortDate(date, language),
     nearDate: (date) => dates.formatNearDate(date, language),

@@ -14,6 +14,8 @@ export const issues = defineMessages({
     NOT_A_NUMBER: 'Enter a number.',
     NOT_WHOLE: 'Enter a whole number.',
     TOO_MANY_DECIMALS: 'Use at most two decimals.',
+    TOO_PRECISE: 'Use at most three decimals.',
+    AMBIGUOUS_NUMBER: 'Which do you mean?',
     NOT_A_DATE: 'Choose a valid date.',
     BAD_CHARACTERS: 'This has a character that cannot be saved. Type it again.',
     LISTED_TWICE: 'Something is listed twice.',
@@ -22,6 +24,8 @@ export const issues = defineMessages({
     PHONE_LENGTH: 'A phone number has 9 to 13 digits after +62.',
     CODE_FORMAT: 'Enter the 6-digit code.',
     ACCOUNT_NUMBER_FORMAT: 'Enter the whole account number, in digits.',
+    OUTSIDE_INDONESIA:
+      'This point is outside Indonesia. South of the equator, latitude starts with a minus.',
   } satisfies Record<InputIssue, string>,
   id: {
     REQUIRED: 'Wajib diisi.',
@@ -35,6 +39,8 @@ export const issues = defineMessages({
     NOT_A_NUMBER: 'Masukkan angka.',
     NOT_WHOLE: 'Masukkan bilangan bulat.',
     TOO_MANY_DECIMALS: 'Maksimal dua angka di belakang koma.',
+    TOO_PRECISE: 'Maksimal tiga angka di belakang koma.',
+    AMBIGUOUS_NUMBER: 'Yang mana maksud Anda?',
     NOT_A_DATE: 'Pilih tanggal yang benar.',
     BAD_CHARACTERS: 'Ada karakter yang tidak bisa disimpan. Ketik ulang.',
     LISTED_TWICE: 'Ada yang tercantum dua kali.',
@@ -43,5 +49,7 @@ export const issues = defineMessages({
     PHONE_LENGTH: 'Nomor HP terdiri dari 9–13 angka setelah +62.',
     CODE_FORMAT: 'Masukkan 6 angka kode.',
     ACCOUNT_NUMBER_FORMAT: 'Masukkan nomor rekening lengkap, berupa angka.',
+    OUTSIDE_INDONESIA:
+      'Titik ini di luar Indonesia. Di selatan khatulistiwa, lintang diawali tanda minus.',
   },
 });
