@@ -3,7 +3,6 @@ import { useState, type ReactElement } from 'react';
 import { consultationInput } from '#contract';
 
 import { ActionBar, Chip, Notice, Row, Screen, TextField } from '../../../components/ui';
-import { useChatActions } from '../../../store/chat/useChat';
 import { useTypedText } from '../../../store/chat/useTypedText';
 import { useDraftStore } from '../../../store/draft/useDraft';
 import { useAddresses } from '../../../store/queries/addresses';
@@ -13,7 +12,7 @@ import { useFormat } from '../../../utils/format';
 import { useIssueText, useT } from '../../../utils/i18n';
 import { useAppNavigation, type ScreenProps } from '../../shared/useAppNavigation';
 import { AddressField } from '../address/AddressField';
-import { CarriedOver } from './CarriedOver';
+import { CarriedOver, useCarryOver } from '../book/CarriedOver';
 
 const ideas = ['bathroom', 'wall', 'roof', 'paint'] as const;
 
@@ -27,7 +26,7 @@ export function NewConsultationScreen({ route }: ScreenProps<'NewConsultation'>)
   const addresses = useAddresses().data;
 
   const [id] = useState(newId);
-  const { send } = useChatActions(id);
+  const carryOver = useCarryOver(id);
   const [draft] = useState(() => (route.params?.fromDraft ? draftStore.state.getState() : null));
   const [savedTopic, saveTopic] = useTypedText('newConsultation');
   const [topic, setTopic] = useState(
@@ -50,8 +49,7 @@ export function NewConsultationScreen({ route }: ScreenProps<'NewConsultation'>)
 
   function openChat(): void {
     saveTopic('');
-    if (draft?.description.trim()) send({ text: draft.description });
-    draft?.photoUrls.forEach((photoUrl) => send({ photoUrl }));
+    if (draft) carryOver();
     navigation.replace('Chat', { id });
   }
 
@@ -99,7 +97,7 @@ export function NewConsultationScreen({ route }: ScreenProps<'NewConsultation'>)
         value={addressId}
         onChange={setPickedId}
       />
-      {draft && <CarriedOver description={draft.description} photoUrls={draft.photoUrls} />}
+      {draft && <CarriedOver />}
     </Screen>
   );
 }
