@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 
 import type { Material, Trade } from '../schemas/catalogue';
 import { daysForCrew, excessesOf } from './crew';
-import { estimateJobs, type MeasuredJob } from './estimate';
+import { estimateByTrade, type MeasuredWorkItem } from './estimate';
 import { amountOf } from './measure';
 import { normMaterialIds, normTrades, type NormMaterialId, type NormTrade } from './normLinks';
 import { workNormIds, workNorms } from './workNorms';
@@ -22,13 +22,13 @@ const bricks = material('redBrick', 'buah', 1);
 const cement = material('cement', 'sak', 40);
 const sand = material('sand', 'm³', 1);
 const catalogue = { trades: [trade('mason', 'mason')], materials: [bricks, cement, sand] };
-const plasteredWall: MeasuredJob[] = [
+const plasteredWall: MeasuredWorkItem[] = [
   { normId: 'brickWallHalf', amount: 20 },
   { normId: 'plaster', amount: 40 },
 ];
 
 describe('a 20 m² wall, plastered on both sides', () => {
-  const estimates = estimateJobs(plasteredWall, catalogue);
+  const estimates = estimateByTrade(plasteredWall, catalogue);
   const estimate = estimates[0]!;
 
   it('takes 1,439 bricks, 12 sacks of cement and 2 m³ of sand', () => {
@@ -63,7 +63,7 @@ describe('a 20 m² wall, plastered on both sides', () => {
 describe('matching the catalogue', () => {
   it('shows a material that is unlinked or withdrawn', () => {
     const materials = [bricks, { ...cement, active: false }];
-    const [estimate] = estimateJobs(plasteredWall, { ...catalogue, materials });
+    const [estimate] = estimateByTrade(plasteredWall, { ...catalogue, materials });
     expect(estimate?.unmatched).toMatchObject([
       { normMaterial: 'cement', needed: 479.6 },
       { normMaterial: 'sand', needed: 1.82 },
@@ -71,12 +71,14 @@ describe('matching the catalogue', () => {
   });
 
   it('gives one estimate for each catalogue trade, and one for each trade that has no match', () => {
-    const jobs = (['plaster', 'repaint', 'floorTile30', 'lightPoint'] as const).map((normId) => ({
-      normId,
-      amount: 10,
-    }));
+    const workItems = (['plaster', 'repaint', 'floorTile30', 'lightPoint'] as const).map(
+      (normId) => ({
+        normId,
+        amount: 10,
+      }),
+    );
     const trades = [trade('builder', 'mason', 'tiler'), trade('painter', 'painter')];
-    const estimates = estimateJobs(jobs, { ...catalogue, trades });
+    const estimates = estimateByTrade(workItems, { ...catalogue, trades });
     expect(estimates.map((each) => [each.trade?.id, each.normTrades])).toEqual([
       ['builder', ['mason', 'tiler']],
       ['painter', ['painter']],
@@ -87,7 +89,7 @@ describe('matching the catalogue', () => {
 
 describe('a result past the limits', () => {
   const wall = (amount: number) =>
-    estimateJobs([{ normId: 'brickWallHalf', amount }], catalogue)[0]!;
+    estimateByTrade([{ normId: 'brickWallHalf', amount }], catalogue)[0]!;
 
   it('keeps its figures and names the crew that would fit', () => {
     expect(excessesOf({ ...wall(600), workerCount: 2 })).toEqual([
@@ -114,13 +116,13 @@ it.each([
   expect(amountOf(measure, unit)).toEqual(expected);
 });
 
-describe('any list of jobs', () => {
+describe('any list of work items', () => {
   const seeded = { seed: 182, numRuns: 500 };
   const hundredths = fc.oneof(
     fc.integer({ min: 1, max: 50_000 }),
     fc.integer({ min: 1, max: 50 }).map((tens) => tens * 1_000),
   );
-  const anyJobs = fc.array(
+  const anyWorkItems = fc.array(
     fc.record({ normId: fc.constantFrom(...workNormIds), amount: hundredths.map((n) => n / 100) }),
     { minLength: 1, maxLength: 8 },
   );
@@ -129,10 +131,10 @@ describe('any list of jobs', () => {
   it('buys what integer arithmetic says: enough, and not one step more', () => {
     const packs = fc.constantFrom(['sak', 40, 1], ['kg', 1, 1], ['dus', 6, 1], ['m3', 1, 4]);
     fc.assert(
-      fc.property(anyJobs, packs, (jobs, [unit, holds, stepsPerUnit]) => {
+      fc.property(anyWorkItems, packs, (workItems, [unit, holds, stepsPerUnit]) => {
         const materials = normMaterialIds.map((id) => material(id, unit, holds));
-        for (const line of estimateJobs(jobs, { trades, materials })[0]!.materials) {
-          const millionths = jobs.reduce((sum, { normId, amount }) => {
+        for (const line of estimateByTrade(workItems, { trades, materials })[0]!.materials) {
+          const millionths = workItems.reduce((sum, { normId, amount }) => {
             const perUnit = workNorms[normId].materials[line.normMaterial] ?? 0;
             return sum + BigInt(Math.round(amount * 100)) * BigInt(Math.round(perUnit * 10_000));
           }, 0n);
@@ -144,18 +146,18 @@ describe('any list of jobs', () => {
     );
   });
 
-  it('loses no job and no material, whatever the catalogue lacks', () => {
+  it('loses no work item and no material, whatever the catalogue lacks', () => {
     const links = [fc.subarray([...normTrades]), fc.subarray(normMaterialIds)] as const;
     fc.assert(
-      fc.property(anyJobs, ...links, (jobs, linkedTrades, linkedMaterials) => {
-        const estimates = estimateJobs(jobs, {
+      fc.property(anyWorkItems, ...links, (workItems, linkedTrades, linkedMaterials) => {
+        const estimates = estimateByTrade(workItems, {
           trades: linkedTrades.map((id) => trade(id, id)),
           materials: linkedMaterials.map((id) => material(id, 'buah', 1)),
         });
         const needs = estimates.flatMap((each) => [...each.materials, ...each.unmatched]);
-        expect(estimates.flatMap((each) => each.labour)).toHaveLength(jobs.length);
+        expect(estimates.flatMap((each) => each.labour)).toHaveLength(workItems.length);
         expect(needs.flatMap((need) => need.working)).toHaveLength(
-          jobs.flatMap((job) => Object.keys(workNorms[job.normId].materials)).length,
+          workItems.flatMap((item) => Object.keys(workNorms[item.normId].materials)).length,
         );
       }),
       seeded,

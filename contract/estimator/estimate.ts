@@ -3,14 +3,14 @@ import { normMaterialIds, type NormMaterialId, type NormTrade } from './normLink
 import { exact, exactSum, roundUp, sellingStep } from './rounding';
 import { labourLines, workNorms, type WorkNormId } from './workNorms';
 
-export interface MeasuredJob {
+export interface MeasuredWorkItem {
   normId: WorkNormId;
   /** In the norm's unit: see `amountOf`. */
   amount: number;
 }
 
 /** One line of the working: `amount` × `perUnit` = `total`. */
-export interface WorkingLine extends MeasuredJob {
+export interface WorkingLine extends MeasuredWorkItem {
   perUnit: number;
   total: number;
 }
@@ -30,7 +30,7 @@ export interface MaterialEstimate extends MaterialNeed {
 }
 
 export interface WorkEstimate {
-  /** The working of `personDays`, a line for each job. */
+  /** The working of `personDays`, a line for each work item. */
   labour: WorkingLine[];
   personDays: number;
   materials: MaterialEstimate[];
@@ -49,47 +49,52 @@ export interface EstimatorCatalogue {
   materials: readonly Material[];
 }
 
-/** A booking has one trade, so the jobs give one estimate for each, in order of first mention. */
-export function estimateJobs(
-  jobs: readonly MeasuredJob[],
+/** A booking has one trade, so the work items give one estimate for each, in order of first mention. */
+export function estimateByTrade(
+  workItems: readonly MeasuredWorkItem[],
   catalogue: EstimatorCatalogue,
 ): TradeEstimate[] {
-  const jobsByTrade = new Map<Trade | NormTrade, MeasuredJob[]>();
-  for (const job of jobs) {
-    const normTrade = workNorms[job.normId].trade;
+  const itemsByTrade = new Map<Trade | NormTrade, MeasuredWorkItem[]>();
+  for (const item of workItems) {
+    const normTrade = workNorms[item.normId].trade;
     const trade = catalogue.trades.find((t) => t.active && t.normTrades.includes(normTrade));
     const key = trade ?? normTrade;
-    jobsByTrade.set(key, [...(jobsByTrade.get(key) ?? []), job]);
+    itemsByTrade.set(key, [...(itemsByTrade.get(key) ?? []), item]);
   }
-  return Array.from(jobsByTrade, ([trade, tradeJobs]) => ({
+  return Array.from(itemsByTrade, ([trade, tradeItems]) => ({
     trade: typeof trade === 'string' ? null : trade,
-    normTrades: [...new Set(tradeJobs.map((job) => workNorms[job.normId].trade))],
-    ...estimateWork(tradeJobs, catalogue.materials),
+    normTrades: [...new Set(tradeItems.map((item) => workNorms[item.normId].trade))],
+    ...estimateWork(tradeItems, catalogue.materials),
   }));
 }
 
-/** What the jobs take when one crew does them all. */
-export function estimateWork(jobs: MeasuredJob[], catalogue: readonly Material[]): WorkEstimate {
-  return { ...estimateLabour(jobs), ...estimateMaterials(jobs, catalogue) };
+/** What the work items take when one crew does them all. */
+export function estimateWork(
+  workItems: MeasuredWorkItem[],
+  catalogue: readonly Material[],
+): WorkEstimate {
+  return { ...estimateLabour(workItems), ...estimateMaterials(workItems, catalogue) };
 }
 
-function estimateLabour(jobs: MeasuredJob[]): Pick<WorkEstimate, 'labour' | 'personDays'> {
-  const labour = jobs.map((job) =>
-    workingLine(job, exactSum(labourLines.map((line) => workNorms[job.normId].labour[line]))),
+function estimateLabour(
+  workItems: MeasuredWorkItem[],
+): Pick<WorkEstimate, 'labour' | 'personDays'> {
+  const labour = workItems.map((item) =>
+    workingLine(item, exactSum(labourLines.map((line) => workNorms[item.normId].labour[line]))),
   );
   return { labour, personDays: totalOf(labour) };
 }
 
 function estimateMaterials(
-  jobs: MeasuredJob[],
+  workItems: MeasuredWorkItem[],
   catalogue: readonly Material[],
 ): Pick<WorkEstimate, 'materials' | 'unmatched'> {
   const materials: MaterialEstimate[] = [];
   const unmatched: MaterialNeed[] = [];
   for (const normMaterial of normMaterialIds) {
-    const working = jobs.flatMap((job) => {
-      const perUnit = workNorms[job.normId].materials[normMaterial];
-      return perUnit === undefined ? [] : [workingLine(job, perUnit)];
+    const working = workItems.flatMap((item) => {
+      const perUnit = workNorms[item.normId].materials[normMaterial];
+      return perUnit === undefined ? [] : [workingLine(item, perUnit)];
     });
     if (working.length === 0) continue;
 
@@ -106,7 +111,7 @@ function estimateMaterials(
   return { materials, unmatched };
 }
 
-function workingLine({ normId, amount }: MeasuredJob, perUnit: number): WorkingLine {
+function workingLine({ normId, amount }: MeasuredWorkItem, perUnit: number): WorkingLine {
   return { normId, amount, perUnit, total: exact(amount * perUnit) };
 }
 

@@ -1,7 +1,7 @@
 import type { Parsed } from '../issues';
 import type { WorkNorm } from './workNorms';
 
-/** How much of a job there is, in its norm's unit. An area can also be given by its sides. */
+/** How much of a work item there is, in its norm's unit. An area can also be given by its sides. */
 export type Measure = { amount: number } | { length: number; height: number; openings?: number };
 
 const countedUnits: readonly WorkNorm['unit'][] = ['titik', 'buah'];
@@ -15,7 +15,7 @@ export function amountOf(measure: Measure, unit: WorkNorm['unit']): Parsed<numbe
   return { ok: true, value: amount };
 }
 
-/** Sides have two decimals, so four hold their product exactly. */
+/** Sides have three decimals, so six hold their product exactly. */
 function areaOf({ length, height, openings = 0 }: Exclude<Measure, { amount: number }>): number {
-  return Math.round((length * height - openings) * 10_000) / 10_000;
+  return Math.round((length * height - openings) * 1_000_000) / 1_000_000;
 }

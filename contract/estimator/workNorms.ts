@@ -6,15 +6,15 @@ export const workNormsSource = 'AHSP Cipta Karya, SE Bina Konstruksi 182/2025';
 export const labourLines = ['helper', 'tradesperson', 'lead', 'foreman'] as const;
 
 export interface WorkNorm {
-  /** The job's number in the standard. */
+  /** The work item's number in the standard. */
   item: string;
   name: string;
   nameEn: string;
   unit: 'm2' | 'm' | 'm3' | 'titik' | 'buah';
   trade: NormTrade;
-  /** Person-days for one unit of the job. */
+  /** Person-days for one unit of the work item. */
   labour: Record<(typeof labourLines)[number], number>;
-  /** What one unit of the job uses, in each norm material's own unit. */
+  /** What one unit of the work item uses, in each norm material's own unit. */
   materials: Partial<Record<NormMaterialId, number>>;
 }
 

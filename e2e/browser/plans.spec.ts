@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import {
-  addJobs,
+  addWorkItems,
   claimedChat,
   measurement,
   measureWall,
@@ -28,7 +28,7 @@ const test = base.extend<{ desk: Page }>({
 test('20 m² of wall with 40 m² of plaster becomes a priced plan, which outlives a reload', async ({
   desk: page,
 }) => {
-  await addJobs(page, [wall, plaster]);
+  await addWorkItems(page, [wall, plaster]);
   await expect(sendButton(page)).toBeDisabled();
   await page
     .getByRole('group', { name: wall })
@@ -92,7 +92,7 @@ test('a revision starts from the measurements, keeps figures set by hand, and re
 });
 
 test('a result past the limits is explained, not clipped', async ({ desk: page }) => {
-  await addJobs(page, [wall]);
+  await addWorkItems(page, [wall]);
   await measurement(page, wall).fill('1000');
 
   await expect(
@@ -115,7 +115,7 @@ test('work across two trades gives two plans, and names a material that the cata
   await operator.call('updateMaterial', { params: { id: primer.id }, body: { active: false } });
   await page.reload();
 
-  await addJobs(page, [wall, 'Paint new interior wall']);
+  await addWorkItems(page, [wall, 'Paint new interior wall']);
   await measurement(page, wall).fill('20');
   await sendButton(page).click();
   await measurement(page, 'Paint new interior wall').fill('40');

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 
-import { estimateJobs, workNormIds } from '#contract';
+import { estimateByTrade, workNormIds } from '#contract';
 
 import { serverForTest } from '../testing';
 import { sampleMaterials } from './catalogueMaterials';
@@ -16,11 +16,11 @@ it('gives the estimator a sample trade and material for every norm', async () =>
       .items,
   };
 
-  const everyJob = workNormIds.map((normId) => ({ normId, amount: 1 }));
-  const estimates = estimateJobs(everyJob, catalogue);
+  const everyWorkItem = workNormIds.map((normId) => ({ normId, amount: 1 }));
+  const estimates = estimateByTrade(everyWorkItem, catalogue);
   expect(estimates.filter((each) => !each.trade || each.unmatched.length > 0)).toEqual([]);
 
-  const [plaster] = estimateJobs([{ normId: 'plaster', amount: 40 }], catalogue);
+  const [plaster] = estimateByTrade([{ normId: 'plaster', amount: 40 }], catalogue);
   expect(plaster?.trade).toMatchObject({ nameEn: 'Mason', dayRateIdr: 150_000 });
   expect(plaster?.materials[0]).toMatchObject({
     material: { name: 'Semen 40 kg', priceIdr: 65_000 },

@@ -1,34 +1,48 @@
-import { estimateJobs, type MaterialLine, type Plan, type Trade, type WorkNormId } from '#contract';
+import * as z from 'zod';
+
+import {
+  estimateByTrade,
+  materialLine,
+  workNormIds,
+  type MaterialLine,
+  type Plan,
+  type Trade,
+  type WorkNormId,
+} from '#contract';
 
 import { newId } from '../../utils/device/ids';
 
-/** A job with its measurements as typed, so that a half-typed number survives a restart too. */
-export interface TypedJob {
-  key: string;
-  normId: WorkNormId;
-  bySides: boolean;
-  amount: string;
-  length: string;
-  height: string;
-  openings: string;
-}
+const typedWorkItem = z.object({
+  key: z.string(),
+  normId: z.enum(workNormIds),
+  bySides: z.boolean(),
+  amount: z.string(),
+  length: z.string(),
+  height: z.string(),
+  openings: z.string(),
+});
 
-/** An unsent plan for one trade: its jobs, and whatever the consultant set over their estimate. */
-export interface PlanDraft {
-  key: string;
-  /** The id to send it under. It changes with every edit, so only a true retry is a repeat. */
-  planId: string;
-  replacesId: string | null;
-  tradeId: string | null;
-  jobs: TypedJob[];
-  workerCount: number;
+/** A work item with its measurements as typed, so that a half-typed number survives a restart. */
+export type TypedWorkItem = z.infer<typeof typedWorkItem>;
+
+export const planDraft = z.object({
+  key: z.string(),
+  /** The id to send it under. It stays through edits, until a plan is known to have it. */
+  planId: z.string(),
+  replacesId: z.string().nullable(),
+  tradeId: z.string().nullable(),
+  workItems: z.array(typedWorkItem),
+  workerCount: z.number(),
   /** Null follows the estimate. */
-  days: number | null;
+  days: z.number().nullable(),
   /** Lines set by hand. A quantity of zero takes an estimated material out. */
-  materials: MaterialLine[];
-  /** Null lists the jobs. */
-  notes: string | null;
-}
+  materials: z.array(materialLine),
+  /** Null lists the work items. */
+  notes: z.string().nullable(),
+});
+
+/** An unsent plan for one trade: its work items, and what the consultant set over their estimate. */
+export type PlanDraft = z.infer<typeof planDraft>;
 
 export function blankDraft(key = newId()): PlanDraft {
   return {
@@ -36,7 +50,7 @@ export function blankDraft(key = newId()): PlanDraft {
     planId: newId(),
     replacesId: null,
     tradeId: null,
-    jobs: [],
+    workItems: [],
     workerCount: 2,
     days: null,
     materials: [],
@@ -48,8 +62,9 @@ export function draftOfPlan({ tradeId, workerCount, days, materials, notes }: Pl
   return { ...blankDraft(), tradeId, workerCount, days, materials, notes };
 }
 
-export function edited(draft: PlanDraft, changes: Partial<PlanDraft>): PlanDraft {
-  return { ...draft, ...changes, planId: newId() };
+/** What turns a draft into the revision of a plan. */
+export function revisionOf(replacesId: string): Pick<PlanDraft, 'planId' | 'replacesId'> {
+  return { planId: newId(), replacesId };
 }
 
 export function withMaterial({ materials }: PlanDraft, line: MaterialLine): MaterialLine[] {
@@ -58,26 +73,26 @@ export function withMaterial({ materials }: PlanDraft, line: MaterialLine): Mate
     : [...materials, line];
 }
 
-/** A booking has one trade, so each job joins the draft for its trade, or starts one. */
-export function withJobs(
+/** A booking has one trade, so each work item joins the draft for its trade, or starts one. */
+export function withWorkItems(
   drafts: readonly PlanDraft[],
   normIds: readonly WorkNormId[],
   trades: readonly Trade[],
 ): PlanDraft[] {
   const next = [...drafts];
   const unmeasured = normIds.map((normId) => ({ normId, amount: 0 }));
-  for (const { trade, labour } of estimateJobs(unmeasured, { trades, materials: [] })) {
+  for (const { trade, labour } of estimateByTrade(unmeasured, { trades, materials: [] })) {
     const tradeId = trade?.id ?? null;
     const home =
       next.find((draft) => tradeId !== null && draft.tradeId === tradeId) ??
-      next.find((draft) => draft.tradeId === null && draft.jobs.length === 0);
+      next.find((draft) => draft.tradeId === null && draft.workItems.length === 0);
     const draft = home ?? blankDraft();
-    const jobs = [...draft.jobs, ...labour.map(({ normId }) => blankJob(normId))];
-    next[home ? next.indexOf(home) : next.length] = edited(draft, { tradeId, jobs });
+    const workItems = [...draft.workItems, ...labour.map(({ normId }) => blankWorkItem(normId))];
+    next[home ? next.indexOf(home) : next.length] = { ...draft, tradeId, workItems };
   }
   return next;
 }
 
-function blankJob(normId: WorkNormId): TypedJob {
+function blankWorkItem(normId: WorkNormId): TypedWorkItem {
   return { key: newId(), normId, bySides: false, amount: '', length: '', height: '', openings: '' };
 }

@@ -3,7 +3,7 @@ import {
   daysForCrew,
   estimateWork,
   excessesOf,
-  parseDecimal,
+  parseMeasurement,
   priceJob,
   workNorms,
   type EstimatorCatalogue,
@@ -15,36 +15,36 @@ import {
   type WorkEstimate,
 } from '#contract';
 
-import type { PlanDraft, TypedJob } from './planDraft';
+import type { PlanDraft, TypedWorkItem } from './planDraft';
 
 export type MeasureField = 'amount' | 'length' | 'height' | 'openings';
 
-interface JobReading {
+interface WorkItemReading {
   /** Null until every measurement can be used. */
   amount: number | null;
   issues: Partial<Record<MeasureField, Issue>>;
 }
 
-/** A field that is still empty leaves the job unmeasured, but is no mistake. */
-export function readJob(job: TypedJob): JobReading {
-  const issues: JobReading['issues'] = {};
+/** A field that is still empty leaves the work item unmeasured, but is no mistake. */
+export function readWorkItem(item: TypedWorkItem): WorkItemReading {
+  const issues: WorkItemReading['issues'] = {};
   function read(field: MeasureField, whenEmpty = NaN): number {
-    if (job[field].trim() === '') return whenEmpty;
-    const parsed = parseDecimal(job[field]);
+    if (item[field].trim() === '') return whenEmpty;
+    const parsed = parseMeasurement(item[field]);
     if (!parsed.ok) issues[field] = parsed;
     else if (parsed.value === 0 && whenEmpty !== 0) issues[field] = { issue: 'NOT_POSITIVE' };
     else return parsed.value;
     return NaN;
   }
 
-  const measure = job.bySides
+  const measure = item.bySides
     ? { length: read('length'), height: read('height'), openings: read('openings', 0) }
     : { amount: read('amount') };
   if (Object.values(measure).some(Number.isNaN)) return { amount: null, issues };
 
-  const amount = amountOf(measure, workNorms[job.normId].unit);
+  const amount = amountOf(measure, workNorms[item.normId].unit);
   if (amount.ok) return { amount: amount.value, issues };
-  return { amount: null, issues: { [job.bySides ? 'openings' : 'amount']: amount } };
+  return { amount: null, issues: { [item.bySides ? 'openings' : 'amount']: amount } };
 }
 
 export interface PlanLine extends MaterialLine {
@@ -55,7 +55,7 @@ export interface PlanLine extends MaterialLine {
 export interface PlanFigures {
   trade: Trade | undefined;
   estimate: WorkEstimate;
-  hasUnmeasuredJob: boolean;
+  hasUnmeasuredItem: boolean;
   estimatedDays: number | undefined;
   days: number;
   /** Every row of the editor, those set to zero included. */
@@ -66,13 +66,13 @@ export interface PlanFigures {
   price: Price;
 }
 
-/** The estimate for a draft's jobs, with the consultant's own figures laid over it. */
+/** The estimate for a draft's work items, with the consultant's own figures laid over it. */
 export function figuresOf(draft: PlanDraft, catalogue: EstimatorCatalogue): PlanFigures {
   const { workerCount } = draft;
   const trade = catalogue.trades.find(({ id }) => id === draft.tradeId);
-  const measured = draft.jobs.flatMap((job) => {
-    const { amount } = readJob(job);
-    return amount === null ? [] : [{ normId: job.normId, amount }];
+  const measured = draft.workItems.flatMap((item) => {
+    const { amount } = readWorkItem(item);
+    return amount === null ? [] : [{ normId: item.normId, amount }];
   });
   const estimate = estimateWork(measured, catalogue.materials);
   const estimatedDays = daysForCrew(estimate.personDays, workerCount) || undefined;
@@ -83,7 +83,7 @@ export function figuresOf(draft: PlanDraft, catalogue: EstimatorCatalogue): Plan
   return {
     trade,
     estimate,
-    hasUnmeasuredJob: measured.length < draft.jobs.length,
+    hasUnmeasuredItem: measured.length < draft.workItems.length,
     estimatedDays,
     days,
     lines,

@@ -1,8 +1,8 @@
 import type { Material, Plan, Trade } from '#contract';
 
 import { createPlanDrafts } from './createPlanDrafts';
-import { blankDraft, withJobs, type PlanDraft, type TypedJob } from './planDraft';
-import { figuresOf, readJob } from './planFigures';
+import { blankDraft, withWorkItems, type PlanDraft, type TypedWorkItem } from './planDraft';
+import { figuresOf, readWorkItem } from './planFigures';
 
 const mason: Trade = {
   id: 'mason',
@@ -25,24 +25,25 @@ const cement: Material = {
 };
 const catalogue = { trades: [mason], materials: [cement] };
 
-function job(typed: Partial<TypedJob>): TypedJob {
-  return { ...withJobs([], ['brickWallHalf'], [])[0]!.jobs[0]!, ...typed };
+function item(typed: Partial<TypedWorkItem>): TypedWorkItem {
+  return { ...withWorkItems([], ['brickWallHalf'], [])[0]!.workItems[0]!, ...typed };
 }
 
-function openPlans() {
+function openPlans(stored: object | null = null) {
   const storage = {
-    getItem: async () => null,
+    getItem: async () => stored && JSON.stringify(stored),
     setItem: async () => {},
     removeItem: async () => {},
   };
   const plans = createPlanDrafts(storage);
   return {
+    plans,
     edits: plans.editsOf('chat'),
     drafts: () => plans.state.getState().unsent.chat?.drafts ?? [],
   };
 }
 
-test.each<[Partial<TypedJob>, number | null, object]>([
+test.each<[Partial<TypedWorkItem>, number | null, object]>([
   [{ amount: ' 20,5 ' }, 20.5, {}],
   [{ amount: '' }, null, {}],
   [{ amount: '0' }, null, { amount: { issue: 'NOT_POSITIVE' } }],
@@ -56,33 +57,73 @@ test.each<[Partial<TypedJob>, number | null, object]>([
     { openings: { issue: 'NOT_POSITIVE' } },
   ],
 ])('the measurements %j are read as %j', (typed, amount, issues) => {
-  const reading = readJob(job(typed));
+  const reading = readWorkItem(item(typed));
   expect(reading).toMatchObject({ amount, issues });
   expect(Object.keys(reading.issues)).toEqual(Object.keys(issues));
 });
 
-test('jobs join the plan of their trade, and a trade that the catalogue lacks gets its own', () => {
-  const drafts = withJobs(withJobs([], ['plaster'], [mason]), ['repaint', 'floorTile30'], [mason]);
-  expect(drafts.map(({ tradeId, jobs }) => [tradeId, jobs.map(({ normId }) => normId)])).toEqual([
+test('work items join the plan of their trade, and a trade that the catalogue lacks gets its own', () => {
+  const drafts = withWorkItems(
+    withWorkItems([], ['plaster'], [mason]),
+    ['repaint', 'floorTile30'],
+    [mason],
+  );
+  expect(
+    drafts.map(({ tradeId, workItems }) => [tradeId, workItems.map(({ normId }) => normId)]),
+  ).toEqual([
     ['mason', ['plaster', 'floorTile30']],
     [null, ['repaint']],
   ]);
 });
 
 test('days set by hand lift the limit that the estimate had passed', () => {
-  const draft: PlanDraft = { ...blankDraft(), tradeId: 'mason', jobs: [job({ amount: '600' })] };
+  const draft: PlanDraft = {
+    ...blankDraft(),
+    tradeId: 'mason',
+    workItems: [item({ amount: '600' })],
+  };
   expect(figuresOf(draft, catalogue)).toMatchObject({ days: 94, excesses: [{ kind: 'days' }] });
   expect(figuresOf({ ...draft, days: 90 }, catalogue)).toMatchObject({ days: 90, excesses: [] });
 });
 
-test('a plan is sent under a new id once it is edited, so a lost reply cannot swallow the edit', () => {
+test('an edit made while a plan is on its way stays, as its revision', () => {
   const { edits, drafts } = openPlans();
-  edits.addJobs(['plaster'], [mason]);
+  edits.addWorkItems(['plaster'], [mason]);
+  const sent = drafts()[0]!;
+  edits.edit(sent.key, () => ({ workerCount: 3 }));
+  edits.markSent(sent);
+  expect(drafts()).toMatchObject([{ workerCount: 3, replacesId: sent.planId }]);
+  expect(drafts()[0]!.planId).not.toBe(sent.planId);
+});
+
+test('revising a plan whose answer was lost carries on in its own draft', () => {
+  const { edits, drafts } = openPlans();
+  edits.addWorkItems(['plaster'], [mason]);
   const { key, planId } = drafts()[0]!;
-  edits.show(key);
-  expect(drafts()[0]!.planId).toBe(planId);
-  edits.edit(key, () => ({ workerCount: 3 }));
-  expect(drafts()[0]!.planId).not.toBe(planId);
+  edits.revise({ id: planId } as Plan);
+  expect(drafts()).toMatchObject([{ key, replacesId: planId }]);
+});
+
+test("version 1's plans open whole, and leave with their consultation", async () => {
+  const { workItems, ...rest }: PlanDraft = {
+    ...blankDraft(),
+    workItems: [item({ amount: '2,' })],
+    days: 4,
+    notes: 'Pagar Bu Sari',
+  };
+  const old = { ...rest, jobs: workItems };
+  const unsent = { drafts: [old], shownKey: old.key };
+  const { plans, drafts } = openPlans({
+    version: 1,
+    state: { unsent: { chat: unsent, other: unsent }, sent: [old] },
+  });
+  await plans.state.restored;
+  expect(drafts()).toEqual([{ ...rest, workItems }]);
+  expect(plans.state.getState().sent).toEqual([{ consultationId: null, draft: drafts()[0] }]);
+
+  plans.forget('chat');
+  expect(plans.consultationIds()).toEqual(['other']);
+  expect(plans.state.getState().sent).toEqual([]);
 });
 
 test('revising a plan sent from elsewhere starts from its figures, once, beside what is unsent', () => {
@@ -95,7 +136,7 @@ test('revising a plan sent from elsewhere starts from its figures, once, beside 
     materials: [],
     notes: 'Wall',
   } as unknown as Plan;
-  edits.addJobs(['repaint'], [mason]);
+  edits.addWorkItems(['repaint'], [mason]);
   edits.revise(plan);
   edits.revise(plan);
   expect(drafts()).toMatchObject([

@@ -1,14 +1,14 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
-import type { EstimatorCatalogue, JobInput, Plan } from '#contract';
+import type { EstimatorCatalogue } from '#contract';
 
-import { hasCode } from '../api/ApiError';
 import { useTrades } from '../queries/catalogue';
 import { useCommand, useWholeList, type Command } from '../queries/useApi';
 import { useSession } from '../session/useSession';
-import type { PlanEdits, UnsentPlans } from './createPlanDrafts';
-import type { PlanDraft } from './planDraft';
+import type { PlanEdits } from './createPlanDrafts';
+import type { UnsentPlans } from './savedPlans';
+import { sendPlan, type PlanToSend, type SendOutcome } from './sendPlan';
 
 export function useUnsentPlans(consultationId: string): UnsentPlans | undefined {
   return useStore(useSession().plans.state, ({ unsent }) => unsent[consultationId]);
@@ -40,25 +40,7 @@ export function useEstimatorCatalogue(): CatalogueQuery {
   };
 }
 
-interface PlanToSend {
-  draft: PlanDraft;
-  content: JobInput & { notes: string };
-}
-
-export function useSendPlan(consultationId: string): Command<PlanToSend, Plan> {
+export function useSendPlan(consultationId: string): Command<PlanToSend, SendOutcome> {
   const edits = usePlanEdits(consultationId);
-  return useCommand(async ({ api }, { draft, content }) => {
-    const body = { ...content, id: draft.planId, consultationId };
-    try {
-      const plan = await (draft.replacesId
-        ? api.revisePlan({ params: { id: draft.replacesId }, body })
-        : api.createPlan({ body }));
-      edits.markSent(draft);
-      return plan;
-    } catch (error) {
-      // It can no longer go out as a revision, but the work in it can as a plan of its own.
-      if (hasCode(error, 'PLAN_REPLACED')) edits.edit(draft.key, () => ({ replacesId: null }));
-      throw error;
-    }
-  });
+  return useCommand(({ api }, plan) => sendPlan(api, edits, plan));
 }

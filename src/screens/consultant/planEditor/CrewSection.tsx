@@ -20,7 +20,7 @@ export function CrewSection({ draft, figures, edit, onValidChange, trades }: Pro
   const { trade, days, estimatedDays, estimate } = figures;
   const tooLong = figures.excesses.find((excess) => excess.kind === 'days');
   const workersNeeded = tooLong?.workersNeeded;
-  const isTradeMissing = !trade && (draft.jobs.length > 0 || draft.tradeId !== null);
+  const isTradeMissing = !trade && (draft.workItems.length > 0 || draft.tradeId !== null);
 
   return (
     <Section title={t('plan.crew.title')}>

@@ -19,7 +19,7 @@ function PlanEditorView({ consultationId, onLeave }: Props): ReactElement {
   const [blank, setBlank] = useState(() => blankDraft());
   // Once the empty form has become a draft, the next one must start as a form of its own.
   if (unsent?.shownKey === blank.key) setBlank(blankDraft());
-  // Until jobs are added, the keyboard belongs to the chat beside the editor.
+  // Until work items are added, the keyboard belongs to the chat beside the editor.
   const [isMeasuring, setIsMeasuring] = useState(false);
 
   const drafts = unsent?.drafts ?? [];
@@ -41,7 +41,7 @@ function PlanEditorView({ consultationId, onLeave }: Props): ReactElement {
       drafts={drafts}
       catalogue={catalogue.data}
       isMeasuring={isMeasuring}
-      onJobsAdded={() => setIsMeasuring(true)}
+      onWorkItemsAdded={() => setIsMeasuring(true)}
       onLeave={onLeave}
     />
   );

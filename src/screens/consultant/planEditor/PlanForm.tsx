@@ -3,7 +3,15 @@ import type { ReactElement } from 'react';
 import { limits, planInput, type EstimatorCatalogue, type WorkNormId } from '#contract';
 
 import { PriceLines } from '../../../components/booking/PriceLines';
-import { ActionBar, Card, Notice, Screen, Section, TextField } from '../../../components/ui';
+import {
+  ActionBar,
+  Card,
+  Notice,
+  Screen,
+  Section,
+  TextField,
+  useToast,
+} from '../../../components/ui';
 import type { PlanDraft } from '../../../store/plans/planDraft';
 import { figuresOf } from '../../../store/plans/planFigures';
 import { usePlanEdits, useSendPlan } from '../../../store/plans/usePlans';
@@ -13,10 +21,10 @@ import { useRefusedFields } from '../../shared/useRefusedFields';
 import { CrewSection } from './CrewSection';
 import { DiscardButton } from './DiscardButton';
 import { DraftTabs } from './DraftTabs';
-import { JobsSection } from './JobsSection';
+import { WorkItemsSection } from './WorkItemsSection';
 import { MaterialsSection } from './MaterialsSection';
 import type { SectionProps } from './sectionProps';
-import { jobsInWords } from './words';
+import { workItemsInWords } from './words';
 import { WorkingSection } from './WorkingSection';
 
 interface Props {
@@ -25,7 +33,7 @@ interface Props {
   drafts: readonly PlanDraft[];
   catalogue: EstimatorCatalogue;
   isMeasuring: boolean;
-  onJobsAdded: () => void;
+  onWorkItemsAdded: () => void;
   onLeave?: () => void;
 }
 
@@ -35,12 +43,13 @@ export function PlanForm({
   drafts,
   catalogue,
   isMeasuring,
-  onJobsAdded,
+  onWorkItemsAdded,
   onLeave,
 }: Props): ReactElement {
   const t = useT();
   const format = useFormat();
   const issueText = useIssueText();
+  const toast = useToast();
   const edits = usePlanEdits(consultationId);
   const sending = useSendPlan(consultationId);
   const refusedFields = useRefusedFields();
@@ -48,7 +57,7 @@ export function PlanForm({
   const figures = figuresOf(draft, catalogue);
   const { trade, days, materials, price } = figures;
   const { workerCount } = draft;
-  const notes = draft.notes ?? jobsInWords(figures.estimate, t, format);
+  const notes = draft.notes ?? workItemsInWords(figures.estimate, t, format);
   const notesIssue = planInput.shape.notes.safeParse(notes).error?.issues[0]?.message;
   const section: SectionProps = {
     draft,
@@ -58,8 +67,8 @@ export function PlanForm({
   };
 
   function obstacle(): string | undefined {
-    if (!trade) return t(draft.jobs.length > 0 ? 'plan.needs.trade' : 'plan.needs.start');
-    if (figures.hasUnmeasuredJob) return t('plan.needs.measurements');
+    if (!trade) return t(draft.workItems.length > 0 ? 'plan.needs.trade' : 'plan.needs.start');
+    if (figures.hasUnmeasuredItem) return t('plan.needs.measurements');
     if (figures.excesses.length > 0) return t('plan.needs.smaller');
     if (materials.length > limits.materialLines) {
       return t('plan.needs.fewerLines', { limit: limits.materialLines });
@@ -67,18 +76,28 @@ export function PlanForm({
     return refusedFields.hasAny || notesIssue ? t('plan.needs.corrections') : undefined;
   }
 
-  function addJobs(normIds: WorkNormId[]): void {
-    onJobsAdded();
-    edits.addJobs(normIds, catalogue.trades);
+  function addWorkItems(normIds: WorkNormId[]): void {
+    onWorkItemsAdded();
+    edits.addWorkItems(normIds, catalogue.trades);
   }
 
   function send(): void {
     if (!trade) return;
     const lines = materials.map(({ materialId, quantity }) => ({ materialId, quantity }));
-    const content = { tradeId: trade.id, workerCount, days, materials: lines, notes };
+    const content = {
+      consultationId,
+      tradeId: trade.id,
+      workerCount,
+      days,
+      materials: lines,
+      notes,
+    };
     // The form of a sent draft is gone before any callback given to `mutate` could run.
     sending.mutateAsync({ draft, content }).then(
-      () => drafts.length === 1 && onLeave?.(),
+      (outcome) => {
+        if (outcome === 'revised') toast(t('plan.sentAsRevision'));
+        if (edits.isEmpty()) onLeave?.();
+      },
       () => undefined,
     );
   }
@@ -107,7 +126,7 @@ export function PlanForm({
       }
     >
       {draft.replacesId !== null && <Notice icon="pencil-outline" message={t('plan.revising')} />}
-      <JobsSection {...section} autoFocus={isMeasuring} onAdd={addJobs} />
+      <WorkItemsSection {...section} autoFocus={isMeasuring} onAdd={addWorkItems} />
       <CrewSection {...section} trades={catalogue.trades} />
       <MaterialsSection {...section} sendError={sending.error} />
       <TextField

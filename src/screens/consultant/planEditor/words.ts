@@ -32,15 +32,17 @@ export function needInWords(
 }
 
 /** The notes that a plan starts with: what it covers, and what the catalogue cannot supply. */
-export function jobsInWords(
+export function workItemsInWords(
   { labour, unmatched }: WorkEstimate,
   t: Translate,
   format: Format,
 ): string {
-  const jobs = labour.map(({ normId, amount }) => {
+  const workItems = labour.map(({ normId, amount }) => {
     const norm = workNorms[normId];
     return `${format.name(norm)}: ${inUnits(amount, norm.unit, t, format)}`;
   });
   const missing = unmatched.map((need) => needInWords(need, t, format)).join('; ');
-  return [...jobs, ...(missing ? [t('plan.notIncluded', { materials: missing })] : [])].join('\n');
+  return [...workItems, ...(missing ? [t('plan.notIncluded', { materials: missing })] : [])].join(
+    '\n',
+  );
 }

@@ -13,7 +13,7 @@ interface Props {
   onDismiss: () => void;
 }
 
-export function JobPicker({ onAdd, onDismiss }: Props): ReactElement {
+export function WorkItemPicker({ onAdd, onDismiss }: Props): ReactElement {
   const t = useT();
   const format = useFormat();
   const [search, setSearch] = useState('');
@@ -45,13 +45,17 @@ export function JobPicker({ onAdd, onDismiss }: Props): ReactElement {
     <Dialog
       visible
       flush
-      title={t('plan.jobs.add')}
+      title={t('plan.workItems.add')}
       onDismiss={onDismiss}
-      header={<SearchField label={t('plan.jobs.search')} value={search} onChangeText={setSearch} />}
+      header={
+        <SearchField label={t('plan.workItems.search')} value={search} onChangeText={setSearch} />
+      }
       footer={
         <Button
           label={
-            picked.length > 0 ? t('plan.jobs.addPicked', { count: picked.length }) : t('common.add')
+            picked.length > 0
+              ? t('plan.workItems.addPicked', { count: picked.length })
+              : t('common.add')
           }
           disabled={picked.length === 0}
           onPress={add}

@@ -5,31 +5,32 @@ import { issueMessage, workNorms, type WorkNorm } from '#contract';
 
 import { spacing, useHasLargeText } from '../../../components/theme';
 import { Button, IconButton, Row, Stack, Text, TextField } from '../../../components/ui';
-import type { TypedJob } from '../../../store/plans/planDraft';
-import { readJob, type MeasureField } from '../../../store/plans/planFigures';
+import type { TypedWorkItem } from '../../../store/plans/planDraft';
+import { readWorkItem, type MeasureField } from '../../../store/plans/planFigures';
 import { useFormat } from '../../../utils/format';
 import { useIssueText, useT } from '../../../utils/i18n';
 import { inUnits } from './words';
 
 interface Props {
-  job: TypedJob;
+  item: TypedWorkItem;
   autoFocus: boolean;
-  onChange: (changes: Partial<TypedJob>) => void;
+  onChange: (changes: Partial<TypedWorkItem>) => void;
   onRemove: () => void;
 }
 
-export function JobMeasurements({ job, autoFocus, onChange, onRemove }: Props): ReactElement {
+export function WorkItemMeasurements({ item, autoFocus, onChange, onRemove }: Props): ReactElement {
   const t = useT();
   const format = useFormat();
   const issueText = useIssueText();
   const hasLargeText = useHasLargeText();
-  const norm = workNorms[job.normId];
+  const norm = workNorms[item.normId];
   const name = format.name(norm);
-  const { amount, issues } = readJob(job);
+  const { amount, issues } = readWorkItem(item);
 
   function problemOf(field: MeasureField): string | undefined {
     const problem = issues[field];
-    if (field === 'openings' && problem?.issue === 'NOT_POSITIVE') return t('plan.jobs.noAreaLeft');
+    if (field === 'openings' && problem?.issue === 'NOT_POSITIVE')
+      return t('plan.workItems.noAreaLeft');
     return problem && issueText(issueMessage(problem.issue, problem.limit));
   }
 
@@ -39,10 +40,10 @@ export function JobMeasurements({ job, autoFocus, onChange, onRemove }: Props): 
         <TextField
           label={label}
           suffix={t(`plan.units.${unit}`)}
-          inputMode="decimal"
+          measurement
           autoFocus={autoFocus && (field === 'amount' || field === 'length')}
-          maxLength={9}
-          value={job[field]}
+          maxLength={12}
+          value={item[field]}
           error={problemOf(field)}
           onChangeText={(typed) => onChange({ [field]: typed })}
         />
@@ -51,7 +52,7 @@ export function JobMeasurements({ job, autoFocus, onChange, onRemove }: Props): 
   }
 
   return (
-    <Stack gap="xs" role="group" aria-label={name} style={styles.job}>
+    <Stack gap="xs" role="group" aria-label={name} style={styles.item}>
       <Row style={styles.title}>
         <Text variant="subtitle" grow style={styles.name}>
           {name}
@@ -59,34 +60,34 @@ export function JobMeasurements({ job, autoFocus, onChange, onRemove }: Props): 
         <IconButton
           icon="close"
           tone="neutral"
-          label={t('plan.jobs.remove', { name })}
+          label={t('plan.workItems.remove', { name })}
           onPress={onRemove}
         />
       </Row>
       <Row wrap align="flex-start">
-        {job.bySides ? (
+        {item.bySides ? (
           <>
-            {input('length', t('plan.jobs.length'), 'm')}
-            {input('height', t('plan.jobs.height'), 'm')}
-            {input('openings', t('plan.jobs.openings'), 'm2')}
+            {input('length', t('plan.workItems.length'), 'm')}
+            {input('height', t('plan.workItems.height'), 'm')}
+            {input('openings', t('plan.workItems.openings'), 'm2')}
           </>
         ) : (
-          input('amount', t(`plan.jobs.amount.${norm.unit}`), norm.unit)
+          input('amount', t(`plan.workItems.amount.${norm.unit}`), norm.unit)
         )}
         {norm.unit === 'm2' && (
           <Button
             compact
             variant="text"
             tone="trust"
-            label={t(job.bySides ? 'plan.jobs.byArea' : 'plan.jobs.bySides')}
-            onPress={() => onChange({ bySides: !job.bySides })}
+            label={t(item.bySides ? 'plan.workItems.byArea' : 'plan.workItems.bySides')}
+            onPress={() => onChange({ bySides: !item.bySides })}
             style={hasLargeText ? styles.wholeLine : styles.switch}
           />
         )}
       </Row>
-      {job.bySides && amount !== null && (
+      {item.bySides && amount !== null && (
         <Text variant="label" tone="trust" tabular>
-          {`${t('plan.jobs.amount.m2')}: ${inUnits(amount, 'm2', t, format)}`}
+          {`${t('plan.workItems.amount.m2')}: ${inUnits(amount, 'm2', t, format)}`}
         </Text>
       )}
     </Stack>
@@ -94,7 +95,7 @@ export function JobMeasurements({ job, autoFocus, onChange, onRemove }: Props): 
 }
 
 const styles = StyleSheet.create({
-  job: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.lg },
+  item: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.lg },
   title: { marginRight: -spacing.md },
   name: { paddingVertical: spacing.sm },
   wholeLine: { width: '100%' },
