@@ -28,9 +28,11 @@ export const errorTable = {
   TOO_MANY_UNCONFIRMED: [409, 'Too many orders are waiting to be confirmed.'],
   BALANCE_DUE: [409, 'The account owes a balance on finished work.'],
   ALREADY_RECORDED: [409, 'This id was already used for another amount or action.'],
+  SETTINGS_CHANGED: [409, 'Someone else changed the bank account first.'],
   TOO_MANY_RECORDS: [409, 'The account has reached its limit for this kind of record.'],
 
   TOO_LARGE: [413, 'The request is too large.'],
+  EXPORT_TOO_LONG: [413, 'The range has too many lines for a workbook.'],
   TOO_MANY_ROWS: [413, 'The price list has too many rows.'],
 
   INVALID_INPUT: [422, 'Some fields are not valid.'],

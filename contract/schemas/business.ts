@@ -22,7 +22,12 @@ export const settings = z.object({
 export type Settings = z.infer<typeof settings>;
 
 export const settingsChanges = z
-  .strictObject({ bankAccount: bankAccountInput, supportPhone: phone })
+  .strictObject({
+    bankAccount: bankAccountInput,
+    /** The `changedAt` of the account that was on screen, so that a colleague's change is never undone unseen. */
+    bankAccountChangedAt: text(40).nullable(),
+    supportPhone: phone,
+  })
   .partial();
 
 export const setupSteps = [

@@ -1,5 +1,6 @@
 import { roles, type BankAccount, type CheckedOf, type Settings } from '#contract';
 
+import { Refusal } from '../../basics/refusal';
 import { toInstant } from '../../basics/time';
 import type { Database, Row } from '../../database';
 import type { Services } from '../../services';
@@ -29,22 +30,29 @@ export async function readSettings(db: Database, user: Caller): Promise<Settings
 export function updateSettings(
   services: Services,
   user: Caller,
-  { bankAccount, supportPhone }: CheckedOf<'updateSettings', 'body'>,
+  { bankAccount, bankAccountChangedAt, supportPhone }: CheckedOf<'updateSettings', 'body'>,
 ): Promise<Settings> {
   return transactAs(services, user, async (tx) => {
     await lock(tx, 'settings');
     if (supportPhone) await store(tx, { supportPhone });
-    if (bankAccount) await changeBankAccount(tx, user, bankAccount);
+    if (bankAccount) await changeBankAccount(tx, user, bankAccount, bankAccountChangedAt);
     tx.emit({ roles }, 'settings:changed', {});
     return readSettings(tx.db, user);
   });
 }
 
 /** Customers' money goes to this account, so no one changes it unseen. */
-async function changeBankAccount(tx: Tx, user: Caller, account: BankAccount): Promise<void> {
+async function changeBankAccount(
+  tx: Tx,
+  user: Caller,
+  account: BankAccount,
+  seenAt: string | null | undefined,
+): Promise<void> {
   const { bank, holder, number } = account;
-  const current = await readBankAccount(tx.db);
+  const current = (await readSettings(tx.db, user)).bankAccount;
   if (current?.bank === bank && current.holder === holder && current.number === number) return;
+  if (seenAt !== undefined && seenAt !== (current?.changedAt ?? null))
+    throw new Refusal('SETTINGS_CHANGED');
 
   const changedBy = user.name ?? user.phone;
   await store(tx, { bankAccount: JSON.stringify({ ...account, changedBy, changedAt: tx.now }) });

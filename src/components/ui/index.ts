@@ -56,3 +56,5 @@ export { Text } from './Text';
 export { SubmitContext, TextField } from './TextField';
 export { ToastProvider, useToast } from './Toast';
 export { Touchable } from './Touchable';
+export { ReviewNotice } from './ReviewNotice';
+export { useRecordForm, useReview, type Facts, type RecordForm } from './useRecordForm';

@@ -38,8 +38,10 @@ export const errors = defineMessages({
       'You still have an amount to pay for finished work. You can delete your account once it is settled.',
     ALREADY_RECORDED:
       'This was already saved, with another amount. Check the statement, and correct it there if needed.',
+    SETTINGS_CHANGED: 'Someone else just changed the bank account. Check it and try again.',
     TOO_MANY_RECORDS: 'You have reached the limit for these. Remove or close one first.',
     TOO_LARGE: 'This is too large to send.',
+    EXPORT_TOO_LONG: 'This range is too long for an Excel file. Choose a shorter one, or CSV.',
     TOO_MANY_ROWS: 'The price list has too many rows. Split it into smaller files.',
     INVALID_INPUT: 'Some details are not valid. Check them and try again.',
     CODE_WRONG: 'That code is wrong. Check it and try again.',
@@ -101,8 +103,11 @@ export const errors = defineMessages({
       'Masih ada tagihan untuk pekerjaan yang sudah selesai. Akun bisa dihapus setelah tagihan itu lunas.',
     ALREADY_RECORDED:
       'Ini sudah tersimpan dengan jumlah lain. Periksa rinciannya, lalu koreksi di sana jika perlu.',
+    SETTINGS_CHANGED: 'Rekening bank baru saja diubah orang lain. Periksa, lalu coba lagi.',
     TOO_MANY_RECORDS: 'Jumlahnya sudah mencapai batas. Hapus atau tutup salah satu dulu.',
     TOO_LARGE: 'Ukurannya terlalu besar untuk dikirim.',
+    EXPORT_TOO_LONG:
+      'Rentang ini terlalu panjang untuk berkas Excel. Pilih rentang yang lebih pendek, atau CSV.',
     TOO_MANY_ROWS: 'Daftar harga terlalu panjang. Bagi menjadi beberapa berkas.',
     INVALID_INPUT: 'Ada isian yang tidak valid. Periksa, lalu coba lagi.',
     CODE_WRONG: 'Kode salah. Periksa, lalu coba lagi.',
