@@ -15,6 +15,6 @@ export const cacheKey = ({ user }: SignedIn): string => `user:${user.id}:queries
 
 /** The saved answers of one endpoint. */
 export function savedQueries(owner: SignedIn, name: string): SavedQuery[] {
-  const saved = JSON.parse(phone.storage.entries.get(cacheKey(owner)) ?? '{"queries":[]}');
-  return (saved.queries as SavedQuery[]).filter(({ queryKey }) => queryKey[0] === name);
+  const saved = JSON.parse(phone.storage.entries.get(cacheKey(owner)) ?? '{"state":[]}');
+  return (saved.state as SavedQuery[]).filter(({ queryKey }) => queryKey[0] === name);
 }

@@ -1,6 +1,7 @@
 import { errorTable, type ErrorCode } from '#contract';
 
-export type ApiErrorCode = ErrorCode | 'NETWORK' | 'TIMEOUT';
+/** `UNKNOWN` is a refusal whose code is newer than this app. */
+export type ApiErrorCode = ErrorCode | 'NETWORK' | 'TIMEOUT' | 'UNKNOWN';
 
 /** A call that the server refused, or that never got an answer. */
 export class ApiError extends Error {
@@ -15,6 +16,7 @@ export class ApiError extends Error {
 
   /** The server could not be reached or could not cope, which the app treats as being offline. */
   get isOutage(): boolean {
+    if (this.code === 'UNKNOWN') return false;
     return this.code === 'NETWORK' || this.code === 'TIMEOUT' || errorTable[this.code][0] >= 500;
   }
 }

@@ -5,6 +5,7 @@ import {
   endpoints,
   errorTable,
   pathOf,
+  xlsxType,
   type Endpoint,
   type EndpointName,
   type ErrorBody,
@@ -49,6 +50,8 @@ interface ApiOptions {
   onSettled?: (name: EndpointName, id: string | undefined) => void;
 }
 
+type Refusal = Partial<ErrorBody> | ArrayBuffer;
+
 const callTimeoutMs = 15_000;
 // A megabyte takes this long on a weak signal.
 const fileTimeoutMs = 120_000;
@@ -69,7 +72,7 @@ export function createApi({ token, closed, onError, onSettled }: ApiOptions = {}
     try {
       return (await http.request<unknown>(describeCall(name, request, options))).data;
     } catch (cause) {
-      if (axios.isCancel(cause) || !axios.isAxiosError<Partial<ErrorBody>>(cause)) throw cause;
+      if (axios.isCancel(cause) || !axios.isAxiosError<Refusal>(cause)) throw cause;
       const error = toApiError(cause);
       onError?.(error);
       throw error;
@@ -95,7 +98,8 @@ function describeCall(
     url: pathOf(name, params),
     params: query,
     data: file ? toForm(file, body) : body,
-    timeout: file || response === 'text/csv' ? fileTimeoutMs : callTimeoutMs,
+    responseType: response === xlsxType ? 'arraybuffer' : undefined,
+    timeout: file || typeof response === 'string' ? fileTimeoutMs : callTimeoutMs,
     signal,
     onUploadProgress: onProgress && (({ progress }) => onProgress(progress ?? 0)),
   };
@@ -111,13 +115,23 @@ function toForm(file: LocalFile, fields: object = {}): FormData {
   return form;
 }
 
-function toApiError({ code, response }: AxiosError<Partial<ErrorBody>>): ApiError {
+/** A call that asks for a file gets its refusal as bytes too. Codes are ASCII. */
+function refusalIn(data: Refusal): Partial<ErrorBody> | undefined {
+  if (!(data instanceof ArrayBuffer)) return data;
+  try {
+    return JSON.parse(String.fromCharCode(...new Uint8Array(data))) as Partial<ErrorBody>;
+  } catch {
+    return undefined;
+  }
+}
+
+function toApiError({ code, response }: AxiosError<Refusal>): ApiError {
   if (!response) return new ApiError(code === 'ETIMEDOUT' ? 'TIMEOUT' : 'NETWORK');
-  const body = response.data;
+  const body = refusalIn(response.data);
   if (body?.code && body.code in errorTable) {
     return new ApiError(body.code, body.details, body.retryAfterSeconds);
   }
   // A proxy's own error page, or a code that is newer than this app.
   if (response.status === 413) return new ApiError('TOO_LARGE');
-  return new ApiError(response.status >= 500 ? 'INTERNAL' : 'INVALID_STATE');
+  return new ApiError(response.status >= 500 ? 'INTERNAL' : 'UNKNOWN');
 }

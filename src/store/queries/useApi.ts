@@ -5,6 +5,7 @@ import {
   useQuery,
   type UseInfiniteQueryResult,
   type UseMutationResult,
+  type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
 
@@ -31,10 +32,13 @@ interface QueryOptions {
   gcTime?: number;
 }
 
+/** What another query already knows, to show until this one is answered. */
+type Seed<Data> = Pick<UseQueryOptions<Data>, 'initialData' | 'initialDataUpdatedAt'>;
+
 export function useApiQuery<Name extends EndpointName>(
   name: Name,
   request: ApiRequest<Name>,
-  options?: QueryOptions,
+  options?: QueryOptions & Seed<ResponseOf<Name>>,
 ): Query<ResponseOf<Name>> {
   const { api } = useSession();
   return useQuery({

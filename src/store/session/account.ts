@@ -1,12 +1,16 @@
+import * as z from 'zod';
 import { createStore, type StoreApi } from 'zustand';
 
 import { languages, type SignedIn } from '#contract';
 
+import { watchConnection } from '../../utils/device/network';
+import { push } from '../../utils/device/push';
 import { deviceStorage } from '../../utils/device/storage';
 import { onLanguageChange, setLanguage } from '../../utils/i18n';
-import { startFarewell, type Farewell } from './farewell';
 import { openSession, type Session } from './openSession';
-import { forgetSession, readSavedSession, saveSession } from './savedSession';
+import { createSavedSession } from './savedSession';
+import { createSignOuts } from './signOuts';
+import { storedValue } from './storedValue';
 
 export type AccountState =
   | { status: 'starting' }
@@ -25,12 +29,14 @@ export interface Account {
   signOut(reason: SignOutReason, token?: string): void;
 }
 
-const languageKey = 'language';
+const languageFormat = { schema: z.enum(languages).nullable(), upgrades: [] };
 
 export function createAccount(): Account {
   const state = createStore<AccountState>(() => ({ status: 'starting' }));
+  const savedLanguage = storedValue(deviceStorage, 'language', null, languageFormat);
+  const savedSession = createSavedSession();
+  const signOuts = createSignOuts();
   let isStopped = false;
-  let farewell: Farewell | undefined;
 
   function currentSession(): Session | undefined {
     const current = state.getState();
@@ -44,39 +50,42 @@ export function createAccount(): Account {
   }
 
   async function restore(): Promise<void> {
-    const savedLanguage = await deviceStorage.getItem(languageKey);
-    const language = languages.find((known) => known === savedLanguage);
+    const language = await savedLanguage.read();
     if (language) setLanguage(language);
 
-    const signedIn = await readSavedSession();
+    const signedIn = await savedSession.read();
     if (signedIn) return open(signedIn);
-    await forgetSession();
+    await savedSession.tidy();
     state.setState({ status: 'signedOut' }, true);
-    // A sign-out with no network could not stop the pushes.
-    if (!isStopped) farewell = startFarewell();
+    if (!isStopped) finishSigningOut();
+  }
+
+  /** Signing out needs no signal, so the rest is tried at once and whenever one may be back. */
+  function finishSigningOut(): void {
+    void signOuts.send();
+    if (state.getState().status === 'signedOut') void push.deleteToken();
   }
 
   function start(): () => void {
     isStopped = false;
     restore().catch(() => state.setState({ status: 'signedOut' }, true));
     const stopSavingLanguage = onLanguageChange((language) => {
-      deviceStorage.setItem(languageKey, language).catch(() => undefined);
+      savedLanguage.write(language).catch(() => undefined);
     });
+    const stopWatching = watchConnection(finishSigningOut);
     return () => {
       isStopped = true;
       stopSavingLanguage();
-      farewell?.stop();
+      stopWatching();
       currentSession()?.close();
     };
   }
 
   async function signIn(signedIn: SignedIn): Promise<void> {
     // There is a signal now, and the next user may never claim the phone's push token.
-    farewell?.attempt();
-    farewell?.stop();
-    farewell = undefined;
+    finishSigningOut();
     // On a full phone the session still works, until the app is closed.
-    await saveSession(signedIn).catch(() => undefined);
+    await savedSession.save(signedIn).catch(() => undefined);
     await open(signedIn);
   }
 
@@ -85,12 +94,14 @@ export function createAccount(): Account {
     if (session && token !== undefined && token !== session.token) return;
     // Deleting the account closes the socket, whose 401 can arrive before the deletion's reply.
     state.setState({ status: 'signedOut', reason }, true);
-    if (!session) return;
-    session.close();
+    session?.close();
 
+    if (session && reason === 'asked') signOuts.add(session.token);
+    // She did not choose to leave, so what she has not sent waits for her.
+    const sparedUserId = reason === 'expired' ? session?.profile.state.getState().id : undefined;
     // The phone forgets the user whether or not the server hears of it.
-    forgetSession(session.token).catch(() => undefined);
-    farewell = startFarewell(reason === 'asked' ? session.token : undefined);
+    savedSession.end(session?.token ?? token, sparedUserId).catch(() => undefined);
+    finishSigningOut();
   }
 
   /** A late 401 ends only its own session, and says nothing once that has ended. */

@@ -1,5 +1,8 @@
+import * as z from 'zod';
+
 import type { SignedIn } from '#contract';
 
+import { keptPhotosOf } from '../../utils/device/keptPhotos';
 import { createApi, type Api } from '../api/client';
 import { createChatPhotos, type PhotosOf } from '../chat/chatPhotos';
 import { createChats } from '../chat/createChats';
@@ -31,6 +34,8 @@ export interface Session {
   close(): void;
 }
 
+const typedFormat = { schema: z.record(z.string(), z.string().optional()), upgrades: [] };
+
 /** Resolves once the phone's saved data is loaded. It never waits for the network. */
 export async function openSession(
   { token, user }: SignedIn,
@@ -59,15 +64,15 @@ export async function openSession(
     // Only a 401 ends a session, and this call gets one if the session is dead.
     onRefused: profile.sync,
   });
-  const draft = createDraft(storage, api);
+  const draft = createDraft(storage, api, keptPhotosOf(user.id));
   const chats = createChats({ userId: user.id, api, socket, storage });
-  const typedTexts = createStoredState<Record<string, string | undefined>>(storage, 'typed', {});
+  const typedTexts = createStoredState(storage, 'typed', {}, typedFormat);
   const plans = createPlanDrafts(storage);
 
   await Promise.all([
     profile.state.restored,
     queries.restored,
-    draft.state.restored,
+    draft.restored,
     chats.restored,
     typedTexts.restored,
     plans.state.restored,

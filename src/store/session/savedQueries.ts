@@ -4,11 +4,14 @@ import {
   type DehydratedState,
   type InfiniteData,
   type Query,
+  type QueryCacheNotifyEvent,
   type QueryClient,
 } from '@tanstack/react-query';
+import * as z from 'zod';
 
 import type { EndpointName } from '#contract';
 
+import { startAfresh, storedValue, type StoredFormat } from './storedValue';
 import type { UserStorage } from './userStorage';
 
 /** What opens with no network, and how many queries of each kind are kept. */
@@ -26,14 +29,20 @@ const keptOnPhone: Partial<Record<EndpointName, number>> = {
   listNotifications: 1,
 };
 
-/** Raise this when a kept response changes shape. The cache then refills from the server. */
-const formatVersion = 2;
-const storageKey = 'queries';
-const saveGapMs = 500;
+type SavedQuery = DehydratedState['queries'][number];
 
-interface Saved extends DehydratedState {
-  formatVersion: number;
-}
+const savedQuery = z.object({
+  queryKey: z.array(z.unknown()),
+  queryHash: z.string(),
+  state: z.object({ dataUpdatedAt: z.number() }),
+});
+
+/** Add a step when a kept response changes shape. */
+const format: StoredFormat<SavedQuery[]> = {
+  schema: z.array(z.custom<SavedQuery>((query) => savedQuery.safeParse(query).success)),
+  upgrades: [startAfresh],
+};
+const saveGapMs = 500;
 
 /** Loads the saved queries, and saves them again as they change. */
 export async function keepQueriesOnPhone(
@@ -45,17 +54,19 @@ export async function keepQueriesOnPhone(
     client.setQueryDefaults([name], { gcTime: Infinity });
 
   // It is only a cache: if it cannot be read or written, the screens fetch afresh.
-  await restore(client, storage).catch(() => undefined);
+  const stored = storedValue(storage, 'queries', [], format);
+  hydrate(client, { queries: await stored.read().catch(() => []) });
 
   let saveTimer: ReturnType<typeof setTimeout> | undefined;
   function save(): void {
     saveTimer = undefined;
-    storage.setItem(storageKey, JSON.stringify(snapshot(client))).catch(() => undefined);
+    stored.write(snapshot(client)).catch(() => undefined);
   }
 
   const stopSaving = client.getQueryCache().subscribe((event) => {
-    if (event.type !== 'updated' || event.action.type !== 'success') return;
-    if (event.query.queryKey[0] in keptOnPhone) saveTimer ??= setTimeout(save, saveGapMs);
+    if (changesData(event) && event.query.queryKey[0] in keptOnPhone) {
+      saveTimer ??= setTimeout(save, saveGapMs);
+    }
   });
   closed.addEventListener('abort', () => {
     stopSaving();
@@ -63,13 +74,14 @@ export async function keepQueriesOnPhone(
   });
 }
 
-async function restore(client: QueryClient, storage: UserStorage): Promise<void> {
-  const saved = JSON.parse((await storage.getItem(storageKey)) ?? 'null') as Saved | null;
-  if (saved?.formatVersion === formatVersion) hydrate(client, saved);
+/** What is reset or removed must leave the phone's storage too. */
+function changesData(event: QueryCacheNotifyEvent): boolean {
+  if (event.type !== 'updated') return event.type === 'removed';
+  return event.action.type === 'success' || event.action.type === 'setState';
 }
 
 /** The latest few queries of each kept kind, and of a list only its first page. */
-function snapshot(client: QueryClient): Saved {
+function snapshot(client: QueryClient): SavedQuery[] {
   const kept = new Set<Query>(
     Object.entries(keptOnPhone).flatMap(([name, count]) =>
       client
@@ -86,11 +98,7 @@ function snapshot(client: QueryClient): Saved {
   // A refresh that failed while offline says nothing about the data, which is still good to show.
   // However soon the app starts again, it is fetched anew once it is shown.
   const onRestart = { status: 'success', error: null, isInvalidated: true } as const;
-  return {
-    formatVersion,
-    mutations: [],
-    queries: queries.map((query) => ({ ...query, state: { ...query.state, ...onRestart } })),
-  };
+  return queries.map((query) => ({ ...query, state: { ...query.state, ...onRestart } }));
 }
 
 function firstPageOnly(data: Partial<InfiniteData<unknown>>): unknown {

@@ -54,12 +54,12 @@ const madeStale: Partial<Record<Change, Shown[]>> = {
   'notifications:changed': [notifications],
   markNotificationsRead: [notifications],
 
-  'addresses:changed': [addresses],
+  'addresses:changed': [addresses, pricedDraft],
   createAddress: [addresses],
-  updateAddress: [addresses],
-  deleteAddress: [addresses],
+  updateAddress: [addresses, pricedDraft],
+  deleteAddress: [addresses, pricedDraft],
 
-  'catalogue:changed': [catalogue],
+  'catalogue:changed': [catalogue, pricedDraft],
   createTrade: [catalogue],
   updateTrade: [catalogue],
   createMaterial: [catalogue],
@@ -72,7 +72,7 @@ const madeStale: Partial<Record<Change, Shown[]>> = {
   updateCity: [catalogue],
   importPriceList: [catalogue],
 
-  'settings:changed': [settings],
+  'settings:changed': [settings, pricedDraft],
   updateSettings: [settings],
 
   'people:changed': [people],
