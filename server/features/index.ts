@@ -15,7 +15,7 @@ import { catalogueHandlers } from './catalogue';
 import { consultationHandlers, hasConsultations, releaseConsultations } from './consultations';
 import { deletionHandlers } from './deletion';
 import { firmHandlers } from './firm';
-import { notificationHandlers, pruneNotifications } from './notifications';
+import { notificationHandlers, notify, pruneNotifications } from './notifications';
 import { removeUnusedUploads, uploadHandlers } from './uploads';
 
 export { socketHandlers } from './consultations';
@@ -26,6 +26,8 @@ export const accountHooks: AccountHooks = {
   hasRecords: async ({ db }, userId) =>
     (await hasBookings(db, userId)) || (await hasConsultations(db, userId)),
   onRenamed: renameCustomer,
+  tellOperators: (tx, texts, aboutUserId) =>
+    notify(tx, { to: { role: 'operator' }, kind: 'business', texts, aboutUserId }),
   onStaffDeactivated: releaseConsultations,
 };
 

@@ -47,6 +47,7 @@ const findCaller = precompiled(
       .selectFrom('sessions')
       .innerJoin('users', 'users.id', 'sessions.userId')
       .select(['users.id', 'sessions.id as sessionId', 'role', 'name', 'phone', 'language'])
+      .select('isBlocked')
       .where('sessions.id', '=', sessionId)
       .where('expiresAt', '>', now)
       .where('active', '=', true),

@@ -17,6 +17,8 @@ export function deletionHandlers(services: Services): Handlers<'previewDeletion'
         await eraseConsultations(tx, user.id);
         await eraseUploadsOf(tx, user.id);
         await eraseAccount(tx, user.id);
+        // Their devices then look for what they hold of her.
+        tx.emit({ roles: ['operator'] }, 'resync', {});
         tx.afterCommit(({ db }) => emptyJournal(db));
       }),
   };

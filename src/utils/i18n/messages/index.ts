@@ -7,6 +7,7 @@ export { business } from './business';
 export { catalogue } from './catalogue';
 export { chat } from './chat';
 export { common } from './common';
+export { customers } from './customers';
 export { draft } from './draft';
 export { errors } from './errors';
 export { home } from './home';
