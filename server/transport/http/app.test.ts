@@ -139,6 +139,38 @@ describe('the rate limit', () => {
     }
     expect(statuses).toEqual([200, 200, 429]);
   });
+
+  it('counts IPv6 by its /64, and IPv4 as itself however it is written', async () => {
+    const { anonymous } = await serverForTest({
+      allowances,
+      http: { trustedProxies: ['loopback'] },
+    });
+    for (const [address, status] of [
+      ['2001:db8:0:1::1', 200],
+      ['2001:0DB8:0000:0001:ffff:1:2:3', 429],
+      ['2001:db8:0:2::1', 200],
+      ['::ffff:203.0.113.1', 200],
+      ['::ffff:203.0.113.2', 200],
+      ['203.0.113.1', 429],
+    ] as const) {
+      expect((await anonymous.attempt('getServerInfo', from(address))).status, address).toBe(
+        status,
+      );
+    }
+  });
+
+  it.each([
+    [[], 1],
+    [['loopback'], 0],
+  ])('with the proxies %j warns of forwarded headers %i time', async (trustedProxies, times) => {
+    const { anonymous, logLines } = await serverForTest({ http: { trustedProxies } });
+    const warnings = () => logLines.filter((line) => line.includes('TRUST_PROXY'));
+    await anonymous.call('getServerInfo');
+    expect(warnings()).toEqual([]);
+    await anonymous.attempt('getServerInfo', from('203.0.113.1'));
+    await anonymous.attempt('getServerInfo', from('203.0.113.2'));
+    expect(warnings()).toHaveLength(times);
+  });
 });
 
 describe('the server', () => {

@@ -7,6 +7,7 @@ import { minute } from '../../basics/time';
 import type { Authenticate } from '../../features/accounts';
 import type { Services } from '../../services';
 import type { Handlers } from '../../services/handlers';
+import type { AddressOf } from '../addresses';
 import { refusalFor } from '../failures';
 import { createRateLimiter } from '../rateLimiter';
 import { maxPayloadBytes } from '../validation';
@@ -29,6 +30,7 @@ interface AppOptions extends HttpSettings {
   services: Services;
   handlers: Handlers;
   authenticate: Authenticate;
+  addressOf: AddressOf;
 }
 
 export function createApp(options: AppOptions): FastifyInstance {
@@ -47,10 +49,12 @@ export function createApp(options: AppOptions): FastifyInstance {
     frameworkErrors: (_error, _request, reply) => void refuse(reply, notFound()),
   });
 
+  app.decorateRequest('address', '');
   app.addHook('onRequest', (request, reply, done) => {
     reply.headers(securityHeaders).header('x-request-id', request.id);
     if (request.protocol === 'https') reply.headers(httpsOnlyHeaders);
-    countRequest(request.ip);
+    request.address = options.addressOf(request.raw);
+    countRequest(request.address);
     done();
   });
 

@@ -13,6 +13,8 @@ import { readForm } from './bodies';
 declare module 'fastify' {
   interface FastifyRequest {
     caller: Caller | undefined;
+    /** What limits count by, which for IPv6 is wider than `ip`. */
+    address: string;
   }
 }
 
@@ -64,7 +66,7 @@ function routeFor(endpoint: Endpoint, handle: Handler, authenticate: Authenticat
       const query = checkQuery(request.query);
       const form = endpoint.file && (await readForm(request, endpoint.file));
       const body = checkBody(form?.fields ?? request.body ?? {});
-      const { caller: user, ip } = request;
+      const { caller: user, address: ip } = request;
       const answer = await handle({ user, params, query, body, file: form?.file, ip });
       return send(reply, endpoint, answer);
     },
