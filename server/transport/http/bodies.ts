@@ -5,9 +5,10 @@ import { limits, type Endpoint } from '#contract';
 import { invalidInput, Refusal } from '../../basics/refusal';
 import type { UploadedFile } from '../../services/handlers';
 
-const maxFileBytes: Record<NonNullable<Endpoint['file']>, number> = {
-  photo: limits.photoBytes,
-  priceList: limits.priceListBytes,
+const formLimits: Record<NonNullable<Endpoint['file']>, { fileSize: number; fieldSize: number }> = {
+  photo: { fileSize: limits.photoBytes, fieldSize: 1_000 },
+  // One field can list every row that is to be left out.
+  priceList: { fileSize: limits.priceListBytes, fieldSize: 10 * limits.priceListRows },
 };
 
 /** Bodies are JSON. An empty one is no body, whatever type the client's library gave it. */
@@ -27,28 +28,32 @@ export function acceptJsonBodies(app: FastifyInstance): void {
   });
 }
 
-/** Reads a multipart body: one `file`, and a few short fields before or after it. */
+/** Reads a multipart body: one `file`, and a few fields before or after it. */
 export async function readForm(
   request: FastifyRequest,
   kind: NonNullable<Endpoint['file']>,
 ): Promise<{ file: UploadedFile; fields: object }> {
-  const maxBytes = maxFileBytes[kind];
+  const { fileSize, fieldSize } = formLimits[kind];
   const fields = new Map<string, unknown>();
   let file: UploadedFile | undefined;
 
   try {
     const parts = request.parts({
-      limits: { fileSize: maxBytes, files: 1, fields: 10, fieldSize: 1_000, parts: 11 },
+      limits: { fileSize, files: 1, fields: 10, fieldSize, parts: 11 },
     });
     for await (const part of parts) {
+      if (part.type === 'field' && part.valueTruncated) {
+        throw new Refusal('TOO_LARGE', { limit: fieldSize });
+      }
       if (part.type === 'field') fields.set(part.fieldname, part.value);
       else if (part.fieldname === 'file')
         file = { name: part.filename, bytes: await part.toBuffer() };
       else await part.toBuffer();
     }
   } catch (error) {
+    if (error instanceof Refusal) throw error;
     if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) {
-      throw new Refusal('TOO_LARGE', { limit: maxBytes });
+      throw new Refusal('TOO_LARGE', { limit: fileSize });
     }
     throw invalidInput({ path: 'file', issue: request.isMultipart() ? 'INVALID' : 'REQUIRED' });
   }

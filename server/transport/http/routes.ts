@@ -2,7 +2,14 @@ import multipart from '@fastify/multipart';
 import type { FastifyInstance, FastifyReply, RouteOptions } from 'fastify';
 import * as z from 'zod';
 
-import { endpointNames, endpoints, fields, type Endpoint, type EndpointName } from '#contract';
+import {
+  endpointNames,
+  endpoints,
+  fields,
+  xlsxType,
+  type Endpoint,
+  type EndpointName,
+} from '#contract';
 
 import { notFound, Refusal } from '../../basics/refusal';
 import type { Authenticate } from '../../features/accounts';
@@ -77,10 +84,11 @@ function send(reply: FastifyReply, endpoint: Endpoint, answer: unknown): Fastify
   switch (endpoint.response) {
     case undefined:
       return reply.code(204).send();
-    case 'text/csv': {
+    case 'text/csv':
+    case xlsxType: {
       const { fileName, content } = answer as CsvFile;
       return reply
-        .type('text/csv; charset=utf-8')
+        .type(endpoint.response === xlsxType ? xlsxType : 'text/csv; charset=utf-8')
         .header('content-disposition', `attachment; filename="${fileName}"`)
         .send(content);
     }
