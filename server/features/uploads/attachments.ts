@@ -1,3 +1,5 @@
+import type { OperandExpression } from 'kysely';
+
 import type { MissingUploads } from '#contract';
 
 import { Refusal } from '../../basics/refusal';
@@ -37,22 +39,34 @@ export async function attachUploads(
   return [...new Set(ids)];
 }
 
-/** Lets go of these records' uploads, and gives their ids. Housekeeping removes the unused ones. */
-export async function detachUploads(tx: Tx, recordIds: readonly string[]): Promise<string[]> {
-  if (recordIds.length === 0) return [];
+/** Their ids, or a query for them where they may be thousands. */
+export type RecordIds = readonly string[] | OperandExpression<string>;
+
+/** Well inside what either database takes as one statement's parameters. */
+export const idsAtOnce = 5_000;
+
+/**
+ * Lets go of these records' uploads, and gives their ids in batches. Housekeeping removes the
+ * unused ones.
+ */
+export async function detachUploads(tx: Tx, recordIds: RecordIds): Promise<string[][]> {
+  if ('length' in recordIds && recordIds.length === 0) return [];
   const detached = await tx.db
     .deleteFrom('attachments')
     .where('recordId', 'in', recordIds)
     .returning('uploadId')
     .execute();
-  const ids = detached.map(({ uploadId }) => uploadId);
-  if (ids.length === 0) return [];
 
-  // This also locks them, so of two records that let go at once, the later sees the earlier's change.
-  await tx.db
-    .updateTable('uploads')
-    .set((eb) => ({ sweepAt: eb('createdAt', '+', unusedLifetime) }))
-    .where('id', 'in', ids)
-    .execute();
-  return ids;
+  const batches: string[][] = [];
+  while (detached.length > 0) {
+    const ids = detached.splice(0, idsAtOnce).map(({ uploadId }) => uploadId);
+    // This also locks them, so of two records that let go at once, the later sees the earlier's change.
+    await tx.db
+      .updateTable('uploads')
+      .set((eb) => ({ sweepAt: eb('createdAt', '+', unusedLifetime) }))
+      .where('id', 'in', ids)
+      .execute();
+    batches.push(ids);
+  }
+  return batches;
 }

@@ -4,7 +4,7 @@ import pLimit from 'p-limit';
 import type { Tables } from '../../database';
 import type { Services } from '../../services';
 import { transact, type Tx } from '../../services/transact';
-import { detachUploads } from './attachments';
+import { detachUploads, idsAtOnce, type RecordIds } from './attachments';
 import { removeUpload } from './files';
 
 const upload = expressionBuilder<Tables, 'uploads'>();
@@ -13,13 +13,12 @@ const isUnused = upload.not(
     upload.selectFrom('attachments').select('uploadId').whereRef('uploadId', '=', 'uploads.id'),
   ),
 );
-const sweptAtOnce = 5_000;
 const removalsAtOnce = 8;
 
 /** Erases these records' photos now, apart from those that another record still uses. */
-export async function eraseUploadsOn(tx: Tx, recordIds: readonly string[]): Promise<void> {
-  const ids = await detachUploads(tx, recordIds);
-  if (ids.length > 0) await eraseUnused(tx, upload('id', 'in', ids));
+export async function eraseUploadsOn(tx: Tx, recordIds: RecordIds): Promise<void> {
+  for (const ids of await detachUploads(tx, recordIds))
+    await eraseUnused(tx, upload('id', 'in', ids));
 }
 
 /** Erases a user's photos now, apart from those that a record still uses. */
@@ -35,7 +34,7 @@ export async function removeUnusedUploads(services: Services): Promise<void> {
       .select('id')
       .where('sweepAt', '<=', tx.now)
       .orderBy('sweepAt')
-      .limit(sweptAtOnce)
+      .limit(idsAtOnce)
       .forUpdate()
       .skipLocked();
     // Those in use are not looked at again, so a round costs the same however many there are.

@@ -10,6 +10,7 @@ import { limits, thumbnailUrl } from '#contract';
 import { day, hour } from '../../basics/time';
 import { transact } from '../../services/transact';
 import { plainImage, serverForTest, startStandIn, type TestServer } from '../../testing';
+import { speckledPng } from '../../testing/photos';
 import { attachUploads, detachUploads, eraseUploadsOf, photoLink, s3Store, uploadIdOf } from '.';
 
 const upload = (bytes: Buffer) => ({ file: { name: 'photo.jpg', bytes } });
@@ -92,6 +93,25 @@ describe('an uploaded photo', () => {
 
     await (await server.signIn()).uploadPhoto();
     server.clock.advance(day);
+    await busy.uploadPhoto();
+  });
+
+  it("counts against its uploader's day by what is stored, even in a burst", async () => {
+    // Four uploads allow 2 MB.
+    const server = await serverForTest({ allowances: { uploadsPerDayPerUser: 4 } });
+    const busy = await server.signIn();
+    const photo = upload(await speckledPng());
+    const burst = await Promise.all([1, 2, 3].map(() => busy.attempt('uploadPhoto', photo)));
+    expect(burst.map(({ status }) => status).sort()).toEqual([201, 429, 429]);
+    expect(await stored(server)).toEqual({ files: 2, rows: 1 });
+
+    server.clock.advance(hour);
+    expect(await busy.refusal('uploadPhoto', photo)).toMatchObject({
+      code: 'DAILY_LIMIT',
+      retryAfterSeconds: 23 * 3600,
+    });
+    await (await server.signIn()).uploadPhoto();
+    server.clock.advance(23 * hour);
     await busy.uploadPhoto();
   });
 });

@@ -2,13 +2,13 @@ import { randomUUID } from 'node:crypto';
 
 import pLimit from 'p-limit';
 
-import { notFound, rateLimited } from '../../basics/refusal';
-import { day, hour } from '../../basics/time';
+import { notFound } from '../../basics/refusal';
+import { hour } from '../../basics/time';
 import type { Services } from '../../services';
-import { nextAllowedAt } from '../../services/allowance';
 import type { Caller, Handlers } from '../../services/handlers';
 import { transactAs } from '../../services/transactAs';
 import { unusedLifetime } from './attachments';
+import { checkDailyBytes, checkDailyCount } from './dailyLimit';
 import { readFile, removeUpload, writeFiles } from './files';
 import { preparePhoto } from './images';
 import { photoLink, secondsLeft } from './links';
@@ -43,16 +43,23 @@ export function uploadHandlers(services: Services): Handlers<'uploadPhoto' | 'ge
 export async function storePhoto(services: Services, user: Caller, bytes: Buffer): Promise<string> {
   const id = await reserving(reserveUpload, services, user);
   try {
-    await writeFiles(services, id, await preparePhoto(bytes));
-    await transactAs(services, user, (tx) =>
-      tx.db
+    const photo = await preparePhoto(bytes);
+    await writeFiles(services, id, photo);
+    await transactAs(services, user, async (tx) => {
+      // Uploads that began together all passed the first check.
+      await checkDailyBytes(tx, user.id);
+      await tx.db
         .updateTable('uploads')
-        .set((eb) => ({ status: 'stored', sweepAt: eb('createdAt', '+', unusedLifetime) }))
+        .set((eb) => ({
+          status: 'stored',
+          bytes: photo.full.length + photo.thumb.length,
+          sweepAt: eb('createdAt', '+', unusedLifetime),
+        }))
         .where('id', '=', id)
         .where('status', '=', 'writing')
         .returning('id')
-        .executeTakeFirstOrThrow(notFound),
-    );
+        .executeTakeFirstOrThrow(notFound);
+    });
   } catch (error) {
     // The row opens nothing and cannot be attached. If the store is down, housekeeping removes it.
     await removeUpload(services, id).catch(() => undefined);
@@ -63,10 +70,8 @@ export async function storePhoto(services: Services, user: Caller, bytes: Buffer
 
 function reserveUpload(services: Services, user: Caller): Promise<string> {
   return transactAs(services, user, async (tx, { id: userId }) => {
-    const uploads = tx.db.selectFrom('uploads').where('userId', '=', userId);
-    const allowance = { most: tx.allowances.uploadsPerDayPerUser, perMs: day };
-    const allowedAt = await nextAllowedAt(uploads, 'createdAt', allowance, tx.now);
-    if (allowedAt > tx.now) throw rateLimited(allowedAt - tx.now);
+    await checkDailyCount(tx, userId);
+    await checkDailyBytes(tx, userId);
 
     const id = randomUUID();
     await tx.db
