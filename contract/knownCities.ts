@@ -1,4 +1,5 @@
 import type { TimeZone } from './calendar';
+import { cityKey, findCity } from './names';
 
 export interface KnownCity {
   name: string;
@@ -37,3 +38,40 @@ export const knownCities: readonly KnownCity[] = [
   { name: 'Balikpapan', lat: -1.2675, lng: 116.8289, timeZone: 'Asia/Makassar' },
   { name: 'Jayapura', lat: -2.5337, lng: 140.7181, timeZone: 'Asia/Jayapura' },
 ];
+
+const anyJakarta = ['DKI Jakarta', 'Jkt'];
+
+const otherNames = Object.entries({
+  'Jakarta Pusat': ['Jakpus', 'Central Jakarta', ...anyJakarta],
+  'Jakarta Utara': ['Jakut', 'North Jakarta', ...anyJakarta],
+  'Jakarta Barat': ['Jakbar', 'West Jakarta', ...anyJakarta],
+  'Jakarta Selatan': ['Jaksel', 'South Jakarta', ...anyJakarta],
+  'Jakarta Timur': ['Jaktim', 'East Jakarta', ...anyJakarta],
+  Tangerang: ['Tanggerang'],
+  'Tangerang Selatan': ['Tangsel', 'South Tangerang', 'Tanggerang Selatan'],
+  Bandung: ['Bdg'],
+  Semarang: ['Smg'],
+  Yogyakarta: ['Jogjakarta', 'Yogjakarta', 'Jogyakarta'],
+  Surabaya: ['Sby'],
+  Surakarta: ['Solo'],
+  Makassar: ['Makasar', 'Ujung Pandang'],
+}).map(([name, others]) => ({ name, others }));
+
+/** What else people call a city. */
+export function otherNamesOf(cityName: string): string[] {
+  return findCity(otherNames, cityName)?.others ?? [];
+}
+
+const shortestHint = 3;
+
+/** The cities that a short or everyday name may mean: "Jakarta" gives five, and "Jaksel" one. */
+export function citiesMeantBy<City extends { name: string }>(
+  cities: readonly City[],
+  typedName: string,
+): City[] {
+  const typed = cityKey(typedName);
+  if (typed.length < shortestHint) return [];
+  return cities.filter(({ name }) =>
+    [name, ...otherNamesOf(name)].some((one) => cityKey(one).startsWith(typed)),
+  );
+}

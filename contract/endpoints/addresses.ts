@@ -1,4 +1,4 @@
-import { address, addressInput } from '../schemas/addresses';
+import { address, addressInput, newAddress } from '../schemas/addresses';
 import { pageOf, pageQuery } from '../schemas/fields';
 import { customers, type EndpointTable } from './endpoint';
 
@@ -16,7 +16,7 @@ export const addressEndpoints = {
     method: 'POST',
     path: '/addresses',
     access: customers,
-    body: addressInput,
+    body: newAddress,
     response: address,
     creates: true,
   },

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import { limits } from '../limits';
-import { clearableText, latitude, longitude, name, text } from './fields';
+import { clearableText, id, latitude, longitude, name, text } from './fields';
 
 export const addressInput = z.strictObject({
   label: name,
@@ -9,8 +9,13 @@ export const addressInput = z.strictObject({
   city: name,
   lat: latitude,
   lng: longitude,
+  /** Left out, a pin counts as placed unless it is at a served city's centre. */
+  pinPlaced: z.boolean().optional(),
   directions: clearableText(limits.addressLength),
 });
+
+/** A repeat with the same `id` saves over the first. */
+export const newAddress = addressInput.extend({ id: id.optional() });
 
 export const place = z.object({
   label: z.string(),
@@ -18,6 +23,8 @@ export const place = z.object({
   city: z.string(),
   lat: z.number(),
   lng: z.number(),
+  /** If false, `lat` and `lng` are only where the map opened. */
+  pinPlaced: z.boolean().optional(),
   directions: z.string().nullable(),
 });
 export type Place = z.infer<typeof place>;

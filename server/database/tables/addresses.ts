@@ -7,6 +7,7 @@ export interface AddressTables {
     city: string;
     lat: number;
     lng: number;
+    pinPlaced: boolean;
     directions: string | null;
     createdAt: number;
   };

@@ -1,4 +1,8 @@
+import { randomUUID } from 'node:crypto';
+
 import { afterAll, expect, it } from 'vitest';
+
+import { defaultCentre, type InputOf } from '#contract';
 
 import { sampleAddress, startTestServer } from '../../testing';
 
@@ -9,7 +13,13 @@ it('saves, changes and removes an address', async () => {
   const { call, user } = await server.signIn();
   const saved = await call('createAddress', { body: { ...sampleAddress, directions: 'RT 01' } });
   const params = { id: saved.id };
-  expect(saved).toEqual({ ...sampleAddress, ...params, userId: user.id, directions: 'RT 01' });
+  expect(saved).toEqual({
+    ...sampleAddress,
+    ...params,
+    userId: user.id,
+    pinPlaced: true,
+    directions: 'RT 01',
+  });
   expect(await call('updateAddress', { params, body: {} })).toEqual(saved);
 
   await call('updateAddress', { params, body: { label: 'Kantor', directions: ' ' } });
@@ -21,6 +31,32 @@ it('saves, changes and removes an address', async () => {
   expect((await call('listAddresses')).items).toEqual([]);
 });
 
+it('saves a repeat over the first, edits and all', async () => {
+  const { call } = await server.signIn();
+  const body = { ...sampleAddress, id: randomUUID() };
+  await call('createAddress', { body: { ...body, directions: 'RT 01' } });
+  await call('createAddress', { body: { ...body, label: 'Kantor' } });
+  expect((await call('listAddresses')).items).toMatchObject([
+    { id: body.id, label: 'Kantor', directions: null },
+  ]);
+});
+
+it('works out whether the pin was placed for a client that does not say', async () => {
+  const { call } = await server.signIn();
+  const { id, pinPlaced } = await call('createAddress', {
+    body: { ...sampleAddress, ...defaultCentre },
+  });
+  const placedAfter = async (body: InputOf<'updateAddress', 'body'>) =>
+    (await call('updateAddress', { params: { id }, body })).pinPlaced;
+
+  expect(pinPlaced).toBe(false);
+  expect(await placedAfter({ lat: -6.3 })).toBe(true);
+  expect(await placedAfter({ city: 'Kota Jakarta Selatan', lat: -6.3 })).toBe(true);
+  expect(await placedAfter({ city: 'Medan' })).toBe(false);
+  expect(await placedAfter({ label: 'Kantor', lat: -6.3 })).toBe(false);
+  expect(await placedAfter({ ...defaultCentre, pinPlaced: true })).toBe(true);
+});
+
 it("treats another customer's address as missing", async () => {
   const [owner, other] = [await server.signIn(), await server.signIn()];
   const saved = await owner.call('createAddress', { body: sampleAddress });
@@ -28,6 +64,8 @@ it("treats another customer's address as missing", async () => {
 
   expect((await other.refusal('updateAddress', { params, body: { label: 'X' } })).status).toBe(404);
   expect((await other.refusal('deleteAddress', { params })).status).toBe(404);
+  const body = { ...sampleAddress, ...params, label: 'X' };
+  expect((await other.refusal('createAddress', { body })).status).toBe(404);
   expect((await other.call('listAddresses')).items).toEqual([]);
   expect((await owner.call('listAddresses')).items).toEqual([saved]);
 });

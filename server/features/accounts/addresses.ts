@@ -1,19 +1,30 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Address } from '#contract';
+import { cityKey, defaultCentre, type Address, type CheckedOf, type Place } from '#contract';
 
 import { notFound, Refusal } from '../../basics/refusal';
 import { mapPage, readPage, type Row } from '../../database';
 import type { Services } from '../../services';
-import type { Handlers } from '../../services/handlers';
+import type { Caller, Handlers } from '../../services/handlers';
+import type { Tx } from '../../services/transact';
 import { transactAs } from '../../services/transactAs';
 
 const maxAddresses = 50;
+
+type Point = Pick<Place, 'lat' | 'lng'>;
 
 export function addressHandlers(
   services: Services,
 ): Handlers<'listAddresses' | 'createAddress' | 'updateAddress' | 'deleteAddress'> {
   const { db } = services;
+
+  function change<Result>(user: Caller, work: (tx: Tx) => Promise<Result>): Promise<Result> {
+    return transactAs(services, user, (tx) => {
+      tx.emit({ userIds: [user.id] }, 'addresses:changed', {});
+      return work(tx);
+    });
+  }
+
   return {
     async listAddresses({ user, query }) {
       const page = await readPage(
@@ -23,34 +34,35 @@ export function addressHandlers(
       return mapPage(page, present);
     },
 
-    createAddress: ({ user, body }) =>
-      transactAs(services, user, async (tx) => {
+    createAddress: ({ user, body: { id = randomUUID(), directions = null, ...body } }) =>
+      change(user, async (tx) => {
+        const earlier = await findOwn(tx, user, id);
+        if (earlier) return update(tx, earlier, { ...body, directions });
         if ((await countAddresses(tx, user.id)) >= maxAddresses) {
           throw new Refusal('TOO_MANY_RECORDS', { limit: maxAddresses });
         }
-        return tx.db
-          .insertInto('addresses')
-          .values({ ...body, id: randomUUID(), userId: user.id, createdAt: tx.now })
-          .returningAll()
-          .executeTakeFirstOrThrow()
-          .then(present);
+        const pinPlaced = body.pinPlaced ?? (await isOffCentre(tx, body));
+        return (
+          tx.db
+            .insertInto('addresses')
+            .values({ ...body, id, directions, pinPlaced, userId: user.id, createdAt: tx.now })
+            // The id is someone else's.
+            .onConflict((conflict) => conflict.column('id').doNothing())
+            .returningAll()
+            .executeTakeFirstOrThrow(notFound)
+            .then(present)
+        );
       }),
 
     updateAddress: ({ user, params, body }) =>
-      transactAs(services, user, (tx) =>
-        tx.db
-          .updateTable('addresses')
-          // Restating the owner keeps the statement valid when the body is empty.
-          .set({ ...body, userId: user.id })
-          .where('id', '=', params.id)
-          .where('userId', '=', user.id)
-          .returningAll()
-          .executeTakeFirstOrThrow(notFound)
-          .then(present),
-      ),
+      change(user, async (tx) => {
+        const before = await findOwn(tx, user, params.id);
+        if (!before) throw notFound();
+        return update(tx, before, body);
+      }),
 
     deleteAddress: ({ user, params }) =>
-      transactAs(services, user, async (tx) => {
+      change(user, async (tx) => {
         await tx.db
           .deleteFrom('addresses')
           .where('id', '=', params.id)
@@ -59,6 +71,47 @@ export function addressHandlers(
           .executeTakeFirstOrThrow(notFound);
       }),
   };
+}
+
+function findOwn({ db }: Tx, user: Caller, id: string): Promise<Row<'addresses'> | undefined> {
+  return db
+    .selectFrom('addresses')
+    .selectAll()
+    .where('id', '=', id)
+    .where('userId', '=', user.id)
+    .executeTakeFirst();
+}
+
+async function update(
+  tx: Tx,
+  before: Row<'addresses'>,
+  changes: CheckedOf<'updateAddress', 'body'>,
+): Promise<Address> {
+  const pinPlaced =
+    changes.pinPlaced ?? (await isStillPlaced(tx, before, { ...before, ...changes }));
+  return tx.db
+    .updateTable('addresses')
+    .set({ ...changes, pinPlaced })
+    .where('id', '=', before.id)
+    .returningAll()
+    .executeTakeFirstOrThrow()
+    .then(present);
+}
+
+/** A pin that stays put while the city changes is left over from the old city. */
+async function isStillPlaced(tx: Tx, before: Row<'addresses'>, after: Place): Promise<boolean> {
+  if (!isSamePoint(before, after)) return isOffCentre(tx, after);
+  return before.pinPlaced && cityKey(before.city) === cityKey(after.city);
+}
+
+/** A client that does not say whether the pin was placed sends a city's centre for one that was not. */
+async function isOffCentre({ db }: Tx, pin: Point): Promise<boolean> {
+  const centres = await db.selectFrom('cities').select(['lat', 'lng']).execute();
+  return ![...centres, defaultCentre].some((centre) => isSamePoint(centre, pin));
+}
+
+function isSamePoint(a: Point, b: Point): boolean {
+  return a.lat === b.lat && a.lng === b.lng;
 }
 
 export async function countAddresses({ db }: Services, userId: string): Promise<number> {
@@ -70,15 +123,7 @@ export async function countAddresses({ db }: Services, userId: string): Promise<
   return count;
 }
 
-function present({
-  id,
-  userId,
-  label,
-  line,
-  city,
-  lat,
-  lng,
-  directions,
-}: Row<'addresses'>): Address {
-  return { id, userId, label, line, city, lat, lng, directions };
+function present(row: Row<'addresses'>): Address {
+  const { id, userId, label, line, city, lat, lng, pinPlaced, directions } = row;
+  return { id, userId, label, line, city, lat, lng, pinPlaced, directions };
 }

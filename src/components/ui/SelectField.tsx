@@ -26,7 +26,8 @@ export function SelectField<Value extends string | number>({
   const chosen = options.find((option) => option.value === value);
   const wanted = foldText(search);
   const matches = options.filter(
-    ({ label, isCatchAll }) => isCatchAll || foldText(label).includes(wanted),
+    ({ label, keywords = [], isCatchAll }) =>
+      isCatchAll || [label, ...keywords].some((words) => foldText(words).includes(wanted)),
   );
 
   function close(): void {

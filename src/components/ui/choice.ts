@@ -9,6 +9,8 @@ export interface Option<Value> {
   tone?: Tone;
   /** In a select, it stays listed whatever is searched for. */
   isCatchAll?: boolean;
+  /** In a select, other words that find it. */
+  keywords?: readonly string[];
   /** A second line, in a select. */
   description?: string;
   /** A figure after the label, in filter chips. */

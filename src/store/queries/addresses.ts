@@ -1,9 +1,13 @@
+import { useState } from 'react';
+
 import type { Address, InputOf } from '#contract';
 
+import { newId } from '../../utils/device/ids';
+import { hasCode } from '../api/ApiError';
 import type { Session } from '../session/openSession';
 import { useCommand, useWholeList, type Command, type Query } from './useApi';
 
-export type AddressInput = InputOf<'createAddress', 'body'>;
+export type AddressInput = Omit<InputOf<'createAddress', 'body'>, 'id'>;
 
 export function useAddresses(): Query<Address[]> {
   return useWholeList('listAddresses', {});
@@ -16,16 +20,17 @@ function showChange({ queries }: Session, change: (addresses: Address[]) => Addr
   );
 }
 
-/** Changes the address with this id, or adds one. */
+/** Changes the address with this id, or adds one. However often it is tried, it adds only one. */
 export function useSaveAddress(id?: string): Command<AddressInput, Address> {
+  const [idIfNew] = useState(newId);
   return useCommand(async (session, body) => {
     const { api } = session;
     const saved = await (id
       ? api.updateAddress({ params: { id }, body })
-      : api.createAddress({ body }));
+      : api.createAddress({ body: { ...body, id: idIfNew } }));
     showChange(session, (addresses) =>
-      id
-        ? addresses.map((address) => (address.id === id ? saved : address))
+      addresses.some((address) => address.id === saved.id)
+        ? addresses.map((address) => (address.id === saved.id ? saved : address))
         : [...addresses, saved],
     );
     return saved;
@@ -34,7 +39,10 @@ export function useSaveAddress(id?: string): Command<AddressInput, Address> {
 
 export function useRemoveAddress(): Command<string> {
   return useCommand(async (session, id) => {
-    await session.api.deleteAddress({ params: { id } });
+    await session.api.deleteAddress({ params: { id } }).catch((error: unknown) => {
+      // An earlier try, or her other phone, has removed it already.
+      if (!hasCode(error, 'NOT_FOUND')) throw error;
+    });
     showChange(session, (addresses) => addresses.filter((address) => address.id !== id));
   });
 }

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Button, ChoiceRow, Dialog, FieldButton, QueryState } from '../../../components/ui';
 import { useAddresses } from '../../../store/queries/addresses';
 import { useT } from '../../../utils/i18n';
-import { AddressForm } from './AddressForm';
+import { AddressForm, type ConsultationSite } from './AddressForm';
 import { AddressLines } from './AddressLines';
 
 interface Props {
@@ -16,7 +16,7 @@ interface Props {
   hint?: string;
   error?: string;
   /** Offered when a new address is in a city that is not served. */
-  onConsult?: () => void;
+  onConsult?: (site: ConsultationSite) => void;
 }
 
 /** Chooses one of the saved addresses, or a new one. */
@@ -43,9 +43,9 @@ export function AddressField({ value, onChange, onConsult, ...field }: Props): R
     onChange(addressId);
   }
 
-  function consult(): void {
+  function consult(site: ConsultationSite): void {
     close();
-    onConsult?.();
+    onConsult?.(site);
   }
 
   const form = isAdding && (

@@ -1,20 +1,36 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 
-import { addressInput, findCity, type Address, type City } from '#contract';
+import {
+  addressInput,
+  citiesMeantBy,
+  findCity,
+  otherNamesOf,
+  type Address,
+  type City,
+} from '#contract';
 
-import { Dialog, FormDialog, FormField, QueryState, SelectField } from '../../../components/ui';
+import {
+  Dialog,
+  FormDialog,
+  FormField,
+  QueryState,
+  SelectField,
+  useRecordForm,
+} from '../../../components/ui';
 import { useSaveAddress } from '../../../store/queries/addresses';
 import { useServedCities } from '../../../store/queries/catalogue';
-import type { Position } from '../../../utils/device/types';
 import { useIssueText, useT } from '../../../utils/i18n';
-import { centreOf, isInReach } from './pin';
+import { CitySuggestions } from './CitySuggestions';
 import { PinField } from './PinField';
 import { UnservedCityNotice } from './UnservedCityNotice';
+import { usePin } from './usePin';
 
-const typedFields = addressInput.omit({ lat: true, lng: true });
+const typedFields = addressInput.omit({ lat: true, lng: true, pinPlaced: true });
 const anotherCity = 'another';
+
+/** What a consultation is filed under: the address that she saved, or only the city that she typed. */
+export type ConsultationSite = { addressId: string } | { city: string };
 
 interface Props {
   /** Left out for a new one. */
@@ -23,7 +39,7 @@ interface Props {
   onSaved: (address: Address) => void;
   onDismiss: () => void;
   /** Offered as soon as the city turns out not to be served. */
-  onConsult?: () => void;
+  onConsult?: (site: ConsultationSite) => void;
 }
 
 /** The Address Picker: a city, text fields and a map pin. */
@@ -51,47 +67,51 @@ function Form({
   const t = useT();
   const issueText = useIssueText();
   const save = useSaveAddress(address?.id);
-  const { control, handleSubmit, setValue, getValues, formState } = useForm({
-    resolver: zodResolver(typedFields),
-    defaultValues: {
-      label: address?.label ?? t('address.defaultLabel'),
-      line: address?.line ?? '',
-      city: address?.city ?? '',
-      directions: address?.directions ?? '',
-    },
+  const form = useRecordForm(typedFields, {
+    label: address?.label ?? t('address.defaultLabel'),
+    line: address?.line ?? '',
+    city: address?.city ?? '',
+    directions: address?.directions ?? '',
   });
+  const { control, handleSubmit, setValue, getValues, formState } = form;
   const cityName = useWatch({ control, name: 'city' });
   const servedCity = findCity(cities, cityName);
-  const [isAnotherCity, setIsAnotherCity] = useState(address !== undefined && !servedCity);
-  const [placedPin, setPlacedPin] = useState<Position | undefined>(address);
-  const { lat, lng } = placedPin ?? centreOf(cities, cityName);
+  const [isTypingCity, setIsTypingCity] = useState(address !== undefined && !servedCity);
+  const isAnotherCity = isTypingCity || (cityName !== '' && !servedCity);
+  const suggested = citiesMeantBy(cities, cityName);
+  const pin = usePin(cities, cityName, address);
 
   function chooseCity(id: string): void {
-    const city = cities.find((served) => served.id === id);
-    setIsAnotherCity(!city);
-    setValue('city', city?.name ?? '', { shouldDirty: true, shouldValidate: city !== undefined });
-    if (city && placedPin && !isInReach(placedPin, city)) setPlacedPin(undefined);
+    const name = cities.find((served) => served.id === id)?.name ?? '';
+    setIsTypingCity(name === '');
+    setValue('city', name, { shouldDirty: true, shouldValidate: name !== '' });
+    pin.adopt(name);
   }
 
-  function submit(afterwards?: () => void): void {
+  function submit(afterwards?: (saved: Address) => void): void {
     void handleSubmit((typed) =>
       save.mutate(
-        { ...typed, city: servedCity?.name ?? typed.city, lat, lng },
+        {
+          ...typed,
+          city: servedCity?.name ?? typed.city,
+          ...pin.position,
+          pinPlaced: pin.isPlaced,
+        },
         {
           onSuccess(saved) {
             onSaved(saved);
-            afterwards?.();
+            afterwards?.(saved);
           },
         },
       ),
     )();
   }
 
-  /** An address that she has typed goes with her into the consultation. */
+  /** What she has typed goes with her into the consultation. */
   function consult(): void {
-    if (getValues('line').trim() !== '') return submit(onConsult);
+    if (getValues('line').trim() !== '') return submit(({ id }) => onConsult?.({ addressId: id }));
     onDismiss();
-    onConsult?.();
+    onConsult?.({ city: cityName });
   }
 
   return (
@@ -100,7 +120,7 @@ function Form({
       needsConnection
       title={title}
       submitLabel={submitLabel}
-      dirty={formState.isDirty || placedPin !== address}
+      dirty={form.isEdited || pin.isEdited}
       loading={save.isPending}
       error={save.error}
       onSubmit={() => submit()}
@@ -110,7 +130,11 @@ function Form({
         label={t('address.city')}
         icon="city-variant-outline"
         options={[
-          ...cities.map(({ id, name }) => ({ value: id, label: name })),
+          ...cities.map(({ id, name }) => ({
+            value: id,
+            label: name,
+            keywords: otherNamesOf(name),
+          })),
           { value: anotherCity, label: t('address.anotherCity'), isCatchAll: true },
         ]}
         value={isAnotherCity ? anotherCity : (servedCity?.id ?? '')}
@@ -123,9 +147,16 @@ function Form({
           name="city"
           label={t('address.cityName')}
           autoCapitalize="words"
+          onTyped={() => setIsTypingCity(true)}
         />
       )}
-      {isAnotherCity && !servedCity && <UnservedCityNotice onConsult={onConsult && consult} />}
+      {isAnotherCity &&
+        !servedCity &&
+        (suggested.length > 0 ? (
+          <CitySuggestions cities={suggested} onPick={chooseCity} />
+        ) : (
+          <UnservedCityNotice onConsult={onConsult && consult} />
+        ))}
       <FormField
         control={control}
         name="line"
@@ -141,7 +172,7 @@ function Form({
         label={t('address.directions')}
         placeholder={t('address.directionsExample')}
       />
-      <PinField position={{ lat, lng }} onChange={setPlacedPin} />
+      <PinField pin={pin} cityName={servedCity?.name ?? cityName} />
       <FormField
         control={control}
         name="label"

@@ -80,10 +80,10 @@ export function AddressesScreen(): ReactElement {
       </QueryState>
       {task?.kind === 'edit' && (
         <AddressForm
-          address={task.address}
+          address={addresses.data?.find(({ id }) => id === task.address?.id) ?? task.address}
           onSaved={close}
           onDismiss={close}
-          onConsult={() => navigation.navigate('NewConsultation')}
+          onConsult={(site) => navigation.navigate('NewConsultation', site)}
         />
       )}
       {task?.kind === 'remove' && <RemoveDialog address={task.address} onClose={close} />}

@@ -3,15 +3,15 @@ import { useState, type ReactElement } from 'react';
 import { isMapAvailable, PinMap } from '../../../components/platform/PinMap';
 import { Button, Field, Notice, Stack } from '../../../components/ui';
 import { currentPosition } from '../../../utils/device/location';
-import type { Position } from '../../../utils/device/types';
 import { useT } from '../../../utils/i18n';
+import type { Pin } from './usePin';
 
 interface Props {
-  position: Position;
-  onChange: (position: Position) => void;
+  pin: Pin;
+  cityName: string;
 }
 
-export function PinField({ position, onChange }: Props): ReactElement {
+export function PinField({ pin, cityName }: Props): ReactElement {
   const t = useT();
   const [lookup, setLookup] = useState<'searching' | 'found' | 'denied' | 'unavailable'>();
 
@@ -19,7 +19,7 @@ export function PinField({ position, onChange }: Props): ReactElement {
     setLookup('searching');
     const result = await currentPosition();
     setLookup(result.status);
-    if (result.status === 'found') onChange(result.position);
+    if (result.status === 'found') pin.place(result.position);
   }
 
   return (
@@ -31,7 +31,7 @@ export function PinField({ position, onChange }: Props): ReactElement {
         loading={lookup === 'searching'}
         onPress={() => void locate()}
       />
-      {lookup === 'found' && !isMapAvailable && (
+      {lookup === 'found' && pin.isPlaced && !isMapAvailable && (
         <Notice tone="success" message={t('address.located')} />
       )}
       {(lookup === 'denied' || lookup === 'unavailable') && (
@@ -41,9 +41,20 @@ export function PinField({ position, onChange }: Props): ReactElement {
         />
       )}
       {isMapAvailable && (
-        <Field label={t('address.pin')} hint={t('address.pinHint')}>
-          <PinMap centre={position} onMove={onChange} />
+        <Field
+          label={t('address.pin')}
+          hint={t(pin.isPlaced ? 'address.pinPlaced' : 'address.pinHint')}
+        >
+          <PinMap centre={pin.position} onMove={pin.place} />
         </Field>
+      )}
+      {pin.isFarFromCity && (
+        <Notice
+          tone="warning"
+          title={t('address.farPin', { city: cityName })}
+          message={t('address.farPinAdvice')}
+          action={{ label: t('address.clearPin'), onPress: pin.clear }}
+        />
       )}
     </Stack>
   );

@@ -9,6 +9,7 @@ import { useFormat } from '../../../utils/format';
 import { useT } from '../../../utils/i18n';
 import { useAppNavigation } from '../../shared/useAppNavigation';
 import { AddressField } from '../address/AddressField';
+import type { ConsultationSite } from '../address/AddressForm';
 import { UnservedCityNotice } from '../address/UnservedCityNotice';
 
 const suggestedDays = [0, 1, 2, 3, 4];
@@ -23,7 +24,8 @@ export function JobAddressField({
   const navigation = useAppNavigation();
   const draft = useDraftStore();
   const value = useDraft(({ addressId }) => addressId);
-  const consult = (): void => navigation.navigate('NewConsultation', { fromDraft: true });
+  const consult = (site?: ConsultationSite): void =>
+    navigation.navigate('NewConsultation', { fromDraft: true, ...site });
   return (
     <Stack gap="sm">
       <AddressField
@@ -32,7 +34,7 @@ export function JobAddressField({
         onChange={(addressId) => draft.update({ addressId })}
         onConsult={consult}
       />
-      {isUnserved && <UnservedCityNotice onConsult={consult} />}
+      {isUnserved && <UnservedCityNotice onConsult={() => consult()} />}
     </Stack>
   );
 }

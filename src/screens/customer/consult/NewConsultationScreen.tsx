@@ -32,17 +32,20 @@ export function NewConsultationScreen({ route }: ScreenProps<'NewConsultation'>)
   const [topic, setTopic] = useState(
     draft?.trade ? t('chat.new.topicOfTrade', { trade: format.name(draft.trade) }) : savedTopic,
   );
-  const [topicIssue, setTopicIssue] = useState<string>();
-  const [pickedId, setPickedId] = useState<string | null | undefined>(
-    draft?.addressId ?? undefined,
+  const [issues, setIssues] = useState<Partial<Record<PropertyKey, string>>>({});
+  // A city that she typed without an address stands in for one.
+  const [city, setCity] = useState(route.params?.city);
+  const [pickedId, setPickedId] = useState(
+    city === undefined ? (route.params?.addressId ?? draft?.addressId ?? undefined) : null,
   );
   // Until she picks, it is her first saved address, and never one that she has since removed.
   const address =
     pickedId === undefined ? addresses?.[0] : addresses?.find((one) => one.id === pickedId);
   const addressId = address?.id ?? null;
+  const asksCity = city !== undefined && !address;
 
   function type(text: string): void {
-    setTopicIssue(undefined);
+    setIssues({});
     setTopic(text);
     saveTopic(text);
   }
@@ -54,8 +57,15 @@ export function NewConsultationScreen({ route }: ScreenProps<'NewConsultation'>)
   }
 
   function start(): void {
-    const input = consultationInput.safeParse({ id, topic, addressId });
-    setTopicIssue(input.error?.issues[0]?.message);
+    const input = consultationInput.safeParse({
+      id,
+      topic,
+      addressId,
+      city: (asksCity && city.trim()) || null,
+    });
+    setIssues(
+      Object.fromEntries(input.error?.issues.map(({ path, message }) => [path[0], message]) ?? []),
+    );
     if (input.success && !create.isPending) create.mutate(input.data, { onSuccess: openChat });
   }
 
@@ -79,7 +89,7 @@ export function NewConsultationScreen({ route }: ScreenProps<'NewConsultation'>)
         label={t('chat.new.topic')}
         placeholder={t('chat.new.topicPlaceholder')}
         value={topic}
-        error={issueText(topicIssue)}
+        error={issueText(issues.topic)}
         onChangeText={type}
         onSubmit={start}
       />
@@ -90,6 +100,17 @@ export function NewConsultationScreen({ route }: ScreenProps<'NewConsultation'>)
             return <Chip key={idea} label={words} onPress={() => type(words)} />;
           })}
         </Row>
+      )}
+      {asksCity && (
+        <TextField
+          optional
+          label={t('address.cityName')}
+          autoCapitalize="words"
+          value={city}
+          error={issueText(issues.city)}
+          onChangeText={setCity}
+          onSubmit={start}
+        />
       )}
       <AddressField
         optional
