@@ -26,6 +26,7 @@ export * from './schemas/bookings';
 export * from './schemas/business';
 export * from './schemas/catalogue';
 export * from './schemas/consultations';
+export * from './schemas/erasure';
 export * from './schemas/errors';
 export * as fields from './schemas/fields';
 export type { Page } from './schemas/fields';

@@ -131,9 +131,9 @@ test('9 and 10: a consultation charges nothing, and Review shows the plan that i
   await press('Claim: A wall for the garden');
   await see('20 m² of new wall');
   await press('Write a plan');
-  await press('Add jobs');
+  await press('Add work items');
   await press(/^Half-brick red-brick wall/, 'checkbox');
-  await press('Add 1 job');
+  await press('Add 1 work item');
   await type('Area', '20');
   await press('Send plan');
   await seeIn('plan-card', 'Mason');

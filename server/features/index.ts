@@ -16,6 +16,7 @@ import { consultationHandlers, hasConsultations, releaseConsultations } from './
 import { deletionHandlers } from './deletion';
 import { firmHandlers } from './firm';
 import { notificationHandlers, notify, pruneNotifications } from './notifications';
+import { syncHandlers } from './sync';
 import { removeUnusedUploads, uploadHandlers } from './uploads';
 
 export { socketHandlers } from './consultations';
@@ -41,6 +42,7 @@ export function featureHandlers(services: Services): FeatureHandlers {
     ...consultationHandlers(services),
     ...bookingHandlers(services),
     ...deletionHandlers(services),
+    ...syncHandlers(services),
   };
 }
 
