@@ -1,6 +1,6 @@
 import type { InputOf, Settings } from '#contract';
 
-import { saveTextFile } from '../../utils/device/files';
+import { saveFile } from '../../utils/device/files';
 import { useCommand, type Command } from './useApi';
 
 export function useUpdateSettings(): Command<InputOf<'updateSettings', 'body'>, Settings> {
@@ -17,6 +17,6 @@ export function useExportBookings(): Command<
     const csv = await api.exportBookings({ query });
     // Excel needs the mark to read UTF-8, and decoding the response usually drops it.
     const marked = csv.startsWith(byteOrderMark) ? csv : byteOrderMark + csv;
-    return saveTextFile(`renovasi-${query.from}-${query.to}.csv`, marked);
+    return saveFile(`renovasi-${query.from}-${query.to}.csv`, 'text/csv', marked);
   });
 }

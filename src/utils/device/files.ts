@@ -6,7 +6,7 @@ import {
   types,
 } from '@react-native-documents/picker';
 import { Dirs, FileSystem } from 'react-native-file-access';
-import type { AppendFile, PickSpreadsheet, SaveTextFile } from './types';
+import type { AppendFile, PickSpreadsheet, SaveFile } from './types';
 
 export type { LocalFile } from './types';
 
@@ -29,14 +29,15 @@ export const pickSpreadsheet: PickSpreadsheet = async () => {
   }
 };
 
-export const saveTextFile: SaveTextFile = async (name, text) => {
+export const saveFile: SaveFile = async (name, mimeType, content) => {
   const path = `${Dirs.CacheDir}/${name}`;
-  await FileSystem.writeFile(path, text);
+  if (typeof content === 'string') await FileSystem.writeFile(path, content);
+  else await FileSystem.writeFile(path, toBase64(content), 'base64');
   try {
     const [saved] = await saveDocuments({
       sourceUris: [encodeURI(`file://${path}`)],
       fileName: name,
-      mimeType: 'text/csv',
+      mimeType,
       copy: true,
     });
     if (saved.error) throw new Error(saved.error);
@@ -48,6 +49,13 @@ export const saveTextFile: SaveTextFile = async (name, text) => {
     await FileSystem.unlink(path);
   }
 };
+
+// Hermes has it, and React Native's types leave it out.
+declare function btoa(binary: string): string;
+
+function toBase64(bytes: ArrayBuffer): string {
+  return btoa(Array.from(new Uint8Array(bytes), (byte) => String.fromCharCode(byte)).join(''));
+}
 
 function isCancellation(error: unknown): boolean {
   return isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED;

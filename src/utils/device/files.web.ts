@@ -1,5 +1,5 @@
 import { chooseFiles } from './chooseFiles.web';
-import type { AppendFile, PickSpreadsheet, SaveTextFile } from './types';
+import type { AppendFile, PickSpreadsheet, SaveFile } from './types';
 
 export type { LocalFile } from './types';
 
@@ -14,8 +14,8 @@ export const pickSpreadsheet: PickSpreadsheet = async () => {
   return { uri: URL.createObjectURL(file), name: file.name, type: file.type, blob: file };
 };
 
-export const saveTextFile: SaveTextFile = async (name, text) => {
-  const href = URL.createObjectURL(new Blob([text], { type: 'text/csv;charset=utf-8' }));
+export const saveFile: SaveFile = async (name, type, content) => {
+  const href = URL.createObjectURL(new Blob([content], { type }));
   Object.assign(document.createElement('a'), { href, download: name }).click();
   URL.revokeObjectURL(href);
   return 'saved';

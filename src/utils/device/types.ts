@@ -27,8 +27,12 @@ export type AppendFile = (form: FormData, file: LocalFile) => void;
 /** Resolves with null when the user backs out, and rejects when the picker fails. */
 export type PickSpreadsheet = () => Promise<LocalFile | null>;
 
-/** Saves a CSV where the user chooses, and rejects when it cannot be written. */
-export type SaveTextFile = (name: string, text: string) => Promise<'saved' | 'cancelled'>;
+/** Saves a file where the user chooses, and rejects when it cannot be written. */
+export type SaveFile = (
+  name: string,
+  mimeType: string,
+  content: string | ArrayBuffer,
+) => Promise<'saved' | 'cancelled'>;
 
 export type PhotoSource = 'camera' | 'library';
 

@@ -4,7 +4,7 @@ let choices: { name: string; contents: Buffer | string }[] = [];
 
 export const documents = {
   saveDialog: 'saves' as 'saves' | 'cancelled' | 'diskFull',
-  saved: [] as { name: string; text: string }[],
+  saved: [] as { name: string; bytes: Buffer }[],
   /** The file that the user picks next. With nothing chosen, she backs out. */
   choose(name: string, contents: Buffer | string): void {
     choices.push({ name, contents });
@@ -31,7 +31,7 @@ async function saveDocuments(options: { sourceUris: [string]; fileName: string }
   const { sourceUris, fileName: name } = options;
   if (documents.saveDialog === 'cancelled') throw cancellation();
   if (documents.saveDialog === 'diskFull') return [{ name, error: 'No space left on device' }];
-  documents.saved.push({ name, text: readFile(sourceUris[0]).toString() });
+  documents.saved.push({ name, bytes: readFile(sourceUris[0]) });
   return [{ name, error: null }];
 }
 
