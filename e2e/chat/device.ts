@@ -8,6 +8,7 @@ import { ApiError } from '../../src/store/api/ApiError';
 import { createChats } from '../../src/store/chat/createChats';
 import type { ChatApi, ChatSocket } from '../../src/store/chat/dependencies';
 import type { UserStorage } from '../../src/store/session/userStorage';
+import type { LocalFile } from '../../src/utils/device/types';
 
 export type MemoryStorage = UserStorage & { entries: Map<string, string>; isFull: boolean };
 
@@ -35,6 +36,7 @@ export const eventually = <Value>(read: () => Value | Promise<Value>) =>
 
 interface DeviceOptions {
   storage?: MemoryStorage;
+  files?: Map<string, LocalFile>;
   isOnline?: boolean;
 }
 
@@ -44,13 +46,15 @@ export type Device = Awaited<ReturnType<typeof startDevice>>;
 export async function startDevice(
   server: { url: string; clock: { now(): number } },
   client: SignedInClient,
-  { storage = memoryStorage(), isOnline = true }: DeviceOptions = {},
+  { storage = memoryStorage(), files = new Map(), isOnline = true }: DeviceOptions = {},
 ) {
   const network = {
     isOnline,
     /** Sees each frame from the server, and says whether it is lost. */
     loses: (_frame: string): boolean => false,
     requests: 0,
+    /** Runs before each upload, and may hold it up or fail it. */
+    beforeUpload: async (): Promise<void> => undefined,
   };
 
   class LossySocket extends NodeWebSocket {
@@ -81,7 +85,16 @@ export async function startDevice(
     userId: client.user.id,
     socket,
     storage,
+    keptPhotos: {
+      keep: async (id, file) => void files.set(id, file),
+      find: async (id) => files.get(id) ?? null,
+      remove: async (id) => void files.delete(id),
+    },
     api: {
+      async uploadPhoto() {
+        await network.beforeUpload();
+        return { url: await client.uploadPhoto() };
+      },
       listMessages: async (call) => (await request('listMessages', call)) as Page<Message>,
       markChatRead: async (call) => void (await request('markChatRead', call)),
     },
@@ -99,6 +112,7 @@ export async function startDevice(
     chats,
     socket,
     storage,
+    files,
     network,
     quit,
     queued: () => chats.outbox.store.getState(),

@@ -158,8 +158,8 @@ it('marks what it holds as read, once', async () => {
   const { device, screen } = await watching(chat);
   const { requests } = device.network;
 
-  await screen.history.markRead();
-  await screen.history.markRead();
+  await screen.history.markRead(screen.state().messages);
+  await screen.history.markRead(screen.state().messages);
   const { unreadCount } = await chat.customer.call('getConsultation', { params: { id: chat.id } });
   expect(unreadCount).toBe(0);
   expect(device.network.requests).toBe(requests + 1);
@@ -176,6 +176,26 @@ it('caches only the latest messages of the latest chats', async () => {
   await eventually(() => cache.read(`${cachedChats}`)).toEqual(items.slice(-cachedMessages));
   expect(await cache.read('1')).toHaveLength(cachedMessages);
   expect(await cache.read('0')).toEqual([]);
+});
+
+it("opens 0.1.0's cached chat around a damaged message, and fetches that one again", async () => {
+  const chat = await claimedChat(server);
+  await writeUnannounced(chat, 1, 3);
+  const query = { afterSeq: 0 };
+  const page = await chat.customer.call('listMessages', { params: { id: chat.id }, query });
+  const items = page.items.map((one) => ({
+    ...one,
+    senderName: undefined,
+    text: one.seq === 2 ? 2 : one.text,
+  }));
+  const storage = memoryStorage();
+  storage.entries.set(`chat.${chat.id}`, JSON.stringify({ version: 1, items }));
+
+  const device = await startDevice(server, chat.customer, { storage, isOnline: false });
+  const screen = device.open(chat.id);
+  await eventually(screen.texts).toEqual(['1', '3']);
+  device.goOnline();
+  await eventually(screen.texts).toEqual(['1', '2', '3']);
 });
 
 it.each(['{"version":0,"items":[]}', '{"version":1,"items":[{}]}', '{"versi'])(

@@ -4,6 +4,7 @@ import { limits } from '#contract';
 
 import { serverForTest, startTestServer } from '../../server/testing';
 import { actOn, claimedChat, openConsultation } from '../../server/testing/chats';
+import { ApiError } from '../../src/store/api/ApiError';
 import {
   eventually,
   isAck,
@@ -56,6 +57,76 @@ it('shows text as pending across a restart, then as delivered under the same key
   after.goOnline();
   await eventually(chat.rows).toMatchObject([{ key: pending?.key, state: 'delivered' }]);
   await eventually(() => after.storage.entries.has('outbox')).toBe(false);
+});
+
+const photo = { uri: 'file:///wall.jpg', name: 'wall.jpg', type: 'image/jpeg' };
+
+it('keeps a photo in its place through a lost upload and a restart, and says which is missing', async () => {
+  const { id, customer } = await claimedChat(server);
+  const before = await startDevice(server, customer);
+  let attempts = 0;
+  before.network.beforeUpload = async () => {
+    attempts += 1;
+    throw new ApiError('NETWORK');
+  };
+  before.chats.outbox.sendPhoto(id, photo);
+  before.chats.outbox.sendPhoto(id, photo);
+  before.chats.outbox.send(id, { text: 'Like this' });
+  await eventually(() => attempts).toBeGreaterThan(2);
+  expect(await storedTexts(id)).toEqual([]);
+  before.quit();
+
+  const { storage, files } = before;
+  files.delete(before.queued()[1]!.clientId);
+  const after = await startDevice(server, customer, { storage, files });
+  await eventually(after.open(id).rows).toMatchObject([
+    { state: 'delivered', photoUrl: expect.any(String) },
+    { state: 'delivered', text: 'Like this' },
+    { state: 'refused', refusal: 'UPLOAD_MISSING' },
+  ]);
+  expect(files.size).toBe(0);
+});
+
+it('lets text go on once the photo before it is cancelled or refused', async () => {
+  const { id, customer } = await claimedChat(server);
+  const device = await startDevice(server, customer);
+  const { outbox } = device.chats;
+  const isUploading = new Promise<void>((begin) => {
+    device.network.beforeUpload = () => new Promise(() => begin());
+  });
+  outbox.sendPhoto(id, photo);
+  outbox.sendPhoto(id, photo);
+  outbox.send(id, { text: 'Never mind' });
+  await isUploading;
+
+  device.network.beforeUpload = () => Promise.reject(new ApiError('INTERNAL'));
+  outbox.remove([device.queued()[0]!.clientId]);
+  await eventually(device.queued).toMatchObject([{ hasFile: true, refusal: 'INTERNAL' }]);
+
+  device.network.beforeUpload = async () => undefined;
+  outbox.retry(device.queued()[0]!.clientId);
+  await eventually(() => storedTexts(id)).toEqual(['Never mind', null]);
+});
+
+it("opens 0.1.0's outbox, whatever one damaged item or unknown code says", async () => {
+  const { id, customer } = await claimedChat(server);
+  const item = (text: unknown, refusal: string | null = null) => ({
+    clientId: `client-${String(text)}`,
+    consultationId: id,
+    text,
+    photoUrl: null,
+    queuedAt: 1,
+    refusal,
+  });
+  const items = [item('First'), item(7), item('Odd', 'NEWER_CODE'), { text: 'x' }, item('Last')];
+  const storage = memoryStorage();
+  storage.entries.set('outbox', JSON.stringify({ version: 1, items }));
+
+  await eventually((await startDevice(server, customer, { storage })).open(id).rows).toMatchObject([
+    { text: 'First', state: 'delivered' },
+    { text: 'Last', state: 'delivered' },
+    { text: 'Odd', state: 'refused' },
+  ]);
 });
 
 it('stores a message before it sends it', async () => {
@@ -121,7 +192,7 @@ it('keeps refused text with its reason, without holding up other chats', async (
   expect(kept).toMatchObject({ text: 'Worth keeping', state: 'refused', refusal: 'NOT_FOUND' });
 
   await actOn(consultant, id, 'claim');
-  device.chats.outbox.discard(unwanted?.clientId ?? '');
+  device.chats.outbox.remove([unwanted?.clientId ?? '']);
   device.chats.outbox.retry(kept?.clientId ?? '');
   await eventually(released.rows).toMatchObject([{ text: 'Worth keeping', state: 'delivered' }]);
 });

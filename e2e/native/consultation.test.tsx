@@ -36,9 +36,9 @@ test('measurements outlive a restart, and are sent as a priced plan', async () =
   const jobs = { 'Half-brick red-brick wall': '20', 'Plaster 1:4, 15 mm (one face)': '40' };
   await openAppAs(firm.consultant, `chats/${id}`);
   await press('Write a plan');
-  await press('Add jobs');
+  await press('Add work items');
   for (const name of Object.keys(jobs)) await press(name, 'checkbox');
-  await press('Add 2 jobs');
+  await press('Add 2 work items');
   for (const [job, area] of Object.entries(jobs)) {
     await fireEvent.changeText(within(screen.getByLabelText(job)).getByLabelText('Area'), area);
   }

@@ -59,18 +59,18 @@ export async function sendSamplePlan(consultant: ApiUser, consultationId: string
   });
 }
 
-export async function addJobs(page: Page, names: string[]): Promise<void> {
-  await page.getByRole('button', { name: 'Add jobs' }).click();
+export async function addWorkItems(page: Page, names: string[]): Promise<void> {
+  await page.getByRole('button', { name: 'Add work items' }).click();
   for (const name of names) await page.getByRole('checkbox', { name }).click();
-  await page.getByRole('button', { name: /^Add \d jobs?$/ }).click();
+  await page.getByRole('button', { name: /^Add \d work items?$/ }).click();
 }
 
-export const measurement = (page: Page, job: string, label = 'Area'): Locator =>
-  page.getByRole('group', { name: job }).getByRole('textbox', { name: label, exact: true });
+export const measurement = (page: Page, item: string, label = 'Area'): Locator =>
+  page.getByRole('group', { name: item }).getByRole('textbox', { name: label, exact: true });
 
 /** 20 m² of new wall, plastered on both sides. */
 export async function measureWall(page: Page): Promise<void> {
-  await addJobs(page, [wall, plaster]);
+  await addWorkItems(page, [wall, plaster]);
   await measurement(page, wall).fill('20');
   await measurement(page, plaster).fill('40');
 }

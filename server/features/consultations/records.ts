@@ -21,10 +21,7 @@ export async function eraseConsultations(tx: Tx, customerId: string): Promise<vo
     .executeTakeFirstOrThrow();
   if (locked === 0) return;
 
-  await eraseUploadsOn(
-    tx,
-    (await hers.execute()).map(({ id }) => id),
-  );
+  await eraseUploadsOn(tx, hers);
   await tx.db.deleteFrom('consultations').where('customerId', '=', customerId).execute();
   // Each consultant's device then asks which chats are still hers, and erases the rest.
   tx.emit({ roles: ['consultant'] }, 'resync', {});

@@ -25,30 +25,38 @@ export interface BubbleMessage {
 
 interface Props {
   message: BubbleMessage;
-  /** The first of several in a row from one side, which points at its sender. */
+  /** A photo that is still on the device. Without a `uri`, the device has lost it. */
+  upload?: { uri?: string; progress: number };
+  isOurSide: boolean;
+  /** The first of several in a row from one person, which points at its sender. */
   startsRun: boolean;
 }
 
-export function Bubble({ message, startsRun }: Props): ReactElement {
+export function Bubble({ message, upload, isOurSide, startsRun }: Props): ReactElement {
   const t = useT();
   const format = useFormat();
   const styles = useStyles();
   const { isMine, text, photoUrl, sentAt, state } = message;
   const time = format.time(sentAt);
+  const photo = photoUrl === null ? upload?.uri && { uri: upload.uri } : photoLink(photoUrl);
+  const percent = Math.round((upload?.progress ?? 0) * 100);
+  const waiting = percent > 0 ? t('chat.uploading', { percent }) : t('chat.state.pending');
   return (
     <View
       testID="message"
       style={[
         styles.bubble,
         isMine ? styles.mine : styles.theirs,
-        startsRun && (isMine ? styles.myTail : styles.theirTail),
-        photoUrl !== null && styles.withPhoto,
+        isOurSide ? styles.ourSide : styles.theirSide,
+        startsRun && (isOurSide ? styles.ourTail : styles.theirTail),
+        Boolean(photo) && styles.withPhoto,
       ]}
     >
-      {photoUrl !== null && (
-        <PhotoThumb {...photoLink(photoUrl)} label={t('chat.photoAt', { time })} size={photoSize} />
-      )}
+      {photo ? (
+        <PhotoThumb {...photo} label={t('chat.photoAt', { time })} size={photoSize} />
+      ) : null}
       <Row wrap gap="none" align="flex-end" justify="flex-end" style={styles.words}>
+        {upload && !photo && <Text quiet>{t('chat.kind.photo')}</Text>}
         {text !== null && (
           <Text selectable style={styles.text}>
             {text}
@@ -56,7 +64,7 @@ export function Bubble({ message, startsRun }: Props): ReactElement {
         )}
         <Row gap="xs">
           <Text variant="caption" quiet tabular>
-            {state === 'pending' ? t('chat.state.pending') : time}
+            {state === 'pending' ? waiting : time}
           </Text>
           {isMine && (
             <View accessible role="img" aria-label={t(`chat.state.${state}`)}>
@@ -71,9 +79,11 @@ export function Bubble({ message, startsRun }: Props): ReactElement {
 
 const useStyles = makeStyles(({ surface, hairline, tones }) => ({
   bubble: { maxWidth: '85%', padding: spacing.xs, borderRadius: radius, borderWidth: 1 },
-  mine: { alignSelf: 'flex-end', borderColor: tones.trust.soft, backgroundColor: tones.trust.soft },
-  theirs: { alignSelf: 'flex-start', borderColor: hairline, backgroundColor: surface },
-  myTail: { borderTopRightRadius: 0 },
+  mine: { borderColor: tones.trust.soft, backgroundColor: tones.trust.soft },
+  theirs: { borderColor: hairline, backgroundColor: surface },
+  ourSide: { alignSelf: 'flex-end' },
+  theirSide: { alignSelf: 'flex-start' },
+  ourTail: { borderTopRightRadius: 0 },
   theirTail: { borderTopLeftRadius: 0 },
   withPhoto: { width: photoSize + 2 * (spacing.xs + 1) },
   words: { columnGap: spacing.sm, paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },

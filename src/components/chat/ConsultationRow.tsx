@@ -29,10 +29,12 @@ function ConsultationRowView({ consultation, viewer, selected, onOpen }: Props):
 
   function preview(): string {
     if (!lastMessage) return t('chat.noMessages');
-    const { kind, excerpt, senderId } = lastMessage;
+    const { kind, excerpt, senderId, senderName } = lastMessage;
     const words = kind === 'text' ? excerpt : t(`chat.kind.${kind}`);
-    const isOwn = (senderId === consultation.customerId) === isCustomer;
-    return isOwn ? t('chat.yours', { words }) : words;
+    const { customerId, consultantId } = consultation;
+    if (senderId === (isCustomer ? customerId : consultantId)) return t('chat.yours', { words });
+    const isFormerConsultant = senderId !== customerId && senderId !== consultantId;
+    return isFormerConsultant ? `${senderName ?? t('chat.consultant')}: ${words}` : words;
   }
 
   return (

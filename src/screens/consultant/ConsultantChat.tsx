@@ -67,7 +67,7 @@ export function ConsultantChat({ id, onLeave }: Props): ReactElement {
         scroll={false}
         footer={<ChatFooter consultation={consultation} />}
       >
-        <MessageList consultationId={id} PlanAction={RevisePlanButton} />
+        <MessageList consultation={consultation} PlanAction={RevisePlanButton} />
       </Screen>
     );
     if (!isWide || !isClaimed) return chat;

@@ -1,11 +1,14 @@
-import type { Message } from '#contract';
+import type { Consultation, Message } from '#contract';
 
+import type { KeptPhotos } from '../../utils/device/types';
 import type { UserStorage } from '../session/userStorage';
+import { coalesce } from './coalesce';
 import { realTiming, type ChatApi, type ChatSocket, type ChatTiming } from './dependencies';
 import { createHistory, type History } from './history';
-import { createHistoryCache } from './historyCache';
+import { cachedChats, createHistoryCache } from './historyCache';
 import type { MessageList } from './messageList';
 import { createOutbox, type Outbox } from './outbox';
+import { createQueuedPhotos, type QueuedPhotos } from './queuedPhotos';
 import { createRowsOf, type RowsOf } from './rows';
 
 /** One user's chats. The session owns it, and connects and reconnects the socket. */
@@ -13,8 +16,14 @@ export interface Chats {
   /** Resolves when the messages queued in an earlier run are back in the outbox. */
   restored: Promise<void>;
   outbox: Outbox;
+  photos: QueuedPhotos;
   historyOf(consultationId: string): History;
   rowsOf: RowsOf;
+  /** Saves the messages of the first of these, so that they open with no network. */
+  keepForOffline(listed: readonly Consultation[]): void;
+  /** The chats of which this device holds a message, sent or not. */
+  consultationIds(): Promise<string[]>;
+  forget(consultationId: string): void;
   dispose(): void;
 }
 
@@ -23,6 +32,7 @@ interface ChatsDependencies {
   api: ChatApi;
   socket: ChatSocket;
   storage: UserStorage;
+  keptPhotos: KeptPhotos;
   timing?: ChatTiming;
 }
 
@@ -31,15 +41,18 @@ export function createChats({
   api,
   socket,
   storage,
+  keptPhotos,
   timing = realTiming,
 }: ChatsDependencies): Chats {
   const cache = createHistoryCache(storage);
-  const outbox = createOutbox({ socket, storage, timing, onAcknowledged: receive });
+  const photos = createQueuedPhotos(api, keptPhotos);
+  const outbox = createOutbox({ socket, storage, photos, timing, onAcknowledged: receive });
   const histories = new Map<string, History>();
+  let wantedOffline: readonly Consultation[] = [];
 
   function onMessages(messages: MessageList): void {
     const mine = messages.filter(({ senderId }) => senderId === userId);
-    outbox.markDelivered(mine.map(({ clientId }) => clientId));
+    outbox.remove(mine.map(({ clientId }) => clientId));
   }
 
   function historyOf(id: string): History {
@@ -58,13 +71,42 @@ export function createChats({
     histories.forEach((history) => void history.sync());
   }
 
+  const prefetch = coalesce(async () => {
+    for (const wanted of wantedOffline) {
+      // The list may have changed during the last fetch.
+      if (socket.connected && wantedOffline.includes(wanted)) {
+        await historyOf(wanted.id).prefetch(wanted.lastSeq);
+      }
+    }
+  });
+
   socket.on('message:new', receive).on('connect', catchUp).on('resync', catchUp);
 
   return {
     restored: outbox.resume(),
     outbox,
+    photos,
     historyOf,
     rowsOf: createRowsOf(userId),
+
+    keepForOffline(listed) {
+      wantedOffline = listed.slice(0, cachedChats);
+      // It tries again when the list is next fetched.
+      prefetch().catch(() => undefined);
+    },
+
+    consultationIds: async () => [
+      ...(await cache.consultationIds()),
+      ...[...histories].flatMap(([id, { store }]) => (store.getState().messages[0] ? id : [])),
+      ...outbox.store.getState().map(({ consultationId }) => consultationId),
+    ],
+
+    forget(id) {
+      const unsent = outbox.store.getState().filter(({ consultationId }) => consultationId === id);
+      outbox.remove(unsent.map(({ clientId }) => clientId));
+      void historyOf(id).forget();
+    },
+
     dispose() {
       socket.off('message:new', receive).off('connect', catchUp).off('resync', catchUp);
       outbox.dispose();

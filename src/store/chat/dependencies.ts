@@ -2,9 +2,12 @@ import type { Socket } from 'socket.io-client';
 
 import type { ClientToServerEvents, RequestOf, ResponseOf, ServerToClientEvents } from '#contract';
 
+import type { LocalFile } from '../../utils/device/types';
+
 export type ChatApi = {
-  [Name in 'listMessages' | 'markChatRead']: (
-    request: RequestOf<Name>,
+  [Name in 'listMessages' | 'markChatRead' | 'uploadPhoto']: (
+    request: RequestOf<Name, LocalFile>,
+    options?: { signal: AbortSignal; onProgress(fraction: number): void },
   ) => Promise<ResponseOf<Name>>;
 };
 

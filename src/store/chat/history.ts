@@ -14,12 +14,17 @@ import {
   oldestSeq,
   type MessageList,
 } from './messageList';
+import { createMarkRead, type MarkRead } from './readMarks';
 
 const pageSize = 50;
 /** Further behind than this, the chat starts again from its latest page. */
 const longestCatchUp = 1_000;
 /** Well inside the life of a photo's link. */
 const photoLinksFreshMs = 30 * 60_000;
+
+function isScreenful(messages: MessageList): boolean {
+  return messages.length >= pageSize || oldestSeq(messages) === 1;
+}
 
 export interface HistoryState {
   messages: MessageList;
@@ -39,8 +44,11 @@ export interface History {
   sync(): Promise<void>;
   receive(message: Message): void;
   loadOlder(): Promise<void>;
-  /** Tells the server that the user has seen all that is here. */
-  markRead(): Promise<void>;
+  /** Fetches the latest page of a chat that is not open, if need be, so that it opens offline. */
+  prefetch(lastSeq: number): Promise<void>;
+  markRead: MarkRead;
+  /** Erases its messages from memory and from the device. */
+  forget(): Promise<void>;
   dispose(): void;
 }
 
@@ -70,7 +78,7 @@ export function createHistory(
   let failures = 0;
   let retry: ReturnType<typeof setTimeout> | undefined;
   let photoLinksFetchedAt = -Infinity;
-  let readSeq = 0;
+  let timesForgotten = 0;
 
   const restored = cache.read(id).then((cached) => {
     if (cached.length === 0) return;
@@ -90,8 +98,9 @@ export function createHistory(
   }
 
   async function fetchPage(query: InputOf<'listMessages', 'query'>): Promise<Page<Message>> {
+    const before = timesForgotten;
     const page = await api.listMessages({ params: { id }, query });
-    absorb(page.items);
+    if (timesForgotten === before) absorb(page.items);
     return page;
   }
 
@@ -121,10 +130,9 @@ export function createHistory(
     const lastSeq = await askLastSeq();
     const messages = held();
     const complete = completeThrough(messages);
-    const isScreenful = messages.length >= pageSize || oldestSeq(messages) === 1;
     const areLinksOld = startedAt - photoLinksFetchedAt > photoLinksFreshMs;
 
-    if (!isScreenful || (lastSeq ?? newestSeq(messages)) - complete > longestCatchUp) {
+    if (!isScreenful(messages) || (lastSeq ?? newestSeq(messages)) - complete > longestCatchUp) {
       await fetchLatest();
     } else {
       const oldPhoto = areLinksOld ? messages.find(({ photoUrl }) => photoUrl) : undefined;
@@ -163,17 +171,18 @@ export function createHistory(
     if (hasGap(held())) await sync();
   }
 
-  const markRead = coalesce(async () => {
-    const seq = completeThrough(held());
-    const hasUnread = held().some((one) => one.seq > readSeq && one.senderId !== userId);
-    if (!hasUnread || seq <= readSeq || viewers === 0) return;
-    try {
-      await api.markChatRead({ params: { id }, body: { seq } });
-      readSeq = seq;
-    } catch {
-      // The chat stays unread until it is opened again or another message comes.
-    }
-  });
+  async function prefetch(lastSeq: number): Promise<void> {
+    await restored;
+    const isCurrent = isScreenful(held()) && completeThrough(held()) >= lastSeq;
+    if (viewers === 0 && lastSeq > 0 && !isCurrent) await fetchLatest();
+  }
+
+  async function forget(): Promise<void> {
+    timesForgotten += 1;
+    await restored;
+    hold([]);
+    await sync();
+  }
 
   function close(): void {
     viewers = Math.max(viewers - 1, 0);
@@ -186,7 +195,9 @@ export function createHistory(
     store,
     sync,
     loadOlder,
-    markRead,
+    prefetch,
+    forget,
+    markRead: createMarkRead(id, userId, api),
 
     open() {
       viewers += 1;

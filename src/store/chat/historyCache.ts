@@ -2,39 +2,49 @@ import * as z from 'zod';
 
 import { message } from '#contract';
 
+import { storedValue, type StoredFormat, type StoredValue } from '../session/storedValue';
 import type { UserStorage } from '../session/userStorage';
 import { coalesce } from './coalesce';
 import type { MessageList } from './messageList';
-import { storedList } from './storedList';
 
 export const cachedChats = 20;
 export const cachedMessages = 50;
 
-/** Raise it when a cached message would no longer mean what it did. */
-const version = 1;
-const recentKey = 'chats';
-const chatKey = (consultationId: string): string => `chat.${consultationId}`;
+const idsFormat: StoredFormat<string[]> = { schema: z.array(z.string()), upgrades: [] };
+
+const messagesFormat: StoredFormat<MessageList> = {
+  schema: z.array(
+    message
+      .extend({ senderName: message.shape.senderName.default(null) })
+      // Dropping a damaged one leaves a gap, which the next sync fills.
+      .refine(({ text, photoUrl, plan }) => text || photoUrl || plan),
+  ),
+  upgrades: [],
+};
 
 /** The latest messages of the most recent chats, so that they open with no network. */
 export interface HistoryCache {
+  consultationIds(): Promise<string[]>;
   read(consultationId: string): Promise<MessageList>;
+  /** With no messages, the chat leaves the cache. */
   write(consultationId: string, messages: MessageList): void;
 }
 
 export function createHistoryCache(storage: UserStorage): HistoryCache {
-  const chats = storedList(storage, version, message);
-  const recentIds = storedList(storage, 1, z.string());
+  const recentIds = storedValue(storage, 'chats', [], idsFormat);
+  const chat = (id: string): StoredValue<MessageList> =>
+    storedValue(storage, `chat.${id}`, [], messagesFormat);
   const unwritten = new Map<string, MessageList>();
 
   async function store(id: string, messages: MessageList): Promise<void> {
-    const recent = await recentIds.read(recentKey);
-    if (recent[0] !== id) {
-      // In this order, an interruption never leaves a chat that the list does not know of.
-      const reordered = [id, ...recent.filter((other) => other !== id)];
-      for (const evicted of reordered.slice(cachedChats)) await chats.write(chatKey(evicted), []);
-      await recentIds.write(recentKey, reordered.slice(0, cachedChats));
-    }
-    await chats.write(chatKey(id), messages.slice(-cachedMessages));
+    const before = await recentIds.read();
+    const others = before.filter((other) => other !== id);
+    const after = messages.length > 0 ? [id, ...others].slice(0, cachedChats) : others;
+    // In this order, an interruption never leaves a chat that the list does not know of.
+    for (const evicted of before.filter((one) => !after.includes(one)))
+      await chat(evicted).write([]);
+    if (after.join() !== before.join()) await recentIds.write(after);
+    await chat(id).write(messages.slice(-cachedMessages));
   }
 
   const flush = coalesce(async () => {
@@ -46,7 +56,11 @@ export function createHistoryCache(storage: UserStorage): HistoryCache {
   });
 
   return {
-    read: (id) => chats.read(chatKey(id)).catch(() => []),
+    consultationIds: () => recentIds.read().catch(() => []),
+    read: (id) =>
+      chat(id)
+        .read()
+        .catch(() => []),
     write(id, messages) {
       unwritten.set(id, messages);
       void flush();

@@ -1,28 +1,25 @@
 import type { StoreApi } from 'zustand/vanilla';
 
-import {
-  errorTable,
-  messageProblem,
-  type ErrorBody,
-  type Message,
-  type MessageContent,
-  type MessageProblem,
-} from '#contract';
+import { messageProblem, type Message, type MessageContent, type MessageProblem } from '#contract';
 
 import { newId } from '../../utils/device/ids';
+import type { LocalFile } from '../../utils/device/types';
 import type { UserStorage } from '../session/userStorage';
+import { deliver } from './delivery';
 import type { ChatSocket, ChatTiming } from './dependencies';
 import { createQueue, type QueuedMessage } from './queue';
+import type { QueuedPhotos } from './queuedPhotos';
 
 export interface Outbox {
   store: StoreApi<readonly QueuedMessage[]>;
   /** Queues the message, or says why it cannot be sent so that the text can stay in the input. */
   send(consultationId: string, content: MessageContent): MessageProblem | null;
+  /** Queues a photo that is still on the device. What is written after it waits for its upload. */
+  sendPhoto(consultationId: string, file: LocalFile): void;
   /** Sends a refused message again, after everything that is queued. */
   retry(clientId: string): void;
-  discard(clientId: string): void;
-  /** The server has these, however the app came to know it. */
-  markDelivered(clientIds: readonly string[]): void;
+  /** The server has these, however the app came to know it, or they are no longer wanted. */
+  remove(clientIds: readonly string[]): void;
   /** Picks up what is stored and sends at once, without waiting out a back-off. */
   resume(): Promise<void>;
   dispose(): void;
@@ -31,14 +28,9 @@ export interface Outbox {
 interface OutboxDependencies {
   socket: ChatSocket;
   storage: UserStorage;
+  photos: QueuedPhotos;
   timing: ChatTiming;
   onAcknowledged(message: Message): void;
-}
-
-/** A fault of the server or of the session says nothing against the message itself. */
-function isFinal({ code }: ErrorBody): boolean {
-  const [status] = errorTable[code] ?? [500];
-  return status < 500 && code !== 'RATE_LIMITED' && code !== 'UNAUTHORIZED';
 }
 
 /**
@@ -48,10 +40,12 @@ function isFinal({ code }: ErrorBody): boolean {
 export function createOutbox({
   socket,
   storage,
+  photos,
   timing,
   onAcknowledged,
 }: OutboxDependencies): Outbox {
   const queue = createQueue(storage, timing.now);
+  const withFiles = (): QueuedMessage[] => queue.store.getState().filter(({ hasFile }) => hasFile);
   let inFlight: QueuedMessage | null = null;
   let pause: ReturnType<typeof setTimeout> | undefined;
   let failures = 0;
@@ -70,23 +64,19 @@ export function createOutbox({
   }
 
   async function transmit(queued: QueuedMessage): Promise<void> {
-    const { clientId, consultationId, text, photoUrl } = queued;
     inFlight = queued;
-    const answer = await socket
-      .timeout(timing.ackTimeoutMs)
-      .emitWithAck('message:send', { clientId, consultationId, text, photoUrl })
-      .catch(() => null);
+    const outcome = await deliver({ socket, photos, timing }, queued);
     // The message may have come back as an event meanwhile, and the queue moved on.
     if (isDisposed || inFlight !== queued) return;
 
-    if (answer && !('code' in answer)) return onAcknowledged(answer);
+    if (outcome.result === 'delivered') return onAcknowledged(outcome.message);
 
     inFlight = null;
-    if (answer && isFinal(answer)) {
-      queue.refuse(clientId, answer.code);
+    if (outcome.result === 'refused') {
+      queue.refuse(queued.clientId, outcome.code);
       sendNext();
     } else {
-      const askedMs = (answer?.retryAfterSeconds ?? 0) * 1000;
+      const askedMs = (outcome.afterSeconds ?? 0) * 1000;
       pause = setTimeout(endPause, askedMs || timing.retryDelayMs(++failures));
     }
   }
@@ -99,8 +89,15 @@ export function createOutbox({
       if (problem) return problem;
       const text = content.text?.trim() || null;
       const photoUrl = content.photoUrl ?? null;
-      void queue.append({ clientId: newId(), consultationId, text, photoUrl }).then(sendNext);
+      const message = { clientId: newId(), consultationId, text, photoUrl, hasFile: false };
+      void queue.append(message).then(sendNext);
       return null;
+    },
+
+    sendPhoto(consultationId, file) {
+      const clientId = newId();
+      const message = { clientId, consultationId, text: null, photoUrl: null, hasFile: true };
+      void Promise.all([photos.keep(clientId, file), queue.append(message)]).then(sendNext);
     },
 
     retry(clientId) {
@@ -108,9 +105,9 @@ export function createOutbox({
       if (refused?.refusal) void queue.append(refused).then(sendNext);
     },
 
-    discard: (clientId) => queue.remove([clientId]),
-
-    markDelivered(clientIds) {
+    remove(clientIds) {
+      for (const { clientId } of withFiles())
+        if (clientIds.includes(clientId)) photos.drop(clientId);
       queue.remove(clientIds);
       if (!inFlight || !clientIds.includes(inFlight.clientId)) return;
       inFlight = null;
@@ -120,6 +117,9 @@ export function createOutbox({
 
     async resume() {
       await queue.reconcile();
+      for (const { clientId } of withFiles()) {
+        if (!(await photos.find(clientId))) queue.refuse(clientId, 'UPLOAD_MISSING');
+      }
       failures = 0;
       endPause();
     },

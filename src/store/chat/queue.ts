@@ -3,21 +3,31 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { errorCodes, type ErrorCode } from '#contract';
 
+import { storedValue, type StoredFormat } from '../session/storedValue';
 import type { UserStorage } from '../session/userStorage';
 import { coalesce } from './coalesce';
-import { storedList } from './storedList';
 
-const storageKey = 'outbox';
+/** A code from another release of the app or the server is still a refusal. */
+export const refusalCode = z.enum(errorCodes).catch('INVALID_STATE');
 
 const queuedMessage = z.object({
   clientId: z.string(),
   consultationId: z.string(),
   text: z.string().nullable(),
   photoUrl: z.string().nullable(),
+  /** A photo picked on this device, which is kept under `clientId` and has yet to be uploaded. */
+  hasFile: z.boolean().default(false),
   queuedAt: z.number(),
-  refusal: z.enum(errorCodes).nullable(),
+  refusal: refusalCode.nullable(),
 });
 export type QueuedMessage = z.infer<typeof queuedMessage>;
+
+const format: StoredFormat<readonly QueuedMessage[]> = {
+  schema: z.array(
+    queuedMessage.refine(({ text, photoUrl, hasFile }) => text || photoUrl || hasFile),
+  ),
+  upgrades: [],
+};
 
 /** The messages that the server does not have yet, oldest first, kept across restarts. */
 export interface Queue {
@@ -32,7 +42,7 @@ export interface Queue {
 }
 
 export function createQueue(storage: UserStorage, now: () => number): Queue {
-  const stored = storedList(storage, 1, queuedMessage);
+  const stored = storedValue(storage, 'outbox', [], format);
   const store = createStore<readonly QueuedMessage[]>(() => []);
   /** A stored message that is not among these was queued by someone else, and must be kept. */
   const seen = new Set<string>();
@@ -42,12 +52,12 @@ export function createQueue(storage: UserStorage, now: () => number): Queue {
 
   const reconcile = coalesce(async () => {
     try {
-      const adopted = (await stored.read(storageKey)).filter(({ clientId }) => !seen.has(clientId));
+      const adopted = (await stored.read()).filter(({ clientId }) => !seen.has(clientId));
       if (adopted.length > 0) {
         adopted.forEach(({ clientId }) => seen.add(clientId));
         replace([...adopted, ...store.getState()].sort((a, b) => a.queuedAt - b.queuedAt));
       }
-      await stored.write(storageKey, store.getState());
+      await stored.write(store.getState());
     } catch {
       // On a full disk the messages still go out from memory, and the next change writes them all.
     }

@@ -1,4 +1,4 @@
-import type { ErrorCode, Message, Plan } from '#contract';
+import type { ErrorCode, Message, Milestone, Plan } from '#contract';
 
 import type { MessageList } from './messageList';
 import type { QueuedMessage } from './queue';
@@ -8,9 +8,15 @@ export interface ChatRow {
   /** The same before and after delivery. */
   key: string;
   clientId: string;
+  /** Null until it is delivered. */
+  seq: number | null;
+  senderId: string;
+  senderName: string | null;
   isMine: boolean;
   text: string | null;
   photoUrl: string | null;
+  /** Its photo is still a file on this device. */
+  hasFile: boolean;
   plan: Plan | null;
   sentAt: string;
   state: 'pending' | 'refused' | 'delivered';
@@ -22,12 +28,16 @@ export type RowsOf = (delivered: MessageList, queued: readonly QueuedMessage[]) 
 
 export function createRowsOf(userId: string): RowsOf {
   const deliveredRow = remembered(
-    ({ senderId, clientId, text, photoUrl, plan, sentAt }: Message) => ({
+    ({ seq, senderId, senderName, clientId, text, photoUrl, plan, sentAt }: Message) => ({
       key: `${senderId}:${clientId}`,
       clientId,
+      seq,
+      senderId,
+      senderName,
       isMine: senderId === userId,
       text,
       photoUrl,
+      hasFile: false,
       plan,
       sentAt,
       state: 'delivered',
@@ -35,12 +45,16 @@ export function createRowsOf(userId: string): RowsOf {
     }),
   );
   const queuedRow = remembered(
-    ({ clientId, text, photoUrl, queuedAt, refusal }: QueuedMessage) => ({
+    ({ clientId, text, photoUrl, hasFile, queuedAt, refusal }: QueuedMessage) => ({
       key: `${userId}:${clientId}`,
       clientId,
+      seq: null,
+      senderId: userId,
+      senderName: null,
       isMine: true,
       text,
       photoUrl,
+      hasFile,
       plan: null,
       sentAt: new Date(queuedAt).toISOString(),
       state: refusal ? 'refused' : 'pending',
@@ -48,6 +62,31 @@ export function createRowsOf(userId: string): RowsOf {
     }),
   );
   return (delivered, queued) => delivered.map(deliveredRow).concat(queued.map(queuedRow));
+}
+
+export interface MilestoneRow {
+  key: string;
+  milestone: Milestone;
+  sentAt: string;
+}
+
+export type TimelineRow = ChatRow | MilestoneRow;
+
+/** Puts each milestone after the message that it followed, if that part of the chat is loaded. */
+export function withMilestones(
+  rows: readonly ChatRow[],
+  milestones: readonly Milestone[],
+): TimelineRow[] {
+  const firstSeq = rows[0]?.seq ?? 1;
+  const timeline: TimelineRow[] = [...rows];
+  for (const [index, milestone] of milestones.entries()) {
+    const { afterSeq, at } = milestone;
+    if (afterSeq < firstSeq - 1) continue;
+    const next = timeline.findIndex((row) => 'seq' in row && (row.seq ?? Infinity) > afterSeq);
+    const row = { key: `milestone:${index}`, milestone, sentAt: at };
+    timeline.splice(next === -1 ? timeline.length : next, 0, row);
+  }
+  return timeline;
 }
 
 function remembered<Source extends object>(

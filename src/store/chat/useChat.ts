@@ -1,16 +1,19 @@
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
-import type { MessageContent, MessageProblem } from '#contract';
+import type { Consultation, MessageContent, MessageProblem } from '#contract';
 
+import type { LocalFile } from '../../utils/device/types';
 import { useSession } from '../session/useSession';
 import { oldestSeq } from './messageList';
-import type { ChatRow } from './rows';
+import type { QueuedPhoto } from './queuedPhotos';
+import { withMilestones, type TimelineRow } from './rows';
 
 interface Chat {
-  /** Oldest first, with pending and refused messages at the end. */
-  rows: readonly ChatRow[];
+  /** Oldest first, with pending and refused messages at the end. Empty without messages. */
+  rows: readonly TimelineRow[];
   /** Nothing is cached and the server has not answered yet. */
   isLoading: boolean;
   /** Why the chat could not be brought up to date. It tries again by itself, unless `NOT_FOUND`. */
@@ -25,26 +28,44 @@ interface Chat {
 interface ChatActions {
   /** Null when it was queued. Otherwise nothing was, and the text should stay in the input. */
   send(content: MessageContent): MessageProblem | null;
+  sendPhotos(files: LocalFile[]): void;
   retry(clientId: string): void;
   discard(clientId: string): void;
 }
 
-/** A chat's bubbles, live while mounted. They are marked as read while `isVisible`. */
-export function useChat(consultationId: string, isVisible: boolean): Chat {
+function watchAppState(onChange: () => void): () => void {
+  const subscription = AppState.addEventListener('change', onChange);
+  return () => subscription.remove();
+}
+
+/** A chat's rows, live while mounted. They are read once the latest is in view in an app in front. */
+export function useChat(
+  { id: consultationId, milestones }: Consultation,
+  isLatestInView: boolean,
+): Chat {
   const { chats } = useSession();
+  const isInFront = useSyncExternalStore(
+    watchAppState,
+    () => AppState.currentState !== 'background',
+  );
   const history = chats.historyOf(consultationId);
   const { messages, isSynced, error, isLoadingOlder, olderError } = useStore(history.store);
   const queued = useStore(
     chats.outbox.store,
     useShallow((all) => all.filter((one) => one.consultationId === consultationId)),
   );
-  const rows = useMemo(() => chats.rowsOf(messages, queued), [chats, messages, queued]);
+  const rows = useMemo(() => {
+    const bubbles = chats.rowsOf(messages, queued);
+    return bubbles.length > 0 ? withMilestones(bubbles, milestones) : [];
+  }, [chats, messages, queued, milestones]);
 
   useEffect(() => history.open(), [history]);
 
+  const isBeingRead = isLatestInView && isInFront && isSynced && !error;
+  const lastMilestoneAt = milestones[milestones.length - 1]?.at;
   useEffect(() => {
-    if (isVisible && isSynced && !error) void history.markRead();
-  }, [history, isVisible, isSynced, error, messages]);
+    if (isBeingRead) void history.markRead(messages, lastMilestoneAt);
+  }, [history, isBeingRead, messages, lastMilestoneAt]);
 
   return {
     rows,
@@ -64,9 +85,15 @@ export function useChatActions(consultationId: string): ChatActions {
   return useMemo(
     () => ({
       send: (content) => outbox.send(consultationId, content),
+      sendPhotos: (files) => files.forEach((file) => outbox.sendPhoto(consultationId, file)),
       retry: outbox.retry,
-      discard: outbox.discard,
+      discard: (clientId) => outbox.remove([clientId]),
     }),
     [outbox, consultationId],
   );
+}
+
+/** The file behind a row that `hasFile`, unless the device has lost it. */
+export function useQueuedPhoto(clientId: string): QueuedPhoto | undefined {
+  return useStore(useSession().chats.photos.store, (photos) => photos[clientId]);
 }

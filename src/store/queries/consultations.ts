@@ -1,6 +1,10 @@
+import { useEffect } from 'react';
+
 import type { Consultation, InputOf } from '#contract';
 
+import { consultationKey, findListed } from '../chat/cachedConsultations';
 import type { Session } from '../session/openSession';
+import { useSession } from '../session/useSession';
 import {
   useApiQuery,
   useCommand,
@@ -12,9 +16,13 @@ import {
 
 type ConsultationAction = { id: string } & InputOf<'actOnConsultation', 'body'>;
 
-/** The user's own, with the latest activity first. */
+/** The user's own, with the latest activity first. Whatever is listed opens offline too. */
 export function useConsultations(): PagedQuery<Consultation> {
-  return usePagedQuery('listConsultations', { query: { scope: 'mine' } });
+  const { chats } = useSession();
+  const list = usePagedQuery('listConsultations', { query: { scope: 'mine' } });
+  const { data, dataUpdatedAt } = list;
+  useEffect(() => chats.keepForOffline(data ?? []), [chats, data, dataUpdatedAt]);
+  return list;
 }
 
 export function useQueue(): PagedQuery<Consultation> {
@@ -27,12 +35,16 @@ export function useUnreadMessages(): number {
 }
 
 export function useConsultation(id: string): Query<Consultation> {
-  return useApiQuery('getConsultation', { params: { id } });
+  const { client } = useSession().queries;
+  return useApiQuery(
+    'getConsultation',
+    { params: { id } },
+    { initialData: () => findListed(client, id), initialDataUpdatedAt: 0 },
+  );
 }
 
 function remember({ queries }: Session, consultation: Consultation): Consultation {
-  const key = ['getConsultation', { params: { id: consultation.id } }];
-  queries.client.setQueryData(key, consultation);
+  queries.client.setQueryData(consultationKey(consultation.id), consultation);
   return consultation;
 }
 

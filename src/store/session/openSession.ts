@@ -4,8 +4,8 @@ import type { SignedIn } from '#contract';
 
 import { keptPhotosOf } from '../../utils/device/keptPhotos';
 import { createApi, type Api } from '../api/client';
-import { createChatPhotos, type PhotosOf } from '../chat/chatPhotos';
-import { createChats } from '../chat/createChats';
+import { createChats, type Chats } from '../chat/createChats';
+import { eraseLostChats } from '../chat/lostChats';
 import { createDraft, type DraftStore } from '../draft/createDraft';
 import { createPlanDrafts, type PlanDrafts } from '../plans/createPlanDrafts';
 import { createConnection, type Connection } from './connection';
@@ -26,8 +26,7 @@ export interface Session {
   queries: QueryCache;
   profile: Profile;
   draft: DraftStore;
-  chats: ReturnType<typeof createChats>;
-  chatPhotosOf: PhotosOf;
+  chats: Chats;
   /** Unsent text, by the chat or form that it was typed in. */
   typedTexts: StoredState<Record<string, string | undefined>>;
   plans: PlanDrafts;
@@ -64,8 +63,9 @@ export async function openSession(
     // Only a 401 ends a session, and this call gets one if the session is dead.
     onRefused: profile.sync,
   });
-  const draft = createDraft(storage, api, keptPhotosOf(user.id));
-  const chats = createChats({ userId: user.id, api, socket, storage });
+  const keptPhotos = keptPhotosOf(user.id);
+  const draft = createDraft(storage, api, keptPhotos);
+  const chats = createChats({ userId: user.id, api, socket, storage, keptPhotos });
   const typedTexts = createStoredState(storage, 'typed', {}, typedFormat);
   const plans = createPlanDrafts(storage);
 
@@ -78,6 +78,8 @@ export async function openSession(
     plans.state.restored,
   ]);
   followLiveUpdates({ socket, queries, connection, closed });
+  if (user.role === 'consultant')
+    eraseLostChats({ api, socket, queries, chats, typedTexts, plans });
   socket.on('connect', profile.sync);
   socket.connect();
 
@@ -95,7 +97,6 @@ export async function openSession(
     profile,
     draft,
     chats,
-    chatPhotosOf: createChatPhotos(api, chats.outbox),
     typedTexts,
     plans,
     close,

@@ -83,20 +83,20 @@ export const consultantWalks: Walk[] = [
       await see('plan.revise');
       await stop('sent plan');
       if (!isDesk) await tap('plan.write');
-      await tap('plan.jobs.add');
+      await tap('plan.workItems.add');
       for (const id of ['brickWallHalf', 'plaster', 'paintNew'] as const)
         await tap(job(id), 'checkbox');
       await stop('pick jobs');
-      await tap('plan.jobs.addPicked_other');
+      await tap('plan.workItems.addPicked_other');
       await measure(visit, 'brickWallHalf', '1000');
       await see('plan.excess.days');
       await stop('past the limits');
       await measure(visit, 'brickWallHalf', '20');
       await measure(visit, 'plaster', '40');
       await stop('measured');
-      await tap('plan.jobs.bySides');
+      await tap('plan.workItems.bySides');
       await measure(visit, 'brickWallHalf', '8');
-      await fill('plan.jobs.height', '2,5');
+      await fill('plan.workItems.height', '2,5');
       await fill('plan.crew.days', '12');
       await see('plan.estimated');
       await stop('changed by hand');

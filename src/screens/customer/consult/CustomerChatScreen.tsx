@@ -55,7 +55,7 @@ function CustomerChat({ consultation }: { consultation: Consultation }): ReactEl
         />
       }
     >
-      <MessageList consultationId={id} PlanAction={BookPlanButton} />
+      <MessageList consultation={consultation} PlanAction={BookPlanButton} />
     </Screen>
   );
 }

@@ -1,19 +1,12 @@
 import { memo, useState, type ReactElement } from 'react';
-import { useStore } from 'zustand';
 
 import { limits, messageProblem } from '#contract';
 
 import { MessageInput } from '../../../components/chat/MessageInput';
-import {
-  IconButton,
-  PhotoPicker,
-  PhotoSourceDialog,
-  Stack,
-  useToast,
-} from '../../../components/ui';
+import { IconButton, PhotoSourceDialog, Stack, useToast } from '../../../components/ui';
 import { useChatActions } from '../../../store/chat/useChat';
 import { useTypedText } from '../../../store/chat/useTypedText';
-import { useIsOffline, useSession } from '../../../store/session/useSession';
+import { useIsOffline } from '../../../store/session/useSession';
 import { useFormat } from '../../../utils/format';
 import { useT } from '../../../utils/i18n';
 
@@ -25,8 +18,7 @@ function ComposerView({ consultationId }: Props): ReactElement {
   const t = useT();
   const toast = useToast();
   const isOffline = useIsOffline();
-  const uploads = useSession().chatPhotosOf(consultationId);
-  const { pending } = useStore(uploads.state);
+  const { sendPhotos } = useChatActions(consultationId);
   const [isChoosing, setIsChoosing] = useState(false);
 
   function choosePhotos(): void {
@@ -35,17 +27,7 @@ function ComposerView({ consultationId }: Props): ReactElement {
   }
 
   return (
-    <Stack gap="sm" padding="sm">
-      {pending.length > 0 && (
-        <PhotoPicker
-          label={t('chat.sendingPhotos')}
-          photos={pending.map((upload) => ({ ...upload, uri: upload.file.uri }))}
-          max={pending.length}
-          onAdd={uploads.add}
-          onRetry={uploads.retry}
-          onRemove={uploads.remove}
-        />
-      )}
+    <Stack padding="sm">
       <TextComposer consultationId={consultationId}>
         <IconButton
           icon="camera-plus-outline"
@@ -57,7 +39,7 @@ function ComposerView({ consultationId }: Props): ReactElement {
       <PhotoSourceDialog
         visible={isChoosing}
         limit={limits.photos}
-        onPicked={uploads.add}
+        onPicked={sendPhotos}
         onDismiss={() => setIsChoosing(false)}
       />
     </Stack>

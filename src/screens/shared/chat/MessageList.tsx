@@ -11,6 +11,10 @@ import {
 } from 'react';
 import { View, type NativeScrollEvent } from 'react-native';
 
+import type { Consultation } from '#contract';
+
+import { DayDivider } from '../../../components/chat/DayDivider';
+import { MilestoneLine } from '../../../components/chat/MilestoneLine';
 import { makeStyles, spacing } from '../../../components/theme';
 import {
   EmptyState,
@@ -21,7 +25,7 @@ import {
   Spinner,
   Stack,
 } from '../../../components/ui';
-import type { ChatRow } from '../../../store/chat/rows';
+import type { TimelineRow } from '../../../store/chat/rows';
 import { useChat } from '../../../store/chat/useChat';
 import { useIsOffline, useUser } from '../../../store/session/useSession';
 import { localDay } from '../../../utils/format';
@@ -35,30 +39,31 @@ const anchoredToLatest = {
 };
 
 interface Props {
-  consultationId: string;
+  consultation: Consultation;
   PlanAction: PlanAction;
 }
 
-function MessageListView({ consultationId, PlanAction }: Props): ReactElement {
+function MessageListView({ consultation, PlanAction }: Props): ReactElement {
   const t = useT();
   const styles = useStyles();
   const isFocused = useIsFocused();
-  const chat = useChat(consultationId, isFocused);
+  const [isScrolledBack, setIsScrolledBack] = useState(false);
+  const chat = useChat(consultation, isFocused && !isScrolledBack);
+  const isCustomer = useUser().role === 'customer';
   const isOffline = useIsOffline();
-  const list = useRef<FlashListRef<ChatRow>>(null);
-  const [isFarBack, setIsFarBack] = useState(false);
+  const list = useRef<FlashListRef<TimelineRow>>(null);
   const { rows } = chat;
   const showLatest = useCallback(() => void list.current?.scrollToEnd({ animated: false }), []);
 
   // Whoever writes while reading further up is brought down to what they wrote.
   const last = rows[rows.length - 1];
-  const ownLastKey = last?.isMine ? last.key : undefined;
+  const ownLastKey = last && 'isMine' in last && last.isMine ? last.key : undefined;
   useEffect(() => {
     if (ownLastKey) showLatest();
   }, [ownLastKey, showLatest]);
 
   // A browser cannot measure a hidden list, so it has not followed what arrived meanwhile.
-  const resume = useEffectEvent(() => !isFarBack && showLatest());
+  const resume = useEffectEvent(() => !isScrolledBack && showLatest());
   useEffect(() => {
     if (isFocused) resume();
   }, [isFocused]);
@@ -72,20 +77,31 @@ function MessageListView({ consultationId, PlanAction }: Props): ReactElement {
         <Skeleton />
       </Stack>
     ) : (
-      <NoMessages isUnknown={isOffline} />
+      <NoMessages isUnknown={isOffline} isCustomer={isCustomer} />
     );
   }
 
-  function renderRow({ item, index }: ListRenderItemInfo<ChatRow>): ReactElement {
+  function renderRow({ item, index }: ListRenderItemInfo<TimelineRow>): ReactElement {
     const before = rows[index - 1];
     const startsDay = !before || localDay(before.sentAt) !== localDay(item.sentAt);
-    const startsRun = startsDay || before.isMine !== item.isMine;
+    if ('milestone' in item) {
+      return (
+        <>
+          {startsDay && <DayDivider instant={item.sentAt} />}
+          <MilestoneLine milestone={item.milestone} />
+        </>
+      );
+    }
+    const isCustomers = item.senderId === consultation.customerId;
+    const name = isCustomers ? consultation.customerName : item.senderName;
     return (
       <MessageRow
-        consultationId={consultationId}
+        consultationId={consultation.id}
         row={item}
+        author={name ?? t(isCustomers ? 'chat.customer' : 'chat.consultant')}
+        isOurSide={isCustomers === isCustomer}
         startsDay={startsDay}
-        startsRun={startsRun}
+        startsRun={startsDay || 'milestone' in before || before.senderId !== item.senderId}
         PlanAction={PlanAction}
       />
     );
@@ -109,7 +125,7 @@ function MessageListView({ consultationId, PlanAction }: Props): ReactElement {
         onLoad={showLatest}
         onStartReached={() => void chat.loadOlder()}
         onStartReachedThreshold={1}
-        onScroll={({ nativeEvent }) => setIsFarBack(isScreenAway(nativeEvent))}
+        onScroll={({ nativeEvent }) => setIsScrolledBack(hasLeftLatest(nativeEvent))}
         ListHeaderComponent={
           chat.hasOlder ? (
             <Stack padding="lg">
@@ -122,7 +138,7 @@ function MessageListView({ consultationId, PlanAction }: Props): ReactElement {
           ) : null
         }
       />
-      {isFarBack && (
+      {isScrolledBack && (
         <View style={styles.toLatest}>
           <IconButton
             filled
@@ -139,9 +155,14 @@ function MessageListView({ consultationId, PlanAction }: Props): ReactElement {
 
 export const MessageList = memo(MessageListView);
 
-function NoMessages({ isUnknown }: { isUnknown: boolean }): ReactElement {
+function NoMessages({
+  isUnknown,
+  isCustomer,
+}: {
+  isUnknown: boolean;
+  isCustomer: boolean;
+}): ReactElement {
   const t = useT();
-  const isCustomer = useUser().role === 'customer';
   const prompt = isCustomer ? 'chat.empty.customer' : 'chat.empty.consultant';
   return (
     <EmptyState
@@ -153,21 +174,24 @@ function NoMessages({ isUnknown }: { isUnknown: boolean }): ReactElement {
   );
 }
 
-function keyOf(row: ChatRow): string {
+function keyOf(row: TimelineRow): string {
   return row.key;
 }
 
-function kindOf({ plan, photoUrl }: ChatRow): string {
-  if (plan) return 'plan';
-  return photoUrl ? 'photo' : 'text';
+function kindOf(row: TimelineRow): string {
+  if ('milestone' in row) return 'milestone';
+  if (row.plan) return 'plan';
+  return row.photoUrl || row.hasFile ? 'photo' : 'text';
 }
 
-function isScreenAway({
+/** From here the list no longer follows new messages, so they arrive out of view. */
+function hasLeftLatest({
   contentSize,
   contentOffset,
   layoutMeasurement,
 }: NativeScrollEvent): boolean {
-  return contentSize.height - contentOffset.y > 2 * layoutMeasurement.height;
+  const below = contentSize.height - contentOffset.y - layoutMeasurement.height;
+  return below > anchoredToLatest.autoscrollToBottomThreshold * layoutMeasurement.height;
 }
 
 const useStyles = makeStyles(({ hairline }) => ({

@@ -9,7 +9,7 @@ import { PlanCard } from '../../../components/chat/PlanCard';
 import { spacing } from '../../../components/theme';
 import { Button, Row, Stack, Text } from '../../../components/ui';
 import type { ChatRow } from '../../../store/chat/rows';
-import { useChatActions } from '../../../store/chat/useChat';
+import { useChatActions, useQueuedPhoto } from '../../../store/chat/useChat';
 import { useFormat } from '../../../utils/format';
 import { useErrorText, useT } from '../../../utils/i18n';
 import { useOtherApps } from '../useOtherApps';
@@ -21,6 +21,9 @@ export type PlanAction = ComponentType<{ plan: Plan }>;
 interface Props {
   consultationId: string;
   row: ChatRow;
+  author: string;
+  /** The reader's own, or a colleague's who had the chat before her. */
+  isOurSide: boolean;
   startsDay: boolean;
   startsRun: boolean;
   PlanAction: PlanAction;
@@ -29,19 +32,29 @@ interface Props {
 function MessageRowView({
   consultationId,
   row,
+  author,
+  isOurSide,
   startsDay,
   startsRun,
   PlanAction,
 }: Props): ReactElement {
+  const photo = useQueuedPhoto(row.clientId);
+  const upload = row.hasFile ? { uri: photo?.file.uri, progress: photo?.progress ?? 0 } : undefined;
+  const canBeDropped = row.state === 'refused' || row.hasFile;
   return (
     <Stack gap="xs" style={[styles.row, startsRun && styles.firstOfRun]}>
       {startsDay && <DayDivider instant={row.sentAt} />}
-      {row.plan ? (
-        <SharablePlan plan={row.plan} isMine={row.isMine} PlanAction={PlanAction} />
-      ) : (
-        <Bubble message={row} startsRun={startsRun} />
+      {startsRun && !row.isMine && (
+        <Text variant="caption" bold quiet align={isOurSide ? 'right' : undefined} numberOfLines={1}>
+          {author}
+        </Text>
       )}
-      {row.state === 'refused' && <Refusal consultationId={consultationId} row={row} />}
+      {row.plan ? (
+        <SharablePlan plan={row.plan} isMine={isOurSide} PlanAction={PlanAction} />
+      ) : (
+        <Bubble message={row} upload={upload} isOurSide={isOurSide} startsRun={startsRun} />
+      )}
+      {canBeDropped && <Unsent consultationId={consultationId} row={row} />}
     </Stack>
   );
 }
@@ -69,27 +82,33 @@ function SharablePlan({ plan, isMine, PlanAction }: PlanProps): ReactElement {
   );
 }
 
-function Refusal({
+/** What can be done with a refused message, or with a photo that others are waiting behind. */
+function Unsent({
   consultationId,
   row: { clientId, refusal },
 }: Pick<Props, 'consultationId' | 'row'>): ReactElement {
   const t = useT();
   const errorText = useErrorText();
   const { retry, discard } = useChatActions(consultationId);
+  const isPhotoLost = refusal === 'UPLOAD_MISSING';
   return (
     <Stack gap="none" align="flex-end">
-      <Text variant="small" tone="error" align="right" role="alert">
-        {t('chat.refused', { reason: errorText({ code: refusal }) })}
-      </Text>
+      {refusal && (
+        <Text variant="small" tone="error" align="right" role="alert">
+          {t('chat.refused', {
+            reason: isPhotoLost ? t('chat.photoLost') : errorText({ code: refusal }),
+          })}
+        </Text>
+      )}
       <Row gap="none" wrap justify="flex-end">
         <Button
           compact
           variant="text"
           tone="neutral"
-          label={t('common.delete')}
+          label={t(refusal ? 'common.delete' : 'chat.cancelPhoto')}
           onPress={() => discard(clientId)}
         />
-        {refusal !== 'CONSULTATION_CLOSED' && (
+        {refusal && refusal !== 'CONSULTATION_CLOSED' && !isPhotoLost && (
           <Button
             compact
             variant="text"

@@ -67,13 +67,24 @@ export const chat = defineMessages({
     state: { pending: 'Pending', delivered: 'Sent', refused: 'Not sent' },
     refused: 'Not sent. {{reason}}',
     photoAt: 'Photo sent at {{time}}',
-    sendingPhotos: 'Sending photos',
+    uploading: 'Sending {{percent}}%',
+    cancelPhoto: 'Cancel photo',
+    photoLost: 'This photo is no longer available. Please add it again.',
+    customer: 'Customer',
+    consultant: 'Consultant',
+    milestone: {
+      claimed: '{{name}} joined',
+      released: '{{name}} passed this chat on',
+      closedByConsultant: '{{name}} closed the consultation',
+      closedByCustomer: 'Closed by the customer',
+    },
     photosNeedConnection: 'Photos need a connection. You can still send text.',
     options: 'Chat options',
     release: {
       action: 'Release to the queue',
       title: 'Release this chat?',
-      message: 'Another consultant can then claim it, and you can no longer read it.',
+      message:
+        'Another consultant can then claim it, and you can no longer read it. Your unsent messages and plans for it are erased.',
       done: 'Released to the queue',
     },
     close: {
@@ -156,13 +167,24 @@ export const chat = defineMessages({
     state: { pending: 'Tertunda', delivered: 'Terkirim', refused: 'Tidak terkirim' },
     refused: 'Tidak terkirim. {{reason}}',
     photoAt: 'Foto dikirim pukul {{time}}',
-    sendingPhotos: 'Mengirim foto',
+    uploading: 'Mengirim {{percent}}%',
+    cancelPhoto: 'Batalkan foto',
+    photoLost: 'Foto ini sudah tidak tersedia. Silakan tambahkan lagi.',
+    customer: 'Pelanggan',
+    consultant: 'Konsultan',
+    milestone: {
+      claimed: '{{name}} bergabung',
+      released: '{{name}} mengalihkan chat ini',
+      closedByConsultant: '{{name}} menutup konsultasi',
+      closedByCustomer: 'Ditutup oleh pelanggan',
+    },
     photosNeedConnection: 'Mengirim foto perlu koneksi. Pesan teks tetap bisa dikirim.',
     options: 'Opsi chat',
     release: {
       action: 'Kembalikan ke antrean',
       title: 'Kembalikan chat ini?',
-      message: 'Konsultan lain bisa mengambilnya, dan Anda tidak bisa membacanya lagi.',
+      message:
+        'Konsultan lain bisa mengambilnya, dan Anda tidak bisa membacanya lagi. Pesan dan rencana Anda yang belum terkirim ikut dihapus.',
       done: 'Dikembalikan ke antrean',
     },
     close: {
