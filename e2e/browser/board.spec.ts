@@ -208,7 +208,7 @@ test('the job sheet has what the crew needs in Indonesian, and no prices', async
     code,
     startDate.slice(0, 4),
     address!.line,
-    `query=${address!.lat.toFixed(6)}`,
+    'https://www.google.com/maps/search/',
     description,
     `Material\n- ${materials[0]!.name}`,
     `${booking.days} hari`,

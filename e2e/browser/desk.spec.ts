@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import {
-  addJobs,
+  addWorkItems,
   claimedChat,
   measurement,
   messageBox,
@@ -117,7 +117,7 @@ test('a consultant with five chats keeps a reply and a plan going in each', asyn
   for (const size of sizes) {
     await open(size);
     await page.keyboard.type(`A plan for ${size}`);
-    await addJobs(page, [wall, plaster]);
+    await addWorkItems(page, [wall, plaster]);
     await expect(measurement(page, wall)).toBeFocused();
     await page.keyboard.type(size);
   }

@@ -3,6 +3,7 @@ import { useCallback, useState } from 'react';
 import type { Booking } from '#contract';
 
 import { useBookings } from '../../../store/queries/bookings';
+import { useOrdersKeptReady } from '../../../store/queries/orders';
 import type { PagedQuery } from '../../../store/queries/useApi';
 import { useTab } from '../../shared/useTab';
 import { useSearch } from '../../shared/useSearch';
@@ -41,6 +42,7 @@ export function useBoard(): Board {
   const search = useSearch();
   // Whoever is on the phone wants their order found, whatever the board was showing.
   const bookings = useBookings(search.q ? { q: search.q } : query);
+  useOrdersKeptReady(bookings);
   const isSearching = search.text.trim() !== '';
 
   const [chosenId, setChosenId] = useState<string>();

@@ -2,11 +2,12 @@ import type { ReactElement } from 'react';
 
 import { Card, ListRow } from '../../../../components/ui';
 import { useIsOffline } from '../../../../store/session/useSession';
+import { mapLink } from '../../../../utils/format';
 import { useT } from '../../../../utils/i18n';
 import { useOtherApps } from '../../../shared/useOtherApps';
 import { isOffered, type OperatorAction } from '../actions/offers';
 import type { BookingPartProps } from '../actions/actionContext';
-import { jobSheet, mapLink } from './jobSheet';
+import { jobSheet } from './jobSheet';
 
 export function MoreActions({ booking, open }: BookingPartProps): ReactElement | null {
   const t = useT();

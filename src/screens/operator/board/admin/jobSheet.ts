@@ -1,11 +1,7 @@
-import { lastWorkDay, type BookingDetail, type Place } from '#contract';
+import { lastWorkDay, type BookingDetail } from '#contract';
 
-import { createFormat } from '../../../../utils/format';
+import { createFormat, mapLink } from '../../../../utils/format';
 import { translatorFor } from '../../../../utils/i18n';
-
-export function mapLink({ lat, lng }: Place): string {
-  return `https://www.google.com/maps/search/?api=1&query=${lat.toFixed(6)},${lng.toFixed(6)}`;
-}
 
 /**
  * What the crew needs, as text for a messenger. It is Indonesian whatever the operator's language,
