@@ -2,10 +2,11 @@
 import { Command } from 'commander';
 
 import { version } from '../../package.json';
-import { addOperator } from './addOperator';
 import { runBackup, runRestore } from './backup';
 import { explainFailure } from './explainFailure';
-import { demoOptions, serveOptions, serviceOptions } from './options';
+import { dataPaths, demoOptions, serveOptions, serviceOptions } from './options';
+import { addOperator, printSignInCode } from './people';
+import { keepFilesPrivate } from './privateFiles';
 import { runServer } from './run';
 import * as settings from './settings';
 
@@ -16,7 +17,10 @@ const limitsHelp = describeSettings('Limits', settings.allowanceSettings);
 const program = new Command('renovasi')
   .description('Order tradespeople and building materials, and plan a renovation for free.')
   .version(version)
-  .showHelpAfterError();
+  .showHelpAfterError()
+  .hook('preAction', (_, command) =>
+    keepFilesPrivate(dataPaths(process.env, command.name() === 'demo')),
+  );
 
 program
   .command('demo')
@@ -59,6 +63,13 @@ program
   .action((phone: string, name: string[]) =>
     addOperator(serviceOptions(process.env, false), phone, name.join(' ')),
   );
+
+program
+  .command('sign-in-code')
+  .description('print a sign-in code for someone who is locked out or gets no messages')
+  .argument('<PHONE>', 'the number of an account')
+  .addHelpText('after', describeSettings(settingsTitle, settings.storageSettings))
+  .action((phone: string) => printSignInCode(serviceOptions(process.env, false), phone));
 
 const storageHelp = [
   describeSettings(settingsTitle, settings.storageSettings),

@@ -2,10 +2,12 @@
 import { join, resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
+import type { CodeChannel } from '#contract';
+
 import type { ServiceOptions } from '../app/openServices';
 import type { ServerOptions } from '../app/server';
 import { createLog } from '../basics/log';
-import { consoleSender, twilioSender, whatsAppSender } from '../features/accounts';
+import { consoleSender, eitherSender, twilioSender, whatsAppSender } from '../features/accounts';
 import { googleFcm, type FcmOptions } from '../features/notifications';
 import { diskStore, s3Store } from '../features/uploads';
 import type { CodeSender, PhotoStore } from '../services';
@@ -52,7 +54,7 @@ export function serviceOptions(environment: Environment, isDemo: boolean): Servi
   const storage = readSettings(storageSettings, environment);
   const allowances = readSettings(allowanceSettings, environment);
   const { LOG_LEVEL } = readSettings(serverSettings, environment);
-  const dataDir = resolve(storage.DATA_DIR ?? join('data', isDemo ? 'demo' : 'live'));
+  const paths = dataPaths(environment, isDemo);
   const usesS3 = !isDemo && isAnySet(s3Settings, environment);
 
   return {
@@ -61,8 +63,8 @@ export function serviceOptions(environment: Environment, isDemo: boolean): Servi
     log: createLog(LOG_LEVEL ?? (isDemo ? 'warn' : 'info')),
     database: storage.DATABASE_URL
       ? { kind: 'postgres', url: storage.DATABASE_URL, poolSize: storage.DATABASE_POOL_SIZE }
-      : { kind: 'sqlite', file: join(dataDir, 'renovasi.sqlite') },
-    photoStore: usesS3 ? bucket(environment) : diskStore(join(dataDir, 'photos')),
+      : { kind: 'sqlite', file: paths.database },
+    photoStore: usesS3 ? bucket(environment) : diskStore(paths.photos),
     codeSender: sendsNothing,
     allowances: {
       requestsPerMinutePerIp: allowances.REQUESTS_PER_MINUTE_PER_IP,
@@ -73,6 +75,17 @@ export function serviceOptions(environment: Environment, isDemo: boolean): Servi
       ordersPerDayPerUser: allowances.ORDERS_PER_DAY_PER_USER,
     },
   };
+}
+
+export interface DataPaths {
+  database: string;
+  photos: string;
+}
+
+export function dataPaths(environment: Environment, isDemo: boolean): DataPaths {
+  const { DATA_DIR } = readSettings(storageSettings, environment);
+  const folder = resolve(DATA_DIR ?? join('data', isDemo ? 'demo' : 'live'));
+  return { database: join(folder, 'renovasi.sqlite'), photos: join(folder, 'photos') };
 }
 
 function httpOptions(
@@ -98,28 +111,40 @@ function fcm(environment: Environment): FcmOptions {
 }
 
 function codeSender(environment: Environment): CodeSender {
+  const bySms = (): [CodeChannel, CodeSender] => ['sms', twilio(environment)];
+  const byWhatsApp = (): [CodeChannel, CodeSender] => ['whatsapp', whatsApp(environment)];
   switch (readSettings(providerSettings, environment).OTP_PROVIDER) {
     case 'console':
       return consoleSender;
-    case 'whatsapp': {
-      const settings = readSettings(whatsAppSettings, environment);
-      const id = settings.WHATSAPP_LANGUAGE_ID;
-      return whatsAppSender({
-        apiUrl: settings.WHATSAPP_API_URL,
-        accessToken: settings.WHATSAPP_ACCESS_TOKEN,
-        phoneNumberId: settings.WHATSAPP_PHONE_NUMBER_ID,
-        template: settings.WHATSAPP_TEMPLATE,
-        templateLanguages: { id, en: settings.WHATSAPP_LANGUAGE_EN ?? id },
-      });
-    }
-    case 'twilio': {
-      const settings = readSettings(twilioSettings, environment);
-      return twilioSender({
-        apiUrl: settings.TWILIO_API_URL,
-        accountSid: settings.TWILIO_ACCOUNT_SID,
-        authToken: settings.TWILIO_AUTH_TOKEN,
-        from: settings.TWILIO_FROM,
-      });
-    }
+    case 'whatsapp':
+      return whatsApp(environment);
+    case 'twilio':
+      return twilio(environment);
+    case 'whatsapp,twilio':
+      return eitherSender(new Map([byWhatsApp(), bySms()]));
+    case 'twilio,whatsapp':
+      return eitherSender(new Map([bySms(), byWhatsApp()]));
   }
+}
+
+function whatsApp(environment: Environment): CodeSender {
+  const settings = readSettings(whatsAppSettings, environment);
+  const id = settings.WHATSAPP_LANGUAGE_ID;
+  return whatsAppSender({
+    apiUrl: settings.WHATSAPP_API_URL,
+    accessToken: settings.WHATSAPP_ACCESS_TOKEN,
+    phoneNumberId: settings.WHATSAPP_PHONE_NUMBER_ID,
+    template: settings.WHATSAPP_TEMPLATE,
+    templateLanguages: { id, en: settings.WHATSAPP_LANGUAGE_EN ?? id },
+  });
+}
+
+function twilio(environment: Environment): CodeSender {
+  const settings = readSettings(twilioSettings, environment);
+  return twilioSender({
+    apiUrl: settings.TWILIO_API_URL,
+    accountSid: settings.TWILIO_ACCOUNT_SID,
+    authToken: settings.TWILIO_AUTH_TOKEN,
+    from: settings.TWILIO_FROM,
+  });
 }

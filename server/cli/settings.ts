@@ -88,8 +88,12 @@ export const networkSettings = z.object({
 
 export const providerSettings = z.object({
   OTP_PROVIDER: z
-    .enum(['whatsapp', 'twilio', 'console'])
-    .describe('how sign-in codes are delivered: whatsapp, twilio, or console for trials'),
+    .string()
+    .overwrite((list) => list.replace(/\s/g, ''))
+    .pipe(z.enum(['whatsapp', 'twilio', 'whatsapp,twilio', 'twilio,whatsapp', 'console']))
+    .describe(
+      'how sign-in codes are delivered: whatsapp, twilio, both with a comma, or console for trials',
+    ),
 });
 
 export const whatsAppSettings = z.object({

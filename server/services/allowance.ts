@@ -1,5 +1,7 @@
 import { sql, type SelectQueryBuilder } from 'kysely';
 
+import { clockSlack } from './wrongClock';
+
 interface Allowance {
   most: number;
   perMs: number;
@@ -16,6 +18,7 @@ export async function nextAllowedAt<Db, Table extends keyof Db>(
   const oldestOfAFullWindow = await events
     .select(at.as('at'))
     .where(at, '>', now - perMs)
+    .where(at, '<=', now + clockSlack)
     .orderBy(at, 'desc')
     .limit(1)
     .offset(most - 1)

@@ -21,7 +21,7 @@ export interface Caller {
   phone: string;
   language: Language;
   /** A blocked customer can follow what she has, and start nothing new. */
-  isBlocked?: boolean;
+  isBlocked: boolean;
 }
 
 export interface UploadedFile {

@@ -1,5 +1,6 @@
 import { hour, minute } from '../basics/time';
 import type { Services } from '.';
+import { clockSlack } from './wrongClock';
 
 /** Chores by name. Each is safe to run again, and to be cut off at any point. */
 export type Chores = Record<string, (services: Services) => Promise<void>>;
@@ -25,7 +26,13 @@ async function claim({ db, clock }: Services, chore: string): Promise<boolean> {
       conflict
         .column('chore')
         .doUpdateSet({ nextRunAt })
-        .where('housekeeping.nextRunAt', '<=', now),
+        .where((eb) =>
+          eb('housekeeping.nextRunAt', '<=', now).or(
+            'housekeeping.nextRunAt',
+            '>',
+            nextRunAt + clockSlack,
+          ),
+        ),
     )
     .returning('chore')
     .executeTakeFirst();

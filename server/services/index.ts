@@ -1,6 +1,6 @@
 import type { Logger } from 'pino';
 
-import type { Language, LiveEvents, Role } from '#contract';
+import type { CodeChannel, Language, LiveEvents, Role } from '#contract';
 
 import type { Database } from '../database';
 
@@ -67,8 +67,10 @@ export interface PhotoStore {
 }
 
 export interface CodeSender {
+  /** Left out where there is no choice. */
+  channels?: readonly CodeChannel[];
   /** Rejects when the provider did not take the message. */
-  send(phone: string, code: string, language: Language): Promise<void>;
+  send(phone: string, code: string, language: Language, channel?: CodeChannel): Promise<void>;
 }
 
 export interface PushSender {

@@ -63,8 +63,9 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
   const logLines: string[] = [];
   const codes = new Map<string, string>();
   const codeSender: CodeSender = {
-    async send(phone, code, language) {
-      await chosen.codeSender?.send(phone, code, language);
+    channels: chosen.codeSender?.channels,
+    async send(phone, code, ...how) {
+      await chosen.codeSender?.send(phone, code, ...how);
       codes.set(phone, code);
     },
   };

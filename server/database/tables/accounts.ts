@@ -1,6 +1,6 @@
 import type { Generated } from 'kysely';
 
-import type { Language, Role } from '#contract';
+import type { AccountChange, Language, Role } from '#contract';
 
 export interface AccountTables {
   users: {
@@ -36,10 +36,8 @@ export interface AccountTables {
   accountChanges: {
     id: string;
     userId: string;
-    kind: 'moved' | 'blocked' | 'unblocked';
-    /** Null when she did it herself. */
+    kind: AccountChange['kind'];
     operatorName: string | null;
-    /** Her number before the change. */
     phone: string;
     at: number;
   };

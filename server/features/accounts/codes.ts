@@ -1,76 +1,135 @@
-import { randomInt, randomUUID } from 'node:crypto';
+import { randomInt } from 'node:crypto';
 
-import type { Language } from '#contract';
+import { codeLengths, type CheckedOf, type CodeChannel } from '#contract';
 
-import { rateLimited, Refusal } from '../../basics/refusal';
-import { day, hour, minute } from '../../basics/time';
+import { notFound, Refusal } from '../../basics/refusal';
+import { day, minute } from '../../basics/time';
 import type { Services } from '../../services';
-import { nextAllowedAt } from '../../services/allowance';
 import { isSameSignature, sign } from '../../services/signing';
 import { lock, transact, type Tx } from '../../services/transact';
+import { clockSlack } from '../../services/wrongClock';
+import { reserveSend } from './codeLimits';
+import { identifyAsker, type Asker } from './devices';
 
 export const codeLifetime = 5 * minute;
+export const recoveryLifetime = 15 * minute;
 const triesPerCode = 5;
-const sendsPerHour = 5;
-const wrongTriesUntilOneADay = 100;
+/** No true code expires further ahead. */
+const longestLife = recoveryLifetime + clockSlack;
+
+type CodeRequest = CheckedOf<'requestCode', 'body'>;
 
 /** Whatever reads and then changes a number's codes or its account takes turns here. */
 export function lockPhone(tx: Tx, phone: string): Promise<void> {
   return lock(tx, `phone:${phone}`);
 }
 
-/** Sends a new code, which replaces the last. Gives it with the wait until the next may be sent. */
+/** Sends a new code, which replaces this asker's last. Gives it with the wait until the next. */
 export async function sendCode(
   services: Services,
-  { phone, language, ip }: { phone: string; language: Language; ip: string },
-): Promise<{ code: string; waitMs: number }> {
-  const { db, clock, log } = services;
+  request: CodeRequest,
+  ip: string,
+): Promise<{ code: string; waitMs: number; channel?: CodeChannel }> {
+  const { phone } = request;
+  const asker = await identifyAsker(services, request);
   // The send is counted before it is made, so simultaneous requests cannot all pass the limits.
-  const { sendId, waitMs } = await transact(services, (tx) => reserveSend(tx, phone, ip));
-  const code = String(randomInt(1_000_000)).padStart(6, '0');
-  try {
-    await services.codeSender.send(phone, code, language);
-  } catch (err) {
-    log.error({ err }, 'A sign-in code could not be sent');
-    await db.deleteFrom('codeSends').where('id', '=', sendId).execute();
-    throw new Refusal('CODE_NOT_SENT');
-  }
+  const { sendId, waitMs } = await transact(services, async (tx) => {
+    await lockPhone(tx, phone);
+    return reserveSend(tx, { phone, asker, ip });
+  });
 
-  const fresh = {
-    codeHash: hashCode(services, phone, code),
-    expiresAt: clock.now() + codeLifetime,
-    triesLeft: triesPerCode,
-  };
-  await db
-    .insertInto('signInCodes')
-    .values({ phone, asker: 'anyone', wrongTriesInARow: 0, ...fresh })
-    .onConflict((conflict) => conflict.columns(['phone', 'asker']).doUpdateSet(fresh))
-    .execute();
-  return { code, waitMs };
+  const code = randomDigits(codeLengths.sent);
+  for (const channel of channelsFor(services, request)) {
+    try {
+      await services.codeSender.send(phone, code, request.language ?? 'id', channel);
+    } catch (err) {
+      services.log.error({ err }, 'A sign-in code could not be sent');
+      continue;
+    }
+    await storeCode(services, { phone, asker, code, lifetime: codeLifetime });
+    return { code, waitMs, channel };
+  }
+  await services.db.deleteFrom('codeSends').where('id', '=', sendId).execute();
+  throw new Refusal('CODE_NOT_SENT');
 }
 
-/** Uses up a try. The refusal is returned, not thrown, so that the count is committed. */
-export async function tryCode(tx: Tx, phone: string, code: string): Promise<Refusal | undefined> {
+/** The one that was asked for, or else each in turn until one takes the message. */
+function channelsFor(
+  { codeSender }: Services,
+  { channel }: CodeRequest,
+): (CodeChannel | undefined)[] {
+  const { channels = [undefined] } = codeSender;
+  const chosen = channels.filter((offered) => offered === channel);
+  return chosen.length > 0 ? chosen : [...channels];
+}
+
+/** The way back in when messages cannot help. It is too long to guess, so wrong tries do not spend it. */
+export async function makeRecoveryCode(services: Services, phone: string): Promise<string> {
+  await services.db
+    .selectFrom('users')
+    .select('id')
+    .where('phone', '=', phone)
+    .where('active', '=', true)
+    .executeTakeFirstOrThrow(notFound);
+  const code = randomDigits(codeLengths.recovery);
+  await storeCode(services, { phone, asker: 'commandLine', code, lifetime: recoveryLifetime });
+  return code;
+}
+
+async function storeCode(
+  services: Services,
+  { phone, asker, code, lifetime }: { phone: string; asker: Asker; code: string; lifetime: number },
+): Promise<void> {
+  const fresh = {
+    codeHash: hashCode(services, phone, code),
+    expiresAt: services.clock.now() + lifetime,
+    triesLeft: triesPerCode,
+  };
+  await services.db
+    .insertInto('signInCodes')
+    .values({ phone, asker, wrongTriesInARow: 0, ...fresh })
+    .onConflict((conflict) => conflict.columns(['phone', 'asker']).doUpdateSet(fresh))
+    .execute();
+}
+
+/**
+ * A right code is used up, and resets the number's limits. A wrong one uses up a try, and its
+ * refusal is returned, not thrown, so that the count is committed.
+ */
+export async function redeemCode(
+  tx: Tx,
+  attempt: { phone: string; code: string; deviceToken?: string },
+): Promise<Refusal | undefined> {
+  const { phone, code } = attempt;
   await lockPhone(tx, phone);
+  const isRecovery = code.length === codeLengths.recovery;
+  const asker = isRecovery ? 'commandLine' : await identifyAsker(tx, attempt);
+  const cost = isRecovery ? 0 : 1;
   const tried = await tx.db
     .updateTable('signInCodes')
     .set((eb) => ({
-      triesLeft: eb('triesLeft', '-', 1),
-      wrongTriesInARow: eb('wrongTriesInARow', '+', 1),
+      triesLeft: eb('triesLeft', '-', cost),
+      wrongTriesInARow: eb('wrongTriesInARow', '+', cost),
     }))
-    .where('phone', '=', phone)
+    .where((eb) => eb.and({ phone, asker }))
     .where('triesLeft', '>', 0)
     .where('expiresAt', '>', tx.now)
+    .where('expiresAt', '<=', tx.now + longestLife)
     .returning(['codeHash', 'triesLeft'])
     .executeTakeFirst();
   if (!tried) return new Refusal('CODE_EXPIRED');
   if (!isSameSignature(tried.codeHash, hashCode(tx, phone, code))) {
     return new Refusal('CODE_WRONG', { triesLeft: tried.triesLeft });
   }
+
+  await tx.db.deleteFrom('signInCodes').where('phone', '=', phone).execute();
+  const sends = tx.db.updateTable('codeSends').where('phone', '=', phone);
+  await sends.set({ phone: null }).where('asker', '!=', asker).execute();
+  await sends.set({ asker: null }).execute();
   return undefined;
 }
 
-/** Ends the number's code and resets its limits. Its sends still count against their IP addresses. */
+/** Leaves no trace of the number. Its sends still count against their budgets. */
 export async function forgetCodes(tx: Tx, phone: string): Promise<void> {
   await tx.db.deleteFrom('signInCodes').where('phone', '=', phone).execute();
   await tx.db.updateTable('codeSends').set({ phone: null }).where('phone', '=', phone).execute();
@@ -80,60 +139,23 @@ export async function removeOldCodes({ db, clock }: Services): Promise<void> {
   const now = clock.now();
   await db
     .deleteFrom('codeSends')
-    .where('sentAt', '<', now - day)
+    .where((eb) => eb('sentAt', '<', now - day).or('sentAt', '>', now + clockSlack))
     .execute();
-  // Waiting a month for wrong tries to be forgotten gives fewer guesses than one code a day does.
   await db
     .deleteFrom('signInCodes')
-    .where('expiresAt', '<', now)
-    .where((eb) => eb('wrongTriesInARow', '=', 0).or('expiresAt', '<', now - 30 * day))
+    .where((eb) =>
+      eb.or([
+        eb('expiresAt', '<', now).and('wrongTriesInARow', '=', 0),
+        // Waiting a month for wrong tries to be forgotten gives fewer guesses than one code a day does.
+        eb('expiresAt', '<', now - 30 * day),
+        eb('expiresAt', '>', now + longestLife),
+      ]),
+    )
     .execute();
 }
 
-async function reserveSend(
-  tx: Tx,
-  phone: string,
-  ip: string,
-): Promise<{ sendId: string; waitMs: number }> {
-  await lockPhone(tx, phone);
-  const ipHash = sign(tx, 'ip', ip);
-  const { sends, gap } = await readHistory(tx, phone);
-  const allowedAt = Math.max(nextSendAt(sends, gap), await nextSendAtForIp(tx, ipHash));
-  if (allowedAt > tx.now) throw rateLimited(allowedAt - tx.now);
-
-  const sendId = randomUUID();
-  await tx.db
-    .insertInto('codeSends')
-    .values({ id: sendId, phone, ipHash, sentAt: tx.now })
-    .execute();
-  return { sendId, waitMs: nextSendAt([tx.now, ...sends], gap) - tx.now };
-}
-
-async function readHistory({ db }: Tx, phone: string): Promise<{ sends: number[]; gap: number }> {
-  const sends = await db
-    .selectFrom('codeSends')
-    .select('sentAt')
-    .where('phone', '=', phone)
-    .orderBy('sentAt', 'desc')
-    .limit(sendsPerHour)
-    .execute();
-  const isBeingGuessed = await db
-    .selectFrom('signInCodes')
-    .select('phone')
-    .where('phone', '=', phone)
-    .where('wrongTriesInARow', '>=', wrongTriesUntilOneADay)
-    .executeTakeFirst();
-  return { sends: sends.map(({ sentAt }) => sentAt), gap: isBeingGuessed ? day : minute };
-}
-
-function nextSendAt(latestFirst: number[], gap: number): number {
-  const never = -Infinity;
-  return Math.max((latestFirst[0] ?? never) + gap, (latestFirst[sendsPerHour - 1] ?? never) + hour);
-}
-
-function nextSendAtForIp({ db, allowances, now }: Tx, ipHash: string): Promise<number> {
-  const sends = db.selectFrom('codeSends').where('ipHash', '=', ipHash);
-  return nextAllowedAt(sends, 'sentAt', { most: allowances.codesPerHourPerIp, perMs: hour }, now);
+function randomDigits(length: number): string {
+  return Array.from({ length }, () => randomInt(10)).join('');
 }
 
 function hashCode(services: Services, phone: string, code: string): string {

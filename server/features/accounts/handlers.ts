@@ -1,5 +1,6 @@
 import type { Services } from '../../services';
 import { addressHandlers } from './addresses';
+import { customerHandlers } from './customers';
 import { profileHandlers } from './profile';
 import { signInHandlers } from './signIn';
 import { staffHandlers } from './staff';
@@ -8,6 +9,7 @@ import type { AccountHooks } from './users';
 type AccountHandlers = ReturnType<typeof signInHandlers> &
   ReturnType<typeof profileHandlers> &
   ReturnType<typeof addressHandlers> &
+  ReturnType<typeof customerHandlers> &
   ReturnType<typeof staffHandlers>;
 
 export function accountHandlers(services: Services, hooks: AccountHooks): AccountHandlers {
@@ -15,6 +17,7 @@ export function accountHandlers(services: Services, hooks: AccountHooks): Accoun
     ...signInHandlers(services),
     ...profileHandlers(services, hooks),
     ...addressHandlers(services),
+    ...customerHandlers(services, hooks),
     ...staffHandlers(services, hooks),
   };
 }

@@ -1,8 +1,9 @@
 export { createAuthenticator, type Authenticate } from './authenticator';
-export { removeOldCodes } from './codes';
+export { makeRecoveryCode, recoveryLifetime, removeOldCodes } from './codes';
 export { accountHandlers } from './handlers';
 export { dropPushToken, findPushTokens } from './pushTokens';
 export { consoleSender } from './senders/console';
+export { eitherSender } from './senders/either';
 export { twilioSender } from './senders/twilio';
 export { whatsAppSender } from './senders/whatsApp';
 export { endIdleSessions } from './sessions';

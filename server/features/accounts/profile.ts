@@ -4,13 +4,15 @@ import { Refusal } from '../../basics/refusal';
 import type { Services } from '../../services';
 import type { Caller, Handlers } from '../../services/handlers';
 import { transactAs } from '../../services/transactAs';
+import { redeemCode } from './codes';
+import { moveToNumber } from './numbers';
 import { setPushToken } from './pushTokens';
 import { changeUser, nameColumns, presentUser, type AccountHooks } from './users';
 
 export function profileHandlers(
   services: Services,
   hooks: AccountHooks,
-): Handlers<'getMe' | 'updateMe'> {
+): Handlers<'getMe' | 'updateMe' | 'changePhone'> {
   return {
     getMe: ({ user }) => readProfile(services, user),
 
@@ -24,6 +26,20 @@ export function profileHandlers(
         if (pushToken !== undefined) await setPushToken(tx, user.sessionId, pushToken);
         return readProfile(tx, user);
       }),
+
+    async changePhone({ user: caller, body }) {
+      const outcome = await transactAs(services, caller, async (tx, user) => {
+        // The same number again is a repeat, whose code the first call used up.
+        if (body.phone !== user.phone) {
+          const refusal = await redeemCode(tx, body);
+          if (refusal) return refusal;
+          await moveToNumber(tx, hooks, user, body.phone, user);
+        }
+        return readProfile(tx, user);
+      });
+      if (outcome instanceof Refusal) throw outcome;
+      return outcome;
+    },
   };
 }
 

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { describe, expect, it } from 'vitest';
 
 import { sampleAddress, serverForTest } from '../../testing';
@@ -43,6 +45,44 @@ describe('adding staff', () => {
     }
   });
 
+  it('adds one person however often the request is sent, as it was last typed', async () => {
+    const { server, operator } = await firm();
+    const promoted = await server.signIn();
+    const body = { id: randomUUID(), ...consultantWith(promoted.user.phone).body };
+    const [first, second] = await Promise.all(
+      [1, 2].map(() => operator.call('addStaff', { body })),
+    );
+    expect(second).toEqual(first);
+    const edited = { ...body, name: 'Dewi Eka', role: 'operator' } as const;
+    expect(await operator.call('addStaff', { body: edited })).toEqual({
+      ...first,
+      ...edited,
+      id: first!.id,
+    });
+
+    await operator.call('addStaff', { body: { ...edited, phone: '081200001111' } });
+    const { items } = await operator.call('listStaff', { query: { q: 'dewi' } });
+    expect(items.filter(({ active }) => active)).toMatchObject([{ phone: '+6281200001111' }]);
+  });
+
+  it("gives a former employee's number to a new hire, and her account only to herself", async () => {
+    const { server, operator } = await firm();
+    const phone = '+6281200001111';
+    const { id } = await operator.call('addStaff', consultantWith(phone));
+    await operator.call('updateStaff', setActive(id, false));
+    expect((await operator.call('addStaff', consultantWith(phone, 'DEWI'))).id).toBe(id);
+    await operator.call('updateStaff', setActive(id, false));
+
+    const hire = await operator.call('addStaff', consultantWith(phone, 'Eko'));
+    expect(hire.id).not.toBe(id);
+    expect((await server.signIn('consultant', { phone })).user.id).toBe(hire.id);
+    expect((await operator.call('listStaff', { query: { q: phone } })).items).toMatchObject([
+      { id, name: 'DEWI', phone, active: false, isPhoneReassigned: true },
+      { id: hire.id, name: 'Eko', phone, active: true, isPhoneReassigned: false },
+    ]);
+    expect((await operator.refusal('updateStaff', setActive(id, true))).code).toBe('PHONE_IN_USE');
+  });
+
   it('finds staff by name or number, taking % literally, and lists no customers', async () => {
     const { server, operator } = await firm();
     await server.signIn('customer', { name: 'Dewi Pelanggan' });
@@ -55,6 +95,29 @@ describe('adding staff', () => {
     expect(await names('DEWI  éka')).toEqual(['Dewi Éka']);
     expect(await names('0812-0000-1111')).toEqual(['Dewi Éka']);
     expect(await names('%')).toEqual(['agus 100%']);
+  });
+});
+
+it('a change of role signs her out, returns her chats to the queue, and spares the last operator', async () => {
+  const { server, operator } = await firm();
+  const setRole = (id: string, role: 'consultant' | 'operator') => ({
+    params: { id },
+    body: { role },
+  });
+  expect(
+    (await operator.refusal('updateStaff', setRole(operator.user.id, 'consultant'))).code,
+  ).toBe('LAST_OPERATOR');
+
+  const [consultant, customer] = [await server.signIn('consultant'), await server.signIn()];
+  const { id } = await customer.call('createConsultation', { body: { topic: 'Dapur' } });
+  await consultant.call('actOnConsultation', { params: { id }, body: { action: 'claim' } });
+  await operator.call('updateStaff', setRole(consultant.user.id, 'operator'));
+
+  expect((await consultant.refusal('getMe')).status).toBe(401);
+  expect((await customer.call('getConsultation', { params: { id } })).consultantId).toBeNull();
+  expect((await server.signIn('operator', { phone: consultant.user.phone })).user).toMatchObject({
+    id: consultant.user.id,
+    role: 'operator',
   });
 });
 

@@ -8,11 +8,10 @@ import type { Row } from '../../database';
 import type { Caller } from '../../services/handlers';
 import type { Tx } from '../../services/transact';
 import { forgetCodes } from './codes';
-import { endSessions } from './sessions';
+import type { OperatorNotice } from './noticeTexts';
+import { signOutEverywhere } from './sessions';
 
 export type UserRow = Row<'users'>;
-
-export type OperatorNotice = Record<Language, { title: string; body: string }>;
 
 /** What other features do when an account changes. Each runs inside that change's transaction. */
 export interface AccountHooks {
@@ -22,7 +21,8 @@ export interface AccountHooks {
   onRenamed(tx: Tx, user: Pick<UserRow, 'id' | 'name' | 'phone'>): Promise<void>;
   /** Cancels her unpaid orders without a notice to staff, and gives how many there were. */
   onBlocked?(tx: Tx, operator: Caller, customerId: string): Promise<number>;
-  tellOperators?(tx: Tx, texts: OperatorNotice, aboutUserId: string): Promise<void>;
+  tellOperators(tx: Tx, texts: OperatorNotice, aboutUserId: string): Promise<void>;
+  /** Also when her role changes, since she leaves the old one. */
   onStaffDeactivated(tx: Tx, userId: string): Promise<void>;
 }
 
@@ -32,7 +32,7 @@ export function nameColumns(name: string | null): Pick<UserRow, 'name' | 'folded
 
 export function createUser(
   tx: Tx,
-  person: { phone: string; role: Role; name?: string; language?: Language },
+  person: { phone: string; role: Role; name?: string; language?: Language; appointmentId?: string },
 ): Promise<UserRow> {
   return tx.db
     .insertInto('users')
@@ -44,6 +44,7 @@ export function createUser(
       language: person.language ?? 'id',
       notificationsEnabled: true,
       active: true,
+      appointmentId: person.appointmentId,
       createdAt: tx.now,
     })
     .returningAll()
@@ -59,9 +60,11 @@ export function lockUserByPhone(tx: Tx, phone: string): Promise<UserRow | undefi
     .executeTakeFirst();
 }
 
-/** Changes a user's row, and tells every process to drop what it has cached of it. */
+/** Changes a user's row, and tells every process and open screen that shows it. */
 export function changeUser(tx: Tx, userId: string, changes: Partial<UserRow>): Promise<UserRow> {
   tx.afterCommit(() => tx.signals.send('userChanged', { userId, endedSessionIds: [] }));
+  tx.emit({ userIds: [userId] }, 'profile:changed', {});
+  tx.emit({ roles: ['operator'] }, 'people:changed', {});
   return tx.db
     .updateTable('users')
     .set(changes)
@@ -72,17 +75,21 @@ export function changeUser(tx: Tx, userId: string, changes: Partial<UserRow>): P
 
 /** Removes the user with their sessions, addresses and codes. The number is then a new one. */
 export async function eraseAccount(tx: Tx, userId: string): Promise<void> {
-  await endSessions(tx, { userId });
-  const erased = await tx.db
-    .deleteFrom('users')
+  const user = await tx.db
+    .selectFrom('users')
+    .select('phone')
     .where('id', '=', userId)
-    .returning('phone')
     .executeTakeFirst();
-  if (erased) await forgetCodes(tx, erased.phone);
+  if (!user) return;
+  // Before her row goes, as in signing in.
+  await forgetCodes(tx, user.phone);
+  await signOutEverywhere(tx, userId);
+  await tx.db.deleteFrom('users').where('id', '=', userId).execute();
+  tx.emit({ roles: ['operator'] }, 'people:changed', {});
 }
 
 export function presentUser(row: UserRow, pushToken: string | null): User {
-  const { id, phone, name, role, language, notificationsEnabled } = row;
+  const { id, phone, name, role, language, notificationsEnabled, isBlocked } = row;
   const createdAt = toInstant(row.createdAt);
-  return { id, phone, name, role, createdAt, language, notificationsEnabled, pushToken };
+  return { id, phone, name, role, createdAt, language, notificationsEnabled, pushToken, isBlocked };
 }

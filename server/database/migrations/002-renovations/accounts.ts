@@ -11,6 +11,12 @@ export async function upgradeAccounts(trx: Untyped): Promise<void> {
     .execute();
   await schema.alterTable('users').addColumn('formerPhone', column.text).execute();
   await schema.alterTable('users').addColumn('appointmentId', column.text).execute();
+  await schema
+    .createIndex('usersByAppointment')
+    .on('users')
+    .column('appointmentId')
+    .where('appointmentId', 'is not', null)
+    .execute();
   await schema.alterTable('sessions').addColumn('deviceHash', column.text).execute();
 
   await schema

@@ -107,6 +107,31 @@ describe('Twilio', () => {
   });
 });
 
+it('with both set up, offers the other for a resend, and turns to it when the first fails', async () => {
+  const paths: string[] = [];
+  let isWhatsAppDown = false;
+  const url = await startStandIn((request) => {
+    const isSms = request.path.includes('Accounts');
+    if (!isSms && isWhatsAppDown) return graphError(500, 1);
+    paths.push(isSms ? 'sms' : 'whatsapp');
+    return (isSms ? twilio : whatsApp).answer(request);
+  });
+  const settings = { ...whatsApp.settings(url), ...twilio.settings(url) };
+  const { codeSender } = serveOptions({ ...settings, OTP_PROVIDER: 'whatsapp, twilio' });
+  const { anonymous, clock } = await serverForTest({ codeSender });
+  async function send(channel?: 'sms') {
+    clock.advance(minute);
+    const sent = await anonymous.call('requestCode', { body: { phone, channel } });
+    return [sent.channel, sent.otherChannel];
+  }
+
+  expect(await send()).toEqual(['whatsapp', 'sms']);
+  expect(await send('sms')).toEqual(['sms', 'whatsapp']);
+  isWhatsAppDown = true;
+  expect(await send()).toEqual(['sms', 'whatsapp']);
+  expect(paths).toEqual(['whatsapp', 'sms', 'sms']);
+});
+
 describe.each([
   ['WhatsApp', whatsApp, graphError, [190, 100, 132001, 131026, 131042, 130429, 131056]],
   ['Twilio', twilio, twilioError, [20003, 20429, 21211, 21408, 21614]],
