@@ -6,6 +6,7 @@ import { taskTotal } from '../screens/operator/board/filters';
 import { OrderScreen } from '../screens/operator/board/OrderScreen';
 import { BusinessScreen } from '../screens/operator/business/BusinessScreen';
 import { CitiesScreen } from '../screens/operator/business/CitiesScreen';
+import { CustomersScreen } from '../screens/operator/business/customers/CustomersScreen';
 import { StaffScreen } from '../screens/operator/business/StaffScreen';
 import { CatalogueScreen } from '../screens/operator/catalogue/CatalogueScreen';
 import { PriceListScreen } from '../screens/operator/catalogue/priceList/PriceListScreen';
@@ -22,6 +23,7 @@ const paths: RolePaths = {
     PriceList: 'catalogue/import',
     Cities: 'business/cities',
     Staff: 'business/staff',
+    Customers: 'business/customers',
   },
 };
 
@@ -42,7 +44,7 @@ const tabs: TabItem[] = [
     name: 'Business',
     icon: 'storefront-outline',
     component: BusinessScreen,
-    opens: ['Cities', 'Staff'],
+    opens: ['Cities', 'Staff', 'Customers'],
   },
   profileTab,
 ];
@@ -54,6 +56,7 @@ export function OperatorNavigator(): ReactElement {
       <Stack.Screen name="PriceList" component={PriceListScreen} />
       <Stack.Screen name="Cities" component={CitiesScreen} />
       <Stack.Screen name="Staff" component={StaffScreen} />
+      <Stack.Screen name="Customers" component={CustomersScreen} />
     </RoleStack>
   );
 }

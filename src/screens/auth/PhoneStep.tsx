@@ -1,17 +1,13 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
 
-import { codeRequest, parsePhone } from '#contract';
-
-import { ActionBar, FormField, Notice, Screen } from '../../components/ui';
+import { ActionBar, Button, FormField, Notice, Screen } from '../../components/ui';
 import { useSignOutReason } from '../../store/queries/signIn';
 import { useT } from '../../utils/i18n';
+import type { CodeRequests } from '../shared/account/useCodeRequests';
+import { usePhoneForm } from '../shared/account/usePhoneForm';
 import { LanguageSwitch } from '../shared/LanguageSwitch';
 import { DemoAccounts } from './DemoAccounts';
 import { Heading } from './Heading';
-import type { CodeRequests } from './useCodeRequests';
-import { formatCountdown, useCountdown } from './useCountdown';
 import { Welcome } from './Welcome';
 
 interface Props {
@@ -23,17 +19,11 @@ interface Props {
 export function PhoneStep({ initialPhone, codes, onContinue }: Props): ReactElement {
   const t = useT();
   const reason = useSignOutReason();
-  const { control, handleSubmit, setValue } = useForm({
-    resolver: zodResolver(codeRequest),
-    defaultValues: { phone: initialPhone },
-  });
-  const typed = parsePhone(useWatch({ control, name: 'phone' }));
-  const phone = typed.ok ? typed.value : '';
-  const secondsLeft = useCountdown(codes.allowedAt(phone));
-
-  function submit(): void {
-    void handleSubmit((values) => codes.send(values.phone, () => onContinue(values.phone)))();
-  }
+  const { control, setValue, waitText, sendCode, skipSending } = usePhoneForm(
+    initialPhone,
+    codes,
+    onContinue,
+  );
 
   return (
     <Screen
@@ -42,18 +32,8 @@ export function PhoneStep({ initialPhone, codes, onContinue }: Props): ReactElem
           label={t(codes.error ? 'common.retry' : 'auth.sendCode')}
           loading={codes.isSending}
           error={codes.error}
-          disabledReason={
-            secondsLeft > 0
-              ? t('auth.waitToSend', { time: formatCountdown(secondsLeft) })
-              : undefined
-          }
-          // The code that caused the wait is still good.
-          secondary={
-            secondsLeft > 0
-              ? { label: t('auth.haveCode'), onPress: () => onContinue(phone) }
-              : undefined
-          }
-          onPress={submit}
+          disabledReason={waitText}
+          onPress={sendCode}
         />
       }
     >
@@ -70,12 +50,13 @@ export function PhoneStep({ initialPhone, codes, onContinue }: Props): ReactElem
         placeholder={t('auth.phoneExample')}
         inputMode="tel"
         autoComplete="tel"
-        onSubmit={submit}
+        onSubmit={sendCode}
       />
+      <Button variant="text" label={t('auth.haveCode')} onPress={skipSending} />
       <DemoAccounts
         onChoose={(demoPhone) => {
           setValue('phone', demoPhone);
-          submit();
+          sendCode();
         }}
       />
       <LanguageSwitch />

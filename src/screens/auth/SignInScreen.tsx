@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 
+import { useCodeRequests } from '../shared/account/useCodeRequests';
 import { CodeStep } from './CodeStep';
 import { PhoneStep } from './PhoneStep';
-import { useCodeRequests } from './useCodeRequests';
 
 export function SignInScreen(): ReactElement {
   const codes = useCodeRequests();

@@ -11,6 +11,7 @@ import {
   FormDialog,
   IconButton,
   ListRow,
+  Notice,
   Row,
   Screen,
   Section,
@@ -21,7 +22,9 @@ import {
 import { useUpdateProfile } from '../../store/queries/profile';
 import { useAccount, useIsOffline, useUser } from '../../store/session/useSession';
 import { useFormat } from '../../utils/format';
-import { useT } from '../../utils/i18n';
+import { setLanguage, useLanguage, useT } from '../../utils/i18n';
+import { ChangePhoneDialog } from './account/ChangePhoneDialog';
+import { SignOutOthersDialog } from './account/SignOutOthersDialog';
 import { LanguageSwitch } from './LanguageSwitch';
 import { NameField, useNameForm } from './nameForm';
 import { useAppNavigation } from './useAppNavigation';
@@ -31,8 +34,8 @@ export function ProfileScreen(): ReactElement {
   const format = useFormat();
   const navigation = useAppNavigation();
   const account = useAccount();
-  const { name, phone, role } = useUser();
-  const [dialog, setDialog] = useState<'name' | 'signOut' | null>(null);
+  const { name, phone, role, isBlocked } = useUser();
+  const [dialog, setDialog] = useState<'name' | 'phone' | 'otherDevices' | 'signOut' | null>(null);
   const closeDialog = (): void => setDialog(null);
   const hasLargeText = useHasLargeText();
   const editName = { label: t('profile.editName'), onPress: () => setDialog('name') };
@@ -60,6 +63,8 @@ export function ProfileScreen(): ReactElement {
         )}
       </Row>
 
+      {isBlocked && <Notice tone="warning" message={t('errors.CUSTOMER_BLOCKED')} />}
+
       <Card list>
         {isCustomer && (
           <ListRow
@@ -74,10 +79,21 @@ export function ProfileScreen(): ReactElement {
 
       <Section title={t('profile.language')}>
         <LanguageSwitch />
+        <AccountLanguage />
       </Section>
 
       <Section title={t('profile.account')}>
         <Card list>
+          <ListRow
+            icon="cellphone"
+            title={t('profile.phone.title')}
+            onPress={() => setDialog('phone')}
+          />
+          <ListRow
+            icon="devices"
+            title={t('profile.otherDevices.title')}
+            onPress={() => setDialog('otherDevices')}
+          />
           <ListRow
             icon="shield-lock-outline"
             title={t('profile.privacy.title')}
@@ -100,6 +116,8 @@ export function ProfileScreen(): ReactElement {
       </Section>
 
       {dialog === 'name' && <NameDialog onClose={closeDialog} />}
+      {dialog === 'phone' && <ChangePhoneDialog onClose={closeDialog} />}
+      {dialog === 'otherDevices' && <SignOutOthersDialog onClose={closeDialog} />}
       <ConfirmDialog
         visible={dialog === 'signOut'}
         title={t('profile.signOutTitle')}
@@ -109,6 +127,23 @@ export function ProfileScreen(): ReactElement {
         onDismiss={closeDialog}
       />
     </Screen>
+  );
+}
+
+/** Shows where this device is in one language and the account, which words her notices, in the other. */
+function AccountLanguage(): ReactElement | null {
+  const t = useT();
+  const language = useLanguage();
+  if (useUser().language === language) return null;
+  return (
+    <Notice
+      message={t('profile.otherLanguage')}
+      action={{
+        variant: 'outlined',
+        label: t('profile.useThisLanguage'),
+        onPress: () => setLanguage(language),
+      }}
+    />
   );
 }
 

@@ -2,10 +2,22 @@ import type { BankAccount, DeletionPreview, User } from '#contract';
 
 import type { ProfileChanges } from '../session/profile';
 import { useAccount } from '../session/useSession';
+import { deviceToken } from './deviceToken';
 import { useApiQuery, useCommand, type Command, type Query } from './useApi';
 
 export function useUpdateProfile(): Command<ProfileChanges, User> {
   return useCommand(({ profile }, changes) => profile.update(changes));
+}
+
+export function useChangePhone(): Command<{ phone: string; code: string }> {
+  return useCommand(async ({ api, profile }, proof) => {
+    const body = { ...proof, deviceToken: await deviceToken.read() };
+    profile.adopt(await api.changePhone({ body }));
+  });
+}
+
+export function useSignOutOthers(): Command {
+  return useCommand(({ api }) => api.signOutOthers({}));
 }
 
 export function useDeletionPreview(): Query<DeletionPreview> {

@@ -1,15 +1,20 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 
-import type { ResponseOf, ServerInfo } from '#contract';
+import type { CodeChannel, Language, ResponseOf, ServerInfo } from '#contract';
 
 import { getLanguage } from '../../utils/i18n';
 import { createApi } from '../api/client';
 import type { SignOutReason } from '../session/account';
 import { useAccount } from '../session/useSession';
+import { deviceToken } from './deviceToken';
 import type { Command, Query } from './useApi';
 
 const visitorApi = createApi();
+
+async function thisDevice(): Promise<{ language: Language; deviceToken?: string }> {
+  return { language: getLanguage(), deviceToken: await deviceToken.read() };
+}
 
 export function useServerInfo(): Query<ServerInfo> {
   return useQuery({
@@ -19,9 +24,15 @@ export function useServerInfo(): Query<ServerInfo> {
   });
 }
 
-export function useRequestCode(): Command<string, ResponseOf<'requestCode'>> {
+export interface CodeRequest {
+  phone: string;
+  channel?: CodeChannel;
+}
+
+export function useRequestCode(): Command<CodeRequest, ResponseOf<'requestCode'>> {
   return useMutation({
-    mutationFn: (phone) => visitorApi.requestCode({ body: { phone, language: getLanguage() } }),
+    mutationFn: async (request) =>
+      visitorApi.requestCode({ body: { ...request, ...(await thisDevice()) } }),
   });
 }
 
@@ -29,8 +40,9 @@ export function useSignIn(): Command<{ phone: string; code: string }> {
   const account = useAccount();
   return useMutation({
     async mutationFn(attempt) {
-      const body = { ...attempt, language: getLanguage() };
-      await account.signIn(await visitorApi.verifyCode({ body }));
+      const answer = await visitorApi.verifyCode({ body: { ...attempt, ...(await thisDevice()) } });
+      await deviceToken.keep(answer.deviceToken);
+      await account.signIn({ token: answer.token, user: answer.user });
     },
   });
 }

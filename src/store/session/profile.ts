@@ -1,7 +1,7 @@
-import type { InputOf, User } from '#contract';
+import { user as userSchema, type InputOf, type User } from '#contract';
 
 import { push } from '../../utils/device/push';
-import { getLanguage, onLanguageChange } from '../../utils/i18n';
+import { onLanguageChange } from '../../utils/i18n';
 import type { Api } from '../api/client';
 import { createStoredState, type StoredState } from './storedState';
 import type { UserStorage } from './userStorage';
@@ -11,7 +11,9 @@ export type ProfileChanges = InputOf<'updateMe', 'body'>;
 export interface Profile {
   state: StoredState<User>;
   update(changes: ProfileChanges): Promise<User>;
-  /** Reads the profile again and tells the server this phone's language and push token. */
+  /** Takes the profile that another call has just saved. */
+  adopt(saved: User): void;
+  /** Reads the profile again, and sends this phone's push token and a language chosen on it. */
   sync(): void;
   /** Asks for permission to notify. A refusal or failure changes nothing else. */
   enablePush(): Promise<void>;
@@ -25,14 +27,20 @@ interface Parts {
 }
 
 export function createProfile({ user, api, storage, closed }: Parts): Profile {
-  const state = createStoredState(storage, 'profile', user);
+  const state = createStoredState(storage, 'profile', user, { schema: userSchema, upgrades: [] });
   let pushToken: string | null = null;
+  /** The account's language changes only when she chooses one, never by using another phone. */
+  let unsent: Pick<ProfileChanges, 'language'> = {};
   let updates = 0;
+
+  function adopt(saved: User): void {
+    updates += 1;
+    state.setState({ ...saved, ...unsent });
+  }
 
   async function update(changes: ProfileChanges): Promise<User> {
     const updated = await api.updateMe({ body: changes }, { signal: closed });
-    updates += 1;
-    state.setState(updated);
+    adopt(updated);
     return updated;
   }
 
@@ -40,13 +48,14 @@ export function createProfile({ user, api, storage, closed }: Parts): Profile {
     const updatesBefore = updates;
     const known = await api.getMe({}, { signal: closed });
     // A slow read must not undo a change that was saved meanwhile.
-    if (updates === updatesBefore) state.setState(known);
+    if (updates === updatesBefore) state.setState({ ...known, ...unsent });
 
-    const changes: ProfileChanges = {};
-    if (known.language !== getLanguage()) changes.language = getLanguage();
+    const sending = unsent;
+    const changes: ProfileChanges = { ...sending };
     if (pushToken && known.pushToken !== pushToken) changes.pushToken = pushToken;
     // Its reply is not kept, since that too could be older than a change made on screen.
     if (Object.keys(changes).length > 0) await api.updateMe({ body: changes }, { signal: closed });
+    if (unsent === sending) unsent = {};
   }
 
   function sync(): void {
@@ -59,8 +68,14 @@ export function createProfile({ user, api, storage, closed }: Parts): Profile {
     if (token) sync();
   }
 
-  closed.addEventListener('abort', onLanguageChange(sync));
+  function chooseLanguage(language: User['language']): void {
+    unsent = { language };
+    adopt(state.getState());
+    sync();
+  }
+
+  closed.addEventListener('abort', onLanguageChange(chooseLanguage));
   closed.addEventListener('abort', push.onTokenRefresh(adoptPushToken));
 
-  return { state, update, sync, enablePush: () => push.requestToken().then(adoptPushToken) };
+  return { state, update, adopt, sync, enablePush: () => push.requestToken().then(adoptPushToken) };
 }

@@ -79,23 +79,25 @@ function StaffForm({ entry, onClose }: EntryFormProps<'staff'>): ReactElement {
         inputMode="tel"
         disabled={entry !== undefined}
       />
-      {!entry && (
-        <Field label={t('catalogue.staff.role')}>
-          <Stack role="radiogroup" aria-label={t('catalogue.staff.role')}>
-            <Card list>
-              {staffRoles.map((value) => (
-                <ChoiceRow
-                  key={value}
-                  title={t(`profile.role.${value}`)}
-                  subtitle={t(`catalogue.staff.${value}`)}
-                  checked={role.value === value}
-                  onPress={() => role.onChange(value)}
-                />
-              ))}
-            </Card>
-          </Stack>
-        </Field>
+      <Field label={t('catalogue.staff.role')}>
+        <Stack role="radiogroup" aria-label={t('catalogue.staff.role')}>
+          <Card list>
+            {staffRoles.map((value) => (
+              <ChoiceRow
+                key={value}
+                title={t(`profile.role.${value}`)}
+                subtitle={t(`catalogue.staff.${value}`)}
+                checked={role.value === value}
+                onPress={() => role.onChange(value)}
+              />
+            ))}
+          </Card>
+        </Stack>
+      </Field>
+      {entry?.active && role.value !== entry.role && (
+        <Notice tone="warning" message={t('profile.roleChange')} />
       )}
+      {entry?.isPhoneReassigned && <Notice message={t('profile.reassignedPhone')} />}
       {isSelf && <Notice message={t('catalogue.staff.self')} />}
     </EntryDialog>
   );

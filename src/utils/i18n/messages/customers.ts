@@ -3,7 +3,7 @@ import { defineMessages } from '../defineMessages';
 export const customers = defineMessages({
   en: {
     title: 'Customers',
-    purpose: 'Move a customer to a new number, or block her.',
+    purpose: 'Move an account to a new number, or block it.',
     search: 'Search by name or number',
     empty: 'No customers yet',
     nameless: 'No name yet',

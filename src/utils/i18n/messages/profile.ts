@@ -3,11 +3,29 @@ import { defineMessages } from '../defineMessages';
 export const profile = defineMessages({
   en: {
     role: { customer: 'Customer', consultant: 'Consultant', operator: 'Operator' },
+    reassignedPhone: 'This number now belongs to someone else, so this account stays inactive.',
+    roleChange: 'A change of role signs this person out, and returns their chats to the queue.',
     editName: 'Edit name',
     push: 'Push notifications',
     pushHint: 'For orders, payments and messages',
     language: 'Language',
+    otherLanguage: 'Your notifications are written in Indonesian.',
+    useThisLanguage: 'Get them in English',
     account: 'Account',
+    phone: {
+      title: 'Change number',
+      message: 'We send a code to your new number. Everything in your account stays with you.',
+      new: 'New number',
+      another: 'Use another number',
+      done: 'Your number has been changed',
+    },
+    otherDevices: {
+      title: 'Remove other devices',
+      message:
+        'Every other phone and browser is signed out of your account. You stay signed in here.',
+      confirm: 'Remove',
+      done: 'Your other devices are signed out',
+    },
     signOut: 'Sign out',
     signOutTitle: 'Sign out?',
     signOutMessage: 'Drafts and unsent messages on this device will be removed.',
@@ -62,11 +80,30 @@ export const profile = defineMessages({
   },
   id: {
     role: { customer: 'Pelanggan', consultant: 'Konsultan', operator: 'Operator' },
+    reassignedPhone:
+      'Nomor ini sudah dipakai orang lain, jadi akun ini tidak bisa diaktifkan lagi.',
+    roleChange: 'Jika perannya diubah, staf ini harus masuk lagi dan chat-nya kembali ke antrean.',
     editName: 'Ubah nama',
     push: 'Notifikasi push',
     pushHint: 'Untuk pesanan, pembayaran, dan chat',
     language: 'Bahasa',
+    otherLanguage: 'Notifikasi Anda masih dalam bahasa Inggris.',
+    useThisLanguage: 'Pakai bahasa Indonesia',
     account: 'Akun',
+    phone: {
+      title: 'Ganti nomor HP',
+      message: 'Kami kirim kode ke nomor baru Anda. Semua isi akun Anda tetap tersimpan.',
+      new: 'Nomor baru',
+      another: 'Pakai nomor lain',
+      done: 'Nomor HP Anda sudah diganti',
+    },
+    otherDevices: {
+      title: 'Putuskan perangkat lain',
+      message:
+        'Akun Anda akan keluar dari semua HP dan browser lain. Di perangkat ini Anda tetap masuk.',
+      confirm: 'Putuskan',
+      done: 'Akun sudah keluar dari perangkat lain',
+    },
     signOut: 'Keluar',
     signOutTitle: 'Keluar dari akun?',
     signOutMessage: 'Draf dan pesan yang belum terkirim di perangkat ini akan dihapus.',
