@@ -7,6 +7,7 @@ import type { Caller, Handlers } from '../../services/handlers';
 import type { Tx } from '../../services/transact';
 import { transactAs } from '../../services/transactAs';
 import { nameOf, readChanges, recordChange } from './changeRecords';
+import { lockPhone } from './codes';
 import { blockedNotice } from './noticeTexts';
 import { moveToNumber } from './numbers';
 import { findPerson, listPeople } from './people';
@@ -54,9 +55,10 @@ export function customerHandlers(
     moveCustomer: ({ user, params, body: { phone } }) =>
       change(user, params.id, async (tx, customer, operator) => {
         if (phone === customer.phone) return;
-        await moveToNumber(tx, hooks, customer, phone, operator);
-        // After the move, which waits for a sign-in with the old number that is under way.
+        // The old number too, or a sign-in that is under way would outlive the move.
+        for (const number of [customer.phone, phone].sort()) await lockPhone(tx, number);
         await signOutEverywhere(tx, customer.id);
+        await moveToNumber(tx, hooks, customer, phone, operator);
       }),
   };
 }

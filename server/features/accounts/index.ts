@@ -6,6 +6,6 @@ export { consoleSender } from './senders/console';
 export { eitherSender } from './senders/either';
 export { twilioSender } from './senders/twilio';
 export { whatsAppSender } from './senders/whatsApp';
-export { endIdleSessions } from './sessions';
+export { endIdleSessions, signOutEverywhere } from './sessions';
 export { appointStaff } from './staff';
 export { createUser, eraseAccount, type AccountHooks } from './users';
