@@ -16,6 +16,42 @@ test('name, language and the push toggle are saved on the server', async ({ sign
     .toMatchObject({ name: 'Sample Renamed', notificationsEnabled: false, language: 'id' });
 });
 
+test("signing in on a phone in another language leaves the account's, until she chooses", async ({
+  apiUser,
+  visitor,
+}) => {
+  const { user, call } = await apiUser('customer');
+  await call('updateMe', { body: { language: 'id' } });
+  const { page } = await visitor();
+  await signIn(page, { phone: user.phone });
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await call('updateMe', { body: { name: 'Sample Renamed' } });
+  await expect(page.getByText('Sample Renamed', { exact: true })).toBeVisible();
+  await expect(page.getByText('Your notifications are written in Indonesian.')).toBeVisible();
+  expect((await call('getMe', {})).language).toBe('id');
+
+  await page.getByRole('button', { name: 'Get them in English' }).click();
+  await expect.poll(() => call('getMe', {})).toMatchObject({ language: 'en' });
+  await expect(page.getByText(/written in Indonesian/)).toBeHidden();
+});
+
+test('a new number shows on her other device, which she then signs out', async ({ signedIn }) => {
+  const other = await signedIn('customer', { path: 'profile' });
+  const { page } = await signedIn('customer', { path: 'profile' });
+  await page.getByRole('button', { name: 'Change number' }).click();
+  await page.getByLabel('New number').fill('0857 0000 1111');
+  await page.keyboard.press('Enter');
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  for (const shown of [page, other.page])
+    await expect(shown.getByText(/857.0000.1111/)).toBeVisible();
+
+  await page.getByRole('button', { name: 'Remove other devices' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Remove' }).click();
+  await expect(other.page.getByText('Your session has ended')).toBeVisible();
+  await expect(page.getByText('Your other devices are signed out')).toBeVisible();
+});
+
 test('acceptance 12: after deleting the account, signing in again starts as a new user', async ({
   signedIn,
 }) => {

@@ -1,6 +1,8 @@
+import { createClient } from '../../server/testing/client';
 import { demoPhones } from '../support/apiUser';
+import { runCommand } from '../support/serverProcess';
 import { askForCode, signIn, signOut } from './steps/signIn';
-import { expect, test } from './support/test';
+import { expect, firstOperator, test } from './support/test';
 
 test('a new number registers with a name, and stays signed in across a reload', async ({
   visitor,
@@ -27,7 +29,7 @@ for (const [role, firstTab] of [
 
     await signOut(page);
     await expect(page).toHaveURL(/\/app\/$/);
-    await expect.poll(() => page.evaluate(() => Object.keys(localStorage))).toEqual([]);
+    await expect.poll(() => page.evaluate(() => Object.keys(localStorage))).toEqual(['device']);
   });
 }
 
@@ -60,6 +62,54 @@ test('asking again too soon shows a countdown, and the first code still works', 
   await page.getByRole('button', { name: 'I have a code' }).click();
   await page.getByLabel('Code', { exact: true }).pressSequentially(code);
   await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
+});
+
+test('a code can be entered after a restart with no new request, and the last try says so', async ({
+  visitor,
+}) => {
+  const { page } = await visitor();
+  await askForCode(page, demoPhones.customer);
+  const field = page.getByLabel('Code', { exact: true });
+  const wrong = (await field.inputValue()).startsWith('0') ? '11111' : '00000';
+
+  await page.reload();
+  await page.getByLabel('Phone number').fill(demoPhones.customer);
+  await page.getByRole('button', { name: 'I have a code' }).click();
+  for (const last of '1234') {
+    await Promise.all([page.waitForResponse(/verify/), field.fill(wrong + last)]);
+    await expect(page.getByText(/Check it and try again/)).toBeVisible();
+  }
+  await field.fill(`${wrong}5`);
+  await expect(page.getByText(/it was the last try/)).toBeVisible();
+});
+
+test("a device that has signed in gets a code while a stranger holds up the number's", async ({
+  visitor,
+  server,
+}) => {
+  const { page } = await visitor();
+  const person = { phone: demoPhones.operator };
+  await signIn(page, person);
+  await signOut(page);
+  await page.reload();
+  await createClient(server.url).call('requestCode', { body: person });
+  await signIn(page, person);
+});
+
+test.describe('on a real server', () => {
+  test.use({ mode: 'serve' });
+
+  test('the long code from the command line can be typed in', async ({ visitor, settings }) => {
+    const { phone } = firstOperator;
+    const printed = await runCommand(['sign-in-code', phone], settings);
+    const { page } = await visitor();
+    await page.getByLabel('Phone number').fill(phone);
+    await page.getByRole('button', { name: 'I have a code' }).click();
+    await page
+      .getByLabel('Code', { exact: true })
+      .pressSequentially(/: ([\d ]+)/.exec(printed)![1]!, { delay: 50 });
+    await expect(page.getByRole('tab', { name: 'Bookings' })).toBeVisible();
+  });
 });
 
 test('a network error keeps the form, with a retry', async ({ visitor }) => {

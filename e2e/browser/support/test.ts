@@ -6,6 +6,7 @@ import {
   runCommand,
   startServerProcess,
   type ServerProcess,
+  type Settings,
 } from '../../support/serverProcess';
 import { openDevice, signedInState, type Device, type DeviceOptions } from './device';
 
@@ -19,6 +20,8 @@ export type Who = keyof typeof demoPhones | 'newCustomer';
 interface Fixtures {
   /** `serve` starts with an empty database and `firstOperator`. */
   mode: 'demo' | 'serve';
+  /** What the server runs with, for commands on the same data. */
+  settings: Settings;
   server: ServerProcess;
   /** A browser at the sign-in screen. */
   visitor(options?: DeviceOptions): Promise<Device>;
@@ -34,15 +37,19 @@ interface Fixtures {
 export const test = base.extend<Fixtures & { device: Fixtures['visitor'] }>({
   mode: ['demo', { option: true }],
 
-  async server({ mode }, use) {
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from the pattern
+  async settings({}, use) {
     const data = await createDataDir();
-    const settings = { DATA_DIR: data.path, OTP_PROVIDER: 'console', LOG_LEVEL: 'error' };
+    await use({ DATA_DIR: data.path, OTP_PROVIDER: 'console', LOG_LEVEL: 'error' });
+    await data.remove();
+  },
+
+  async server({ mode, settings }, use) {
     if (mode === 'serve')
       await runCommand(['add-operator', firstOperator.phone, firstOperator.name], settings);
     const server = await startServerProcess(mode, settings);
     await use(server);
     await server.stop();
-    await data.remove();
   },
 
   async device({ browser, server }, use) {

@@ -47,6 +47,17 @@ export const accountWalks: Walk[] = [
       await see('common.discardTitle');
       await stop('discard changes');
       await tap('common.discard');
+      await tap('profile.otherDevices.title');
+      await stop('remove other devices');
+      await tap('common.cancel');
+      await tap('profile.phone.title');
+      await fill('profile.phone.new', '0857-0000-1111');
+      await stop('new number');
+      await tap('auth.sendCode');
+      await see('auth.demoCode');
+      await stop('code to the new number');
+      await tap('common.save');
+      await see('profile.phone.done');
       await tap('profile.signOut');
       await stop('sign out');
       await go('privacy');
@@ -56,6 +67,26 @@ export const accountWalks: Walk[] = [
       await go('delete-account');
       await see('profile.deletion.blocked');
       await stop('deletion blocked');
+    },
+  },
+  {
+    name: 'customers',
+    async run({ open, apiUser }) {
+      await apiUser('newCustomer');
+      const { tap, fill, see, stop } = await open('operator', 'business/customers');
+      await tap(/Sample Customer.*0010/);
+      await tap('customers.block.title');
+      await stop('block');
+      await tap('customers.block.title');
+      await see('customers.history');
+      await tap('customers.move.title');
+      await fill('profile.phone.new', '0857-0000-1111');
+      await stop('move');
+      await tap('customers.move.confirm');
+      await see('customers.changes.moved');
+      await stop('customer');
+      await tap('common.close');
+      await stop('customers');
     },
   },
   {
