@@ -6,9 +6,9 @@ export function plainImage(width = 64, height = 48): Sharp {
   return sharp({ create: { width, height, channels: 3, background: 'teal' } });
 }
 
-/** Black and white dots: about 0.5 MB as it is sent, and over 2 MB as a JPEG. */
-export function speckledPng(): Promise<Buffer> {
-  const raw = { width: 2048, height: 2048, channels: 1 } as const;
+/** Black and white dots: a bit a pixel as it is sent, and five times that as a JPEG. */
+export function speckledPng(side = 2048): Promise<Buffer> {
+  const raw = { width: side, height: side, channels: 1 } as const;
   const noise = createHash('shake128', { outputLength: raw.width * raw.height }).digest();
   const dots = noise.map((value) => (value < 128 ? 0 : 255));
   return sharp(dots, { raw }).png({ colours: 2, effort: 1 }).toBuffer();

@@ -18,6 +18,7 @@ export const images = {
   small: () => plain(320, 240).jpeg().toBuffer(),
   twelveMegapixels: () => noise(4000, 3000).jpeg({ quality: 90 }).toBuffer(),
   pngScreenshot: () => noise(1080, 2400).png({ compressionLevel: 0 }).toBuffer(),
+  longReceipt: () => plain(1080, 6000).png().toBuffer(),
   /** Stored 400×200, and 200×400 when upright. */
   sideways: () => plain(400, 200).withMetadata({ orientation: 6 }).jpeg().toBuffer(),
 };

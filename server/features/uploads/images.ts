@@ -1,13 +1,19 @@
 import pLimit from 'p-limit';
 import sharp from 'sharp';
 
+import { fitArea, type Size } from '#contract';
+
 import { rateLimited, Refusal } from '../../basics/refusal';
 import { second } from '../../basics/time';
 
 export type PhotoSize = 'full' | 'thumb';
 
 const maxPixels = 25_000_000;
-const longestSide = { full: 2048, thumb: 400 };
+const area = { full: 2048 * 2048, thumb: 400 * 300 };
+
+// A PNG or WebP can be several times heavier as a JPEG. A page of small print may take the floor.
+const maxGrowth = 1.5;
+const alwaysAllowedBytes = 500_000;
 
 // Decoding runs on Node's four worker threads. Two photos at a time, on one thread each, leave the
 // other threads to files and DNS, and the main one to chat.
@@ -23,10 +29,12 @@ export function preparePhoto(bytes: Buffer): Promise<Record<PhotoSize, Buffer>> 
 
   return decoding(async () => {
     try {
-      const { width, height } = await sharp(bytes, { limitInputPixels: false }).metadata();
-      if (width * height > maxPixels) throw new Refusal('TOO_LARGE', { limit: maxPixels });
-      const full = await shrink(bytes, 'full');
-      return { full, thumb: await shrink(full, 'thumb') };
+      const { autoOrient: size } = await sharp(bytes, { limitInputPixels: false }).metadata();
+      if (size.width * size.height > maxPixels)
+        throw new Refusal('TOO_LARGE', { limit: maxPixels });
+      const allowedBytes = Math.max(alwaysAllowedBytes, bytes.length * maxGrowth);
+      const full = await toJpegWithin(bytes, fitArea(size, area.full), allowedBytes);
+      return { full, thumb: await toJpeg(full, fitArea(size, area.thumb)) };
     } catch (error) {
       throw error instanceof Refusal ? error : new Refusal('IMAGE_UNREADABLE');
     }
@@ -38,10 +46,18 @@ function isJpegPngOrWebp(bytes: Buffer): boolean {
   return /^(ffd8ff|89504e470d0a1a0a|52494646.{8}57454250)/.test(bytes.toString('hex', 0, 12));
 }
 
-function shrink(bytes: Buffer, size: PhotoSize): Promise<Buffer> {
+async function toJpegWithin(bytes: Buffer, size: Size, allowedBytes: number): Promise<Buffer> {
+  const jpeg = await toJpeg(bytes, size);
+  if (jpeg.length <= allowedBytes) return jpeg;
+  // Weight follows area. Aiming a little lower nearly always saves a third round.
+  const pixels = size.width * size.height * (allowedBytes / jpeg.length) * 0.9;
+  return toJpegWithin(jpeg, fitArea(size, pixels), allowedBytes);
+}
+
+function toJpeg(bytes: Buffer, size: Size): Promise<Buffer> {
   // Some phones write JPEGs that draw a warning and are whole all the same.
   return sharp(bytes, { autoOrient: true, failOn: 'error' })
-    .resize(longestSide[size], longestSide[size], { fit: 'inside', withoutEnlargement: true })
+    .resize({ ...size, fit: 'fill' })
     .flatten({ background: 'white' })
     .jpeg({ quality: 80 })
     .toBuffer();

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { pickPhotos, type PhotoSource } from '../../utils/device/photos';
+import { pickPhotos, type PhotoSource, type PhotosResult } from '../../utils/device/photos';
 import type { LocalFile } from '../../utils/device/types';
 import { useT } from '../../utils/i18n';
 import { Dialog } from './Dialog';
@@ -10,7 +10,11 @@ const problemKeys = {
   cameraUnavailable: 'common.cameraUnavailable',
   tooLarge: 'common.photoTooLarge',
   unreadable: 'common.photoUnreadable',
+  pdf: 'pickers.isPdf',
+  heic: 'pickers.isHeic',
 } as const;
+
+type Problem = Extract<PhotosResult, { status: keyof typeof problemKeys }> & { name?: string };
 
 interface Props {
   visible: boolean;
@@ -24,7 +28,7 @@ interface Props {
 /** Camera or library. It stays open under the system's picker, to say what went wrong. */
 export function PhotoSourceDialog({ visible, limit, onPicked, onDismiss }: Props): ReactElement {
   const t = useT();
-  const [problem, setProblem] = useState<keyof typeof problemKeys>();
+  const [problem, setProblem] = useState<Problem>();
 
   function close(): void {
     setProblem(undefined);
@@ -37,7 +41,7 @@ export function PhotoSourceDialog({ visible, limit, onPicked, onDismiss }: Props
       close();
       onPicked(result.photos);
     } else if (result.status !== 'cancelled') {
-      setProblem(result.status);
+      setProblem(result);
     }
   }
 
@@ -47,9 +51,16 @@ export function PhotoSourceDialog({ visible, limit, onPicked, onDismiss }: Props
       visible={visible}
       title={t('common.addPhoto')}
       onDismiss={close}
-      header={problem && <Notice tone="error" message={t(problemKeys[problem])} />}
+      header={
+        problem && (
+          <Notice
+            tone="error"
+            message={t(problemKeys[problem.status], { name: problem.name ?? '' })}
+          />
+        )
+      }
     >
-      {problem !== 'cameraUnavailable' && (
+      {problem?.status !== 'cameraUnavailable' && (
         <ListRow
           icon="camera-outline"
           tone="primary"

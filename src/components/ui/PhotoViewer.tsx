@@ -1,8 +1,8 @@
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { Image, Modal, ScrollView, StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useT } from '../../utils/i18n';
-import { spacing } from '../theme';
+import { columnWidth, spacing } from '../theme';
 import { IconButton } from './IconButton';
 
 interface Props {
@@ -11,9 +11,26 @@ interface Props {
   onClose: () => void;
 }
 
+/** Longer than any phone's screen. Shown whole, such a receipt would be too narrow to read. */
+const longRatio = 1 / 2.5;
+
+function useAspectRatio(uri: string): number {
+  const [ratio, setRatio] = useState(1);
+  useEffect(() => {
+    Image.getSize(
+      uri,
+      (width, height) => setRatio(width / height),
+      () => undefined,
+    );
+  }, [uri]);
+  return ratio;
+}
+
 export function PhotoViewer({ uri, label, onClose }: Props): ReactElement {
   const t = useT();
   const { top, right } = useSafeAreaInsets();
+  const aspectRatio = useAspectRatio(uri);
+  const isLong = aspectRatio < longRatio;
   return (
     <Modal
       transparent
@@ -23,13 +40,18 @@ export function PhotoViewer({ uri, label, onClose }: Props): ReactElement {
       onRequestClose={onClose}
     >
       <StatusBar barStyle="light-content" />
-      <ScrollView maximumZoomScale={4} style={styles.backdrop} contentContainerStyle={styles.fill}>
+      <ScrollView
+        maximumZoomScale={4}
+        style={styles.backdrop}
+        tabIndex={isLong ? 0 : undefined}
+        contentContainerStyle={!isLong && styles.fill}
+      >
         <Image
           accessible
           aria-label={label}
           source={{ uri }}
           resizeMode="contain"
-          style={styles.fill}
+          style={isLong ? [styles.long, { aspectRatio }] : styles.fill}
         />
       </ScrollView>
       <View style={[styles.close, { top: top + spacing.md, right: right + spacing.md }]}>
@@ -48,5 +70,6 @@ export function PhotoViewer({ uri, label, onClose }: Props): ReactElement {
 const styles = StyleSheet.create({
   backdrop: { backgroundColor: 'black' },
   fill: { flex: 1 },
+  long: { width: '100%', maxWidth: columnWidth, alignSelf: 'center' },
   close: { position: 'absolute' },
 });

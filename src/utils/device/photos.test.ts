@@ -23,6 +23,11 @@ test.each([
   expect(photo && photo.autoOrient.width / photo.autoOrient.height).toBeCloseTo(aspectRatio);
 });
 
+test('a long receipt stays wide enough to read', async () => {
+  phone.photos.choose(await images.longReceipt());
+  expect(await pickFromLibrary(1)).toMatchObject([{ width: 678, height: 3771 }]);
+});
+
 test('a small photo is not enlarged', async () => {
   phone.photos.choose(await images.small());
   expect(await pickFromLibrary(1)).toMatchObject([{ width: 320, height: 240 }]);
@@ -60,13 +65,13 @@ test('a file that is no image is reported', async () => {
 
 test('a photo is tried smaller and smaller, then refused', async () => {
   const widths: number[] = [];
-  const result = await shrinkPhotos(['photo'], async () => ({
+  const result = await shrinkPhotos([{ name: 'gravel.jpg' }], async () => ({
     size: { width: 4000, height: 3000 },
     async toJpeg({ width }) {
       widths.push(width);
       return { uri: 'file:///photo', bytes: 1_000_000 };
     },
   }));
-  expect(widths).toEqual([1600, 1280, 800]);
+  expect(widths).toEqual([1847, 1280, 800]);
   expect(result).toEqual({ status: 'tooLarge' });
 });

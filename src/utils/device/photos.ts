@@ -3,18 +3,15 @@ import { Platform } from 'react-native';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import type { Asset, OptionsCommon } from 'react-native-image-picker';
 import { request } from 'react-native-permissions';
-import { largestSide, shrinkPhotos } from './shrinkPhotos';
+import { shrinkPhotos } from './shrinkPhotos';
 import type { SourcePhoto } from './shrinkPhotos';
 import type { PickPhotos } from './types';
 
 export type { PhotoSource, PhotosResult } from './types';
 
-// The picker's own resizing saves memory, but leaves a PNG a PNG and promises no file size.
+// The picker's own resizing stays off: it bounds each side, and would ruin a long receipt.
 const pickerOptions: OptionsCommon = {
   mediaType: 'photo',
-  maxWidth: largestSide,
-  maxHeight: largestSide,
-  quality: 0.9,
   assetRepresentationMode: 'compatible',
 };
 
@@ -25,7 +22,8 @@ export const pickPhotos: PickPhotos = async (source, limit) => {
     : launchImageLibrary({ ...pickerOptions, selectionLimit: limit }));
   if (errorCode) return { status: source === 'camera' ? 'cameraUnavailable' : 'unreadable' };
   // Android's older pickers ignore the limit.
-  return shrinkPhotos(assets.slice(0, limit), readAsset);
+  const picked = assets.slice(0, limit).map((asset) => ({ ...asset, name: asset.fileName }));
+  return shrinkPhotos(picked, readAsset);
 };
 
 /** Denied on iOS, the picker shows a black viewfinder. Android's camera app needs no permission. */

@@ -42,6 +42,7 @@ export type PhotosResult =
   /** Denied or absent: offer the library instead. */
   | { status: 'cameraUnavailable' }
   | { status: 'tooLarge' }
+  | { status: 'pdf' | 'heic'; name: string }
   | { status: 'unreadable' };
 
 /** Never rejects. Gives at most `limit` JPEGs, each upright and below 1 MB. */

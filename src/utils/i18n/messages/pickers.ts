@@ -10,6 +10,9 @@ export const pickers = defineMessages({
     mapFailed: 'The map could not be loaded. You can still type the address.',
     zoomIn: 'Zoom in',
     zoomOut: 'Zoom out',
+    isPdf: '“{{name}}” is a PDF, not a photo. Open it, take a screenshot and choose that.',
+    isHeic:
+      '“{{name}}” is a HEIC photo, which cannot be opened here. Take a screenshot of it, or save it as a JPEG, and choose that.',
   },
   id: {
     chooseDate: 'Pilih tanggal',
@@ -20,5 +23,9 @@ export const pickers = defineMessages({
     mapFailed: 'Peta tidak dapat dimuat. Anda tetap bisa mengetik alamatnya.',
     zoomIn: 'Perbesar',
     zoomOut: 'Perkecil',
+    isPdf:
+      '“{{name}}” adalah PDF, bukan foto. Buka berkasnya, ambil tangkapan layar, lalu pilih hasilnya.',
+    isHeic:
+      '“{{name}}” adalah foto HEIC dan tidak bisa dibuka di sini. Ambil tangkapan layarnya atau simpan sebagai JPEG, lalu pilih hasilnya.',
   },
 });
