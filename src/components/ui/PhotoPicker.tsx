@@ -17,7 +17,8 @@ export interface PickedPhoto {
   id: string;
   uri: string;
   thumbnailUri?: string;
-  status: 'uploading' | 'failed' | 'done';
+  /** A missing one is gone from both the device and the server, and can only be removed. */
+  status: 'uploading' | 'failed' | 'missing' | 'done';
   /** From 0 to 1. */
   progress?: number;
 }
@@ -47,7 +48,7 @@ export function PhotoPicker({
     <Field
       {...frame}
       hint={offline ? t('common.needsConnection') : frame.hint}
-      error={failed ? t('common.uploadFailed') : frame.error}
+      error={frame.error ?? (failed ? t('common.uploadFailed') : undefined)}
     >
       <Row wrap align="flex-start">
         {photos.map((photo, index) => (
@@ -93,14 +94,20 @@ function Tile({ photo, number, onRetry, onRemove }: TileProps): ReactElement {
   const t = useT();
   const styles = useStyles();
   const { ground } = useTheme();
+  const label = t('common.photoNumber', { number });
   const percent = Math.round((photo.progress ?? 0) * 100);
   return (
     <View>
-      <PhotoThumb
-        uri={photo.uri}
-        thumbnailUri={photo.thumbnailUri}
-        label={t('common.photoNumber', { number })}
-      />
+      {photo.status === 'missing' ? (
+        <View style={[styles.add, styles.missing]}>
+          <Icon name="image-off-outline" tone="error" />
+          <Text variant="caption" bold tone="error" align="center">
+            {label}
+          </Text>
+        </View>
+      ) : (
+        <PhotoThumb uri={photo.uri} thumbnailUri={photo.thumbnailUri} label={label} />
+      )}
       {photo.status === 'uploading' && (
         <View
           accessible
@@ -152,6 +159,7 @@ const useStyles = makeStyles(({ outline, surface, scrim, ink, tones }) => ({
     borderColor: outline,
     backgroundColor: surface,
   },
+  missing: { borderColor: tones.error.main },
   disabled: { opacity: 0.5 },
   veil: {
     ...StyleSheet.absoluteFill,

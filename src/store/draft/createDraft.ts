@@ -5,20 +5,22 @@ import type { KeptPhotos } from '../../utils/device/types';
 import type { Api } from '../api/client';
 import { createStoredState, type StoredState } from '../session/storedState';
 import type { UserStorage } from '../session/userStorage';
-import type { Draft } from './draft';
-import { createPhotoUploads, type PhotoUploads } from './photoUploads';
+import { draftFormat, type Draft } from './draftFormat';
+import { createDraftPhotos, type DraftPhotos } from './draftPhotos';
+import { repriced, type Prices } from './prices';
 
 export interface DraftStore {
   state: StoredState<Draft>;
   restored: Promise<void>;
-  /** Photos on their way into the draft. They carry on when Book Job is left. */
-  uploads: PhotoUploads;
+  /** Their uploads carry on when Book Job is left. */
+  photos: DraftPhotos;
   update(changes: Partial<Draft>): void;
   /** With another trade, it is no longer the job that a plan described. */
   chooseTrade(trade: Draft['trade']): void;
   /** A quantity of zero removes the line. Returns false when the order has no room for another. */
   setMaterial(line: MaterialLine): boolean;
-  removePhotos(photoUrls: string[]): void;
+  /** Moves to the prices that the server gave at this time, unless it has given later ones. */
+  takePrices(prices: Prices, at: number): void;
   startFromPlan(plan: Plan, context: Pick<Draft, 'description' | 'addressId'>): void;
   clear(): void;
 }
@@ -31,23 +33,31 @@ export function emptyDraft(): Draft {
     days: 1,
     startDate: null,
     description: '',
-    photoUrls: [],
+    photos: [],
     addressId: null,
     materials: [],
     premiumPackage: null,
     planId: null,
+    priceChanges: [],
   };
 }
 
 export function createDraft(
   storage: UserStorage,
   api: Pick<Api, 'uploadPhoto'>,
-  _kept?: KeptPhotos,
+  kept: KeptPhotos,
 ): DraftStore {
-  const state = createStoredState(storage, 'draft', emptyDraft());
-  const uploads = createPhotoUploads(api, (url) =>
-    state.setState(({ photoUrls }) => ({ photoUrls: [...photoUrls, url] })),
-  );
+  const state = createStoredState(storage, 'draft', emptyDraft(), draftFormat);
+  const photos = createDraftPhotos(state, api, kept);
+  const pricedAt = { trades: 0, materials: 0, packages: 0 };
+
+  function takePrices(prices: Prices, at: number): void {
+    for (const kind of Object.keys(prices) as (keyof Prices)[]) {
+      if (at < pricedAt[kind]) continue;
+      pricedAt[kind] = at;
+      state.setState((draft) => repriced(draft, { [kind]: prices[kind] }));
+    }
+  }
 
   function setMaterial(line: MaterialLine): boolean {
     const materials = [...state.getState().materials];
@@ -60,24 +70,21 @@ export function createDraft(
   }
 
   function startAfresh(choices?: Partial<Draft>): void {
-    uploads.removeAll();
+    photos.removeAll();
     state.setState({ ...emptyDraft(), ...choices });
   }
 
   return {
     state,
-    restored: state.restored,
-    uploads,
+    restored: state.restored.then(photos.restore),
+    photos,
+    takePrices,
     setMaterial,
     update: (changes) => state.setState(changes),
     chooseTrade: (trade) =>
       state.setState((draft) => ({
         trade,
         planId: trade?.id === draft.trade?.id ? draft.planId : null,
-      })),
-    removePhotos: (removed) =>
-      state.setState(({ photoUrls }) => ({
-        photoUrls: photoUrls.filter((url) => !removed.includes(url)),
       })),
     startFromPlan: ({ id, tradeId, trade, workerCount, days, materials }, context) =>
       startAfresh({

@@ -24,7 +24,7 @@ export function usePricedDraft(body: BookingInput | null): Query<BookingDetail> 
   });
 }
 
-/** Submits at the total that is on screen. After a refusal the draft is priced again. */
+/** Submits the very draft that is on screen. After a refusal the draft is priced again. */
 export function useSubmitDraft(): Command<BookingDetail, BookingDetail> {
   return useCommand(async ({ api, queries }, { id, totalIdr }) => {
     const body = { action: 'submit', expectedTotalIdr: totalIdr } as const;

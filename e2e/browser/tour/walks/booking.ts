@@ -79,11 +79,9 @@ export const bookingWalks: Walk[] = [
       const [sack] = (await operator.call('listMaterials', { query: { q: 'Semen 40 kg' } })).items;
       const params = { id: sack!.id };
       await operator.call('updateMaterial', { params, body: { priceIdr: 70_000 } });
-      await tap('draft.review.submit');
       await see('draft.review.pricesChanged');
       await stop('price changed');
       await operator.call('updateMaterial', { params, body: { active: false } });
-      await tap('draft.review.submitAnyway');
       await see('draft.review.withdrawn');
       await stop('material withdrawn');
       await loseServer();

@@ -2,26 +2,34 @@ import type { ReactElement } from 'react';
 
 import { Card, Field, PhotoThumb, Row, Text } from '../../../components/ui';
 import { useChatActions } from '../../../store/chat/useChat';
-import { useDraft, useDraftStore } from '../../../store/draft/useDraft';
-import { photoLink } from '../../../utils/device/photoLink';
+import { useDraft, useDraftPhotos, type ShownPhoto } from '../../../store/draft/useDraft';
 import { useT } from '../../../utils/i18n';
+
+function useCarried(): { text: string; photos: ShownPhoto[] } {
+  return {
+    text: useDraft(({ description }) => description.trim()),
+    photos: useDraftPhotos().filter(({ status }) => status !== 'missing'),
+  };
+}
 
 /** Gives the function that sends the draft's description and photos to a new consultation. */
 export function useCarryOver(consultationId: string): () => void {
-  const draft = useDraftStore();
-  const { send } = useChatActions(consultationId);
+  const { text, photos } = useCarried();
+  const { send, sendPhotos } = useChatActions(consultationId);
   return () => {
-    const { description, photoUrls } = draft.state.getState();
-    if (description.trim()) send({ text: description });
-    photoUrls.forEach((photoUrl) => send({ photoUrl }));
+    if (text) send({ text });
+    for (const { file, url } of photos) {
+      // The copy comes first, since the server may have dropped an old draft's upload.
+      if (file) sendPhotos([file]);
+      else if (url) send({ photoUrl: url });
+    }
   };
 }
 
 /** What she already gave on Book Job, shown so that she knows not to give it again. */
 export function CarriedOver(): ReactElement | null {
   const t = useT();
-  const text = useDraft(({ description }) => description.trim());
-  const photos = useDraft(({ photoUrls }) => photoUrls);
+  const { text, photos } = useCarried();
   if (text === '' && photos.length === 0) return null;
   return (
     <Field label={t('chat.new.carried')}>
@@ -29,10 +37,11 @@ export function CarriedOver(): ReactElement | null {
         {text !== '' && <Text>{text}</Text>}
         {photos.length > 0 && (
           <Row wrap>
-            {photos.map((url, index) => (
+            {photos.map(({ id, uri, thumbnailUri }, index) => (
               <PhotoThumb
-                key={url}
-                {...photoLink(url)}
+                key={id}
+                uri={uri}
+                thumbnailUri={thumbnailUri}
                 label={t('common.photoNumber', { number: index + 1 })}
               />
             ))}

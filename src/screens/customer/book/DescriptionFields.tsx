@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react';
-import { useStore } from 'zustand';
 
-import { bookingInput, limits } from '#contract';
+import { bookingInput, hasLinkExpired, limits } from '#contract';
 
-import { PhotoPicker, TextField, type PickedPhoto } from '../../../components/ui';
-import { useDraft, useDraftStore } from '../../../store/draft/useDraft';
-import { photoLink } from '../../../utils/device/photoLink';
+import { PhotoPicker, TextField } from '../../../components/ui';
+import {
+  useDraft,
+  useDraftPhotos,
+  useDraftStore,
+  type ShownPhoto,
+} from '../../../store/draft/useDraft';
 import { useFormat } from '../../../utils/format';
 import { useIssueText, useT } from '../../../utils/i18n';
 
@@ -37,26 +40,40 @@ export function DescriptionField(): ReactElement {
   );
 }
 
+function hasNoPreview({ file, url }: ShownPhoto): boolean {
+  return !file && url !== null && hasLinkExpired(url, Date.now());
+}
+
+/** "2, 4", and how many those are. */
+function numbersOf(
+  photos: ShownPhoto[],
+  which: (photo: ShownPhoto) => boolean,
+): { numbers: string; count: number } {
+  const numbers = photos.flatMap((photo, index) => (which(photo) ? index + 1 : []));
+  return { numbers: numbers.join(', '), count: numbers.length };
+}
+
 export function PhotosField(): ReactElement {
   const t = useT();
-  const draft = useDraftStore();
-  const { uploads } = draft;
-  const photoUrls = useDraft((current) => current.photoUrls);
-  const { pending } = useStore(uploads.state);
-  const photos = [
-    ...photoUrls.map((url): PickedPhoto => ({ id: url, status: 'done', ...photoLink(url) })),
-    ...pending.map(({ file, ...upload }) => ({ ...upload, uri: file.uri })),
-  ];
+  const store = useDraftStore().photos;
+  const photos = useDraftPhotos();
+  const missing = numbersOf(photos, ({ status }) => status === 'missing');
+  const blank = numbersOf(photos, hasNoPreview);
   return (
     <PhotoPicker
       optional
       label={t('draft.photos')}
-      hint={t('draft.photosHint', { limit: limits.photos })}
+      hint={
+        blank.count > 0
+          ? t('draft.photosBlank', blank)
+          : t('draft.photosHint', { limit: limits.photos })
+      }
+      error={missing.count > 0 ? t('draft.photosMissing', missing) : undefined}
       max={limits.photos}
       photos={photos}
-      onAdd={uploads.add}
-      onRetry={uploads.retry}
-      onRemove={(id) => (photoUrls.includes(id) ? draft.removePhotos([id]) : uploads.remove(id))}
+      onAdd={store.add}
+      onRetry={store.retry}
+      onRemove={store.remove}
     />
   );
 }

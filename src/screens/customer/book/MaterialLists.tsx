@@ -1,18 +1,23 @@
 import { memo, useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 
-import { limits, type MaterialLine } from '#contract';
+import { limits, type Material, type MaterialLine } from '#contract';
 
 import { MaterialRow, offerOf, type MaterialOffer } from '../../../components/booking/MaterialRow';
 import { EmptyState, PagedList, useToast } from '../../../components/ui';
-import { useDraft, useDraftStore } from '../../../store/draft/useDraft';
+import type { Prices } from '../../../store/draft/prices';
+import { useDraft, useDraftStore, useFollowPrices } from '../../../store/draft/useDraft';
 import { useMaterials } from '../../../store/queries/catalogue';
 import { useT } from '../../../utils/i18n';
+import { useCatalogueNotices } from './CatalogueNotices';
 
 interface ListProps {
   onValidChange: (valid: boolean, materialId: string) => void;
 }
 
-/** Each row follows its own quantity, so a change redraws neither the list nor another row. */
+/**
+ * Each row follows its own line, so a change redraws neither the list nor another row. It shows the
+ * line's price, which is the one in the subtotal.
+ */
 function DraftMaterialRow({
   material,
   onValidChange,
@@ -20,9 +25,8 @@ function DraftMaterialRow({
   const t = useT();
   const toast = useToast();
   const draft = useDraftStore();
-  const quantity = useDraft(
-    ({ materials }) =>
-      materials.find((line) => line.materialId === material.materialId)?.quantity ?? 0,
+  const chosen = useDraft(({ materials }) =>
+    materials.find((line) => line.materialId === material.materialId),
   );
 
   function change(line: MaterialLine): void {
@@ -32,8 +36,8 @@ function DraftMaterialRow({
 
   return (
     <MaterialRow
-      material={material}
-      quantity={quantity}
+      material={chosen ?? material}
+      quantity={chosen?.quantity ?? 0}
       onChange={change}
       onValidChange={onValidChange}
     />
@@ -48,13 +52,14 @@ interface OfferListProps extends ListProps {
 type Offer = { id: string; material: MaterialOffer };
 
 function OfferList({ onValidChange, ...list }: OfferListProps): ReactElement {
+  const notices = useCatalogueNotices();
   const renderItem = useCallback(
     ({ item }: { item: Offer }) => (
       <DraftMaterialRow material={item.material} onValidChange={onValidChange} />
     ),
     [onValidChange],
   );
-  return <PagedList {...list} divided renderItem={renderItem} />;
+  return <PagedList {...list} divided header={notices} renderItem={renderItem} />;
 }
 
 interface CatalogueProps extends ListProps {
@@ -62,12 +67,13 @@ interface CatalogueProps extends ListProps {
   category: string | undefined;
 }
 
+const materialPrices = (materials: Material[]): Prices => ({ materials: materials.map(offerOf) });
+
 function CatalogueMaterialsView({ search, category, onValidChange }: CatalogueProps): ReactElement {
   const t = useT();
-  const { data, error, refetch, hasNextPage, isFetching, fetchNextPage } = useMaterials({
-    q: search,
-    category,
-  });
+  const materials = useMaterials({ q: search, category });
+  const { data, error, refetch, hasNextPage, isFetching, fetchNextPage } = materials;
+  useFollowPrices(materials, materialPrices);
   // Results are drawn in the background, so that they do not hold up the next keystroke.
   const results = useDeferredValue(data);
   // Until a page has been drawn, the list is still at its old end and would ask for yet another.

@@ -22,6 +22,7 @@ import { usePackages } from '../../../store/queries/catalogue';
 import { useFormat } from '../../../utils/format';
 import { useT } from '../../../utils/i18n';
 import { useAppNavigation, type ScreenProps } from '../../shared/useAppNavigation';
+import { useCatalogueNotices } from './CatalogueNotices';
 import { SubtotalBar } from './SubtotalBar';
 
 export function PremiumServicesScreen({ route }: ScreenProps<'PremiumServices'>): ReactElement {
@@ -29,6 +30,7 @@ export function PremiumServicesScreen({ route }: ScreenProps<'PremiumServices'>)
   const navigation = useAppNavigation();
   const draft = useDraftStore();
   const packages = usePackages();
+  const notices = useCatalogueNotices();
   const chosenId = useDraft(({ premiumPackage }) => premiumPackage?.id);
   const hasTrade = useDraft(({ trade }) => trade !== null);
 
@@ -51,6 +53,7 @@ export function PremiumServicesScreen({ route }: ScreenProps<'PremiumServices'>)
         )
       }
     >
+      {notices}
       <QueryState query={packages}>
         {(offered) =>
           offered.length === 0 ? (

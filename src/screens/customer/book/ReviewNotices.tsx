@@ -1,93 +1,59 @@
 import type { ReactElement } from 'react';
 
-import type { MissingUploads, UnavailableItems } from '#contract';
+import type { Place } from '#contract';
 
-import { Notice, Stack, Text } from '../../../components/ui';
-import { itemsOf, withoutItems, type Draft, type PriceChange } from '../../../store/draft/draft';
-import { useDraftStore } from '../../../store/draft/useDraft';
+import { Notice, type ButtonProps } from '../../../components/ui';
+import type { ApiError, ApiErrorCode } from '../../../store/api/ApiError';
+import { useSettings } from '../../../store/queries/catalogue';
 import { useFormat } from '../../../utils/format';
-import { useT } from '../../../utils/i18n';
+import { useErrorText, useT } from '../../../utils/i18n';
 import { useAppNavigation } from '../../shared/useAppNavigation';
+import { useOtherApps } from '../../shared/useOtherApps';
 
-export function PriceChangeNotice({ changes }: { changes: PriceChange[] }): ReactElement {
+export function AddressChangedNotice({ address }: { address: Place }): ReactElement {
   const t = useT();
-  const format = useFormat();
-  const isRepriced = changes.some(({ wasIdr, priceIdr }) => wasIdr !== priceIdr);
   return (
     <Notice
       tone="warning"
-      title={t(isRepriced ? 'draft.review.pricesChanged' : 'draft.review.termsChanged')}
-      message={t('draft.review.pricesChangedHint')}
-      testID="price-changes"
-    >
-      {changes.map((change) => (
-        <Stack key={change.id} gap="none">
-          <Text variant="label">{format.name(change)}</Text>
-          {change.wasIdr !== change.priceIdr && (
-            <Text variant="small" tabular>
-              {t('draft.review.wasNow', {
-                was: format.rupiah(change.wasIdr),
-                now: format.rupiah(change.priceIdr),
-              })}
-            </Text>
-          )}
-          {change.hasNewTerms && <Text variant="small">{t('draft.review.newTerms')}</Text>}
-        </Stack>
-      ))}
-    </Notice>
-  );
-}
-
-export function WithdrawnNotice({
-  draft,
-  items,
-}: UnavailableItems & { draft: Draft }): ReactElement {
-  const t = useT();
-  const format = useFormat();
-  const navigation = useAppNavigation();
-  const store = useDraftStore();
-  const ids = items.map(({ id }) => id);
-  const isTradeGone = items.some(({ kind }) => kind === 'trade');
-
-  function remove(): void {
-    store.update(withoutItems(draft, ids));
-    if (isTradeGone) navigation.popTo('BookJob', { details: true });
-  }
-
-  return (
-    <Notice
-      tone="warning"
-      title={t('draft.review.withdrawn')}
-      message={itemsOf(draft)
-        .filter(({ id }) => ids.includes(id))
-        .map(format.name)
-        .join('\n')}
-      action={{
-        label: t(isTradeGone ? 'draft.review.chooseTrade' : 'draft.review.removeWithdrawn'),
-        onPress: remove,
-      }}
+      title={t('draft.review.addressChanged')}
+      message={[`${address.line}, ${address.city}`, address.directions].filter(Boolean).join('\n')}
+      testID="address-changed"
     />
   );
 }
 
-export function ExpiredPhotosNotice({ photoUrls }: MissingUploads): ReactElement {
-  const t = useT();
-  const navigation = useAppNavigation();
-  const store = useDraftStore();
+const accountCodes: ApiErrorCode[] = ['TOO_MANY_UNCONFIRMED', 'DAILY_LIMIT', 'CUSTOMER_BLOCKED'];
 
-  function replace(): void {
-    store.removePhotos(photoUrls);
-    navigation.popTo('BookJob', { details: true });
+/** Nothing in the order is wrong, so no edit would help. */
+export function isAccountRefusal(refusal: ApiError | null): boolean {
+  return refusal !== null && accountCodes.includes(refusal.code);
+}
+
+export function AccountRefusalNotice({ refusal }: { refusal: ApiError | null }): ReactElement {
+  const t = useT();
+  const format = useFormat();
+  const errorText = useErrorText();
+  const navigation = useAppNavigation();
+  const apps = useOtherApps();
+  const phone = useSettings().data?.supportPhone;
+
+  function wayOn(): ButtonProps | undefined {
+    if (refusal?.code === 'TOO_MANY_UNCONFIRMED') {
+      const onPress = (): void => navigation.popTo('Tabs', { screen: 'Orders' });
+      return { label: t('draft.review.seeOrders'), onPress };
+    }
+    if (!phone) return undefined;
+    const label = t('draft.review.callSupport', { phone: format.phone(phone) });
+    return { label, onPress: () => apps.call(phone) };
   }
 
   return (
     <Notice
-      tone="warning"
-      message={t('errors.UPLOAD_MISSING')}
-      action={{
-        label: t('draft.review.addPhotosAgain', { count: photoUrls.length }),
-        onPress: replace,
-      }}
+      tone="error"
+      title={t('draft.review.notSubmitted')}
+      message={`${errorText(refusal)} ${t('draft.review.staysSaved')}`}
+      action={wayOn()}
+      testID="order-refused"
     />
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { MissingUploads, UnavailableItems } from '#contract';
+import type { UnavailableItems } from '#contract';
 
 import { JobSummary } from '../../../components/booking/JobSummary';
 import { PriceLines } from '../../../components/booking/PriceLines';
@@ -15,15 +15,19 @@ import {
   Section,
 } from '../../../components/ui';
 import type { ApiErrorCode } from '../../../store/api/ApiError';
-import { priceChanges, priceOf, repriced, type Draft } from '../../../store/draft/draft';
-import { useDraft } from '../../../store/draft/useDraft';
+import { photoUrlsOf, priceOf, type Draft } from '../../../store/draft/draft';
+import { priceChangesOf } from '../../../store/draft/prices';
+import { useDraft, useUnsentPhotos } from '../../../store/draft/useDraft';
 import { useIsOffline } from '../../../store/session/useSession';
 import { useFormat } from '../../../utils/format';
 import { useT } from '../../../utils/i18n';
 import { useAppNavigation } from '../../shared/useAppNavigation';
 import { BookingSteps } from './BookingSteps';
+import { PriceChangeNotice, WithdrawnNotice } from './CatalogueNotices';
+import { PhotosField } from './DescriptionFields';
+import { LaterEditsNotice } from './LaterEditsNotice';
 import { PremiumRow } from './PremiumRow';
-import { ExpiredPhotosNotice, PriceChangeNotice, WithdrawnNotice } from './ReviewNotices';
+import { AccountRefusalNotice, AddressChangedNotice, isAccountRefusal } from './ReviewNotices';
 import { JobAddressField, StartDateField } from './SiteFields';
 import { useJobSite } from './useJobSite';
 import { useReview } from './useReview';
@@ -64,11 +68,27 @@ function Review({ draft }: { draft: FilledDraft }): ReactElement {
   const navigation = useAppNavigation();
   const site = useJobSite();
   const isOffline = useIsOffline();
-  const { priced, refusal, isBusy, priceAgain, submit } = useReview(draft);
+  const unsentPhotos = useUnsentPhotos();
+  const { priced, overtaken, changedAddress, refusal, isBusy, priceAgain, submit } =
+    useReview(draft);
+
+  if (overtaken) {
+    return (
+      <Screen title={t('draft.review.title')} onBack={navigation.goBack}>
+        <LaterEditsNotice {...overtaken} />
+      </Screen>
+    );
+  }
 
   // Until the server answers, the phone's own total stands in, and cannot be submitted.
-  const job = priced ?? { ...draft, ...priceOf(draft), address: site.address ?? null };
-  const changes = priced ? priceChanges(draft, priced) : [];
+  const job = priced ?? {
+    ...draft,
+    ...priceOf(draft),
+    address: site.address ?? null,
+    photoUrls: photoUrlsOf(draft),
+  };
+  const changes = priceChangesOf(draft);
+  const hasNews = changes.length > 0 || changedAddress !== null;
   const code = refusal?.code;
   const isUnserved = site.isUnserved || code === 'CITY_NOT_SERVED';
   const needsAddress = site.needsAddress || code === 'ADDRESS_MISSING';
@@ -76,8 +96,10 @@ function Review({ draft }: { draft: FilledDraft }): ReactElement {
     site.dateProblem ??
     (code === 'START_DATE_TOO_EARLY' || code === 'START_DATE_TOO_LATE' ? code : null);
   const isFixable = code !== undefined && fixableCodes.includes(code);
-  const isExplained = isFixable || (code === 'PRICE_CHANGED' && changes.length > 0);
-  const isBlocked = isFixable || isUnserved || needsAddress || dateProblem !== null;
+  const isOutdated = code === 'PRICE_CHANGED' || code === 'BOOKING_CHANGED';
+  const isExplained = isFixable || isOutdated || isAccountRefusal(refusal);
+  const isBlocked =
+    isFixable || isUnserved || needsAddress || dateProblem !== null || unsentPhotos !== undefined;
 
   return (
     <Screen
@@ -88,7 +110,7 @@ function Review({ draft }: { draft: FilledDraft }): ReactElement {
         <ActionBar
           needsConnection
           total={{ label: t('booking.price.total'), value: format.rupiah(job.totalIdr) }}
-          label={t(changes.length > 0 ? 'draft.review.submitAnyway' : 'draft.review.submit')}
+          label={t(hasNews ? 'draft.review.submitAnyway' : 'draft.review.submit')}
           loading={isBusy && !isBlocked}
           disabled={!priced && !isBusy}
           disabledReason={isBlocked ? t('draft.review.blocked') : undefined}
@@ -97,8 +119,10 @@ function Review({ draft }: { draft: FilledDraft }): ReactElement {
         />
       }
     >
-      {(isBlocked || changes.length > 0) && <ScrollHere key={code} />}
-      {!priced && !isFixable && !isOffline && <ErrorNotice error={refusal} onRetry={priceAgain} />}
+      {(isBlocked || isExplained || hasNews) && <ScrollHere key={`${code} ${job.totalIdr}`} />}
+      {!priced && !isExplained && !isOffline && (
+        <ErrorNotice error={refusal} onRetry={priceAgain} />
+      )}
       {(isUnserved || needsAddress) && (
         <JobAddressField
           isUnserved={isUnserved}
@@ -107,11 +131,12 @@ function Review({ draft }: { draft: FilledDraft }): ReactElement {
       )}
       {dateProblem && <StartDateField dates={site.dates} error={t(`errors.${dateProblem}`)} />}
       {code === 'ITEM_UNAVAILABLE' && (
-        <WithdrawnNotice draft={draft} {...(refusal?.details as UnavailableItems)} />
+        <WithdrawnNotice {...(refusal?.details as UnavailableItems)} />
       )}
-      {code === 'UPLOAD_MISSING' && (
-        <ExpiredPhotosNotice {...(refusal?.details as MissingUploads)} />
-      )}
+      {unsentPhotos && <PhotosField />}
+      {isAccountRefusal(refusal) && <AccountRefusalNotice refusal={refusal} />}
+      {isOutdated && !hasNews && <Notice tone="warning" message={t('draft.review.orderChanged')} />}
+      {changedAddress && <AddressChangedNotice address={changedAddress} />}
       {changes.length > 0 && <PriceChangeNotice changes={changes} />}
       <Notice tone="trust" message={t('draft.review.payLater')} />
 
@@ -140,10 +165,7 @@ function Review({ draft }: { draft: FilledDraft }): ReactElement {
           <PriceLines job={job} totalIdr={job.totalIdr} />
         </Card>
       </Section>
-      <PremiumRow
-        chosen={(priced ? repriced(draft, priced) : draft).premiumPackage}
-        from="Review"
-      />
+      <PremiumRow chosen={draft.premiumPackage} from="Review" />
     </Screen>
   );
 }

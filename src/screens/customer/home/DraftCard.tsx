@@ -4,11 +4,13 @@ import { StyleSheet } from 'react-native';
 
 import { Button, Card, ConfirmDialog, Row } from '../../../components/ui';
 import { isStarted } from '../../../store/draft/draft';
+import { laterEdits } from '../../../store/draft/laterEdits';
 import { useDraft, useDraftStore } from '../../../store/draft/useDraft';
-import { useBookings } from '../../../store/queries/bookings';
+import { useBooking, useBookings } from '../../../store/queries/bookings';
 import { useT } from '../../../utils/i18n';
 import { useAppNavigation } from '../../shared/useAppNavigation';
 import { DraftSummary } from '../book/DraftSummary';
+import { LaterEditsNotice } from '../book/LaterEditsNotice';
 
 /** Offers to continue or discard an order that was never submitted. */
 export function DraftCard(): ReactElement | null {
@@ -16,21 +18,18 @@ export function DraftCard(): ReactElement | null {
   const navigation = useAppNavigation();
   const draft = useDraftStore();
   const hasDraft = useDraft(isStarted);
-  const isFocused = useIsFocused();
   const [isAsking, setIsAsking] = useState(false);
 
   // Its submit got through, though the reply did not.
   const draftId = useDraft(({ id }) => id);
   const isSubmitted = useBookings().data?.some(({ id }) => id === draftId);
-  useEffect(() => {
-    if (isSubmitted && isFocused) draft.clear();
-  }, [draft, isSubmitted, isFocused]);
 
   function discard(): void {
     setIsAsking(false);
     draft.clear();
   }
 
+  if (isSubmitted) return <SubmittedDraft id={draftId} />;
   if (!hasDraft) return null;
   return (
     <Card selected testID="draft-card">
@@ -62,6 +61,28 @@ export function DraftCard(): ReactElement | null {
       />
     </Card>
   );
+}
+
+/** Clears the draft, unless it holds changes that the order does not. */
+function SubmittedDraft({ id }: { id: string }): ReactElement | null {
+  const navigation = useAppNavigation();
+  const store = useDraftStore();
+  const draft = useDraft((current) => current);
+  const { data } = useBooking(id);
+  const order = data?.status === 'draft' ? undefined : data;
+  const edits = order ? laterEdits(draft, order) : [];
+  const isSpent = useIsFocused() && order !== undefined && edits.length === 0;
+  useEffect(() => {
+    if (isSpent) store.clear();
+  }, [store, isSpent]);
+
+  function openOrder(): void {
+    store.clear();
+    navigation.navigate('Order', { id });
+  }
+
+  if (!order || edits.length === 0) return null;
+  return <LaterEditsNotice order={order} edits={edits} onOpenOrder={openOrder} />;
 }
 
 const styles = StyleSheet.create({ button: { flexGrow: 1 } });

@@ -1,0 +1,35 @@
+import { bookingInput, photoPath, type BookingDetail } from '#contract';
+
+import type { Draft } from './draftFormat';
+
+export type DraftPart =
+  'crew' | 'startDate' | 'address' | 'description' | 'photos' | 'materials' | 'premium';
+
+/** What she changed after a submit that got through without her knowing, and so is not ordered. */
+export function laterEdits(draft: Draft, order: BookingDetail): DraftPart[] {
+  // The firm may have moved the date since, and she may have deleted the address.
+  const submitted = order.timeline.find(({ action }) => action === 'submit');
+  const pairs: Record<DraftPart, [drafted: unknown, ordered: unknown]> = {
+    crew: [
+      [draft.trade?.id, draft.workerCount, draft.days],
+      [order.tradeId, order.workerCount, order.days],
+    ],
+    startDate: [draft.startDate, submitted?.startDate ?? order.startDate],
+    address: [draft.addressId, order.addressId ?? draft.addressId],
+    description: [
+      bookingInput.shape.description.safeParse(draft.description).data,
+      order.description,
+    ],
+    photos: [draft.photos.map(({ url }) => url && photoPath(url)), order.photoUrls.map(photoPath)],
+    materials: [quantitiesOf(draft), quantitiesOf(order)],
+    premium: [draft.premiumPackage?.id ?? null, order.premiumPackageId],
+  };
+  return (Object.keys(pairs) as DraftPart[]).filter((part) => {
+    const [drafted, ordered] = pairs[part];
+    return JSON.stringify(drafted) !== JSON.stringify(ordered);
+  });
+}
+
+function quantitiesOf({ materials }: Pick<Draft, 'materials'>): string[] {
+  return materials.map(({ materialId, quantity }) => `${materialId} ${quantity}`).sort();
+}
