@@ -153,7 +153,8 @@ test('an unserved city says so at once, blocks Submit and offers the free consul
   await expect(page.getByRole('dialog')).toHaveCount(0);
 
   await button(page, 'Continue').click();
-  await button(page, 'Skip materials').click();
+  await expect(page.getByText('Choose an address in a city that we serve.')).toBeVisible();
+  await page.goto('/app/book/review');
   await expect(button(page, 'Submit order')).toBeDisabled();
   await expect(notServed).toBeVisible();
   await button(page, 'Start a free consultation').click();

@@ -55,8 +55,9 @@ test('4: an address in an unlisted city blocks Submit with "Not yet served"', as
   await describeJob();
   await see('Not yet served in this city');
   await press('Continue');
-  await press('Skip materials');
+  await see('Choose an address in a city that we serve.');
 
+  await openApp('book/review');
   await see('Review & submit');
   await see('Not yet served in this city');
   await see('See the note at the top before you submit.');

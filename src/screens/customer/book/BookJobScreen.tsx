@@ -6,6 +6,7 @@ import { useT } from '../../../utils/i18n';
 import { useAppNavigation, type ScreenProps } from '../../shared/useAppNavigation';
 import { useRefusedFields } from '../../shared/useRefusedFields';
 import { BookingSteps } from './BookingSteps';
+import { useCatalogueNotices } from './CatalogueNotices';
 import { CrewFields } from './CrewFields';
 import { DescriptionField, descriptionIssue, PhotosField } from './DescriptionFields';
 import { DraftSummary } from './DraftSummary';
@@ -18,6 +19,7 @@ export function BookJobScreen({ route }: ScreenProps<'BookJob'>): ReactElement {
   const t = useT();
   const navigation = useAppNavigation();
   const site = useJobSite();
+  const notices = useCatalogueNotices();
   const counts = useRefusedFields();
   const hasTrade = useDraft((draft) => draft.trade !== null);
   const hasStartDate = useDraft((draft) => draft.startDate !== null);
@@ -36,6 +38,7 @@ export function BookJobScreen({ route }: ScreenProps<'BookJob'>): ReactElement {
     trade: !hasTrade,
     counts: counts.hasAny,
     address: site.needsAddress,
+    servedCity: site.isUnserved,
     startDate: !hasStartDate || site.dateProblem !== null,
     description: hasBadDescription,
     failedPhoto: unsentPhotos === 'failed',
@@ -68,6 +71,7 @@ export function BookJobScreen({ route }: ScreenProps<'BookJob'>): ReactElement {
       }
     >
       {stopAt('trade', 'counts')}
+      {notices}
       {asksOnlySite ? (
         <Card>
           <DraftSummary caption={t('draft.fromPlan')} tone="trust" />
@@ -85,7 +89,7 @@ export function BookJobScreen({ route }: ScreenProps<'BookJob'>): ReactElement {
       ) : (
         <CrewFields tradeError={errorFor('trade')} onValidChange={counts.report} />
       )}
-      {stopAt('address')}
+      {stopAt('address', 'servedCity')}
       <JobAddressField isUnserved={site.isUnserved} error={errorFor('address')} />
       {stopAt('startDate')}
       <StartDateField
