@@ -11,6 +11,7 @@ import {
 } from './steps/consult';
 import { expectAccessible } from './support/accessibility';
 import { deskSize } from './support/device';
+import { loseReply } from './support/loseReply';
 import { expect, test as base } from './support/test';
 
 const figure = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
@@ -89,6 +90,60 @@ test('a revision starts from the measurements, keeps figures set by hand, and re
   await expect(revised).not.toContainText('Masonry sand');
   await expect(page.getByText('Replaced by a newer plan')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Revise' })).toHaveCount(1);
+});
+
+test('a plan edited after a lost reply goes out as the revision of the one that had arrived', async ({
+  desk: page,
+}) => {
+  await measureWall(page);
+  await loseReply(page, 'POST', /^\/plans$/, () => sendButton(page).click());
+  await figure(page, 'Days').fill('12');
+  await page.reload();
+  await sendButton(page).click();
+
+  await expect(page.getByText('Your earlier version had arrived')).toBeVisible();
+  const revised = page.getByTestId('plan-card').filter({ hasText: 'Revised plan' });
+  await expect(revised).toContainText('2 workers × 12 days');
+  await expect(page.getByText('Replaced by a newer plan')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Revise' })).toHaveCount(1);
+  await expect(page.getByTestId('running-total')).toHaveText('Rp0');
+});
+
+test('an unsent plan of 0.1.0 opens whole, and leaves the device when its chat is released', async ({
+  apiUser,
+  signedIn,
+}) => {
+  const him = await apiUser('consultant');
+  const id = await claimedChat(await apiUser('newCustomer'), him);
+  const trades = await him.call('listTrades', { query: { q: 'Tukang Bangunan' } });
+  const sides = { bySides: true, amount: '', length: '8', height: '2,5', openings: '' };
+  const draft = {
+    key: 'draft',
+    planId: '0b9c1f0e-6a51-4d53-9c55-0d6f4a3e7b21',
+    replacesId: null,
+    tradeId: trades.items[0]!.id,
+    jobs: [{ key: 'wall', normId: 'brickWallHalf', ...sides }],
+    workerCount: 3,
+    days: 6,
+    materials: [],
+    notes: 'Behind Bu Sari’s kitchen',
+  };
+  const state = { unsent: { [id]: { drafts: [draft], shownKey: 'draft' } }, sent: [] };
+  const { page } = await signedIn(him, { viewport: deskSize, path: 'profile' });
+  await page.evaluate(([key, value]) => localStorage.setItem(key, value), [
+    `user:${him.user.id}:plans`,
+    JSON.stringify({ state, version: 1 }),
+  ] as const);
+  await page.goto(`/app/chats/${id}`);
+
+  await expect(measurement(page, wall, 'Height or width')).toHaveValue('2,5');
+  await expect(figure(page, 'Red brick')).toHaveValue('1,439');
+  await expect(figure(page, 'Workers')).toHaveValue('3');
+  await expect(figure(page, 'Days')).toHaveValue('6');
+  await expect(figure(page, 'Notes for the customer')).toHaveValue(draft.notes);
+
+  await him.call('actOnConsultation', { params: { id }, body: { action: 'release' } });
+  await expect.poll(() => page.evaluate('JSON.stringify(localStorage)')).not.toContain('Bu Sari’s');
 });
 
 test('a result past the limits is explained, not clipped', async ({ desk: page }) => {

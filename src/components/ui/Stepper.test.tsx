@@ -61,6 +61,14 @@ test.each([
   },
 );
 
+test('a reading past the limit is refused like any other', async () => {
+  await render(<Harness quantity />);
+  await fireEvent.changeText(input(), '12.500');
+  await fireEvent.press(button('12500'));
+  expect(screen.getByText('Enter at most 10,000.')).toBeOnTheScreen();
+  expect(result()).toHaveTextContent('waiting');
+});
+
 test('a cleared quantity becomes none only once the field is left', async () => {
   await render(<Harness quantity />);
   await fireEvent.changeText(input(), '');
