@@ -1,7 +1,8 @@
+import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 
 import { signInToDemo } from '../support/apiUser';
-import { bubble, claimedChat, messageBox, say, sendAs } from './steps/consult';
+import { bubble, claimedChat, messageBox, say, sendAs, stored } from './steps/consult';
 import { expectAccessible } from './support/accessibility';
 import { deskSize } from './support/device';
 import { expect, test } from './support/test';
@@ -96,6 +97,25 @@ test('acceptance 11: pending messages and typed text outlive a reload, and go ou
   ]);
 });
 
+test('offline, a listed chat opens with its messages though it was never opened', async ({
+  server,
+  apiUser,
+  signedIn,
+}) => {
+  const [her, him] = [await apiUser('newCustomer'), await apiUser('consultant')];
+  await sendAs(server.url, him, await claimedChat(her, him), ['Not the last', 'The last']);
+  const { page, loseServer } = await signedIn(her, { path: 'consult' });
+  await expect.poll(() => stored(page)).toContain('Not the last');
+  await expect.poll(() => stored(page)).toContain('A garden wall');
+
+  await loseServer();
+  await page.reload();
+  await page.getByTestId('consultation').click();
+  await expect(bubble(page, 'Not the last')).toBeVisible();
+  await say(page, 'Thanks');
+  await expect(bubble(page, 'Thanks').getByLabel('Pending')).toBeVisible();
+});
+
 test('an empty or oversize message is explained, and the text stays on screen', async ({
   apiUser,
   signedIn,
@@ -135,29 +155,49 @@ test('a message that the server refuses stays, with the reason', async ({ apiUse
   await expect(bubble(page, 'One more thing')).toBeHidden();
 });
 
-test('a photo reaches the other side as a thumbnail that opens full size', async ({
+test('a photo keeps its place before later text across a reload, and opens full size', async ({
   apiUser,
   signedIn,
 }) => {
   const [her, him] = [await apiUser('newCustomer'), await apiUser('consultant')];
-  const path = `chats/${await claimedChat(her, him)}`;
-  const { page } = await signedIn(her, { path });
-  const consultant = (await signedIn(him, { path })).page;
+  const id = await claimedChat(her, him);
+  const { page } = await signedIn(her, { path: `chats/${id}` });
+  const consultant = (await signedIn(him, { path: `chats/${id}` })).page;
   const create = { width: 800, height: 600, channels: 3, background: '#b5472a' } as const;
   const buffer = await sharp({ create }).jpeg().toBuffer();
+  await page.route('**/uploads', () => undefined);
+  const isUploading = page.waitForRequest('**/uploads');
 
   await page.getByRole('button', { name: 'Add photo' }).click();
   const chooser = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: 'Choose from library' }).click();
   await (await chooser).setFiles({ name: 'wall.jpg', mimeType: 'image/jpeg', buffer });
+  await isUploading;
+  await say(page, 'This crack');
+  await page.reload();
+  await expect(page.getByTestId('message').getByLabel('Pending')).toHaveCount(2);
+  await expect(page.getByTestId('message').locator('img')).toHaveJSProperty('naturalWidth', 800);
+  await expect(page.getByRole('button', { name: 'Cancel photo' })).toBeVisible();
 
+  await page.unroute('**/uploads');
+  await page.reload();
+  await expect(bubble(consultant, 'This crack')).toBeVisible();
+  const { items } = await him.call('listMessages', { params: { id }, query: { afterSeq: 0 } });
+  expect(items.map(({ text }) => text)).toEqual([null, 'This crack']);
   const photo = consultant.getByRole('button', { name: /^Photo sent at/ });
   await expect(photo.locator('img')).toHaveAttribute('src', /size=thumb/);
   await photo.click();
   await expect(consultant.getByRole('dialog').locator('img')).toHaveJSProperty('naturalWidth', 800);
 });
 
-test('a long chat opens at its latest message, and loads older ones on scrolling up', async ({
+/** A headless browser never hides a tab by itself. */
+const showTab = (page: Page, value: 'visible' | 'hidden') =>
+  page.evaluate((state) => {
+    Object.defineProperty(document, 'visibilityState', { value: state, configurable: true });
+    document.dispatchEvent(new Event('visibilitychange'));
+  }, value);
+
+test('a long chat opens at its latest message, loads older ones, and reads only what is in view', async ({
   server,
   apiUser,
   signedIn,
@@ -179,6 +219,23 @@ test('a long chat opens at its latest message, and loads older ones on scrolling
     await expect(bubble(page, 'Line 1.')).toBeInViewport({ timeout: 500 });
   }).toPass();
 
+  const unread = async () => (await her.call('getConsultation', { params: { id } })).unreadCount;
+  await sendAs(server.url, him, id, ['Out of view']);
+  await expect.poll(() => stored(page)).toContain('Out of view');
+  expect(await unread()).toBe(1);
+  await page.getByRole('button', { name: 'Go to the latest message' }).click();
+  await expect.poll(unread).toBe(0);
+
+  await showTab(page, 'hidden');
+  await sendAs(server.url, him, id, ['Behind another tab']);
+  await expect.poll(() => stored(page)).toContain('Behind another tab');
+  expect(await unread()).toBe(1);
+  await showTab(page, 'visible');
+  await expect.poll(unread).toBe(0);
+
+  await page.getByRole('log').hover();
+  await page.mouse.wheel(0, -2_000);
+  await expect(page.getByRole('button', { name: 'Go to the latest message' })).toBeVisible();
   await say(page, 'Back at the end');
   await expect(bubble(page, 'Back at the end')).toBeInViewport();
   await sendAs(server.url, him, id, ['And an answer']);

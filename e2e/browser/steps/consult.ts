@@ -16,6 +16,10 @@ export const messageBox = (page: Page): Locator =>
 export const bubble = (page: Page, text: string): Locator =>
   page.getByTestId('message').filter({ hasText: text });
 
+/** All that the app keeps on this device, as text. */
+export const stored = (page: Page): Promise<string> =>
+  page.evaluate(() => JSON.stringify(localStorage));
+
 export async function say(page: Page, text: string): Promise<void> {
   await messageBox(page).fill(text);
   await page.getByRole('button', { name: 'Send', exact: true }).click();

@@ -2,6 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, type ReactElement } from 'react';
 
 import { useIsWide } from '../../components/theme';
+import { ChatLoader } from '../shared/chat/ChatLoader';
 import { useAppNavigation, type ScreenProps } from '../shared/useAppNavigation';
 import { ConsultantChat } from './ConsultantChat';
 import { PlanEditor } from './planEditor/PlanEditor';
@@ -29,5 +30,17 @@ export function PlanEditorScreen({ route }: ScreenProps<'PlanEditor'>): ReactEle
   const navigation = useAppNavigation();
   const { consultationId: id } = route.params;
   if (useMovesToDesk(id)) return null;
-  return <PlanEditor consultationId={id} onLeave={() => navigation.popTo('Chat', { id })} />;
+  const leave = (): void => navigation.popTo('Chat', { id });
+  return (
+    <ChatLoader id={id} onBack={leave}>
+      {({ status }) =>
+        // Released or closed meanwhile: the chat says which.
+        status === 'claimed' ? (
+          <PlanEditor consultationId={id} onLeave={leave} />
+        ) : (
+          <ConsultantChat id={id} onLeave={leave} />
+        )
+      }
+    </ChatLoader>
+  );
 }

@@ -1,5 +1,6 @@
 import { workNorms, type WorkNormId } from '#contract';
 
+import { signInToDemo } from '../../../support/apiUser';
 import { claimedChat, sendAs } from '../../steps/consult';
 import type { Visit, Walk } from '../walk';
 
@@ -21,7 +22,13 @@ export const consultantWalks: Walk[] = [
       const [him, her] = [await apiUser('consultant'), await apiUser('newCustomer')];
       const name = 'Raden Ayu Kusumawardhani Suryaningrat Hadiwijaya Puspitasari';
       await her.call('updateMe', { body: { name } });
-      const id = await claimedChat(her, him, longTopic);
+      const body = { phone: '+628110000077', name: 'Bayu Pratama', role: 'consultant' } as const;
+      await (await apiUser('operator')).call('addStaff', { body });
+      const colleague = await signInToDemo(server.url, body.phone);
+      const id = await claimedChat(her, colleague, longTopic);
+      await sendAs(server.url, colleague, id, ['Rekan saya lebih paham soal tangki air.']);
+      await colleague.call('actOnConsultation', { params: { id }, body: { action: 'release' } });
+      await him.call('actOnConsultation', { params: { id }, body: { action: 'claim' } });
       await sendAs(server.url, her, id, ['Selamat pagi', 'Kamar mandinya 2 × 1,5 meter.']);
       await her.call('createConsultation', { body: { topic: longTopic } });
 
@@ -43,7 +50,7 @@ export const consultantWalks: Walk[] = [
       await stop('mine');
       await tap(/Kusumawardhani/);
       await see(/Selamat pagi/);
-      await stop('long names');
+      await stop('long names and a hand-over');
       await her.call('actOnConsultation', { params: { id }, body: { action: 'close' } });
       await see('chat.closed');
       await stop('closed');
