@@ -163,6 +163,7 @@ describe('leaving', () => {
     const released = await actOn(consultant, id, 'release');
     expect(released).toMatchObject({ status: 'open', consultantId: null, lastMessage: null });
     expect(released.waitingSince).not.toBeNull();
+    expect(await actOn(consultant, id, 'release')).toEqual(released);
     expect((await consultant.call('listConsultations', {})).items).toEqual([]);
 
     const next = await server.signIn('consultant');

@@ -49,6 +49,8 @@ async function claim(tx: Tx, user: Caller, id: string): Promise<void> {
 }
 
 async function release(tx: Tx, user: Caller, id: string): Promise<void> {
+  // A repeat after a lost answer finds it in the queue already.
+  if ((await findSummary(tx, id)).status === 'open') return;
   refuseIfClosed(await lockOwn(tx, user, id));
   await releaseConsultations(tx, user.id, id);
 }

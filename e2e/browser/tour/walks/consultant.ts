@@ -7,11 +7,11 @@ import type { Visit, Walk } from '../walk';
 const longTopic =
   'Renovasi total kamar mandi utama dan dapur belakang, sekalian memindahkan tangki air ke lantai dua';
 
-const job = (id: WorkNormId): RegExp =>
+const workItem = (id: WorkNormId): RegExp =>
   new RegExp([workNorms[id].name, workNorms[id].nameEn].join('|').replace(/[().+]/g, '\\$&'));
 
 async function measure({ control }: Visit, id: WorkNormId, size: string): Promise<void> {
-  await control(job(id), 'group').getByRole('textbox').first().fill(size);
+  await control(workItem(id), 'group').getByRole('textbox').first().fill(size);
 }
 
 export const consultantWalks: Walk[] = [
@@ -92,8 +92,8 @@ export const consultantWalks: Walk[] = [
       if (!isDesk) await tap('plan.write');
       await tap('plan.workItems.add');
       for (const id of ['brickWallHalf', 'plaster', 'paintNew'] as const)
-        await tap(job(id), 'checkbox');
-      await stop('pick jobs');
+        await tap(workItem(id), 'checkbox');
+      await stop('pick work items');
       await tap('plan.workItems.addPicked_other');
       await measure(visit, 'brickWallHalf', '1000');
       await see('plan.excess.days');
