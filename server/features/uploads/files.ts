@@ -1,8 +1,13 @@
+import pLimit from 'p-limit';
+
 import { Refusal } from '../../basics/refusal';
 import type { Services } from '../../services';
 import type { PhotoSize } from './images';
 
 export const photoSizes = ['full', 'thumb'] as const satisfies PhotoSize[];
+
+// A photo's size is not known until it is in memory, so a burst of requests must not read all at once.
+const reading = pLimit(16);
 
 export function photoKey(uploadId: string, size: PhotoSize): string {
   return `${uploadId.slice(0, 2)}/${uploadId}-${size}.jpg`;
@@ -24,7 +29,9 @@ export function readFile(
   uploadId: string,
   size: PhotoSize,
 ): Promise<Buffer | undefined> {
-  return reachStore(services, () => services.photoStore.get(photoKey(uploadId, size)));
+  return reachStore(services, () =>
+    reading(() => services.photoStore.get(photoKey(uploadId, size))),
+  );
 }
 
 /** The row goes last, so housekeeping finishes whatever a failure here leaves. */

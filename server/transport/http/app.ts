@@ -8,12 +8,13 @@ import type { Authenticate } from '../../features/accounts';
 import type { Services } from '../../services';
 import type { Handlers } from '../../services/handlers';
 import type { AddressOf } from '../addresses';
+import type { Capacity } from '../capacity';
 import { refusalFor } from '../failures';
-import { createRateLimiter } from '../rateLimiter';
 import { maxPayloadBytes } from '../validation';
 import { acceptJsonBodies } from './bodies';
 import { drainOnClose } from './draining';
 import { httpsOnlyHeaders, securityHeaders } from './headers';
+import { boundInFlight } from './inFlight';
 import { describeApi } from './openApi';
 import { addRoutes } from './routes';
 import { refuseUnreadable } from './unreadable';
@@ -31,11 +32,13 @@ interface AppOptions extends HttpSettings {
   handlers: Handlers;
   authenticate: Authenticate;
   addressOf: AddressOf;
+  /** Throws `RATE_LIMITED` past the address's allowance. */
+  countRequest(address: string): void;
+  capacity: Capacity;
 }
 
 export function createApp(options: AppOptions): FastifyInstance {
-  const { log, clock, allowances } = options.services;
-  const countRequest = createRateLimiter(allowances.requestsPerMinutePerIp, clock);
+  const { log } = options.services;
 
   const app = fastify({
     genReqId: () => randomUUID(),
@@ -54,7 +57,7 @@ export function createApp(options: AppOptions): FastifyInstance {
     reply.headers(securityHeaders).header('x-request-id', request.id);
     if (request.protocol === 'https') reply.headers(httpsOnlyHeaders);
     request.address = options.addressOf(request.raw);
-    countRequest(request.address);
+    options.countRequest(request.address);
     done();
   });
 
@@ -77,6 +80,7 @@ export function createApp(options: AppOptions): FastifyInstance {
   );
 
   drainOnClose(app);
+  boundInFlight(app, options.capacity.bytesInFlight);
   acceptJsonBodies(app);
   addRoutes(app, options.handlers, options.authenticate);
   addWebApp(app, options.webDir, options.mapTileUrl);

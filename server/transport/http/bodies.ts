@@ -15,12 +15,13 @@ const formLimits: Record<NonNullable<Endpoint['file']>, { fileSize: number; fiel
 export function acceptJsonBodies(app: FastifyInstance): void {
   const parseJson = app.getDefaultJsonParser('error', 'error');
   app.removeAllContentTypeParsers();
-  app.addContentTypeParser<string>(
+  app.addContentTypeParser<Buffer>(
     'application/json',
-    { parseAs: 'string' },
-    (request, text, done) => {
-      if (text === '') done(null, undefined);
-      else void parseJson(request, text, done);
+    // Kept as bytes until it is whole, so that a half-sent body takes none of the heap.
+    { parseAs: 'buffer' },
+    (request, bytes, done) => {
+      if (bytes.length === 0) done(null, undefined);
+      else void parseJson(request, bytes.toString(), done);
     },
   );
   app.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, bytes, done) => {

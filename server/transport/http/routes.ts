@@ -1,5 +1,5 @@
 import multipart from '@fastify/multipart';
-import type { FastifyInstance, FastifyReply, RouteOptions } from 'fastify';
+import type { FastifyInstance, FastifyReply, FastifyRequest, RouteOptions } from 'fastify';
 import * as z from 'zod';
 
 import {
@@ -54,24 +54,29 @@ function routeFor(endpoint: Endpoint, handle: Handler, authenticate: Authenticat
   const checkQuery = checkerFor(endpoint.query ?? nothing);
   const checkBody = checkerFor(endpoint.body ?? nothing);
 
+  async function checkCaller(request: FastifyRequest): Promise<void> {
+    if (access === 'public') return;
+    const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+    if (token === undefined) throw new Refusal('UNAUTHORIZED');
+    request.caller = await authenticate(token);
+    if (!access.includes(request.caller.role)) throw new Refusal('FORBIDDEN');
+  }
+
   return {
     method: endpoint.method,
     url: endpoint.path,
 
     // Before the body is read, so a stranger cannot make the server take in an upload.
-    async onRequest(request) {
-      if (access === 'public') return;
-      const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-      if (token === undefined) throw new Refusal('UNAUTHORIZED');
-      request.caller = await authenticate(token);
-      if (!access.includes(request.caller.role)) throw new Refusal('FORBIDDEN');
-    },
+    onRequest: checkCaller,
 
     async handler(request, reply) {
       const params = pathIds.safeParse({ ...(request.params as object) }).data;
       if (!params) throw notFound();
       const query = checkQuery(request.query);
       const form = endpoint.file && (await readForm(request, endpoint.file));
+      request.flight?.beginWork();
+      // A body can take minutes to arrive. Fastify reads none with a GET.
+      if (endpoint.method !== 'GET') await checkCaller(request);
       const body = checkBody(form?.fields ?? request.body ?? {});
       const { caller: user, address: ip } = request;
       const answer = await handle({ user, params, query, body, file: form?.file, ip });

@@ -7,26 +7,40 @@ import { checkerFor } from '../validation';
 const checkId = checkerFor(fields.id);
 const checkMessage = checkerFor(messageInput);
 
-type Answer = (user: Caller, payload: unknown) => Promise<unknown>;
+type CheckedCall = (user: Caller) => Promise<unknown>;
+type Check = (payload: unknown) => CheckedCall;
 
-/** Puts the contract's checks in front of the handlers. */
+/**
+ * Checks a call as it arrives, so that only what the contract allows is kept while it waits its turn.
+ * A refusal waits too, which keeps the answers in order.
+ */
 export function checkedCalls(
   handlers: SocketHandlers,
-): (name: unknown, user: Caller, payload: unknown) => Promise<unknown> {
-  const calls = new Map<unknown, Answer>(
+): (name: unknown, payload: unknown) => CheckedCall {
+  const calls = new Map<unknown, Check>(
     Object.entries({
-      join: (user, payload) => handlers.join({ user, payload: checkId(payload) }),
-      'message:send': (user, payload) => {
-        if (hasOverlongText(payload)) throw new Refusal('MESSAGE_TOO_LONG');
-        return handlers['message:send']({ user, payload: checkMessage(payload) });
+      join(given) {
+        const payload = checkId(given);
+        return (user) => handlers.join({ user, payload });
       },
-    } satisfies Record<keyof SocketCalls, Answer>),
+      'message:send'(given) {
+        if (hasOverlongText(given)) throw new Refusal('MESSAGE_TOO_LONG');
+        const payload = checkMessage(given);
+        return (user) => handlers['message:send']({ user, payload });
+      },
+    } satisfies Record<keyof SocketCalls, Check>),
   );
 
-  return (name, user, payload) => {
-    const call = calls.get(name);
-    if (!call) throw notFound();
-    return call(user, payload);
+  return (name, payload) => {
+    try {
+      const check = calls.get(name);
+      if (!check) throw notFound();
+      return check(payload);
+    } catch (error) {
+      return () => {
+        throw error;
+      };
+    }
   };
 }
 

@@ -3,37 +3,39 @@ import type { Server as HttpServer } from 'node:http';
 import type { DefaultEventsMap, Socket } from 'socket.io';
 
 import type { Authenticate } from '../../features/accounts';
-import type { Services } from '../../services';
 import type { SocketHandlers } from '../../services/handlers';
 import { refusalFor } from '../failures';
 import { createRateLimiter } from '../rateLimiter';
 import { checkedCalls } from './calls';
+import { guardConnections, type GuardOptions } from './connections';
+import { closeOnExpiry } from './expiry';
 import { rooms, type SocketData, type SocketServer } from './hub';
 import { resyncAfterGaps } from './resync';
 
 type Client = Socket<DefaultEventsMap, DefaultEventsMap, DefaultEventsMap, SocketData>;
 
-interface SocketOptions {
+interface SocketOptions extends GuardOptions {
   io: SocketServer;
-  services: Services;
   authenticate: Authenticate;
   handlers: SocketHandlers;
 }
 
 /** Serves Socket.IO on an HTTP server. Gives a function that closes the sockets and lets calls finish. */
-export function serveSockets(
-  httpServer: HttpServer,
-  { io, services, authenticate, handlers }: SocketOptions,
-): () => Promise<void> {
+export function serveSockets(httpServer: HttpServer, options: SocketOptions): () => Promise<void> {
+  const { io, services, authenticate, handlers } = options;
   const { log, clock, allowances, signals } = services;
-  const answer = checkedCalls(handlers);
+  const check = checkedCalls(handlers);
   const countCall = createRateLimiter(allowances.socketCallsPerMinutePerUser, clock);
   const unfinished = new Set<Promise<void>>();
+
+  io.attach(httpServer);
+  const seat = guardConnections(io, options);
 
   async function admit(socket: Client): Promise<void> {
     const given: unknown = socket.handshake.auth.token;
     const token = typeof given === 'string' ? given : '';
     const { id: userId, sessionId, role } = await authenticate(token);
+    seat(socket.conn, userId);
     socket.data = { token, userId, sessionId, role };
   }
 
@@ -52,18 +54,15 @@ export function serveSockets(
     } catch (error) {
       return refuse(error);
     }
+    const answer = check(name, args[0]);
     const call = Promise.resolve(socket.data.lastCall)
-      .then(async () => answer(name, await authenticate(socket.data.token), args[0]))
+      .then(async () => answer(await authenticate(socket.data.token)))
       .then(acknowledge)
       .catch(refuse)
       .finally(() => unfinished.delete(call));
     unfinished.add(call);
     socket.data.lastCall = call;
   }
-
-  io.attach(httpServer);
-  // Each connection would otherwise keep its whole HTTP request in memory.
-  io.engine.on('connection', (connection: { request: unknown }) => (connection.request = null));
 
   io.use((socket, next) => {
     admit(socket).then(
@@ -76,11 +75,12 @@ export function serveSockets(
   });
 
   io.on('connection', (socket) => {
-    const { token, userId, sessionId, role } = socket.data;
+    const { userId, sessionId, role } = socket.data;
     void socket.join([rooms.user(userId), rooms.session(sessionId), rooms.role(role)]);
     socket.onAny((name: unknown, ...args: unknown[]) => receive(socket, name, args));
-    // The session may have ended after it was checked and before its room was joined.
-    authenticate(token).catch(() => socket.conn.close());
+    // Left open, the connection would keep its user's seat.
+    socket.on('disconnect', () => socket.conn.close());
+    closeOnExpiry(services, socket, sessionId).catch(() => socket.conn.close());
   });
 
   signals.on('userChanged', ({ endedSessionIds }) => {
