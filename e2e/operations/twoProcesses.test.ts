@@ -20,7 +20,7 @@ it('carries chat and live updates across, once each and in order', async () => {
   const { id, customer, consultant } = await openChat();
   const [near, far] = [await socketOn(first, customer), await socketOn(second, consultant)];
 
-  // Every tenth is too large for a NOTIFY, and travels by a slower way.
+  // Every tenth is too large for one NOTIFY.
   const texts = numbered(1, 100).map((text, index) =>
     index % 10 === 0 ? text + '家'.repeat(3_900) : text,
   );
@@ -144,7 +144,10 @@ it('shares sign-in codes, their limits, the signing key and the photos', async (
 it('migrates once and runs each housekeeping chore once', async () => {
   const { first, second, settings, db } = await start();
   await Promise.all([first.stop('SIGTERM'), second.stop('SIGTERM')]);
-  expect((await sql`select version from migrations`.execute(db)).rows).toEqual([{ version: 1 }]);
+  expect((await sql`select version from migrations order by version`.execute(db)).rows).toEqual([
+    { version: 1 },
+    { version: 2 },
+  ]);
 
   // A trigger counts the claims, and the statements of one chore, which run even with nothing to remove.
   await sql

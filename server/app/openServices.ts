@@ -36,7 +36,7 @@ export async function openServices(options: ServiceOptions): Promise<OpenService
     });
     const hub =
       database.kind === 'postgres'
-        ? await relayThroughPostgres(createHub(), { url: database.url, db, log: chosen.log })
+        ? await relayThroughPostgres(createHub(), { url: database.url, log: chosen.log })
         : await noticeOtherWriters(createHub(), db);
     const { io, live, signals } = hub;
     const pushSender = fcm ? startPushSender(fcm, () => services) : null;

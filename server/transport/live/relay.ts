@@ -3,19 +3,16 @@ import { randomUUID } from 'node:crypto';
 import type { Logger } from 'pino';
 
 import { second } from '../../basics/time';
-import type { Database } from '../../database';
 import type { Emit, Signals } from '../../services';
+import { openChannel } from './channel';
 import type { Hub, LinkedHub } from './hub';
 import { trackPeers, type Frame } from './peers';
-import { usePostgresAdapter } from './postgresAdapter';
 
 type Item = { event: Parameters<Emit> } | { signal: Parameters<Signals['send']> };
 
 const heartbeat = 1.5 * second;
 /** Events wait this long for company, so that a busy process sends one NOTIFY for many. */
 const gatherMs = 10;
-/** Leaves room for escaping, so that a frame rarely needs the adapter's attachments table. */
-const frameLength = 5_000;
 
 /**
  * Extends a hub to every process on the same PostgreSQL database. This process's own sockets are
@@ -23,20 +20,19 @@ const frameLength = 5_000;
  */
 export async function relayThroughPostgres(
   local: Hub,
-  connection: { url: string; db: Database; log: Logger },
+  connection: { url: string; log: Logger },
 ): Promise<LinkedHub> {
-  const { io } = local;
   const from = randomUUID();
   let number = 0;
-  let items: string[] = [];
-  let length = 0;
+  let items: Item[] = [];
   let gathering: NodeJS.Timeout | undefined;
   let isClosed = false;
 
   function publish(): void {
-    io.serverSideEmit('frame', { from, number: number++, items, isLast: isClosed } satisfies Frame);
+    const frame: Frame<Item> = { from, number: number++, items, isLast: isClosed };
+    channel.send(JSON.stringify(frame));
     clearTimeout(gathering);
-    [items, length, gathering] = [[], 0, undefined];
+    [items, gathering] = [[], undefined];
   }
 
   function publishSoon(): void {
@@ -45,15 +41,11 @@ export async function relayThroughPostgres(
 
   function share(item: Item): void {
     if (isClosed) return;
-    const text = JSON.stringify(item);
-    if (length > 0 && length + text.length > frameLength) publish();
-    items.push(text);
-    length += text.length;
+    items.push(item);
     publishSoon();
   }
 
-  function deliver(text: string): void {
-    const item = JSON.parse(text) as Item;
+  function deliver(item: Item): void {
     if ('event' in item) local.live.emit(...item.event);
     else local.signals.send(...item.signal);
   }
@@ -61,8 +53,14 @@ export async function relayThroughPostgres(
   const onGap = (): void => local.signals.send('changesMissed', {});
   // A newcomer is answered, so that it knows whose silence to notice.
   const peers = trackPeers({ deliver, onGap, onNewPeer: publishSoon });
-  const closeAdapter = await usePostgresAdapter(io, { ...connection, onListeningAgain: onGap });
-  io.on('frame', peers.receive);
+  const channel = await openChannel({
+    ...connection,
+    onListeningAgain: onGap,
+    onText(text) {
+      const frame = JSON.parse(text) as Frame<Item>;
+      if (frame.from !== from) peers.receive(frame);
+    },
+  });
   publish();
   const beating = setInterval(() => {
     publish();
@@ -70,7 +68,7 @@ export async function relayThroughPostgres(
   }, heartbeat);
 
   return {
-    io,
+    io: local.io,
     live: {
       emit(audience, event, payload) {
         local.live.emit(audience, event, payload);
@@ -88,7 +86,7 @@ export async function relayThroughPostgres(
       isClosed = true;
       clearInterval(beating);
       publish();
-      await closeAdapter();
+      await channel.close();
     },
   };
 }
