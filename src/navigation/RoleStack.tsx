@@ -6,6 +6,7 @@ import { NotificationsScreen } from '../screens/shared/NotificationsScreen';
 import { PrivacyScreen } from '../screens/shared/PrivacyScreen';
 import { useT } from '../utils/i18n';
 import { BesideRail } from './BesideRail';
+import { Guarded } from './Guarded';
 import { IncomingLinksContext } from './incomingLinks';
 import { linkingFor, type RolePaths } from './links';
 import { LiveNotifications } from './LiveNotifications';
@@ -44,7 +45,11 @@ export function RoleStack({ paths, tabs, children }: Props): ReactElement {
       <Stack.Navigator screenOptions={screenOptions}>
         <Stack.Screen name="Tabs">{() => <RoleTabs tabs={tabs} />}</Stack.Screen>
         <Stack.Group
-          screenLayout={(screen) => <BesideRail tabs={tabs}>{screen.children}</BesideRail>}
+          screenLayout={(screen) => (
+            <BesideRail tabs={tabs}>
+              <Guarded onBack={screen.navigation.goBack}>{screen.children}</Guarded>
+            </BesideRail>
+          )}
         >
           <Stack.Screen name="Notifications" component={NotificationsScreen} />
           <Stack.Screen name="Privacy" component={PrivacyScreen} />

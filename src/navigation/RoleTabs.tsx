@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useUser } from '../store/session/useSession';
+import { Guarded } from './Guarded';
 import { Tab } from './navigators';
 import { TabBar } from './TabBar';
 import { useHasRail, type TabItem } from './tabs';
@@ -12,6 +13,7 @@ export function RoleTabs({ tabs }: { tabs: TabItem[] }): ReactElement {
     <Tab.Navigator
       backBehavior={hasRail || role === 'operator' ? 'fullHistory' : 'history'}
       screenOptions={{ headerShown: false, tabBarPosition: hasRail ? 'left' : 'bottom' }}
+      screenLayout={({ children }) => <Guarded>{children}</Guarded>}
       tabBar={({ state: { routes, index }, navigation }) => (
         <TabBar
           tabs={tabs}

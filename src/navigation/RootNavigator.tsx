@@ -5,6 +5,7 @@ import { NameScreen } from '../screens/auth/NameScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { AccountProvider } from '../store/session/AccountProvider';
 import { useIsOffline, useUser } from '../store/session/useSession';
+import { Guarded } from './Guarded';
 import { IncomingLinksContext, useIncomingLinks } from './incomingLinks';
 import { RoleNavigator } from './RoleNavigator';
 
@@ -13,7 +14,14 @@ export function RootNavigator(): ReactElement {
   const links = useIncomingLinks();
   return (
     <IncomingLinksContext value={links}>
-      <AccountProvider signedOut={<SignInScreen />} signedIn={<SignedIn />} />
+      <AccountProvider
+        signedOut={
+          <Guarded>
+            <SignInScreen />
+          </Guarded>
+        }
+        signedIn={<SignedIn />}
+      />
     </IncomingLinksContext>
   );
 }
@@ -24,7 +32,9 @@ function SignedIn(): ReactElement {
   if (name === null) return <NameScreen />;
   return (
     <OfflineContext value={isOffline}>
-      <RoleNavigator role={role} />
+      <Guarded>
+        <RoleNavigator role={role} />
+      </Guarded>
     </OfflineContext>
   );
 }

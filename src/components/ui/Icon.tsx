@@ -2,6 +2,7 @@ import {
   MaterialDesignIcons,
   type MaterialDesignIconsIconName,
 } from '@react-native-vector-icons/material-design-icons';
+import glyphs from '@react-native-vector-icons/material-design-icons/glyphmaps/MaterialDesignIcons.json';
 import type { ReactElement } from 'react';
 import { useTheme, type Tone } from '../theme';
 
@@ -23,7 +24,8 @@ export function Icon({ name, size = 24, tone = 'neutral', color }: Props): React
       aria-hidden
       // A button without a label is named after its children, which would include the glyph.
       aria-label=" "
-      name={name}
+      // A newer server may name an icon or a kind of thing that this release does not have.
+      name={name in glyphs ? name : 'shape-outline'}
       size={size}
       color={color ?? tones[tone].main}
       style={{ width: size, lineHeight: size }}

@@ -24,6 +24,8 @@ void i18n.use(initReactI18next).init({
   resources: { en: { translation: messagesIn('en') }, id: { translation: messagesIn('id') } },
   lng: deviceLanguage(),
   fallbackLng: false,
+  // Keys are checked by type, so a missing one names a status, task or action of a newer server.
+  parseMissingKeyHandler: (): string => i18n.t('navigation.needsUpdate'),
   // Texts are drawn as text, never as HTML.
   interpolation: { escapeValue: false },
 });

@@ -26,10 +26,13 @@ let carriesSockets = true;
 let proxyStatus: number | undefined;
 let stall: Gate | undefined;
 let holds: Hold[] = [];
+let rewording: { line: RegExp; change: (json: string) => string } | undefined;
 
 export const relay = createRelay({
   port: () => (carriesTraffic ? serverPort : undefined),
   carriesSockets: () => carriesSockets,
+  reword: ({ line }, body) =>
+    rewording?.line.test(line) ? Buffer.from(rewording.change(body.toString())) : body,
   async pass(leg, call) {
     if (leg === 'request') network.calls.push(call);
     const hold = holds.find((it) => !it.isHolding && it.leg === leg && it.line.test(call.line));
@@ -88,6 +91,10 @@ export const network = {
     holds.push(hold);
     return hold;
   },
+  /** Changes the answers to matching calls, as a newer server's would differ. */
+  reword(line: RegExp, change: (json: string) => string): void {
+    rewording = { line, change };
+  },
   /** Changes only what NetInfo says. Null is its "not known yet". */
   report(connected: boolean | null): void {
     isConnected = connected;
@@ -98,6 +105,7 @@ export const network = {
     network.calls = [];
     isConnected = true;
     holds = [];
+    rewording = undefined;
   },
 };
 

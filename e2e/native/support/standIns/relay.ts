@@ -19,6 +19,8 @@ export interface Route {
   /** Undefined when nothing gets through. */
   port(): number | undefined;
   carriesSockets(): boolean;
+  /** Gives the body that the app gets for the one that the server sent. */
+  reword(call: Call, body: Buffer): Buffer;
   /** Awaited before each leg of a call. A status answers in the server's place, as a proxy would. */
   pass(leg: Leg, call: Call): Promise<number | undefined>;
 }
@@ -45,9 +47,11 @@ export function createRelay(route: Route) {
     const sent = request({ host, port: route.port(), method, path, headers, agent: false });
     sent.on('socket', track).end(body);
     const [reply] = (await once(sent, 'response')) as [IncomingMessage];
-    const replyBody = await buffer(reply);
+    const replyBody = route.reword(call, await buffer(reply));
     await route.pass('reply', call);
-    toApp.writeHead(reply.statusCode!, reply.headers).end(replyBody);
+    toApp
+      .writeHead(reply.statusCode!, { ...reply.headers, 'content-length': replyBody.length })
+      .end(replyBody);
   }
 
   function tunnel({ method, url, headers }: IncomingMessage, app: Duplex): void {

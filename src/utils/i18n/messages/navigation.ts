@@ -11,6 +11,13 @@ export const navigation = defineMessages({
     Catalogue: 'Catalogue',
     Business: 'Business',
     Profile: 'Profile',
+    bell: { withUnread: 'Notifications, {{unread}} new', markAllRead: 'Mark all as read' },
+    needsUpdate: 'Needs an app update',
+    broken: {
+      title: 'This screen could not be shown',
+      message:
+        'Your orders and messages are safe. Try again, and update the app if this keeps happening.',
+    },
   },
   id: {
     Home: 'Beranda',
@@ -22,5 +29,11 @@ export const navigation = defineMessages({
     Catalogue: 'Katalog',
     Business: 'Usaha',
     Profile: 'Profil',
+    bell: { withUnread: 'Notifikasi, {{unread}} baru', markAllRead: 'Tandai semua sudah dibaca' },
+    needsUpdate: 'Perlu aplikasi terbaru',
+    broken: {
+      title: 'Layar ini tidak bisa ditampilkan',
+      message: 'Pesanan dan chat Anda aman. Coba lagi, dan perbarui aplikasi jika masih terjadi.',
+    },
   },
 });
