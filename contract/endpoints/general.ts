@@ -1,8 +1,9 @@
 import { serverInfo } from '../schemas/accounts';
+import { erasedCustomers, erasureQuery } from '../schemas/erasure';
 import { pageOf, pageQuery } from '../schemas/fields';
-import { notification } from '../schemas/notifications';
+import { badges, notification, readNotifications } from '../schemas/notifications';
 import { photoQuery, uploadedPhoto } from '../schemas/uploads';
-import { everyone, type EndpointTable } from './endpoint';
+import { everyone, operators, type EndpointTable } from './endpoint';
 
 export const generalEndpoints = {
   checkHealth: {
@@ -44,9 +45,25 @@ export const generalEndpoints = {
     response: pageOf(notification),
   },
   markNotificationsRead: {
-    summary: 'Mark all your notifications as read',
+    summary: 'Mark your notifications as read: all, one, or those of a booking or a chat',
     method: 'POST',
     path: '/notifications/read',
     access: everyone,
+    body: readNotifications,
+  },
+  getBadges: {
+    summary: 'Count your unread notifications and messages, and the chats in the queue',
+    method: 'GET',
+    path: '/badges',
+    access: everyone,
+    response: badges,
+  },
+  findErasedCustomers: {
+    summary: 'Learn which of these customers have deleted their account',
+    method: 'GET',
+    path: '/erased-customers',
+    access: operators,
+    query: erasureQuery,
+    response: erasedCustomers,
   },
 } as const satisfies EndpointTable;

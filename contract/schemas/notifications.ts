@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { instant } from './fields';
+import { id, instant } from './fields';
 
 export const notification = z.object({
   id: z.string(),
@@ -14,3 +14,18 @@ export const notification = z.object({
   createdAt: instant,
 });
 export type Notification = z.infer<typeof notification>;
+
+/** Which notifications were read: those that match every field given. With none, all of them. */
+export const readNotifications = z
+  .strictObject({ id, bookingId: id, consultationId: id })
+  .partial()
+  .optional();
+export type ReadNotifications = z.infer<typeof readNotifications>;
+
+export const badges = z.object({
+  unreadNotifications: z.number(),
+  unreadMessages: z.number(),
+  /** Zero for all but consultants. */
+  queuedChats: z.number(),
+});
+export type Badges = z.infer<typeof badges>;

@@ -109,16 +109,45 @@ describe('signing in', () => {
 });
 
 describe('the end of a session', () => {
-  test('a 401 signs the user out and erases what the phone kept', async () => {
-    const her = await firm.newCustomer();
+  /** Her session ends while she has a draft and a pending message. */
+  async function endWithUnsentWork() {
+    const her = await firm.newCustomer({ name: 'Ayu' });
+    const order = await firm.order(her);
+    const chatId = await firm.chatWith(her);
     await openAppAs(her);
-    await seeHome();
+    await press(masonTile);
+    await type('Job description', 'Secret description');
+    phone.system.openLink(`renovasi://chats/${chatId}`);
+    await until(() => field('Message'));
+    await until(() => expect(storedText()).toContain(order.code));
+    phone.network.goOffline();
+    await say('Secret message');
+    await see('Pending');
     await her.call('signOut');
+    phone.network.goOnline();
 
     await see(sessionEnded);
-    await until(() => expect(storedText()).not.toContain(her.user.id));
+    const copies = new RegExp(`Ayu|${order.code}|${her.token}`);
+    await until(() => expect(storedText()).not.toMatch(copies));
     await openApp();
     await seeSignIn();
+    return { her, chatId };
+  }
+
+  test('a 401 signs her out, and only her unsent work waits for her', async () => {
+    const { her, chatId } = await endWithUnsentWork();
+    await signIn(her.user.phone);
+    await press('Continue order');
+    await until(() => expect(field('Job description')).toHaveDisplayValue('Secret description'));
+    await until(async () => expect(await firm.textsIn(chatId)).toEqual(['Secret message']));
+  });
+
+  test('it is erased when someone else signs in', async () => {
+    const { her, chatId } = await endWithUnsentWork();
+    await signIn(firm.newNumber(), 'Budi');
+    await see('Hello, Budi');
+    expect(storedText()).not.toMatch(new RegExp(`Secret|${her.user.id}`));
+    expect(await firm.textsIn(chatId)).toEqual([]);
   });
 
   test('a late 401 ends only its own session', async () => {
@@ -152,6 +181,21 @@ describe('the end of a session', () => {
 
     slow.release();
     await staysSignedIn();
+  });
+
+  test('a deletion leaves nothing, even when its 401 arrives before its answer', async () => {
+    const her = await firm.newCustomer();
+    const slow = phone.network.hold('reply', /^DELETE \/me/);
+    await openAppAs(her);
+    await press(masonTile);
+    await type('Job description', 'Secret description');
+    phone.system.openLink('renovasi://delete-account');
+    await press('Delete my account');
+    await press('Delete');
+    await see(sessionEnded);
+
+    slow.release();
+    await until(() => expect(storedText()).not.toMatch(new RegExp(`Secret|${her.user.id}`)));
   });
 
   test('the next user sees and sends nothing of the last: draft, queued message, slow request', async () => {
@@ -207,18 +251,24 @@ describe('the end of a session', () => {
     expect(calls.filter(({ token }) => token === first.token)).toEqual([]);
   });
 
-  test('a sign-out with no signal reaches the server once there is one', async () => {
-    const her = await firm.newCustomer();
-    await openAppAs(her);
-    await seeHome();
-    phone.network.goOffline();
-    await see(offlineBanner);
-    await signOut();
-    expect((await her.attempt('getMe')).status).toBe(200);
+  test.each(['stays open', 'restarts'])(
+    'a sign-out with no signal reaches the server if the app %s',
+    async (app) => {
+      const her = await firm.newCustomer();
+      await openAppAs(her);
+      await seeHome();
+      phone.network.goOffline();
+      await see(offlineBanner);
+      await signOut();
+      expect((await her.attempt('getMe')).status).toBe(200);
+      if (app === 'restarts') await openApp();
+      await seeSignIn();
 
-    phone.network.goOnline();
-    await until(async () => expect((await her.attempt('getMe')).status).toBe(401));
-  });
+      phone.network.goOnline();
+      await until(async () => expect((await her.attempt('getMe')).status).toBe(401));
+      await until(() => expect(storedText()).not.toContain(her.token));
+    },
+  );
 });
 
 describe('deep links', () => {

@@ -4,7 +4,7 @@ import { Badge } from '../components/ui';
 import { MineScreen } from '../screens/consultant/MineScreen';
 import { ConsultantChatScreen, PlanEditorScreen } from '../screens/consultant/phoneScreens';
 import { QueueScreen } from '../screens/consultant/QueueScreen';
-import { useQueue } from '../store/queries/consultations';
+import { useBadges } from '../store/queries/notifications';
 import type { RolePaths } from './links';
 import { Stack } from './navigators';
 import { RoleStack } from './RoleStack';
@@ -16,7 +16,7 @@ const paths: RolePaths = {
 };
 
 function WaitingCount(): ReactElement {
-  return <Badge count={useQueue().data?.length ?? 0} />;
+  return <Badge count={useBadges().data?.queuedChats ?? 0} />;
 }
 
 const tabs: TabItem[] = [

@@ -3,7 +3,7 @@ import type { ComponentType, ReactElement } from 'react';
 import { useIsWide } from '../components/theme';
 import { Badge, type IconName } from '../components/ui';
 import { ProfileScreen } from '../screens/shared/ProfileScreen';
-import { useUnreadMessages } from '../store/queries/consultations';
+import { useBadges } from '../store/queries/notifications';
 import { useUser } from '../store/session/useSession';
 import type { StackRoutes, TabRoutes } from './routes';
 
@@ -25,7 +25,7 @@ export const profileTab: TabItem = {
 };
 
 export function UnreadCount(): ReactElement {
-  return <Badge count={useUnreadMessages()} />;
+  return <Badge count={useBadges().data?.unreadMessages ?? 0} />;
 }
 
 /** Staff at a desk have a rail in place of the tab bar. */

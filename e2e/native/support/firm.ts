@@ -20,6 +20,7 @@ export function openFirm(needs?: { pushes?: true; startsAt?: string }) {
   let pushes: FcmMessage[] = [];
   let customers = 0;
   let orders = 0;
+  let serverPid = Number.NaN;
 
   async function startServer(DATA_DIR: string) {
     const settings = { DATA_DIR, LOG_LEVEL: 'error' };
@@ -41,10 +42,11 @@ export function openFirm(needs?: { pushes?: true; startsAt?: string }) {
   beforeAll(async () => {
     const data = await createDataDir();
     stops.push(data.remove);
-    const { url, stop } = await startServer(data.path);
+    const { url, pid, stop } = await startServer(data.path);
     stops.push(stop);
     phone.network.connectTo(url);
     firm.url = url;
+    serverPid = pid;
     firm.operator = await signInToDemo(url, demoPhones.operator);
     firm.consultant = await signInToDemo(url, demoPhones.consultant);
   });
@@ -74,6 +76,9 @@ export function openFirm(needs?: { pushes?: true; startsAt?: string }) {
 
     /** What the FCM stand-in has accepted for a token. */
     pushesTo: (token: string) => pushes.filter((push) => push.token === token),
+
+    /** For a firm that was opened with `startsAt`. */
+    skipDay: () => void process.kill(serverPid, 'SIGUSR2'),
 
     newNumber: () => `+6281200000${100 + customers++}`,
 
@@ -128,12 +133,15 @@ export function openFirm(needs?: { pushes?: true; startsAt?: string }) {
       await firm.operator.call('decidePayment', { params, body: { status: 'verified' } });
     },
 
-    async startToday({ id }: BookingDetail): Promise<void> {
-      const params = { id };
-      const startDate = dateIn('Asia/Jakarta', Date.now());
+    async move({ id }: BookingDetail, startDate: string): Promise<void> {
       const workerIds = [await freeWorker(id, startDate)];
       const body = { action: 'reschedule', startDate, workerIds } as const;
-      await firm.operator.call('actOnBooking', { params, body });
+      await firm.operator.call('actOnBooking', { params: { id }, body });
+    },
+
+    async startToday(order: BookingDetail): Promise<void> {
+      await firm.move(order, dateIn('Asia/Jakarta', Date.now()));
+      const params = { id: order.id };
       await firm.operator.call('actOnBooking', { params, body: { action: 'start' } });
     },
 

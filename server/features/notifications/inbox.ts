@@ -2,12 +2,13 @@ import { setImmediate as yieldToRequests } from 'node:timers/promises';
 
 import { sql, type SqlBool } from 'kysely';
 
-import type { Notification } from '#contract';
+import type { Notification, ReadNotifications } from '#contract';
 
 import { day, toInstant } from '../../basics/time';
-import { mapPage, readPage, type Row } from '../../database';
+import { mapPage, readPage, type Database, type Row } from '../../database';
 import type { Services } from '../../services';
 import type { Handlers } from '../../services/handlers';
+import type { Tx } from '../../services/transact';
 import { transactAs } from '../../services/transactAs';
 
 const keptDays = 90;
@@ -43,38 +44,56 @@ export function notificationHandlers(
       );
       return mapPage(page, presentNotification);
     },
-    markNotificationsRead: ({ user }) =>
-      transactAs(services, user, (tx) => markNotificationsRead(tx, user.id)),
+    markNotificationsRead: ({ user, body }) =>
+      transactAs(services, user, (tx) => markRead(tx, user.id, body)),
   };
 }
 
-/** All of the user's notifications, or those of one chat. */
-export async function markNotificationsRead(
-  { db }: Services,
+// Spelt as in the partial index, or SQLite would not use it.
+const isUnread = sql<SqlBool>`not "isRead"`;
+
+export async function countUnreadNotifications(db: Database, userId: string): Promise<number> {
+  const { count } = await db
+    .selectFrom('notifications')
+    .select(({ fn }) => fn.countAll<number>().as('count'))
+    .where('userId', '=', userId)
+    .where(isUnread)
+    .executeTakeFirstOrThrow();
+  return count;
+}
+
+/** Those of one chat. */
+export function markNotificationsRead(
+  tx: Tx,
   userId: string,
-  consultationId?: string,
+  consultationId: string,
 ): Promise<void> {
-  const unread = db
+  return markRead(tx, userId, { consultationId });
+}
+
+async function markRead(tx: Tx, userId: string, which: ReadNotifications): Promise<void> {
+  const { numUpdatedRows } = await tx.db
     .updateTable('notifications')
     .set({ isRead: true })
-    .where('userId', '=', userId)
-    // Spelt as in the partial index, or SQLite would not use it.
-    .where(sql<SqlBool>`not "isRead"`);
-  await (consultationId ? unread.where('consultationId', '=', consultationId) : unread).execute();
+    .where((eb) => eb.and({ ...which, userId }))
+    .where(isUnread)
+    .executeTakeFirstOrThrow();
+  if (numUpdatedRows > 0) tx.emit({ userIds: [userId] }, 'notifications:changed', {});
 }
 
 /** For a consultant who leaves chats: these quote the customer, and open nothing any more. */
 export async function withdrawNotifications(
-  { db }: Services,
+  tx: Tx,
   userId: string,
   consultationIds: readonly string[],
 ): Promise<void> {
   if (consultationIds.length === 0) return;
-  await db
+  await tx.db
     .deleteFrom('notifications')
     .where('userId', '=', userId)
     .where('consultationId', 'in', consultationIds)
     .execute();
+  tx.emit({ userIds: [userId] }, 'notifications:changed', {});
 }
 
 /** Works in batches, since a long delete would hold up every other write on SQLite. */

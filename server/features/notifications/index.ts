@@ -1,5 +1,6 @@
 export { googleFcm, type FcmOptions } from './fcm';
 export {
+  countUnreadNotifications,
   markNotificationsRead,
   notificationHandlers,
   pruneNotifications,

@@ -81,6 +81,24 @@ it("marks only the caller's as read", async () => {
   expect(await inbox(other)).toMatchObject([{ isRead: false }]);
 });
 
+it("marks only the one that is named, and tells the reader's other devices", async () => {
+  const [reader, other] = [await server.signIn('customer'), await server.signIn('customer')];
+  const userIds = [reader.user.id, other.user.id];
+  await transact(server.services, async (tx) => {
+    for (let count = 0; count < 31; count++) await notify(tx, notice({ userIds }));
+  });
+  const unread = async (client: SignedInClient) =>
+    (await client.call('getBadges', {})).unreadNotifications;
+  const socket = await reader.connect();
+  const { id } = (await inbox(reader))[0]!;
+
+  await reader.call('markNotificationsRead', { body: { bookingId: id } });
+  expect(await unread(reader)).toBe(31);
+  await reader.call('markNotificationsRead', { body: { id } });
+  await socket.next('notifications:changed');
+  expect([await unread(reader), await unread(other)]).toEqual([30, 31]);
+});
+
 it('forgets notifications after 90 days', async () => {
   const own = await serverForTest();
   const customer = await own.signIn('customer');

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { IconButton } from '../../components/ui';
-import { useNotifications } from '../../store/queries/notifications';
+import { useBadges } from '../../store/queries/notifications';
 import { useT } from '../../utils/i18n';
 import { useAppNavigation } from './useAppNavigation';
 
@@ -9,11 +9,13 @@ import { useAppNavigation } from './useAppNavigation';
 export function NotificationsButton(): ReactElement {
   const t = useT();
   const navigation = useAppNavigation();
-  const unread = useNotifications().data?.filter(({ isRead }) => !isRead).length;
+  const unread = useBadges().data?.unreadNotifications ?? 0;
   return (
     <IconButton
       icon="bell-outline"
-      label={t('profile.notifications.title')}
+      label={
+        unread > 0 ? t('navigation.bell.withUnread', { unread }) : t('profile.notifications.title')
+      }
       badge={unread}
       onPress={() => navigation.navigate('Notifications')}
     />

@@ -1,20 +1,25 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import type { Notification } from '#contract';
 
 import {
   EmptyState,
+  IconButton,
   ListRow,
   PagedList,
   Row,
   Screen,
   Text,
+  useToast,
   type IconName,
 } from '../../components/ui';
-import { useMarkNotificationsRead, useNotifications } from '../../store/queries/notifications';
+import {
+  useBadges,
+  useMarkNotificationsRead,
+  useNotifications,
+} from '../../store/queries/notifications';
 import { useFormat } from '../../utils/format';
-import { useT } from '../../utils/i18n';
+import { useErrorText, useT } from '../../utils/i18n';
 import { destinationOf } from './destinationOf';
 import { useAppNavigation } from './useAppNavigation';
 
@@ -30,13 +35,15 @@ export function NotificationsScreen(): ReactElement {
   const t = useT();
   const navigation = useAppNavigation();
   const notifications = useNotifications();
-  const { mutate: markRead } = useMarkNotificationsRead();
-
-  // On leaving, so that what is new stays marked while it is being read.
-  useFocusEffect(useCallback(() => () => markRead(), [markRead]));
+  const hasUnread = Boolean(useBadges().data?.unreadNotifications);
 
   return (
-    <Screen title={t('profile.notifications.title')} onBack={navigation.goBack} scroll={false}>
+    <Screen
+      title={t('profile.notifications.title')}
+      onBack={navigation.goBack}
+      scroll={false}
+      actions={hasUnread && <MarkAllRead />}
+    >
       <PagedList
         divided
         query={notifications}
@@ -53,23 +60,39 @@ export function NotificationsScreen(): ReactElement {
   );
 }
 
+function MarkAllRead(): ReactElement {
+  const t = useT();
+  const toast = useToast();
+  const errorText = useErrorText();
+  const { mutate: markRead } = useMarkNotificationsRead();
+  return (
+    <IconButton
+      icon="check-all"
+      label={t('navigation.bell.markAllRead')}
+      onPress={() => markRead({}, { onError: (error) => toast(errorText(error), 'error') })}
+    />
+  );
+}
+
 function NotificationRow({ notification }: { notification: Notification }): ReactElement {
   const t = useT();
   const format = useFormat();
   const navigation = useAppNavigation();
-  const { kind, title, body, isRead, createdAt } = notification;
+  const { mutate: markRead } = useMarkNotificationsRead();
+  const { id, kind, title, body, isRead, createdAt } = notification;
   const destination = destinationOf(notification);
+
+  function open(): void {
+    if (destination) navigation.navigate(destination.name, { id: destination.id });
+    else markRead({ id });
+  }
+
   return (
     <ListRow
-      icon={icons[kind]}
+      icon={icons[kind] ?? 'bell-outline'}
       tone={isRead ? 'neutral' : 'primary'}
       title={title}
-
-      onPress={
-        destination
-          ? () => navigation.navigate(destination.name, { id: destination.id })
-          : undefined
-      }
+      onPress={destination || !isRead ? open : undefined}
     >
       <Text variant="small" quiet numberOfLines={kind === 'message' ? 2 : undefined}>
         {body}

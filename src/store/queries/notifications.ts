@@ -1,11 +1,23 @@
-import type { Notification } from '#contract';
+import type { Badges, Notification, ReadNotifications } from '#contract';
 
-import { useCommand, usePagedQuery, type Command, type PagedQuery } from './useApi';
+import {
+  useApiQuery,
+  useCommand,
+  usePagedQuery,
+  type Command,
+  type PagedQuery,
+  type Query,
+} from './useApi';
 
 export function useNotifications(): PagedQuery<Notification> {
   return usePagedQuery('listNotifications', {});
 }
 
-export function useMarkNotificationsRead(): Command {
-  return useCommand(({ api }) => api.markNotificationsRead({}));
+/** The counts on the bell and the tabs. */
+export function useBadges(): Query<Badges> {
+  return useApiQuery('getBadges', {});
+}
+
+export function useMarkNotificationsRead(): Command<ReadNotifications> {
+  return useCommand(({ api }, body) => api.markNotificationsRead({ body }));
 }

@@ -1,11 +1,12 @@
 import { AppState } from 'react-native';
 
-import type { EndpointName, LiveEvents } from '#contract';
+import type { LiveEvents } from '#contract';
 
 import type { Connection } from './connection';
+import { watchMidnight } from './midnight';
 import type { QueryCache } from './queryCache';
 import type { AppSocket } from './socket';
-import { staleAfter } from './staleness';
+import { staleAfter, staleAfterSilence } from './staleness';
 
 interface Parts {
   socket: AppSocket;
@@ -14,30 +15,19 @@ interface Parts {
   closed: AbortSignal;
 }
 
-/** Everything that the events below refresh. */
-const followed: EndpointName[] = [
-  'listBookings',
-  'countBookings',
-  'listCrewOptions',
-  'getBooking',
-  'listConsultations',
-  'getConsultation',
-  'listNotifications',
-  'getSettings',
-];
-
 /** Keeps open screens current without polling. */
 export function followLiveUpdates({ socket, queries, connection, closed }: Parts): void {
   const { refresh, refreshAll } = queries;
 
-  socket.onAny((event: keyof LiveEvents, { id }: { id?: string }) =>
-    refresh(...staleAfter(event, id)),
+  socket.onAny((event: keyof LiveEvents, about?: { id?: string }) =>
+    refresh(...staleAfter(event, about?.id)),
   );
+  watchMidnight(() => refresh(...staleAfter('midnight')), closed);
 
   // The server buffers nothing, so whatever happened while the socket was away must be fetched.
   socket.once('connect', () => {
     // The session has only just begun, so nothing else has had time to go out of date.
-    queries.refreshNow(...followed);
+    queries.refreshNow(...staleAfterSilence());
     socket.on('connect', refreshAll);
   });
   socket.on('resync', refreshAll);

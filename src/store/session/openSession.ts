@@ -9,6 +9,7 @@ import { eraseLostChats } from '../chat/lostChats';
 import { createDraft, type DraftStore } from '../draft/createDraft';
 import { createPlanDrafts, type PlanDrafts } from '../plans/createPlanDrafts';
 import { createConnection, type Connection } from './connection';
+import { followErasures } from './erasedCustomers';
 import { followLiveUpdates } from './liveUpdates';
 import { createProfile, type Profile } from './profile';
 import { createQueryCache, type QueryCache } from './queryCache';
@@ -80,7 +81,8 @@ export async function openSession(
   followLiveUpdates({ socket, queries, connection, closed });
   if (user.role === 'consultant')
     eraseLostChats({ api, socket, queries, chats, typedTexts, plans });
-  socket.on('connect', profile.sync);
+  if (user.role === 'operator') followErasures({ api, socket, queries });
+  socket.on('connect', profile.sync).on('resync', profile.sync).on('profile:changed', profile.sync);
   socket.connect();
 
   function close(): void {

@@ -27,6 +27,7 @@ const keptOnPhone: Partial<Record<EndpointName, number>> = {
   listCities: 2,
   getSettings: 1,
   listNotifications: 1,
+  getBadges: 1,
 };
 
 type SavedQuery = DehydratedState['queries'][number];

@@ -4,7 +4,7 @@ import { signedIn, type SignedIn } from '#contract';
 
 import { deviceStorage } from '../../utils/device/storage';
 import { storedValue } from './storedValue';
-import { eraseUserStorage } from './userStorage';
+import { eraseUserStorage } from './eraseUserStorage';
 
 /** Who is signed in on this phone, and with that whose data may stay on it. */
 export interface SavedSession {

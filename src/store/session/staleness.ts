@@ -1,4 +1,4 @@
-import type { EndpointName, LiveEvents } from '#contract';
+import { endpoints, type EndpointName, type LiveEvents } from '#contract';
 
 import type { QueryKey } from './queryCache';
 
@@ -18,8 +18,8 @@ const booking = one(
   'getBooking',
   all('listBookings', 'countBookings', 'listCrewOptions', 'previewDeletion'),
 );
-const consultation = one('getConsultation', all('listConsultations'));
-const notifications = all('listNotifications');
+const consultation = one('getConsultation', all('listConsultations', 'getBadges'));
+const notifications = all('listNotifications', 'getBadges');
 const pricedDraft = all('createBooking');
 const addresses = all('listAddresses');
 const catalogue = all(
@@ -33,9 +33,9 @@ const catalogue = all(
   'getSetupChecklist',
 );
 const settings = all('getSettings', 'getSetupChecklist', 'getBooking');
-const people = all('listStaff', 'getSetupChecklist');
+const people = all('listStaff', 'listCustomers', 'getCustomer', 'getSetupChecklist');
 
-type Change = EndpointName | keyof LiveEvents;
+type Change = EndpointName | keyof LiveEvents | 'midnight';
 
 /** What each change makes stale, whether this phone made it by a call or heard of it by an event. */
 const madeStale: Partial<Record<Change, Shown[]>> = {
@@ -43,12 +43,15 @@ const madeStale: Partial<Record<Change, Shown[]>> = {
   actOnBooking: [booking, pricedDraft, addresses, all('listCities')],
   addPayment: [booking],
   decidePayment: [booking],
+  // Tasks and allowed actions follow the date.
+  midnight: [booking, pricedDraft],
   deleteMe: [all('previewDeletion')],
 
   'consultation:changed': [consultation],
   'consultation:claimed': [consultation],
   createConsultation: [consultation],
   actOnConsultation: [consultation],
+  markChatRead: [all('getBadges')],
 
   'notification:new': [notifications],
   'notifications:changed': [notifications],
@@ -78,8 +81,16 @@ const madeStale: Partial<Record<Change, Shown[]>> = {
   'people:changed': [people],
   addStaff: [people],
   updateStaff: [people],
+  blockCustomer: [people, booking],
+  moveCustomer: [people, booking],
 };
 
 export function staleAfter(change: Change, id?: string): QueryKey[] {
   return madeStale[change]?.flatMap((shown) => shown(id)) ?? [];
+}
+
+/** Whatever an event would have refreshed, had the socket been there to hear it. */
+export function staleAfterSilence(): EndpointName[] {
+  const events = (Object.keys(madeStale) as Change[]).filter((change) => !(change in endpoints));
+  return [...new Set(events.flatMap((event) => staleAfter(event)).map(([name]) => name))];
 }

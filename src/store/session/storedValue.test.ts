@@ -1,14 +1,14 @@
 import * as z from 'zod';
 
-import { startAfresh, storedValue } from './storedValue';
+import { startAfresh, storedValue, type StoredFormat } from './storedValue';
 
-function holding(content) {
+function holding(content: unknown) {
   const texts = new Map([['key', typeof content === 'string' ? content : JSON.stringify(content)]]);
   return {
     texts,
-    getItem: async (key) => texts.get(key) ?? null,
-    setItem: async (key, text) => void texts.set(key, text),
-    removeItem: async (key) => void texts.delete(key),
+    getItem: async (key: string) => texts.get(key) ?? null,
+    setItem: async (key: string, text: string) => void texts.set(key, text),
+    removeItem: async (key: string) => void texts.delete(key),
   };
 }
 
@@ -20,7 +20,7 @@ const format = {
 const blank = { title: '', days: 1, lines: [] };
 const sand = { name: 'Sand', note: 'fine' };
 const whole = { title: 'Roof', days: 3, lines: [sand] };
-const read = (content, as = format, empty = blank) =>
+const read = (content: unknown, as: StoredFormat<unknown> = format, empty: unknown = blank) =>
   storedValue(holding(content), 'key', empty, as).read();
 
 test('reads every form that 0.1.0 stored', async () => {
@@ -45,8 +45,8 @@ test('a bad field or item costs only itself', async () => {
 
 test('runs the steps that the stored version still needs', async () => {
   const upgrades = [
-    ({ name, ...rest }) => ({ ...rest, title: name }),
-    (state) => ({ ...state, days: state.weeks.length * 7 }),
+    ({ name, ...rest }: { name: string }) => ({ ...rest, title: name }),
+    (state: { weeks: number[] }) => ({ ...state, days: state.weeks.length * 7 }),
   ];
   const third = { ...format, upgrades };
   const roof = { ...blank, title: 'Roof', days: 7 };
@@ -58,7 +58,7 @@ test('runs the steps that the stored version still needs', async () => {
 
 test('leaves what a newer release stored, even after this one has read the key', async () => {
   const storage = holding({ version: 1, state: whole });
-  const stored = storedValue(storage, 'key', blank, format);
+  const stored = storedValue<unknown>(storage, 'key', blank, format);
   await stored.read();
   const newer = JSON.stringify({ version: 2, state: whole });
   storage.texts.set('key', newer);
