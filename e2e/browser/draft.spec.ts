@@ -202,13 +202,20 @@ test('before Review, a new price shows in the line, the subtotal and a notice al
   await button(page, 'Got it').click();
   await expect(notice).toHaveCount(0);
 
+  await page.reload();
+  await expect(page.getByRole('radio', { name: /^Chosen/ })).toBeChecked();
+  await changeCement(operator, { priceIdr: 60_000 });
+  await expect(notice).toContainText('Was Rp70,000, now Rp60,000');
+  await expect(shown(page, 'material-row')).toContainText('Rp60,000 / sakRp660,000');
+  await expect(subtotal).toHaveText('Rp1,560,000');
+
   await page.goto('/app/book/premium');
   await page.getByRole('radio', { name: /90/ }).click();
   const warranty = (await operator.call('listPackages', { query: { q: '90' } })).items[0]!;
   const params = { id: warranty.id };
   await operator.call('updatePackage', { params, body: { priceIdr: 400_000 } });
   await expect(notice).toContainText('now Rp400,000');
-  await expect(subtotal).toHaveText('Rp2,070,000');
+  await expect(subtotal).toHaveText('Rp1,960,000');
 
   await button(page, 'Continue').click();
   const mason = (await operator.call('listTrades', { query: { q: 'Tukang Bangunan' } })).items[0]!;
@@ -217,5 +224,5 @@ test('before Review, a new price shows in the line, the subtotal and a notice al
   await expect(shown(page, 'labour')).toContainText('Rp960,000');
   await operator.call('updatePackage', { params, body: { active: false } });
   await button(page, 'Remove from my order').click();
-  await expect(subtotal).toHaveText('Rp1,730,000');
+  await expect(subtotal).toHaveText('Rp1,620,000');
 });

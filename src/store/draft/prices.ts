@@ -16,7 +16,9 @@ export interface Prices {
   packages?: readonly NonNullable<Draft['premiumPackage']>[];
 }
 
+/** A submitted order's prices are frozen, and say nothing about today's. */
 export function pricesIn(booking: BookingDetail): Prices {
+  if (booking.status !== 'draft') return {};
   const { trade, tradeId, materials, premiumPackage, premiumPackageId: id, premiumIdr } = booking;
   return {
     trades: [{ ...trade, id: tradeId }],

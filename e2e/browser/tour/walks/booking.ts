@@ -1,4 +1,5 @@
-import { choosePhoto, saveAddress } from '../../steps/customer';
+import { choosePhoto, saveAddress, submittedOrder } from '../../steps/customer';
+import { editStoredDraft } from '../../steps/draft';
 import type { Visit, Walk } from '../walk';
 
 const mason = /^(Mason|Tukang Bangunan)/;
@@ -35,11 +36,22 @@ export const bookingWalks: Walk[] = [
       await stop('job');
       await tap('common.addPhoto');
       await stop('photo source');
+      const chooser = page.waitForEvent('filechooser');
+      await tap('common.chooseFromLibrary');
+      const pdf = { name: 'bukti.pdf', mimeType: 'application/pdf', buffer: Buffer.from('%PDF') };
+      await (await chooser).setFiles(pdf);
+      await page.getByText(/bukti\.pdf/).waitFor();
+      await stop('not a photo');
       await page.route('**/uploads', (route) => route.abort());
       await choosePhoto(page, control('common.chooseFromLibrary'));
       await see('common.uploadFailed');
       await stop('upload failed');
-      await tap('common.back');
+      await editStoredDraft(page, /"photos":\[/, '"photos":[{"id":"cleared","url":null},');
+      await page.reload();
+      await tap('common.continue');
+      await see('draft.needs.failedPhoto');
+      await stop('photo missing');
+      await page.goto('/app/');
       await see('home.draft.title');
       await stop('unfinished order');
       await tap(/^(Painter|Tukang Cat)/);
@@ -50,9 +62,9 @@ export const bookingWalks: Walk[] = [
     name: 'review',
     async run({ open, apiUser, language }) {
       const [her, operator] = [await apiUser('newCustomer'), await apiUser('operator')];
-      await saveAddress(her, 'Bekasi');
+      const home = await saveAddress(her, 'Bekasi');
       const visit = await open(her);
-      const { tap, fill, see, stop, loseServer } = visit;
+      const { page, tap, fill, see, stop, loseServer } = visit;
       await tap(mason);
       await describeJob(visit);
       await tap('common.continue');
@@ -81,6 +93,16 @@ export const bookingWalks: Walk[] = [
       await operator.call('updateMaterial', { params, body: { priceIdr: 70_000 } });
       await see('draft.review.pricesChanged');
       await stop('price changed');
+      await tap('draft.review.editMaterials');
+      await see('draft.review.noted');
+      await stop('materials repriced');
+      await tap('draft.review.noted');
+      await tap('draft.toReview');
+      await see('draft.review.payLater');
+      await page.getByRole('button', { disabled: true }).waitFor({ state: 'hidden' });
+      await her.call('updateAddress', { params: { id: home.id }, body: { line: 'Jl. Mawar 3' } });
+      await see('draft.review.addressChanged');
+      await stop('address changed');
       await operator.call('updateMaterial', { params, body: { active: false } });
       await see('draft.review.withdrawn');
       await stop('material withdrawn');
@@ -88,6 +110,21 @@ export const bookingWalks: Walk[] = [
       await tap('draft.review.removeWithdrawn');
       await see('common.offline');
       await stop('offline');
+    },
+  },
+  {
+    name: 'later-edits',
+    async run({ open, apiUser }) {
+      const her = await apiUser('newCustomer');
+      const order = await submittedOrder(her, (await saveAddress(her)).id);
+      const visit = await open(her);
+      const { page, tap, see, stop } = visit;
+      await tap(mason);
+      await describeJob(visit);
+      await editStoredDraft(page, /"state":\{"id":"[^"]+"/, `"state":{"id":"${order.id}"`);
+      await page.goto('/app/');
+      await see('draft.laterEdits.message');
+      await stop('home');
     },
   },
 ];

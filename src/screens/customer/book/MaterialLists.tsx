@@ -1,12 +1,15 @@
+import { useIsFocused } from '@react-navigation/native';
 import { memo, useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 
 import { limits, type Material, type MaterialLine } from '#contract';
 
 import { MaterialRow, offerOf, type MaterialOffer } from '../../../components/booking/MaterialRow';
 import { EmptyState, PagedList, useToast } from '../../../components/ui';
-import type { Prices } from '../../../store/draft/prices';
+import { bookingInputOf } from '../../../store/draft/draft';
+import { pricesIn, type Prices } from '../../../store/draft/prices';
 import { useDraft, useDraftStore, useFollowPrices } from '../../../store/draft/useDraft';
 import { useMaterials } from '../../../store/queries/catalogue';
+import { usePricedDraft } from '../../../store/queries/orders';
 import { useT } from '../../../utils/i18n';
 import { useCatalogueNotices } from './CatalogueNotices';
 
@@ -107,6 +110,9 @@ export function ChosenMaterials({ onValidChange }: ListProps): ReactElement {
   const readOffers = (): Offer[] =>
     draft.state.getState().materials.map((material) => ({ id: material.materialId, material }));
   const [offers, setOffers] = useState(readOffers);
+  // No list of the catalogue holds just these, so the server prices the draft as it was then.
+  const [opened] = useState(() => bookingInputOf(draft.state.getState()));
+  useFollowPrices(usePricedDraft(useIsFocused() ? opened : null), pricesIn);
   return (
     <OfferList
       query={{ data: offers, error: null, refetch: () => setOffers(readOffers) }}

@@ -45,7 +45,7 @@ export function useReview(draft: Draft): Review {
   const asked = JSON.stringify(input);
   const { reset } = submission;
   useEffect(() => reset, [asked, reset]);
-  useFollowPrices({ ...pricing, data: priced }, pricesIn);
+  useFollowPrices(pricing, pricesIn);
   useFollowPhotos(pricing);
   const changedAddress = useChangedAddress(priced);
 
