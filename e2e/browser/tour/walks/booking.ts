@@ -116,15 +116,19 @@ export const bookingWalks: Walk[] = [
     name: 'later-edits',
     async run({ open, apiUser }) {
       const her = await apiUser('newCustomer');
-      const order = await submittedOrder(her, (await saveAddress(her)).id);
+      const home = await saveAddress(her);
       const visit = await open(her);
       const { page, tap, see, stop } = visit;
       await tap(mason);
       await describeJob(visit);
+      const order = await submittedOrder(her, home.id);
       await editStoredDraft(page, /"state":\{"id":"[^"]+"/, `"state":{"id":"${order.id}"`);
       await page.goto('/app/');
       await see('draft.laterEdits.message');
       await stop('home');
+      await page.goto('/app/book/review');
+      await see('draft.laterEdits.message');
+      await stop('review');
     },
   },
 ];
