@@ -2,6 +2,7 @@ import * as z from 'zod';
 
 import { issueMessage } from '../issues';
 import { limits } from '../limits';
+import { cleanText } from '../names';
 import { parsePhone } from '../phone';
 
 const missingOrInvalid = {
@@ -15,7 +16,7 @@ const unstorable = /[\0\uD800-\uDFFF]/u;
 export function optionalText(maxLength: number): z.ZodString {
   return z
     .string(missingOrInvalid)
-    .trim()
+    .overwrite(cleanText)
     .max(maxLength, issueMessage('TOO_LONG', maxLength))
     .refine((value) => !unstorable.test(value), issueMessage('BAD_CHARACTERS'));
 }

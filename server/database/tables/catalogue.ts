@@ -25,6 +25,8 @@ export interface CatalogueTables {
     category: string | null;
     normMaterial: NormMaterialId | null;
     unitHolds: number | null;
+    /** Its keys before the operator renamed it, by which a supplier's list still finds it. */
+    formerKeys: JSONColumnType<string[] | null, string | undefined>;
   };
   packages: EntryColumns & {
     nameEn: string | null;
@@ -42,5 +44,7 @@ export interface CatalogueTables {
       string | undefined
     >;
     supportPhone: string | null;
+    depositPercent: number | null;
+    depositFromIdr: number | null;
   };
 }

@@ -1,3 +1,5 @@
+import { cleanText } from '#contract';
+
 /** Text is single-spaced and trimmed, and an empty cell is `''`. Only XLSX has number cells. */
 export type Cell = string | number;
 
@@ -21,9 +23,8 @@ export interface Sheet {
 export const maxColumns = 100;
 
 export function cleanCell(text: string): string {
-  return text
+  return cleanText(text)
     .normalize('NFC')
-    .replace(/[\u00AD\u200B\u200E\u200F\u2060\uFEFF]/g, '')
     .replace(/[\s\p{Cc}\p{Cs}]+/gu, ' ')
     .trim();
 }
