@@ -2,6 +2,7 @@ import * as z from 'zod';
 
 import { timeZones } from '../calendar';
 import { normMaterialIds, normTrades } from '../estimator/normLinks';
+import { isInIndonesia } from '../indonesia';
 import { issueMessage } from '../issues';
 import { limits } from '../limits';
 import {
@@ -44,6 +45,9 @@ const entry = z.object({ id: z.string(), name: z.string(), active: z.boolean() }
 const translatedEntry = entry.extend({ nameEn: z.string().nullable() });
 const nameEn = clearableText(limits.materialNameLength);
 const active = z.boolean().optional();
+
+/** Lets a client name a new entry, so that sending it again saves that entry and adds no other. */
+export const newEntryId = { id: id.optional() };
 
 export const catalogueQuery = searchQuery.extend({ includeInactive: flag.optional() });
 
@@ -126,3 +130,7 @@ export const cityInput = z.strictObject({
   timeZone: z.enum(timeZones),
   active,
 });
+
+export const cityCentre = z
+  .object({ lat: latitude, lng: longitude })
+  .refine(isInIndonesia, { path: ['lat'], error: issueMessage('OUTSIDE_INDONESIA') });

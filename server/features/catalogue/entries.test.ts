@@ -57,6 +57,15 @@ describe.each([
     });
   });
 
+  it('is saved as last sent when its create is repeated under one id', async () => {
+    const { operator, body, entry } = await withEntry();
+    const id = randomUUID();
+    for (const name of ['Zaitun', 'Zaitun', 'Zamrud']) {
+      const saved = await operator.call(create, { body: { ...body, id, name } as never });
+      expect((await operator.call(list)).items).toEqual([entry, { ...saved, id, name }]);
+    }
+  });
+
   it('cannot be added twice, nor renamed to match another', async () => {
     const { operator, body, entry } = await withEntry();
     const named = (name: string) => ({ body: { ...body, name } as never });
@@ -169,5 +178,45 @@ describe('a link to the work norms', () => {
     });
     const { items } = await operator.call('listTrades');
     expect(items.map((trade) => trade.normTrades)).toEqual([['mason'], ['tiler']]);
+  });
+});
+
+it('finds a material however its accents, sizes and fractions are typed', async () => {
+  const { addMaterial, materialNames } = await setUp();
+  const name = 'Pelat ÉPOXY 3 × 4, tebal ½”';
+  await addMaterial(name);
+  for (const q of ['epoxy', '3x4', '3 x 4', '1/2"', 'pe\u200Blat']) {
+    expect(await materialNames({ q })).toEqual([name]);
+  }
+});
+
+describe('a city', () => {
+  it('takes its addresses and workers along when its name is corrected', async () => {
+    const { server, operator } = await setUp();
+    const customer = await server.signIn('customer');
+    const { id } = await operator.call('createCity', { body: { ...depok, name: 'Depock' } });
+    const trade = await operator.call('createTrade', { body: { name: 'Batu', dayRateIdr: 1 } });
+    for (const [n, city] of ['kota  DEPOCK', 'Bogor'].entries()) {
+      const place = { label: 'Rumah', line: 'Jl. Mawar 1', city, lat: -6.4, lng: 106.8 };
+      await customer.call('createAddress', { body: place });
+      const worker = { name: `Agus ${n}`, phone: '081234567890', city, tradeId: trade.id };
+      await operator.call('createWorker', { body: worker });
+    }
+
+    await operator.call('updateCity', { params: { id }, body: { name: 'Depok' } });
+    const { items } = await customer.call('listAddresses');
+    expect(items.map(({ city }) => city).sort()).toEqual(['Bogor', 'Depok']);
+    const found = await operator.call('listWorkers', { query: { q: 'depok' } });
+    expect(found.items).toMatchObject([{ name: 'Agus 0', city: 'Depok' }]);
+  });
+
+  it('must lie in Indonesia', async () => {
+    const { operator } = await setUp();
+    const refusal = { details: { fields: [{ path: 'lat', issue: 'OUTSIDE_INDONESIA' }] } };
+    const singapore = { ...depok, lat: 1.29, lng: 103.85 };
+    expect(await operator.refusal('createCity', { body: singapore })).toMatchObject(refusal);
+    const params = { id: (await operator.call('createCity', { body: depok })).id };
+    const body = { lat: -depok.lat };
+    expect(await operator.refusal('updateCity', { params, body })).toMatchObject(refusal);
   });
 });

@@ -23,6 +23,8 @@ interface AnyEntry {
 /** What is particular to one kind of entry. */
 export interface Kind<Table extends EntryTable, Entry extends AnyEntry> {
   table: Table;
+  /** For the fields that a new entry may leave out. */
+  defaults?: Partial<Entry>;
   toRow(entry: Entry): Insertable<Tables[Table]>;
   toEntry(row: Row<Table>): Entry;
   /** Refuses the entry, or makes room for it. `previous` is locked until the commit. */
@@ -59,14 +61,18 @@ export async function listEntries<Table extends EntryTable, Entry extends AnyEnt
   return mapPage(page, kind.toEntry);
 }
 
+/** With the id of an entry that exists, it is a repeat, which saves what it says now. */
 export function createEntry<Table extends EntryTable, Entry extends AnyEntry>(
   services: Services,
   kind: Kind<Table, Entry>,
-  user: Caller,
-  fields: NoInfer<Omit<Entry, keyof AnyEntry>>,
+  { user, body }: { user: Caller; body: NoInfer<Partial<Entry>> },
 ): Promise<Entry> {
-  const entry = { id: randomUUID(), active: true, ...fields } as Entry;
-  return changeCatalogue(services, user, (tx) => save(tx, kind, entry));
+  const id = body.id ?? randomUUID();
+  return changeCatalogue(services, user, async (tx) => {
+    const previous = await lockEntry(tx, kind, id);
+    const entry = { active: true, ...kind.defaults, ...previous, ...body, id } as Entry;
+    return save(tx, kind, entry, previous);
+  });
 }
 
 export function updateEntry<Table extends EntryTable, Entry extends AnyEntry>(
@@ -75,16 +81,25 @@ export function updateEntry<Table extends EntryTable, Entry extends AnyEntry>(
   { user, params, body }: { user: Caller; params: { id: string }; body: NoInfer<Partial<Entry>> },
 ): Promise<Entry> {
   return changeCatalogue(services, user, async (tx) => {
-    const row = await tx.db
-      .selectFrom<EntryTable>(kind.table)
-      .selectAll()
-      .where('id', '=', params.id)
-      .forUpdate()
-      .$castTo<never>()
-      .executeTakeFirstOrThrow(notFound);
-    const previous = kind.toEntry(row);
+    const previous = await lockEntry(tx, kind, params.id);
+    if (!previous) throw notFound();
     return save(tx, kind, { ...previous, ...body }, previous);
   });
+}
+
+async function lockEntry<Table extends EntryTable, Entry extends AnyEntry>(
+  { db }: Tx,
+  kind: Kind<Table, Entry>,
+  id: string,
+): Promise<Entry | undefined> {
+  const [row] = await db
+    .selectFrom<EntryTable>(kind.table)
+    .selectAll()
+    .where('id', '=', id)
+    .forUpdate()
+    .$castTo<never>()
+    .execute();
+  return row && kind.toEntry(row);
 }
 
 async function save<Table extends EntryTable, Entry extends AnyEntry>(
@@ -93,20 +108,26 @@ async function save<Table extends EntryTable, Entry extends AnyEntry>(
   entry: Entry,
   previous?: Entry,
 ): Promise<Entry> {
-  const row = kind.toRow(entry) as Insertable<Tables[EntryTable]>;
-  const twin = await tx.db
-    .selectFrom<EntryTable>(kind.table)
-    .select(['id', 'active'])
-    .where('key', '=', row.key)
-    .where('id', '!=', entry.id)
-    .executeTakeFirst();
-  if (twin) throw new Refusal('NAME_IN_USE', twin);
+  const rowOf = (each: Entry): Insertable<Tables[EntryTable]> =>
+    kind.toRow(each) as Insertable<Tables[EntryTable]>;
+  const { key, ...columns } = rowOf(entry);
+  // A key changes only with the name, since an upgrade may have left two entries of one name.
+  const takesKey = !previous || rowOf(previous).key !== key;
+  if (takesKey) await refuseTwin(tx, kind.table, key);
 
   await kind.beforeSave?.(tx, entry, previous);
-  await tx.db
-    .insertInto<EntryTable>(kind.table)
-    .values(row)
-    .onConflict((conflict) => conflict.column('id').doUpdateSet(row))
-    .execute();
+  const row = takesKey ? { ...columns, key } : columns;
+  await (previous
+    ? tx.db.updateTable<EntryTable>(kind.table).set(row).where('id', '=', entry.id).execute()
+    : tx.db.insertInto<EntryTable>(kind.table).values(rowOf(entry)).execute());
   return entry;
+}
+
+async function refuseTwin({ db }: Tx, table: EntryTable, key: string): Promise<void> {
+  const twin = await db
+    .selectFrom(table)
+    .select(['id', 'active'])
+    .where('key', '=', key)
+    .executeTakeFirst();
+  if (twin) throw new Refusal('NAME_IN_USE', twin);
 }

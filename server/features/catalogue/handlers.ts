@@ -2,8 +2,9 @@ import type { EndpointName, Endpoints } from '#contract';
 
 import type { Services } from '../../services';
 import type { Handlers } from '../../services/handlers';
+import { cities } from './cities';
 import { createEntry, listEntries, updateEntry } from './entries';
-import { cities, materials, packages, trades, workersWith, type LiveBookingsOf } from './kinds';
+import { materials, packages, trades, workersWith, type LiveBookingsOf } from './kinds';
 import { listCategories, materialFilters } from './materials';
 import { importPriceList } from './priceList/importPriceList';
 
@@ -18,38 +19,25 @@ export function catalogueHandlers(
   const workers = workersWith(liveBookingsOf);
   return {
     listTrades: (call) => listEntries(services, trades, call),
-    createTrade: ({ user, body }) =>
-      createEntry(services, trades, user, {
-        nameEn: null,
-        icon: 'hammer-wrench',
-        normTrades: [],
-        ...body,
-      }),
+    createTrade: (call) => createEntry(services, trades, call),
     updateTrade: (call) => updateEntry(services, trades, call),
 
     listMaterials: (call) => listEntries(services, materials, call, materialFilters(call.query)),
-    createMaterial: ({ user, body }) =>
-      createEntry(services, materials, user, {
-        nameEn: null,
-        category: null,
-        normLink: null,
-        ...body,
-      }),
+    createMaterial: (call) => createEntry(services, materials, call),
     updateMaterial: (call) => updateEntry(services, materials, call),
     listCategories: () => listCategories(services.db),
     importPriceList: (call) => importPriceList(services, call),
 
     listPackages: (call) => listEntries(services, packages, call),
-    createPackage: ({ user, body }) =>
-      createEntry(services, packages, user, { nameEn: null, descriptionEn: null, ...body }),
+    createPackage: (call) => createEntry(services, packages, call),
     updatePackage: (call) => updateEntry(services, packages, call),
 
     listWorkers: (call) => listEntries(services, workers, call),
-    createWorker: ({ user, body }) => createEntry(services, workers, user, body),
+    createWorker: (call) => createEntry(services, workers, call),
     updateWorker: (call) => updateEntry(services, workers, call),
 
     listCities: (call) => listEntries(services, cities, call),
-    createCity: ({ user, body }) => createEntry(services, cities, user, body),
+    createCity: (call) => createEntry(services, cities, call),
     updateCity: (call) => updateEntry(services, cities, call),
   };
 }

@@ -1,3 +1,4 @@
+export { findServedCity } from './cities';
 export { catalogueHandlers } from './handlers';
-export { findServedCity, quoteJob } from './lookups';
+export { quoteJob } from './lookups';
 export { matchesSearch } from './search';

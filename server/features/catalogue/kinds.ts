@@ -1,7 +1,5 @@
 import {
-  cityKey,
   type BookingReference,
-  type City,
   type Material,
   type PremiumPackage,
   type Trade,
@@ -14,7 +12,7 @@ import type { Kind } from './entries';
 import { keyOf, materialKey } from './keys';
 import { searchTextOf } from './search';
 
-function ownFields<Stored extends { key: string; searchText: string }>(
+export function ownFields<Stored extends { key: string; searchText: string }>(
   row: Stored,
 ): Omit<Stored, 'key' | 'searchText'> {
   const { key: _key, searchText: _searchText, ...fields } = row;
@@ -23,6 +21,7 @@ function ownFields<Stored extends { key: string; searchText: string }>(
 
 export const trades: Kind<'trades', Trade> = {
   table: 'trades',
+  defaults: { nameEn: null, icon: 'hammer-wrench', normTrades: [] },
   toRow: (trade) => ({
     ...trade,
     normTrades: JSON.stringify(trade.normTrades),
@@ -48,6 +47,7 @@ export const trades: Kind<'trades', Trade> = {
 
 export const materials: Kind<'materials', Material> = {
   table: 'materials',
+  defaults: { nameEn: null, category: null, normLink: null },
   toRow: ({ normLink, ...material }) => ({
     ...material,
     normMaterial: normLink?.normMaterial ?? null,
@@ -55,13 +55,17 @@ export const materials: Kind<'materials', Material> = {
     key: materialKey(material),
     searchText: searchTextOf(material.name, material.nameEn, material.unit),
   }),
-  toEntry: ({ normMaterial, unitHolds, ...row }) => ({
+  toEntry: ({ normMaterial, unitHolds, formerKeys: _formerKeys, ...row }) => ({
     ...ownFields(row),
     normLink: normMaterial && unitHolds ? { normMaterial, unitHolds } : null,
   }),
-  /** Takes its norm material over from the previous default. */
-  async beforeSave({ db }, { normLink }) {
+  async beforeSave({ db }, material, previous) {
+    if (previous && materialKey(previous) !== materialKey(material)) {
+      await rememberKey(db, previous);
+    }
+    const { normLink } = material;
     if (!normLink) return;
+    // It takes its norm material over from the previous default.
     await db
       .updateTable('materials')
       .set({ normMaterial: null, unitHolds: null })
@@ -70,8 +74,23 @@ export const materials: Kind<'materials', Material> = {
   },
 };
 
+async function rememberKey(db: Tx['db'], material: Material): Promise<void> {
+  const { formerKeys } = await db
+    .selectFrom('materials')
+    .select('formerKeys')
+    .where('id', '=', material.id)
+    .executeTakeFirstOrThrow();
+  const keys = new Set(formerKeys).add(materialKey(material));
+  await db
+    .updateTable('materials')
+    .set({ formerKeys: JSON.stringify([...keys]) })
+    .where('id', '=', material.id)
+    .execute();
+}
+
 export const packages: Kind<'packages', PremiumPackage> = {
   table: 'packages',
+  defaults: { nameEn: null, descriptionEn: null },
   toRow: (offer) => ({
     ...offer,
     key: keyOf(offer.name),
@@ -80,17 +99,11 @@ export const packages: Kind<'packages', PremiumPackage> = {
   toEntry: ownFields,
 };
 
-export const cities: Kind<'cities', City> = {
-  table: 'cities',
-  toRow: (city) => ({
-    ...city,
-    key: keyOf(cityKey(city.name)),
-    searchText: searchTextOf(city.name),
-  }),
-  toEntry: ownFields,
-};
-
 export type LiveBookingsOf = (tx: Tx, workerId: string) => Promise<BookingReference[]>;
+
+export function workerSearchText({ name, city, phone }: Worker): string {
+  return searchTextOf(name, city, phone, phone.replace('+62', '0'));
+}
 
 export function workersWith(liveBookingsOf: LiveBookingsOf): Kind<'workers', Worker> {
   return {
@@ -99,12 +112,7 @@ export function workersWith(liveBookingsOf: LiveBookingsOf): Kind<'workers', Wor
       ...worker,
       // Two workers may well share a name.
       key: keyOf(worker.name, worker.phone),
-      searchText: searchTextOf(
-        worker.name,
-        worker.city,
-        worker.phone,
-        worker.phone.replace('+62', '0'),
-      ),
+      searchText: workerSearchText(worker),
     }),
     toEntry: ownFields,
     async beforeSave(tx, worker, previous) {

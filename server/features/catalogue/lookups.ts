@@ -1,7 +1,5 @@
 import {
-  cityKey,
   priceJob,
-  type City,
   type JobInput,
   type MaterialLine,
   type PackageTerms,
@@ -12,8 +10,6 @@ import {
 
 import { Refusal } from '../../basics/refusal';
 import { isOneOf, jsonArrayFrom, precompiled, type Database, type Slots } from '../../database';
-import { keyOf } from './keys';
-import { cities } from './kinds';
 
 /** A job at today's catalogue, with a copy of every name and price that went into it. */
 interface Quote {
@@ -86,14 +82,4 @@ export async function quoteJob(
   if (!offer) return { trade, materials, premiumPackage: null, price: priceJob(priced) };
   const { priceIdr: premiumIdr, ...premiumPackage } = offer;
   return { trade, materials, premiumPackage, price: priceJob({ ...priced, premiumIdr }) };
-}
-
-export async function findServedCity(db: Database, typedName: string): Promise<City | undefined> {
-  const row = await db
-    .selectFrom('cities')
-    .selectAll()
-    .where('key', '=', keyOf(cityKey(typedName)))
-    .where('active', '=', true)
-    .executeTakeFirst();
-  return row && cities.toEntry(row);
 }
