@@ -1,14 +1,15 @@
-import type {
-  City,
-  ColumnChoices,
-  EndpointName,
-  InputOf,
-  Material,
-  PremiumPackage,
-  PriceListImport,
-  StaffMember,
-  Trade,
-  Worker,
+import {
+  limits,
+  type City,
+  type EndpointName,
+  type InputOf,
+  type Material,
+  type PremiumPackage,
+  type PriceListImport,
+  type SheetChoice,
+  type StaffMember,
+  type Trade,
+  type Worker,
 } from '#contract';
 
 import type { LocalFile } from '../../utils/device/files';
@@ -37,8 +38,9 @@ export type EntryOf<Kind extends EntryKind> = Kinds[Kind]['entry'];
 export type EntryInput<Kind extends EntryKind> = Kinds[Kind]['input'];
 export type EntryChanges<Kind extends EntryKind> = Partial<EntryInput<Kind>> & { active?: boolean };
 
+/** A new entry has its id from the start, so that sending it again adds no second one. */
 export type EntrySave<Kind extends EntryKind> =
-  { input: EntryInput<Kind> } | { id: string; changes: EntryChanges<Kind> };
+  { id: string; input: EntryInput<Kind> } | { id: string; changes: EntryChanges<Kind> };
 
 interface Writes<Kind extends EntryKind> {
   create: (request: { body: EntryInput<Kind> }) => Promise<unknown>;
@@ -67,9 +69,10 @@ const writes: { [Kind in EntryKind]: (api: Api) => Writes<Kind> } = {
 export function useEntries<Kind extends EntryKind>(
   kind: Kind,
   q: string | undefined,
+  options?: { enabled: boolean },
 ): PagedQuery<EntryOf<Kind>> {
   const query = kind === 'staff' ? { q } : { q, includeInactive: true };
-  return usePagedQuery<(typeof lists)[EntryKind]>(lists[kind], { query });
+  return usePagedQuery<(typeof lists)[EntryKind]>(lists[kind], { query }, options);
 }
 
 /** With the inactive ones, to which workers may still belong. */
@@ -80,23 +83,43 @@ export function useAllTrades(): Query<Trade[]> {
 export function useSaveEntry<Kind extends EntryKind>(kind: Kind): Command<EntrySave<Kind>> {
   return useCommand(({ api }, save) => {
     const { create, update } = writes[kind](api);
-    return 'id' in save
-      ? update({ params: { id: save.id }, body: save.changes })
-      : create({ body: save.input });
+    return 'input' in save
+      ? create({ body: { ...save.input, id: save.id } })
+      : update({ params: { id: save.id }, body: save.changes });
   });
+}
+
+export function fieldsOf<Kind extends EntryKind>(save: EntrySave<Kind>): Record<string, unknown> {
+  return 'input' in save ? save.input : save.changes;
+}
+
+/** Whether a save that got no answer arrived all the same. `name` is the entry's name before it. */
+export function useArrivedUnanswered<Kind extends EntryKind>(
+  kind: Kind,
+  { error, variables: save }: Command<EntrySave<Kind>>,
+  name = '',
+): boolean {
+  const sent = error?.isOutage && save ? fieldsOf(save) : undefined;
+  const q = String(sent?.name ?? name).slice(0, limits.nameLength);
+  const { data } = useEntries(kind, q, { enabled: sent !== undefined });
+  const stored: Record<string, unknown> | undefined = data?.find(({ id }) => id === save?.id);
+  if (!sent || !stored) return false;
+  return Object.keys(sent).every(
+    (key) => JSON.stringify(sent[key]) === JSON.stringify(stored[key]),
+  );
 }
 
 export interface PriceListFile {
   file: LocalFile;
-  columns?: ColumnChoices;
+  sheets: SheetChoice[];
 }
 
-export function usePreviewPriceList(): Command<PriceListFile, PriceListImport> {
-  return useCommand(({ api }, { file, columns }) => api.importPriceList({ file, body: columns }));
-}
-
-export function useApplyPriceList(): Command<PriceListFile, PriceListImport> {
-  return useCommand(({ api }, { file, columns }) =>
-    api.importPriceList({ file, body: columns, query: { apply: true } }),
+export function useImportPriceList({
+  apply,
+}: {
+  apply: boolean;
+}): Command<PriceListFile, PriceListImport> {
+  return useCommand(({ api }, { file, sheets }) =>
+    api.importPriceList({ file, body: { sheets: JSON.stringify(sheets) }, query: { apply } }),
   );
 }

@@ -64,6 +64,12 @@ export const businessWalks: Walk[] = [
       await stop('packages');
       await tap('catalogue.packages.add');
       await stop('add package');
+      await fill('catalogue.name', 'Survei');
+      await fill('catalogue.packages.price', '0');
+      await fill('catalogue.packages.description', 'Survei lokasi');
+      await tap('common.save');
+      await see('catalogue.free.message');
+      await stop('free of charge');
       await go('catalogue?kind=workers');
       await stop('workers');
       await fill('catalogue.workers.search', workers[0]!.name);
@@ -83,14 +89,22 @@ export const businessWalks: Walk[] = [
       await choosePriceList(page, 'surat.csv', 'Dengan hormat,\nTerima kasih.\n', pick);
       await see('catalogue.priceList.refusal.NO_PRICES');
       await stop('refused');
-      const file = workbook({
-        Harga: [
-          ['Nama barang', 'Satuan', 'Harga eceran', 'Harga grosir'],
-          ['Semen 40 kg', 'sak', 70_000, 68_000],
-          [longName, 'dus', 125_000, 119_500],
-          ['Paku beton', 'dus', 30_000, 'hubungi kami'],
-        ],
-      });
+      const file = workbook(
+        {
+          Harga: [
+            ['Nama barang', 'Merek', 'Kategori', 'Satuan', 'Harga eceran', 'Harga grosir'],
+            ['Semen 40 kg', 'Gresik', 'Semen', 'sak', 170_000, 168_000],
+            [longName, null, 'Keramik', 'dus', 125_000, 119_500],
+            ['Tukang batu', null, 'Upah', 'OH', 150_000, 150_000],
+            ['Paku beton', null, null, 'dus', 30_000, 'hubungi kami'],
+          ],
+          'Tahun lalu': [
+            ['Nama', 'Satuan', 'Harga'],
+            ['Semen 40 kg', 'sak', 50_000],
+          ],
+        },
+        { hidden: ['Tahun lalu'] },
+      );
       await choosePriceList(page, 'Daftar harga Januari.xlsx', file, pick);
       await see('catalogue.priceList.columnsUnclear');
       await stop('columns');

@@ -13,11 +13,15 @@ export interface Table {
   headers: string[];
   /** How many cells a row should have. */
   width: number;
+  /** What parts the cells, in a CSV file. */
+  separator?: string;
+  /** The titles and notes above the header. */
+  titles: string[];
   body: SheetRow[];
 }
 
 /** Finds the table under whatever titles and notes come first. Null when there is none. */
-export function findTable(rows: SheetRow[]): Table | null {
+export function findTable(rows: SheetRow[], separator?: string): Table | null {
   const scores = rows.slice(0, headRows).map(headerScore);
   const best = Math.max(0, ...scores);
   const table = best >= 2 ? tableUnder(rows, scores.indexOf(best)) : unlabelledTable(rows);
@@ -28,7 +32,7 @@ export function findTable(rows: SheetRow[]): Table | null {
     { length: Math.min(length, maxColumns) },
     (_, column) => table.headers[column] ?? '',
   );
-  return { ...table, headers };
+  return { ...table, headers, separator };
 }
 
 /** Of several sheets, or readings of one file, the first that is most plainly a price list. */
@@ -73,6 +77,7 @@ function tableUnder(rows: SheetRow[], start: number): Table {
   return {
     headers: roleCount(withAbove) > roleCount(headers) ? withAbove : headers,
     width: widthOf(headerRows),
+    titles: titlesOf(rows, start),
     body: rows.slice(end),
   };
 }
@@ -116,7 +121,11 @@ function unlabelledTable(rows: SheetRow[]): Table | null {
 
   const header = rows.slice(0, start).findLast((row) => filledCount(row) >= columnRoles.length);
   const width = widthOf(header ? [header] : body.slice(0, 1));
-  return { headers: header?.cells.map(String) ?? [], width, body };
+  return { headers: header?.cells.map(String) ?? [], width, titles: titlesOf(rows, start), body };
+}
+
+function titlesOf(rows: SheetRow[], start: number): string[] {
+  return rows.slice(0, start).map(({ cells }) => cells.join(' '));
 }
 
 function widthOf(rows: SheetRow[]): number {

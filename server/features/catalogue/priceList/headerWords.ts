@@ -1,4 +1,4 @@
-import { foldText, type ColumnRole } from '#contract';
+import { foldText, type ColumnRole, type SheetLayout } from '#contract';
 
 function anyOf(words: string): RegExp {
   return new RegExp(`\\b(${words.replaceAll(' ', '|')})\\b`);
@@ -28,11 +28,47 @@ const vocabulary: { words: RegExp; role?: ColumnRole; isWeak?: true }[] = [
 
 const longestHeader = 80;
 
-/** What a header says its column is. A weak word counts only where no column has a strong one. */
-export function meaningOfHeader(header: string): { role?: ColumnRole; isWeak?: true } {
-  if (header.length > longestHeader) return {};
+function wordsOf(header: string): string {
+  if (header.length > longestHeader) return '';
   const spaced = header.replace(/([a-z])([A-Z])/g, '$1 $2').replaceAll('_', ' ');
   // Forms are often headed "U R A I A N".
-  const text = foldText(/^(\S )+\S$/.test(header) ? header.replaceAll(' ', '') : spaced);
+  return foldText(/^(\S )+\S$/.test(header) ? header.replaceAll(' ', '') : spaced);
+}
+
+/** What a header says its column is. A weak word counts only where no column has a strong one. */
+export function meaningOfHeader(header: string): { role?: ColumnRole; isWeak?: true } {
+  const text = wordsOf(header);
   return vocabulary.find(({ words }) => words.test(text)) ?? {};
+}
+
+const sideColumns = {
+  detail: anyOf(
+    'jenis tipe type ukuran size dimensi tebal diameter spesifikasi spek spec specification merk merek brand warna colour color varian variant',
+  ),
+  category: anyOf('kategori category kelompok golongan group grup'),
+  count: anyOf('kode kd code no nomor number id sku stok stock jumlah qty berat tahun year'),
+  note: anyOf('ket keterangan catatan note notes'),
+};
+
+/** What a column is that holds no name, unit or price. "Kode kategori" is only a number. */
+export function sideMeaningOf(header: string): keyof typeof sideColumns | undefined {
+  const text = wordsOf(header);
+  const kinds = ['count', 'category', 'detail', 'note'] as const;
+  return kinds.find((kind) => sideColumns[kind].test(text));
+}
+
+const scaleWords = [
+  { scale: 1_000_000, words: /(?<!per )\b(juta(an)?|jt|millions?)\b/ },
+  {
+    scale: 1_000,
+    words:
+      /(?<!per )\b(ribu(an)?|rb|thousands?)\b|\bx ?(rp\.? ?)?1[.,]?000\b|(rp|idr|\()[ .']*000\b/,
+  },
+] as const;
+
+/** "Harga (ribu Rp)", or a title such as "dalam ribuan rupiah". "Per 1000 buah" is a unit. */
+export function priceScaleOf(header: string, titles: string[]): SheetLayout['priceScale'] {
+  const notes = titles.flatMap((title) => /\b(dalam|in) \S+/.exec(foldText(title))?.[0] ?? []);
+  const text = [wordsOf(header), ...notes].join(' ');
+  return scaleWords.find(({ words }) => words.test(text))?.scale ?? 1;
 }

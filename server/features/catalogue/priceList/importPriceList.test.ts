@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { expect, it } from 'vitest';
 
-import { limits, type ColumnChoices } from '#contract';
+import { limits, type InputOf } from '#contract';
 
 import { serverForTest } from '../../../testing';
 import { rowsXml, workbook } from '../../../testing/workbook';
@@ -14,7 +14,11 @@ async function setUp() {
   return { server, operator, catalogue };
 }
 
-function upload(content: string | Buffer, apply = true, body: ColumnChoices = {}) {
+function upload(
+  content: string | Buffer,
+  apply = true,
+  body: InputOf<'importPriceList', 'body'> = {},
+) {
   return { file: { name: 'harga', bytes: Buffer.from(content) }, query: { apply }, body };
 }
 
@@ -81,6 +85,37 @@ it('writes nothing until the operator has picked between two prices', async () =
 
   await operator.call('importPriceList', upload(file, true, { priceColumn: 3 }));
   expect(await catalogue()).toMatchObject([{ name: 'Semen', priceIdr: 62_000 }]);
+});
+
+it('finds a renamed material again, leaves out what it is told to, and flags a large move', async () => {
+  const { operator, catalogue } = await setUp();
+  const list = (cement: number, sand: number) =>
+    `Nama;Merek;Kategori;Satuan;Harga\nSMN 40;Gresik;Semen;zak;${cement}\nPasir;;;m3;${sand}`;
+  // Without the brand, as the first release read it.
+  await operator.call('importPriceList', upload(list(60_000, 200_000), true, { nameColumn: 0 }));
+  const params = { id: (await catalogue('smn'))[0]!.id };
+  for (const body of [{ name: 'Semen 40' }, { name: 'Semen 40 kg', unit: 'sak' }]) {
+    await operator.call('updateMaterial', { params, body });
+  }
+
+  const sheets = JSON.stringify([{ index: 0, leaveOut: [3] }]);
+  const { rows } = await operator.call(
+    'importPriceList',
+    upload(list(90_000, 99_999), true, { sheets }),
+  );
+  expect(rows).toMatchObject([
+    { change: 'changed', knownAs: { name: 'Semen 40 kg', unit: 'sak' }, isLargeMove: false },
+    { change: 'changed', knownAs: null, isLargeMove: true, isLeftOut: true },
+  ]);
+  expect(await catalogue()).toMatchObject([
+    { name: 'Pasir', priceIdr: 200_000 },
+    { name: 'Semen 40 kg', priceIdr: 90_000, category: 'Semen' },
+  ]);
+
+  for (const bad of ['[', '{}', '[{"index":1}]', '[{"index":0,"detailColumns":[9]}]']) {
+    const request = upload(list(1, 1), true, { sheets: bad });
+    expect(await operator.refusal('importPriceList', request)).toMatchObject({ status: 422 });
+  }
 });
 
 it('imports 20,000 rows once when two operators send them together', async () => {

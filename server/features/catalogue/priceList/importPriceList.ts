@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 
-import type { CompiledQuery } from 'kysely';
+import { sql, type CompiledQuery } from 'kysely';
 
 import type { PriceListImport } from '#contract';
 
@@ -10,8 +10,11 @@ import type { Services } from '../../../services';
 import type { Call } from '../../../services/handlers';
 import { changeCatalogue } from '../entries';
 import { materials } from '../kinds';
+import { matchMaterials, type KnownMaterial } from './matching';
 import { readInThread } from './readInThread';
 import type { ListedMaterial } from './rows';
+
+type ComparedRow = PriceListImport['rows'][number];
 
 const batchSize = 500;
 
@@ -23,16 +26,27 @@ export async function importPriceList(
   const { db } = services;
   const applied = query.apply ?? false;
   const { materials: listed, ...report } = await readInThread({ bytes: file.bytes, choices: body });
+  const known = await matchMaterials(db, listed);
+  const leftOut = new Map(body.sheets?.map(({ index, leaveOut }) => [index, new Set(leaveOut)]));
+  const isLeftOut = ({ sheetIndex, line }: ListedMaterial): boolean =>
+    leftOut.get(sheetIndex)?.has(line) ?? false;
+  const rows = listed.map((row) => ({
+    ...compare(row, known.get(row)),
+    isLeftOut: isLeftOut(row),
+  }));
 
   // SQLite has one connection, so all that can be done before the transaction is done here.
-  const rows: PriceListImport['rows'] = [];
+  const wanted = applied ? listed.filter((row) => !isLeftOut(row)) : [];
   const writes: CompiledQuery[] = [];
-  for (let start = 0; start < listed.length; start += batchSize) {
-    const batch = listed.slice(start, start + batchSize);
-    const prices = await currentPrices(db, batch);
-    rows.push(...batch.map((material) => compare(material, prices.get(material.key))));
-    const differing = batch.filter((material) => prices.get(material.key) !== material.priceIdr);
-    if (applied && differing.length > 0) writes.push(upsertOf(db, differing));
+  for (let start = 0; start < wanted.length; start += batchSize) {
+    const batch = wanted.slice(start, start + batchSize);
+    const added = batch.filter((row) => !known.has(row));
+    const repriced = batch.flatMap((row) => {
+      const { id, priceIdr } = known.get(row) ?? {};
+      return id && priceIdr !== row.priceIdr ? [{ id, priceIdr: row.priceIdr }] : [];
+    });
+    if (added.length > 0) writes.push(insertOf(db, added));
+    if (repriced.length > 0) writes.push(repricingOf(db, repriced));
     await letOthersRun();
   }
 
@@ -44,39 +58,44 @@ export async function importPriceList(
   return { rows, ...report, applied };
 }
 
-async function currentPrices(db: Database, batch: ListedMaterial[]): Promise<Map<string, number>> {
-  const rows = await db
-    .selectFrom('materials')
-    .select(['key', 'priceIdr'])
-    .where(
-      'key',
-      'in',
-      batch.map((material) => material.key),
-    )
-    .execute();
-  return new Map(rows.map((row) => [row.key, row.priceIdr]));
-}
-
 function compare(
-  { line, name, unit, priceIdr }: ListedMaterial,
-  previous: number | undefined,
-): PriceListImport['rows'][number] {
-  const change = previous === undefined ? 'new' : previous === priceIdr ? 'same' : 'changed';
-  return { line, name, unit, priceIdr, change, previousPriceIdr: previous ?? null };
+  { key, bareKey: _bareKey, ...row }: ListedMaterial,
+  known: KnownMaterial | undefined,
+): Omit<ComparedRow, 'isLeftOut'> {
+  if (!known) {
+    return { ...row, change: 'new', previousPriceIdr: null, isLargeMove: false, knownAs: null };
+  }
+  return {
+    ...row,
+    change: known.priceIdr === row.priceIdr ? 'same' : 'changed',
+    previousPriceIdr: known.priceIdr,
+    isLargeMove: Math.abs(row.priceIdr - known.priceIdr) > known.priceIdr / 2,
+    knownAs: known.key === key ? null : { name: known.name, unit: known.unit },
+  };
 }
 
-/** A known material takes only the price: its spelling, links and state are the operator's. */
-function upsertOf(db: Database, batch: ListedMaterial[]): CompiledQuery {
-  const blank = { nameEn: null, category: null, normLink: null, active: true };
+/** One that a colleague has added meanwhile takes the price. */
+function insertOf(db: Database, batch: ListedMaterial[]): CompiledQuery {
+  const blank = { nameEn: null, normLink: null, active: true };
   return db
     .insertInto('materials')
     .values(
-      batch.map(({ name, unit, priceIdr }) =>
-        materials.toRow({ id: randomUUID(), name, unit, priceIdr, ...blank }),
+      batch.map(({ name, unit, priceIdr, category }) =>
+        materials.toRow({ id: randomUUID(), name, unit, priceIdr, category, ...blank }),
       ),
     )
     .onConflict((conflict) =>
       conflict.column('key').doUpdateSet((eb) => ({ priceIdr: eb.ref('excluded.priceIdr') })),
     )
     .compile();
+}
+
+/** A known material takes only the price: its spelling, links and state are the operator's. */
+function repricingOf(db: Database, batch: { id: string; priceIdr: number }[]): CompiledQuery {
+  const prices = batch.map(({ id, priceIdr }) => sql`(${id}, ${sql.lit(priceIdr)})`);
+  return sql`
+    with "listed" ("id", "priceIdr") as (values ${sql.join(prices)})
+    update "materials" set "priceIdr" = "listed"."priceIdr"
+    from "listed" where "listed"."id" = "materials"."id"
+  `.compile(db);
 }

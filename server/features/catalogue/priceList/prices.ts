@@ -51,9 +51,14 @@ function spellingOf(cell: Cell): Spelling | null {
   return { value: Number(`${whole}.${fraction}${exponent}`), decimalMark: asMark(decimal) };
 }
 
+/** The amount in a cell, as far as the cell alone can tell. Zero when it holds none. */
+export function roughAmount(cell: Cell | undefined): number {
+  return spellingOf(cell ?? '')?.value ?? 0;
+}
+
 /** For telling a table of prices from other text. Phone and account numbers do not pass. */
 export function looksLikePrice(cell: Cell): boolean {
-  const value = spellingOf(cell)?.value ?? 0;
+  const value = roughAmount(cell);
   return value > 0 && value <= limits.unitPriceIdr && !/^0\d/.test(String(cell));
 }
 
@@ -75,7 +80,10 @@ function meaningOf(mark: Mark, column: Spelling[]): 'thousands' | 'decimals' | n
 }
 
 /** Learns a column's number convention from all its cells, and reads each as whole rupiah. */
-export function priceReaderFor(column: Cell[]): (cell: Cell) => number | PriceListProblem {
+export function priceReaderFor(
+  column: Cell[],
+  scale = 1,
+): (cell: Cell) => number | PriceListProblem {
   const spellings = column.flatMap((cell) => spellingOf(cell) ?? []);
   const meanings = { '.': meaningOf('.', spellings), ',': meaningOf(',', spellings) };
 
@@ -85,7 +93,7 @@ export function priceReaderFor(column: Cell[]): (cell: Cell) => number | PriceLi
 
     const meaning = spelling.doubtfulMark && meanings[spelling.doubtfulMark];
     if (meaning === null) return 'PRICE_AMBIGUOUS';
-    const priceIdr = Math.round(meaning === 'decimals' ? spelling.value / 1_000 : spelling.value);
+    const priceIdr = Math.round((spelling.value * scale) / (meaning === 'decimals' ? 1_000 : 1));
     if (priceIdr < 0) return 'PRICE_NEGATIVE';
     // A zero in a supplier's list is a price not yet filled in, and would give the material away.
     if (priceIdr === 0) return 'PRICE_MISSING';

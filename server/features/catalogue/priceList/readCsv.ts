@@ -21,7 +21,7 @@ export function readCsv(bytes: Uint8Array): Sheet {
     return rows ? [{ separator, rows }] : [];
   });
   const separator = clearest(heads)?.separator;
-  const rowLimit = limits.priceListRows + headRows;
+  const rowLimit = limits.priceListRows + 2 * headRows;
   const rows = separator === undefined ? null : splitRows(text, separator, rowLimit);
   const isBinary = text.includes('\0') && !findTable(rows ?? []);
   if (!rows || isBinary) throw notAPriceList('UNREADABLE');

@@ -8,7 +8,7 @@ import type { ColumnChoices, ErrorBody } from '#contract';
 import { Refusal } from '../../../basics/refusal';
 import { second } from '../../../basics/time';
 import { tooLargeToOpen } from './refusals';
-import type { PriceList } from './rows';
+import type { PriceList } from './readPriceList';
 
 export interface ReaderJob {
   bytes: Uint8Array;

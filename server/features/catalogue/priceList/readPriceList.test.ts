@@ -7,12 +7,14 @@ import { rowsXml, workbook, type WorkbookRows } from '../../../testing/workbook'
 import { readPriceList } from './readPriceList';
 
 async function read(file: string | Buffer, choices: ColumnChoices = {}) {
-  const { materials, problems, sheet } = await readPriceList(Buffer.from(file), choices);
+  const { materials, problems, sheet, sheets } = readPriceList(Buffer.from(file), choices);
   return {
     rows: materials.map(({ name, unit, priceIdr }) => [name, unit, priceIdr]),
     lines: materials.map(({ line }) => line),
     problems: problems.map(({ line, code }) => [line, code]),
     sheet,
+    sheets,
+    materials,
   };
 }
 
@@ -133,12 +135,13 @@ describe.each([
   ])('asks about %s, and takes the answer', async (_, headers) => {
     const file = save([...headers, ['Semen', 'sak', 65_000, 62_000]]);
     expect(await refusalOf(file)).toHaveProperty('details', {
+      sheets: [expect.objectContaining({ isRead: true })],
       found: { nameColumn: 0, unitColumn: 1 },
       candidates: [
-        { index: 0, header: 'Nama', samples: ['Semen'] },
-        { index: 1, header: 'Satuan', samples: ['sak'] },
-        { index: 2, header: 'Harga eceran', samples: ['65000'] },
-        { index: 3, header: 'Harga grosir', samples: ['62000'] },
+        { index: 0, header: 'Nama', samples: ['Semen'], priceScale: 1 },
+        { index: 1, header: 'Satuan', samples: ['sak'], priceScale: 1 },
+        { index: 2, header: 'Harga eceran', samples: ['65000'], priceScale: 1 },
+        { index: 3, header: 'Harga grosir', samples: ['62000'], priceScale: 1 },
       ],
     });
     expect((await read(file, { priceColumn: 3 })).rows).toEqual([['Semen', 'sak', 62_000]]);
@@ -153,6 +156,66 @@ describe.each([
       rows: items,
       problems: [],
     });
+  });
+
+  it('asks which of two like columns is the price, though only one says so', async () => {
+    for (const prices of [
+      ['Harga Lama', 'Baru'],
+      ['Harga Modal', 'Jual'],
+      ['Harga', null],
+    ]) {
+      const file = save([
+        ['Nama', 'Satuan', ...prices],
+        ['Semen', 'sak', '60.000', '68.000'],
+      ]);
+      expect(await refusalOf(file)).toMatchObject({ code: 'COLUMNS_UNCLEAR' });
+      expect((await read(file, { priceColumn: 3 })).rows).toEqual([['Semen', 'sak', 68_000]]);
+    }
+    const unlike = save([
+      [...header, 'Diskon', 'Stok'],
+      ['Bata', 'buah', 800, 5, 900],
+    ]);
+    expect((await read(unlike)).rows).toEqual([['Bata', 'buah', 800]]);
+  });
+
+  it('reads prices in thousands where the file says so, unless told otherwise', async () => {
+    const priceUnder = async (title: string, heading: string, choices?: ColumnChoices) =>
+      (await read(save([[title], ['Nama', 'Satuan', heading], ['Semen', 'sak', 65.5]]), choices))
+        .rows[0]?.[2];
+    for (const heading of ['Harga (ribu Rp)', 'Harga (x1.000)', "Price (IDR '000)"]) {
+      expect(await priceUnder('Toko Seribu', heading)).toBe(65_500);
+    }
+    expect(await priceUnder('(dalam ribuan rupiah)', 'Harga')).toBe(65_500);
+    expect(await priceUnder('Toko', 'Harga (juta)')).toBe(65_500_000);
+    expect(await priceUnder('Promo 5 ribu', 'Harga per 1000 buah')).toBe(66);
+    expect(
+      await priceUnder('Toko', 'Harga (ribu)', { sheets: [{ index: 0, priceScale: 1 }] }),
+    ).toBe(66);
+  });
+
+  it('joins a name from its columns, keeps category and section, and marks wages', async () => {
+    const file = save([
+      ['Merek', 'Nama', 'Jenis', 'Kategori', 'Satuan', 'Harga'],
+      ['KS', 'Besi', '8 mm', 'Logam', 'btg', 48_000],
+      ['-', 'Besi 10 mm', '10 MM', 'Logam', 'btg', 72_000],
+      [null, null, '12 mm', 'Logam', 'btg', 99_000],
+      [null, 'Tukang', null, null, 'OH', 150_000],
+      ['B.', 'UPAH'],
+      [null, 'Pasang keramik', null, null, 'm2', 60_000],
+    ]);
+    expect(await read(file)).toMatchObject({
+      materials: [
+        { name: 'Besi KS 8 mm', category: 'Logam', section: 'Logam', isWage: false },
+        { name: 'Besi 10 mm', category: 'Logam' },
+        { name: 'Tukang', category: null, isWage: true },
+        { name: 'Pasang keramik', section: 'B. UPAH', isWage: true },
+      ],
+      problems: [[4, 'NAME_MISSING']],
+    });
+    const chosen = await read(file, {
+      sheets: [{ index: 0, detailColumns: [2], categoryColumn: null }],
+    });
+    expect(chosen.materials[0]).toMatchObject({ name: 'Besi 8 mm', category: null });
   });
 
   it('does not take a material for the header', async () => {
@@ -189,6 +252,48 @@ it('reports a price that an unquoted comma cut in two', async () => {
       [4, 'TOO_MANY_CELLS'],
     ],
   });
+});
+
+it('never reads 65,500 as 65, yet reads a small price beside a count', async () => {
+  expect(await read('Nama,Satuan,Harga,Ket\nSemen,sak,65,500')).toMatchObject({
+    rows: [],
+    problems: [[2, 'TOO_MANY_CELLS']],
+  });
+  const stock = await read('Nama,Satuan,Harga,Stok\nSemen,sak,65000,40\nBata,buah,800,500');
+  expect(stock).toMatchObject({ lines: [2, 3], problems: [] });
+});
+
+it('offers every sheet, and reads a hidden one only when asked', async () => {
+  const list = (name: string, price: number) => [header, [name, 'kg', price]];
+  const file = workbook(
+    {
+      Lama: list('Semen', 50_000),
+      Sampul: [['Toko']],
+      Semen: list('Semen', 70_000),
+      Cat: list('Cat', 1),
+    },
+    { hidden: ['Lama'] },
+  );
+  const prices = async (sheets?: ColumnChoices['sheets']) =>
+    (await read(file, { sheets })).rows.map((row) => row[2]);
+  expect(await prices()).toEqual([70_000]);
+  expect(await prices([])).toEqual([70_000, 1]);
+  expect(
+    await prices([
+      { index: 0, isRead: true },
+      { index: 2, isRead: false },
+    ]),
+  ).toEqual([50_000, 1]);
+  expect((await read(file, { sheets: [{ index: 0, isRead: true }] })).problems).toEqual([
+    [2, 'ROWS_DISAGREE'],
+    [2, 'ROWS_DISAGREE'],
+  ]);
+  expect((await read(file)).sheets).toMatchObject([
+    { name: 'Lama', isHidden: true, isRead: false },
+    { name: 'Sampul', isRead: false, columns: [] },
+    { name: 'Semen', isRead: true },
+    { name: 'Cat', isRead: false, layout: { priceColumn: 2 } },
+  ]);
 });
 
 it('reads cells as Excel stores them, and never takes a date for a price', async () => {

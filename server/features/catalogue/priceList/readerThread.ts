@@ -4,13 +4,13 @@ import { Refusal } from '../../../basics/refusal';
 import type { ReaderAnswer, ReaderJob } from './readInThread';
 import { readPriceList } from './readPriceList';
 
-async function answer({ bytes, choices }: ReaderJob): Promise<ReaderAnswer> {
+function answer({ bytes, choices }: ReaderJob): ReaderAnswer {
   try {
-    return { priceList: await readPriceList(bytes, choices) };
+    return { priceList: readPriceList(bytes, choices) };
   } catch (error) {
     if (error instanceof Refusal) return { refusal: error.body };
     throw error;
   }
 }
 
-void answer(workerData as ReaderJob).then((result) => parentPort?.postMessage(result));
+parentPort?.postMessage(answer(workerData as ReaderJob));

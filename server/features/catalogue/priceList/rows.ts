@@ -1,65 +1,117 @@
-import { limits, type PriceListImport, type PriceListProblem } from '#contract';
+import {
+  foldText,
+  limits,
+  type PriceListImport,
+  type PriceListProblem,
+  type SheetLayout,
+} from '#contract';
 
+import { shorten } from '../../../basics/shorten';
 import { materialKey } from '../keys';
-import type { Columns } from './columns';
 import type { Table } from './header';
 import { meaningOfHeader } from './headerWords';
 import { priceReaderFor } from './prices';
 import { textAt, type SheetRow } from './sheet';
+import { shiftDetectorFor } from './shifted';
 
-export interface ListedMaterial {
-  line: number;
-  name: string;
-  unit: string;
-  priceIdr: number;
+type Problem = PriceListImport['problems'][number];
+
+export interface ListedMaterial extends Pick<
+  PriceListImport['rows'][number],
+  'sheetIndex' | 'line' | 'section' | 'name' | 'unit' | 'priceIdr' | 'category' | 'isWage'
+> {
   key: string;
+  /** The key of the name's own column, without the details. */
+  bareKey: string;
 }
 
-export interface PriceList extends Pick<PriceListImport, 'problems' | 'sheet'> {
-  materials: ListedMaterial[];
+/** A row as the file has it, with its material or the reason why it has none. */
+interface ReadRow {
+  shown: Omit<Problem, 'code'>;
+  result: ListedMaterial | PriceListProblem;
 }
 
-/** Every row comes out as a material or a problem, but for headings and exact repeats. */
-export function readRows({ body, width }: Table, columns: Columns, separator?: string): PriceList {
-  const { nameColumn, unitColumn, priceColumn } = columns;
-  const rows = body.filter((row) => !isHeading(row, columns));
-  const readPrice = priceReaderFor(rows.map((row) => row.cells[priceColumn] ?? ''));
-  const problems: PriceList['problems'] = [];
-  const report = (row: SheetRow, code: PriceListProblem): void => {
-    const shown = (column: number): string =>
-      textAt(row, column).slice(0, limits.materialNameLength);
-    problems.push({ line: row.line, code, name: shown(nameColumn), price: shown(priceColumn) });
-  };
+/** Every row comes out as a material or a problem, but for headings. */
+export function readRows(sheetIndex: number, table: Table, layout: SheetLayout): ReadRow[] {
+  const { nameColumn, unitColumn, priceColumn, categoryColumn, priceScale } = layout;
+  const items = withSections(table.body, layout);
+  const readPrice = priceReaderFor(
+    items.map(({ row }) => row.cells[priceColumn] ?? ''),
+    priceScale,
+  );
+  const isShifted = shiftDetectorFor(table, priceColumn);
 
-  const listings = new Map<string, { first: ListedMaterial; rows: SheetRow[]; agree: boolean }>();
-  for (const row of rows) {
-    const [name, unit] = [textAt(row, nameColumn), textAt(row, unitColumn)];
+  return items.map(({ row, heading }) => {
+    const { line } = row;
+    const [name, unit] = [nameIn(row, layout), textAt(row, unitColumn)];
+    const shown = {
+      sheetIndex,
+      line,
+      name: shorten(name, limits.materialNameLength),
+      price: shorten(textAt(row, priceColumn), limits.materialNameLength),
+    };
     const priceIdr =
-      (separator && isShifted(row, width, priceColumn)
-        ? 'TOO_MANY_CELLS'
-        : problemWith(name, unit)) ?? readPrice(row.cells[priceColumn] ?? '');
-    if (typeof priceIdr === 'string') {
-      report(row, priceIdr);
-      continue;
-    }
-    const key = materialKey({ name, unit });
-    const first = { line: row.line, name, unit, priceIdr, key };
-    const listing = listings.get(key) ?? { first, rows: [], agree: true };
-    listing.rows.push(row);
-    listing.agree &&= listing.first.priceIdr === priceIdr;
-    listings.set(key, listing);
-  }
+      (isShifted(row) ? 'TOO_MANY_CELLS' : problemWith(name, unit)) ??
+      readPrice(row.cells[priceColumn] ?? '');
+    if (typeof priceIdr === 'string') return { shown, result: priceIdr };
 
-  const materials: ListedMaterial[] = [];
-  for (const listing of listings.values()) {
-    if (listing.agree) materials.push(listing.first);
-    else listing.rows.forEach((row) => report(row, 'ROWS_DISAGREE'));
+    const category = categoryColumn === null ? null : labelOf(textAt(row, categoryColumn));
+    const key = materialKey({ name, unit });
+    const bareName = textAt(row, nameColumn);
+    const result = {
+      sheetIndex,
+      line,
+      section: heading ?? category,
+      name,
+      unit,
+      priceIdr,
+      category,
+      isWage: isWage(unit, category ?? heading),
+      key,
+      bareKey: bareName === name ? key : materialKey({ name: bareName, unit }),
+    };
+    return { shown, result };
+  });
+}
+
+/** A material listed twice at one price counts once. At two prices, each of its rows is reported. */
+export function settleRepeats(rows: ReadRow[]): {
+  materials: ListedMaterial[];
+  problems: Problem[];
+} {
+  const firsts = new Map<string, ListedMaterial>();
+  const disputed = new Set<string>();
+  for (const { result } of rows) {
+    if (typeof result === 'string') continue;
+    const first = firsts.get(result.key);
+    if (!first) firsts.set(result.key, result);
+    else if (first.priceIdr !== result.priceIdr) disputed.add(result.key);
   }
-  return { materials, problems: problems.sort((a, b) => a.line - b.line) };
+  return {
+    materials: [...firsts.values()].filter(({ key }) => !disputed.has(key)),
+    problems: rows.flatMap(({ shown, result }): Problem[] => {
+      if (typeof result === 'string') return [{ ...shown, code: result }];
+      return disputed.has(result.key) ? [{ ...shown, code: 'ROWS_DISAGREE' }] : [];
+    }),
+  };
+}
+
+function withSections(
+  body: SheetRow[],
+  layout: SheetLayout,
+): { row: SheetRow; heading: string | null }[] {
+  let heading: string | null = null;
+  return body.flatMap((row) => {
+    if (!isHeading(row, layout)) return [{ row, heading }];
+    const words = row.cells.filter((cell, column) => cell && column !== layout.categoryColumn);
+    const isTitle = textAt(row, layout.priceColumn) === '' && words.length > 0;
+    if (isTitle) heading = labelOf(words.join(' '));
+    return [];
+  });
 }
 
 /** A section title, a note, a total, or the header repeated on a new page. */
-function isHeading(row: SheetRow, { unitColumn, priceColumn }: Columns): boolean {
+function isHeading(row: SheetRow, { unitColumn, priceColumn }: SheetLayout): boolean {
   const [unit, price] = [textAt(row, unitColumn), textAt(row, priceColumn)];
   const isTotal = row.cells.some((cell) =>
     /^((sub|grand) ?)?(total|jumlah)\W*$/i.test(String(cell)),
@@ -70,11 +122,28 @@ function isHeading(row: SheetRow, { unitColumn, priceColumn }: Columns): boolean
   );
 }
 
-/** Unquoted in a comma-separated file, `65,000` becomes two cells and would be read as 65. */
-function isShifted(row: SheetRow, width: number, priceColumn: number): boolean {
-  const next = textAt(row, priceColumn + 1);
-  if (row.cells.length <= width) return next === '000';
-  return row.cells.slice(width).some(Boolean) || /^\d{3}/.test(next);
+/** The name, then each detail that it does not already hold. A detail alone is no name. */
+function nameIn(row: SheetRow, { nameColumn, detailColumns }: SheetLayout): string {
+  let name = textAt(row, nameColumn);
+  for (const column of detailColumns) {
+    const detail = labelOf(textAt(row, column));
+    if (name && detail && !` ${foldText(name)} `.includes(` ${foldText(detail)} `)) {
+      name += ` ${detail}`;
+    }
+  }
+  return name;
+}
+
+/** Null for a cell that is empty, or holds a dash to say so. */
+function labelOf(text: string): string | null {
+  return /^[-–—]*$/.test(text) ? null : shorten(text, limits.nameLength);
+}
+
+/** Paid by the person and day or hour, or listed under wages and not under "Upah dan bahan". */
+function isWage(unit: string, group: string | null): boolean {
+  if (/^(o[./]?[hjb]|hok|(orang|org)\W*(hari|hr|jam))\.?$/i.test(unit)) return true;
+  const words = group ?? '';
+  return /\b(upah|tenaga kerja|labou?r|wages?)\b/i.test(words) && !/bahan|material/i.test(words);
 }
 
 function problemWith(name: string, unit: string): PriceListProblem | null {

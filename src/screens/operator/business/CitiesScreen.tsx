@@ -1,8 +1,9 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, type ReactElement } from 'react';
-import { useController, useForm, useWatch } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
+import * as z from 'zod';
 
 import {
+  cityCentre,
   cityInput,
   defaultCentre,
   defaultTimeZone,
@@ -13,7 +14,14 @@ import {
 } from '#contract';
 
 import { isMapAvailable, PinMap } from '../../../components/platform/PinMap';
-import { Field, FormField, Row, SegmentedControl, Stack } from '../../../components/ui';
+import {
+  Field,
+  FormField,
+  Row,
+  SegmentedControl,
+  Stack,
+  useRecordForm,
+} from '../../../components/ui';
 import { useServedCities } from '../../../store/queries/catalogue';
 import type { Position } from '../../../utils/device/types';
 import { useT } from '../../../utils/i18n';
@@ -37,11 +45,11 @@ function parseDegrees(typed: string): Parsed<number> {
   return Number.isFinite(value) ? { ok: true, value } : { ok: false, issue: 'NOT_A_NUMBER' };
 }
 
-const cityForm = cityInput.extend({
+const typedCentre = z.object({
   lat: typedNumber(parseDegrees).pipe(cityInput.shape.lat),
   lng: typedNumber(parseDegrees).pipe(cityInput.shape.lng),
 });
-const centreForm = cityForm.pick({ lat: true, lng: true });
+const cityForm = cityInput.omit({ lat: true, lng: true }).strip().and(typedCentre.pipe(cityCentre));
 
 const cities: EntryView<'cities'> = {
   kind: 'cities',
@@ -71,15 +79,13 @@ function CityRow({ entry, onPress }: EntryRowProps<'cities'>): ReactElement {
 function CityForm({ entry, onClose }: EntryFormProps<'cities'>): ReactElement {
   const t = useT();
   const served = useServedCities().data ?? [];
-  const form = useForm({
-    resolver: zodResolver(cityForm),
-    defaultValues: {
-      name: entry?.name ?? '',
-      lat: String(entry?.lat ?? ''),
-      lng: String(entry?.lng ?? ''),
-      timeZone: entry?.timeZone ?? defaultTimeZone,
-    },
-  });
+  const values = {
+    name: entry?.name ?? '',
+    lat: String(entry?.lat ?? ''),
+    lng: String(entry?.lng ?? ''),
+    timeZone: entry?.timeZone ?? defaultTimeZone,
+  };
+  const form = useRecordForm(cityForm, values);
   const { control, setValue } = form;
   const zone = useController({ control, name: 'timeZone' }).field;
   const [name, lat, lng] = useWatch({ control, name: ['name', 'lat', 'lng'] });
@@ -89,18 +95,34 @@ function CityForm({ entry, onClose }: EntryFormProps<'cities'>): ReactElement {
     setValue('lng', centre.lng.toFixed(5), asTyped);
   }
 
-  // A known city brings its centre and zone, whether its name was tapped or typed in full.
+  // A known city brings its centre and zone, tapped or typed in full, and takes them away again.
   const known = entry ? undefined : findCity(knownCities, name);
   useEffect(() => {
     if (!known) return;
     setValue('lat', String(known.lat), asTyped);
     setValue('lng', String(known.lng), asTyped);
     setValue('timeZone', known.timeZone, asTyped);
+    return () => {
+      setValue('lat', '');
+      setValue('lng', '');
+      setValue('timeZone', defaultTimeZone);
+    };
   }, [known, setValue]);
+  const facts = {
+    [t('catalogue.cities.zone')]: zoneNames[values.timeZone],
+    [t('catalogue.cities.lat')]: values.lat,
+    [t('catalogue.cities.lng')]: values.lng,
+  };
 
   return (
-    <EntryDialog kind="cities" entry={entry} form={form} onClose={onClose}>
-      <FormField control={control} name="name" label={t('catalogue.name')} autoCapitalize="words" />
+    <EntryDialog kind="cities" entry={entry} form={form} facts={facts} onClose={onClose}>
+      <FormField
+        control={control}
+        name="name"
+        label={t('catalogue.name')}
+        hint={entry && t('catalogue.cities.renameHint')}
+        autoCapitalize="words"
+      />
       {!entry && (
         <Suggestions
           names={knownCities.map((city) => city.name).filter((city) => !findCity(served, city))}
@@ -126,7 +148,7 @@ function CityForm({ entry, onClose }: EntryFormProps<'cities'>): ReactElement {
       {isMapAvailable && (
         <Field label={t('catalogue.cities.centre')} hint={t('catalogue.cities.centreHint')}>
           <PinMap
-            centre={centreForm.safeParse({ lat, lng }).data ?? defaultCentre}
+            centre={typedCentre.safeParse({ lat, lng }).data ?? defaultCentre}
             onMove={place}
           />
         </Field>

@@ -1,10 +1,17 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 
 import { staffInput, staffRoles } from '#contract';
 
-import { Card, ChoiceRow, Field, FormField, Notice, Stack } from '../../../components/ui';
+import {
+  Card,
+  ChoiceRow,
+  Field,
+  FormField,
+  Notice,
+  Stack,
+  useRecordForm,
+} from '../../../components/ui';
 import { useUser } from '../../../store/session/useSession';
 import { useFormat } from '../../../utils/format';
 import { useT } from '../../../utils/i18n';
@@ -51,19 +58,22 @@ function StaffForm({ entry, onClose }: EntryFormProps<'staff'>): ReactElement {
   const t = useT();
   const format = useFormat();
   const isSelf = useUser().id === entry?.id;
-  const form = useForm({
-    resolver: zodResolver(staffInput),
-    defaultValues: {
-      name: entry?.name ?? '',
-      phone: entry ? format.phone(entry.phone) : '',
-      role: staffRoles.find((known) => known === entry?.role) ?? staffRoles[0],
-    },
+  const form = useRecordForm(staffInput, {
+    name: entry?.name ?? '',
+    phone: entry ? format.phone(entry.phone) : '',
+    role: staffRoles.find((known) => known === entry?.role) ?? staffRoles[0],
   });
   const { control } = form;
   const role = useController({ control, name: 'role' }).field;
 
   return (
-    <EntryDialog kind="staff" entry={entry} form={form} onClose={onClose}>
+    <EntryDialog
+      kind="staff"
+      entry={entry}
+      form={form}
+      facts={{ [t('catalogue.staff.role')]: entry && t(`profile.role.${entry.role}`) }}
+      onClose={onClose}
+    >
       <FormField
         control={control}
         name="name"

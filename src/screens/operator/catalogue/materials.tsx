@@ -1,6 +1,5 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { useController, useForm, useWatch } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import * as z from 'zod';
 
 import {
@@ -8,11 +7,11 @@ import {
   materialInput,
   normMaterialIds,
   normMaterials,
-  parseDecimal,
+  parseMeasurement,
   type Parsed,
 } from '#contract';
 
-import { FormField, MoneyField, SelectField } from '../../../components/ui';
+import { FormField, MoneyField, SelectField, useRecordForm } from '../../../components/ui';
 import { useCategories } from '../../../store/queries/catalogue';
 import { useFormat } from '../../../utils/format';
 import { useT } from '../../../utils/i18n';
@@ -22,10 +21,10 @@ import { EntryRow } from '../entries/EntryRow';
 import { Suggestions } from '../entries/Suggestions';
 import { asTyped, typedNumber, typedRupiah } from '../typedValues';
 
-/** A sack of sand holds 0.025 m³. After a leading zero, three digits cannot be thousands. */
+/** A small sack of sand holds 0.0125 m³, which is finer than any measurement. */
 function parseContents(typed: string): Parsed<number> {
   const fraction = /^0[.,](\d+)$/.exec(typed.trim())?.[1];
-  return fraction ? { ok: true, value: Number(`0.${fraction}`) } : parseDecimal(typed);
+  return fraction ? { ok: true, value: Number(`0.${fraction}`) } : parseMeasurement(typed);
 }
 
 const { unitHolds } = materialInput.shape.normLink.unwrap().unwrap().shape;
@@ -72,25 +71,32 @@ function MaterialRow({ entry, onPress }: EntryRowProps<'materials'>): ReactEleme
 function MaterialForm({ entry, onClose }: EntryFormProps<'materials'>): ReactElement {
   const t = useT();
   const format = useFormat();
-  const form = useForm({
-    resolver: zodResolver(materialForm),
-    defaultValues: {
-      name: entry?.name ?? '',
-      nameEn: entry?.nameEn ?? '',
-      unit: entry?.unit ?? '',
-      priceIdr: entry ? format.quantity(entry.priceIdr) : '',
-      category: entry?.category ?? '',
-      normLink: entry?.normLink
-        ? { ...entry.normLink, unitHolds: String(entry.normLink.unitHolds) }
-        : { normMaterial: 'none' as const, unitHolds: '' },
-    },
-  });
+  const values = {
+    name: entry?.name ?? '',
+    nameEn: entry?.nameEn ?? '',
+    unit: entry?.unit ?? '',
+    priceIdr: entry ? format.quantity(entry.priceIdr) : '',
+    category: entry?.category ?? '',
+    normLink: entry?.normLink
+      ? { ...entry.normLink, unitHolds: format.typed(entry.normLink.unitHolds) }
+      : { normMaterial: 'none' as const, unitHolds: '' },
+  };
+  const form = useRecordForm(materialForm, values);
   const { control } = form;
   const norm = useController({ control, name: 'normLink.normMaterial' }).field;
   const [unit, category] = useWatch({ control, name: ['unit', 'category'] });
+  const link = entry?.normLink;
+  const facts = {
+    [t('catalogue.materials.unit')]: values.unit,
+    [t('catalogue.materials.price')]: entry && format.rupiah(entry.priceIdr),
+    [t('catalogue.nameEn')]: values.nameEn,
+    [t('catalogue.materials.category')]: values.category,
+    [t('catalogue.materials.norm')]:
+      link && `${format.name(normMaterials[link.normMaterial])}, ${values.normLink.unitHolds}`,
+  };
 
   return (
-    <EntryDialog kind="materials" entry={entry} form={form} onClose={onClose}>
+    <EntryDialog kind="materials" entry={entry} form={form} facts={facts} onClose={onClose}>
       <FormField control={control} name="name" label={t('catalogue.name')} autoFocus={!entry} />
       <FormField
         control={control}
@@ -128,7 +134,7 @@ function MaterialForm({ entry, onClose }: EntryFormProps<'materials'>): ReactEle
           name="normLink.unitHolds"
           label={t('catalogue.materials.holds', { unit: unit.trim() || 'unit' })}
           suffix={t(`plan.units.${normMaterials[norm.value].unit}`)}
-          inputMode="decimal"
+          measurement
         />
       )}
     </EntryDialog>

@@ -1,10 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 
 import { limits, packageInput } from '#contract';
 
-import { FormField, MoneyField } from '../../../components/ui';
+import { FormField, MoneyField, useRecordForm } from '../../../components/ui';
 import { useFormat } from '../../../utils/format';
 import { useT } from '../../../utils/i18n';
 import { EntryDialog } from '../entries/EntryDialog';
@@ -38,20 +36,24 @@ function PackageRow({ entry, onPress }: EntryRowProps<'packages'>): ReactElement
 function PackageForm({ entry, onClose }: EntryFormProps<'packages'>): ReactElement {
   const t = useT();
   const format = useFormat();
-  const form = useForm({
-    resolver: zodResolver(packageForm),
-    defaultValues: {
-      name: entry?.name ?? '',
-      nameEn: entry?.nameEn ?? '',
-      description: entry?.description ?? '',
-      descriptionEn: entry?.descriptionEn ?? '',
-      priceIdr: entry ? format.quantity(entry.priceIdr) : '',
-    },
-  });
+  const values = {
+    name: entry?.name ?? '',
+    nameEn: entry?.nameEn ?? '',
+    description: entry?.description ?? '',
+    descriptionEn: entry?.descriptionEn ?? '',
+    priceIdr: entry ? format.quantity(entry.priceIdr) : '',
+  };
+  const form = useRecordForm(packageForm, values);
   const { control } = form;
+  const facts = {
+    [t('catalogue.packages.price')]: entry && format.rupiah(entry.priceIdr),
+    [t('catalogue.packages.description')]: values.description,
+    [t('catalogue.nameEn')]: values.nameEn,
+    [t('catalogue.packages.descriptionEn')]: values.descriptionEn,
+  };
 
   return (
-    <EntryDialog kind="packages" entry={entry} form={form} onClose={onClose}>
+    <EntryDialog kind="packages" entry={entry} form={form} facts={facts} onClose={onClose}>
       <FormField control={control} name="name" label={t('catalogue.name')} autoFocus={!entry} />
       <MoneyField control={control} name="priceIdr" label={t('catalogue.packages.price')} />
       <FormField

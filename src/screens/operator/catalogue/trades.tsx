@@ -1,11 +1,18 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 
 import { limits, normTrades, tradeIcons, tradeInput, type NormTrade } from '#contract';
 
 import { tradeTone } from '../../../components/booking/tradeTone';
-import { Card, ChoiceRow, Field, FormField, MoneyField, SelectField } from '../../../components/ui';
+import {
+  Card,
+  ChoiceRow,
+  Field,
+  FormField,
+  MoneyField,
+  SelectField,
+  useRecordForm,
+} from '../../../components/ui';
 import { useAllTrades } from '../../../store/queries/catalogueAdmin';
 import { useFormat } from '../../../utils/format';
 import { useT } from '../../../utils/i18n';
@@ -41,22 +48,28 @@ function TradeRow({ entry, onPress }: EntryRowProps<'trades'>): ReactElement {
 function TradeForm({ entry, onClose }: EntryFormProps<'trades'>): ReactElement {
   const t = useT();
   const format = useFormat();
-  const form = useForm({
-    resolver: zodResolver(tradeForm),
-    defaultValues: {
-      name: entry?.name ?? '',
-      nameEn: entry?.nameEn ?? '',
-      dayRateIdr: entry ? format.quantity(entry.dayRateIdr) : '',
-      icon: entry?.icon ?? tradeIcons[0],
-      normTrades: entry?.normTrades ?? [],
-    },
-  });
+  const values = {
+    name: entry?.name ?? '',
+    nameEn: entry?.nameEn ?? '',
+    dayRateIdr: entry ? format.quantity(entry.dayRateIdr) : '',
+    icon: entry?.icon ?? tradeIcons[0],
+    normTrades: entry?.normTrades ?? [],
+  };
+  const form = useRecordForm(tradeForm, values);
   const { control } = form;
   const icon = useController({ control, name: 'icon' }).field;
   const norms = useController({ control, name: 'normTrades' }).field;
+  const facts = {
+    [t('catalogue.trades.dayRate')]: entry && format.rupiah(entry.dayRateIdr),
+    [t('catalogue.nameEn')]: values.nameEn,
+    [t('catalogue.trades.icon')]: t(`catalogue.icons.${values.icon}`),
+    [t('catalogue.trades.norms')]: values.normTrades
+      .map((norm) => t(`plan.normTrades.${norm}`))
+      .join(', '),
+  };
 
   return (
-    <EntryDialog kind="trades" entry={entry} form={form} onClose={onClose}>
+    <EntryDialog kind="trades" entry={entry} form={form} facts={facts} onClose={onClose}>
       <FormField control={control} name="name" label={t('catalogue.name')} autoFocus={!entry} />
       <MoneyField control={control} name="dayRateIdr" label={t('catalogue.trades.dayRate')} />
       <FormField control={control} name="nameEn" label={t('catalogue.nameEn')} optional />

@@ -1,12 +1,11 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { useController, useForm, useWatch } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 
 import { workerInput } from '#contract';
 
 import { tradeTone } from '../../../components/booking/tradeTone';
 import { useIsWide } from '../../../components/theme';
-import { ErrorNotice, FormField, SelectField } from '../../../components/ui';
+import { ErrorNotice, FormField, SelectField, useRecordForm } from '../../../components/ui';
 import { useServedCities } from '../../../store/queries/catalogue';
 import { useAllTrades } from '../../../store/queries/catalogueAdmin';
 import { useFormat } from '../../../utils/format';
@@ -46,22 +45,26 @@ function WorkerForm({ entry, onClose }: EntryFormProps<'workers'>): ReactElement
   const format = useFormat();
   const issueText = useIssueText();
   const trades = useAllTrades();
-  const form = useForm({
-    resolver: zodResolver(workerInput),
-    defaultValues: {
-      name: entry?.name ?? '',
-      tradeId: entry?.tradeId ?? '',
-      phone: entry ? format.phone(entry.phone) : '',
-      city: entry?.city ?? '',
-    },
-  });
+  const values = {
+    name: entry?.name ?? '',
+    tradeId: entry?.tradeId ?? '',
+    phone: entry ? format.phone(entry.phone) : '',
+    city: entry?.city ?? '',
+  };
+  const form = useRecordForm(workerInput, values);
   const { control } = form;
   const trade = useController({ control, name: 'tradeId' });
   const choices = trades.data?.filter(({ id, active }) => active || id === entry?.tradeId);
   const noTrades = choices?.length === 0 ? t('catalogue.workers.noTrades') : undefined;
+  const storedTrade = trades.data?.find(({ id }) => id === entry?.tradeId);
+  const facts = {
+    [t('catalogue.workers.trade')]: storedTrade && format.name(storedTrade),
+    [t('catalogue.phone')]: values.phone,
+    [t('catalogue.workers.city')]: values.city,
+  };
 
   return (
-    <EntryDialog kind="workers" entry={entry} form={form} onClose={onClose}>
+    <EntryDialog kind="workers" entry={entry} form={form} facts={facts} onClose={onClose}>
       <SelectField
         label={t('catalogue.workers.trade')}
         placeholder={t('common.choose')}

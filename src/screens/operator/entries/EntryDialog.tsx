@@ -1,45 +1,72 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import type { FieldValues } from 'react-hook-form';
 
 import type { BookingReference } from '#contract';
 
-import { Card, Chip, FormDialog, Notice, Row, SwitchRow, useToast } from '../../../components/ui';
+import {
+  Card,
+  Chip,
+  ConfirmDialog,
+  FormDialog,
+  Notice,
+  Row,
+  SwitchRow,
+  useReview,
+  useToast,
+  type Facts,
+  type RecordForm,
+} from '../../../components/ui';
 import { hasCode } from '../../../store/api/ApiError';
 import {
+  fieldsOf,
+  useArrivedUnanswered,
   useSaveEntry,
-  type EntryChanges,
   type EntryInput,
   type EntryKind,
   type EntrySave,
 } from '../../../store/queries/catalogueAdmin';
+import { newId } from '../../../utils/device/ids';
 import { useT } from '../../../utils/i18n';
 import { useAppNavigation } from '../../shared/useAppNavigation';
 import type { EntryFormProps } from './EntryListScreen';
 
-interface Props<Kind extends EntryKind, Typed extends FieldValues> extends EntryFormProps<Kind> {
+interface Props<
+  Kind extends EntryKind,
+  Typed extends FieldValues,
+  Input,
+> extends EntryFormProps<Kind> {
   kind: Kind;
-  form: UseFormReturn<Typed, unknown, EntryInput<Kind>>;
+  form: RecordForm<Typed, Input>;
+  /** What the stored entry says beside its name, to show what a colleague changes meanwhile. */
+  facts?: Facts;
   children: ReactNode;
 }
 
 /** The frame of every entry's form: saving, deactivating, and the refusals that they share. */
-export function EntryDialog<Kind extends EntryKind, Typed extends FieldValues>({
-  entry,
-  form,
-  onClose,
-  children,
-  ...props
-}: Props<Kind, Typed>): ReactElement {
+export function EntryDialog<
+  Kind extends EntryKind,
+  Typed extends FieldValues,
+  Input extends EntryInput<Kind>,
+>({ entry, form, facts, onClose, children, ...props }: Props<Kind, Typed, Input>): ReactElement {
   const t = useT();
   const toast = useToast();
   const kind: EntryKind = props.kind;
   const command = useSaveEntry(props.kind);
-  const [active, setActive] = useState(entry?.active);
-  const { isDirty, defaultValues } = form.formState;
+  const hasArrived = useArrivedUnanswered(props.kind, command, entry?.name ?? '');
+  const [newEntryId] = useState(newId);
+  const [freeOfCharge, setFreeOfCharge] = useState<EntrySave<Kind>>();
+  const [switched, setSwitched] = useState<boolean>();
+  const active = switched ?? entry?.active;
   const activeChange = active === entry?.active ? {} : { active };
+  const review = useReview({
+    [t('catalogue.name')]: entry?.name,
+    ...facts,
+    [t('catalogue.status')]: entry && t(entry.active ? 'catalogue.active' : 'catalogue.inactive'),
+  });
 
-  function save(request: EntrySave<Kind>): void {
+  function send(request: EntrySave<Kind>): void {
+    setFreeOfCharge(undefined);
     command.mutate(request, {
       onSuccess() {
         onClose();
@@ -48,21 +75,23 @@ export function EntryDialog<Kind extends EntryKind, Typed extends FieldValues>({
     });
   }
 
-  /** Only what was edited, so that a colleague's change to another field is not undone. */
-  function changesIn(input: EntryInput<Kind>): EntryChanges<Kind> {
-    const typed = form.getValues();
-    const edited = Object.entries(input).filter(
-      ([field]) => JSON.stringify(typed[field]) !== JSON.stringify(defaultValues?.[field]),
-    );
-    return { ...Object.fromEntries(edited), ...activeChange } as EntryChanges<Kind>;
+  function save(request: EntrySave<Kind>): void {
+    const { priceIdr, dayRateIdr } = fieldsOf(request);
+    if (priceIdr === 0 || dayRateIdr === 0) setFreeOfCharge(request);
+    else send(request);
   }
 
   const submit = form.handleSubmit((input) =>
-    save(entry ? { id: entry.id, changes: changesIn(input) } : { input }),
+    save(
+      entry
+        ? { id: entry.id, changes: { ...form.editedIn(input), ...activeChange } }
+        : { id: newEntryId, input },
+    ),
   );
 
-  function refusal(): ReactElement | undefined {
+  function outcome(): ReactElement | undefined {
     const { error } = command;
+    if (hasArrived) return <Notice tone="success" message={t('catalogue.arrived')} />;
     if (hasCode(error, 'WORKER_ASSIGNED')) {
       return (
         <Restaff {...(error.details as { bookings: BookingReference[] })} onLeave={command.reset} />
@@ -72,7 +101,7 @@ export function EntryDialog<Kind extends EntryKind, Typed extends FieldValues>({
     const twin = command.error.details as { id: string; active: boolean };
     if (twin.active) return undefined;
     const reactivate = form.handleSubmit((input) =>
-      save({ id: twin.id, changes: { ...changesIn(input), active: true } }),
+      save({ id: twin.id, changes: { ...form.editedIn(input), active: true } }),
     );
     return (
       <Notice
@@ -82,7 +111,7 @@ export function EntryDialog<Kind extends EntryKind, Typed extends FieldValues>({
       />
     );
   }
-  const notice = refusal();
+  const notice = outcome();
 
   return (
     <FormDialog
@@ -90,7 +119,8 @@ export function EntryDialog<Kind extends EntryKind, Typed extends FieldValues>({
       visible={useIsFocused()}
       needsConnection
       title={t(`catalogue.${kind}.${entry ? 'edit' : 'add'}`)}
-      dirty={isDirty || active !== entry?.active}
+      dirty={form.isEdited || active !== entry?.active}
+      review={hasArrived ? undefined : review}
       loading={command.isPending}
       notice={notice}
       error={notice ? undefined : command.error}
@@ -103,11 +133,20 @@ export function EntryDialog<Kind extends EntryKind, Typed extends FieldValues>({
             title={t('catalogue.active')}
             subtitle={t(`catalogue.${kind}.whenInactive`)}
             value={active}
-            onChange={setActive}
+            onChange={setSwitched}
           />
         </Card>
       )}
       {children}
+      <ConfirmDialog
+        visible={freeOfCharge !== undefined}
+        title={t('catalogue.free.title')}
+        message={t('catalogue.free.message')}
+        confirmLabel={t('catalogue.free.confirm')}
+        dismissLabel={t('common.keepEditing')}
+        onConfirm={() => freeOfCharge && send(freeOfCharge)}
+        onDismiss={() => setFreeOfCharge(undefined)}
+      />
     </FormDialog>
   );
 }

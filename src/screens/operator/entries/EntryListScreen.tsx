@@ -85,9 +85,29 @@ export function EntryListScreen<Kind extends EntryKind>({
       }
     >
       <Entries key={kind} view={view} q={search.q} onEdit={(entry) => setEditing({ entry })} />
-      {editing && <view.Form entry={editing.entry} onClose={() => setEditing(null)} />}
+      {editing && (
+        <LiveForm view={view} q={search.q} entry={editing.entry} onClose={() => setEditing(null)} />
+      )}
     </Screen>
   );
+}
+
+interface LiveFormProps<Kind extends EntryKind> extends EntryFormProps<Kind> {
+  view: EntryView<Kind>;
+  q: string | undefined;
+}
+
+/** The form gets the entry as the list has it now, or as it last did. */
+function LiveForm<Kind extends EntryKind>({
+  view,
+  q,
+  entry,
+  onClose,
+}: LiveFormProps<Kind>): ReactElement {
+  const [latest, setLatest] = useState(entry);
+  const listed = useEntries(view.kind, q).data?.find(({ id }) => id === entry?.id);
+  if (listed && listed !== latest) setLatest(listed);
+  return <view.Form entry={latest} onClose={onClose} />;
 }
 
 interface EntriesProps<Kind extends EntryKind> {

@@ -1,36 +1,49 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { Fragment, useState, type ReactElement, type ReactNode } from 'react';
 
-import { columnRoles, type ColumnChoices, type UnclearColumns } from '#contract';
+import type { PriceListSheet, SheetChoice } from '#contract';
 
-import { ActionBar, Notice, Screen, SelectField } from '../../../../components/ui';
+import { ActionBar, Card, Notice, Screen, SwitchRow } from '../../../../components/ui';
 import { useT } from '../../../../utils/i18n';
+import { SheetFields } from './SheetFields';
+import { choicesOf, hasItsColumns } from './sheets';
 
 interface Props {
   fileName: string;
-  unclear: UnclearColumns;
+  found: PriceListSheet[];
   refusal: ReactNode;
   loading: boolean;
-  onChosen: (columns: ColumnChoices) => void;
+  onChosen: (sheets: SheetChoice[]) => void;
   onBack: () => void;
 }
 
 export function ColumnsStep({
   fileName,
-  unclear,
+  found,
   refusal,
   loading,
   onChosen,
   onBack,
 }: Props): ReactElement {
   const t = useT();
-  const [columns, setColumns] = useState(unclear.found);
-  const options = unclear.candidates.map(({ index, header, samples }) => ({
-    value: index,
-    label: header || t('catalogue.priceList.column', { number: index + 1 }),
-    description: t('catalogue.priceList.samples', { samples: samples.join(' · ') }),
-  }));
-  const chosen = new Set(columnRoles.map((role) => columns[role]));
-  const isComplete = !chosen.has(undefined) && chosen.size === columnRoles.length;
+  const [sheets, setSheets] = useState(found);
+  const read = sheets.filter(({ isRead }) => isRead);
+  const wasUnclear = found.some((sheet) => sheet.isRead && !hasItsColumns(sheet));
+
+  function change(changed: PriceListSheet): void {
+    setSheets(sheets.map((sheet) => (sheet.index === changed.index ? changed : sheet)));
+  }
+
+  function whatIsMissing(): string | undefined {
+    if (read.length === 0) return t('catalogue.priceList.oneSheet');
+    const open = read.find((sheet) => !hasItsColumns(sheet));
+    const where = open && sheets.length > 1 ? `${open.name}: ` : '';
+    return open && where + t('catalogue.priceList.threeColumns');
+  }
+
+  function noteOn({ columns, isHidden }: PriceListSheet): string | undefined {
+    if (columns.length === 0) return t('catalogue.priceList.noPrices');
+    return isHidden ? t('catalogue.priceList.hidden') : undefined;
+  }
 
   return (
     <Screen
@@ -42,22 +55,30 @@ export function ColumnsStep({
           needsConnection
           label={t('catalogue.priceList.preview')}
           loading={loading}
-          disabledReason={isComplete ? undefined : t('catalogue.priceList.threeColumns')}
-          onPress={() => onChosen(columns)}
+          disabledReason={whatIsMissing()}
+          onPress={() => onChosen(choicesOf(sheets))}
         />
       }
     >
-      {refusal || <Notice message={t('catalogue.priceList.columnsUnclear')} />}
-      {columnRoles.map((role) => (
-        <SelectField
-          key={role}
-          label={t(`catalogue.priceList.${role}`)}
-          placeholder={t('common.choose')}
-          hint={options.find(({ value }) => value === columns[role])?.description}
-          options={options}
-          value={columns[role]}
-          onChange={(index) => setColumns({ ...columns, [role]: index })}
-        />
+      {refusal || (wasUnclear && <Notice message={t('catalogue.priceList.columnsUnclear')} />)}
+      {sheets.map((sheet) => (
+        <Fragment key={sheet.index}>
+          {sheets.length > 1 && (
+            <Card list>
+              <SwitchRow
+                icon="file-table-outline"
+                title={t('catalogue.priceList.sheet', { sheet: sheet.name })}
+                subtitle={noteOn(sheet)}
+                disabled={sheet.columns.length === 0}
+                value={sheet.isRead}
+                onChange={(isRead) => change({ ...sheet, isRead })}
+              />
+            </Card>
+          )}
+          {sheet.isRead && (
+            <SheetFields sheet={sheet} onChange={(layout) => change({ ...sheet, layout })} />
+          )}
+        </Fragment>
       ))}
     </Screen>
   );

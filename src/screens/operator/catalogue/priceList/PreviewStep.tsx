@@ -10,62 +10,95 @@ import {
   Notice,
   PagedList,
   Screen,
+  Stack,
   useToast,
 } from '../../../../components/ui';
-import { useApplyPriceList, type PriceListFile } from '../../../../store/queries/catalogueAdmin';
+import { useImportPriceList, type PriceListFile } from '../../../../store/queries/catalogueAdmin';
 import { useFormat } from '../../../../utils/format';
 import { useT } from '../../../../utils/i18n';
 import { useAppNavigation } from '../../../shared/useAppNavigation';
-import { LineRow, type Line } from './LineRow';
-
-const groups = ['changed', 'new', 'unreadable', 'same'] as const;
-type Group = (typeof groups)[number];
-
-function groupLines({ rows, problems }: PriceListImport): Record<Group, Line[]> {
-  const lines: Record<Group, Line[]> = { changed: [], new: [], unreadable: [], same: [] };
-  for (const row of rows) lines[row.change].push({ ...row, id: String(row.line) });
-  for (const problem of problems) lines.unreadable.push({ ...problem, id: String(problem.line) });
-  return lines;
-}
+import { LineRow } from './LineRow';
+import {
+  choicesLeavingOut,
+  groupLines,
+  groups,
+  isTicked,
+  underHeadings,
+  type Line,
+  type PricedLine,
+  type Ticks,
+} from './lines';
+import { Reading } from './Reading';
 
 interface Props {
-  source: PriceListFile;
+  file: PriceListFile['file'];
   preview: PriceListImport;
+  ticks: Ticks;
+  onTicksChange: (ticks: Ticks) => void;
+  onChangeColumns: () => void;
   onBack: () => void;
 }
 
-export function PreviewStep({ source, preview, onBack }: Props): ReactElement {
+export function PreviewStep({
+  file,
+  preview,
+  ticks,
+  onTicksChange,
+  onChangeColumns,
+  onBack,
+}: Props): ReactElement {
   const t = useT();
   const format = useFormat();
   const toast = useToast();
   const navigation = useAppNavigation();
-  const apply = useApplyPriceList();
+  const apply = useImportPriceList({ apply: true });
   const lines = useMemo(() => groupLines(preview), [preview]);
   const [group, setGroup] = useState(groups.find((name) => lines[name].length > 0) ?? 'new');
   const [isAsking, setIsAsking] = useState(false);
 
-  function countsOf(
-    grouped: Record<Group, Line[]>,
-  ): Record<'added' | 'changed' | 'skipped', string> {
+  const sheetName = useMemo(() => {
+    const isOneSheet = preview.sheets.filter(({ isRead }) => isRead).length === 1;
+    return (index: number): string => (isOneSheet ? '' : (preview.sheets[index]?.name ?? ''));
+  }, [preview]);
+  const shown = useMemo(
+    (): Line[] =>
+      group === 'new' || group === 'changed'
+        ? underHeadings(lines[group], sheetName)
+        : lines[group],
+    [lines, group, sheetName],
+  );
+  const offered = [...lines.new, ...lines.changed];
+  const ticked = offered.filter((row) => isTicked(row, ticks));
+  const unticked = offered.filter((row) => !isTicked(row, ticks));
+
+  function tick(rows: PricedLine[], value: boolean): void {
+    onTicksChange(new Map([...ticks, ...rows.map(({ id }) => [id, value] as const)]));
+  }
+
+  function countsOf(rows: PriceListImport['rows']): Record<'added' | 'changed' | 'large', string> {
     return {
-      added: format.quantity(grouped.new.length),
-      changed: format.quantity(grouped.changed.length),
-      skipped: format.quantity(grouped.unreadable.length),
+      added: format.quantity(rows.filter(({ change }) => change === 'new').length),
+      changed: format.quantity(rows.filter(({ change }) => change === 'changed').length),
+      large: format.quantity(rows.filter(({ isLargeMove }) => isLargeMove).length),
     };
   }
 
-  function onSuccess(result: PriceListImport): void {
+  function onSuccess({ rows }: PriceListImport): void {
+    const written = rows.filter(({ change, isLeftOut }) => change !== 'same' && !isLeftOut);
     setIsAsking(false);
-    toast(t('catalogue.priceList.applied', countsOf(groupLines(result))));
+    // Nothing is left to write when an earlier try arrived and its answer did not.
+    toast(
+      written.length > 0
+        ? t('catalogue.priceList.applied', countsOf(written))
+        : t('catalogue.priceList.alreadyApplied'),
+    );
     navigation.popTo('Tabs', { screen: 'Catalogue', params: { kind: 'materials' } });
   }
 
-  const hasChanges = lines.new.length + lines.changed.length > 0;
-  const sheet = preview.sheet && t('catalogue.priceList.sheet', { sheet: preview.sheet });
   return (
     <Screen
       title={t('catalogue.priceList.preview')}
-      subtitle={[source.file.name, sheet].filter(Boolean).join(' · ')}
+      subtitle={file.name}
       onBack={onBack}
       scroll={false}
       header={
@@ -84,7 +117,7 @@ export function PreviewStep({ source, preview, onBack }: Props): ReactElement {
         <ActionBar
           needsConnection
           label={t('catalogue.priceList.apply')}
-          disabledReason={hasChanges ? undefined : t('catalogue.priceList.nothingToApply')}
+          disabledReason={ticked.length > 0 ? undefined : t('catalogue.priceList.nothingToApply')}
           onPress={() => setIsAsking(true)}
         />
       }
@@ -92,13 +125,19 @@ export function PreviewStep({ source, preview, onBack }: Props): ReactElement {
       <PagedList
         key={group}
         divided
-        query={{ data: lines[group], error: null, refetch: () => undefined }}
+        query={{ data: shown, error: null, refetch: () => undefined }}
         header={
-          group === 'unreadable' && lines.unreadable.length > 0 ? (
-            <Notice message={t('catalogue.priceList.skipped')} />
-          ) : undefined
+          <Stack gap="md">
+            <Reading sheets={preview.sheets} onChange={onChangeColumns} />
+            {group === 'unreadable' && shown.length > 0 && (
+              <Notice message={t('catalogue.priceList.skipped')} />
+            )}
+          </Stack>
         }
-        renderItem={({ item }) => <LineRow line={item} />}
+        extraData={ticks}
+        renderItem={({ item }) => (
+          <LineRow line={item} sheetName={sheetName} ticks={ticks} onTick={tick} />
+        )}
         empty={
           <EmptyState icon="check-all" tone="neutral" title={t('catalogue.priceList.noRows')} />
         }
@@ -107,11 +146,17 @@ export function PreviewStep({ source, preview, onBack }: Props): ReactElement {
         visible={isAsking}
         needsConnection
         title={t('catalogue.priceList.applyTitle')}
-        message={t('catalogue.priceList.applyMessage', countsOf(lines))}
+        message={t('catalogue.priceList.applyMessage', {
+          ...countsOf(ticked),
+          unticked: format.quantity(unticked.length),
+          skipped: format.quantity(lines.unreadable.length),
+        })}
         confirmLabel={t('catalogue.priceList.apply')}
         loading={apply.isPending}
         error={apply.error}
-        onConfirm={() => apply.mutate(source, { onSuccess })}
+        onConfirm={() =>
+          apply.mutate({ file, sheets: choicesLeavingOut(preview, unticked) }, { onSuccess })
+        }
         onDismiss={() => setIsAsking(false)}
       />
     </Screen>

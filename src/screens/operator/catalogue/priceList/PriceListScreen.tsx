@@ -1,14 +1,15 @@
 import { useState, type ReactElement } from 'react';
 
-import { limits, type UnclearColumns } from '#contract';
+import { limits, type PriceListImport, type PriceListSheet, type UnclearColumns } from '#contract';
 
 import { ActionBar, EmptyState, Notice, Screen, Skeleton, Text } from '../../../../components/ui';
-import { usePreviewPriceList, type PriceListFile } from '../../../../store/queries/catalogueAdmin';
+import { useImportPriceList, type PriceListFile } from '../../../../store/queries/catalogueAdmin';
 import { pickSpreadsheet } from '../../../../utils/device/files';
 import { useFormat } from '../../../../utils/format';
 import { useT } from '../../../../utils/i18n';
 import { useAppNavigation } from '../../../shared/useAppNavigation';
 import { ColumnsStep } from './ColumnsStep';
+import type { Ticks } from './lines';
 import { PreviewStep } from './PreviewStep';
 import { megabyteLimit, Refusal } from './Refusal';
 
@@ -17,15 +18,21 @@ export function PriceListScreen(): ReactElement {
   const t = useT();
   const format = useFormat();
   const navigation = useAppNavigation();
-  const preview = usePreviewPriceList();
-  const [unclear, setUnclear] = useState<(UnclearColumns & PriceListFile) | null>(null);
+  const reading = useImportPriceList({ apply: false });
+  const [preview, setPreview] = useState<PriceListImport>();
+  const [choosing, setChoosing] = useState<PriceListSheet[]>();
+  const [ticks, setTicks] = useState<Ticks>(new Map());
   const [pickFailed, setPickFailed] = useState(false);
-  const { variables: source, error } = preview;
+  const { variables: source, error } = reading;
 
   function read(next: PriceListFile): void {
-    preview.mutate(next, {
+    reading.mutate(next, {
+      onSuccess(result) {
+        setPreview(result);
+        setChoosing(undefined);
+      },
       onError({ code, details }) {
-        if (code === 'COLUMNS_UNCLEAR') setUnclear({ ...next, ...(details as UnclearColumns) });
+        if (code === 'COLUMNS_UNCLEAR') setChoosing((details as UnclearColumns).sheets);
       },
     });
   }
@@ -33,33 +40,39 @@ export function PriceListScreen(): ReactElement {
   async function pick(): Promise<void> {
     setPickFailed(false);
     const file = await pickSpreadsheet().catch(() => setPickFailed(true));
-    if (file) read({ file });
+    if (file) read({ file, sheets: [] });
   }
 
   function startOver(): void {
-    setUnclear(null);
-    preview.reset();
-  }
-
-  if (source && preview.data) {
-    const onBack = unclear ? preview.reset : startOver;
-    return <PreviewStep source={source} preview={preview.data} onBack={onBack} />;
+    setPreview(undefined);
+    setChoosing(undefined);
+    setTicks(new Map());
+    reading.reset();
   }
 
   const refusal = error && error.code !== 'COLUMNS_UNCLEAR' && (
     <Refusal error={error} onRetry={() => source && read(source)} />
   );
-  if (unclear) {
+  if (source && choosing) {
     return (
       <ColumnsStep
-        fileName={unclear.file.name}
-        unclear={unclear}
+        fileName={source.file.name}
+        found={choosing}
         refusal={refusal}
-        loading={preview.isPending}
-        onChosen={(columns) => {
-          setUnclear({ ...unclear, found: columns });
-          read({ file: unclear.file, columns });
-        }}
+        loading={reading.isPending}
+        onChosen={(sheets) => read({ ...source, sheets })}
+        onBack={preview ? () => setChoosing(undefined) : startOver}
+      />
+    );
+  }
+  if (source && preview) {
+    return (
+      <PreviewStep
+        file={source.file}
+        preview={preview}
+        ticks={ticks}
+        onTicksChange={setTicks}
+        onChangeColumns={() => setChoosing(preview.sheets)}
         onBack={startOver}
       />
     );
@@ -75,14 +88,14 @@ export function PriceListScreen(): ReactElement {
           needsConnection
           icon="file-upload-outline"
           label={t('catalogue.priceList.pick')}
-          loading={preview.isPending}
+          loading={reading.isPending}
           onPress={() => void pick()}
         />
       }
     >
       {refusal}
       {pickFailed && <Notice tone="error" message={t('catalogue.priceList.pickFailed')} />}
-      {preview.isPending ? (
+      {reading.isPending ? (
         <Skeleton rows={5} />
       ) : (
         <>
