@@ -1,5 +1,6 @@
-import { addDays, completionGraceDays, lastWorkDay, type CalendarDate } from './calendar';
+import { completableFrom, type CalendarDate } from './calendar';
 import type { ErrorCode } from './errors';
+import { moneyOf, netChargeIdr, type Account, type Money } from './money';
 import type { Role } from './schemas/accounts';
 
 export const bookingStatuses = [
@@ -31,6 +32,9 @@ export const bookingActions = [
   'verifyPayment',
   'rejectPayment',
   'noteReceived',
+  'recordPayment',
+  'credit',
+  'correctEntry',
   'reschedule',
   'start',
   'complete',
@@ -41,24 +45,27 @@ export const bookingActions = [
 ] as const;
 export type BookingAction = (typeof bookingActions)[number];
 
-/** What a booking's own row says about where it stands. */
-export interface BookingProgress {
+/** What a booking's own row says about where it stands, on any day. */
+export interface Standing {
   status: BookingStatus;
   startDate: CalendarDate;
-  days: number;
-  /** Today in the job's city. */
-  today: CalendarDate;
+  endDate: CalendarDate;
+  money: Money;
+  /** What became of the latest payment: `rejected` only if none of it arrived. */
   latestProof: PaymentStatus | null;
   isRated: boolean;
-  isRefundDue: boolean;
   hasRefundAccount: boolean;
+  isCustomerDeleted: boolean;
+}
+
+export interface BookingProgress extends Standing {
+  /** Today in the job's city. */
+  today: CalendarDate;
 }
 
 /** Everything the guards look at. */
 export interface BookingFacts extends BookingProgress {
-  crewSize: number;
   cancelledFrom: BookingStatus | null;
-  isCustomerDeleted: boolean;
   hasBankAccount: boolean;
 }
 
@@ -67,61 +74,57 @@ type Guard = readonly [holds: (facts: BookingFacts) => boolean, otherwise: Error
 interface Move {
   by: Role;
   from: readonly BookingStatus[];
-  /** Left out where the status stays as it is. */
+  /** Left out where the status stays as it is, or follows the money: see `settledStatus`. */
   to?: BookingStatus;
   guards?: readonly Guard[];
 }
 
-export function isPastCompletionGrace(booking: BookingProgress): boolean {
-  return booking.today >= addDays(lastWorkDay(booking), completionGraceDays);
+/** A deleted customer can no longer give an account, so the money goes back to where it came from. */
+export function canBeRefunded({ hasRefundAccount, isCustomerDeleted }: Standing): boolean {
+  return hasRefundAccount || isCustomerDeleted;
 }
 
-const hasCrew: Guard = [(b) => b.crewSize > 0, 'NO_WORKER_ASSIGNED'];
 const hasBankAccount: Guard = [(b) => b.hasBankAccount, 'BANK_ACCOUNT_MISSING'];
 const hasProof: Guard = [(b) => b.latestProof !== null, 'INVALID_STATE'];
 const proofIsPending: Guard = [(b) => b.latestProof === 'pending', 'PROOF_DECIDED'];
 const noProofIsPending: Guard = [(b) => b.latestProof !== 'pending', 'PROOF_PENDING'];
 const startDateHasCome: Guard = [(b) => b.today >= b.startDate, 'TOO_EARLY_TO_START'];
-const graceHasPassed: Guard = [isPastCompletionGrace, 'TOO_EARLY_TO_COMPLETE'];
-const isUnrated: Guard = [(b) => !b.isRated, 'ALREADY_RATED'];
-const refundIsDue: Guard = [(b) => b.isRefundDue, 'NO_REFUND_DUE'];
-const mayBeRefunded: Guard = [(b) => b.isRefundDue || b.latestProof === 'pending', 'NO_REFUND_DUE'];
-// A deleted customer can no longer give an account, so the money goes back to where it came from.
-const refundHasSomewhereToGo: Guard = [
-  (b) => b.hasRefundAccount || b.isCustomerDeleted,
-  'REFUND_ACCOUNT_MISSING',
+const startHasPassed: Guard = [(b) => b.today > b.startDate, 'INVALID_STATE'];
+const graceHasPassed: Guard = [
+  (b) => b.today >= completableFrom(b.endDate),
+  'TOO_EARLY_TO_COMPLETE',
 ];
-// The transfer may already have been on its way when the booking was cancelled.
-const wasAwaitingPayment: Guard = [
-  (b) => b.cancelledFrom === 'confirmed' && b.latestProof !== 'verified',
+const isUnrated: Guard = [(b) => !b.isRated, 'ALREADY_RATED'];
+const wasConfirmed: Guard = [(b) => b.cancelledFrom !== 'submitted', 'INVALID_STATE'];
+const costsSomething: Guard = [(b) => netChargeIdr(b.money) > 0, 'INVALID_STATE'];
+const hasCreditOrRefund: Guard = [
+  ({ money, status }) => money.refundedIdr > 0 || (money.creditedIdr > 0 && status !== 'cancelled'),
   'INVALID_STATE',
 ];
+const refundIsDue: Guard = [(b) => b.money.refundDueIdr > 0, 'NO_REFUND_DUE'];
+const mayBeRefunded: Guard = [
+  (b) => b.money.refundDueIdr > 0 || (b.status === 'cancelled' && b.latestProof === 'pending'),
+  'NO_REFUND_DUE',
+];
+const refundHasSomewhereToGo: Guard = [canBeRefunded, 'REFUND_ACCOUNT_MISSING'];
+
+const sinceConfirmation = ['confirmed', 'paid', 'in_progress', 'completed', 'cancelled'] as const;
+
+/** Money moves whatever the work's status: people pay late, twice, and after cancelling. */
+function moneyMove(by: Role, ...guards: Guard[]): Move {
+  return { by, from: sinceConfirmation, guards };
+}
 
 /** The booking process: who may do what, from which status, and where it leads. */
 const movesOf: Record<BookingAction, readonly Move[]> = {
   edit: [{ by: 'customer', from: ['draft'] }],
   submit: [{ by: 'customer', from: ['draft'], to: 'submitted' }],
   assignWorkers: [{ by: 'operator', from: liveStatuses }],
-  confirm: [
-    { by: 'operator', from: ['submitted'], to: 'confirmed', guards: [hasCrew, hasBankAccount] },
+  confirm: [{ by: 'operator', from: ['submitted'], to: 'confirmed', guards: [hasBankAccount] }],
+  reschedule: [
+    { by: 'operator', from: ['submitted', 'confirmed', 'paid'] },
+    { by: 'customer', from: ['confirmed'], guards: [startHasPassed] },
   ],
-  uploadProof: [
-    { by: 'customer', from: ['confirmed'], guards: [noProofIsPending] },
-    { by: 'customer', from: ['cancelled'], guards: [wasAwaitingPayment, noProofIsPending] },
-  ],
-  verifyPayment: [
-    { by: 'operator', from: ['confirmed'], to: 'paid', guards: [proofIsPending] },
-    { by: 'operator', from: ['cancelled'], guards: [proofIsPending] },
-  ],
-  rejectPayment: [{ by: 'operator', from: ['confirmed', 'cancelled'], guards: [proofIsPending] }],
-  noteReceived: [
-    {
-      by: 'operator',
-      from: ['confirmed', 'paid', 'in_progress', 'completed', 'cancelled'],
-      guards: [hasProof],
-    },
-  ],
-  reschedule: [{ by: 'operator', from: ['submitted', 'confirmed', 'paid'] }],
   start: [{ by: 'operator', from: ['paid'], to: 'in_progress', guards: [startDateHasCome] }],
   complete: [
     { by: 'customer', from: ['in_progress'], to: 'completed' },
@@ -132,11 +135,23 @@ const movesOf: Record<BookingAction, readonly Move[]> = {
     { by: 'customer', from: ['submitted', 'confirmed'], to: 'cancelled' },
     { by: 'operator', from: liveStatuses, to: 'cancelled' },
   ],
-  setRefundAccount: [{ by: 'customer', from: ['cancelled'], guards: [mayBeRefunded] }],
-  recordRefund: [
-    { by: 'operator', from: ['cancelled'], guards: [refundIsDue, refundHasSomewhereToGo] },
-  ],
+
+  uploadProof: [moneyMove('customer', wasConfirmed, noProofIsPending)],
+  verifyPayment: [moneyMove('operator', proofIsPending)],
+  rejectPayment: [moneyMove('operator', proofIsPending)],
+  noteReceived: [moneyMove('operator', hasProof)],
+  recordPayment: [moneyMove('operator', wasConfirmed)],
+  credit: [moneyMove('operator', costsSomething)],
+  correctEntry: [moneyMove('operator', hasCreditOrRefund)],
+  setRefundAccount: [moneyMove('customer', mayBeRefunded), moneyMove('operator', mayBeRefunded)],
+  recordRefund: [moneyMove('operator', refundIsDue, refundHasSomewhereToGo)],
 };
+
+/** Between confirmation and the start, `paid` means that what is due before work is covered. */
+export function settledStatus(account: Account): BookingStatus {
+  if (account.status !== 'confirmed' && account.status !== 'paid') return account.status;
+  return moneyOf(account).dueNowIdr > 0 ? 'confirmed' : 'paid';
+}
 
 export type Decision = { ok: true; to: BookingStatus } | { ok: false; code: ErrorCode };
 
@@ -159,9 +174,11 @@ export function revealsWorkerPhones(status: BookingStatus): boolean {
   return status === 'paid' || status === 'in_progress' || status === 'completed';
 }
 
-/** Once work has started, the firm may keep part of the money when it cancels. */
-export function mayLowerRefund(status: BookingStatus): boolean {
-  return status === 'in_progress';
+export const mayLowerRefund = (status: BookingStatus): boolean => status === 'in_progress';
+
+/** The most that the firm may keep for work done, if it cancels now. */
+export function keepableIdr(account: Account): number {
+  return account.status === 'in_progress' ? netChargeIdr(account) : 0;
 }
 
 /** Whether these are the workers already assigned, in whatever order. */

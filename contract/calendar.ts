@@ -41,6 +41,11 @@ export function lastWorkDay(job: { startDate: CalendarDate; days: number }): Cal
   return addDays(job.startDate, job.days - 1);
 }
 
+/** The day from which an operator may complete an order that the customer has left open. */
+export function completableFrom(endDate: CalendarDate): CalendarDate {
+  return addDays(endDate, completionGraceDays);
+}
+
 export interface DateRange {
   min: CalendarDate;
   max: CalendarDate;

@@ -18,6 +18,8 @@ export const limits = {
   messageLength: 4_000,
   unconfirmedOrders: 20,
   consultationsPerDay: 50,
+  /** A workbook is built in memory. A CSV export streams, and has no limit. */
+  workbookLines: 30_000,
   pageSize: 200,
   priceListBytes: 5_000_000,
   /** An XLSX file is a zip archive, which can unpack to far more than it weighs. */

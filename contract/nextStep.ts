@@ -1,11 +1,12 @@
-import { isPastCompletionGrace, type BookingProgress } from './bookingProcess';
-import { lastWorkDay } from './calendar';
+import type { BookingProgress } from './bookingProcess';
 
 export const nextSteps = [
   'submit',
   'awaitConfirmation',
+  'chooseNewDate',
   'pay',
   'payAgain',
+  'payRest',
   'awaitProofCheck',
   'awaitStart',
   'awaitFinish',
@@ -19,44 +20,33 @@ export type NextStep = (typeof nextSteps)[number];
 
 /** What happens next, from the customer's side. */
 export function nextStep(booking: BookingProgress): NextStep {
-  if (booking.latestProof === 'pending') return 'awaitProofCheck';
-  switch (booking.status) {
+  const { status, money, latestProof, today } = booking;
+  if (latestProof === 'pending') return 'awaitProofCheck';
+  // Nobody should pay for days that have gone by.
+  if (status === 'confirmed' && today > booking.startDate) return 'chooseNewDate';
+  if (money.dueNowIdr > 0) {
+    if (latestProof === 'rejected') return 'payAgain';
+    return money.receivedIdr > 0 ? 'payRest' : 'pay';
+  }
+  if (money.refundDueIdr > 0 && !booking.hasRefundAccount) return 'giveRefundAccount';
+  const step = stepOfTheWork(booking);
+  return step === 'none' && money.refundDueIdr > 0 ? 'awaitRefund' : step;
+}
+
+function stepOfTheWork({ status, today, endDate, isRated }: BookingProgress): NextStep {
+  switch (status) {
     case 'draft':
       return 'submit';
     case 'submitted':
       return 'awaitConfirmation';
     case 'confirmed':
-      return booking.latestProof === 'rejected' ? 'payAgain' : 'pay';
     case 'paid':
       return 'awaitStart';
     case 'in_progress':
-      return booking.today < lastWorkDay(booking) ? 'awaitFinish' : 'complete';
+      return today < endDate ? 'awaitFinish' : 'complete';
     case 'completed':
-      return booking.isRated ? 'none' : 'rate';
+      return isRated ? 'none' : 'rate';
     case 'cancelled':
-      if (!booking.isRefundDue) return 'none';
-      return booking.hasRefundAccount ? 'awaitRefund' : 'giveRefundAccount';
+      return 'none';
   }
-}
-
-export const operatorTasks = [
-  'toConfirm',
-  'proofToCheck',
-  'startsToday',
-  'startPassed',
-  'canComplete',
-  'refundDue',
-] as const;
-export type OperatorTask = (typeof operatorTasks)[number];
-
-/** Why a booking is in the board's "Needs action" view, if it is. */
-export function operatorTask(booking: BookingProgress): OperatorTask | null {
-  const { status, startDate, today } = booking;
-  if (booking.latestProof === 'pending') return 'proofToCheck';
-  if (booking.isRefundDue) return 'refundDue';
-  if (status === 'submitted') return 'toConfirm';
-  if (status === 'paid' && startDate === today) return 'startsToday';
-  if ((status === 'confirmed' || status === 'paid') && startDate < today) return 'startPassed';
-  if (status === 'in_progress' && isPastCompletionGrace(booking)) return 'canComplete';
-  return null;
 }

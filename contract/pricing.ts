@@ -23,7 +23,7 @@ export const serviceFeePercent = 5;
 const feeStepIdr = 1_000;
 
 /** Within the limits every value here stays below 2^53, so the arithmetic is exact. */
-function divideHalfUp(dividend: number, divisor: number): number {
+export function divideHalfUp(dividend: number, divisor: number): number {
   const remainder = dividend % divisor;
   return (dividend - remainder) / divisor + (remainder * 2 >= divisor ? 1 : 0);
 }

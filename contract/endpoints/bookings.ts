@@ -13,9 +13,9 @@ import {
   crewQuery,
   payment,
 } from '../schemas/bookings';
-import { exportQuery } from '../schemas/business';
+import { exportQuery, exportRange } from '../schemas/business';
 import { pageOf } from '../schemas/fields';
-import { customers, operators, type EndpointTable } from './endpoint';
+import { customers, operators, xlsxType, type EndpointTable } from './endpoint';
 
 const parties = [...customers, ...operators] as const;
 
@@ -45,12 +45,20 @@ export const bookingEndpoints = {
     response: bookingCounts,
   },
   exportBookings: {
-    summary: 'Export the bookings and payments of a date range',
+    summary: 'Export the bookings and ledger entries of a date range as CSV',
     method: 'GET',
     path: '/bookings/export',
     access: operators,
     query: exportQuery,
     response: 'text/csv',
+  },
+  exportWorkbook: {
+    summary: 'Export the same as an Excel workbook',
+    method: 'GET',
+    path: '/bookings/export.xlsx',
+    access: operators,
+    query: exportRange,
+    response: xlsxType,
   },
   getBooking: {
     summary: 'Read a booking',

@@ -3,14 +3,14 @@ import { everyone, operators, type EndpointTable } from './endpoint';
 
 export const firmEndpoints = {
   getSettings: {
-    summary: 'Read the bank account and support contact',
+    summary: 'Read the firm’s settings',
     method: 'GET',
     path: '/settings',
     access: everyone,
     response: settings,
   },
   updateSettings: {
-    summary: 'Change the bank account or support contact',
+    summary: 'Change the firm’s settings',
     method: 'PATCH',
     path: '/settings',
     access: operators,

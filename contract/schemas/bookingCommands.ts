@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import { limits } from '../limits';
+import { paymentMethods } from '../money';
 import { bankAccountInput } from './business';
 import {
   amount,
@@ -11,6 +12,7 @@ import {
   name,
   optionalText,
   photoUrl,
+  text,
   wholeNumber,
 } from './fields';
 import { jobInput } from './job';
@@ -31,6 +33,8 @@ export type BookingInput = z.infer<typeof bookingInput>;
 const workerIds = listOf(id, limits.workers);
 const rating = wholeNumber(1, 5);
 const note = clearableText(limits.noteLength);
+const reason = text(limits.noteLength);
+const positiveAmount = wholeNumber(1, Number.MAX_SAFE_INTEGER);
 const version = wholeNumber(0, 2 ** 31 - 1).optional();
 
 function command<const Action extends string, Fields extends z.ZodRawShape>(
@@ -44,18 +48,30 @@ export const bookingCommand = z.discriminatedUnion('action', [
   command('edit', draftFields.partial().shape),
   command('submit', { expectedTotalIdr: amount }),
   command('assignWorkers', { workerIds }),
-  command('confirm', {}),
+  command('confirm', { workerIds: workerIds.optional() }),
   command('reschedule', { startDate: calendarDate, workerIds: workerIds.optional(), reason: note }),
   command('start', {}),
   command('complete', { rating: rating.optional() }),
   command('rate', { rating }),
-  command('cancel', { reason: note, refundIdr: amount.optional() }),
+  command('cancel', { reason: note, refundIdr: amount.optional(), keptIdr: amount.optional() }),
   command('setRefundAccount', bankAccountInput.shape),
-  command('recordRefund', { reference: name }),
+  command('recordPayment', {
+    id,
+    receivedIdr: positiveAmount,
+    method: z.enum(paymentMethods),
+    note,
+  }),
+  command('credit', { id, amountIdr: positiveAmount, reason }),
+  command('recordRefund', {
+    id: id.optional(),
+    reference: name,
+    amountIdr: positiveAmount.optional(),
+  }),
+  command('correctEntry', { id, entryId: id, amountIdr: amount, reason }),
 ]);
 export type BookingCommand = z.infer<typeof bookingCommand>;
 
-export const proofInput = z.strictObject({ proofUrl: photoUrl });
+export const proofInput = z.strictObject({ id: id.optional(), proofUrl: photoUrl });
 
 /**
  * Rejecting needs a note. Repeating a checked proof's status with `receivedIdr` corrects the amount

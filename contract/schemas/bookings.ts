@@ -2,7 +2,9 @@ import * as z from 'zod';
 
 import { bookingActions, bookingStatuses, paymentStatuses } from '../bookingProcess';
 import { timeZones } from '../calendar';
-import { nextSteps, operatorTasks } from '../nextStep';
+import { entryKinds, paymentMethods } from '../money';
+import { nextSteps } from '../nextStep';
+import { operatorTasks } from '../tasks';
 import { bookingReference, languages, roles } from './accounts';
 import { place } from './addresses';
 import { bankAccount } from './business';
@@ -11,6 +13,7 @@ import { calendarDate, instant, searchQuery } from './fields';
 import { materialLine, pricedJob } from './job';
 
 const status = z.enum(bookingStatuses);
+const action = z.enum(bookingActions);
 
 export const booking = pricedJob.extend({
   id: z.string(),
@@ -21,6 +24,7 @@ export const booking = pricedJob.extend({
   customerName: z.string().nullable(),
   status,
   startDate: z.string(),
+  endDate: z.string(),
   description: z.string(),
   photoUrls: z.array(z.string()),
   addressId: z.string().nullable(),
@@ -29,10 +33,14 @@ export const booking = pricedJob.extend({
   consultationId: z.string().nullable(),
   premiumIdr: z.number(),
   totalIdr: z.number(),
+  /** Above zero she owes, below zero the firm does. */
+  balanceIdr: z.number(),
   assignedWorkerIds: z.array(z.string()),
   rating: z.number().nullable(),
   cancelReason: z.string().nullable(),
   nextStep: z.enum(nextSteps),
+  /** The most pressing first. `task` is the kind of that one. */
+  tasks: z.array(z.object({ kind: z.enum(operatorTasks), action })),
   task: z.enum(operatorTasks).nullable(),
   createdAt: instant,
   updatedAt: instant,
@@ -42,19 +50,55 @@ export type Booking = z.infer<typeof booking>;
 export const payment = z.object({
   id: z.string(),
   bookingId: z.string(),
+  /** What was expected. Zero when nothing was owed. */
   amountIdr: z.number(),
   receivedIdr: z.number().nullable(),
-  /** Null once the customer has deleted her account and the money is settled. */
+  method: z.enum(paymentMethods),
+  /** The firm's account as she was shown it. */
+  bankAccount: bankAccount.nullable(),
+  /** Null where an operator recorded the payment, and once a deleted customer's money is settled. */
   proofUrl: z.string().nullable(),
   status: z.enum(paymentStatuses),
   reviewedBy: z.string().nullable(),
+  reviewerName: z.string().nullable(),
   note: z.string().nullable(),
   createdAt: instant,
 });
 export type Payment = z.infer<typeof payment>;
 
+const ledgerEntry = z.object({
+  id: z.string(),
+  kind: z.enum(entryKinds),
+  /** Negative where it reverses an earlier entry. */
+  amountIdr: z.number(),
+  /** The step that made it. */
+  action,
+  paymentId: z.string().nullable(),
+  method: z.enum(paymentMethods).nullable(),
+  /** The bank's, for a refund. */
+  reference: z.string().nullable(),
+  reason: z.string().nullable(),
+  staffName: z.string().nullable(),
+  /** Whether `correctEntry` takes it. What was received is corrected on its payment. */
+  isCorrectable: z.boolean(),
+  at: instant,
+});
+export type LedgerEntry = z.infer<typeof ledgerEntry>;
+
+const money = z.object({
+  chargedIdr: z.number(),
+  creditedIdr: z.number(),
+  receivedIdr: z.number(),
+  refundedIdr: z.number(),
+  depositIdr: z.number().nullable(),
+  balanceIdr: z.number(),
+  dueNowIdr: z.number(),
+  dueLaterIdr: z.number(),
+  refundDueIdr: z.number(),
+});
+
 const timelineEntry = z.object({
-  action: z.enum(bookingActions),
+  action,
   /** The status after the change. */
   status,
   actorRole: z.enum(roles),
@@ -108,20 +152,31 @@ export const bookingDetail = booking.extend({
   payments: z.array(payment),
   /** All the money that has arrived, short payments included. */
   receivedIdr: z.number(),
+  money,
+  deposit: z.object({ percent: z.number() }).nullable(),
+  ledger: z.array(ledgerEntry),
+  /** The most that the firm may keep for work done, if it cancels now. */
+  keepableIdr: z.number(),
+  /** From this day an operator may complete it. */
+  completableFrom: z.string(),
   timeline: z.array(timelineEntry),
+  /** What is due back, or else the latest refund. The ledger has them all. */
   refund: refund.nullable(),
   refundAccount: bankAccount.nullable(),
   paymentInstructions: bankAccount
     .extend({ amountIdr: z.number(), orderCode: z.string() })
     .nullable(),
-  allowedActions: z.array(z.enum(bookingActions)),
+  allowedActions: z.array(action),
 });
 export type BookingDetail = z.infer<typeof bookingDetail>;
 
 export const bookingQuery = searchQuery.extend({
   status: status.optional(),
-  /** `active`: submitted and not yet over. `needsAction`: has a task for the operator. */
-  view: z.enum(['active', 'needsAction']).optional(),
+  /**
+   * `active`: submitted and not yet over. `needsAction`: has a task for the operator.
+   * `awaitingAccount`: a refund is due, with no account yet to send it to.
+   */
+  view: z.enum(['active', 'needsAction', 'awaitingAccount']).optional(),
   task: z.enum(operatorTasks).optional(),
 });
 
@@ -129,6 +184,9 @@ export const bookingQuery = searchQuery.extend({
 export const bookingCounts = z.object({
   statuses: z.record(status.exclude(['draft']), z.number()),
   tasks: z.record(z.enum(operatorTasks), z.number()),
+  /** Orders, each of which can have several tasks. */
+  needsAction: z.number(),
+  awaitingAccount: z.number(),
 });
 export type BookingCounts = z.infer<typeof bookingCounts>;
 
@@ -139,7 +197,9 @@ export const crewQuery = searchQuery.extend({
 
 export const crewOption = worker.extend({
   /** The bookings that hold this worker on those days. Empty means free. */
-  busyWith: z.array(bookingReference.extend({ startDate: z.string(), days: z.number() })),
+  busyWith: z.array(
+    bookingReference.extend({ startDate: z.string(), endDate: z.string(), days: z.number() }),
+  ),
   isFromAnotherCity: z.boolean(),
 });
 export type CrewOption = z.infer<typeof crewOption>;

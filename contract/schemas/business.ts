@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import { issueMessage } from '../issues';
-import { calendarDate, instant, name, phone, text } from './fields';
+import { amount, calendarDate, instant, name, phone, text, wholeNumber } from './fields';
 
 export const bankAccountInput = z.strictObject({
   bank: name,
@@ -14,10 +14,14 @@ export const bankAccountInput = z.strictObject({
 export const bankAccount = z.object({ bank: z.string(), holder: z.string(), number: z.string() });
 export type BankAccount = z.infer<typeof bankAccount>;
 
+export const depositRule = z.strictObject({ percent: wholeNumber(1, 99), fromIdr: amount });
+
 export const settings = z.object({
   /** Operators only. A customer sees it on a confirmed booking. */
   bankAccount: bankAccount.extend({ changedBy: z.string(), changedAt: instant }).nullable(),
   supportPhone: z.string().nullable(),
+  /** Null where every order is paid at once. */
+  deposit: z.object({ percent: z.number(), fromIdr: z.number() }).nullable(),
 });
 export type Settings = z.infer<typeof settings>;
 
@@ -27,6 +31,7 @@ export const settingsChanges = z
     /** The `changedAt` of the account that was on screen, so that a colleague's change is never undone unseen. */
     bankAccountChangedAt: text(40).nullable(),
     supportPhone: phone,
+    deposit: depositRule.nullable(),
   })
   .partial();
 
@@ -43,9 +48,9 @@ export type SetupStep = (typeof setupSteps)[number];
 
 export const setupChecklist = z.object({ missing: z.array(z.enum(setupSteps)) });
 
-export const exportQuery = z.strictObject({
-  from: calendarDate,
-  to: calendarDate,
+export const exportRange = z.strictObject({ from: calendarDate, to: calendarDate });
+
+export const exportQuery = exportRange.extend({
   /** Excel splits on semicolons where the decimal mark is a comma, as in Indonesia. */
   separator: z.enum(['comma', 'semicolon']).default('comma'),
 });

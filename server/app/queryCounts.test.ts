@@ -48,6 +48,7 @@ beforeAll(async () => {
     await customer.book('submitted');
     await customer.call('createAddress', { body: sampleAddress });
     await server.signIn('consultant');
+    await server.signIn('customer');
     await operator.call('createPackage', { body: { name, description: name, priceIdr: 1 } });
     await operator.call('createCity', {
       body: { name, lat: 1, lng: 100, timeZone: 'Asia/Jakarta' },

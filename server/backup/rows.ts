@@ -33,6 +33,8 @@ export const tableKeys: { [Name in keyof Tables]: Key<Tables[Name]> } = {
   bookings: byId,
   payments: byId,
   timelineEntries: { bookingId: 'text', version: 'integer' },
+  ledgerEntries: byId,
+  tasks: { bookingId: 'text', kind: 'text' },
   workerDays: { workerId: 'text', day: 'text' },
   customerTerms: { customerId: 'text', term: 'text' },
 };

@@ -13,7 +13,7 @@ export {
 export { claimInstallation } from './installation';
 export { migrate, readSchemaVersion, schemaVersion } from './migrate';
 export { openDatabase, ping, type DatabaseLocation } from './open';
-export { cutPage, inKeyOrder, lastKeysOf, mapPage, readPage, readPages } from './paging';
+export { cutPage, lastKeysOf, mapPage, readPage, readPages } from './paging';
 export { precompiled, type OrSlot, type Slots } from './precompiled';
 export { contains, startsWith } from './search';
 export type { Database, Row, Tables } from './tables';

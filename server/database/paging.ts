@@ -57,7 +57,7 @@ export async function* readPages<Db, Table extends keyof Db, Row extends object>
   } while (cursor);
 }
 
-export function inKeyOrder<Db, Table extends keyof Db, Row>(
+function inKeyOrder<Db, Table extends keyof Db, Row>(
   query: SelectQueryBuilder<Db, Table, Row>,
   { by, direction }: KeyOrder<StringReference<Db, Table>>,
 ): SelectQueryBuilder<Db, Table, Row> {

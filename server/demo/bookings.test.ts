@@ -17,7 +17,7 @@ it.each([
   expect(items.map(({ status, nextStep }) => `${status} ${nextStep}`)).toEqual([
     'submitted awaitConfirmation',
     'confirmed pay',
-    'confirmed payAgain',
+    'confirmed payRest',
     'paid awaitStart',
     'in_progress awaitFinish',
     'completed rate',

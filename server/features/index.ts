@@ -3,13 +3,17 @@ import { emptyJournal } from '../database';
 import type { Services } from '../services';
 import type { Handlers } from '../services/handlers';
 import type { Chores } from '../services/housekeeping';
+import { recallFutureInstants } from '../services/wrongClock';
 import { accountHandlers, endIdleSessions, removeOldCodes, type AccountHooks } from './accounts';
 import {
   bookingHandlers,
   bookingsHolding,
+  cancelOrdersOfBlocked,
   hasBookings,
+  remindUnpaid,
   removeStaleDrafts,
   renameCustomer,
+  tellOfNewBankAccount,
 } from './bookings';
 import { catalogueHandlers } from './catalogue';
 import { consultationHandlers, hasConsultations, releaseConsultations } from './consultations';
@@ -29,6 +33,7 @@ export const accountHooks: AccountHooks = {
   onRenamed: renameCustomer,
   tellOperators: (tx, texts, aboutUserId) =>
     notify(tx, { to: { role: 'operator' }, kind: 'business', texts, aboutUserId }),
+  onBlocked: cancelOrdersOfBlocked,
   onStaffDeactivated: releaseConsultations,
 };
 
@@ -38,7 +43,7 @@ export function featureHandlers(services: Services): FeatureHandlers {
     ...uploadHandlers(services),
     ...notificationHandlers(services),
     ...catalogueHandlers(services, { liveBookingsOf: ({ db }, id) => bookingsHolding(db, id) }),
-    ...firmHandlers(services),
+    ...firmHandlers(services, { onBankAccountChanged: tellOfNewBankAccount }),
     ...consultationHandlers(services),
     ...bookingHandlers(services),
     ...deletionHandlers(services),
@@ -47,10 +52,12 @@ export function featureHandlers(services: Services): FeatureHandlers {
 }
 
 export const chores: Chores = {
+  recallFutureInstants,
   endIdleSessions,
   removeOldCodes,
   pruneNotifications,
   removeStaleDrafts,
+  remindUnpaid,
   removeUnusedUploads,
   emptyJournal: ({ db }) => emptyJournal(db),
 };

@@ -1,6 +1,8 @@
+import { sql, type Expression, type SqlBool } from 'kysely';
+
 import type { Services } from '.';
 import { Refusal } from '../basics/refusal';
-import { namedLock, precompiled, type Slots } from '../database';
+import { namedLock, precompiled, type Database, type Slots } from '../database';
 import type { Caller } from './handlers';
 import { transact, type Tx } from './transact';
 
@@ -20,8 +22,8 @@ export function transactAs<Result>(
   work: (tx: Tx, caller: Caller) => Promise<Result>,
   accountOwnerId: string = caller.id,
 ): Promise<Result> {
-  // Whoever opened the transaction has answered for its caller.
-  if ('afterCommit' in services) return transact(services, (tx) => work(tx, caller));
+  if (sessionToCheck(services, caller) === null)
+    return transact(services, (tx) => work(tx, caller));
 
   return transact(services, async (tx) => {
     for (const id of new Set([caller.id, accountOwnerId].sort())) await lockPerson(tx, id);
@@ -30,6 +32,20 @@ export function transactAs<Result>(
     if (!current) throw new Refusal('UNAUTHORIZED');
     return work({ ...tx, now }, current);
   });
+}
+
+/** Null inside a transaction, since whoever opened it has answered for its caller. */
+export function sessionToCheck(services: Services | Tx, { sessionId }: Caller): string | null {
+  return 'afterCommit' in services ? null : sessionId;
+}
+
+/** For a write of one statement, which needs no transaction: the session cannot end before it does. */
+export function holdsSession(
+  db: Database,
+  sessionId: Expression<string | null>,
+): Expression<SqlBool> {
+  const session = db.selectFrom('sessions').select('id').where('id', '=', sessionId).forKeyShare();
+  return sql<SqlBool>`(cast(${sessionId} as text) is null or exists ${session})`;
 }
 
 /** For a change to an account that no session asks for, such as one from the command line. */

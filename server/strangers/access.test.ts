@@ -33,6 +33,9 @@ const mayCall = new Map([
     'signOut',
     'getMe',
     'updateMe',
+    'signOutOthers',
+    'changePhone',
+    'getBadges',
     'uploadPhoto',
     'listNotifications',
     'markNotificationsRead',
@@ -62,6 +65,12 @@ const mayCall = new Map([
   ...each(
     ['operator'],
     [
+      'findErasedCustomers',
+      'listCustomers',
+      'getCustomer',
+      'blockCustomer',
+      'moveCustomer',
+      'exportWorkbook',
       'listStaff',
       'addStaff',
       'updateStaff',

@@ -10,6 +10,8 @@ import { serverForTest, type SignedInClient, type TestServer } from '.';
 
 export const refundAccount = { bank: 'BRI', holder: 'Siti Rahayu', number: '001122334455' };
 
+const racers = 20;
+
 export type Firm = Awaited<ReturnType<typeof openFirm>>;
 type Ref = { id: string };
 
@@ -83,8 +85,7 @@ export async function openFirm(given?: TestServer) {
       if (booking.status === 'draft') return submit(booking);
       if (goal === 'cancelled') return act(booking, { action: 'cancel' });
       if (booking.status === 'submitted') {
-        await staff.act(booking, { action: 'assignWorkers', workerIds: [(await hire()).id] });
-        return staff.act(booking, { action: 'confirm' });
+        return staff.act(booking, { action: 'confirm', workerIds: [(await hire()).id] });
       }
       if (booking.status === 'confirmed') {
         await staff.review(await sendProof(booking), { status: 'verified' });
@@ -117,11 +118,14 @@ export async function openFirm(given?: TestServer) {
     await operator.call('getMe', {});
   }
 
-  const staff = Object.assign(operator, viewsOf(operator), {
-    act: actingAs(operator),
-    review: (payment: Ref & { bookingId: string }, body: PaymentDecision) =>
-      operator.call('decidePayment', { params: paramsOf(payment), body }),
-  });
+  const staff = asOperator(operator);
+  /** One person's writes take turns, so a race needs several people. */
+  const addOperators = (count = racers) =>
+    Promise.all(
+      Array.from({ length: count }, () =>
+        server.signIn('operator', { language: 'en' }).then(asOperator),
+      ),
+    );
   const customer = await addCustomer();
   return {
     server,
@@ -132,8 +136,17 @@ export async function openFirm(given?: TestServer) {
     bankAccount,
     hire,
     addCustomer,
+    addOperators,
     travelTo,
   };
+}
+
+function asOperator(operator: SignedInClient) {
+  return Object.assign(operator, viewsOf(operator), {
+    act: actingAs(operator),
+    review: (payment: Ref & { bookingId: string }, body: PaymentDecision) =>
+      operator.call('decidePayment', { params: paramsOf(payment), body }),
+  });
 }
 
 interface NewCustomer {
@@ -173,5 +186,5 @@ export function outcomeOf({ status, body }: { status: number; body: unknown }): 
 
 /** Makes twenty calls at once. */
 export function race<Result>(call: (index: number) => Promise<Result>): Promise<Result[]> {
-  return Promise.all(Array.from({ length: 20 }, (_, index) => call(index)));
+  return Promise.all(Array.from({ length: racers }, (_, index) => call(index)));
 }

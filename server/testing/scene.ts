@@ -62,8 +62,9 @@ export async function setScene({ server, operator, trade, cement, hire, addCusto
   const link = new URL(photoUrl, server.url);
   const page = { query: { limit: 200 } };
   const search = { query: { limit: 200, q: 'a' } };
-  const signingIn = nextPhone();
-  await server.anonymous.call('requestCode', { body: { phone: signingIn } });
+  const [signingIn, movingTo] = [nextPhone(), nextPhone()];
+  for (const phone of [signingIn, movingTo])
+    await server.anonymous.call('requestCode', { body: { phone } });
 
   const requests: Record<EndpointName, LooseRequest> = {
     checkHealth: {},
@@ -75,6 +76,8 @@ export async function setScene({ server, operator, trade, cement, hire, addCusto
     },
     listNotifications: page,
     markNotificationsRead: {},
+    getBadges: {},
+    findErasedCustomers: { query: { ids: otherCustomer.user.id } },
 
     requestCode: { body: { phone: nextPhone(), language: 'id' } },
     verifyCode: { body: { phone: signingIn, code: server.codes.get(signingIn) } },
@@ -87,6 +90,12 @@ export async function setScene({ server, operator, trade, cement, hire, addCusto
     createAddress: { body: { ...address, label: name, line: name, directions: name } },
     updateAddress: { params: { id: addressId }, body: { label: name, lat: 1 } },
     deleteAddress: { params: { id: addressId } },
+    signOutOthers: {},
+    changePhone: { body: { phone: movingTo, code: server.codes.get(movingTo) } },
+    listCustomers: search,
+    getCustomer: { params: { id: otherCustomer.user.id } },
+    blockCustomer: { params: { id: otherCustomer.user.id }, body: { isBlocked: true } },
+    moveCustomer: { params: { id: otherCustomer.user.id }, body: { phone: nextPhone() } },
     listStaff: search,
     addStaff: { body: { phone: nextPhone(), name, role: 'consultant' } },
     updateStaff: { params: { id: otherConsultant.user.id }, body: { name, active: true } },
@@ -124,6 +133,7 @@ export async function setScene({ server, operator, trade, cement, hire, addCusto
     listBookings: { query: { limit: 200, status: 'confirmed', q: 'ibu' } },
     countBookings: {},
     exportBookings: { query: { from: '2027-01-01', to: '2027-12-31' } },
+    exportWorkbook: { query: { from: '2027-01-01', to: '2027-12-31' } },
     getBooking: { params: { id: unpaid.id } },
     actOnBooking: { params: { id: unpaid.id }, body: { action: 'cancel', reason: name } },
     listCrewOptions: { params: { id: unpaid.id }, query: { limit: 5, startDate: '2027-04-01' } },

@@ -5,14 +5,18 @@ import type {
   BookingAction,
   BookingStatus,
   CalendarDate,
+  DepositTerms,
+  EntryKind,
   MaterialLine,
   OperatorTask,
   PackageTerms,
+  PaymentMethod,
   PaymentStatus,
   Place,
   Price,
   PricedTrade,
   Role,
+  Sums,
   TimeZone,
 } from '#contract';
 
@@ -23,7 +27,7 @@ type OptionalJson<Value extends object> = JSONColumnType<
 >;
 
 /** Holds all that a list shows, and copies of the catalogue and address that submitting freezes. */
-interface BookingsTable extends Price {
+interface BookingsTable extends Price, DepositTerms, Sums {
   id: string;
   code: string;
   status: BookingStatus;
@@ -58,15 +62,11 @@ interface BookingsTable extends Price {
   cancelledFrom: BookingStatus | null;
 
   latestProof: PaymentStatus | null;
-  receivedIdr: number;
-  /** What the firm keeps for work done before a cancellation. */
-  retainedIdr: number;
-  refundedIdr: number;
+  /** The transfer that she is asked for, so that an operator can search for what the bank shows. */
+  askedIdr: number;
   refundAccount: OptionalJson<BankAccount>;
-
-  /** The operator's next task and when it falls due, so that the board can read it off an index. */
-  taskKind: OperatorTask | null;
-  taskDueAt: number | null;
+  /** The last reminder to pay that was sent, and the start date that it was about. */
+  reminded: string | null;
 
   createdAt: number;
   /** Null for a draft. Lists are in this order. */
@@ -83,16 +83,51 @@ export interface BookingTables {
     version: number;
     amountIdr: number;
     receivedIdr: number | null;
+    method: PaymentMethod;
+    /** The firm's account as she was shown it. */
+    toBank: string | null;
+    toHolder: string | null;
+    toNumber: string | null;
     proofId: string | null;
     status: PaymentStatus;
     reviewedBy: string | null;
+    reviewerName: string | null;
     note: string | null;
     createdAt: number;
+  };
+  /** Every movement of money. Rows are only added, and hold no personal text, so erasure never touches them. */
+  ledgerEntries: {
+    id: string;
+    bookingId: string;
+    /** The step that made it, whose timeline entry has the reason. */
+    version: number;
+    /** Its place among the entries of that step. */
+    position: number;
+    action: BookingAction;
+    kind: EntryKind;
+    /** Negative where it reverses an earlier entry. */
+    amountIdr: number;
+    reversesId: string | null;
+    paymentId: string | null;
+    method: PaymentMethod | null;
+    reference: string | null;
+    staffName: string | null;
+    at: number;
+  };
+  /** What `tasksOf` gives, as instants, so that the board reads its queue off an index. */
+  tasks: {
+    bookingId: string;
+    /** A refund that awaits an account is listed like a task, but is outside the queue. */
+    kind: OperatorTask | 'awaitingAccount';
+    showsFrom: number;
+    showsUntil: number;
   };
   timelineEntries: {
     bookingId: string;
     /** The version of the booking that this change made. */
     version: number;
+    /** The client's own id for the step, by which a retry is known. */
+    commandId: string | null;
     action: BookingAction;
     status: BookingStatus;
     actorRole: Role;

@@ -1,18 +1,27 @@
-import { decide } from '#contract';
+import {
+  decide,
+  moneyOf,
+  nextTransferIdr,
+  settledStatus,
+  withEntries,
+  type BookingStatus,
+} from '#contract';
 
 import { notFound, Refusal } from '../../basics/refusal';
 import type { Tx } from '../../services/transact';
 import { visibleTo } from './conditions';
 import { bankAccountFor } from './detail';
 import { erasePaymentTraces } from './erasure';
+import { followBalance, post } from './ledger';
 import { announce } from './notices';
-import { factsOf, hasUnsettledMoney, stored, type BookingChanges, type BookingRow } from './rows';
-import type { Acting, Step, Target } from './step';
-import { scheduleTask } from './tasks';
+import { factsOf, hasUnsettledMoney, stored, type BookingRow } from './rows';
+import type { Acting, Outcome, Step, Target } from './step';
+import { saveTasks } from './tasks';
 
 /**
- * The one way that a booking changes: lock it, ask the process, then write the change, its timeline
- * entry and its notifications. `choose` sees the locked booking, and gives null for a harmless retry.
+ * The one way that a booking changes: lock it, ask the process, then write the change, its ledger and
+ * timeline entries, its tasks and its notifications. `choose` sees the locked booking, and gives null
+ * for a harmless retry.
  */
 export async function changeBooking(
   tx: Tx,
@@ -29,7 +38,7 @@ export async function changeBooking(
   const acting = { tx, user, booking };
 
   const step = await choose(acting);
-  if (!step) return;
+  if (!step || (await isRetry(acting, step))) return;
   checkVersion(booking, step.version);
 
   const hasBankAccount = (await bankAccountFor(tx.db, booking, user.role)) !== null;
@@ -38,22 +47,29 @@ export async function changeBooking(
 
   const outcome = await step.perform(acting);
   if (!outcome) return;
-  const after = await save(acting, { ...outcome.changes, status: decision.to });
+  const after = await save(acting, outcome, decision.to);
   if (after.status === 'draft') return;
 
+  const made = {
+    bookingId: id,
+    version: after.version,
+    action: step.action,
+    staffName: user.role === 'customer' ? null : user.name,
+    at: tx.now,
+  };
   await tx.db
     .insertInto('timelineEntries')
     .values({
       ...outcome.entry,
-      bookingId: id,
-      version: after.version,
-      action: step.action,
+      ...made,
+      commandId: step.retry?.id,
       status: after.status,
       actorRole: user.role,
-      staffName: user.role === 'customer' ? null : user.name,
-      at: tx.now,
     })
     .execute();
+  await post(tx, made, outcome.postings);
+  await followBalance(tx, booking, after);
+  await saveTasks(tx, booking, after);
   await announce(acting, { ...outcome.entry, action: step.action, after });
   tx.emit({ userIds: [after.customerId], roles: ['operator'] }, 'booking:changed', { id });
 
@@ -64,10 +80,34 @@ export function checkVersion(booking: BookingRow, seen: number | undefined): voi
   if (seen !== undefined && seen !== booking.version) throw new Refusal('BOOKING_CHANGED');
 }
 
-async function save({ tx, booking }: Acting, changes: BookingChanges): Promise<BookingRow> {
+/** An id that comes back with another amount was edited after a lost answer, and must not pass as saved. */
+async function isRetry({ tx, user, booking }: Acting, { action, retry }: Step): Promise<boolean> {
+  if (!retry) return false;
+  const taken = await tx.db
+    .selectFrom('timelineEntries')
+    .select(['action', 'amountIdr'])
+    .where('bookingId', '=', booking.id)
+    .where('commandId', '=', retry.id)
+    .where('actorRole', '=', user.role)
+    .executeTakeFirst();
+  if (!taken) return false;
+  const { amountIdr = taken.amountIdr } = retry;
+  if (taken.action === action && taken.amountIdr === amountIdr) return true;
+  throw new Refusal('ALREADY_RECORDED');
+}
+
+/** Every summary that the row keeps is derived here. */
+async function save(
+  { tx, booking }: Acting,
+  { changes, postings = [] }: Outcome,
+  to: BookingStatus,
+): Promise<BookingRow> {
+  const moved = { ...changes, ...withEntries(booking, postings), status: to };
+  const account = { ...booking, ...moved };
   const all = {
-    ...changes,
-    ...scheduleTask({ ...booking, ...changes }, tx.now),
+    ...moved,
+    status: settledStatus(account),
+    askedIdr: nextTransferIdr(moneyOf(account)),
     version: booking.version + 1,
     updatedAt: tx.now,
   };

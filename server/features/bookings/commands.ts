@@ -1,14 +1,16 @@
 import type { BookingCommand, BookingDetail } from '#contract';
 
-import { Refusal } from '../../basics/refusal';
+import { invalidInput } from '../../basics/refusal';
 import type { Services } from '../../services';
 import type { Tx } from '../../services/transact';
 import { transactAs } from '../../services/transactAs';
-import { cancel, recordRefund, setRefundAccount } from './actions/cancelling';
-import { edit, editIfDraft, submit } from './actions/ordering';
+import { cancel } from './actions/cancelling';
+import { correctEntry, credit, recordRefund, setRefundAccount } from './actions/money';
+import { edit, editIfDraft, OutdatedDraft, submit } from './actions/ordering';
 import { assignWorkers, complete, confirm, rate, reschedule, start } from './actions/work';
 import { changeBooking } from './change';
 import { readBooking } from './detail';
+import { recordPayment } from './payments';
 import type { Acting, Step, Target } from './step';
 
 export async function actOnBooking(
@@ -22,22 +24,35 @@ export async function actOnBooking(
       return readBooking(tx, target.user, target.id);
     });
   } catch (error) {
-    // The refusal rolled everything back, and Review needs the new prices to show what changed.
-    if (error instanceof Refusal && error.body.code === 'PRICE_CHANGED') {
+    // The refusal rolled everything back, and Review needs the draft as it is now to show what changed.
+    if (error instanceof OutdatedDraft) {
       await transactAs(services, target.user, (tx) => editIfDraft(tx, target, {}));
     }
     throw error;
   }
 }
 
-export function runCommand(tx: Tx, target: Target, command: BookingCommand): Promise<void> {
+function runCommand(tx: Tx, target: Target, command: BookingCommand): Promise<void> {
   const { action, version } = command;
   return changeBooking(tx, target, ({ user, booking }) => {
     const isRepeatedSubmit =
       action === 'submit' && user.role === 'customer' && booking.status !== 'draft';
     if (isRepeatedSubmit) return null;
-    return { action, version, perform: (acting) => perform(acting, command) };
+    return {
+      action,
+      version,
+      retry: retryOf(command),
+      perform: (acting) => perform(acting, command),
+    };
   });
+}
+
+function retryOf(command: BookingCommand): Step['retry'] {
+  if (!('id' in command) || !command.id) return undefined;
+  return {
+    id: command.id,
+    amountIdr: 'receivedIdr' in command ? command.receivedIdr : command.amountIdr,
+  };
 }
 
 function perform(acting: Acting, command: BookingCommand): ReturnType<Step['perform']> {
@@ -49,7 +64,7 @@ function perform(acting: Acting, command: BookingCommand): ReturnType<Step['perf
     case 'assignWorkers':
       return assignWorkers(acting, command);
     case 'confirm':
-      return confirm(acting);
+      return confirm(acting, command);
     case 'reschedule':
       return reschedule(acting, command);
     case 'start':
@@ -59,9 +74,18 @@ function perform(acting: Acting, command: BookingCommand): ReturnType<Step['perf
     case 'rate':
       return rate(command);
     case 'cancel':
+      if (acting.user.role === 'operator' && !command.reason) {
+        throw invalidInput({ path: 'reason', issue: 'REQUIRED' });
+      }
       return cancel(acting, command);
     case 'setRefundAccount':
       return setRefundAccount(acting, command);
+    case 'recordPayment':
+      return recordPayment(acting, command);
+    case 'credit':
+      return credit(acting, command);
+    case 'correctEntry':
+      return correctEntry(acting, command);
     case 'recordRefund':
       return recordRefund(acting, command);
   }

@@ -3,7 +3,6 @@ import type { ExpressionBuilder, ExpressionWrapper, SqlBool } from 'kysely';
 import type { BookingStatus, Role } from '#contract';
 
 import type { OrSlot, Tables } from '../../database';
-import type { TaskRange } from './tasks';
 
 export type Condition = (
   eb: ExpressionBuilder<Tables, 'bookings'>,
@@ -12,12 +11,6 @@ export type Condition = (
 export interface Viewer {
   role: Role;
   id: OrSlot<string>;
-}
-
-export const always: Condition = (eb) => eb.and([]);
-
-export function allOf(...conditions: Condition[]): Condition {
-  return (eb) => eb.and(conditions.filter((each) => each !== always).map((each) => each(eb)));
 }
 
 /** Hidden from the query planner, which then keeps to the index that is meant to lead. */
@@ -31,10 +24,6 @@ export function visibleTo(user: Viewer): Condition {
     user.role === 'customer' ? eb('customerId', '=', user.id) : eb('submittedAt', 'is not', null);
 }
 
-export function hasStatus(status: BookingStatus): Condition {
+export function hasStatus(status: OrSlot<BookingStatus>): Condition {
   return (eb) => eb('status', '=', status);
-}
-
-export function inRange({ kind, dueAfter, dueBy }: TaskRange): Condition {
-  return (eb) => eb.and([eb('taskKind', '=', kind), eb.between('taskDueAt', dueAfter + 1, dueBy)]);
 }

@@ -26,13 +26,13 @@ describe('a worker', () => {
   });
 
   it('goes to exactly one of twenty overlapping jobs that ask at once', async () => {
-    const { server, customer, operator, hire } = await openFirm();
-    const worker = await hire();
+    const { server, customer, addOperators, hire } = await openFirm();
+    const [worker, operators] = [await hire(), await addOperators()];
     const bookings = await race((index) =>
       customer.book('submitted', { startDate: `2027-03-1${index % 3}` }),
     );
     const outcomes = await Promise.all(
-      bookings.map((booking) => operator.tries(booking, assign(worker))),
+      bookings.map((booking, index) => operators[index]!.tries(booking, assign(worker))),
     );
     expect(outcomes.toSorted()).toEqual([...Array<string>(19).fill('WORKER_UNAVAILABLE'), 'ok']);
 
@@ -90,11 +90,12 @@ describe('a worker', () => {
   });
 
   it('is never both deactivated and assigned', async () => {
-    const { customer, operator, hire } = await openFirm();
-    const outcomes = await race(async () => {
+    const { customer, operator, addOperators, hire } = await openFirm();
+    const colleagues = await addOperators();
+    const outcomes = await race(async (index) => {
       const [worker, booking] = [await hire(), await customer.book('submitted')];
       const both = await Promise.all([
-        operator.tries(booking, assign(worker)),
+        colleagues[index]!.tries(booking, assign(worker)),
         operator
           .attempt('updateWorker', { params: { id: worker.id }, body: { active: false } })
           .then(outcomeOf),

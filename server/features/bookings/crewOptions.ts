@@ -63,6 +63,7 @@ export async function listCrewOptions(
   );
   return mapPage(page, ({ key: _key, rank: _rank, ...worker }) => ({
     ...worker,
+    busyWith: worker.busyWith.map((other) => ({ ...other, endDate: lastWorkDay(other) })),
     isFromAnotherCity: cityKey(worker.city) !== cityKey(booking.city ?? ''),
   }));
 }

@@ -2,7 +2,6 @@ import { foldText } from '#contract';
 
 import { contains, startsWith, type Database, type Row } from '../../database';
 import type { Tx } from '../../services/transact';
-import { unindexed, type Condition } from './conditions';
 
 interface Customer {
   id: string;
@@ -71,7 +70,7 @@ export async function renameCustomer(tx: Tx, customer: Customer): Promise<void> 
   const searchText = await indexCustomer(tx, customer, former.latestAt);
   await tx.db
     .updateTable('bookings')
-    .set({ customerName: customer.name, searchText })
+    .set({ customerName: customer.name, customerPhone: customer.phone, searchText })
     .where('customerId', '=', customer.id)
     .execute();
 }
@@ -97,11 +96,8 @@ function readPhoneParts(typed: string): Sought[] {
   return start ? [anywhere, { term: start, pieces: [` ${start}`] }] : [anywhere];
 }
 
-export interface Match {
-  where: Condition;
-  /** It has an index of its own. Otherwise it is common enough to check on each booking in turn. */
-  isIndexed: boolean;
-}
+/** The few customers who match or, where they are many, what their bookings' search text holds. */
+type Match = { customerIds: string[] } | { pieces: string[] };
 
 /** All that is wanted are the newest `count` bookings from before an instant, whatever their state. */
 export interface Newest {
@@ -138,9 +134,7 @@ async function matchOne(
 
   const latestOf = new Map(found.map(({ customerId, latestAt }) => [customerId, latestAt]));
   const ids = newest ? whoOrderedLast(latestOf, newest) : [...latestOf.keys()];
-  return found.length > most || ids.length > fewCustomers
-    ? { where: unindexed((eb) => eb.and(holdsPieces)), isIndexed: false }
-    : { where: (eb) => eb('customerId', 'in', ids), isIndexed: true };
+  return found.length > most || ids.length > fewCustomers ? { pieces } : { customerIds: ids };
 }
 
 /** Once enough customers have a later booking to offer, those who last ordered before them have none. */

@@ -32,7 +32,9 @@ const detailColumns = [
   'premiumPackage',
   'materials',
   'cancelledFrom',
-  'taskKind',
+  'depositPercent',
+  'askedIdr',
+  'reminded',
 ] as const;
 
 const booking = expressionBuilder<Tables, 'bookings'>();
@@ -49,14 +51,24 @@ const related = [
     booking
       .selectFrom('payments')
       .select(['payments.id', 'bookingId', 'amountIdr', 'payments.receivedIdr', 'proofId'])
-      .select(['payments.status', 'reviewedBy', 'note', 'payments.createdAt'])
+      .select(['payments.status', 'reviewedBy', 'reviewerName', 'note', 'payments.createdAt'])
+      .select(['method', 'toBank', 'toHolder', 'toNumber'])
       .whereRef('bookingId', '=', 'bookings.id')
       .orderBy('payments.version'),
   ).as('payments'),
   jsonArrayFrom(
     booking
+      .selectFrom('ledgerEntries as entry')
+      .select(['entry.id', 'entry.version', 'action', 'kind', 'amountIdr', 'reversesId'])
+      .select(['paymentId', 'method', 'reference', 'staffName', 'at'])
+      .whereRef('bookingId', '=', 'bookings.id')
+      .orderBy('entry.version')
+      .orderBy('position'),
+  ).as('ledger'),
+  jsonArrayFrom(
+    booking
       .selectFrom('timelineEntries as entry')
-      .select(['action', 'entry.status', 'actorRole', 'staffName', 'note', 'at'])
+      .select(['entry.version', 'action', 'entry.status', 'actorRole', 'staffName', 'note', 'at'])
       .select(['entry.startDate', 'crewSize', 'amountIdr', 'entry.rating'])
       .whereRef('bookingId', '=', 'bookings.id')
       .orderBy('entry.version'),
@@ -99,9 +111,9 @@ async function languageOf(db: Database, userId: string | null): Promise<Language
 /** Read only where it matters: to confirm a booking, and to pay for one. */
 export async function bankAccountFor(
   db: Database,
-  { status }: BookingRow,
+  { status, askedIdr }: BookingRow,
   role: Role,
 ): Promise<BankAccount | null> {
-  const matters = status === 'confirmed' || (status === 'submitted' && role === 'operator');
+  const matters = askedIdr > 0 || (status === 'submitted' && role === 'operator');
   return matters ? readBankAccount(db) : null;
 }

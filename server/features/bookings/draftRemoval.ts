@@ -1,7 +1,9 @@
 import { day } from '../../basics/time';
 import type { OrSlot } from '../../database';
 import type { Services } from '../../services';
+import type { Caller } from '../../services/handlers';
 import { transact, type Tx } from '../../services/transact';
+import { transactAs } from '../../services/transactAs';
 import { detachUploads } from '../uploads';
 import type { Condition } from './conditions';
 
@@ -14,8 +16,8 @@ export function draftsOf(customerId: OrSlot<string>): Condition {
 }
 
 /** A customer cannot see her server drafts, so at the cap the older half goes and she carries on. */
-export async function makeRoom(services: Services, customerId: string): Promise<void> {
-  await transact(services, (tx) => {
+export async function makeRoom(services: Services, user: Caller): Promise<void> {
+  await transactAs(services, user, (tx, { id: customerId }) => {
     const newest = tx.db
       .selectFrom('bookings')
       .select('id')

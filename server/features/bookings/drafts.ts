@@ -1,75 +1,96 @@
 import { randomUUID } from 'node:crypto';
 
-import { defaultTimeZone, type BookingDetail, type BookingInput } from '#contract';
+import { sql } from 'kysely';
 
-import { jsonArrayFrom, precompiled, type Database, type Slots } from '../../database';
+import { defaultTimeZone, noSums, type BookingDetail, type BookingInput } from '#contract';
+
+import { isUniqueViolation, precompiled, type Slots } from '../../database';
 import type { Services } from '../../services';
 import type { Caller } from '../../services/handlers';
-import type { Tx } from '../../services/transact';
-import { transactAs } from '../../services/transactAs';
-import { attachUploads } from '../uploads';
+import { holdsSession, sessionToCheck, transactAs } from '../../services/transactAs';
 import { editIfDraft } from './actions/ordering';
 import { readBooking } from './detail';
-import { consultationBehind, priceOrder, selectAddress, type PricedOrder } from './draftContent';
-import { draftsOf, draftsPerCustomer, makeRoom } from './draftRemoval';
+import { consultationBehind, lookAround, priceOrder, type PricedOrder } from './draftContent';
+import { draftsPerCustomer, makeRoom } from './draftRemoval';
 import { newOrderCode } from './orderCode';
 import { presentDetail } from './present';
 import { stored, type BookingRow, type StoredRow } from './rows';
 
-const lookAround = precompiled(
-  (db, ids: Slots<Record<'id' | 'customerId' | 'addressId', string>>) => {
-    const bookings = db.selectFrom('bookings');
-    return db.selectNoFrom((eb) => [
-      eb.exists(bookings.select('id').where('id', '=', ids.id)).as('exists'),
-      bookings
-        .select(eb.fn.countAll<number>().as('count'))
-        .where(draftsOf(ids.customerId))
-        .as('drafts'),
-      jsonArrayFrom(selectAddress(db, ids.customerId, ids.addressId)).as('addresses'),
-    ]);
-  },
-);
-
 export async function saveDraft(
   services: Services,
   user: Caller,
-  input: BookingInput,
+  { id = randomUUID(), ...input }: BookingInput,
 ): Promise<BookingDetail> {
-  const { db } = services;
-  const id = input.id ?? randomUUID();
-  const [found] = await lookAround(db, { id, customerId: user.id, addressId: input.addressId });
-  if (found?.exists) return replaceDraft(services, user, { ...input, id });
-
-  const draft: BookingRow = {
-    ...emptyDraft(id, user, services.clock.now()),
-    ...(await priceOrder(db, input, found?.addresses[0])),
-    consultationId: await consultationBehind(db, user.id, input.planId),
-  };
-  if (Number(found?.drafts) >= draftsPerCustomer) await makeRoom(services, user.id);
-
-  const urls = input.photoUrls ?? [];
-  const saved = await (urls.length === 0
-    ? insert(db, draft)
-    : transactAs(services, user, (tx) => insertWithPhotos(tx, draft, { userId: user.id, urls })));
-  // A retry took the id a moment ago, or another booking has the order code.
-  if (!saved) return saveDraft(services, user, input);
-
-  const detail = { ...saved, workers: [], payments: [], timeline: [] };
-  const { role, language: customerLanguage } = user;
-  return presentDetail(services, detail, { role, bankAccount: null, customerLanguage });
+  const save = (within: Services): Promise<BookingDetail> => createOrEdit(within, user, id, input);
+  try {
+    return await (input.photoUrls?.length ? transactAs(services, user, save) : save(services));
+  } catch (error) {
+    // Another booking has the order code.
+    if (isUniqueViolation(error)) return saveDraft(services, user, { ...input, id });
+    throw error;
+  }
 }
 
-function replaceDraft(
+/** One statement creates a draft. Photos, and a second save under the same id, are an edit of it. */
+async function createOrEdit(
   services: Services,
   user: Caller,
-  { id, ...input }: BookingInput & { id: string },
+  id: string,
+  input: BookingInput,
 ): Promise<BookingDetail> {
+  const created = await createDraft(services, user, id, input);
+  if (created && !input.photoUrls?.length) {
+    const detail = { ...created, workers: [], payments: [], ledger: [], timeline: [] };
+    const { role, language: customerLanguage } = user;
+    return presentDetail(services, detail, { role, bankAccount: null, customerLanguage });
+  }
+
   const whole = { materials: [], photoUrls: [], premiumPackageId: null, planId: null, ...input };
   return transactAs(services, user, async (tx) => {
     await editIfDraft(tx, { user, id }, whole);
     return readBooking(tx, user, id);
   });
 }
+
+/** Gives null where the id is taken or the session has ended, both of which the edit then answers. */
+async function createDraft(
+  services: Services,
+  user: Caller,
+  id: string,
+  input: BookingInput,
+): Promise<BookingRow | null> {
+  const { db } = services;
+  const surroundings = await lookAround(db, {
+    id,
+    customerId: user.id,
+    addressId: input.addressId,
+  });
+  if (surroundings.isIdTaken) return null;
+
+  const draft: BookingRow = {
+    ...emptyDraft(id, user, services.clock.now()),
+    ...(await priceOrder(db, input, surroundings)),
+    consultationId: await consultationBehind(db, user.id, input.planId),
+  };
+  if (surroundings.draftCount >= draftsPerCustomer) await makeRoom(services, user);
+
+  const inserted = await insert(db, {
+    ...stored(draft),
+    sessionId: sessionToCheck(services, user),
+  });
+  return inserted.length > 0 ? draft : null;
+}
+
+type Insertion = StoredRow<BookingRow> & { sessionId: string | null };
+
+const insert = precompiled((db, { sessionId, ...row }: Slots<Insertion>) =>
+  db
+    .insertInto('bookings')
+    .columns(Object.keys(row) as (keyof typeof row)[])
+    .expression(sql`select ${sql.join(Object.values(row))} where ${holdsSession(db, sessionId)}`)
+    .onConflict((conflict) => conflict.column('id').doNothing())
+    .returning('id'),
+);
 
 export function emptyDraft(
   id: string,
@@ -93,41 +114,12 @@ export function emptyDraft(
     cancelReason: null,
     cancelledFrom: null,
     latestProof: null,
-    receivedIdr: 0,
-    retainedIdr: 0,
-    refundedIdr: 0,
+    ...noSums,
+    askedIdr: 0,
     refundAccount: null,
-    taskKind: null,
-    taskDueAt: null,
+    reminded: null,
     createdAt: now,
     submittedAt: null,
     updatedAt: now,
   };
-}
-
-const insertUnlessTaken = precompiled((db, row: Slots<StoredRow<BookingRow>>) =>
-  db
-    .insertInto('bookings')
-    .values(row)
-    .onConflict((conflict) => conflict.doNothing())
-    .returning('id'),
-);
-
-async function insert(db: Database, draft: BookingRow): Promise<BookingRow | null> {
-  return (await insertUnlessTaken(db, stored(draft))).length > 0 ? draft : null;
-}
-
-async function insertWithPhotos(
-  tx: Tx,
-  draft: BookingRow,
-  photos: { userId: string; urls: string[] },
-): Promise<BookingRow | null> {
-  if (!(await insert(tx.db, draft))) return null;
-  const photoIds = await attachUploads(tx, { ...photos, recordId: draft.id });
-  await tx.db
-    .updateTable('bookings')
-    .set(stored({ photoIds }))
-    .where('id', '=', draft.id)
-    .execute();
-  return { ...draft, photoIds };
 }

@@ -2,74 +2,85 @@ import type { BankAccount } from '#contract';
 
 import type { Tx } from '../../services/transact';
 import { eraseUploadsOn } from '../uploads';
-import { hasUnsettledMoney, stored, type BookingRow } from './rows';
+import type { Condition } from './conditions';
+import { hasUnsettledMoney, listColumns, stored } from './rows';
+import { saveTasks } from './tasks';
 
 /**
- * Leaves a booking's amounts and dates, tied to no one. While its money is unsettled it keeps the
- * pending proof and the account to refund to.
+ * Leaves the amounts and dates of a customer's bookings, tied to no one. One whose money is unsettled
+ * keeps its pending proof and the account to refund to.
  */
 export async function anonymise(
   tx: Tx,
-  booking: BookingRow,
-  refundAccount: BankAccount | undefined,
+  customerId: string,
+  givenAccount: BankAccount | undefined,
 ): Promise<void> {
-  const { id } = booking;
+  const isHers: Condition = (eb) => eb('customerId', '=', customerId);
+  const hers = tx.db.selectFrom('bookings').where(isHers);
+  const withPayments = hers.select(listColumns).where('latestProof', 'is not', null);
+  const unsettled = (await withPayments.execute()).filter(hasUnsettledMoney);
+
+  await eraseUploadsOn(tx, hers.select('id'));
+  await eraseTraces(tx, isHers);
   await tx.db
     .updateTable('bookings')
-    .set(
-      stored({
-        customerId: null,
-        customerName: null,
-        customerPhone: null,
-        searchText: '',
-        description: '',
-        photoIds: [],
-        consultationId: null,
-        addressId: null,
-        address: null,
-        city: null,
-        cancelReason: null,
-        refundAccount: hasUnsettledMoney(booking) ? (refundAccount ?? booking.refundAccount) : null,
-        version: booking.version + 1,
-        updatedAt: tx.now,
-      }),
-    )
-    .where('id', '=', id)
+    .set((eb) => ({
+      customerId: null,
+      customerName: null,
+      customerPhone: null,
+      searchText: '',
+      description: '',
+      photoIds: '[]',
+      consultationId: null,
+      addressId: null,
+      address: null,
+      city: null,
+      cancelReason: null,
+      version: eb('version', '+', 1),
+      updatedAt: tx.now,
+    }))
+    .where(isHers)
     .execute();
-  await eraseNotes(tx, id);
-  await eraseUploadsOn(tx, [id]);
-  await eraseCheckedProofs(tx, id);
-  tx.emit({ roles: ['operator'] }, 'booking:changed', { id });
+
+  for (const booking of unsettled) {
+    const kept = { refundAccount: givenAccount ?? booking.refundAccount };
+    await tx.db.updateTable('bookings').set(stored(kept)).where('id', '=', booking.id).execute();
+    await saveTasks(tx, booking, { ...booking, ...kept, customerId: null });
+  }
 }
 
 /** Erases what a deleted customer's booking kept until its money was settled. */
-export async function erasePaymentTraces(tx: Tx, id: string): Promise<void> {
-  await tx.db.updateTable('bookings').set({ refundAccount: null }).where('id', '=', id).execute();
-  await eraseNotes(tx, id);
-  await eraseCheckedProofs(tx, id);
+export function erasePaymentTraces(tx: Tx, id: string): Promise<void> {
+  return eraseTraces(tx, (eb) => eb('id', '=', id));
 }
 
 /** Staff's notes go too, since they may name her. A refund's bank reference is a book entry. */
-async function eraseNotes({ db }: Tx, bookingId: string): Promise<void> {
-  await db.updateTable('payments').set({ note: null }).where('bookingId', '=', bookingId).execute();
+async function eraseTraces(tx: Tx, which: Condition): Promise<void> {
+  const { db } = tx;
+  const ids = db.selectFrom('bookings').select('id').where(which);
+  await db
+    .updateTable('bookings')
+    .set({ refundAccount: null })
+    .where(which)
+    .where('refundAccount', 'is not', null)
+    .execute();
   await db
     .updateTable('timelineEntries')
     .set({ note: null })
-    .where('bookingId', '=', bookingId)
+    .where('bookingId', 'in', ids)
+    .where('note', 'is not', null)
     .where('action', '!=', 'recordRefund')
     .execute();
-}
 
-async function eraseCheckedProofs(tx: Tx, bookingId: string): Promise<void> {
-  const payments = await tx.db
+  const checked = db
+    .selectFrom('payments')
+    .select('id')
+    .where('bookingId', 'in', ids)
+    .where('status', '!=', 'pending');
+  await eraseUploadsOn(tx, checked);
+  await db
     .updateTable('payments')
-    .set({ proofId: null })
-    .where('bookingId', '=', bookingId)
-    .where('status', '!=', 'pending')
-    .returning('id')
+    .set({ note: null, proofId: null })
+    .where('id', 'in', checked)
     .execute();
-  await eraseUploadsOn(
-    tx,
-    payments.map(({ id }) => id),
-  );
 }

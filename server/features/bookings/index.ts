@@ -5,7 +5,7 @@ import { countBookings } from './counts';
 import { listCrewOptions } from './crewOptions';
 import { readBooking } from './detail';
 import { saveDraft } from './drafts';
-import { exportBookings } from './export';
+import { exportCsv, exportWorkbook } from './export/files';
 import { listBookings } from './lists';
 import { addPayment, decidePayment } from './payments';
 
@@ -13,6 +13,8 @@ export { bookingsHolding } from './crew';
 export { renameCustomer } from './customerSearch';
 export { removeStaleDrafts } from './draftRemoval';
 export { hasBookings, leaveBookings, previewLeaving } from './leaving';
+export { remindUnpaid, tellOfNewBankAccount } from './reminders';
+export { cancelOrdersOfBlocked } from './wholesale';
 
 export function bookingHandlers(
   services: Services,
@@ -21,6 +23,7 @@ export function bookingHandlers(
   | 'listBookings'
   | 'countBookings'
   | 'exportBookings'
+  | 'exportWorkbook'
   | 'getBooking'
   | 'actOnBooking'
   | 'listCrewOptions'
@@ -31,7 +34,8 @@ export function bookingHandlers(
     createBooking: ({ user, body }) => saveDraft(services, user, body),
     listBookings: (call) => listBookings(services, call),
     countBookings: () => countBookings(services),
-    exportBookings: async (call) => exportBookings(services, call),
+    exportBookings: async (call) => exportCsv(services, call),
+    exportWorkbook: (call) => exportWorkbook(services, call),
     getBooking: ({ user, params }) => readBooking(services, user, params.id),
     actOnBooking: ({ user, params, body }) => actOnBooking(services, { user, id: params.id }, body),
     listCrewOptions: (call) => listCrewOptions(services, call),

@@ -1,32 +1,13 @@
-import type { BankAccount, BookingReference, DeletionPreview } from '#contract';
+import { moneyOf, type BankAccount, type BookingReference, type DeletionPreview } from '#contract';
 
 import { Refusal } from '../../basics/refusal';
 import type { Database } from '../../database';
 import type { Caller } from '../../services/handlers';
 import type { Tx } from '../../services/transact';
-import { runCommand } from './commands';
 import { removeDraftsOf } from './draftRemoval';
 import { anonymise } from './erasure';
-import { hasUnsettledMoney, type BookingRow } from './rows';
-
-const isActive = ({ status }: BookingRow): boolean => status === 'paid' || status === 'in_progress';
-const isUnpaid = ({ status }: BookingRow): boolean =>
-  status === 'submitted' || status === 'confirmed';
-
-function bookingsOf(
-  db: Database,
-  customerId: string,
-  { lock = false } = {},
-): Promise<BookingRow[]> {
-  return db
-    .selectFrom('bookings')
-    .selectAll()
-    .where('customerId', '=', customerId)
-    .orderBy('submittedAt')
-    .orderBy('id')
-    .$if(lock, (query) => query.forUpdate())
-    .execute();
-}
+import { hasUnsettledMoney, listColumns, type ListRow } from './rows';
+import { cancelUnpaid, isUnpaid, lockBookingsOf, tellOfMany } from './wholesale';
 
 export async function hasBookings(db: Database, userId: string): Promise<boolean> {
   const any = db.selectFrom('bookings').select('id').where('customerId', '=', userId).limit(1);
@@ -34,19 +15,36 @@ export async function hasBookings(db: Database, userId: string): Promise<boolean
 }
 
 export async function previewLeaving(db: Database, customerId: string): Promise<DeletionPreview> {
-  const bookings = await bookingsOf(db, customerId);
+  const bookings = await db
+    .selectFrom('bookings')
+    .select(listColumns)
+    .where('customerId', '=', customerId)
+    .orderBy('submittedAt')
+    .orderBy('id')
+    .execute();
   const unsettled = bookings.filter((booking) =>
-    hasUnsettledMoney(isUnpaid(booking) ? { ...booking, status: 'cancelled' } : booking),
+    hasUnsettledMoney(
+      isUnpaid(booking) ? { ...booking, creditedIdr: booking.chargedIdr } : booking,
+    ),
   );
   return {
     blocking: bookings.filter(isActive).map(referenceTo),
+    owing: bookings.filter(isOwing).map(referenceTo),
     toCancel: bookings.filter(isUnpaid).map(referenceTo),
     unsettled: unsettled.map(referenceTo),
     needsRefundAccount: unsettled.some(({ refundAccount }) => refundAccount === null),
   };
 }
 
-function referenceTo({ id, code }: BookingRow): BookingReference {
+function isActive({ status }: ListRow): boolean {
+  return status === 'paid' || status === 'in_progress';
+}
+
+function isOwing(booking: ListRow): boolean {
+  return !isActive(booking) && !isUnpaid(booking) && moneyOf(booking).balanceIdr > 0;
+}
+
+function referenceTo({ id, code }: ListRow): BookingReference {
   return { id, code };
 }
 
@@ -59,16 +57,13 @@ export async function leaveBookings(
   user: Caller,
   refundAccount: BankAccount | undefined,
 ): Promise<void> {
-  const bookings = await bookingsOf(tx.db, user.id, { lock: true });
-
-  const blocking = bookings.filter(isActive).map(referenceTo);
+  const ids = await lockBookingsOf(tx, user.id);
+  const { blocking, owing = [] } = await previewLeaving(tx.db, user.id);
   if (blocking.length > 0) throw new Refusal('ACTIVE_BOOKING', { bookings: blocking });
+  if (owing.length > 0) throw new Refusal('BALANCE_DUE', { bookings: owing });
 
   await removeDraftsOf(tx, user.id);
-  for (const { id } of bookings.filter(isUnpaid)) {
-    await runCommand(tx, { user, id }, { action: 'cancel' });
-  }
-
-  for (const booking of await bookingsOf(tx.db, user.id))
-    await anonymise(tx, booking, refundAccount);
+  await cancelUnpaid(tx, user, user.id);
+  await anonymise(tx, user.id, refundAccount);
+  tellOfMany(tx, { roles: ['operator'] }, ids);
 }

@@ -6,8 +6,9 @@ import { limits, operatorTasks, type Booking, type InputOf } from '#contract';
 
 import { hour } from '../../basics/time';
 import type { ApiClient } from '../../testing';
-import { openFirm, type Firm } from '../../testing/firm';
+import { openFirm, refundAccount, type Firm } from '../../testing/firm';
 import { stored } from './rows';
+import { taskRowsOf } from './tasks';
 
 type Query = InputOf<'listBookings', 'query'>;
 
@@ -70,6 +71,7 @@ describe('search', () => {
 
     const finding = [
       ...[code, misread, `#${code.toLowerCase()}`, `${code.slice(0, 3)}- ${code.slice(3)}`],
+      ...[`Pesanan ${code}`, `TRF/${code}/BCA`, code.slice(0, 4), code.slice(1, 5), code.slice(2)],
       ...['SITI', 'nuraini', 'Nur’aini', 'desa  siti', 'sit nur'],
       ...['0812-3456-7890', '+62 812 3456 7890', '6281234567890', '0812', '3456', '7890'],
       ...['1.628.000', 'Rp1,628,000', 'Rp 1.628.000,-', '1628000'],
@@ -87,6 +89,20 @@ describe('search', () => {
       expect(await listAll(operator, { q }), q).toEqual([]);
     }
     expect(await listAll(customer, { q: 'siti' })).toEqual([]);
+  });
+
+  it('finds a top-up by its amount, while it is asked for and once it has arrived', async () => {
+    const { customer, operator } = await openFirm();
+    await customer.book('confirmed');
+    const booking = await customer.book('confirmed');
+    await operator.review(await customer.sendProof(booking), {
+      status: 'verified',
+      receivedIdr: 1_500_000,
+    });
+    expect(idsOf(await listAll(operator, { q: '128.000' }))).toEqual([booking.id]);
+    await operator.review(await customer.sendProof(booking), { status: 'verified' });
+    for (const q of ['128.000', 'Rp1.500.000'])
+      expect(idsOf(await listAll(operator, { q }))).toEqual([booking.id]);
   });
 
   it('follows a change of name', async () => {
@@ -132,14 +148,20 @@ describe('the work queue', () => {
   async function bookOneOfEach({ operator, addCustomer }: Firm) {
     for (const city of ['Jakarta', 'Makassar']) {
       const customer = await addCustomer({ city });
-      await customer.book('in_progress', {
+      const running = await customer.book('in_progress', {
         startDate: city === 'Jakarta' ? '2027-03-02' : '2027-03-03',
       });
       const soon = { startDate: '2027-03-05' };
       for (const status of ['submitted', 'confirmed', 'paid', 'cancelled'] as const)
         await customer.book(status, soon);
       await customer.sendProof(await customer.book('confirmed', soon));
-      await operator.act(await customer.book('paid', soon), { action: 'cancel', reason: 'Banjir' });
+      for (const hasAccount of [false, true]) {
+        const paid = await customer.book('paid', soon);
+        await operator.act(paid, { action: 'cancel', reason: 'Banjir' });
+        if (hasAccount) await customer.act(paid, { action: 'setRefundAccount', ...refundAccount });
+      }
+      const { payments } = running;
+      await operator.review(payments[0]!, { status: 'verified', receivedIdr: 1 });
     }
   }
 
@@ -163,8 +185,12 @@ describe('the work queue', () => {
           { view: 'needsAction' },
           all.filter(({ task }) => task),
         );
+        expect(counts.needsAction).toBe(all.filter(({ task }) => task).length);
+        const awaitingAccount = all.filter(({ nextStep }) => nextStep === 'giveRefundAccount');
+        await expectListed({ view: 'awaitingAccount' }, awaitingAccount);
+        expect(counts.awaitingAccount).toBe(2);
         for (const task of operatorTasks) {
-          const expected = all.filter((booking) => booking.task === task);
+          const expected = all.filter(({ tasks }) => tasks.some(({ kind }) => kind === task));
           await expectListed({ task }, expected);
           await expectListed({ task, q: '1628000' }, expected);
           expect(counts.tasks[task]).toBe(expected.length);
@@ -205,6 +231,10 @@ describe('the work queue', () => {
       await db
         .insertInto('bookings')
         .values(copies.map((copy) => stored({ ...row, id: copy, code: copy })))
+        .execute();
+      await db
+        .insertInto('tasks')
+        .values(copies.flatMap((copy) => taskRowsOf({ ...row, id: copy }, 0)))
         .execute();
     }
 

@@ -1,137 +1,154 @@
-import type { SelectQueryBuilder } from 'kysely';
+import { sql, type Compilable, type SqlBool } from 'kysely';
 
-import { liveStatuses, parseRupiah, type Booking, type CheckedOf, type Page } from '#contract';
+import {
+  liveStatuses,
+  type Booking,
+  type BookingStatus,
+  type CheckedOf,
+  type Page,
+} from '#contract';
 
 import {
   cutPage,
-  inKeyOrder,
+  isOneOf,
   lastKeysOf,
   mapPage,
   precompiled,
-  readPage,
   type Database,
   type Slots,
-  type Tables,
 } from '../../database';
 import type { Services } from '../../services';
 import type { Call } from '../../services/handlers';
-import {
-  allOf,
-  always,
-  hasStatus,
-  inRange,
-  unindexed,
-  visibleTo,
-  type Condition,
-  type Viewer,
-} from './conditions';
-import { matchCustomers, type Match, type Newest } from './customerSearch';
-import { readOrderCode } from './orderCode';
+import { hasStatus, unindexed, type Condition } from './conditions';
 import { presentBooking } from './present';
+import { kindsIn, waitingTasks } from './queue';
 import { listColumns, type ListRow } from './rows';
-import { taskRanges } from './tasks';
+import { matchesFor, matching, nothingSought, type Match, type Sought, type Way } from './search';
 
-type Query = CheckedOf<'listBookings', 'query'>;
+/** A list's rows are in the order of `at`: when each was submitted or, in a queue, began to wait. */
+type Listed = ListRow & { at: number };
 
-const newestFirst = { by: { submittedAt: 'integer', id: 'text' }, direction: 'desc' } as const;
-const longestWaitingFirst = { by: { taskDueAt: 'integer', id: 'text' }, direction: 'asc' } as const;
-
-export async function listBookings(
-  services: Services,
-  call: Call<'listBookings'>,
-): Promise<Page<Booking>> {
-  const { limit, ...narrowing } = call.query;
-  const isOrdersScreen = call.user.role === 'customer' && Object.keys(narrowing).length === 0;
-  const page = isOrdersScreen
-    ? await readLatest(services.db, call.user.id, limit)
-    : await readRuns(services, call);
-  return mapPage(page, (row) => presentBooking(services, row));
+/** What decides a run's SQL. There are few enough shapes to keep each prepared. */
+interface Shape {
+  isQueue: boolean;
+  isOwn: boolean;
+  way: Way | null;
+  /** One status whose index leads, or several that are checked along another index. */
+  byStatus: 'leads' | 'checked' | null;
 }
 
-function submittedTo(db: Database, viewer: Viewer): SelectQueryBuilder<Tables, 'bookings', object> {
-  const submitted = db.selectFrom('bookings').where('submittedAt', 'is not', null);
-  return viewer.role === 'customer' ? submitted.where(visibleTo(viewer)) : submitted;
-}
-
-const findLatest = precompiled((db, { id, count }: Slots<{ id: string; count: number }>) =>
-  inKeyOrder(submittedTo(db, { role: 'customer', id }), newestFirst)
-    .select(listColumns)
-    .limit(count),
-);
-
-/** A customer's first page, which is read far more often than any other. */
-async function readLatest(db: Database, id: string, limit: number): Promise<Page<ListRow>> {
-  return cutPage(await findLatest(db, { id, count: limit + 1 }), { ...newestFirst, limit });
+interface Values extends Sought {
+  customerId: string;
+  status: BookingStatus;
+  statusesAsJson: string;
+  kindsAsJson: string;
+  now: number;
+  lastAt: number;
+  lastId: string;
+  count: number;
 }
 
 /**
- * A list is read as one or more runs, each an unbroken stretch of one index. With several, the head
- * of each is read and the page is cut from those, so no page costs more as the history grows.
+ * A list is read as one or more runs, each an unbroken stretch of one index. The page is cut from the
+ * head of each, so no page costs more as the history grows.
  */
-async function readRuns(
-  { db, clock }: Services,
+export async function listBookings(
+  services: Services,
   { user, query }: Call<'listBookings'>,
-): Promise<Page<ListRow>> {
-  const isOwn = user.role === 'customer';
-  const isQueue = query.view === 'needsAction' || query.task !== undefined;
-  const { limit, cursor } = query;
-  const paging = { ...(isQueue ? longestWaitingFirst : newestFirst), limit, cursor };
+): Promise<Page<Booking>> {
+  const { db, clock } = services;
+  const { limit, cursor, q } = query;
+  const [kinds, statuses] = [kindsIn(query), statusesIn(query)];
+  const [isQueue, isOwn] = [kinds !== null, user.role === 'customer'];
+  const paging = {
+    by: { at: 'integer', id: 'text' },
+    direction: isQueue ? 'asc' : 'desc',
+    limit,
+    cursor,
+  } as const;
+  const [lastAt = isQueue ? -1 : Number.MAX_SAFE_INTEGER, lastId = ''] = lastKeysOf(paging) ?? [];
+  const values: Values = {
+    ...nothingSought,
+    customerId: user.id,
+    status: 'draft',
+    statusesAsJson: JSON.stringify(statuses),
+    kindsAsJson: JSON.stringify(kinds),
+    now: clock.now(),
+    lastAt: Number(lastAt),
+    lastId: String(lastId),
+    count: limit + 1,
+  };
 
-  const visible = submittedTo(db, user);
-  const newest =
-    isOwn || isFiltered(query)
-      ? undefined
-      : { count: limit + 1, before: Number(lastKeysOf(paging)?.[0] ?? Infinity) };
-  const matches = query.q
-    ? await search(db, query.q, newest)
-    : [{ where: always, isIndexed: false }];
-  const runs = matches.flatMap((match) =>
-    filtersOf(query, clock.now(), isOwn || match.isIndexed).map((filter) =>
-      visible.where(allOf(isOwn && query.q ? unindexed(match.where) : match.where, filter)),
-    ),
-  );
+  const isWholeBoard = !isOwn && !isQueue && !statuses;
+  const newest = isWholeBoard ? { count: values.count, before: values.lastAt } : undefined;
+  const matches: Partial<Match>[] = q ? await matchesFor(db, q, newest) : [{}];
+  const runs = matches.flatMap(({ way = null, ...sought }) => {
+    const isLed = isOwn || isQueue || (way !== null && way !== 'commonWords');
+    const byStatus = statuses && (isLed ? 'checked' : 'leads');
+    const read = runOf({ isQueue, isOwn, way, byStatus });
+    const leaders = byStatus === 'leads' && statuses ? statuses : [values.status];
+    return leaders.map((status) => read(db, { ...values, ...sought, status }));
+  });
 
-  // A search goes by keys too, since it may sort many rows that the page will not show.
-  let source = runs.length === 1 && !query.q ? runs[0] : undefined;
-  if (!source) {
-    const keys = ['id', isQueue ? 'taskDueAt' : 'submittedAt'] as const;
-    const heads = await Promise.all(
-      runs.map((run) => readPage(run.select(keys), { ...paging, limit: limit + 1 })),
-    );
-    const ids = heads.flatMap(({ items }) => items.map(({ id }) => id));
-    if (ids.length === 0) return { items: [], nextCursor: null };
-    source = db.selectFrom('bookings').where('id', 'in', ids);
+  const page = cutPage(merged(await Promise.all(runs), isQueue ? 1 : -1), paging);
+  return mapPage(page, (row) => presentBooking(services, row));
+}
+
+function statusesIn({ status, view }: CheckedOf<'listBookings', 'query'>): BookingStatus[] | null {
+  if (view === 'active') return liveStatuses.filter((live) => !status || live === status);
+  return status ? [status] : null;
+}
+
+function merged(runs: Listed[][], direction: 1 | -1): Listed[] {
+  const byId = new Map(runs.flat().map((row) => [row.id, row]));
+  return [...byId.values()].sort((a, b) => direction * (a.at - b.at || (a.id < b.id ? -1 : 1)));
+}
+
+const runs = new Map<string, (db: Database, values: Values) => Promise<Listed[]>>();
+
+function runOf(shape: Shape): (db: Database, values: Values) => Promise<Listed[]> {
+  const key = Object.values(shape).join();
+  const build = shape.isQueue ? longestWaitingFirst : newestFirst;
+  const run = runs.get(key) ?? precompiled((db, slots: Slots<Values>) => build(db, shape, slots));
+  runs.set(key, run);
+  return run;
+}
+
+function conditionOf({ isQueue, isOwn, way, byStatus }: Shape, slots: Slots<Values>): Condition {
+  const conditions: Condition[] = [(eb) => eb('submittedAt', 'is not', null)];
+  if (isOwn) conditions.push((eb) => eb('customerId', '=', slots.customerId));
+  if (way) conditions.push(isOwn ? unindexed(matching(way, slots)) : matching(way, slots));
+  if (byStatus === 'leads') conditions.push(hasStatus(slots.status));
+  if (byStatus === 'checked') {
+    conditions.push(unindexed((eb) => eb.parens(isOneOf('status', slots.statusesAsJson))));
   }
-  return readPage(source.select(listColumns), paging);
+  const all: Condition = (eb) => eb.and(conditions.map((each) => each(eb)));
+  return isQueue ? unindexed(all) : all;
 }
 
-/** What is typed may be a code, an amount, a name or a phone, and is tried as each. */
-async function search(db: Database, typed: string, newest?: Newest): Promise<Match[]> {
-  const matches = await matchCustomers(db, typed, newest);
-  const code = readOrderCode(typed);
-  if (code) matches.push({ where: (eb) => eb('code', '=', code), isIndexed: true });
-  const amount = parseRupiah(typed);
-  if (amount.ok)
-    matches.push({ where: (eb) => eb('totalIdr', '=', amount.value), isIndexed: true });
-  return matches;
+function newestFirst(db: Database, shape: Shape, slots: Slots<Values>): Compilable<Listed> {
+  const bookings = db.selectFrom('bookings');
+  const head = bookings
+    .where(conditionOf(shape, slots))
+    .where(sql<SqlBool>`("submittedAt", id) < (${slots.lastAt}, ${slots.lastId})`)
+    .orderBy('submittedAt', 'desc')
+    .orderBy('id', 'desc')
+    .limit(slots.count);
+  // A search may sort many rows that the page will not show, so it goes by keys first.
+  const rows = shape.way ? bookings.where('id', 'in', head.select('id')) : head;
+  return rows.select(listColumns).select(sql.ref<number>('submittedAt').as('at'));
 }
 
-function isFiltered({ status, view, task }: Query): boolean {
-  return Boolean(status ?? view ?? task);
-}
-
-/** One filter for each run. Where a customer or a search leads, they are checked along its index. */
-function filtersOf(query: Query, now: number, isLed: boolean): Condition[] {
-  const { status, view, task } = query;
-  let statuses = status ? [hasStatus(status)] : [always];
-  if (view === 'active') {
-    statuses = liveStatuses.filter((live) => !status || live === status).map(hasStatus);
-  }
-  let queues = [always];
-  if (view === 'needsAction') queues = [(eb) => eb('taskDueAt', '<=', now)];
-  if (task) queues = taskRanges(task, now).map(inRange);
-
-  const filters = statuses.flatMap((first) => queues.map((second) => allOf(first, second)));
-  if (!isLed || !isFiltered(query)) return filters;
-  return [unindexed((eb) => eb.or(filters.map((filter) => filter(eb))))];
+function longestWaitingFirst(db: Database, shape: Shape, slots: Slots<Values>): Compilable<Listed> {
+  const waiting = waitingTasks(db, slots.kindsAsJson, slots.now).select(['bookingId', 'showsFrom']);
+  return db
+    .selectFrom('bookings')
+    .where(conditionOf(shape, slots))
+    .innerJoin(waiting.as('waiting'), 'waiting.bookingId', 'bookings.id')
+    .where(sql<SqlBool>`("showsFrom", "bookingId") > (${slots.lastAt}, ${slots.lastId})`)
+    .orderBy('showsFrom')
+    .orderBy('bookingId')
+    .limit(slots.count)
+    .select(listColumns)
+    .select('showsFrom as at');
 }

@@ -1,20 +1,35 @@
-import { inLanguage, type BookingAction, type CalendarDate, type Language } from '#contract';
+import {
+  inLanguage,
+  moneyOf,
+  nextStep,
+  type BookingAction,
+  type CalendarDate,
+  type Language,
+} from '#contract';
 
+import type { Tx } from '../../services/transact';
 import { notify } from '../notifications';
-import { noticeTexts, type Figures, type NoticeName } from './noticeTexts';
-import { refundDueIdr, type BookingRow } from './rows';
+import { moneyTexts } from './moneyTexts';
+import type { Figures } from './noticeWords';
+import { orderTexts } from './orderTexts';
+import { progressOf, type ListRow } from './rows';
 import type { Acting, EntryDetails } from './step';
+
+const noticeTexts = { ...orderTexts, ...moneyTexts };
+export type NoticeName = keyof typeof noticeTexts;
 
 interface Change extends EntryDetails {
   action: BookingAction;
-  after: BookingRow;
+  after: ListRow;
 }
 
+/** A step that is not here is told by the money that it brought, if any. */
 const toCustomer: Partial<Record<BookingAction, NoticeName>> = {
   submit: 'submitted',
   confirm: 'confirmed',
-  verifyPayment: 'paymentVerified',
-  rejectPayment: 'paymentRejected',
+  noteReceived: 'paymentCorrected',
+  credit: 'credited',
+  correctEntry: 'entryCorrected',
   reschedule: 'rescheduled',
   start: 'started',
   complete: 'completed',
@@ -26,36 +41,58 @@ const toCustomer: Partial<Record<BookingAction, NoticeName>> = {
 const toOperators: Partial<Record<BookingAction, NoticeName>> = {
   submit: 'newOrder',
   uploadProof: 'proofArrived',
+  reschedule: 'customerRescheduled',
   cancel: 'customerCancelled',
   setRefundAccount: 'refundAccountGiven',
 };
 
-export async function announce({ tx, user, booking }: Acting, change: Change): Promise<void> {
-  const send = (to: Parameters<typeof notify>[1]['to'], name: NoticeName): Promise<void> => {
-    const { kind, ...write } = noticeTexts[name];
-    const textIn = (language: Language): { title: string; body: string } => {
-      const [title, body] = write[language](figuresOf(change, language));
-      return { title, body };
-    };
-    const texts = { id: textIn('id'), en: textIn('en') };
-    return notify(tx, { to, kind, texts, bookingId: booking.id });
-  };
-
-  if (booking.customerId !== null) {
-    for (const name of customerNotices(booking, change)) {
-      await send({ userIds: [booking.customerId] }, name);
-    }
-  }
+export async function announce(acting: Acting, change: Change): Promise<void> {
+  const { tx, user } = acting;
+  for (const name of customerNotices(acting, change))
+    await tellCustomer(tx, name, change.after, change);
   const forOperators = user.role === 'customer' && toOperators[change.action];
-  if (forOperators) await send({ role: 'operator' }, forOperators);
+  if (forOperators) await tell(tx, { role: 'operator' }, forOperators, change.after, change);
 }
 
-function customerNotices(before: BookingRow, { action, after }: Change): NoticeName[] {
-  const isLateMoney = action === 'verifyPayment' && after.status === 'cancelled';
-  const name = isLateMoney ? 'latePaymentVerified' : toCustomer[action];
+export async function tellCustomer(
+  tx: Tx,
+  name: NoticeName,
+  booking: ListRow,
+  details: EntryDetails = {},
+): Promise<void> {
+  if (booking.customerId) await tell(tx, { userIds: [booking.customerId] }, name, booking, details);
+}
+
+function tell(
+  tx: Tx,
+  to: Parameters<typeof notify>[1]['to'],
+  name: NoticeName,
+  booking: ListRow,
+  details: EntryDetails,
+): Promise<void> {
+  const { kind, ...write } = noticeTexts[name];
+  const textIn = (language: Language): { title: string; body: string } => {
+    const [title, ...sentences] = write[language](figuresOf(booking, details, language, tx.now));
+    return { title, body: sentences.filter(Boolean).join(' ') };
+  };
+  const texts = { id: textIn('id'), en: textIn('en') };
+  return notify(tx, { to, kind, texts, bookingId: booking.id });
+}
+
+function customerNotices(acting: Acting, change: Change): NoticeName[] {
+  const name = toCustomer[change.action] ?? moneyNotice(acting, change);
   const names = name ? [name] : [];
-  const refund = refundDueIdr(after);
-  return refund > 0 && refund !== refundDueIdr(before) ? [...names, 'refundDue'] : names;
+  const isMoreDueBack = moneyOf(change.after).refundDueIdr > moneyOf(acting.booking).refundDueIdr;
+  return isMoreDueBack ? [...names, 'refundDue'] : names;
+}
+
+/** Whatever arrived is thanked for, also on a proof that was marked as rejected. */
+function moneyNotice({ user, booking }: Acting, { action, after }: Change): NoticeName | null {
+  if (after.receivedIdr > booking.receivedIdr) {
+    return moneyOf(after).dueNowIdr > 0 ? 'partReceived' : 'paymentVerified';
+  }
+  if (action === 'verifyPayment' || action === 'rejectPayment') return 'paymentRejected';
+  return action === 'setRefundAccount' && user.role === 'operator' ? 'refundAccountEntered' : null;
 }
 
 const formats = { id: formatsOf('id-ID'), en: formatsOf('en-GB') };
@@ -72,17 +109,28 @@ function formatsOf(locale: string): {
   };
 }
 
-function figuresOf({ after, amountIdr, note }: Change, language: Language): Figures {
+function figuresOf(
+  booking: ListRow,
+  { amountIdr, note }: EntryDetails,
+  language: Language,
+  now: number,
+): Figures {
   const { rupiah, date } = formats[language];
+  const unlessZero = (idr = 0): string => (idr === 0 ? '' : rupiah(idr));
+  const progress = progressOf(booking, now);
   return {
-    code: after.code,
-    trade: inLanguage(after.trade.name, after.trade.nameEn, language),
-    start: date(after.startDate),
-    total: rupiah(after.totalIdr),
+    code: booking.code,
+    status: booking.status,
+    nextStep: nextStep(progress),
+    trade: inLanguage(booking.trade.name, booking.trade.nameEn, language),
+    start: date(booking.startDate),
+    total: rupiah(booking.totalIdr),
     amount: rupiah(amountIdr ?? 0),
-    refund: rupiah(refundDueIdr(after)),
+    dueNow: unlessZero(progress.money.dueNowIdr),
+    dueLater: unlessZero(progress.money.dueLaterIdr),
+    refund: unlessZero(progress.money.refundDueIdr),
     note: note ?? '',
-    isRated: after.rating !== null,
-    hasRefundAccount: after.refundAccount !== null,
+    isRated: progress.isRated,
+    hasRefundAccount: progress.hasRefundAccount,
   };
 }

@@ -49,16 +49,15 @@ describe('a proof of payment', () => {
   });
 
   it('is decided once when twenty decisions arrive together', async () => {
-    const { customer, operator } = await openFirm();
+    const { customer, addOperators } = await openFirm();
+    const operators = await addOperators();
     const booking = await customer.book('confirmed');
     const params = paramsOf(await customer.sendProof(booking));
     const outcomes = await race((index) =>
-      operator
-        .attempt('decidePayment', {
-          params,
-          body: { status: index % 2 ? 'verified' : 'rejected', note: 'Cek' },
-        })
-        .then(outcomeOf),
+      operators[index]!.attempt('decidePayment', {
+        params,
+        body: { status: index % 2 ? 'verified' : 'rejected', note: 'Cek' },
+      }).then(outcomeOf),
     );
     expect(outcomes.toSorted()).toEqual([...Array<string>(19).fill('PROOF_DECIDED'), 'ok']);
     expect((await customer.notices(booking)).filter(({ kind }) => kind === 'payment')).toHaveLength(
@@ -155,7 +154,8 @@ describe('money on a cancelled booking', () => {
   });
 
   it('is still accepted, and refunded once the customer gives an account', async () => {
-    const { customer, operator } = await openFirm();
+    const { customer, operator, addOperators } = await openFirm();
+    const operators = await addOperators();
     const booking = await customer.book('confirmed');
     expect((await customer.act(booking, cancel)).refund).toBeNull();
     const proof = await customer.sendProof(booking);
@@ -172,7 +172,9 @@ describe('money on a cancelled booking', () => {
 
     await customer.act(booking, { action: 'setRefundAccount', ...refundAccount });
     expect(
-      (await race(() => operator.tries(booking, record))).filter((outcome) => outcome === 'ok'),
+      (await race((index) => operators[index]!.tries(booking, record))).filter(
+        (outcome) => outcome === 'ok',
+      ),
     ).toHaveLength(1);
     expect(await customer.read(booking)).toMatchObject({
       refundAccount,

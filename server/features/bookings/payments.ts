@@ -1,139 +1,183 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Payment, PaymentDecision } from '#contract';
+import type { Payment, PaymentDecision, PaymentMethod, PaymentStatus } from '#contract';
 
 import { invalidInput, notFound, Refusal } from '../../basics/refusal';
-import type { Database, Row } from '../../database';
+import type { Row } from '../../database';
 import type { Services } from '../../services';
 import type { Call } from '../../services/handlers';
+import type { Tx } from '../../services/transact';
 import { transactAs } from '../../services/transactAs';
+import { readBankAccount } from '../firm';
 import { attachUploads, uploadIdOf } from '../uploads';
+import { refuseAbove } from './actions/money';
 import { changeBooking, checkVersion } from './change';
-import { presentPayment } from './present';
-import { leftToPayIdr } from './rows';
+import { expectedIdr, readLedger, reversalOf, standingEntries } from './ledger';
+import { presentPayment } from './presentMoney';
 import type { Acting, Outcome, Step } from './step';
 
 type PaymentRow = Row<'payments'>;
-type Finding = Partial<PaymentRow> & Pick<PaymentRow, 'receivedIdr'>;
 
 export function addPayment(
   services: Services,
-  { user, params: { id }, body: { proofUrl } }: Call<'addPayment'>,
+  { user, params: { id }, body: { id: newId = randomUUID(), proofUrl } }: Call<'addPayment'>,
 ): Promise<Payment> {
+  // A rejected photo may be sent again. Any other that comes twice is a retry, or would count twice.
+  const isThisProof = (payment: PaymentRow): boolean =>
+    payment.id === newId || (payment.proofId === uploadIdOf(proofUrl) && !hasFailed(payment));
+
   return transactAs(services, user, async (tx) => {
-    await changeBooking(tx, { user, id }, async ({ booking }) => {
-      const isRepeat =
-        booking.latestProof === 'pending' &&
-        (await findPayment(tx.db, id)).proofId === uploadIdOf(proofUrl);
-      return isRepeat
+    await changeBooking(tx, { user, id }, async () =>
+      (await paymentsOf(tx, id)).some(isThisProof)
         ? null
-        : { action: 'uploadProof', perform: (it) => uploadProof(it, proofUrl) };
-    });
-    return presentPayment(tx, await findPayment(tx.db, id));
+        : { action: 'uploadProof', perform: (acting) => uploadProof(acting, newId, proofUrl) },
+    );
+    return presentPayment(tx, await findPayment(tx, id, isThisProof));
   });
 }
 
 export function decidePayment(
   services: Services,
-  { user, params: { id, paymentId }, body }: Call<'decidePayment'>,
+  { user: caller, params: { id, paymentId }, body }: Call<'decidePayment'>,
 ): Promise<Payment> {
-  return transactAs(services, user, async (tx) => {
+  const isNamed = (payment: PaymentRow): boolean => payment.id === paymentId;
+  return transactAs(services, caller, async (tx, user) => {
     await changeBooking(tx, { user, id }, async ({ booking }) => {
-      const payment = await findPayment(tx.db, id, paymentId);
+      const payment = await findPayment(tx, id, isNamed);
       checkVersion(booking, body.version);
-      return chooseReview(payment, body);
+      return payment.status === 'pending' ? review(payment, body) : correction(payment, body);
     });
-    return presentPayment(tx, await findPayment(tx.db, id, paymentId));
+    return presentPayment(tx, await findPayment(tx, id, isNamed));
   });
 }
 
-/** Without an id, the booking's latest. */
-function findPayment(db: Database, bookingId: string, id?: string): Promise<PaymentRow> {
-  const payments = db.selectFrom('payments').selectAll().where('bookingId', '=', bookingId);
-  return (id ? payments.where('id', '=', id) : payments)
-    .orderBy('version', 'desc')
-    .limit(1)
-    .executeTakeFirstOrThrow(notFound);
-}
-
-async function uploadProof({ tx, user, booking }: Acting, proofUrl: string): Promise<Outcome> {
-  const id = randomUUID();
-  const amountIdr = leftToPayIdr(booking);
-  const [proofId] = await attachUploads(tx, { userId: user.id, recordId: id, urls: [proofUrl] });
-  await tx.db
-    .insertInto('payments')
-    .values({
-      id,
-      bookingId: booking.id,
-      version: booking.version + 1,
-      amountIdr,
-      proofId,
-      status: 'pending',
-      createdAt: tx.now,
-    })
-    .execute();
-  return { changes: { latestProof: 'pending' }, entry: { amountIdr } };
-}
-
-function chooseReview(payment: PaymentRow, decision: PaymentDecision): Step {
-  if (payment.status === 'pending') {
-    if (decision.status === 'rejected' && !decision.note) {
-      throw invalidInput({ path: 'note', issue: 'REQUIRED' });
-    }
-    const action = decision.status === 'verified' ? 'verifyPayment' : 'rejectPayment';
-    return { action, perform: (acting) => review(acting, payment, decision) };
-  }
-  const { status, receivedIdr, note } = decision;
-  if (status !== payment.status || receivedIdr === undefined) throw new Refusal('PROOF_DECIDED');
-  return {
-    action: 'noteReceived',
-    perform: (acting) =>
-      receivedIdr === payment.receivedIdr && (!note || note === payment.note)
-        ? null
-        : correct(acting, payment, { receivedIdr, note: note ?? undefined }),
-  };
-}
-
-async function review(
+/** Cash, or a transfer that came with no proof. */
+export async function recordPayment(
   acting: Acting,
-  payment: PaymentRow,
-  { status, note, receivedIdr }: PaymentDecision,
+  {
+    receivedIdr,
+    method,
+    note,
+  }: { receivedIdr: number; method: PaymentMethod; note?: string | null },
 ): Promise<Outcome> {
-  const { changes, entry } = await record(acting, payment, {
+  const payment = await insertPayment(acting, { id: randomUUID(), method });
+  return receive(acting, payment, { ...checkedBy(acting), status: 'verified', receivedIdr, note });
+}
+
+async function uploadProof(acting: Acting, id: string, proofUrl: string): Promise<Outcome> {
+  const { tx, user } = acting;
+  const [proofId] = await attachUploads(tx, { userId: user.id, recordId: id, urls: [proofUrl] });
+  const { bank: toBank, holder: toHolder, number: toNumber } = (await readBankAccount(tx.db)) ?? {};
+  const { amountIdr } = await insertPayment(acting, {
+    id,
+    method: 'transfer',
+    proofId,
+    toBank,
+    toHolder,
+    toNumber,
+  });
+  return { changes: { latestProof: 'pending' }, entry: { amountIdr: amountIdr || undefined } };
+}
+
+function review(payment: PaymentRow, { status, note, receivedIdr }: PaymentDecision): Step {
+  if (status === 'rejected') {
+    if (!note) throw invalidInput({ path: 'note', issue: 'REQUIRED' });
+  } else if (receivedIdr === undefined && payment.amountIdr === 0) {
+    // Nothing was owed, so there is no amount to assume.
+    throw invalidInput({ path: 'receivedIdr', issue: 'REQUIRED' });
+  }
+  const found = {
     status,
     note,
     receivedIdr: receivedIdr ?? (status === 'verified' ? payment.amountIdr : null),
-    reviewedBy: acting.user.id,
-  });
-  return { changes: { ...changes, latestProof: status }, entry };
+  };
+  return {
+    action: status === 'verified' ? 'verifyPayment' : 'rejectPayment',
+    perform: (acting) => receive(acting, payment, { ...found, ...checkedBy(acting) }),
+  };
 }
 
-/** A proof that is waiting then asks for what is now left, so no transfer is counted twice. */
-async function correct(acting: Acting, payment: PaymentRow, found: Finding): Promise<Outcome> {
-  const outcome = await record(acting, payment, found);
-  await acting.tx.db
-    .updateTable('payments')
-    .set({ amountIdr: leftToPayIdr({ ...acting.booking, ...outcome.changes }) })
-    .where('bookingId', '=', payment.bookingId)
-    .where('status', '=', 'pending')
-    .execute();
-  return outcome;
+function correction(payment: PaymentRow, { status, note, receivedIdr }: PaymentDecision): Step {
+  if (status !== payment.status || receivedIdr === undefined) throw new Refusal('PROOF_DECIDED');
+  const isAlreadySo = receivedIdr === payment.receivedIdr && (!note || note === payment.note);
+  return {
+    action: 'noteReceived',
+    perform: (acting) =>
+      isAlreadySo ? null : receive(acting, payment, { receivedIdr, note: note ?? undefined }),
+  };
 }
 
-/** Writes what the operator found, and keeps the booking's sum of received money in step. */
-async function record(
+type Finding = Partial<PaymentRow> & Pick<PaymentRow, 'receivedIdr'>;
+
+/** Writes what the operator found. What arrived replaces whatever the ledger held for this payment. */
+async function receive(
   { tx, booking }: Acting,
   payment: PaymentRow,
   found: Finding,
 ): Promise<Outcome> {
-  const otherProofsIdr = booking.receivedIdr - (payment.receivedIdr ?? 0);
-  const thisProofIdr = found.receivedIdr ?? 0;
-  const limit = Number.MAX_SAFE_INTEGER - otherProofsIdr;
-  if (thisProofIdr > limit) throw invalidInput({ path: 'receivedIdr', issue: 'TOO_LARGE', limit });
+  const { id: paymentId, method } = payment;
+  const [wasIdr, amountIdr] = [payment.receivedIdr ?? 0, found.receivedIdr ?? 0];
+  refuseAbove(Number.MAX_SAFE_INTEGER - (booking.receivedIdr - wasIdr), 'receivedIdr', amountIdr);
+  await tx.db.updateTable('payments').set(found).where('id', '=', paymentId).execute();
 
-  await tx.db.updateTable('payments').set(found).where('id', '=', payment.id).execute();
+  const earlier = standingEntries(await readLedger(tx, booking.id)).filter(
+    (entry) => entry.paymentId === paymentId,
+  );
   return {
-    changes: { receivedIdr: otherProofsIdr + thisProofIdr },
+    changes: { latestProof: outcomeOfLatest(await paymentsOf(tx, booking.id)) },
+    postings:
+      amountIdr === wasIdr
+        ? []
+        : [...earlier.map(reversalOf), { kind: 'receipt', amountIdr, paymentId, method }],
     entry: { note: found.note, amountIdr: found.receivedIdr ?? undefined },
   };
+}
+
+function hasFailed({ status, receivedIdr }: PaymentRow): boolean {
+  return status !== 'pending' && !receivedIdr;
+}
+
+function outcomeOfLatest(payments: PaymentRow[]): PaymentStatus {
+  if (payments.some(({ status }) => status === 'pending')) return 'pending';
+  return payments.slice(-1).some(hasFailed) ? 'rejected' : 'verified';
+}
+
+function checkedBy({ user }: Acting): Pick<PaymentRow, 'reviewedBy' | 'reviewerName'> {
+  return { reviewedBy: user.id, reviewerName: user.name };
+}
+
+function insertPayment(
+  { tx, booking }: Acting,
+  payment: Pick<PaymentRow, 'id' | 'method'> &
+    Partial<Pick<PaymentRow, 'proofId' | 'toBank' | 'toHolder' | 'toNumber'>>,
+): Promise<PaymentRow> {
+  return tx.db
+    .insertInto('payments')
+    .values({
+      ...payment,
+      bookingId: booking.id,
+      version: booking.version + 1,
+      amountIdr: expectedIdr(booking),
+      status: 'pending',
+      createdAt: tx.now,
+    })
+    .onConflict((conflict) => conflict.doNothing())
+    .returningAll()
+    .executeTakeFirstOrThrow(() => invalidInput({ path: 'id', issue: 'INVALID' }));
+}
+
+/** Oldest first. */
+function paymentsOf({ db }: Tx, bookingId: string): Promise<PaymentRow[]> {
+  const payments = db.selectFrom('payments').selectAll().where('bookingId', '=', bookingId);
+  return payments.orderBy('version').execute();
+}
+
+async function findPayment(
+  tx: Tx,
+  bookingId: string,
+  isWanted: (payment: PaymentRow) => boolean,
+): Promise<PaymentRow> {
+  const payment = (await paymentsOf(tx, bookingId)).findLast(isWanted);
+  if (!payment) throw notFound();
+  return payment;
 }

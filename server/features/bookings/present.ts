@@ -1,15 +1,15 @@
 import {
   allowedActions,
+  completableFrom,
+  keepableIdr,
   nextStep,
-  operatorTask,
   revealsWorkerPhones,
+  tasksOn,
   type AssignedWorker,
   type BankAccount,
   type Booking,
   type BookingDetail,
   type Language,
-  type Payment,
-  type Refund,
   type Role,
   type TimelineEntry,
 } from '#contract';
@@ -19,25 +19,26 @@ import type { Row } from '../../database';
 import type { Services } from '../../services';
 import { photoLink } from '../uploads';
 import {
-  factsOf,
-  leftToPayIdr,
-  progressOf,
-  refundDueIdr,
-  type BookingRow,
-  type ListRow,
-} from './rows';
+  presentLedger,
+  presentPayment,
+  presentRefund,
+  type LedgerRow,
+  type PaymentRow,
+} from './presentMoney';
+import { factsOf, progressOf, type BookingRow, type ListRow } from './rows';
 
-type EntryRow = Omit<Row<'timelineEntries'>, 'bookingId' | 'version'>;
-type PaymentRow = Omit<Row<'payments'>, 'version'>;
+type EntryRow = Omit<Row<'timelineEntries'>, 'bookingId' | 'commandId'>;
 
 export interface DetailRow extends BookingRow {
   workers: AssignedWorker[];
   payments: PaymentRow[];
+  ledger: LedgerRow[];
   timeline: EntryRow[];
 }
 
 export function presentBooking(services: Services, row: ListRow): Booking {
   const progress = progressOf(row, services.clock.now());
+  const tasks = tasksOn(progress.today, progress);
   return {
     id: row.id,
     code: row.code,
@@ -49,6 +50,7 @@ export function presentBooking(services: Services, row: ListRow): Booking {
     workerCount: row.workerCount,
     days: row.days,
     startDate: row.startDate,
+    endDate: progress.endDate,
     description: row.description,
     photoUrls: row.photoIds.map((id) => photoLink(services, id)),
     addressId: row.addressId,
@@ -60,11 +62,13 @@ export function presentBooking(services: Services, row: ListRow): Booking {
     premiumIdr: row.premiumIdr,
     serviceFeeIdr: row.serviceFeeIdr,
     totalIdr: row.totalIdr,
+    balanceIdr: progress.money.balanceIdr,
     assignedWorkerIds: row.assignedWorkerIds,
     rating: row.rating,
     cancelReason: row.cancelReason,
     nextStep: nextStep(progress),
-    task: operatorTask(progress),
+    tasks,
+    task: tasks[0]?.kind ?? null,
     createdAt: toInstant(row.createdAt),
     updatedAt: toInstant(row.updatedAt),
   };
@@ -83,6 +87,7 @@ export function presentDetail(
   { role, bankAccount, customerLanguage }: DetailContext,
 ): BookingDetail {
   const showsPhones = role === 'operator' || revealsWorkerPhones(row.status);
+  const facts = factsOf(row, services.clock.now(), bankAccount !== null);
   return Object.assign(presentBooking(services, row), {
     version: row.version,
     customerPhone: row.customerPhone,
@@ -94,29 +99,20 @@ export function presentDetail(
     workers: showsPhones ? row.workers : row.workers.map((worker) => ({ ...worker, phone: null })),
     payments: row.payments.map((payment) => presentPayment(services, payment)),
     receivedIdr: row.receivedIdr,
+    money: facts.money,
+    deposit: row.depositPercent === null ? null : { percent: row.depositPercent },
+    ledger: presentLedger(row),
+    keepableIdr: keepableIdr(row),
+    completableFrom: completableFrom(facts.endDate),
     timeline: row.timeline.map((entry) => presentEntry(entry, row.customerName)),
-    refund: presentRefund(row),
+    refund: presentRefund(row.ledger, facts.money),
     refundAccount: row.refundAccount,
     paymentInstructions:
-      row.status === 'confirmed' && bankAccount
-        ? { ...bankAccount, amountIdr: leftToPayIdr(row), orderCode: row.code }
+      row.askedIdr > 0 && bankAccount
+        ? { ...bankAccount, amountIdr: row.askedIdr, orderCode: row.code }
         : null,
-    allowedActions: allowedActions(role, factsOf(row, services.clock.now(), bankAccount !== null)),
+    allowedActions: allowedActions(role, facts),
   });
-}
-
-export function presentPayment(services: Services, row: PaymentRow): Payment {
-  return {
-    id: row.id,
-    bookingId: row.bookingId,
-    amountIdr: row.amountIdr,
-    receivedIdr: row.receivedIdr,
-    proofUrl: row.proofId && photoLink(services, row.proofId),
-    status: row.status,
-    reviewedBy: row.reviewedBy,
-    note: row.note,
-    createdAt: toInstant(row.createdAt),
-  };
 }
 
 function presentEntry(entry: EntryRow, customerName: string | null): TimelineEntry {
@@ -131,19 +127,5 @@ function presentEntry(entry: EntryRow, customerName: string | null): TimelineEnt
     amountIdr: entry.amountIdr ?? undefined,
     rating: entry.rating ?? undefined,
     at: toInstant(entry.at),
-  };
-}
-
-function presentRefund(row: DetailRow): Refund | null {
-  const amountIdr = refundDueIdr(row);
-  if (amountIdr > 0) return { status: 'due', amountIdr, reference: null, sentAt: null };
-
-  const sent = row.timeline.findLast(({ action }) => action === 'recordRefund');
-  if (!sent) return null;
-  return {
-    status: 'sent',
-    amountIdr: row.refundedIdr,
-    reference: sent.note,
-    sentAt: toInstant(sent.at),
   };
 }

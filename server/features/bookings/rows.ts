@@ -1,4 +1,11 @@
-import { dateIn, type BookingFacts, type BookingProgress } from '#contract';
+import {
+  dateIn,
+  lastWorkDay,
+  moneyOf,
+  type BookingFacts,
+  type BookingProgress,
+  type Standing,
+} from '#contract';
 
 import type { Row } from '../../database';
 
@@ -33,11 +40,12 @@ export const listColumns = [
   'rating',
   'cancelReason',
   'latestProof',
+  'depositIdr',
+  'chargedIdr',
+  'creditedIdr',
   'receivedIdr',
-  'retainedIdr',
   'refundedIdr',
   'refundAccount',
-  'taskDueAt',
   'createdAt',
   'submittedAt',
   'updatedAt',
@@ -56,39 +64,28 @@ export function stored<Fields extends BookingChanges>(fields: Fields): StoredRow
   return Object.fromEntries(entries) as StoredRow<Fields>;
 }
 
-/** Worked out and never stored, so money that arrives late or is corrected is always counted. */
-export function refundDueIdr(booking: ListRow): number {
-  if (booking.status !== 'cancelled') return 0;
-  return Math.max(0, booking.receivedIdr - booking.retainedIdr - booking.refundedIdr);
-}
-
-export function leftToPayIdr(booking: ListRow): number {
-  return Math.max(0, booking.totalIdr - booking.receivedIdr);
-}
-
 export function hasUnsettledMoney(booking: ListRow): boolean {
-  return booking.latestProof === 'pending' || refundDueIdr(booking) > 0;
+  return booking.latestProof === 'pending' || moneyOf(booking).refundDueIdr > 0;
 }
 
-export function progressOf(booking: ListRow, now: number): BookingProgress {
+export function standingOf(booking: ListRow): Standing {
   return {
     status: booking.status,
     startDate: booking.startDate,
-    days: booking.days,
-    today: dateIn(booking.timeZone, now),
+    endDate: lastWorkDay(booking),
+    money: moneyOf(booking),
     latestProof: booking.latestProof,
     isRated: booking.rating !== null,
-    isRefundDue: refundDueIdr(booking) > 0,
     hasRefundAccount: booking.refundAccount !== null,
+    isCustomerDeleted: booking.customerId === null,
   };
 }
 
+export function progressOf(booking: ListRow, now: number): BookingProgress {
+  return Object.assign(standingOf(booking), { today: dateIn(booking.timeZone, now) });
+}
+
 export function factsOf(booking: BookingRow, now: number, hasBankAccount: boolean): BookingFacts {
-  return {
-    ...progressOf(booking, now),
-    crewSize: booking.assignedWorkerIds.length,
-    cancelledFrom: booking.cancelledFrom,
-    isCustomerDeleted: booking.customerId === null,
-    hasBankAccount,
-  };
+  const { cancelledFrom } = booking;
+  return Object.assign(progressOf(booking, now), { cancelledFrom, hasBankAccount });
 }

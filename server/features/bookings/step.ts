@@ -1,5 +1,6 @@
 import type { BookingAction, CalendarDate } from '#contract';
 
+import type { Row } from '../../database';
 import type { Caller } from '../../services/handlers';
 import type { Tx } from '../../services/transact';
 import type { BookingChanges, BookingRow } from './rows';
@@ -26,13 +27,20 @@ export interface EntryDetails {
   rating?: number;
 }
 
+/** A line for the ledger. Who made it, when and by which step is added as it is written. */
+export type Posting = Pick<Row<'ledgerEntries'>, 'kind' | 'amountIdr'> &
+  Partial<Pick<Row<'ledgerEntries'>, 'reversesId' | 'paymentId' | 'method' | 'reference'>>;
+
 export interface Outcome {
   changes?: BookingChanges;
+  postings?: Posting[];
   entry?: EntryDetails;
 }
 
 export interface Step {
   action: BookingAction;
+  /** The client's own id for the step, and the amount that a true retry repeats. */
+  retry?: { id: string; amountIdr: number | undefined };
   /** The version that the caller was looking at. */
   version?: number;
   /** Runs once the process allows the action. Null means that it is already so. */

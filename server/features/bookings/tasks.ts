@@ -1,51 +1,45 @@
-import {
-  addDays,
-  completionGraceDays,
-  lastWorkDay,
-  midnightOf,
-  operatorTask,
-  type CalendarDate,
-  type OperatorTask,
-} from '#contract';
+import { isDeepStrictEqual } from 'node:util';
 
-import { day } from '../../basics/time';
-import { progressOf, type BookingRow } from './rows';
+import { awaitsRefundAccount, midnightOf, tasksOf } from '#contract';
 
-type TaskSchedule = Pick<BookingRow, 'taskKind' | 'taskDueAt'>;
+import type { Row } from '../../database';
+import type { Tx } from '../../services/transact';
+import { standingOf, type ListRow } from './rows';
 
-/** The first task that a booking will have if nobody touches it, and from when. */
-export function scheduleTask(booking: BookingRow, now: number): TaskSchedule {
-  const progress = progressOf(booking, now);
-  const taskOn = (today: CalendarDate): OperatorTask | null => operatorTask({ ...progress, today });
+type TaskRow = Row<'tasks'>;
 
-  const undatedTask = taskOn(addDays(booking.startDate, -1));
-  if (undatedTask) {
-    const taskDueAt = undatedTask === booking.taskKind ? booking.taskDueAt : now;
-    return { taskKind: undatedTask, taskDueAt };
+const never = Number.MAX_SAFE_INTEGER;
+
+/** A booking's tasks as they are stored. Those that show at once do so from `now`. */
+export function taskRowsOf(booking: ListRow, now: number): TaskRow[] {
+  const { id: bookingId, timeZone } = booking;
+  const standing = standingOf(booking);
+  const rows = tasksOf(standing).map(({ kind, from, until }): TaskRow => ({
+    bookingId,
+    kind,
+    showsFrom: from ? midnightOf(from, timeZone) : now,
+    showsUntil: until ? midnightOf(until, timeZone) : never,
+  }));
+  if (awaitsRefundAccount(standing)) {
+    rows.push({ bookingId, kind: 'awaitingAccount', showsFrom: now, showsUntil: never });
   }
-
-  const turningPoints = [
-    booking.startDate,
-    addDays(booking.startDate, 1),
-    addDays(lastWorkDay(booking), completionGraceDays),
-  ];
-  const dueOn = turningPoints.find(taskOn);
-  return dueOn
-    ? { taskKind: taskOn(dueOn), taskDueAt: midnightOf(dueOn, booking.timeZone) }
-    : { taskKind: null, taskDueAt: null };
+  return rows;
 }
 
-/** A stretch of the task index. */
-export interface TaskRange {
-  kind: OperatorTask;
-  dueAfter: number;
-  dueBy: number;
-}
+/** Writes only the difference, so a task that stays keeps its place in the queue. */
+export async function saveTasks({ db, now }: Tx, before: ListRow, after: ListRow): Promise<void> {
+  const [had, has] = [taskRowsOf(before, now), taskRowsOf(after, now)];
+  const missingFrom = (others: TaskRow[]) => (task: TaskRow) =>
+    !others.some((other) => isDeepStrictEqual(task, other));
+  const ended = had.filter(missingFrom(has)).map(({ kind }) => kind);
+  const begun = has.filter(missingFrom(had));
 
-/** Where the bookings with this task lie now. A job left unstarted for a day has passed its start. */
-export function taskRanges(task: OperatorTask, now: number): TaskRange[] {
-  const due = { kind: task, dueAfter: 0, dueBy: now };
-  if (task === 'startsToday') return [{ ...due, dueAfter: now - day }];
-  if (task === 'startPassed') return [due, { ...due, kind: 'startsToday', dueBy: now - day }];
-  return [due];
+  if (ended.length > 0) {
+    await db
+      .deleteFrom('tasks')
+      .where('bookingId', '=', after.id)
+      .where('kind', 'in', ended)
+      .execute();
+  }
+  if (begun.length > 0) await db.insertInto('tasks').values(begun).execute();
 }

@@ -14,7 +14,6 @@ describe('a job from order to rating', () => {
       timeline.map((entry) => `${entry.at.slice(5, 10)} ${entry.actorName} ${entry.action}`),
     ).toEqual([
       '03-01 Budi submit',
-      '03-01 Olivia assignWorkers',
       '03-01 Olivia confirm',
       '03-01 Budi uploadProof',
       '03-01 Olivia verifyPayment',
@@ -86,10 +85,11 @@ describe('a job from order to rating', () => {
   });
 
   it('has one winner when operators act on the version that they saw', async () => {
-    const { customer, operator } = await openFirm();
+    const { customer, operator, addOperators } = await openFirm();
     const booking = await customer.book('submitted');
+    const operators = await addOperators();
     const outcomes = await race((index) =>
-      operator.tries(booking, {
+      operators[index]!.tries(booking, {
         action: 'reschedule',
         startDate: `2027-04-${10 + index}`,
         version: booking.version,

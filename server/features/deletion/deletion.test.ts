@@ -123,6 +123,7 @@ describe('deleting an account', () => {
 
     expect(await customer.call('previewDeletion')).toEqual({
       blocking: [],
+      owing: [],
       toCancel: [{ id: submitted.id, code: submitted.code }],
       unsettled: [],
       needsRefundAccount: false,
@@ -211,7 +212,8 @@ describe('deleting an account', () => {
   });
 
   it('erases a shared proof when both of its bookings are settled at once', async () => {
-    const { server, operator, addCustomer } = await openFirm();
+    const { server, addOperators, addCustomer } = await openFirm();
+    const operators = await addOperators(2);
     await race(async () => {
       const customer = await addCustomer();
       const body = { proofUrl: await customer.uploadPhoto() };
@@ -223,7 +225,9 @@ describe('deleting an account', () => {
       const proofs = [await send(), await send()];
       await customer.call('deleteMe');
       await Promise.all(
-        proofs.map((proof) => operator.review(proof, { status: 'rejected', note: 'Tidak masuk' })),
+        proofs.map((proof, index) =>
+          operators[index]!.review(proof, { status: 'rejected', note: 'Tidak masuk' }),
+        ),
       );
     });
     expect(await storedPhotos(server)).toEqual([]);

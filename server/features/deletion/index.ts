@@ -2,7 +2,7 @@ import { emptyJournal } from '../../database';
 import type { Services } from '../../services';
 import type { Handlers } from '../../services/handlers';
 import { transactAs } from '../../services/transactAs';
-import { eraseAccount } from '../accounts';
+import { eraseAccount, signOutEverywhere } from '../accounts';
 import { leaveBookings, previewLeaving } from '../bookings';
 import { eraseConsultations } from '../consultations';
 import { eraseUploadsOf } from '../uploads';
@@ -13,6 +13,8 @@ export function deletionHandlers(services: Services): Handlers<'previewDeletion'
 
     deleteMe: ({ user, body }) =>
       transactAs(services, user, async (tx) => {
+        // First, so that a draft being saved at this moment is either there to remove or refused.
+        await signOutEverywhere(tx, user.id);
         await leaveBookings(tx, user, body?.refundAccount);
         await eraseConsultations(tx, user.id);
         await eraseUploadsOf(tx, user.id);

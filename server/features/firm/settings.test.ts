@@ -40,7 +40,11 @@ it('changes one setting at a time, and shows a customer only the support contact
 
   const supportPhone = '+6281234567890';
   expect(settings).toMatchObject({ bankAccount, supportPhone });
-  expect(await customer.call('getSettings')).toEqual({ bankAccount: null, supportPhone });
+  expect(await customer.call('getSettings')).toEqual({
+    bankAccount: null,
+    supportPhone,
+    deposit: null,
+  });
 });
 
 it('lists what an empty business still needs, until it has it all', async () => {

@@ -1,8 +1,16 @@
-import { roles, type BankAccount, type CheckedOf, type Settings } from '#contract';
+import type { Insertable } from 'kysely';
+
+import {
+  roles,
+  type BankAccount,
+  type CheckedOf,
+  type DepositRule,
+  type Settings,
+} from '#contract';
 
 import { Refusal } from '../../basics/refusal';
 import { toInstant } from '../../basics/time';
-import type { Database, Row } from '../../database';
+import type { Database, Row, Tables } from '../../database';
 import type { Services } from '../../services';
 import type { Caller } from '../../services/handlers';
 import { lock, type Tx } from '../../services/transact';
@@ -18,39 +26,62 @@ export async function readBankAccount(db: Database): Promise<BankAccount | null>
   return account ? { bank: account.bank, holder: account.holder, number: account.number } : null;
 }
 
+export function depositRuleOf({
+  depositPercent: percent,
+  depositFromIdr: fromIdr,
+}: Pick<Row<'settings'>, 'depositPercent' | 'depositFromIdr'>): DepositRule | null {
+  return percent === null || fromIdr === null ? null : { percent, fromIdr };
+}
+
 export async function readSettings(db: Database, user: Caller): Promise<Settings> {
   const row = await readRow(db);
   const account = user.role === 'operator' ? row?.bankAccount : null;
   return {
     bankAccount: account ? { ...account, changedAt: toInstant(account.changedAt) } : null,
     supportPhone: row?.supportPhone ?? null,
+    deposit: row ? depositRuleOf(row) : null,
   };
+}
+
+/** What other features do when a setting changes, inside that change's transaction. */
+export interface FirmHooks {
+  onBankAccountChanged(tx: Tx): Promise<void>;
 }
 
 export function updateSettings(
   services: Services,
+  hooks: FirmHooks,
   user: Caller,
-  { bankAccount, bankAccountChangedAt, supportPhone }: CheckedOf<'updateSettings', 'body'>,
+  { bankAccount, bankAccountChangedAt, supportPhone, deposit }: CheckedOf<'updateSettings', 'body'>,
 ): Promise<Settings> {
   return transactAs(services, user, async (tx) => {
     await lock(tx, 'settings');
     if (supportPhone) await store(tx, { supportPhone });
-    if (bankAccount) await changeBankAccount(tx, user, bankAccount, bankAccountChangedAt);
+    if (deposit !== undefined) {
+      await store(tx, {
+        depositPercent: deposit?.percent ?? null,
+        depositFromIdr: deposit?.fromIdr ?? null,
+      });
+    }
+    if (bankAccount && (await changeBankAccount(tx, user, bankAccount, bankAccountChangedAt))) {
+      await hooks.onBankAccountChanged(tx);
+    }
     tx.emit({ roles }, 'settings:changed', {});
     return readSettings(tx.db, user);
   });
 }
 
-/** Customers' money goes to this account, so no one changes it unseen. */
+/** Customers' money goes to this account, so no one changes it unseen. False if it stays as it is. */
 async function changeBankAccount(
   tx: Tx,
   user: Caller,
   account: BankAccount,
   seenAt: string | null | undefined,
-): Promise<void> {
+): Promise<boolean> {
   const { bank, holder, number } = account;
   const current = (await readSettings(tx.db, user)).bankAccount;
-  if (current?.bank === bank && current.holder === holder && current.number === number) return;
+  if (current?.bank === bank && current.holder === holder && current.number === number)
+    return false;
   if (seenAt !== undefined && seenAt !== (current?.changedAt ?? null))
     throw new Refusal('SETTINGS_CHANGED');
 
@@ -70,12 +101,10 @@ async function changeBankAccount(
       },
     },
   });
+  return true;
 }
 
-async function store(
-  tx: Tx,
-  change: { bankAccount?: string; supportPhone?: string },
-): Promise<void> {
+async function store(tx: Tx, change: Omit<Insertable<Tables['settings']>, 'id'>): Promise<void> {
   await tx.db
     .insertInto('settings')
     .values({ id: 'business', ...change })

@@ -3,7 +3,9 @@ import { upgradeAccounts } from './accounts';
 import { upgradeAddresses } from './addresses';
 import { upgradeCatalogue } from './catalogue';
 import { upgradeConsultations } from './consultations';
+import { addLedger } from './ledger';
 import { upgradeNotifications } from './notifications';
+import { addTasks } from './tasks';
 import { upgradeUploads } from './uploads';
 
 /** Tables are added to and never rebuilt: on SQLite, dropping one empties those that refer to it. */
@@ -15,4 +17,6 @@ export async function upgradeToRenovations(trx: Untyped): Promise<void> {
   await upgradeCatalogue(trx);
   await upgradeNotifications(trx);
   await upgradeConsultations(trx);
+  await addLedger(trx);
+  await addTasks(trx);
 }

@@ -1,48 +1,45 @@
-import { isDeepStrictEqual } from 'node:util';
-
-import { mayLowerRefund, type BankAccount } from '#contract';
+import { afterCancelling, keepableIdr, netChargeIdr } from '#contract';
 
 import { invalidInput, Refusal } from '../../../basics/refusal';
 import { releaseCrew } from '../crew';
-import { refundDueIdr } from '../rows';
+import type { BookingRow } from '../rows';
 import type { Acting, Outcome } from '../step';
+import { refuseAbove } from './money';
 
-export async function cancel(
-  acting: Acting,
-  command: { reason?: string | null; refundIdr?: number },
-): Promise<Outcome> {
-  const { user, booking } = acting;
-  const { reason = null, refundIdr = booking.receivedIdr } = command;
-  if (user.role === 'operator' && !reason)
-    throw invalidInput({ path: 'reason', issue: 'REQUIRED' });
-  if (refundIdr > booking.receivedIdr) {
-    throw invalidInput({ path: 'refundIdr', issue: 'TOO_LARGE', limit: booking.receivedIdr });
-  }
-  const retainedIdr = booking.receivedIdr - refundIdr;
-  if (retainedIdr > 0 && !mayLowerRefund(booking.status))
-    throw new Refusal('REFUND_NOT_ADJUSTABLE');
+interface Cancellation {
+  reason?: string | null;
+  /** What the firm keeps for work done, said outright or as the refund that is left. */
+  keptIdr?: number;
+  refundIdr?: number;
+}
+
+/** Credits all that she was charged, but for what the firm keeps. */
+export async function cancel(acting: Acting, command: Cancellation): Promise<Outcome> {
+  const { booking } = acting;
+  const { reason = null } = command;
+  const keptIdr = keptBy(command, booking);
+  const { refundDueIdr } = afterCancelling(booking, keptIdr);
 
   await releaseCrew(acting);
   return {
-    changes: { cancelReason: reason, cancelledFrom: booking.status, retainedIdr },
-    entry: { note: reason, amountIdr: booking.receivedIdr > 0 ? refundIdr : undefined },
+    changes: { cancelReason: reason, cancelledFrom: booking.status },
+    postings: [{ kind: 'credit', amountIdr: netChargeIdr(booking) - keptIdr }],
+    entry: { note: reason, amountIdr: booking.receivedIdr > 0 ? refundDueIdr : undefined },
   };
 }
 
-export function setRefundAccount(
-  { booking }: Acting,
-  { bank, holder, number }: BankAccount,
-): Outcome | null {
-  const refundAccount = { bank, holder, number };
-  return isDeepStrictEqual(refundAccount, booking.refundAccount)
-    ? null
-    : { changes: { refundAccount } };
-}
+function keptBy({ keptIdr, refundIdr }: Cancellation, booking: BookingRow): number {
+  if (keptIdr !== undefined && refundIdr !== undefined) {
+    throw invalidInput({ path: 'refundIdr', issue: 'INVALID' });
+  }
+  const heldIdr = afterCancelling(booking, 0).refundDueIdr;
+  refuseAbove(heldIdr, 'refundIdr', refundIdr ?? 0);
+  const kept = keptIdr ?? heldIdr - (refundIdr ?? heldIdr);
 
-export function recordRefund({ booking }: Acting, { reference }: { reference: string }): Outcome {
-  const amountIdr = refundDueIdr(booking);
-  return {
-    changes: { refundedIdr: booking.refundedIdr + amountIdr },
-    entry: { amountIdr, note: reference },
-  };
+  const limit = keepableIdr(booking);
+  if (kept <= limit) return kept;
+  if (booking.status !== 'in_progress') throw new Refusal('REFUND_NOT_ADJUSTABLE');
+  throw keptIdr === undefined
+    ? invalidInput({ path: 'refundIdr', issue: 'TOO_SMALL', limit: heldIdr - limit })
+    : invalidInput({ path: 'keptIdr', issue: 'TOO_LARGE', limit });
 }

@@ -3,21 +3,26 @@ import { isDeepStrictEqual } from 'node:util';
 import {
   bookableDates,
   dateIn,
+  limits,
+  offerChanges,
   startDateRefusal,
   type BookingInput,
   type ChangedPrice,
 } from '#contract';
 
-import { Refusal } from '../../../basics/refusal';
+import { rateLimited, Refusal } from '../../../basics/refusal';
+import { day } from '../../../basics/time';
+import { nextAllowedAt } from '../../../services/allowance';
 import type { Tx } from '../../../services/transact';
 import { findServedCity } from '../../catalogue';
 import { attachUploads, detachUploads } from '../../uploads';
 import { changeBooking } from '../change';
+import { hasStatus, unindexed } from '../conditions';
 import { indexCustomer } from '../customerSearch';
 import {
   consultationBehind,
+  lookAround,
   priceOrder,
-  selectAddress,
   type Order,
   type PricedOrder,
 } from '../draftContent';
@@ -26,11 +31,14 @@ import type { Acting, Outcome, Target } from '../step';
 
 type Edits = Partial<Omit<BookingInput, 'id'>>;
 
+/** A submit that is refused because the stored draft is no longer what it would buy. */
+export class OutdatedDraft extends Refusal {}
+
 /** What is left out stays as it was, and the whole draft is priced again. */
 export async function edit(
   acting: Acting,
   { photoUrls, planId, ...edits }: Edits,
-): Promise<Outcome> {
+): Promise<Outcome | null> {
   const { tx, user, booking } = acting;
   const changes: BookingChanges = await priceAgain(acting, edits);
   if (planId !== undefined) {
@@ -44,7 +52,8 @@ export async function edit(
       urls: photoUrls,
     });
   }
-  return { changes };
+  // The version then stays, so saving again never outdates the one that is on her screen.
+  return isDeepStrictEqual({ ...booking, ...changes }, { ...booking }) ? null : { changes };
 }
 
 /** Leaves a booking alone if it has been submitted in the meantime. */
@@ -56,21 +65,28 @@ export function editIfDraft(tx: Tx, target: Target, edits: Edits): Promise<void>
   );
 }
 
-/** Freezes today's prices and address into the booking, if they are the offer that she saw. */
+/** Freezes today's prices, terms and address into the booking, if they are what she saw. */
 export async function submit(
   acting: Acting,
-  { expectedTotalIdr }: { expectedTotalIdr: number },
+  { expectedTotalIdr, version }: { expectedTotalIdr: number; version?: number },
 ): Promise<Outcome> {
   const { tx, user, booking } = acting;
+  await refuseIfOverLimits(acting);
   const order = await priceAgain(acting, {});
 
   const city = await findServedCity(tx.db, order.city);
   if (!city) throw new Refusal('CITY_NOT_SERVED');
   const refusal = startDateRefusal(order.startDate, bookableDates(dateIn(city.timeZone, tx.now)));
   if (refusal) throw new Refusal(refusal);
+
   const sawTheDraft = booking.totalIdr === expectedTotalIdr;
-  if (order.totalIdr !== expectedTotalIdr || (sawTheDraft && !hasSameTerms(booking, order))) {
-    throw new Refusal('PRICE_CHANGED', { totalIdr: order.totalIdr } satisfies ChangedPrice);
+  const hasNewTerms =
+    offerChanges(booking, order).length > 0 || booking.depositIdr !== order.depositIdr;
+  if (order.totalIdr !== expectedTotalIdr || (sawTheDraft && hasNewTerms)) {
+    throw new OutdatedDraft('PRICE_CHANGED', { totalIdr: order.totalIdr } satisfies ChangedPrice);
+  }
+  if (version !== undefined && !isDeepStrictEqual(order.address, booking.address)) {
+    throw new OutdatedDraft('BOOKING_CHANGED');
   }
 
   return {
@@ -79,6 +95,7 @@ export async function submit(
       city: city.name,
       timeZone: city.timeZone,
       customerName: user.name,
+      customerPhone: user.phone,
       searchText: await indexCustomer(tx, user, tx.now),
       submittedAt: tx.now,
     },
@@ -86,24 +103,30 @@ export async function submit(
   };
 }
 
+/** Keeps one account from burying the board. Her writes take turns, so the counts cannot be raced. */
+async function refuseIfOverLimits({ tx, user }: Acting): Promise<void> {
+  if (user.isBlocked) throw new Refusal('CUSTOMER_BLOCKED');
+  const hers = tx.db.selectFrom('bookings').where('customerId', '=', user.id);
+
+  const limit = limits.unconfirmedOrders;
+  const unconfirmed = hers
+    .select('id')
+    .where(unindexed(hasStatus('submitted')))
+    .limit(limit);
+  if ((await unconfirmed.execute()).length >= limit) {
+    throw new Refusal('TOO_MANY_UNCONFIRMED', { limit });
+  }
+
+  const allowance = { most: tx.allowances.ordersPerDayPerUser, perMs: day };
+  const allowedAt = await nextAllowedAt(hers, 'submittedAt', allowance, tx.now);
+  if (allowedAt > tx.now) throw rateLimited(allowedAt - tx.now, 'DAILY_LIMIT');
+}
+
 async function priceAgain(
   { tx, user, booking }: Acting,
   edits: Partial<Order>,
 ): Promise<PricedOrder> {
   const order = { ...booking, addressId: booking.addressId ?? '', ...edits };
-  const address = await selectAddress(tx.db, user.id, order.addressId).executeTakeFirst();
-  return priceOrder(tx.db, order, address);
-}
-
-type Offer = Pick<PricedOrder, 'trade' | 'materials' | 'premiumPackage'>;
-
-/** The same total can buy something else: a shorter warranty, or kilos in place of sacks. */
-function hasSameTerms(seen: Offer, current: Offer): boolean {
-  const termsOf = ({ trade, materials, premiumPackage }: Offer): unknown => [
-    trade.dayRateIdr,
-    materials.map(({ unit, unitPriceIdr }) => [unit, unitPriceIdr]),
-    premiumPackage?.description,
-    premiumPackage?.descriptionEn,
-  ];
-  return isDeepStrictEqual(termsOf(seen), termsOf(current));
+  const ids = { id: booking.id, customerId: user.id, addressId: order.addressId };
+  return priceOrder(tx.db, order, await lookAround(tx.db, ids));
 }

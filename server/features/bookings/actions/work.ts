@@ -1,4 +1,5 @@
 import {
+  bookableDates,
   dateIn,
   isCrewOf,
   reschedulableDates,
@@ -19,17 +20,29 @@ export async function assignWorkers(
   return { changes: { assignedWorkerIds: workerIds }, entry: { crewSize: workerIds.length } };
 }
 
-export function confirm({ booking }: Acting): Outcome {
-  return { entry: { amountIdr: booking.totalIdr, crewSize: booking.assignedWorkerIds.length } };
+/** Takes the crew as it is, or the one that is given, and charges the total. */
+export async function confirm(
+  acting: Acting,
+  { workerIds = acting.booking.assignedWorkerIds }: { workerIds?: string[] },
+): Promise<Outcome> {
+  if (workerIds.length === 0) throw new Refusal('NO_WORKER_ASSIGNED');
+  const amountIdr = acting.booking.totalIdr;
+  return {
+    changes: (await assignWorkers(acting, { workerIds }))?.changes,
+    postings: [{ kind: 'charge', amountIdr }],
+    entry: { amountIdr, crewSize: workerIds.length },
+  };
 }
 
 export async function reschedule(
   acting: Acting,
   command: { startDate: CalendarDate; workerIds?: string[]; reason?: string | null },
 ): Promise<Outcome | null> {
-  const { tx, booking } = acting;
+  const { tx, user, booking } = acting;
   const { startDate, workerIds = booking.assignedWorkerIds } = command;
-  const refusal = startDateRefusal(startDate, reschedulableDates(dateIn(booking.timeZone, tx.now)));
+  if (user.role === 'customer' && command.workerIds) throw new Refusal('FORBIDDEN');
+  const datesFrom = user.role === 'customer' ? bookableDates : reschedulableDates;
+  const refusal = startDateRefusal(startDate, datesFrom(dateIn(booking.timeZone, tx.now)));
   if (refusal) throw new Refusal(refusal);
 
   const keepsCrew = isCrewOf(booking, workerIds);

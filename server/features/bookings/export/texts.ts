@@ -23,11 +23,16 @@ export const headers = {
   refundDueIdr: { id: 'Belum dikembalikan (Rp)', en: 'Refund due (Rp)' },
   staff: { id: 'Petugas', en: 'Handled by' },
   note: { id: 'Catatan', en: 'Note' },
+  chargedIdr: { id: 'Ditagihkan (Rp)', en: 'Charged (Rp)' },
+  creditedIdr: { id: 'Potongan (Rp)', en: 'Credited (Rp)' },
+  method: { id: 'Cara bayar', en: 'Method' },
 } satisfies Record<string, Record<Language, string>>;
 
 export const words = {
   booking: { id: 'Pesanan', en: 'Booking' },
-  payment: { id: 'Pembayaran', en: 'Payment' },
+  charge: { id: 'Tagihan', en: 'Charge' },
+  credit: { id: 'Potongan', en: 'Credit' },
+  receipt: { id: 'Pembayaran', en: 'Payment' },
   refund: { id: 'Pengembalian dana', en: 'Refund' },
   draft: { id: 'Draf', en: 'Draft' },
   submitted: { id: 'Diajukan', en: 'Submitted' },
@@ -36,8 +41,9 @@ export const words = {
   in_progress: { id: 'Dikerjakan', en: 'In progress' },
   completed: { id: 'Selesai', en: 'Completed' },
   cancelled: { id: 'Dibatalkan', en: 'Cancelled' },
-  pending: { id: 'Belum diperiksa', en: 'Pending' },
   verified: { id: 'Terverifikasi', en: 'Verified' },
-  rejected: { id: 'Ditolak', en: 'Rejected' },
+  reversal: { id: 'Pembalikan', en: 'Reversal' },
+  transfer: { id: 'Transfer', en: 'Transfer' },
+  cash: { id: 'Tunai', en: 'Cash' },
   sent: { id: 'Terkirim', en: 'Sent' },
 } satisfies Record<string, Record<Language, string>>;

@@ -1,7 +1,7 @@
 import { parse } from 'csv-parse/sync';
 import { expect, it } from 'vitest';
 
-import { openFirm, refundAccount } from '../../testing/firm';
+import { openFirm, refundAccount } from '../../../testing/firm';
 
 const march = { from: '2027-03-01', to: '2027-03-31' };
 const read = (csv: string, delimiter = ',') =>
@@ -35,8 +35,10 @@ it('lists bookings, money in and money out, each on its own date', async () => {
       'Total (Rp)': '1628000',
       'Received (Rp)': '',
     },
-    { Type: 'Payment', Date: '2027-03-02', Status: 'Rejected', 'Received (Rp)': '628000' },
+    { Type: 'Charge', Date: '2027-03-01', 'Charged (Rp)': '1628000' },
+    { Type: 'Payment', Date: '2027-03-02', Status: 'Verified', 'Received (Rp)': '628000' },
     { Type: 'Payment', Status: 'Verified', 'Received (Rp)': '1000000', 'Handled by': 'Olivia' },
+    { Type: 'Credit', Date: '2027-03-02', 'Credited (Rp)': '1628000', Note: 'Banjir' },
     {
       Type: 'Refund',
       Date: '2027-03-03',
@@ -88,7 +90,7 @@ it("cuts the range at midnight in each job's city", async () => {
 it('gives just the header for a quiet range, and refuses one that runs backwards', async () => {
   const { operator } = await openFirm();
   expect(await operator.call('exportBookings', { query: march })).toMatch(
-    /^\uFEFFType,[^\n]*Note\r\n$/,
+    /^\uFEFFType,[^\n]*Note,[^\n]*\r\n$/,
   );
   const backwards = await operator.refusal('exportBookings', {
     query: { from: march.to, to: march.from },

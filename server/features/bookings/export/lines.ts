@@ -1,0 +1,192 @@
+import {
+  addDays,
+  dateIn,
+  inLanguage,
+  midnightOf,
+  moneyOf,
+  noSums,
+  withEntries,
+  type CalendarDate,
+  type Language,
+} from '#contract';
+
+import { invalidInput } from '../../../basics/refusal';
+import { jsonArrayFrom, readPages, type Database } from '../../../database';
+import { reasonFor } from '../presentMoney';
+import { listColumns, type BookingRow, type ListRow } from '../rows';
+import { words, type headers } from './texts';
+
+export type Line = Partial<Record<keyof typeof headers, string | number | null>> & { date: string };
+
+export interface Range {
+  from: CalendarDate;
+  to: CalendarDate;
+}
+
+interface Scope {
+  db: Database;
+  language: Language;
+  to: CalendarDate;
+  /** Wide enough for all three zones. Each line is then judged by the date in its own. */
+  from: number;
+  before: number;
+}
+
+const rowsPerRead = 500;
+const bookingColumns = ['code', 'customerName', 'customerPhone', 'timeZone'] as const;
+
+/** One line for each booking submitted and each ledger entry made on these days. */
+export function readLines(
+  db: Database,
+  language: Language,
+  { from, to }: Range,
+): AsyncGenerator<Line> {
+  if (to < from) throw invalidInput({ path: 'to', issue: 'INVALID' });
+  const scope = {
+    db,
+    language,
+    to,
+    from: midnightOf(from, 'Asia/Jayapura'),
+    before: midnightOf(addDays(to, 1), 'Asia/Jakarta'),
+  };
+  return (async function* () {
+    for (const linesOf of [bookingLines, ledgerLines]) {
+      for await (const page of linesOf(scope))
+        yield* page.filter(({ date }) => date >= from && date <= to);
+    }
+  })();
+}
+
+async function* bookingLines(scope: Scope): AsyncGenerator<Line[]> {
+  const { db, language, from, before } = scope;
+  const bookings = db
+    .selectFrom('bookings')
+    .select([...listColumns, 'customerPhone'])
+    .where('submittedAt', '>=', from)
+    .where('submittedAt', '<', before);
+  const by = { submittedAt: 'integer', id: 'text' } as const;
+  for await (const rows of readPages(bookings, by, rowsPerRead)) {
+    yield (await asTheyStood(scope, rows)).map((row) => ({
+      ...aboutBooking(row, row.submittedAt ?? row.createdAt),
+      workerCount: row.workerCount,
+      days: row.days,
+      laborIdr: row.laborIdr,
+      materialsIdr: row.materialsIdr,
+      premiumIdr: row.premiumIdr,
+      serviceFeeIdr: row.serviceFeeIdr,
+      totalIdr: row.totalIdr,
+      record: words.booking[language],
+      status: words[row.status][language],
+      city: row.city,
+      trade: inLanguage(row.trade.name, row.trade.nameEn, language),
+      startDate: row.startDate,
+      refundDueIdr: moneyOf(row).refundDueIdr || null,
+      note: row.status === 'cancelled' ? row.cancelReason : null,
+    }));
+  }
+}
+
+/** Takes back what happened after the range, so that a past export is the same whenever it is made. */
+async function asTheyStood<Row extends ListRow>({ db, to }: Scope, rows: Row[]): Promise<Row[]> {
+  const endOf = ({ timeZone }: Row): number => midnightOf(addDays(to, 1), timeZone);
+  const changed = rows.filter((row) => row.updatedAt >= endOf(row)).map(({ id }) => id);
+  if (changed.length === 0) return rows;
+
+  const histories = await db
+    .selectFrom('bookings')
+    .select((eb) => [
+      'id',
+      jsonArrayFrom(
+        eb
+          .selectFrom('timelineEntries as entry')
+          .select(['entry.status', 'entry.startDate', 'at'])
+          .whereRef('bookingId', '=', 'bookings.id')
+          .orderBy('entry.version'),
+      ).as('timeline'),
+      jsonArrayFrom(
+        eb
+          .selectFrom('ledgerEntries')
+          .select(['kind', 'amountIdr', 'at'])
+          .whereRef('bookingId', '=', 'bookings.id'),
+      ).as('ledger'),
+    ])
+    .where('id', 'in', changed)
+    .execute();
+  const historyOf = new Map(histories.map((history) => [history.id, history]));
+
+  return rows.map((row) => {
+    const history = historyOf.get(row.id);
+    if (!history) return row;
+    const isInTime = ({ at }: { at: number }): boolean => at < endOf(row);
+    const timeline = history.timeline.filter(isInTime);
+    return {
+      ...row,
+      ...withEntries(noSums, history.ledger.filter(isInTime)),
+      status: timeline.at(-1)?.status ?? row.status,
+      startDate: timeline.findLast(({ startDate }) => startDate)?.startDate ?? row.startDate,
+    };
+  });
+}
+
+const columnOf = {
+  charge: 'chargedIdr',
+  credit: 'creditedIdr',
+  receipt: 'receivedIdr',
+  refund: 'refundedIdr',
+} as const;
+const statusOf = { charge: null, credit: null, receipt: words.verified, refund: words.sent };
+
+async function* ledgerLines({ db, language, from, before }: Scope): AsyncGenerator<Line[]> {
+  const entries = db
+    .selectFrom('ledgerEntries as entry')
+    .innerJoin('bookings', 'bookings.id', 'entry.bookingId')
+    .leftJoin('timelineEntries as step', (join) =>
+      join
+        .onRef('step.bookingId', '=', 'entry.bookingId')
+        .onRef('step.version', '=', 'entry.version'),
+    )
+    .select([...bookingColumns, 'note', 'kind', 'reversesId', 'method', 'reference', 'position'])
+    .select([
+      'entry.at',
+      'entry.bookingId',
+      'entry.version',
+      'entry.action',
+      'entry.amountIdr',
+      'entry.staffName',
+    ])
+    .where('entry.at', '>=', from)
+    .where('entry.at', '<', before);
+  const by = {
+    'entry.at': 'integer',
+    'entry.bookingId': 'text',
+    'entry.version': 'integer',
+    position: 'integer',
+  } as const;
+  for await (const rows of readPages(entries, by, rowsPerRead)) {
+    yield rows.map((row) => ({
+      ...aboutBooking(row, row.at),
+      [columnOf[row.kind]]: row.amountIdr,
+      record: words[row.kind][language],
+      status: (row.reversesId ? words.reversal : statusOf[row.kind])?.[language],
+      method: row.method && words[row.method][language],
+      staff: row.staffName,
+      // A bare reference would be read as a number, and lose its leading zeros.
+      note: [row.reference && `Ref. ${row.reference}`, reasonFor(row, row.note)]
+        .filter(Boolean)
+        .join('. '),
+    }));
+  }
+}
+
+function aboutBooking(
+  booking: Pick<BookingRow, (typeof bookingColumns)[number]>,
+  at: number,
+): Line {
+  return {
+    date: dateIn(booking.timeZone, at),
+    code: booking.code,
+    customer: booking.customerName,
+    // `0812-3456-7890` stays text in a spreadsheet, where `+62812…` becomes a number.
+    phone: booking.customerPhone?.replace(/^\+62(\d{3})(\d{4})/, '0$1-$2-'),
+  };
+}

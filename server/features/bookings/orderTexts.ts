@@ -1,0 +1,115 @@
+import { because, whatIsDue, type NoticeText } from './noticeWords';
+
+export const orderTexts = {
+  submitted: {
+    kind: 'booking',
+    id: (it) => [
+      'Pesanan diterima',
+      `Kami sedang mencarikan tukang untuk pesanan ${it.code}. Belum ada yang perlu dibayar.`,
+    ],
+    en: (it) => [
+      'Order received',
+      `We are finding workers for order ${it.code}. There is nothing to pay yet.`,
+    ],
+  },
+  confirmed: {
+    kind: 'booking',
+    id: (it) => [
+      'Pesanan dikonfirmasi',
+      it.nextStep === 'chooseNewDate'
+        ? `Tukang untuk pesanan ${it.code} sudah ada.`
+        : `Pesanan ${it.code} dijadwalkan mulai ${it.start}.`,
+      whatIsDue.id(it),
+    ],
+    en: (it) => [
+      'Order confirmed',
+      it.nextStep === 'chooseNewDate'
+        ? `We have found workers for order ${it.code}.`
+        : `Order ${it.code} is set to start on ${it.start}.`,
+      whatIsDue.en(it),
+    ],
+  },
+  rescheduled: {
+    kind: 'booking',
+    id: (it) => [
+      'Jadwal berubah',
+      `Pesanan ${it.code} kini dimulai ${it.start}.`,
+      it.dueNow && whatIsDue.id(it),
+      because('Alasan', it.note),
+    ],
+    en: (it) => [
+      'New start date',
+      `Order ${it.code} now starts on ${it.start}.`,
+      it.dueNow && whatIsDue.en(it),
+      because('Reason', it.note),
+    ],
+  },
+  started: {
+    kind: 'booking',
+    id: (it) => [
+      'Pekerjaan dimulai',
+      `Pesanan ${it.code} mulai dikerjakan ${it.start}. Tandai selesai setelah Anda puas dengan hasilnya.`,
+    ],
+    en: (it) => [
+      'Work has started',
+      `Work on order ${it.code} began on ${it.start}. Mark it complete once you are happy with it.`,
+    ],
+  },
+  completed: {
+    kind: 'booking',
+    id: (it) => [
+      'Pekerjaan selesai',
+      `Pesanan ${it.code} sudah selesai.`,
+      whatIsDue.id(it),
+      it.isRated ? 'Terima kasih atas penilaian Anda.' : 'Bagaimana hasilnya? Beri nilai, ya.',
+    ],
+    en: (it) => [
+      'Job completed',
+      `Order ${it.code} is complete.`,
+      whatIsDue.en(it),
+      it.isRated ? 'Thank you for your rating.' : 'How did it go? Please rate the work.',
+    ],
+  },
+  cancelled: {
+    kind: 'booking',
+    id: (it) => [
+      'Pesanan dibatalkan',
+      `Pesanan ${it.code} telah dibatalkan.`,
+      it.dueNow && `Masih ada tagihan ${it.dueNow} untuk pekerjaan yang sudah dilakukan.`,
+      because('Alasan', it.note),
+    ],
+    en: (it) => [
+      'Order cancelled',
+      `Order ${it.code} has been cancelled.`,
+      it.dueNow && `${it.dueNow} is still due for the work that was done.`,
+      because('Reason', it.note),
+    ],
+  },
+  newOrder: {
+    kind: 'booking',
+    id: (it) => [`Pesanan baru ${it.code}`, `${it.trade}, mulai ${it.start}, ${it.total}.`],
+    en: (it) => [`New order ${it.code}`, `${it.trade}, from ${it.start}, ${it.total}.`],
+  },
+  customerRescheduled: {
+    kind: 'booking',
+    id: (it) => [
+      'Pelanggan memilih tanggal baru',
+      `Pesanan ${it.code} (${it.trade}) kini dimulai ${it.start}.`,
+    ],
+    en: (it) => [
+      'The customer chose a new date',
+      `Order ${it.code} (${it.trade}) now starts on ${it.start}.`,
+    ],
+  },
+  customerCancelled: {
+    kind: 'booking',
+    id: (it) => [
+      'Dibatalkan pelanggan',
+      `Pesanan ${it.code} (${it.trade}, ${it.start}) dibatalkan.`,
+    ],
+    en: (it) => [
+      'Cancelled by the customer',
+      `Order ${it.code} (${it.trade}, ${it.start}) is cancelled.`,
+    ],
+  },
+} satisfies Record<string, NoticeText>;
