@@ -8,9 +8,12 @@ import { useT } from '../../utils/i18n';
 import type { Tone } from '../theme';
 import { IconTile, PhotoThumb, Pill, Row, Stack, Text, type IconName } from '../ui';
 
-const looks: Record<PaymentStatus, { icon: IconName; tone: Tone }> = {
+type Outcome = PaymentStatus | 'arrived';
+
+const looks: Record<Outcome, { icon: IconName; tone: Tone }> = {
   pending: { icon: 'clock-outline', tone: 'info' },
   verified: { icon: 'check-circle-outline', tone: 'success' },
+  arrived: { icon: 'check-circle-outline', tone: 'success' },
   rejected: { icon: 'close-circle-outline', tone: 'error' },
 };
 const photoSize = 64;
@@ -21,11 +24,19 @@ interface Props {
   children?: ReactNode;
 }
 
+/** "Rejected" is only for money that did not arrive. */
+function outcomeOf({ status, amountIdr, receivedIdr, proofUrl }: Payment): Outcome {
+  if (status === 'pending') return status;
+  if (!receivedIdr) return 'rejected';
+  return status === 'verified' && proofUrl && receivedIdr >= amountIdr ? status : 'arrived';
+}
+
 /** One proof of payment and what became of it, for a `<Card list>`. */
 export function ProofRow({ payment, children }: Props): ReactElement {
   const t = useT();
   const format = useFormat();
-  const { proofUrl, status, note, receivedIdr } = payment;
+  const { proofUrl, method, note, receivedIdr, bankAccount } = payment;
+  const outcome = outcomeOf(payment);
   const sentAt = format.dateTime(payment.createdAt);
   return (
     <Row gap="md" padding="lg" align="flex-start" testID="proof">
@@ -36,16 +47,25 @@ export function ProofRow({ payment, children }: Props): ReactElement {
           label={t('booking.proof.photo', { sentAt })}
         />
       ) : (
-        <IconTile icon="image-off-outline" tone="neutral" size={photoSize} />
+        <IconTile
+          icon={method === 'cash' ? 'cash' : 'bank-transfer'}
+          tone="neutral"
+          size={photoSize}
+        />
       )}
       <Stack gap="xs" grow>
-        <Pill label={t(`booking.proof.${status}`)} {...looks[status]} />
+        <Pill label={t(`booking.proof.${outcome}`)} {...looks[outcome]} />
         <Text variant="small" quiet>
           {sentAt}
         </Text>
-        {receivedIdr !== null && (
+        {receivedIdr !== null && receivedIdr > 0 && (
           <Text variant="small" tabular>
             {t('booking.proof.received', { amount: format.rupiah(receivedIdr) })}
+          </Text>
+        )}
+        {bankAccount && (
+          <Text variant="small" quiet>
+            {t('booking.proof.to', { account: `${bankAccount.bank} ${bankAccount.number}` })}
           </Text>
         )}
         {note !== null && <Text variant="small">{`“${note}”`}</Text>}

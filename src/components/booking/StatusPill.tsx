@@ -16,7 +16,13 @@ const looks: Record<BookingStatus, { icon: IconName; tone: Tone }> = {
   cancelled: { icon: 'close-circle-outline', tone: 'neutral' },
 };
 
-export function StatusPill({ status }: { status: BookingStatus }): ReactElement {
+interface Props {
+  status: BookingStatus;
+  balanceIdr?: number;
+}
+
+export function StatusPill({ status, balanceIdr = 0 }: Props): ReactElement {
   const t = useT();
-  return <Pill label={t(`booking.status.${status}`)} {...looks[status]} />;
+  const name = status === 'paid' && balanceIdr > 0 ? 'depositPaid' : status;
+  return <Pill label={t(`booking.status.${name}`)} {...looks[status]} />;
 }

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { BookingStatus, TimelineEntry } from '#contract';
+import { bookingStatuses, type BookingStatus, type TimelineEntry } from '#contract';
 
 import { useFormat, type Format } from '../../utils/format';
 import { useT, type Translate } from '../../utils/i18n';
@@ -37,7 +37,7 @@ export function Timeline({ entries, status }: Props): ReactElement {
             isLast={isLatest && ahead.length === 0}
           >
             <Text variant={isLatest ? 'subtitle' : 'body'}>
-              {t(`booking.timeline.action.${entry.action}`)}
+              {t(`booking.timeline.action.${nameOf(entry)}`)}
             </Text>
             {figures !== '' && <Text variant="small">{figures}</Text>}
             {entry.note !== null && (
@@ -60,8 +60,13 @@ export function Timeline({ entries, status }: Props): ReactElement {
   );
 }
 
+/** Money that arrived was received, whatever the proof was marked as. */
+function nameOf({ action, amountIdr }: TimelineEntry): TimelineEntry['action'] {
+  return action === 'rejectPayment' && amountIdr ? 'recordPayment' : action;
+}
+
 function milestonesAfter(status: BookingStatus): (typeof milestones)[number][] {
-  if (status === 'cancelled') return [];
+  if (status === 'cancelled' || !bookingStatuses.includes(status)) return [];
   return milestones.slice(milestones.findIndex((milestone) => milestone === status) + 1);
 }
 
@@ -77,9 +82,8 @@ function figuresOf(entry: TimelineEntry, t: Translate, format: Format): string {
     .join(' · ');
 }
 
-/** Under these two, a bare amount would read as refused or as charged. */
+/** Under a cancellation, a bare amount would read as charged. */
 function amountInWords({ action }: TimelineEntry, amount: string, t: Translate): string {
-  if (action === 'rejectPayment') return t('booking.proof.received', { amount });
   return action === 'cancel' ? t('booking.timeline.refund', { amount }) : amount;
 }
 

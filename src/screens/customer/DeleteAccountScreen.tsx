@@ -9,7 +9,7 @@ import { ActionBar, ConfirmDialog, QueryState, Screen, Section } from '../../com
 import { useDeleteAccount, useDeletionPreview } from '../../store/queries/profile';
 import { useT } from '../../utils/i18n';
 import { useAppNavigation } from '../shared/useAppNavigation';
-import { DeletionConsequences } from './DeletionConsequences';
+import { DeletionConsequences, isRefused } from './DeletionConsequences';
 
 export function DeleteAccountScreen(): ReactElement {
   const t = useT();
@@ -36,7 +36,7 @@ export function DeleteAccountScreen(): ReactElement {
           needsConnection
           tone="error"
           label={t('profile.deletion.delete')}
-          disabled={!preview.data || preview.data.blocking.length > 0}
+          disabled={!preview.data || isRefused(preview.data)}
           onPress={askToConfirm}
         />
       }
@@ -45,7 +45,7 @@ export function DeleteAccountScreen(): ReactElement {
         {(consequences) => (
           <>
             <DeletionConsequences {...consequences} />
-            {consequences.needsRefundAccount && consequences.blocking.length === 0 && (
+            {consequences.needsRefundAccount && !isRefused(consequences) && (
               <Section title={t('profile.deletion.refundAccount')}>
                 <BankAccountFields control={control} />
               </Section>

@@ -9,9 +9,14 @@ import { useFormat } from '../../utils/format';
 import { useT } from '../../utils/i18n';
 import { useAppNavigation } from '../shared/useAppNavigation';
 
+export function isRefused({ blocking, owing = [] }: DeletionPreview): boolean {
+  return blocking.length + owing.length > 0;
+}
+
 /** What deleting the account would do, or what stands in its way. */
 export function DeletionConsequences({
   blocking,
+  owing = [],
   toCancel,
   unsettled,
 }: DeletionPreview): ReactElement {
@@ -25,6 +30,18 @@ export function DeletionConsequences({
           message={t('profile.deletion.blocked')}
         />
         <OrderLinks orders={blocking} />
+      </Stack>
+    );
+  }
+  if (owing.length > 0) {
+    return (
+      <Stack gap="none">
+        <EmptyState
+          icon="cash-clock"
+          title={t('orders.owingTitle')}
+          message={t('errors.BALANCE_DUE')}
+        />
+        <OrderLinks orders={owing} />
       </Stack>
     );
   }

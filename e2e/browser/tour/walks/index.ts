@@ -5,6 +5,7 @@ import { bookingWalks } from './booking';
 import { businessWalks } from './business';
 import { consultWalks } from './consult';
 import { consultantWalks } from './consultant';
+import { fieldWalks } from './fields';
 import { homeWalks } from './home';
 import { orderWalks } from './orders';
 
@@ -13,6 +14,7 @@ export const walks: Walk[] = [
   ...homeWalks,
   ...bookingWalks,
   ...orderWalks,
+  ...fieldWalks,
   ...consultWalks,
   ...consultantWalks,
   ...boardWalks,

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { lastWorkDay, type BookingDetail } from '#contract';
+import { nextSteps, type BookingDetail } from '#contract';
 
 import { StatusPill } from '../../../components/booking/StatusPill';
 import { Card, Notice, RatingStars, Row, Text } from '../../../components/ui';
@@ -18,8 +18,8 @@ export function NextStepCard({ order }: { order: BookingDetail }): ReactElement 
   return (
     <Card selected={isHerTurn} testID="next-step">
       <Row wrap justify="space-between">
-        <StatusPill status={order.status} />
-        {order.nextStep !== 'none' && (
+        <StatusPill status={order.status} balanceIdr={order.balanceIdr} />
+        {order.nextStep !== 'none' && nextSteps.includes(order.nextStep) && (
           <Text variant="caption" bold quiet tone={isHerTurn ? 'primary' : undefined}>
             {t(isHerTurn ? 'orders.yourTurn' : 'orders.ourTurn')}
           </Text>
@@ -42,29 +42,24 @@ export function NextStepCard({ order }: { order: BookingDetail }): ReactElement 
 }
 
 function sentenceFor(order: BookingDetail, t: Translate, format: Format): string {
-  const { nextStep } = order;
-  const dueIdr = order.paymentInstructions?.amountIdr ?? order.totalIdr;
+  const { nextStep, money, status } = order;
+  const figures = {
+    amount: format.rupiah(money.refundDueIdr || money.dueNowIdr),
+    received: format.rupiah(money.receivedIdr - money.refundedIdr),
+    date: format.date(nextStep === 'awaitFinish' ? order.endDate : order.startDate),
+  };
+  const hasBalanceLeft = money.dueLaterIdr > 0;
   switch (nextStep) {
     case 'pay':
-      return t('orders.next.pay', { amount: format.rupiah(dueIdr) });
-    case 'payAgain':
-      return dueIdr > 0 && dueIdr < order.totalIdr
-        ? t('orders.next.payRest', {
-            received: format.rupiah(order.receivedIdr),
-            amount: format.rupiah(dueIdr),
-          })
-        : t('orders.next.payAgain');
+      return t(hasBalanceLeft ? 'orders.next.payDeposit' : 'orders.next.pay', figures);
+    case 'payRest':
+      return t(status === 'completed' ? 'orders.next.payBalance' : 'orders.next.payRest', figures);
     case 'awaitStart':
-      return t('orders.next.awaitStart', { date: format.date(order.startDate) });
-    case 'awaitFinish':
-      return t('orders.next.awaitFinish', { date: format.date(lastWorkDay(order)) });
-    case 'giveRefundAccount':
-    case 'awaitRefund':
-      return t(`orders.next.${nextStep}`, { amount: format.rupiah(order.refund?.amountIdr ?? 0) });
+      return t(hasBalanceLeft ? 'orders.next.depositPaid' : 'orders.next.awaitStart', figures);
     case 'none':
-      if (order.status === 'completed') return t('orders.next.finished');
-      return t(order.refund?.status === 'sent' ? 'orders.next.refunded' : 'orders.next.cancelled');
+      if (status === 'completed') return t('orders.next.finished');
+      return t(money.refundedIdr > 0 ? 'orders.next.refunded' : 'orders.next.cancelled');
     default:
-      return t(`orders.next.${nextStep}`);
+      return t(`orders.next.${nextStep}`, figures);
   }
 }

@@ -18,10 +18,17 @@ import { useBooking } from '../../../store/queries/bookings';
 import { useFormat } from '../../../utils/format';
 import { useT } from '../../../utils/i18n';
 import { useAppNavigation, type ScreenProps } from '../../shared/useAppNavigation';
-import { PaymentSection, RefundSection } from './MoneySections';
 import { NextStepCard } from './NextStepCard';
-import { CancelDialog, CompleteDialog, RateDialog, RefundAccountDialog } from './OrderDialogs';
+import {
+  CancelDialog,
+  CompleteDialog,
+  NewDateDialog,
+  RateDialog,
+  RefundAccountDialog,
+} from './OrderDialogs';
+import { PaymentSection } from './PaymentSection';
 import { ProofDialog } from './ProofDialog';
+import { RefundSection } from './RefundSection';
 import { SupportDialog } from './SupportDialog';
 import { customersActions } from './turn';
 import { WorkersSection } from './WorkersSection';
@@ -67,8 +74,8 @@ function OrderDetail({ order }: { order: BookingDetail }): ReactElement {
     >
       <NextStepCard order={order} />
       <TimelineSection order={order} />
-      <RefundSection order={order} onAct={() => setDialog('setRefundAccount')} />
-      <PaymentSection order={order} onAct={() => setDialog('uploadProof')} />
+      <RefundSection order={order} onChangeAccount={() => setDialog('setRefundAccount')} />
+      <PaymentSection order={order} onUpload={() => setDialog('uploadProof')} />
       <WorkersSection order={order} />
       <Section title={t('orders.job')}>
         <Card>
@@ -109,6 +116,7 @@ function OrderDetail({ order }: { order: BookingDetail }): ReactElement {
       <ProofDialog orderId={order.id} isPicking={dialog === 'uploadProof'} onPickingEnd={onClose} />
       {dialog === 'cancel' && <CancelDialog order={order} onClose={onClose} />}
       {dialog === 'complete' && <CompleteDialog order={order} onClose={onClose} />}
+      {dialog === 'reschedule' && <NewDateDialog order={order} onClose={onClose} />}
       {dialog === 'rate' && <RateDialog order={order} onClose={onClose} />}
       {dialog === 'setRefundAccount' && <RefundAccountDialog order={order} onClose={onClose} />}
     </Screen>

@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 
-import { lastWorkDay, type Booking } from '#contract';
+import type { Booking } from '#contract';
 
 import { StatusPill } from '../../../components/booking/StatusPill';
 import { tradeTone } from '../../../components/booking/tradeTone';
@@ -59,13 +59,13 @@ function OrderCardView({ order }: { order: Booking }): ReactElement {
         <Stack gap="none" grow>
           <Text variant="subtitle">{format.name(order.trade)}</Text>
           <Text variant="small" quiet>
-            {format.dateRange(order.startDate, lastWorkDay(order))}
+            {format.dateRange(order.startDate, order.endDate)}
           </Text>
         </Stack>
       </Row>
       <Row wrap justify="space-between">
         <Row wrap>
-          <StatusPill status={order.status} />
+          <StatusPill status={order.status} balanceIdr={order.balanceIdr} />
           <Text variant="caption" quiet>
             {order.code}
           </Text>

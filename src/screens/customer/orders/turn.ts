@@ -5,7 +5,7 @@ import type { IconName } from '../../../components/ui';
 interface CustomersAction {
   action: BookingAction;
   icon: IconName;
-  label: `orders.${'proof.upload' | 'proof.uploadAgain' | 'complete.action' | 'rate.action' | 'refund.giveAccount'}`;
+  label: `orders.${'newDate.action' | 'proof.upload' | 'proof.uploadAgain' | 'complete.action' | 'rate.action' | 'refund.giveAccount'}`;
 }
 
 const complete: CustomersAction = {
@@ -17,6 +17,12 @@ const complete: CustomersAction = {
 /** The main button at each step that has one. */
 export const customersActions: Partial<Record<NextStep, CustomersAction>> = {
   pay: { action: 'uploadProof', icon: 'upload', label: 'orders.proof.upload' },
+  payRest: { action: 'uploadProof', icon: 'upload', label: 'orders.proof.upload' },
+  chooseNewDate: {
+    action: 'reschedule',
+    icon: 'calendar-month-outline',
+    label: 'orders.newDate.action',
+  },
   payAgain: { action: 'uploadProof', icon: 'upload', label: 'orders.proof.uploadAgain' },
   awaitFinish: complete,
   complete,

@@ -15,10 +15,13 @@ export const orders = defineMessages({
     ourTurn: 'Our turn',
     rejectionNote: 'Note from our team',
     cancelReason: 'Reason for cancelling: {{reason}}',
+    owingTitle: 'There is a balance to pay',
     step: {
       submit: 'Not submitted yet',
       awaitConfirmation: 'We are finding your workers',
       pay: 'Pay and upload the proof',
+      chooseNewDate: 'Choose a new start date',
+      payRest: 'Pay the rest and upload the proof',
       payAgain: 'Payment proof rejected. Upload again',
       awaitProofCheck: 'We are checking your payment',
       awaitStart: 'Waiting for the start date',
@@ -34,10 +37,16 @@ export const orders = defineMessages({
       awaitConfirmation:
         'We are finding your workers, and will tell you when the order is confirmed and ready to pay.',
       pay: 'Transfer {{amount}} to the account below, then upload the proof of payment.',
+      payDeposit:
+        'Transfer the deposit of {{amount}} to the account below, then upload the proof of payment.',
+      payBalance:
+        'The work is finished. Transfer the balance of {{amount}}, then upload its proof.',
+      depositPaid: 'Your deposit is paid, and your workers start on {{date}}.',
+      chooseNewDate: 'The start date, {{date}}, has passed. Choose a new one before you pay.',
       payAgain:
         'We could not accept your proof of payment, so please read the note and upload a new one.',
       payRest:
-        'We have received {{received}}. Transfer the remaining {{amount}}, then upload its proof.',
+        'Thank you, we have received {{received}}. Transfer the remaining {{amount}}, then upload its proof.',
       awaitProofCheck: 'We are checking your proof of payment, and will tell you the result.',
       awaitStart: 'You have paid, and your workers start on {{date}}.',
       awaitFinish: 'Work runs until {{date}}. Mark the job complete once it is done.',
@@ -56,6 +65,12 @@ export const orders = defineMessages({
       noNeedToRepeat: 'We have your proof. There is no need to transfer again.',
       amount: 'Amount',
       code: 'Order code',
+      allAtOnce: 'You may also pay all {{amount}} at once.',
+      early: 'Pay the balance now',
+      another: 'Transferred again? Send the proof',
+      showEntries: 'Show entries',
+      hideEntries: 'Hide entries',
+      beforeNewDate: 'Upload the proof, and we will arrange a new date with you.',
       lateTitle: 'Already transferred?',
       lateMessage: 'Upload the proof, and we will refund what arrived.',
     },
@@ -71,11 +86,17 @@ export const orders = defineMessages({
     refund: {
       title: 'Refund',
       due: 'Refund due',
-      sent: 'Refund sent',
       ifVerified: 'Once your payment is verified, we refund it to your account.',
       giveAccount: 'Add bank account',
       account: 'Refund account',
       accountHint: 'We transfer your refund to this account.',
+    },
+    newDate: {
+      action: 'Choose a new date',
+      message: 'The same workers will come, at the same price.',
+      label: 'Start date',
+      confirm: 'Use this date',
+      crewBusy: 'Your workers are busy then. Choose another day, or contact support.',
     },
     workers: {
       title: 'Workers',
@@ -131,10 +152,13 @@ export const orders = defineMessages({
     ourTurn: 'Sedang kami urus',
     rejectionNote: 'Catatan dari tim kami',
     cancelReason: 'Alasan pembatalan: {{reason}}',
+    owingTitle: 'Masih ada tagihan',
     step: {
       submit: 'Belum diajukan',
       awaitConfirmation: 'Kami sedang mencarikan tukang',
       pay: 'Bayar dan unggah bukti',
+      chooseNewDate: 'Pilih tanggal mulai yang baru',
+      payRest: 'Bayar sisanya dan unggah bukti',
       payAgain: 'Bukti bayar ditolak, unggah ulang',
       awaitProofCheck: 'Pembayaran sedang kami periksa',
       awaitStart: 'Menunggu tanggal mulai',
@@ -150,9 +174,16 @@ export const orders = defineMessages({
       awaitConfirmation:
         'Kami sedang mencarikan tukang dan akan mengabari Anda begitu pesanan siap dibayar.',
       pay: 'Transfer {{amount}} ke rekening di bawah, lalu unggah bukti pembayarannya.',
+      payDeposit:
+        'Transfer uang muka (DP) {{amount}} ke rekening di bawah, lalu unggah bukti pembayarannya.',
+      payBalance: 'Pekerjaan sudah selesai. Transfer pelunasan {{amount}}, lalu unggah buktinya.',
+      depositPaid: 'DP sudah kami terima dan tukang mulai bekerja {{date}}.',
+      chooseNewDate:
+        'Tanggal mulainya, {{date}}, sudah lewat. Pilih tanggal baru dulu sebelum membayar.',
       payAgain:
         'Bukti pembayaran belum bisa kami terima, mohon baca catatannya lalu unggah bukti baru.',
-      payRest: '{{received}} sudah masuk. Transfer sisanya, {{amount}}, lalu unggah buktinya.',
+      payRest:
+        'Terima kasih, {{received}} sudah masuk. Transfer sisanya, {{amount}}, lalu unggah buktinya.',
       awaitProofCheck: 'Kami sedang memeriksa bukti pembayaran Anda dan akan mengabarkan hasilnya.',
       awaitStart: 'Pesanan sudah lunas dan tukang mulai bekerja {{date}}.',
       awaitFinish: 'Tukang bekerja sampai {{date}}. Tandai selesai jika sudah beres.',
@@ -171,6 +202,12 @@ export const orders = defineMessages({
       noNeedToRepeat: 'Bukti sudah masuk. Anda tidak perlu transfer lagi.',
       amount: 'Jumlah transfer',
       code: 'Kode pesanan',
+      allAtOnce: 'Anda juga boleh langsung melunasi {{amount}}.',
+      early: 'Lunasi sekarang',
+      another: 'Transfer lagi? Kirim buktinya',
+      showEntries: 'Lihat mutasi',
+      hideEntries: 'Tutup mutasi',
+      beforeNewDate: 'Unggah buktinya, lalu kami atur tanggal baru bersama Anda.',
       lateTitle: 'Sudah telanjur transfer?',
       lateMessage: 'Unggah buktinya agar dana Anda bisa kami kembalikan.',
     },
@@ -186,18 +223,25 @@ export const orders = defineMessages({
     refund: {
       title: 'Pengembalian dana',
       due: 'Akan dikembalikan',
-      sent: 'Sudah dikembalikan',
       ifVerified: 'Setelah pembayaran terverifikasi, dananya kami kembalikan ke rekening Anda.',
       giveAccount: 'Isi rekening tujuan',
       account: 'Rekening pengembalian dana',
       accountHint: 'Dana Anda akan kami transfer ke rekening ini.',
+    },
+    newDate: {
+      action: 'Pilih tanggal baru',
+      message: 'Tukang dan harganya tetap sama.',
+      label: 'Tanggal mulai',
+      confirm: 'Pakai tanggal ini',
+      crewBusy:
+        'Tukang Anda sudah bertugas di tanggal itu. Pilih hari lain, atau hubungi tim kami.',
     },
     workers: {
       title: 'Tukang',
       assigned: '{{assigned}} dari {{wanted}} ditugaskan',
       none: 'Belum ada tukang',
       noneHint: 'Namanya muncul di sini setelah ditugaskan.',
-      phoneHidden: 'Nomor HP tampil setelah lunas',
+      phoneHidden: 'Nomor HP tampil setelah pembayaran',
       call: 'Telepon {{name}}',
     },
     cancel: {
