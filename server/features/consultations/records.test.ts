@@ -77,7 +77,9 @@ it('takes a deletion in turn with both parties writing, a claim and a release of
   const rival = await server.signIn('consultant');
   for (let round = 0; round < 12; round++) {
     const { id, customer, consultant } = await claimedChat(server);
-    for (const _ of [1, 2, 3]) await actOn(consultant, await openConsultation(customer), 'claim');
+    for (const topic of ['Roof', 'Floor', 'Gate']) {
+      await actOn(consultant, await openConsultation(customer, topic), 'claim');
+    }
     const queued = { id: await openConsultation(customer) };
     const [hers, his] = [await customer.connect(), await consultant.connect()];
     const photoUrl = await consultant.uploadPhoto();

@@ -29,11 +29,6 @@ export function useQueue(): PagedQuery<Consultation> {
   return usePagedQuery('listConsultations', { query: { scope: 'queue' } });
 }
 
-/** For a tab's badge. A new message moves its chat to the top, so the first page is enough. */
-export function useUnreadMessages(): number {
-  return useConsultations().data?.reduce((sum, { unreadCount }) => sum + unreadCount, 0) ?? 0;
-}
-
 export function useConsultation(id: string): Query<Consultation> {
   const { client } = useSession().queries;
   return useApiQuery(
