@@ -1,13 +1,15 @@
 import { readFile } from 'node:fs/promises';
 
+import readWorkbook from 'read-excel-file/node';
+
 import { button, saveAddress, submittedOrder } from './steps/customer';
 import { dialog, dialogButton, entry, fillDialog, submitDialog } from './steps/operator';
 import { expectAccessible } from './support/accessibility';
 import { expect, test } from './support/test';
 
 for (const { language, separator, open, save } of [
-  { language: 'en', separator: ',', open: /^Export for bookkeeping/, save: 'Save CSV' },
-  { language: 'id', separator: ';', open: /^Ekspor untuk pembukuan/, save: 'Simpan CSV' },
+  { language: 'en', separator: ',', open: /^Export for bookkeeping/, save: 'Save file' },
+  { language: 'id', separator: ';', open: /^Ekspor untuk pembukuan/, save: 'Simpan berkas' },
 ] as const) {
   test(`the export in ${language} starts with a BOM and splits on "${separator}"`, async ({
     apiUser,
@@ -20,6 +22,7 @@ for (const { language, separator, open, save } of [
     const { page } = await signedIn({ ...operator, user }, { path: 'business', locale: language });
 
     await button(page, open).click();
+    await dialog(page).getByRole('radio', { name: 'CSV' }).click();
     const download = page.waitForEvent('download');
     await submitDialog(page, save);
     const csv = await readFile(await (await download).path(), 'utf8');
@@ -27,6 +30,40 @@ for (const { language, separator, open, save } of [
     expect(csv).toContain(`${code}${separator}`);
   });
 }
+
+test('the export is a workbook unless CSV is chosen', async ({ apiUser, signedIn }) => {
+  const customer = await apiUser('newCustomer');
+  const { code } = await submittedOrder(customer, (await saveAddress(customer)).id);
+  const { page } = await signedIn('operator', { path: 'business?edit=export' });
+  const download = page.waitForEvent('download');
+  await submitDialog(page, 'Save file');
+  const file = await download;
+  expect(file.suggestedFilename()).toMatch(/\.xlsx$/);
+  const sheets = await readWorkbook(await readFile(await file.path()));
+  expect(sheets.flatMap(({ data }) => data.flat())).toContain(code);
+});
+
+test('the deposit is changed, checked and turned off', async ({ apiUser, signedIn }) => {
+  const { page, call } = await signedIn('operator', { path: 'business' });
+  await button(page, /^Deposit/).click();
+  await fillDialog(page, { 'Share of the total': '100', 'On orders from': '900.000' });
+  await dialogButton(page, 'Save').click();
+  await expect(dialog(page).getByText('Enter at most 99')).toBeVisible();
+  await expectAccessible(page);
+  await fillDialog(page, { 'Share of the total': '30' });
+  await submitDialog(page, 'Save');
+  await expect(button(page, /^Deposit/)).toContainText('30% on orders from Rp900,000');
+  const customer = await apiUser('newCustomer');
+  const order = await submittedOrder(customer, (await saveAddress(customer)).id);
+  expect(order.deposit).toEqual({ percent: 30 });
+
+  await button(page, /^Deposit/).click();
+  await fillDialog(page, { 'Share of the total': '' });
+  await dialog(page).getByRole('switch', { name: 'Take a deposit' }).click();
+  await submitDialog(page, 'Save');
+  await expect(button(page, /^Deposit/)).toContainText('Off');
+  expect((await call('getSettings', {})).deposit).toBeNull();
+});
 
 test('a city that is not suggested is placed on the map, with its time zone', async ({
   signedIn,

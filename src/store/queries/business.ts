@@ -9,14 +9,21 @@ export function useUpdateSettings(): Command<InputOf<'updateSettings', 'body'>, 
 
 const byteOrderMark = '\uFEFF';
 
-export function useExportBookings(): Command<
-  InputOf<'exportBookings', 'query'>,
-  'saved' | 'cancelled'
-> {
-  return useCommand(async ({ api }, query) => {
-    const csv = await api.exportBookings({ query });
+const workbookType = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
+
+export const exportFormats = ['xlsx', 'csv'] as const;
+export type ExportFormat = (typeof exportFormats)[number];
+
+type Export = InputOf<'exportBookings', 'query'> & { format: ExportFormat };
+
+export function useExportBookings(): Command<Export, 'saved' | 'cancelled'> {
+  return useCommand(async ({ api }, { format, from, to, separator }) => {
+    const name = `renovasi-${from}-${to}.${format}`;
+    if (format === 'xlsx') {
+      return saveFile(name, workbookType, await api.exportWorkbook({ query: { from, to } }));
+    }
+    const csv = await api.exportBookings({ query: { from, to, separator } });
     // Excel needs the mark to read UTF-8, and decoding the response usually drops it.
-    const marked = csv.startsWith(byteOrderMark) ? csv : byteOrderMark + csv;
-    return saveFile(`renovasi-${query.from}-${query.to}.csv`, 'text/csv', marked);
+    return saveFile(name, 'text/csv', csv.startsWith(byteOrderMark) ? csv : byteOrderMark + csv);
   });
 }

@@ -9,6 +9,7 @@ import { useFormat } from '../../../utils/format';
 import { useT } from '../../../utils/i18n';
 import { useAppNavigation } from '../../shared/useAppNavigation';
 import { useTab } from '../../shared/useTab';
+import { DepositDialog, depositInWords } from './DepositDialog';
 import { ExportDialog } from './ExportDialog';
 import { BankAccountDialog, SupportDialog } from './settingsDialogs';
 
@@ -24,14 +25,16 @@ export function BusinessScreen(): ReactElement {
 }
 
 function Business({
-  settings: { bankAccount, supportPhone },
+  settings: { bankAccount, deposit, supportPhone },
 }: {
   settings: Settings;
 }): ReactElement {
   const t = useT();
   const format = useFormat();
   const navigation = useAppNavigation();
-  const { params, setParams } = useTab<{ edit?: 'bankAccount' | 'supportPhone' | 'export' }>();
+  const { params, setParams } = useTab<{
+    edit?: 'bankAccount' | 'deposit' | 'supportPhone' | 'export';
+  }>();
   const hasNoCity = useMissingSetup().includes('cities');
   const close = (): void => setParams({ edit: undefined });
 
@@ -59,6 +62,13 @@ function Business({
               </Text>
             )}
           </ListRow>
+          <ListRow
+            icon="cash-clock"
+            tone="trust"
+            title={t('business.deposit.title')}
+            subtitle={depositInWords(deposit, t, format)}
+            onPress={() => setParams({ edit: 'deposit' })}
+          />
           <ListRow
             icon="file-export-outline"
             tone="trust"
@@ -92,10 +102,18 @@ function Business({
             subtitle={t('catalogue.staff.purpose')}
             onPress={() => navigation.navigate('Staff')}
           />
+          <ListRow
+            icon="account-search-outline"
+            tone="primary"
+            title={t('customers.title')}
+            subtitle={t('customers.purpose')}
+            onPress={() => navigation.navigate('Customers')}
+          />
         </Card>
       </Section>
 
       {params.edit === 'bankAccount' && <BankAccountDialog account={bankAccount} onClose={close} />}
+      {params.edit === 'deposit' && <DepositDialog deposit={deposit} onClose={close} />}
       {params.edit === 'supportPhone' && <SupportDialog phone={supportPhone} onClose={close} />}
       {params.edit === 'export' && <ExportDialog onClose={close} />}
     </>

@@ -4,8 +4,12 @@ import { useState, type ReactElement } from 'react';
 import { addDays, type CalendarDate } from '#contract';
 
 import { DateField } from '../../../components/platform/DateField';
-import { Chip, FormDialog, Row, useToast } from '../../../components/ui';
-import { useExportBookings } from '../../../store/queries/business';
+import { Chip, FormDialog, Row, SegmentedControl, useToast } from '../../../components/ui';
+import {
+  exportFormats,
+  useExportBookings,
+  type ExportFormat,
+} from '../../../store/queries/business';
 import { localDay } from '../../../utils/format';
 import { useLanguage, useT } from '../../../utils/i18n';
 
@@ -27,6 +31,7 @@ export function ExportDialog({ onClose }: { onClose: () => void }): ReactElement
   const [thisMonth] = useState(() => monthUpTo(localDay(Date.now())));
   const presets = { thisMonth, lastMonth: monthUpTo(addDays(thisMonth.from, -1)) };
   const [{ from, to }, setRange] = useState(thisMonth);
+  const [format, setFormat] = useState<ExportFormat>('xlsx');
 
   function onSuccess(outcome: 'saved' | 'cancelled'): void {
     if (outcome === 'cancelled') return;
@@ -43,7 +48,7 @@ export function ExportDialog({ onClose }: { onClose: () => void }): ReactElement
       submitLabel={t('business.export.submit')}
       loading={command.isPending}
       error={command.error}
-      onSubmit={() => command.mutate({ from, to, separator }, { onSuccess })}
+      onSubmit={() => command.mutate({ format, from, to, separator }, { onSuccess })}
       onDismiss={onClose}
     >
       <Row wrap role="radiogroup" aria-label={t('business.export.period')}>
@@ -66,6 +71,12 @@ export function ExportDialog({ onClose }: { onClose: () => void }): ReactElement
         value={to}
         min={from}
         onChange={(day) => setRange({ from, to: day })}
+      />
+      <SegmentedControl
+        label={t('business.export.format')}
+        options={exportFormats.map((value) => ({ value, label: t(`business.export.as.${value}`) }))}
+        value={format}
+        onChange={setFormat}
       />
     </FormDialog>
   );

@@ -2,16 +2,18 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
-import { bankAccountInput, settingsChanges, type BankAccount, type InputOf } from '#contract';
+import { bankAccountInput, settingsChanges, type InputOf, type Settings } from '#contract';
 
 import { BankAccountFields } from '../../../components/booking/BankAccountFields';
-import { FormDialog, FormField, useToast } from '../../../components/ui';
 import {
+  FormDialog,
+  FormField,
   useRecordForm,
   useReview,
+  useToast,
   type Facts,
   type RecordForm,
-} from '../../../components/ui/useRecordForm';
+} from '../../../components/ui';
 import { useUpdateSettings } from '../../../store/queries/business';
 import { useFormat } from '../../../utils/format';
 import { useT } from '../../../utils/i18n';
@@ -22,7 +24,7 @@ export function BankAccountDialog({
   account,
   onClose,
 }: {
-  account: BankAccount | null;
+  account: Settings['bankAccount'];
   onClose: () => void;
 }): ReactElement {
   const t = useT();
@@ -33,7 +35,10 @@ export function BankAccountDialog({
       setting="bank"
       form={form}
       facts={{ [t('bank.bank')]: bank, [t('bank.holder')]: holder, [t('bank.number')]: number }}
-      toChanges={(bankAccount) => ({ bankAccount })}
+      toChanges={(bankAccount) => ({
+        bankAccount,
+        bankAccountChangedAt: account?.changedAt ?? null,
+      })}
       onClose={onClose}
     >
       <BankAccountFields control={form.control} />
@@ -72,7 +77,7 @@ export function SupportDialog({
 }
 
 interface Props<Typed extends FieldValues, Values> {
-  setting: 'bank' | 'support';
+  setting: 'bank' | 'deposit' | 'support';
   form: RecordForm<Typed, Values>;
   facts: Facts;
   toChanges: (values: Values) => InputOf<'updateSettings', 'body'>;
@@ -80,7 +85,7 @@ interface Props<Typed extends FieldValues, Values> {
   children: ReactNode;
 }
 
-function SettingDialog<Typed extends FieldValues, Values>({
+export function SettingDialog<Typed extends FieldValues, Values>({
   setting,
   form,
   facts,
@@ -91,6 +96,7 @@ function SettingDialog<Typed extends FieldValues, Values>({
   const t = useT();
   const toast = useToast();
   const update = useUpdateSettings();
+  const { changes, accept } = useReview(facts);
   const submit = form.handleSubmit((values) =>
     update.mutate(toChanges(values), {
       onSuccess() {
@@ -106,7 +112,13 @@ function SettingDialog<Typed extends FieldValues, Values>({
       title={t(`business.${setting}.title`)}
       message={t(`business.${setting}.message`)}
       dirty={form.isEdited}
-      review={useReview(facts)}
+      review={{
+        changes,
+        accept() {
+          accept();
+          update.reset();
+        },
+      }}
       loading={update.isPending}
       error={update.error}
       onSubmit={() => void submit()}

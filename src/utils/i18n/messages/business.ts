@@ -19,6 +19,17 @@ export const business = defineMessages({
       message:
         'Customers transfer their payments here, so check every digit. Every operator is notified when it changes.',
     },
+    deposit: {
+      title: 'Deposit',
+      off: 'Off. Customers pay in full before work starts.',
+      terms: '{{percent}}% on orders from {{from}}',
+      message:
+        'The customer pays the deposit before work starts, and the rest when it is finished. Orders already submitted keep their terms.',
+      ask: 'Take a deposit',
+      percent: 'Share of the total',
+      from: 'On orders from',
+      fromHint: 'Smaller orders are paid in full. Enter 0 for every order.',
+    },
     support: {
       title: 'Support contact',
       missing: 'Not set. Customers have no number to call.',
@@ -26,14 +37,16 @@ export const business = defineMessages({
     },
     export: {
       title: 'Export for bookkeeping',
-      purpose: 'Bookings and payments, as a CSV file for Excel',
-      message: 'The bookings and payments in this period, as a CSV file that opens in Excel.',
+      purpose: 'Bookings and the ledger, for Excel or as CSV',
+      message: 'The bookings of this period, and every movement of money in it.',
       period: 'Period',
       thisMonth: 'This month',
       lastMonth: 'Last month',
       from: 'First day',
       to: 'Last day',
-      submit: 'Save CSV',
+      format: 'File type',
+      as: { xlsx: 'Excel', csv: 'CSV' },
+      submit: 'Save file',
       saved: 'The file was saved',
     },
   },
@@ -55,6 +68,17 @@ export const business = defineMessages({
       message:
         'Pelanggan mentransfer pembayaran ke sini, jadi periksa tiap angkanya. Semua operator diberi tahu jika ada perubahan.',
     },
+    deposit: {
+      title: 'Uang muka (DP)',
+      off: 'Tidak aktif. Pelanggan melunasi sebelum pekerjaan dimulai.',
+      terms: '{{percent}}% untuk pesanan mulai {{from}}',
+      message:
+        'Pelanggan membayar DP sebelum pekerjaan dimulai, dan sisanya setelah selesai. Pesanan yang sudah masuk tidak berubah.',
+      ask: 'Pakai uang muka',
+      percent: 'Persentase dari total',
+      from: 'Untuk pesanan mulai',
+      fromHint: 'Pesanan yang lebih kecil dibayar penuh. Isi 0 untuk semua pesanan.',
+    },
     support: {
       title: 'Kontak bantuan',
       missing: 'Belum diisi. Pelanggan tidak tahu harus menghubungi siapa.',
@@ -63,15 +87,16 @@ export const business = defineMessages({
     },
     export: {
       title: 'Ekspor untuk pembukuan',
-      purpose: 'Pesanan dan pembayaran, sebagai CSV untuk Excel',
-      message:
-        'Pesanan dan pembayaran pada rentang ini, sebagai berkas CSV yang bisa dibuka di Excel.',
+      purpose: 'Pesanan dan catatan keuangan, untuk Excel atau CSV',
+      message: 'Pesanan pada rentang ini, beserta semua transaksinya.',
       period: 'Periode',
       thisMonth: 'Bulan ini',
       lastMonth: 'Bulan lalu',
       from: 'Dari tanggal',
       to: 'Sampai tanggal',
-      submit: 'Simpan CSV',
+      format: 'Jenis berkas',
+      as: { xlsx: 'Excel', csv: 'CSV' },
+      submit: 'Simpan berkas',
       saved: 'Berkas tersimpan',
     },
   },
