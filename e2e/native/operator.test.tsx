@@ -1,9 +1,11 @@
+import { fireEvent } from '@testing-library/react-native';
+
 import { openAppAs } from './support/app';
 import { openFirm } from './support/firm';
 import { dragMapTo } from './support/gestures';
 import { phone } from './support/phone';
 import { dialogsClose } from './support/steps';
-import { press, see, type, until } from './support/user';
+import { button, press, see, type, until } from './support/user';
 
 const firm = openFirm();
 
@@ -23,17 +25,57 @@ test('a price list from the document picker is previewed and applied', async () 
 
 test('the export is saved with one byte order mark, and a full disk is reported', async () => {
   await openAppAs(firm.operator, 'business?edit=export');
+  await press('CSV', 'radio');
   phone.documents.saveDialog = 'diskFull';
-  await press('Save CSV');
+  await press('Save file');
   await see('Something went wrong. Please try again.');
 
   phone.documents.saveDialog = 'saves';
-  await press('Save CSV');
+  await press('Save file');
   await see('The file was saved');
   expect(phone.documents.saved).toHaveLength(1);
   const { name, bytes } = phone.documents.saved[0]!;
   expect(name).toMatch(/\.csv$/);
   expect(bytes.toString()).toMatch(/^\uFEFF[^\uFEFF]+$/);
+});
+
+test('the export is saved as a workbook', async () => {
+  await openAppAs(firm.operator, 'business?edit=export');
+  await press('Save file');
+  await see('The file was saved');
+  const { name, bytes } = phone.documents.saved[0]!;
+  expect(name).toMatch(/\.xlsx$/);
+  expect(bytes.subarray(0, 4)).toEqual(Buffer.from('PK\x03\x04'));
+});
+
+test('a double tap only opens the dialog, and an overpayment is returned', async () => {
+  const customer = await firm.newCustomer();
+  const order = await firm.order(customer, 'confirmed');
+  await firm.sendProof(customer, order);
+  await openAppAs(firm.operator, `orders/${order.id}`);
+  for (const timestamp of [1_000, 1_150]) {
+    const target = await until(() => button('Verify payment'));
+    await fireEvent.press(target, { nativeEvent: { pageX: 280, pageY: 700, timestamp } });
+  }
+  await type('Amount received', `${order.totalIdr + 55_000}`);
+  await see('Rp55,000 will be due back to the customer.');
+  await press('Verify payment');
+  await dialogsClose();
+
+  await press('Enter refund account');
+  await type('Bank', 'BRI');
+  await type('Account holder', 'Sari');
+  await type('Account number', '001122334455');
+  await press('Save');
+  await dialogsClose();
+  await press('Record refund');
+  await type('Bank reference', 'TRF-1');
+  await press('Record refund');
+  await dialogsClose();
+  expect(await firm.read(order)).toMatchObject({
+    status: 'paid',
+    money: { refundedIdr: 55_000, balanceIdr: 0 },
+  });
 });
 
 test('the job sheet goes to the share sheet', async () => {

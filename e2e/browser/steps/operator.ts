@@ -45,8 +45,10 @@ export async function assignAndConfirm(page: Page, crewSize = 1): Promise<string
   return names;
 }
 
-export async function verifyPayment(page: Page): Promise<void> {
+/** Left out, the amount is the one that was due. */
+export async function verifyPayment(page: Page, amount?: string): Promise<void> {
   await openAction(page, 'Verify payment');
+  if (amount) await fillDialog(page, { 'Amount received': amount });
   await submitDialog(page, 'Verify payment');
 }
 
@@ -111,4 +113,28 @@ export async function choosePriceList(
 export async function applyPriceList(page: Page): Promise<void> {
   await page.getByRole('button', { name: 'Apply prices' }).click();
   await submitDialog(page, 'Apply prices');
+}
+
+export async function recordPayment(
+  page: Page,
+  method: 'Cash' | 'Transfer',
+  amount?: string,
+): Promise<void> {
+  // The main action repeats the row of the same name while a balance is due.
+  await admin(page).getByRole('button', { name: 'Record payment', exact: true }).last().click();
+  await dialog(page).getByRole('radio', { name: method }).click();
+  if (amount) await fillDialog(page, { 'Amount received': amount });
+  await submitDialog(page, 'Record payment');
+}
+
+export async function recordRefund(page: Page, reference: string, amount?: string): Promise<void> {
+  await openAction(page, 'Record refund');
+  await fillDialog(page, { 'Bank reference': reference, ...(amount && { 'Amount sent': amount }) });
+  await submitDialog(page, 'Record refund');
+}
+
+export async function enterRefundAccount(page: Page, number: string): Promise<void> {
+  await openAction(page, 'Enter refund account');
+  await fillDialog(page, { Bank: 'BRI', 'Account holder': 'Sari', 'Account number': number });
+  await submitDialog(page, 'Save');
 }

@@ -18,15 +18,16 @@ export interface Review {
   accept: () => void;
 }
 
+export function changesBetween(before: Facts, after: Facts): Change[] {
+  return Object.keys({ ...before, ...after })
+    .map((label) => ({ label, before: before[label], after: after[label] }))
+    .filter((change) => (change.before ?? '') !== (change.after ?? ''));
+}
+
 /** Compares a live record with how it was when the form opened, or was last reviewed. */
 export function useReview(facts: Facts): Review {
   const [seen, setSeen] = useState(facts);
-  return {
-    changes: Object.keys({ ...seen, ...facts })
-      .map((label) => ({ label, before: seen[label], after: facts[label] }))
-      .filter(({ before, after }) => (before ?? '') !== (after ?? '')),
-    accept: () => setSeen(facts),
-  };
+  return { changes: changesBetween(seen, facts), accept: () => setSeen(facts) };
 }
 
 export interface RecordForm<Typed extends FieldValues, Output> extends UseFormReturn<

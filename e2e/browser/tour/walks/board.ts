@@ -40,7 +40,11 @@ export const boardWalks: Walk[] = [
       await her.call('updateMe', { body: { name } });
       const { code } = await submittedOrder(her, (await saveAddress(her)).id);
       // Making this many would take minutes.
-      const json = { statuses: atTheCap(bookingStatuses), tasks: atTheCap(operatorTasks) };
+      const json = {
+        statuses: atTheCap(bookingStatuses),
+        tasks: atTheCap(operatorTasks),
+        ...atTheCap(['needsAction', 'awaitingAccount']),
+      };
       await page.route('**/bookings/counts', (route) => route.fulfill({ json }));
       await go('?filter=submitted');
       await see(/1.000\+/);
@@ -102,18 +106,30 @@ export const boardWalks: Walk[] = [
       await tap('board.action.verifyPayment');
       await stop('verify');
       await fill('board.proof.received', '100.000');
-      await see('board.proof.short');
+      await see('board.outcome.dueNow');
       await stop('short payment');
       await go(path);
       await tap('board.action.rejectPayment');
-      await tap('board.proof.fault.short.label');
-      await fill('board.proof.received', '100.000');
+      await tap('board.proof.fault.notArrived.label');
       await stop('reject');
       await tap('board.action.rejectPayment');
       await see('board.done.rejectPayment');
       await go(path);
       await tap('board.action.noteReceived');
-      await stop('note the amount');
+      await stop('correct the amount');
+      await tap('common.close');
+      await tap('board.action.credit');
+      await stop('credit');
+      await tap('common.close');
+      await tap('board.action.recordPayment');
+      await fill('board.proof.received', '9.000.000');
+      await see('board.outcome.refundDue');
+      await stop('record a payment');
+      await tap('board.action.recordPayment');
+      await see('board.stage.refundNeedsAccount');
+      await stop('overpaid');
+      await tap('board.action.setRefundAccount');
+      await stop('refund account');
       await go((await bookingWith(operator, { task: 'refundDue' })).path);
       await see('board.stage.refundDue');
       await stop('refund due');

@@ -6,7 +6,7 @@ import { FilterChips, SegmentedControl, type Option } from '../../../components/
 import { useBookingCounts } from '../../../store/queries/board';
 import { useFormat } from '../../../utils/format';
 import { useT } from '../../../utils/i18n';
-import { cappedCount, taskTotal, type BoardFilter } from './filters';
+import { cappedCount, type BoardFilter } from './filters';
 import type { Board } from './useBoard';
 
 export function ViewSwitch({ board }: { board: Board }): ReactElement {
@@ -38,12 +38,15 @@ export function FilterRow({ board }: { board: Board }): ReactElement | null {
     board.view === 'all' || board.isSearching
       ? [
           option('all', t('board.any')),
+          ...(board.filter === 'awaitingAccount' || counts?.awaitingAccount
+            ? [option('awaitingAccount', t('board.awaitingAccount'), counts?.awaitingAccount)]
+            : []),
           ...listedStatuses.map((status) =>
             option(status, t(`booking.status.${status}`), counts?.statuses[status]),
           ),
         ]
       : [
-          option('needsAction', t('board.any'), counts && taskTotal(counts)),
+          option('needsAction', t('board.any'), counts?.needsAction),
           ...operatorTasks
             .filter((task) => task === board.filter || counts?.tasks[task])
             .map((task) => option(task, t(`board.task.${task}`), counts?.tasks[task])),

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { lastWorkDay, type Booking } from '#contract';
+import type { Booking } from '#contract';
 
 import { StatusPill } from '../../../components/booking/StatusPill';
 import { spacing } from '../../../components/theme';
@@ -20,7 +20,7 @@ export const BoardRow = memo(function BoardRow({ booking, selected, onOpen }: Pr
   const t = useT();
   const format = useFormat();
   const selection = useSelectionStyles();
-  const { task, status, startDate } = booking;
+  const { tasks, status, startDate } = booking;
   const crew = t('board.crew.count', {
     assigned: booking.assignedWorkerIds.length,
     wanted: booking.workerCount,
@@ -54,9 +54,14 @@ export const BoardRow = memo(function BoardRow({ booking, selected, onOpen }: Pr
         </Text>
       </Row>
       <Row wrap justify="space-between" style={styles.last}>
-        {task ? <TaskPill task={task} /> : <StatusPill status={status} />}
+        <Row wrap gap="xs" style={styles.pills}>
+          {tasks.map(({ kind }) => (
+            <TaskPill key={kind} task={kind} />
+          ))}
+          {tasks.length === 0 && <StatusPill status={status} balanceIdr={booking.balanceIdr} />}
+        </Row>
         <Text variant="small" tabular>
-          {format.dateRange(startDate, lastWorkDay(booking))}
+          {format.dateRange(startDate, booking.endDate)}
         </Text>
       </Row>
     </Touchable>
@@ -68,5 +73,6 @@ const styles = StyleSheet.create({
   // The amount keeps to the right of a long name, and goes below it only in large text.
   name: { flexGrow: 1, flexBasis: '50%' },
   code: { flexShrink: 0 },
+  pills: { flexShrink: 1 },
   last: { paddingTop: spacing.xs, rowGap: spacing.xs },
 });

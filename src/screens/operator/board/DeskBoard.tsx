@@ -40,6 +40,7 @@ export function DeskBoard({ board, onAction }: BoardLayoutProps): ReactElement {
       <BookingAdmin
         key={selectedId}
         id={selectedId}
+        filter={board.filter}
         autoFocus={board.isChosen}
         onAction={onAction}
       />

@@ -6,20 +6,30 @@ import { useAppNavigation, type ScreenProps } from '../../shared/useAppNavigatio
 import type { OpenAction } from './actions/actionContext';
 import { BookingDialogs } from './actions/BookingDialogs';
 import { BookingAdmin } from './admin/BookingAdmin';
+import { readFilter } from './filters';
 import { nextInQueue } from './useBoard';
 
 /** A booking on a screen of its own. At a desk it belongs beside the board, and goes there. */
 export function OrderScreen({ route }: ScreenProps<'Order'>): ReactElement | null {
-  const { id } = route.params;
+  const { id, filter } = route.params;
   const navigation = useAppNavigation();
   const [opened, setOpened] = useState<OpenAction | null>(null);
   // A window that grows waits for the open dialog, which would not survive the move.
   const movesToDesk = useIsWide() && !opened;
-  const next = nextInQueue(useBookings({ view: 'needsAction' }).data, id);
+  const [passedIds, setPassedIds] = useState<string[]>([]);
+  const queue = useBookings(readFilter(filter).query).data?.filter(
+    (booking) => !passedIds.includes(booking.id),
+  );
+  const next = nextInQueue(queue, id);
+
+  function goTo(nextId: string): void {
+    setPassedIds([...passedIds, id]);
+    navigation.setParams({ id: nextId });
+  }
 
   useEffect(() => {
-    if (movesToDesk) navigation.popTo('Tabs', { screen: 'Board', params: { order: id } });
-  }, [movesToDesk, id, navigation]);
+    if (movesToDesk) navigation.popTo('Tabs', { screen: 'Board', params: { order: id, filter } });
+  }, [movesToDesk, id, filter, navigation]);
 
   if (movesToDesk) return null;
   return (
@@ -27,9 +37,10 @@ export function OrderScreen({ route }: ScreenProps<'Order'>): ReactElement | nul
       <BookingAdmin
         key={id}
         id={id}
+        filter={filter}
         onBack={navigation.goBack}
         onAction={setOpened}
-        onNext={next && (() => navigation.setParams({ id: next.id }))}
+        onNext={next && (() => goTo(next.id))}
       />
       {opened && <BookingDialogs opened={opened} onChange={setOpened} />}
     </>

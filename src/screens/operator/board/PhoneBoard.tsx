@@ -14,7 +14,11 @@ export function PhoneBoard({ board, onAction }: BoardLayoutProps): ReactElement 
   const t = useT();
   const navigation = useAppNavigation();
   const hasLargeText = useHasLargeText();
-  const open = useCallback((id: string) => navigation.navigate('Order', { id }), [navigation]);
+  const filter = board.filter === 'needsAction' || board.isSearching ? undefined : board.filter;
+  const open = useCallback(
+    (id: string) => navigation.navigate('Order', { id, filter }),
+    [navigation, filter],
+  );
 
   // A desk's link opened on a phone, or a tablet turned upright.
   if (board.selectedId) {
@@ -22,6 +26,7 @@ export function PhoneBoard({ board, onAction }: BoardLayoutProps): ReactElement 
       <BookingAdmin
         key={board.selectedId}
         id={board.selectedId}
+        filter={filter}
         onAction={onAction}
         onBack={() => board.replaceSelection(undefined)}
       />

@@ -12,6 +12,7 @@ export const taskLooks: Record<OperatorTask, { icon: IconName; tone: Tone }> = {
   startsToday: { icon: 'calendar-today-outline', tone: 'trust' },
   startPassed: { icon: 'calendar-alert-outline', tone: 'error' },
   canComplete: { icon: 'flag-checkered', tone: 'success' },
+  balanceDue: { icon: 'cash-clock', tone: 'warning' },
   refundDue: { icon: 'cash-refund', tone: 'warning' },
 };
 

@@ -12,8 +12,9 @@ import type { Format } from '../../../utils/format';
 
 export type BoardView = 'needsAction' | 'all';
 
-/** A whole view, or one task of "Needs action", or one status of "All". */
-export type BoardFilter = BoardView | OperatorTask | Exclude<BookingStatus, 'draft'>;
+/** A whole view, or one task of "Needs action", or one status of "All", or its refunds with no account. */
+export type BoardFilter =
+  BoardView | OperatorTask | 'awaitingAccount' | Exclude<BookingStatus, 'draft'>;
 
 interface Reading {
   filter: BoardFilter;
@@ -26,13 +27,14 @@ export function readFilter(param: string | undefined): Reading {
   const status = listedStatuses.find((known) => known === param);
   if (status) return { filter: status, view: 'all', query: { status } };
   if (param === 'all') return { filter: 'all', view: 'all', query: {} };
+  if (param === 'awaitingAccount') return { filter: param, view: 'all', query: { view: param } };
   const task = operatorTasks.find((known) => known === param);
   const view = 'needsAction';
   return { filter: task ?? view, view, query: { view, task } };
 }
 
-export function taskTotal({ tasks }: BookingCounts): number {
-  return Object.values(tasks).reduce((sum, count) => sum + count, 0);
+export function taskTotal({ needsAction }: BookingCounts): number {
+  return needsAction;
 }
 
 export function cappedCount(count: number, format: Format): string {

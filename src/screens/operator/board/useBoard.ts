@@ -90,6 +90,6 @@ export function useBoard(): Board {
 export function nextInQueue(bookings: Booking[] = [], currentId: string): Booking | undefined {
   const after = bookings.findIndex(({ id }) => id === currentId) + 1;
   return [...bookings.slice(after), ...bookings.slice(0, after)].find(
-    ({ id, task }) => id !== currentId && task !== null,
+    ({ id, tasks }) => id !== currentId && tasks.length > 0,
   );
 }

@@ -7,18 +7,21 @@ export const board = defineMessages({
     filterLabel: 'Filter',
     view: { needsAction: 'Needs action', all: 'All bookings' },
     any: 'All',
+    awaitingAccount: 'Refund awaits account',
     task: {
       toConfirm: 'To confirm',
       proofToCheck: 'Proof to check',
       startsToday: 'Starts today',
       startPassed: 'Start date passed',
       canComplete: 'Can be completed',
+      balanceDue: 'Balance due',
       refundDue: 'Refund due',
     },
     empty: {
       search: {
         title: 'No booking matches',
-        message: 'Try the order code, the start of a name or phone number, or the exact total.',
+        message:
+          'Try part of the order code, the start of a name or phone number, or an exact amount.',
       },
       needsAction: {
         title: 'All caught up',
@@ -52,20 +55,25 @@ export const board = defineMessages({
     stage: {
       toConfirm: 'Choose the crew and confirm the price of {{total}}. The customer can then pay.',
       proofToCheck:
-        'The customer says {{due}} was transferred. Check it against the bank statement.',
+        'The customer sent a proof for {{claimed}}. Check it against the bank statement.',
+      proofNotOwed:
+        'The customer sent a proof, though nothing was due. If the money arrived, verify it and refund it.',
       proofAfterCancel:
-        'This booking was cancelled, but its proof still needs checking. Money that arrived must be refunded.',
+        'This booking was cancelled, but its proof still needs checking against the bank statement.',
       startsToday: 'Start the job when the crew sets off.',
       startPassed: 'This job was due to start on {{start}}. Start it today, or reschedule it.',
       startPassedUnpaid:
         'This job was due to start on {{start}} and is still unpaid. Reschedule or cancel it.',
       canComplete:
         'The work days are over and the customer has not marked the job complete. Check with them, then complete it.',
+      balanceDue: 'The customer owes {{due}}. Remind them, or record money that has arrived.',
       refundDue: 'Transfer {{refund}} to the customer, then record it.',
       refundNeedsAccount:
         '{{refund}} is due back. The customer has not given an account for it yet.',
       awaitPayment: 'Waiting for the customer to pay {{due}}.',
       awaitStart: 'Paid. You can start the job on {{start}}.',
+      awaitStartOnDeposit:
+        'The deposit is paid. You can start the job on {{start}}. {{later}} is due when it is finished.',
       working:
         'Work is under way. The customer completes the job, or you can from {{completable}}.',
       completed: 'This job is complete. The customer has not rated it.',
@@ -78,11 +86,15 @@ export const board = defineMessages({
       confirm: 'Assign and confirm',
       verifyPayment: 'Verify payment',
       rejectPayment: 'Reject proof',
+      recordPayment: 'Record payment',
       noteReceived: 'Correct the amount',
+      correctEntry: 'Correct this entry',
+      credit: 'Give a credit',
       reschedule: 'Reschedule',
       start: 'Start job',
       complete: 'Complete job',
       cancel: 'Cancel booking',
+      setRefundAccount: 'Enter refund account',
       recordRefund: 'Record refund',
     },
     done: {
@@ -90,7 +102,11 @@ export const board = defineMessages({
       confirm: '{{code}}: confirmed',
       verifyPayment: '{{code}}: payment verified',
       rejectPayment: '{{code}}: proof rejected',
-      noteReceived: '{{code}}: amount saved',
+      recordPayment: '{{code}}: payment recorded',
+      noteReceived: '{{code}}: amount corrected',
+      correctEntry: '{{code}}: entry corrected',
+      credit: '{{code}}: credit given',
+      setRefundAccount: '{{code}}: refund account saved',
       reschedule: '{{code}}: rescheduled',
       start: '{{code}}: job started',
       complete: '{{code}}: job completed',
@@ -100,9 +116,11 @@ export const board = defineMessages({
     overtaken: {
       title: 'This booking has just changed',
       change: '{{what}} by {{who}}.',
-      check: 'Your change has not been saved.',
       tooLate: 'This step no longer applies.',
-      continue: 'Review and continue',
+      start: 'Start date',
+      received: 'Received',
+      credited: 'Credit',
+      refunded: 'Refunded',
     },
     contact: {
       call: 'Call {{name}}',
@@ -146,30 +164,49 @@ export const board = defineMessages({
       changeCrew: 'Change date or crew',
     },
     completeMessage: 'This closes the job and frees its crew. The customer can still rate it.',
+    completeBalance: 'The customer is then asked for the remaining {{later}}.',
     cancel: {
       message: 'This frees the crew and tells the customer. It cannot be undone.',
       keep: 'Keep booking',
-      refund: '{{received}} was received. All of it becomes due as a refund.',
-      mayLower:
-        '{{received}} was received. If you refund less for work already done, explain it under Reason.',
+      kept: 'Keep for work done',
+      keptHint: '{{received}} was received. You can keep up to {{most}}; explain it under Reason.',
       proofStays: 'The pending proof stays in your queue.',
     },
-    payments: { title: 'Payment', received: '{{received}} of {{total}} received' },
+    ledger: 'Ledger',
+    payment: {
+      title: 'Payment',
+      message: 'For money that has arrived with no proof. The customer is told.',
+      proofWaits:
+        'A proof is waiting. If this is the same money, verify the proof instead, or it counts twice.',
+      method: 'Paid by',
+      by: { transfer: 'Transfer', cash: 'Cash' },
+    },
+    outcome: {
+      dueNow: '{{amount}} stays due.',
+      dueLater: '{{amount}} is due when the work is finished.',
+      refundDue: '{{amount}} will be due back to the customer.',
+    },
+    credit: {
+      message:
+        'This lowers what the customer has to pay. If it is already paid, it becomes due as a refund.',
+      amount: 'Credit amount',
+    },
+    correction: {
+      message:
+        'The old amount stays in the ledger, with a correction dated today. The customer is told.',
+      amount: 'Right amount',
+      recorded: 'Recorded as {{amount}}. Enter 0 if it never happened.',
+    },
     proof: {
       expected: 'Amount due',
-      earlier: 'Received on other proofs',
+      earlier: 'Received so far',
       from: 'From',
       sent: 'Sent',
       received: 'Amount received',
       receivedHint: 'As the bank statement shows it.',
-      receivedIfAny: 'Money that did arrive counts towards the total.',
       note: 'Note',
-      short: 'This is {{short}} short. If you verify it, the booking counts as fully paid.',
-      verifyAnyway: 'Verify anyway',
-      askForRest: 'Ask for the rest instead',
-      excess:
-        'This is {{excess}} more than is due. Check the amount. If it is right, return the difference to the customer.',
-      refunds: 'This booking stays cancelled. Verifying makes a refund of this amount due.',
+      rejectMessage:
+        'Reject a proof only if no money arrived. If some did, verify it with that amount.',
       fault: {
         unreadable: {
           label: 'Unreadable',
@@ -179,19 +216,16 @@ export const board = defineMessages({
           label: 'Not arrived',
           note: 'This transfer has not reached our account. Please check it with your bank.',
         },
-        short: {
-          label: 'Too little',
-          note: 'The amount is less than the total. Please transfer the rest.',
-        },
       },
     },
     refund: {
       title: 'Refund',
-      amount: 'Refund amount',
+      due: 'Due back',
+      sent: 'Amount sent',
       reference: 'Bank reference',
-      notSent: 'Not sent yet',
-      sentAt: 'Sent {{at}}',
-      needsAccount: 'Waiting for the customer’s bank account.',
+      account: 'Refund account',
+      changeAccount: 'Change account',
+      accountMessage: 'The refund goes here, so check every digit with the customer.',
       message: 'Make the transfer first, then record its reference here.',
       toSource: 'The customer has left Renovasi. Return the money to the account it came from.',
     },
@@ -206,18 +240,20 @@ export const board = defineMessages({
     filterLabel: 'Filter',
     view: { needsAction: 'Perlu tindakan', all: 'Semua pesanan' },
     any: 'Semua',
+    awaitingAccount: 'Menunggu rekening',
     task: {
       toConfirm: 'Perlu konfirmasi',
       proofToCheck: 'Periksa bukti',
       startsToday: 'Mulai hari ini',
       startPassed: 'Lewat tanggal mulai',
       canComplete: 'Bisa diselesaikan',
+      balanceDue: 'Belum lunas',
       refundDue: 'Kembalikan dana',
     },
     empty: {
       search: {
         title: 'Tidak ada pesanan yang cocok',
-        message: 'Coba kode pesanan, awal nama atau nomor HP, atau nominal totalnya.',
+        message: 'Coba sebagian kode pesanan, awal nama atau nomor HP, atau nominal persisnya.',
       },
       needsAction: {
         title: 'Semua sudah beres',
@@ -254,9 +290,12 @@ export const board = defineMessages({
     stage: {
       toConfirm:
         'Pilih tukang dan konfirmasi harga {{total}}. Setelah itu pelanggan bisa membayar.',
-      proofToCheck: 'Pelanggan mengirim bukti transfer {{due}}. Cocokkan dengan mutasi rekening.',
+      proofToCheck:
+        'Pelanggan mengirim bukti transfer {{claimed}}. Cocokkan dengan mutasi rekening.',
+      proofNotOwed:
+        'Pelanggan mengirim bukti padahal tidak ada tagihan. Jika dananya masuk, verifikasi lalu kembalikan.',
       proofAfterCancel:
-        'Pesanan ini dibatalkan, tetapi buktinya tetap perlu diperiksa. Dana yang masuk harus dikembalikan.',
+        'Pesanan ini dibatalkan, tetapi buktinya tetap perlu dicocokkan dengan mutasi rekening.',
       startsToday: 'Mulai pekerjaan saat tukang berangkat.',
       startPassed:
         'Pekerjaan ini seharusnya mulai {{start}}. Mulai hari ini, atau jadwalkan ulang.',
@@ -264,10 +303,14 @@ export const board = defineMessages({
         'Pekerjaan ini seharusnya mulai {{start}} dan belum dibayar. Jadwalkan ulang atau batalkan.',
       canComplete:
         'Hari kerja sudah lewat dan pelanggan belum menandainya selesai. Pastikan ke pelanggan, lalu tandai selesai.',
+      balanceDue:
+        'Pelanggan masih punya tagihan {{due}}. Ingatkan, atau catat dana yang sudah masuk.',
       refundDue: 'Transfer {{refund}} ke pelanggan, lalu catat di sini.',
       refundNeedsAccount: '{{refund}} perlu dikembalikan. Pelanggan belum memberikan rekeningnya.',
       awaitPayment: 'Menunggu pelanggan membayar {{due}}.',
       awaitStart: 'Sudah dibayar. Pekerjaan bisa Anda mulai pada {{start}}.',
+      awaitStartOnDeposit:
+        'DP sudah dibayar. Pekerjaan bisa Anda mulai pada {{start}}. Sisanya {{later}} ditagih setelah selesai.',
       working:
         'Sedang dikerjakan. Jika pelanggan tidak menandainya selesai, Anda bisa melakukannya mulai {{completable}}.',
       completed: 'Pekerjaan ini selesai. Pelanggan belum memberi nilai.',
@@ -280,11 +323,15 @@ export const board = defineMessages({
       confirm: 'Tugaskan dan konfirmasi',
       verifyPayment: 'Verifikasi',
       rejectPayment: 'Tolak bukti',
+      recordPayment: 'Catat pembayaran',
       noteReceived: 'Koreksi nominal',
+      correctEntry: 'Koreksi catatan',
+      credit: 'Beri potongan',
       reschedule: 'Jadwalkan ulang',
       start: 'Mulai pekerjaan',
       complete: 'Tandai selesai',
       cancel: 'Batalkan pesanan',
+      setRefundAccount: 'Isi rekening pelanggan',
       recordRefund: 'Catat pengembalian',
     },
     done: {
@@ -292,7 +339,11 @@ export const board = defineMessages({
       confirm: '{{code}}: dikonfirmasi',
       verifyPayment: '{{code}}: pembayaran terverifikasi',
       rejectPayment: '{{code}}: bukti ditolak',
-      noteReceived: '{{code}}: nominal disimpan',
+      recordPayment: '{{code}}: pembayaran dicatat',
+      noteReceived: '{{code}}: nominal dikoreksi',
+      correctEntry: '{{code}}: catatan dikoreksi',
+      credit: '{{code}}: potongan diberikan',
+      setRefundAccount: '{{code}}: rekening disimpan',
       reschedule: '{{code}}: dijadwalkan ulang',
       start: '{{code}}: pekerjaan dimulai',
       complete: '{{code}}: pekerjaan selesai',
@@ -302,9 +353,11 @@ export const board = defineMessages({
     overtaken: {
       title: 'Pesanan ini baru saja berubah',
       change: '{{what}} oleh {{who}}.',
-      check: 'Perubahan Anda belum disimpan.',
       tooLate: 'Langkah ini sudah tidak berlaku.',
-      continue: 'Periksa dan lanjutkan',
+      start: 'Tanggal mulai',
+      received: 'Diterima',
+      credited: 'Potongan',
+      refunded: 'Dikembalikan',
     },
     contact: {
       call: 'Telepon {{name}}',
@@ -349,31 +402,50 @@ export const board = defineMessages({
     },
     completeMessage:
       'Pekerjaan ditutup dan tukangnya bisa ditugaskan lagi. Pelanggan tetap bisa memberi nilai.',
+    completeBalance: 'Setelah itu pelanggan ditagih pelunasan {{later}}.',
     cancel: {
       message:
         'Penugasan tukang dicabut dan pelanggan diberi tahu. Pembatalan tidak bisa diurungkan.',
       keep: 'Jangan batalkan',
-      refund: '{{received}} sudah diterima. Seluruhnya harus dikembalikan.',
-      mayLower:
-        '{{received}} sudah diterima. Jika dikurangi untuk pekerjaan yang sudah berjalan, jelaskan di kolom Alasan.',
+      kept: 'Biaya pekerjaan yang sudah berjalan',
+      keptHint: '{{received}} sudah diterima. Paling banyak {{most}}; jelaskan di kolom Alasan.',
       proofStays: 'Bukti yang belum diperiksa tetap ada di antrean Anda.',
     },
-    payments: { title: 'Pembayaran', received: '{{received}} dari {{total}} diterima' },
+    ledger: 'Catatan keuangan',
+    payment: {
+      title: 'Pembayaran',
+      message: 'Untuk dana yang sudah masuk tanpa bukti. Pelanggan akan diberi tahu.',
+      proofWaits:
+        'Ada bukti yang belum diperiksa. Jika dananya sama, verifikasi bukti itu saja agar tidak terhitung dua kali.',
+      method: 'Cara bayar',
+      by: { transfer: 'Transfer', cash: 'Tunai' },
+    },
+    outcome: {
+      dueNow: 'Sisa tagihan {{amount}}.',
+      dueLater: 'Pelunasan {{amount}} ditagih setelah pekerjaan selesai.',
+      refundDue: '{{amount}} perlu dikembalikan ke pelanggan.',
+    },
+    credit: {
+      message:
+        'Potongan mengurangi tagihan pelanggan. Jika sudah dibayar, selisihnya perlu dikembalikan.',
+      amount: 'Nominal potongan',
+    },
+    correction: {
+      message:
+        'Nominal lama tetap tercatat, ditambah koreksi bertanggal hari ini. Pelanggan akan diberi tahu.',
+      amount: 'Nominal yang benar',
+      recorded: 'Tercatat {{amount}}. Isi 0 jika transaksinya tidak pernah ada.',
+    },
     proof: {
       expected: 'Tagihan',
-      earlier: 'Diterima lewat bukti lain',
+      earlier: 'Sudah diterima',
       from: 'Dari',
       sent: 'Dikirim',
       received: 'Dana diterima',
       receivedHint: 'Sesuai mutasi rekening.',
-      receivedIfAny: 'Isi jika ada dana yang masuk, agar ikut dihitung.',
       note: 'Catatan',
-      short: 'Masih kurang {{short}}. Jika diverifikasi, pesanan tetap dianggap lunas.',
-      verifyAnyway: 'Tetap verifikasi',
-      askForRest: 'Minta kekurangannya',
-      excess:
-        'Lebih {{excess}} dari tagihan. Periksa nominalnya. Jika benar, kembalikan selisihnya ke pelanggan.',
-      refunds: 'Pesanan ini tetap batal. Jika diverifikasi, dana ini harus dikembalikan.',
+      rejectMessage:
+        'Tolak hanya jika tidak ada dana yang masuk. Jika ada, verifikasi dengan nominal yang masuk.',
       fault: {
         unreadable: {
           label: 'Tak terbaca',
@@ -383,16 +455,16 @@ export const board = defineMessages({
           label: 'Belum masuk',
           note: 'Transfer ini belum masuk ke rekening kami. Mohon periksa ke bank Anda.',
         },
-        short: { label: 'Kurang', note: 'Nominalnya kurang dari total. Mohon transfer sisanya.' },
       },
     },
     refund: {
       title: 'Pengembalian dana',
-      amount: 'Nominal pengembalian',
+      due: 'Perlu dikembalikan',
+      sent: 'Nominal yang dikirim',
       reference: 'Nomor referensi bank',
-      notSent: 'Belum dikirim',
-      sentAt: 'Dikirim {{at}}',
-      needsAccount: 'Menunggu rekening dari pelanggan.',
+      account: 'Rekening pengembalian',
+      changeAccount: 'Ganti rekening',
+      accountMessage: 'Dana dikembalikan ke sini, jadi cocokkan tiap angkanya dengan pelanggan.',
       message: 'Lakukan transfer dulu, lalu catat nomor referensinya di sini.',
       toSource: 'Pelanggan sudah menghapus akunnya. Kembalikan dana ke rekening asalnya.',
     },

@@ -3,31 +3,36 @@ import type { ComponentType, ReactElement } from 'react';
 import { useToast } from '../../../../components/ui';
 import { useBooking } from '../../../../store/queries/bookings';
 import { useT } from '../../../../utils/i18n';
-import type { ActionProps, OpenAction } from './actionContext';
+import type { ActionProps, OpenAction, OperatorAction } from './actionContext';
 import { CancelDialog } from './CancelDialog';
+import { CorrectEntryDialog, CorrectPaymentDialog, CreditDialog } from './correctionDialogs';
 import { ConfirmBookingDialog, CrewDialog, RescheduleDialog } from './crewDialogs';
-import { taskActionOf, type OperatorAction } from './offers';
 import { CompleteDialog, StartDialog } from './progressDialogs';
-import { ProofDialog } from './ProofDialog';
-import { RefundDialog } from './RefundDialog';
+import { RejectDialog, VerifyDialog } from './proofDialogs';
+import { RecordPaymentDialog } from './RecordPaymentDialog';
+import { RefundAccountDialog, RefundDialog } from './refundDialogs';
 
 const dialogs: Record<OperatorAction, ComponentType<ActionProps>> = {
   assignWorkers: CrewDialog,
   confirm: ConfirmBookingDialog,
-  verifyPayment: ProofDialog,
-  rejectPayment: ProofDialog,
-  noteReceived: ProofDialog,
+  verifyPayment: VerifyDialog,
+  rejectPayment: RejectDialog,
+  recordPayment: RecordPaymentDialog,
+  noteReceived: CorrectPaymentDialog,
+  correctEntry: CorrectEntryDialog,
+  credit: CreditDialog,
   reschedule: RescheduleDialog,
   start: StartDialog,
   complete: CompleteDialog,
   cancel: CancelDialog,
+  setRefundAccount: RefundAccountDialog,
   recordRefund: RefundDialog,
 };
 
 interface Props {
   opened: OpenAction;
   onChange: (opened: OpenAction | null) => void;
-  /** Called once the operator has done what the booking was in the queue for. */
+  /** Called once the operator has done something that the booking was in the queue for. */
   onTaskDone?: (id: string) => void;
 }
 
@@ -35,22 +40,23 @@ interface Props {
 export function BookingDialogs({ opened, onChange, onTaskDone }: Props): ReactElement {
   const t = useT();
   const toast = useToast();
-  const { action, booking } = opened;
-  const latest = useBooking(booking.id).data ?? booking;
+  const { action, seen } = opened;
+  const booking = useBooking(seen.id).data ?? seen;
   const OpenDialog = dialogs[action];
 
   function onSuccess(): void {
     onChange(null);
-    toast(t(`board.done.${action}`, { code: booking.code }));
-    if (action === 'rejectPayment' || action === taskActionOf(booking)) onTaskDone?.(booking.id);
+    toast(t(`board.done.${action}`, { code: seen.code }));
+    const wasTask = action === 'rejectPayment' || seen.tasks.some((task) => task.action === action);
+    if (wasTask) onTaskDone?.(seen.id);
   }
 
   return (
     <OpenDialog
       context={{
         ...opened,
-        latest,
-        open: (next, paymentId) => onChange({ action: next, paymentId, booking: latest }),
+        booking,
+        open: (next, subjectId) => onChange({ action: next, subjectId, seen: booking }),
         close: () => onChange(null),
         onSuccess,
       }}

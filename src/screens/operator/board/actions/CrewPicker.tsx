@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
-import { foldText, lastWorkDay, type BookingDetail, type CrewOption } from '#contract';
+import { foldText, type BookingDetail, type CrewOption } from '#contract';
 
 import {
   Card,
@@ -119,7 +119,7 @@ function WorkerRow({ option, crew }: { option: CrewOption; crew: CrewChoice }): 
         <Text key={job.id} variant="small" tone={checked ? 'error' : undefined}>
           {t('board.crew.busy', {
             code: job.code,
-            dates: format.dateRange(job.startDate, lastWorkDay(job)),
+            dates: format.dateRange(job.startDate, job.endDate),
           })}
         </Text>
       ))}

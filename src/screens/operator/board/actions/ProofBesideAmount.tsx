@@ -23,7 +23,7 @@ export function ProofBesideAmount({ booking, payment, children }: Props): ReactE
   const isWide = useIsWide();
   const isStacked = useHasLargeText();
   const sentAt = format.dateTime(payment.createdAt);
-  const earlierIdr = booking.receivedIdr - (payment.receivedIdr ?? 0);
+  const earlierIdr = booking.money.receivedIdr;
   const facts = [
     earlierIdr > 0 && { label: t('board.proof.earlier'), value: format.rupiah(earlierIdr) },
     { label: t('board.proof.from'), value: booking.customerName ?? t('board.deletedCustomer') },

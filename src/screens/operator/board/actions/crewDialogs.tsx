@@ -1,50 +1,35 @@
 import { useState, type ReactElement } from 'react';
 
-import { lastWorkDay, limits, reschedulableDates } from '#contract';
+import { lastWorkDay, limits, reschedulableDates, type CalendarDate } from '#contract';
 
 import { DateField } from '../../../../components/platform/DateField';
 import { Card, Notice, ReceiptLine, TextField } from '../../../../components/ui';
-import { useConfirmWithCrew, useMissingSetup } from '../../../../store/queries/board';
-import { useBookingCommand } from '../../../../store/queries/bookings';
 import { useFormat } from '../../../../utils/format';
 import { useT } from '../../../../utils/i18n';
-import { useAppNavigation } from '../../../shared/useAppNavigation';
 import { ActionDialog } from './ActionDialog';
 import { CrewPicker } from './CrewPicker';
 import type { ActionProps } from './actionContext';
+import { useAction } from './useAction';
 import { useCrewChoice } from './useCrewChoice';
 import { useToday } from './useToday';
 
 export function ConfirmBookingDialog({ context }: ActionProps): ReactElement {
   const t = useT();
   const format = useFormat();
-  const navigation = useAppNavigation();
-  const { booking, onSuccess } = context;
+  const { booking } = context;
   const crew = useCrewChoice(booking, { suggest: true });
-  const confirm = useConfirmWithCrew(booking);
+  const { command, send } = useAction(context);
   const today = useToday(booking.timeZone);
-  const lacksBankAccount = useMissingSetup().includes('bankAccount');
 
   return (
     <ActionDialog
       context={context}
-      command={confirm}
+      command={command}
       autoFocus
       submitLabel={t('board.confirm.submit')}
-      disabled={crew.workerIds.length === 0 || crew.hasClash || lacksBankAccount}
-      onSubmit={() => confirm.mutate(crew.workerIds, { onSuccess })}
+      disabled={crew.workerIds.length === 0 || crew.hasClash}
+      onSubmit={() => send({ action: 'confirm', workerIds: crew.workerIds })}
     >
-      {lacksBankAccount && (
-        <Notice
-          tone="warning"
-          message={t('errors.BANK_ACCOUNT_MISSING')}
-          action={{
-            label: t('board.setup.step.bankAccount'),
-            onPress: () =>
-              navigation.popTo('Tabs', { screen: 'Business', params: { edit: 'bankAccount' } }),
-          }}
-        />
-      )}
       {booking.startDate < today && (
         <Notice
           tone="warning"
@@ -58,7 +43,7 @@ export function ConfirmBookingDialog({ context }: ActionProps): ReactElement {
       <Card tone="neutral">
         <ReceiptLine
           label={t('board.confirm.price')}
-          detail={format.dateRange(booking.startDate, lastWorkDay(booking))}
+          detail={format.dateRange(booking.startDate, booking.endDate)}
           value={format.rupiah(booking.totalIdr)}
         />
       </Card>
@@ -70,23 +55,19 @@ export function ConfirmBookingDialog({ context }: ActionProps): ReactElement {
 export function CrewDialog({ context }: ActionProps): ReactElement {
   const t = useT();
   const format = useFormat();
-  const { booking, onSuccess } = context;
+  const { booking } = context;
   const crew = useCrewChoice(booking);
-  const { workerIds } = crew;
-  const command = useBookingCommand(booking.id);
-  const { version } = booking;
+  const { command, send } = useAction(context);
 
   return (
     <ActionDialog
       context={context}
       command={command}
       title={booking.workers.length > 0 ? t('board.crew.change') : undefined}
-      message={format.dateRange(booking.startDate, lastWorkDay(booking))}
+      message={format.dateRange(booking.startDate, booking.endDate)}
       submitLabel={t('common.save')}
       disabled={crew.hasClash}
-      onSubmit={() =>
-        command.mutate({ action: 'assignWorkers', workerIds, version }, { onSuccess })
-      }
+      onSubmit={() => send({ action: 'assignWorkers', workerIds: crew.workerIds })}
     >
       <CrewPicker booking={booking} crew={crew} />
     </ActionDialog>
@@ -96,20 +77,13 @@ export function CrewDialog({ context }: ActionProps): ReactElement {
 export function RescheduleDialog({ context }: ActionProps): ReactElement {
   const t = useT();
   const format = useFormat();
-  const { booking, onSuccess } = context;
+  const { booking } = context;
   const dates = reschedulableDates(useToday(booking.timeZone));
-  const [startDate, setStartDate] = useState(
-    booking.startDate < dates.min ? dates.min : booking.startDate,
-  );
+  const [picked, setPicked] = useState<CalendarDate>();
+  const startDate = picked ?? (booking.startDate < dates.min ? dates.min : booking.startDate);
   const [reason, setReason] = useState('');
   const crew = useCrewChoice(booking, { startDate });
-  const command = useBookingCommand(booking.id);
-
-  function submit(): void {
-    const { workerIds } = crew;
-    const { version } = booking;
-    command.mutate({ action: 'reschedule', startDate, workerIds, reason, version }, { onSuccess });
-  }
+  const { command, send } = useAction(context);
 
   return (
     <ActionDialog
@@ -118,7 +92,7 @@ export function RescheduleDialog({ context }: ActionProps): ReactElement {
       message={t('board.reschedule.message', { start: format.date(booking.startDate) })}
       dirty={reason !== ''}
       disabled={startDate === booking.startDate || crew.hasClash}
-      onSubmit={submit}
+      onSubmit={() => send({ action: 'reschedule', startDate, workerIds: crew.workerIds, reason })}
     >
       <DateField
         {...dates}
@@ -131,7 +105,7 @@ export function RescheduleDialog({ context }: ActionProps): ReactElement {
               })
         }
         value={startDate}
-        onChange={setStartDate}
+        onChange={setPicked}
       />
       <TextField
         optional

@@ -4,18 +4,18 @@ import { lastWorkDay } from '#contract';
 
 import { Notice } from '../../../../components/ui';
 import { hasCode } from '../../../../store/api/ApiError';
-import { useBookingCommand } from '../../../../store/queries/bookings';
 import { useFormat } from '../../../../utils/format';
 import { useT } from '../../../../utils/i18n';
 import { ActionDialog } from './ActionDialog';
 import type { ActionProps } from './actionContext';
+import { useAction } from './useAction';
 import { useToday } from './useToday';
 
 export function StartDialog({ context }: ActionProps): ReactElement {
   const t = useT();
   const format = useFormat();
-  const { booking, onSuccess } = context;
-  const command = useBookingCommand(booking.id);
+  const { booking } = context;
+  const { command, send } = useAction(context);
   const today = useToday(booking.timeZone);
   const reschedule = {
     label: t('board.start.changeCrew'),
@@ -30,9 +30,9 @@ export function StartDialog({ context }: ActionProps): ReactElement {
       message={t('board.start.message', {
         crew: booking.workers.map(({ name }) => name).join(', '),
       })}
-      onSubmit={() => command.mutate({ action: 'start', version: booking.version }, { onSuccess })}
+      onSubmit={() => send({ action: 'start' })}
     >
-      {booking.task === 'startPassed' && (
+      {booking.tasks.some(({ kind }) => kind === 'startPassed') && (
         <Notice
           tone="warning"
           title={t('board.start.lateTitle')}
@@ -49,17 +49,20 @@ export function StartDialog({ context }: ActionProps): ReactElement {
 
 export function CompleteDialog({ context }: ActionProps): ReactElement {
   const t = useT();
-  const { booking, onSuccess } = context;
-  const command = useBookingCommand(booking.id);
+  const { money } = context.booking;
+  const format = useFormat();
+  const { command, send } = useAction(context);
   return (
     <ActionDialog
       context={context}
       command={command}
       autoFocus
       message={t('board.completeMessage')}
-      onSubmit={() =>
-        command.mutate({ action: 'complete', version: booking.version }, { onSuccess })
-      }
-    />
+      onSubmit={() => send({ action: 'complete' })}
+    >
+      {money.dueLaterIdr > 0 && (
+        <Notice message={t('board.completeBalance', { later: format.rupiah(money.dueLaterIdr) })} />
+      )}
+    </ActionDialog>
   );
 }

@@ -8,15 +8,24 @@ import { PriceLines } from '../../../../components/booking/PriceLines';
 import { StatusPill } from '../../../../components/booking/StatusPill';
 import { Timeline } from '../../../../components/booking/Timeline';
 import { useHasLargeText } from '../../../../components/theme';
-import { Card, QueryState, Row, Screen, Section, Stack } from '../../../../components/ui';
+import {
+  ActionBar,
+  Card,
+  QueryState,
+  Row,
+  Screen,
+  Section,
+  Stack,
+} from '../../../../components/ui';
 import { useBooking } from '../../../../store/queries/bookings';
 import { useT } from '../../../../utils/i18n';
 import type { BookingPartProps, OpenAction } from '../actions/actionContext';
+import { actionOf, tasksInTurn } from '../tasks';
 import { ContactRow } from './ContactRow';
 import { CrewSection } from './CrewSection';
 import { MainAction } from './MainAction';
+import { LedgerSection, PaymentSection } from './moneySections';
 import { MoreActions } from './MoreActions';
-import { PaymentsSection } from './PaymentsSection';
 import { RefundSection } from './RefundSection';
 import { StageNotice } from './StageNotice';
 
@@ -25,6 +34,8 @@ const twoColumnsFrom = 1200;
 
 interface Props {
   id: string;
+  /** The board's filter. If it names one of the booking's tasks, that one comes first. */
+  filter?: string;
   onBack?: () => void;
   onAction: (opened: OpenAction) => void;
   /** Gives the main action the keyboard's focus. */
@@ -46,21 +57,25 @@ export function BookingAdmin({ id, ...props }: Props): ReactElement {
 
 function Loaded({
   booking,
+  filter,
   onBack,
   onAction,
-  ...mainAction
+  autoFocus,
+  onNext,
 }: Omit<Props, 'id'> & { booking: BookingDetail }): ReactElement {
   const t = useT();
   const hasTwoColumns = useWindowDimensions().width >= twoColumnsFrom;
   const hasLargeText = useHasLargeText();
   const parts: BookingPartProps = {
     booking,
-    open: (action, paymentId) => onAction({ action, booking, paymentId }),
+    open: (action, subjectId) => onAction({ action, seen: booking, subjectId }),
   };
+  const tasks = tasksInTurn(booking, filter);
+  const action = actionOf(tasks[0]);
 
   const status = (
     <Stack testID="booking-status">
-      <StatusPill status={booking.status} />
+      <StatusPill status={booking.status} balanceIdr={booking.balanceIdr} />
     </Stack>
   );
   const job = (
@@ -76,8 +91,8 @@ function Loaded({
   );
   const work = (
     <>
-      <RefundSection booking={booking} />
-      <PaymentsSection {...parts} />
+      <RefundSection {...parts} />
+      <PaymentSection {...parts} />
       <CrewSection {...parts} />
     </>
   );
@@ -95,6 +110,11 @@ function Loaded({
       </Card>
     </Section>
   );
+  const footer = action ? (
+    <MainAction key={action} {...parts} action={action} autoFocus={autoFocus} />
+  ) : (
+    onNext && <ActionBar icon="arrow-right" label={t('board.next')} onPress={onNext} />
+  );
 
   return (
     <Screen
@@ -104,15 +124,16 @@ function Loaded({
       onBack={onBack}
       fullWidth={hasTwoColumns}
       actions={!hasLargeText && <Stack padding="md">{status}</Stack>}
-      footer={(booking.task || mainAction.onNext) && <MainAction {...parts} {...mainAction} />}
+      footer={footer}
     >
       {hasLargeText && status}
-      <StageNotice booking={booking} />
+      <StageNotice {...parts} tasks={tasks} />
       {hasTwoColumns ? (
         <Row gap="lg" align="flex-start">
           <Stack gap="lg" grow>
             {job}
             {price}
+            <LedgerSection {...parts} />
           </Stack>
           <Stack gap="lg" grow>
             {work}
@@ -126,6 +147,7 @@ function Loaded({
           {work}
           {price}
           <MoreActions {...parts} />
+          <LedgerSection {...parts} />
           {timeline}
         </>
       )}

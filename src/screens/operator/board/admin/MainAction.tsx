@@ -6,56 +6,55 @@ import { useIsWide } from '../../../../components/theme';
 import { ActionBar, type ButtonProps } from '../../../../components/ui';
 import { useFormat } from '../../../../utils/format';
 import { useT } from '../../../../utils/i18n';
-import { isOffered, taskActionOf, type OperatorAction } from '../actions/offers';
-import type { BookingPartProps } from '../actions/actionContext';
+import type { BookingPartProps, OperatorAction } from '../actions/actionContext';
+import { pendingProofOf } from '../actions/proofDialogs';
 
 interface Props extends BookingPartProps {
+  action: OperatorAction;
   autoFocus?: boolean;
-  onNext?: () => void;
 }
 
-export function MainAction({ booking, open, autoFocus, onNext }: Props): ReactElement | null {
+export function MainAction({ booking, open, action, autoFocus }: Props): ReactElement {
   const t = useT();
   const format = useFormat();
-  const action = taskActionOf(booking);
   // The price lines are often below the fold, and a desk has room for the sum in question.
-  const { label, amountIdr } = sumInQuestion(booking);
+  const { label, amountIdr } = sumInQuestion(action, booking);
   const total = useIsWide() ? { label: t(label), value: format.rupiah(amountIdr) } : undefined;
 
   function buttonFor(name: OperatorAction): ButtonProps {
-    return { label: t(`board.action.${name}`), needsConnection: true, onPress: () => open(name) };
+    return {
+      label: t(`board.action.${name}`),
+      needsConnection: true,
+      disabled: !booking.allowedActions.includes(name),
+      onPress: () => open(name),
+    };
   }
 
-  if (action && isOffered(action, booking)) {
-    const reject = action === 'verifyPayment' ? buttonFor('rejectPayment') : undefined;
-    return (
-      <ActionBar
-        key={action}
-        {...buttonFor(action)}
-        total={total}
-        secondary={reject}
-        autoFocus={autoFocus && 'afterPause'}
-      />
-    );
-  }
-  if (onNext) return <ActionBar icon="arrow-right" label={t('board.next')} onPress={onNext} />;
   return (
-    action && (
-      <ActionBar
-        {...buttonFor(action)}
-        total={total}
-        disabledReason={t('board.refund.needsAccount')}
-      />
-    )
+    <ActionBar
+      {...buttonFor(action)}
+      total={total}
+      secondary={action === 'verifyPayment' ? buttonFor('rejectPayment') : undefined}
+      autoFocus={autoFocus && 'afterPause'}
+    />
   );
 }
 
-function sumInQuestion({ payments, refund, totalIdr }: BookingDetail): {
-  label: 'board.proof.expected' | 'board.refund.amount' | 'booking.price.total';
+function sumInQuestion(
+  action: OperatorAction,
+  booking: BookingDetail,
+): {
+  label: 'board.proof.expected' | 'board.refund.due' | 'booking.price.total';
   amountIdr: number;
 } {
-  const proof = payments.find(({ status }) => status === 'pending');
-  if (proof) return { label: 'board.proof.expected', amountIdr: proof.amountIdr };
-  if (refund) return { label: 'board.refund.amount', amountIdr: refund.amountIdr };
-  return { label: 'booking.price.total', amountIdr: totalIdr };
+  switch (action) {
+    case 'verifyPayment':
+      return { label: 'board.proof.expected', amountIdr: pendingProofOf(booking)?.amountIdr ?? 0 };
+    case 'recordPayment':
+      return { label: 'board.proof.expected', amountIdr: booking.money.dueNowIdr };
+    case 'recordRefund':
+      return { label: 'board.refund.due', amountIdr: booking.money.refundDueIdr };
+    default:
+      return { label: 'booking.price.total', amountIdr: booking.totalIdr };
+  }
 }

@@ -1,32 +1,19 @@
 import type { ReactElement } from 'react';
 
 import { Card, ListRow } from '../../../../components/ui';
-import { useIsOffline } from '../../../../store/session/useSession';
 import { mapLink } from '../../../../utils/format';
 import { useT } from '../../../../utils/i18n';
 import { useOtherApps } from '../../../shared/useOtherApps';
-import { isOffered, type OperatorAction } from '../actions/offers';
 import type { BookingPartProps } from '../actions/actionContext';
+import { ActionRow } from './ActionRow';
 import { jobSheet } from './jobSheet';
 
 export function MoreActions({ booking, open }: BookingPartProps): ReactElement | null {
   const t = useT();
   const apps = useOtherApps();
-  const isOffline = useIsOffline();
-  const { address } = booking;
+  const { address, allowedActions } = booking;
   // Only a booking that is still live can be cancelled, and one that is over needs none of these.
-  if (!isOffered('cancel', booking)) return null;
-
-  function rowFor(action: OperatorAction): {
-    title: string;
-    subtitle?: string;
-    onPress?: () => void;
-  } {
-    const title = t(`board.action.${action}`);
-    return isOffline
-      ? { title, subtitle: t('common.needsConnection') }
-      : { title, onPress: () => open(action) };
-  }
+  if (!allowedActions.includes('cancel')) return null;
 
   return (
     <Card list>
@@ -42,10 +29,10 @@ export function MoreActions({ booking, open }: BookingPartProps): ReactElement |
           onPress={() => apps.open(mapLink(address))}
         />
       )}
-      {isOffered('reschedule', booking) && (
-        <ListRow icon="calendar-edit" {...rowFor('reschedule')} />
+      {allowedActions.includes('reschedule') && (
+        <ActionRow action="reschedule" icon="calendar-edit" open={open} />
       )}
-      <ListRow icon="close-circle-outline" tone="error" {...rowFor('cancel')} />
+      <ActionRow action="cancel" icon="close-circle-outline" tone="error" open={open} />
     </Card>
   );
 }

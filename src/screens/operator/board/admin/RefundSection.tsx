@@ -5,43 +5,38 @@ import type { BookingDetail } from '#contract';
 import { Card, CopyRow, Section } from '../../../../components/ui';
 import { useFormat } from '../../../../utils/format';
 import { useT } from '../../../../utils/i18n';
+import type { BookingPartProps } from '../actions/actionContext';
 
-export function RefundSection({ booking }: { booking: BookingDetail }): ReactElement | null {
+/** What is still to be returned. Refunds that were sent are in the ledger. */
+export function RefundSection({ booking, open }: BookingPartProps): ReactElement | null {
   const t = useT();
-  const format = useFormat();
-  const { refund } = booking;
-  if (!refund) return null;
+  if (booking.money.refundDueIdr === 0) return null;
+  const changeAccount = {
+    label: t('board.refund.changeAccount'),
+    needsConnection: true,
+    onPress: () => open('setRefundAccount'),
+  };
+  const canChange = booking.refundAccount && booking.allowedActions.includes('setRefundAccount');
   return (
-    <Section
-      title={t('board.refund.title')}
-      description={
-        refund.sentAt
-          ? t('board.refund.sentAt', { at: format.dateTime(refund.sentAt) })
-          : t('board.refund.notSent')
-      }
-    >
+    <Section title={t('board.refund.title')} action={canChange ? changeAccount : undefined}>
       <RefundDetails booking={booking} />
     </Section>
   );
 }
 
 /** What goes into the bank transfer, each part ready to copy. */
-export function RefundDetails({ booking }: { booking: BookingDetail }): ReactElement | null {
+export function RefundDetails({ booking }: { booking: BookingDetail }): ReactElement {
   const t = useT();
   const format = useFormat();
-  const { refund, refundAccount: account } = booking;
-  if (!refund) return null;
+  const { money, refundAccount: account } = booking;
   return (
     <Card list testID="refund">
       <CopyRow
-        label={t('board.refund.amount')}
-        value={format.rupiah(refund.amountIdr)}
-        copyValue={String(refund.amountIdr)}
+        label={t('board.refund.due')}
+        value={format.rupiah(money.refundDueIdr)}
+        copyValue={String(money.refundDueIdr)}
       />
       {account && <CopyRow label={`${account.bank} · ${account.holder}`} value={account.number} />}
-      {refund.reference !== null && (
-        <CopyRow label={t('board.refund.reference')} value={refund.reference} />
-      )}
     </Card>
   );
 }

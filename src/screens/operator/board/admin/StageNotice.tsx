@@ -1,63 +1,121 @@
 import type { ReactElement } from 'react';
 
-import { addDays, completionGraceDays, lastWorkDay, type BookingDetail } from '#contract';
+import type { BookingDetail, OperatorTask, Task } from '#contract';
 
-import { Notice } from '../../../../components/ui';
+import { Notice, Stack, type ButtonProps } from '../../../../components/ui';
+import { useMissingSetup } from '../../../../store/queries/board';
 import { useFormat } from '../../../../utils/format';
 import { useT } from '../../../../utils/i18n';
+import { useAppNavigation } from '../../../shared/useAppNavigation';
+import type { BookingPartProps, OperatorAction } from '../actions/actionContext';
+import { pendingProofOf } from '../actions/proofDialogs';
 import { taskLooks } from '../TaskPill';
+import { actionOf } from '../tasks';
 
-/** One sentence on where the booking stands and whose move it is. */
-export function StageNotice({ booking }: { booking: BookingDetail }): ReactElement | null {
+interface Props extends BookingPartProps {
+  /** The first is the screen's main action. Each of the others has its button here. */
+  tasks: Task[];
+}
+
+/** Where the booking stands and whose move it is: a sentence for each task, or else for its status. */
+export function StageNotice({ booking, open, tasks }: Props): ReactElement {
   const t = useT();
   const format = useFormat();
-  const { task, status } = booking;
+  const { status, money } = booking;
   const figures = {
     total: format.rupiah(booking.totalIdr),
-    due: format.rupiah(booking.paymentInstructions?.amountIdr ?? booking.totalIdr),
-    refund: format.rupiah(booking.refund?.amountIdr ?? 0),
+    claimed: format.rupiah(pendingProofOf(booking)?.amountIdr ?? 0),
+    due: format.rupiah(money.dueNowIdr),
+    later: format.rupiah(money.dueLaterIdr),
+    refund: format.rupiah(money.refundDueIdr),
     start: format.date(booking.startDate),
-    completable: format.date(addDays(lastWorkDay(booking), completionGraceDays)),
+    completable: format.date(booking.completableFrom),
     rating: booking.rating ?? 0,
     reason: booking.cancelReason ?? '',
   };
+  const stage = tasks.length === 0 && stageOfStatus(booking);
 
-  const stage = stageOf(booking);
-  if (!stage) return null;
+  function buttonFor(action: OperatorAction | undefined): ButtonProps | undefined {
+    if (!action || !booking.allowedActions.includes(action)) return undefined;
+    return {
+      label: t(`board.action.${action}`),
+      needsConnection: true,
+      onPress: () => open(action),
+    };
+  }
+
+  return (
+    <Stack gap="sm" testID="stage">
+      {tasks.map((task, index) => (
+        <Notice
+          key={task.kind}
+          title={t(`board.task.${task.kind}`)}
+          message={t(`board.stage.${stageOfTask(task, booking)}`, figures)}
+          action={index > 0 ? buttonFor(actionOf(task)) : undefined}
+          {...taskLooks[task.kind]}
+        />
+      ))}
+      {stage && (
+        <Notice
+          tone={status === 'completed' ? 'success' : 'neutral'}
+          message={t(`board.stage.${stage}`, figures)}
+        />
+      )}
+      {money.refundDueIdr > 0 && !tasks.some(({ kind }) => kind === 'refundDue') && (
+        <Notice
+          {...taskLooks.refundDue}
+          message={t('board.stage.refundNeedsAccount', figures)}
+          action={buttonFor('setRefundAccount')}
+        />
+      )}
+      {status === 'submitted' && <MissingBankAccount />}
+    </Stack>
+  );
+}
+
+function MissingBankAccount(): ReactElement | null {
+  const t = useT();
+  const navigation = useAppNavigation();
+  if (!useMissingSetup().includes('bankAccount')) return null;
   return (
     <Notice
-      testID="stage"
-      title={task ? t(`board.task.${task}`) : undefined}
-      message={t(`board.stage.${stage}`, figures)}
-      {...(task ? taskLooks[task] : { tone: status === 'completed' ? 'success' : 'neutral' })}
+      tone="warning"
+      message={t('errors.BANK_ACCOUNT_MISSING')}
+      action={{
+        label: t('board.setup.step.bankAccount'),
+        onPress: () =>
+          navigation.popTo('Tabs', { screen: 'Business', params: { edit: 'bankAccount' } }),
+      }}
     />
   );
 }
 
-type Stage =
-  | NonNullable<BookingDetail['task']>
-  | 'startPassedUnpaid'
-  | 'proofAfterCancel'
-  | 'refundNeedsAccount'
+function stageOfTask(
+  { kind, action }: Task,
+  booking: BookingDetail,
+): OperatorTask | 'startPassedUnpaid' | 'proofAfterCancel' | 'proofNotOwed' {
+  if (kind === 'startPassed' && action === 'reschedule') return 'startPassedUnpaid';
+  if (kind !== 'proofToCheck') return kind;
+  if (booking.status === 'cancelled') return 'proofAfterCancel';
+  return pendingProofOf(booking)?.amountIdr === 0 ? 'proofNotOwed' : kind;
+}
+
+type StatusStage =
   | 'awaitPayment'
   | 'awaitStart'
+  | 'awaitStartOnDeposit'
   | 'working'
   | 'completed'
   | 'rated'
   | 'cancelled'
   | 'cancelledBecause';
 
-function stageOf(booking: BookingDetail): Stage | null {
-  const { task, status, allowedActions } = booking;
-  if (task === 'startPassed' && !allowedActions.includes('start')) return 'startPassedUnpaid';
-  if (task === 'proofToCheck' && status === 'cancelled') return 'proofAfterCancel';
-  if (task === 'refundDue' && !allowedActions.includes('recordRefund')) return 'refundNeedsAccount';
-  if (task) return task;
-  switch (status) {
+function stageOfStatus(booking: BookingDetail): StatusStage | null {
+  switch (booking.status) {
     case 'confirmed':
       return 'awaitPayment';
     case 'paid':
-      return 'awaitStart';
+      return booking.money.dueLaterIdr > 0 ? 'awaitStartOnDeposit' : 'awaitStart';
     case 'in_progress':
       return 'working';
     case 'completed':

@@ -1,4 +1,4 @@
-import { lastWorkDay, type BookingDetail } from '#contract';
+import type { BookingDetail } from '#contract';
 
 import { createFormat, mapLink } from '../../../../utils/format';
 import { translatorFor } from '../../../../utils/i18n';
@@ -11,7 +11,7 @@ export function jobSheet(booking: BookingDetail): string {
   const t = translatorFor('id');
   const format = createFormat('id', t);
   const { address, premiumPackage } = booking;
-  const dates = format.dateRange(booking.startDate, lastWorkDay(booking));
+  const dates = format.dateRange(booking.startDate, booking.endDate);
   const parts: [heading: string, lines: (string | null | undefined)[]][] = [
     [
       `Pekerjaan Renovasi ${booking.code}`,

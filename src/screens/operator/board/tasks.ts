@@ -1,0 +1,13 @@
+import type { BookingDetail, Task } from '#contract';
+
+import { operatorActions, type OperatorAction } from './actions/actionContext';
+
+/** A booking's tasks, starting with the one that the board is filtered by. */
+export function tasksInTurn({ tasks }: BookingDetail, filter: string | undefined): Task[] {
+  return [...tasks].sort((a, b) => Number(b.kind === filter) - Number(a.kind === filter));
+}
+
+/** Nothing, where a newer server names an action that this app has no form for. */
+export function actionOf(task: Task | undefined): OperatorAction | undefined {
+  return operatorActions.find((action) => action === task?.action);
+}
