@@ -88,7 +88,7 @@ export const deletionPreview = z.object({
   /** Paid or in progress: deletion is refused while there are any. */
   blocking: z.array(bookingReference),
   /** Finished work with a balance left: deletion is refused while there are any. */
-  owing: z.array(bookingReference).optional(),
+  owing: z.array(bookingReference),
   toCancel: z.array(bookingReference),
   /** A proof is pending or a refund is due. */
   unsettled: z.array(bookingReference),

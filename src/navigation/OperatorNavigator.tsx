@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 
 import { Badge } from '../components/ui';
 import { BoardScreen } from '../screens/operator/board/BoardScreen';
-import { taskTotal } from '../screens/operator/board/filters';
 import { OrderScreen } from '../screens/operator/board/OrderScreen';
 import { BusinessScreen } from '../screens/operator/business/BusinessScreen';
 import { CitiesScreen } from '../screens/operator/business/CitiesScreen';
@@ -28,8 +27,7 @@ const paths: RolePaths = {
 };
 
 function TaskCount(): ReactElement {
-  const counts = useBookingCounts().data;
-  return <Badge count={counts ? taskTotal(counts) : 0} />;
+  return <Badge count={useBookingCounts().data?.needsAction ?? 0} />;
 }
 
 const tabs: TabItem[] = [

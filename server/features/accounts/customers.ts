@@ -44,7 +44,7 @@ export function customerHandlers(
       change(user, params.id, async (tx, customer, operator) => {
         if (isBlocked === customer.isBlocked) return;
         if (isBlocked) {
-          const cancelled = (await hooks.onBlocked?.(tx, operator, customer.id)) ?? 0;
+          const cancelled = await hooks.onBlocked(tx, operator, customer.id);
           const notice = blockedNotice(nameOf(operator), nameOf(customer), cancelled);
           await hooks.tellOperators(tx, notice, customer.id);
         }

@@ -20,7 +20,7 @@ export interface AccountHooks {
   /** Her name or her number changes. */
   onRenamed(tx: Tx, user: Pick<UserRow, 'id' | 'name' | 'phone'>): Promise<void>;
   /** Cancels her unpaid orders without a notice to staff, and gives how many there were. */
-  onBlocked?(tx: Tx, operator: Caller, customerId: string): Promise<number>;
+  onBlocked(tx: Tx, operator: Caller, customerId: string): Promise<number>;
   tellOperators(tx: Tx, texts: OperatorNotice, aboutUserId: string): Promise<void>;
   /** Also when her role changes, since she leaves the old one. */
   onStaffDeactivated(tx: Tx, userId: string): Promise<void>;
