@@ -1,4 +1,15 @@
-import { button, cement, enterAddress, field, shown, submitOrder } from './steps/customer';
+import { limits } from '#contract';
+
+import {
+  button,
+  submittedOrder,
+  reviewWithCement,
+  cement,
+  enterAddress,
+  field,
+  shown,
+  submitOrder,
+} from './steps/customer';
 import {
   beforeSubmitArrives,
   changeCement,
@@ -178,7 +189,7 @@ test('edits made after a submit whose reply was lost are named, and can be kept 
     { materialsIdr: 650_000 },
   ]);
   await page.goto('/app/');
-  await expect(button(page, /^Mason/)).toBeVisible();
+  await expect(button(page, /^Painter/)).toBeVisible();
   await expect(notice.or(shown(page, 'draft-card'))).toHaveCount(0);
 });
 
@@ -225,4 +236,48 @@ test('before Review, a new price shows in the line, the subtotal and a notice al
   await operator.call('updatePackage', { params, body: { active: false } });
   await button(page, 'Remove from my order').click();
   await expect(subtotal).toHaveText('Rp1,620,000');
+});
+
+test('Review shows the deposit, and asks again when it changes under her submit', async ({
+  customer,
+  apiUser,
+}) => {
+  const { page } = customer;
+  const operator = await apiUser('operator');
+  await reviewWithCement(page, '100');
+  await expect(shown(page, 'deposit')).toHaveText(
+    'Deposit 50%: Rp3,885,000 after confirmation, the rest (Rp3,885,000) when the work is finished.',
+  );
+  const deposit = { percent: 30, fromIdr: 5_000_000 };
+  await beforeSubmitArrives(page, () => operator.call('updateSettings', { body: { deposit } }));
+  await button(page, 'Submit order').click();
+
+  await expect(page.getByText('Your order changed just before you submitted.')).toBeVisible();
+  await expect(shown(page, 'deposit')).toContainText('Deposit 30%: Rp2,331,000');
+  expect(await ordersOf(customer)).toEqual([]);
+  await submitOrder(page);
+});
+
+test('a refusal of her account says why, offers a way on and keeps the draft', async ({
+  customer,
+  apiUser,
+}) => {
+  const { page, call, user } = customer;
+  const refusal = shown(page, 'order-refused');
+  const [home] = (await call('listAddresses', { query: {} })).items;
+  for (let count = 0; count < limits.unconfirmedOrders; count++)
+    await submittedOrder(customer, home!.id);
+  await review(page);
+  await expect(page.getByTestId('deposit')).toHaveCount(0);
+  await button(page, 'Submit order').click();
+  await expect(refusal).toContainText('many orders waiting to be confirmed');
+  await button(page, 'See my orders').click();
+  await expect(page).toHaveURL(/orders$/);
+
+  const operator = await apiUser('operator');
+  await operator.call('blockCustomer', { params: { id: user.id }, body: { isBlocked: true } });
+  await page.goto('/app/book/review');
+  await button(page, 'Submit order').click();
+  await expect(refusal).toContainText('cannot place new orders');
+  await expect(refusal.getByRole('button', { name: /^Call / })).toBeVisible();
 });

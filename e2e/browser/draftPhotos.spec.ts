@@ -146,3 +146,29 @@ test('a PDF and a HEIC photo are named, and a long receipt stays readable', asyn
   await review(page);
   expect(await orderedWidths(customer)).toEqual([678]);
 });
+
+test('signing out erases the copies of her photos', async ({ customer: { page } }) => {
+  const copies = () =>
+    page.evaluate(
+      () =>
+        new Promise((resolve) => {
+          const opening = indexedDB.open('kept-photos');
+          opening.onsuccess = () => {
+            const all = opening.result
+              .transaction('kept-photos')
+              .objectStore('kept-photos')
+              .count();
+            all.onsuccess = () => resolve(all.result);
+          };
+        }),
+    );
+  await button(page, /Add photo/).click();
+  await choosePhoto(page);
+  await uploadsEnd(page, 'Photo 1');
+  await expect.poll(copies).toBe(1);
+
+  await page.goto('/app/profile');
+  await button(page, 'Sign out').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await expect.poll(copies).toBe(0);
+});

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform, StatusBar, StyleSheet } from 'react-native';
 import sharp from 'sharp';
-import { openApp, openAppAs } from './support/app';
+import { closeApp, openApp, openAppAs } from './support/app';
 import { openFirm } from './support/firm';
 import { dragMapTo, pinPosition, pressBackButton } from './support/gestures';
 import { images } from './support/images';
@@ -126,6 +126,24 @@ describe('photos', () => {
       await until(() => button('Photo 1'));
     },
   );
+
+  test('a photo that could not be uploaded goes up after a restart', async () => {
+    const her = await firm.newCustomer();
+    await openAppAs(her);
+    await describeJob();
+    phone.photos.choose(await images.small());
+    await press('Add photo');
+    phone.network.loseServer();
+    await press('Choose from library');
+    await until(() => button('Upload photo 1 again'));
+
+    await closeApp();
+    phone.network.regainServer();
+    await openApp('book/review');
+    await press('Submit order');
+    await seeIn('next-step', 'Submitted');
+    expect((await her.call('listBookings')).items[0]?.photoUrls).toHaveLength(1);
+  });
 
   test('12 megapixels, a PNG screenshot and a sideways photo end upright and below 1 MB', async () => {
     const her = await firm.newCustomer();

@@ -26,8 +26,8 @@ export function usePricedDraft(body: BookingInput | null): Query<BookingDetail> 
 
 /** Submits the very draft that is on screen. After a refusal the draft is priced again. */
 export function useSubmitDraft(): Command<BookingDetail, BookingDetail> {
-  return useCommand(async ({ api, queries }, { id, totalIdr }) => {
-    const body = { action: 'submit', expectedTotalIdr: totalIdr } as const;
+  return useCommand(async ({ api, queries }, { id, version, totalIdr }) => {
+    const body = { action: 'submit', version, expectedTotalIdr: totalIdr } as const;
     const booking = await api.actOnBooking({ params: { id }, body });
     queries.client.setQueryData(bookingKey(id), booking);
     return booking;

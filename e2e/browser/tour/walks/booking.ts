@@ -121,6 +121,7 @@ export const bookingWalks: Walk[] = [
       const { page, tap, see, stop } = visit;
       await tap(mason);
       await describeJob(visit);
+      await visit.fill('draft.days', '30');
       const order = await submittedOrder(her, home.id);
       await editStoredDraft(page, /"state":\{"id":"[^"]+"/, `"state":{"id":"${order.id}"`);
       await page.goto('/app/');
@@ -129,6 +130,14 @@ export const bookingWalks: Walk[] = [
       await page.goto('/app/book/review');
       await see('draft.laterEdits.message');
       await stop('review');
+      await tap('draft.laterEdits.keep');
+      const params = { id: her.user.id };
+      await (
+        await apiUser('operator')
+      ).call('blockCustomer', { params, body: { isBlocked: true } });
+      await tap('draft.review.submit');
+      await see('draft.review.notSubmitted');
+      await stop('refused');
     },
   },
 ];

@@ -1,14 +1,38 @@
 import type { ReactElement } from 'react';
 
-import type { Place } from '#contract';
+import type { BookingDetail, Place } from '#contract';
 
-import { Notice, type ButtonProps } from '../../../components/ui';
+import { Notice, Text, type ButtonProps } from '../../../components/ui';
 import type { ApiError, ApiErrorCode } from '../../../store/api/ApiError';
 import { useSettings } from '../../../store/queries/catalogue';
 import { useFormat } from '../../../utils/format';
 import { useErrorText, useT } from '../../../utils/i18n';
 import { useAppNavigation } from '../../shared/useAppNavigation';
 import { useOtherApps } from '../../shared/useOtherApps';
+
+/** When she pays, and how much of it before the work. */
+export function PaymentTermsNotice({
+  priced,
+}: {
+  priced: BookingDetail | undefined;
+}): ReactElement {
+  const t = useT();
+  const format = useFormat();
+  const depositIdr = priced?.money.depositIdr ?? null;
+  return (
+    <Notice tone="trust" message={t('draft.review.payLater')}>
+      {priced?.deposit && depositIdr !== null && (
+        <Text variant="small" bold testID="deposit">
+          {t('draft.review.deposit', {
+            percent: priced.deposit.percent,
+            deposit: format.rupiah(depositIdr),
+            rest: format.rupiah(priced.totalIdr - depositIdr),
+          })}
+        </Text>
+      )}
+    </Notice>
+  );
+}
 
 export function AddressChangedNotice({ address }: { address: Place }): ReactElement {
   const t = useT();

@@ -27,7 +27,12 @@ import { PriceChangeNotice, WithdrawnNotice } from './CatalogueNotices';
 import { PhotosField } from './DescriptionFields';
 import { LaterEditsNotice } from './LaterEditsNotice';
 import { PremiumRow } from './PremiumRow';
-import { AccountRefusalNotice, AddressChangedNotice, isAccountRefusal } from './ReviewNotices';
+import {
+  AccountRefusalNotice,
+  AddressChangedNotice,
+  isAccountRefusal,
+  PaymentTermsNotice,
+} from './ReviewNotices';
 import { JobAddressField, StartDateField } from './SiteFields';
 import { useJobSite } from './useJobSite';
 import { useReview } from './useReview';
@@ -138,7 +143,7 @@ function Review({ draft }: { draft: FilledDraft }): ReactElement {
       {isOutdated && !hasNews && <Notice tone="warning" message={t('draft.review.orderChanged')} />}
       {changedAddress && <AddressChangedNotice address={changedAddress} />}
       {changes.length > 0 && <PriceChangeNotice changes={changes} />}
-      <Notice tone="trust" message={t('draft.review.payLater')} />
+      <PaymentTermsNotice priced={priced} />
 
       <Section
         title={t('orders.job')}
