@@ -65,7 +65,7 @@ async function firmWithProof() {
 it('knows every table that the migrations make', async () => {
   const { services } = await serverForTest();
   const made = (await services.db.introspection.getTables()).map(({ name }) => name);
-  const holdsNoData = ['migrations', 'socket_io_attachments'];
+  const holdsNoData = ['migrations'];
   expect(made.filter((name) => !holdsNoData.includes(name)).sort()).toEqual(
     Object.keys(tableKeys).sort(),
   );

@@ -6,7 +6,7 @@ import { limits, operatorTasks, type Booking, type InputOf } from '#contract';
 
 import { hour } from '../../basics/time';
 import type { ApiClient } from '../../testing';
-import { openFirm, refundAccount, type Firm } from '../../testing/firm';
+import { openFirm, race, refundAccount, type Firm } from '../../testing/firm';
 import { stored } from './rows';
 import { taskRowsOf } from './tasks';
 
@@ -113,6 +113,17 @@ describe('search', () => {
     expect(await listAll(operator, { q: 'aminah' })).toMatchObject([
       { customerName: 'Sitti Aminah' },
     ]);
+  });
+
+  it('shows the new name on an order that is submitted at the same moment', async () => {
+    const { operator, addCustomer } = await openFirm();
+    await race(async () => {
+      const customer = await addCustomer();
+      await customer.book('submitted');
+      const draft = await customer.draft();
+      await Promise.all([customer.submit(draft), customer.call('updateMe', { body: { name: 'Aminah' } })]);
+    });
+    expect(await listAll(operator, { q: 'aminah', limit: 200 })).toHaveLength(40);
   });
 
   it('pages through namesakes who order in turn, in the order of the board', async () => {

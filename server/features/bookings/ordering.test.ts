@@ -6,6 +6,19 @@ import { day } from '../../basics/time';
 import { openFirm, race } from '../../testing/firm';
 
 describe('a draft', () => {
+  it('keeps its version when saved unchanged, and is not submitted to an address that she did not see', async () => {
+    const { customer } = await openFirm();
+    const { id, version, totalIdr } = await customer.draft();
+    expect((await customer.draft({ id })).version).toBe(version);
+
+    await customer.call('updateAddress', { params: { id: customer.address.id }, body: { line: 'Jl. Lain 2' } });
+    const submit = { action: 'submit', expectedTotalIdr: totalIdr } as const;
+    expect(await customer.tries({ id }, { ...submit, version })).toBe('BOOKING_CHANGED');
+    const fresh = await customer.read({ id });
+    expect(fresh.address?.line).toBe('Jl. Lain 2');
+    expect(await customer.tries({ id }, { ...submit, version: fresh.version })).toBe('ok');
+  });
+
   it('is priced from the catalogue, and shows in no list', async () => {
     const { customer, operator } = await openFirm();
     const draft = await customer.draft();

@@ -11,6 +11,7 @@ import { upgradeUploads } from './uploads';
 /** Tables are added to and never rebuilt: on SQLite, dropping one empties those that refer to it. */
 export async function upgradeToRenovations(trx: Untyped): Promise<void> {
   await trx.schema.alterTable('housekeeping').renameColumn('job', 'chore').execute();
+  await trx.schema.dropTable('socket_io_attachments').ifExists().execute();
   await upgradeAccounts(trx);
   await upgradeAddresses(trx);
   await upgradeUploads(trx);

@@ -1,4 +1,5 @@
 import { parse } from 'csv-parse/sync';
+import { strFromU8, unzipSync } from 'fflate';
 import { expect, it } from 'vitest';
 
 import { openFirm, refundAccount } from '../../../testing/firm';
@@ -85,6 +86,20 @@ it("cuts the range at midnight in each job's city", async () => {
 
   expect(await citiesOn('2027-03-01')).toEqual(['Jakarta']);
   expect(await citiesOn('2027-03-02')).toEqual(['Makassar']);
+});
+
+it('gives a workbook the same lines, with numbers as numbers and formulas as text', async () => {
+  const { operator, addCustomer } = await openFirm();
+  const customer = await addCustomer({ name: '=1+1 <b>😀' });
+  const { code } = await customer.book('paid');
+
+  const files = unzipSync(new Uint8Array(await operator.call('exportWorkbook', { query: march })));
+  const sheet = strFromU8(files['xl/worksheets/sheet1.xml']!);
+  const everything = Object.values(files).map((bytes) => strFromU8(bytes)).join();
+  expect(sheet.match(/<row /g)).toHaveLength(read(await operator.call('exportBookings', { query: march })).length + 1);
+  expect(sheet.match(/<v>1628000<\/v>/g)).toHaveLength(3);
+  expect(sheet).not.toContain('<f>');
+  for (const text of ['Order code', code, '=1+1 &lt;b&gt;😀']) expect(everything).toContain(text);
 });
 
 it('gives just the header for a quiet range, and refuses one that runs backwards', async () => {

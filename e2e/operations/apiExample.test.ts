@@ -1,0 +1,30 @@
+import { execFile } from 'node:child_process';
+import { readFile } from 'node:fs/promises';
+import { promisify } from 'node:util';
+
+import { expect, it, onTestFinished } from 'vitest';
+
+import { releasedFile } from '../../server/testing/releases';
+import { createDataDir, startServerProcess } from '../support/serverProcess';
+
+const scripts = {
+  today: async () => /```sh\n(.*?)```/s.exec(await readFile('docs/api.md', 'utf8'))![1]!,
+  '0.1.0': () => readFile(releasedFile('first-order.sh'), 'utf8'),
+};
+
+it.each(['today', '0.1.0'] as const)(
+  'takes the first order of the API page of %s',
+  async (release) => {
+    const data = await createDataDir();
+    const server = await startServerProcess('demo', { DATA_DIR: data.path });
+    onTestFinished(() => server.stop().then(data.remove));
+
+    const script = (await scripts[release]()).replace('http://127.0.0.1:3000', server.url);
+    const { stdout } = await promisify(execFile)('bash', ['-c', script]);
+    expect(JSON.parse(stdout)).toEqual({
+      status: 'submitted',
+      totalIdr: 1_628_000,
+      allowedActions: expect.arrayContaining(['cancel']),
+    });
+  },
+);
