@@ -174,8 +174,6 @@ export function revealsWorkerPhones(status: BookingStatus): boolean {
   return status === 'paid' || status === 'in_progress' || status === 'completed';
 }
 
-export const mayLowerRefund = (status: BookingStatus): boolean => status === 'in_progress';
-
 /** The most that the firm may keep for work done, if it cancels now. */
 export function keepableIdr(account: Account): number {
   return account.status === 'in_progress' ? netChargeIdr(account) : 0;

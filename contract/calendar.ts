@@ -18,7 +18,7 @@ export const utcOffsetHours: Record<TimeZone, number> = {
 };
 
 /** How long the customer has to complete a job herself before an operator may. */
-export const completionGraceDays = 3;
+const completionGraceDays = 3;
 
 function dateOf(utcMs: number): CalendarDate {
   return new Date(utcMs).toISOString().slice(0, 10);

@@ -40,6 +40,8 @@ it.each(writes)('%s checks its caller as it writes', async (name) => {
 it('saves no draft, which takes no transaction without photos', async () => {
   const { owner } = scene.people;
   const before = await contents();
-  expect(outcomeOf(await owner.attempt('createBooking', { body: owner.input }))).toBe('UNAUTHORIZED');
+  expect(outcomeOf(await owner.attempt('createBooking', { body: owner.input }))).toBe(
+    'UNAUTHORIZED',
+  );
   expect(await contents()).toEqual(before);
 });

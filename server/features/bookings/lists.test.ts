@@ -121,7 +121,10 @@ describe('search', () => {
       const customer = await addCustomer();
       await customer.book('submitted');
       const draft = await customer.draft();
-      await Promise.all([customer.submit(draft), customer.call('updateMe', { body: { name: 'Aminah' } })]);
+      await Promise.all([
+        customer.submit(draft),
+        customer.call('updateMe', { body: { name: 'Aminah' } }),
+      ]);
     });
     expect(await listAll(operator, { q: 'aminah', limit: 200 })).toHaveLength(40);
   });

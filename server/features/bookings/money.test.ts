@@ -7,14 +7,20 @@ import { openFirm, paramsOf, refundAccount, type Firm } from '../../testing/firm
 const noMaterials = { materials: [] };
 const giveAccount = { action: 'setRefundAccount', ...refundAccount } as const;
 const cancel = { action: 'cancel', reason: 'Banjir' } as const;
-const cash = (receivedIdr: number) => ({ action: 'recordPayment', id: randomUUID(), receivedIdr, method: 'cash' }) as const;
-const refund = (reference: string, amountIdr?: number) => ({ action: 'recordRefund', id: randomUUID(), reference, amountIdr }) as const;
-const credit = (amountIdr: number) => ({ action: 'credit', id: randomUUID(), amountIdr, reason: 'Pelanggan lama' }) as const;
+const cash = (receivedIdr: number) =>
+  ({ action: 'recordPayment', id: randomUUID(), receivedIdr, method: 'cash' }) as const;
+const refund = (reference: string, amountIdr?: number) =>
+  ({ action: 'recordRefund', id: randomUUID(), reference, amountIdr }) as const;
+const credit = (amountIdr: number) =>
+  ({ action: 'credit', id: randomUUID(), amountIdr, reason: 'Pelanggan lama' }) as const;
 
 /** A confirmed order of 945,000 for which this much was verified. */
 async function verified({ customer, operator }: Firm, receivedIdr: number) {
   const booking = await customer.book('confirmed', noMaterials);
-  const proof = await operator.review(await customer.sendProof(booking), { status: 'verified', receivedIdr });
+  const proof = await operator.review(await customer.sendProof(booking), {
+    status: 'verified',
+    receivedIdr,
+  });
   const lastNotice = async () => (await customer.notices(booking)).at(-1)!;
   return { booking, proof, lastNotice, read: () => customer.read(booking) };
 }
@@ -34,37 +40,69 @@ describe('whatever arrives is received', () => {
   it('owes back 328,000 of 1,000,000 for 672,000, once, and 672,000 after a cancellation', async () => {
     const firm = await openFirm();
     const { customer, operator } = firm;
-    const trade = await operator.call('createTrade', { body: { name: 'Tukang Cat', dayRateIdr: 160_000 } });
-    const booking = await customer.book('submitted', { ...noMaterials, tradeId: trade.id, days: 2 });
-    await operator.act(booking, { action: 'confirm', workerIds: [(await firm.hire({ tradeId: trade.id })).id] });
-    await operator.review(await customer.sendProof(booking), { status: 'verified', receivedIdr: 1_000_000 });
+    const trade = await operator.call('createTrade', {
+      body: { name: 'Tukang Cat', dayRateIdr: 160_000 },
+    });
+    const booking = await customer.book('submitted', {
+      ...noMaterials,
+      tradeId: trade.id,
+      days: 2,
+    });
+    await operator.act(booking, {
+      action: 'confirm',
+      workerIds: [(await firm.hire({ tradeId: trade.id })).id],
+    });
+    await operator.review(await customer.sendProof(booking), {
+      status: 'verified',
+      receivedIdr: 1_000_000,
+    });
     expect((await customer.notices(booking)).at(-1)?.body).toContain('refund Rp328,000');
 
-    const listed = async (view: 'needsAction' | 'awaitingAccount') => (await operator.call('listBookings', { query: { view } })).items.length;
+    const listed = async (view: 'needsAction' | 'awaitingAccount') =>
+      (await operator.call('listBookings', { query: { view } })).items.length;
     expect([await listed('needsAction'), await listed('awaitingAccount')]).toEqual([0, 1]);
-    expect((await operator.act(booking, giveAccount)).tasks).toEqual([{ kind: 'refundDue', action: 'recordRefund' }]);
+    expect((await operator.act(booking, giveAccount)).tasks).toEqual([
+      { kind: 'refundDue', action: 'recordRefund' },
+    ]);
     expect((await customer.notices(booking)).at(-1)?.title).toBe('Refund account entered');
 
-    expect(await operator.act(booking, refund('TRF-1'))).toMatchObject({ status: 'paid', balanceIdr: 0, tasks: [] });
+    expect(await operator.act(booking, refund('TRF-1'))).toMatchObject({
+      status: 'paid',
+      balanceIdr: 0,
+      tasks: [],
+    });
     expect((await operator.act(booking, cancel)).money.refundDueIdr).toBe(672_000);
   });
 
   it('is paid when a rejected proof turns out to have arrived', async () => {
     const { customer, operator } = await openFirm();
     const booking = await customer.book('confirmed');
-    const proof = await operator.review(await customer.sendProof(booking), { status: 'rejected', note: 'Belum masuk' });
+    const proof = await operator.review(await customer.sendProof(booking), {
+      status: 'rejected',
+      note: 'Belum masuk',
+    });
     await operator.review(proof, { status: 'rejected', receivedIdr: booking.totalIdr });
-    expect(await customer.read(booking)).toMatchObject({ status: 'paid', nextStep: 'awaitStart', paymentInstructions: null });
+    expect(await customer.read(booking)).toMatchObject({
+      status: 'paid',
+      nextStep: 'awaitStart',
+      paymentInstructions: null,
+    });
   });
 
   it('takes a second transfer, whose amount must be said, as a refund due', async () => {
     const firm = await openFirm();
     const { booking, proof, read } = await verified(firm, 945_000);
-    const retried = await firm.customer.call('addPayment', { params: { id: booking.id }, body: { proofUrl: proof.proofUrl! } });
+    const retried = await firm.customer.call('addPayment', {
+      params: { id: booking.id },
+      body: { proofUrl: proof.proofUrl! },
+    });
     expect(retried).toEqual(proof);
 
     const second = await firm.customer.sendProof(booking);
-    const unsaid = await firm.operator.refusal('decidePayment', { params: paramsOf(second), body: { status: 'verified' } });
+    const unsaid = await firm.operator.refusal('decidePayment', {
+      params: paramsOf(second),
+      body: { status: 'verified' },
+    });
     expect(unsaid.details).toEqual({ fields: [{ path: 'receivedIdr', issue: 'REQUIRED' }] });
     await firm.operator.review(second, { status: 'verified', receivedIdr: 945_000 });
     expect(await read()).toMatchObject({ status: 'paid', money: { refundDueIdr: 945_000 } });
@@ -75,8 +113,13 @@ describe('whatever arrives is received', () => {
     const booking = await customer.book('confirmed', noMaterials);
     const command = { ...cash(900_000), version: booking.version };
     await operator.act(booking, command);
-    expect((await operator.act(booking, command)).money).toMatchObject({ receivedIdr: 900_000, dueNowIdr: 45_000 });
-    expect(await operator.tries(booking, { ...command, receivedIdr: 945_000 })).toBe('ALREADY_RECORDED');
+    expect((await operator.act(booking, command)).money).toMatchObject({
+      receivedIdr: 900_000,
+      dueNowIdr: 45_000,
+    });
+    expect(await operator.tries(booking, { ...command, receivedIdr: 945_000 })).toBe(
+      'ALREADY_RECORDED',
+    );
 
     expect(await operator.tries(booking, credit(945_001))).toBe('INVALID_INPUT');
     await operator.act(booking, credit(45_000));
@@ -95,7 +138,11 @@ describe('a correction', () => {
   it('to zero makes the order confirmed again, and she is told', async () => {
     const firm = await openFirm();
     const { proof, read, lastNotice } = await verified(firm, 945_000);
-    await firm.operator.review(proof, { status: 'verified', receivedIdr: 0, note: 'Salah pesanan' });
+    await firm.operator.review(proof, {
+      status: 'verified',
+      receivedIdr: 0,
+      note: 'Salah pesanan',
+    });
     const order = await read();
     expect(order).toMatchObject({ status: 'confirmed', workers: [{ phone: null }] });
     expect(order.ledger.map(({ amountIdr }) => amountIdr)).toEqual([945_000, 945_000, -945_000]);
@@ -110,7 +157,8 @@ describe('a correction', () => {
     await operator.act(booking, giveAccount);
     await operator.act(booking, refund('TRF-1'));
     const moved = await firm.customer.book('confirmed');
-    const exported = (from: string, to: string) => operator.call('exportBookings', { query: { from, to } });
+    const exported = (from: string, to: string) =>
+      operator.call('exportBookings', { query: { from, to } });
     const march = await exported('2027-03-01', '2027-03-31');
 
     await firm.travelTo('2027-04-02T03:00:00Z');
@@ -121,7 +169,9 @@ describe('a correction', () => {
 
     expect(await operator.read(booking)).toMatchObject({ balanceIdr: 45_000, task: 'balanceDue' });
     expect(await exported('2027-03-01', '2027-03-31')).toBe(march);
-    expect(await exported('2027-04-01', '2027-04-30')).toMatch(/Payment,2027-04-02,\w+,Reversal,.*,-945000,/);
+    expect(await exported('2027-04-01', '2027-04-30')).toMatch(
+      /Payment,2027-04-02,\w+,Reversal,.*,-945000,/,
+    );
   });
 
   it('mends a mistyped credit or refund, each once', async () => {
@@ -129,7 +179,13 @@ describe('a correction', () => {
     const { operator } = firm;
     const { booking } = await verified(firm, 945_000);
     const correct = (entryId: string, amountIdr: number) =>
-      ({ action: 'correctEntry', id: randomUUID(), entryId, amountIdr, reason: 'Salah ketik' }) as const;
+      ({
+        action: 'correctEntry',
+        id: randomUUID(),
+        entryId,
+        amountIdr,
+        reason: 'Salah ketik',
+      }) as const;
     const wrong = (await operator.act(booking, credit(500_000))).ledger.at(-1)!;
     expect((await operator.act(booking, correct(wrong.id, 50_000))).balanceIdr).toBe(-50_000);
     expect(await operator.tries(booking, correct(wrong.id, 60_000))).toBe('INVALID_STATE');
@@ -159,7 +215,8 @@ it('keeps each refund by itself, and none above what is owed', async () => {
 describe('a deposit', () => {
   async function withDeposit() {
     const firm = await openFirm();
-    const setDeposit = (percent: number) => firm.operator.call('updateSettings', { body: { deposit: { percent, fromIdr: 1_000_000 } } });
+    const setDeposit = (percent: number) =>
+      firm.operator.call('updateSettings', { body: { deposit: { percent, fromIdr: 1_000_000 } } });
     await setDeposit(30);
     return { ...firm, setDeposit };
   }
@@ -169,19 +226,35 @@ describe('a deposit', () => {
     expect((await customer.draft(noMaterials)).deposit).toBeNull();
     const draft = await customer.draft();
     await setDeposit(50);
-    expect(await customer.tries(draft, { action: 'submit', expectedTotalIdr: draft.totalIdr })).toBe('PRICE_CHANGED');
-    expect(await customer.read(draft)).toMatchObject({ deposit: { percent: 50 }, money: { depositIdr: 814_000 } });
+    expect(
+      await customer.tries(draft, { action: 'submit', expectedTotalIdr: draft.totalIdr }),
+    ).toBe('PRICE_CHANGED');
+    expect(await customer.read(draft)).toMatchObject({
+      deposit: { percent: 50 },
+      money: { depositIdr: 814_000 },
+    });
 
     const booking = await customer.book('in_progress');
     await setDeposit(10);
-    expect((await customer.read(booking)).money).toMatchObject({ receivedIdr: 814_000, dueNowIdr: 0, dueLaterIdr: 814_000 });
-    expect(await customer.act(booking, { action: 'complete' })).toMatchObject({ nextStep: 'payRest', task: 'balanceDue' });
+    expect((await customer.read(booking)).money).toMatchObject({
+      receivedIdr: 814_000,
+      dueNowIdr: 0,
+      dueLaterIdr: 814_000,
+    });
+    expect(await customer.act(booking, { action: 'complete' })).toMatchObject({
+      nextStep: 'payRest',
+      task: 'balanceDue',
+    });
 
     const { id, code } = booking;
     expect((await customer.call('previewDeletion')).owing).toEqual([{ id, code }]);
     expect((await customer.refusal('deleteMe')).code).toBe('BALANCE_DUE');
     await operator.review(await customer.sendProof(booking), { status: 'verified' });
-    expect(await customer.read(booking)).toMatchObject({ balanceIdr: 0, nextStep: 'rate', tasks: [] });
+    expect(await customer.read(booking)).toMatchObject({
+      balanceIdr: 0,
+      nextStep: 'rate',
+      tasks: [],
+    });
     await customer.call('deleteMe');
   });
 
@@ -189,7 +262,9 @@ describe('a deposit', () => {
     const { customer, operator } = await withDeposit();
     const booking = await customer.book('in_progress');
     expect(await operator.tries(booking, { ...cancel, keptIdr: 1_628_001 })).toBe('INVALID_INPUT');
-    expect((await operator.act(booking, { ...cancel, keptIdr: 600_000 })).money.dueNowIdr).toBe(112_000);
+    expect((await operator.act(booking, { ...cancel, keptIdr: 600_000 })).money.dueNowIdr).toBe(
+      112_000,
+    );
   });
 });
 
@@ -204,7 +279,10 @@ describe('an unpaid order', () => {
       titles.push((await customer.notices(booking)).slice(2).length);
     }
     expect(titles).toEqual([0, 0, 1, 1, 1, 2, 2]);
-    expect(await customer.read(booking)).toMatchObject({ status: 'confirmed', nextStep: 'chooseNewDate' });
+    expect(await customer.read(booking)).toMatchObject({
+      status: 'confirmed',
+      nextStep: 'chooseNewDate',
+    });
 
     const moved = await customer.act(booking, { action: 'reschedule', startDate: '2027-03-16' });
     expect(moved.nextStep).toBe('pay');
@@ -220,11 +298,16 @@ describe('an unpaid order', () => {
     const { customer, operator, bankAccount } = await openFirm();
     const [unpaid, paid] = [await customer.book('confirmed'), await customer.book('paid')];
     const changed = { ...bankAccount, number: '99999' };
-    const unseen = await operator.refusal('updateSettings', { body: { bankAccount: changed, bankAccountChangedAt: null } });
+    const unseen = await operator.refusal('updateSettings', {
+      body: { bankAccount: changed, bankAccountChangedAt: null },
+    });
     expect(unseen.code).toBe('SETTINGS_CHANGED');
     await operator.call('updateSettings', { body: { bankAccount: changed } });
 
-    const isTold = async (booking: typeof paid) => (await customer.notices(booking)).some(({ title }) => title === 'Our bank account has changed');
+    const isTold = async (booking: typeof paid) =>
+      (await customer.notices(booking)).some(
+        ({ title }) => title === 'Our bank account has changed',
+      );
     expect([await isTold(unpaid), await isTold(paid)]).toEqual([true, false]);
     expect((await customer.read(paid)).payments).toMatchObject([{ bankAccount }]);
     expect((await customer.sendProof(unpaid)).bankAccount).toEqual(changed);

@@ -12,7 +12,20 @@ import type { ApiClient, LooseRequest } from '../../testing';
 import { auditBooks } from '../../testing/books';
 import { openFirm, outcomeOf, refundAccount } from '../../testing/firm';
 
-const kinds = ['proof', 'verify', 'reject', 'correct', 'cash', 'credit', 'correctEntry', 'account', 'refund', 'start', 'complete', 'cancel'] as const;
+const kinds = [
+  'proof',
+  'verify',
+  'reject',
+  'correct',
+  'cash',
+  'credit',
+  'correctEntry',
+  'account',
+  'refund',
+  'start',
+  'complete',
+  'cancel',
+] as const;
 
 const move = fc.record({
   // Endings are rarer, so that most moves meet a live order.
@@ -40,12 +53,25 @@ it('keeps the balance, the ledger and the export in step, and never rewrites an 
   const operators = await firm.addOperators(3);
   const succeeded = new Set<string>();
 
-  async function requestFor(customer: ApiClient, seen: BookingDetail, { kind, amount, pick }: Move): Promise<[EndpointName, LooseRequest]> {
+  async function requestFor(
+    customer: ApiClient,
+    seen: BookingDetail,
+    { kind, amount, pick }: Move,
+  ): Promise<[EndpointName, LooseRequest]> {
     const { id, money, payments, ledger } = seen;
-    const named = { due: money.dueNowIdr || money.refundDueIdr, balance: Math.abs(money.balanceIdr) };
+    const named = {
+      due: money.dueNowIdr || money.refundDueIdr,
+      balance: Math.abs(money.balanceIdr),
+    };
     const idr = typeof amount === 'number' ? amount : named[amount] || 1;
-    const act = (body: BookingCommand): [EndpointName, LooseRequest] => ['actOnBooking', { params: { id }, body }];
-    const decide = (payment: { id: string } | undefined, body: object): [EndpointName, LooseRequest] => [
+    const act = (body: BookingCommand): [EndpointName, LooseRequest] => [
+      'actOnBooking',
+      { params: { id }, body },
+    ];
+    const decide = (
+      payment: { id: string } | undefined,
+      body: object,
+    ): [EndpointName, LooseRequest] => [
       'decidePayment',
       { params: { id, paymentId: payment?.id ?? randomUUID() }, body },
     ];
@@ -56,13 +82,19 @@ it('keeps the balance, the ledger and the export in step, and never rewrites an 
 
     switch (kind) {
       case 'proof':
-        return ['addPayment', { params: { id }, body: { id: fresh.id, proofUrl: await customer.uploadPhoto() } }];
+        return [
+          'addPayment',
+          { params: { id }, body: { id: fresh.id, proofUrl: await customer.uploadPhoto() } },
+        ];
       case 'verify':
         return decide(pending, { status: 'verified', receivedIdr: idr });
       case 'reject':
         return decide(pending, { status: 'rejected', note: 'Belum masuk' });
       case 'correct':
-        return decide(checked, { status: checked?.status ?? 'verified', receivedIdr: pick % 2 ? idr : 0 });
+        return decide(checked, {
+          status: checked?.status ?? 'verified',
+          receivedIdr: pick % 2 ? idr : 0,
+        });
       case 'cash':
         return act({ action: 'recordPayment', id: fresh.id, receivedIdr: idr, method: 'cash' });
       case 'credit':
@@ -74,9 +106,18 @@ it('keeps the balance, the ledger and the export in step, and never rewrites an 
       case 'account':
         return act({ action: 'setRefundAccount', ...refundAccount });
       case 'refund':
-        return act({ action: 'recordRefund', id: fresh.id, reference: 'TRF', amountIdr: pick % 2 ? idr : undefined });
+        return act({
+          action: 'recordRefund',
+          id: fresh.id,
+          reference: 'TRF',
+          amountIdr: pick % 2 ? idr : undefined,
+        });
       case 'cancel':
-        return act({ action: 'cancel', reason: 'Batal', keptIdr: pick % 2 ? Math.min(idr, seen.keepableIdr) : 0 });
+        return act({
+          action: 'cancel',
+          reason: 'Batal',
+          keptIdr: pick % 2 ? Math.min(idr, seen.keepableIdr) : 0,
+        });
       default:
         return act({ action: kind });
     }
@@ -89,16 +130,28 @@ it('keeps the balance, the ledger and the export in step, and never rewrites an 
     const booked = await customer.book('confirmed');
     let seen = await operator.act(booked, { action: 'reschedule', startDate: '2027-03-01' });
     const known: Known = { receivedByPayment: new Map(), cashIdr: 0 };
+    if (index % 4 >= 2) {
+      const { id, receivedIdr } = await operator.review(await customer.sendProof(seen), { status: 'verified' });
+      known.receivedByPayment.set(id, receivedIdr!);
+      seen = await operator.act(seen, { action: 'start' });
+    }
 
     for (const together of sequence) {
       server.clock.advance(minute);
       // Two decisions on payments at once could each succeed, and then neither knows which came last.
-      const moves = together.filter((one, at) => !/verify|correct$/.test(one.kind) || at === together.findIndex(({ kind }) => /verify|correct$/.test(kind)));
+      const moves = together.filter(
+        (one, at) =>
+          !/verify|correct$/.test(one.kind) ||
+          at === together.findIndex(({ kind }) => /verify|correct$/.test(kind)),
+      );
       await Promise.all(
         moves.map(async (one, at) => {
           const [name, request] = await requestFor(customer, seen, one);
-          const by = (turn: number) => (/proof|complete/.test(one.kind) ? customer : operators[(at + turn) % 3]!);
-          const answers = await Promise.all((one.isSentTwice ? [0, 1] : [0]).map((turn) => by(turn).attempt(name, request)));
+          const by = (turn: number) =>
+            /proof|complete/.test(one.kind) ? customer : operators[(at + turn) % 3]!;
+          const answers = await Promise.all(
+            (one.isSentTwice ? [0, 1] : [0]).map((turn) => by(turn).attempt(name, request)),
+          );
           for (const { status } of answers) expect(status).toBeLessThan(500);
           if (!answers.map(outcomeOf).includes('ok')) return;
 
@@ -107,8 +160,11 @@ it('keeps the balance, the ledger and the export in step, and never rewrites an 
           if (one.kind === 'cash') known.cashIdr += receivedIdr!;
           else if (receivedIdr !== undefined) {
             const paymentId = request.params!.paymentId!;
-            const corrected = seen.payments.find(({ id, method }) => id === paymentId && method === 'cash');
-            if (corrected && !known.receivedByPayment.has(paymentId)) known.cashIdr -= corrected.receivedIdr!;
+            const corrected = seen.payments.find(
+              ({ id, method }) => id === paymentId && method === 'cash',
+            );
+            if (corrected && !known.receivedByPayment.has(paymentId))
+              known.cashIdr -= corrected.receivedIdr!;
             known.receivedByPayment.set(paymentId, receivedIdr);
           }
         }),
@@ -116,17 +172,31 @@ it('keeps the balance, the ledger and the export in step, and never rewrites an 
 
       const now = await operator.read(seen);
       const unchanging = ({ isCorrectable: _, ...entry }: BookingDetail['ledger'][number]) => entry;
-      expect(now.ledger.slice(0, seen.ledger.length).map(unchanging)).toEqual(seen.ledger.map(unchanging));
+      expect(now.ledger.slice(0, seen.ledger.length).map(unchanging)).toEqual(
+        seen.ledger.map(unchanging),
+      );
       const signs = { charge: 1, credit: -1, receipt: -1, refund: 1 };
-      expect(now.balanceIdr).toBe(now.ledger.reduce((sum, { kind, amountIdr }) => sum + signs[kind] * amountIdr, 0));
-      expect(now.money.dueNowIdr + now.money.dueLaterIdr - now.money.refundDueIdr).toBe(now.balanceIdr);
-      expect(now.money.receivedIdr).toBe([...known.receivedByPayment.values()].reduce((sum, idr) => sum + idr, known.cashIdr));
+      expect(now.balanceIdr).toBe(
+        now.ledger.reduce((sum, { kind, amountIdr }) => sum + signs[kind] * amountIdr, 0),
+      );
+      expect(now.money.dueNowIdr + now.money.dueLaterIdr - now.money.refundDueIdr).toBe(
+        now.balanceIdr,
+      );
+      expect(now.money.receivedIdr).toBe(
+        [...known.receivedByPayment.values()].reduce((sum, idr) => sum + idr, known.cashIdr),
+      );
       expect(now.money.creditedIdr).toBeLessThanOrEqual(now.money.chargedIdr);
-      if (now.money.refundedIdr > seen.money.refundedIdr && moves.length === 1) expect(now.balanceIdr).toBeLessThanOrEqual(0);
+      if (now.money.refundedIdr > seen.money.refundedIdr && moves.length === 1)
+        expect(now.balanceIdr).toBeLessThanOrEqual(0);
 
-      const csv = await operator.call('exportBookings', { query: { from: '2027-03-01', to: '2027-03-01' } });
-      const lines = parse<Record<string, string>>(csv, { bom: true, columns: true }).filter((line) => line['Order code'] === now.code);
-      const sumOf = (column: string) => lines.reduce((sum, line) => sum + Number(line[`${column} (Rp)`]), 0);
+      const csv = await operator.call('exportBookings', {
+        query: { from: '2027-03-01', to: '2027-03-01' },
+      });
+      const lines = parse<Record<string, string>>(csv, { bom: true, columns: true }).filter(
+        (line) => line['Order code'] === now.code,
+      );
+      const sumOf = (column: string) =>
+        lines.reduce((sum, line) => sum + Number(line[`${column} (Rp)`]), 0);
       expect(now.money).toMatchObject({
         chargedIdr: sumOf('Charged'),
         creditedIdr: sumOf('Credited'),

@@ -11,7 +11,10 @@ describe('a draft', () => {
     const { id, version, totalIdr } = await customer.draft();
     expect((await customer.draft({ id })).version).toBe(version);
 
-    await customer.call('updateAddress', { params: { id: customer.address.id }, body: { line: 'Jl. Lain 2' } });
+    await customer.call('updateAddress', {
+      params: { id: customer.address.id },
+      body: { line: 'Jl. Lain 2' },
+    });
     const submit = { action: 'submit', expectedTotalIdr: totalIdr } as const;
     expect(await customer.tries({ id }, { ...submit, version })).toBe('BOOKING_CHANGED');
     const fresh = await customer.read({ id });

@@ -95,8 +95,12 @@ it('gives a workbook the same lines, with numbers as numbers and formulas as tex
 
   const files = unzipSync(new Uint8Array(await operator.call('exportWorkbook', { query: march })));
   const sheet = strFromU8(files['xl/worksheets/sheet1.xml']!);
-  const everything = Object.values(files).map((bytes) => strFromU8(bytes)).join();
-  expect(sheet.match(/<row /g)).toHaveLength(read(await operator.call('exportBookings', { query: march })).length + 1);
+  const everything = Object.values(files)
+    .map((bytes) => strFromU8(bytes))
+    .join();
+  expect(sheet.match(/<row /g)).toHaveLength(
+    read(await operator.call('exportBookings', { query: march })).length + 1,
+  );
   expect(sheet.match(/<v>1628000<\/v>/g)).toHaveLength(3);
   expect(sheet).not.toContain('<f>');
   for (const text of ['Order code', code, '=1+1 &lt;b&gt;😀']) expect(everything).toContain(text);
