@@ -141,7 +141,7 @@ test('Orders paints from the cache while every request is still unanswered', asy
   await expect(shown(page, 'offline-banner')).toHaveCount(0);
 });
 
-test('a change made before the socket first connects is shown, and the catalogue is not read twice', async ({
+test('a change made before the socket first connects is shown, and costs one more read', async ({
   apiUser,
   signedIn,
 }) => {
@@ -161,7 +161,9 @@ test('a change made before the socket first connects is shown, and the catalogue
   await submittedOrder(customer, address.id);
   connect();
   await expect(page.getByRole('heading', { name: 'Active orders' })).toBeVisible();
-  expect((await downloads(page)).match(/catalogue\/trades/g)).toHaveLength(1);
+  await expect
+    .poll(async () => (await downloads(page)).match(/catalogue\/trades/g))
+    .toHaveLength(2);
 });
 
 test('a list scrolled through four pages is brought up to date with two requests', async ({

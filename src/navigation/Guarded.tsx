@@ -1,7 +1,7 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { useContext, type ReactElement, type ReactNode } from 'react';
 
 import { EmptyState, OfflineContext, Screen } from '../components/ui';
+import { useForgetAnswers } from '../store/queries/useApi';
 import { useT } from '../utils/i18n';
 import { ErrorBoundary } from './ErrorBoundary';
 
@@ -24,12 +24,12 @@ function BrokenScreen({
   onBack,
 }: Pick<Props, 'onBack'> & { onRetry: () => void }): ReactElement {
   const t = useT();
-  const queries = useQueryClient();
+  const forgetAnswers = useForgetAnswers();
   const isOffline = useContext(OfflineContext);
 
   function retry(): void {
     // The answer that broke it is cached. Offline, the cache is all that the other screens have.
-    if (!isOffline) void queries.resetQueries();
+    if (!isOffline) forgetAnswers();
     onRetry();
   }
 

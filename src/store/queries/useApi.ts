@@ -3,6 +3,7 @@ import {
   useInfiniteQuery,
   useMutation,
   useQuery,
+  useQueryClient,
   type UseInfiniteQueryResult,
   type UseMutationResult,
   type UseQueryOptions,
@@ -118,6 +119,12 @@ export function useWholeList<Name extends ListName>(
     },
     ...options,
   });
+}
+
+/** Gives a function that empties the cache and fetches what is on screen again. */
+export function useForgetAnswers(): () => void {
+  const client = useQueryClient();
+  return () => void client.resetQueries();
 }
 
 /** A change on the server. `staleness.ts` says what each call makes stale. */

@@ -1,4 +1,4 @@
-import { endpoints, type EndpointName, type LiveEvents } from '#contract';
+import { endpoints, type EndpointName, type Endpoints, type LiveEvents } from '#contract';
 
 import type { QueryKey } from './queryCache';
 
@@ -18,6 +18,7 @@ const booking = one(
   'getBooking',
   all('listBookings', 'countBookings', 'listCrewOptions', 'previewDeletion'),
 );
+const everyBooking: Shown = () => booking();
 const consultation = one('getConsultation', all('listConsultations', 'getBadges'));
 const notifications = all('listNotifications', 'getBadges');
 const pricedDraft = all('createBooking');
@@ -35,10 +36,16 @@ const catalogue = all(
 const settings = all('getSettings', 'getSetupChecklist', 'getBooking');
 const people = all('listStaff', 'listCustomers', 'getCustomer', 'getSetupChecklist');
 
-type Change = EndpointName | keyof LiveEvents | 'midnight';
+type Write = {
+  [Name in EndpointName]: Endpoints[Name]['method'] extends 'GET' ? never : Name;
+}[EndpointName];
+type Change = Write | keyof LiveEvents | 'midnight';
 
-/** What each change makes stale, whether this phone made it by a call or heard of it by an event. */
-const madeStale: Partial<Record<Change, Shown[]>> = {
+/**
+ * What each change makes stale, whether this phone made it by a call or heard of it by an event.
+ * A new write or event does not compile until it has its row.
+ */
+const madeStale: Record<Change, Shown[]> = {
   'booking:changed': [booking],
   actOnBooking: [booking, pricedDraft, addresses, all('listCities')],
   addPayment: [booking],
@@ -81,12 +88,34 @@ const madeStale: Partial<Record<Change, Shown[]>> = {
   'people:changed': [people],
   addStaff: [people],
   updateStaff: [people],
-  blockCustomer: [people, booking],
-  moveCustomer: [people, booking],
+  blockCustomer: [people, everyBooking],
+  moveCustomer: [people, everyBooking],
+
+  // The profile and a chat's messages are kept outside the queries, and follow these themselves.
+  'profile:changed': [],
+  updateMe: [people],
+  changePhone: [people],
+  'message:new': [],
+  'plan:new': [],
+  createPlan: [],
+  revisePlan: [],
+
+  // `liveUpdates.ts` refreshes everything.
+  resync: [],
+
+  // No query shows what these change.
+  createBooking: [],
+  uploadPhoto: [],
+  requestCode: [],
+  verifyCode: [],
+  signOut: [],
+  signOutOthers: [],
 };
 
-export function staleAfter(change: Change, id?: string): QueryKey[] {
-  return madeStale[change]?.flatMap((shown) => shown(id)) ?? [];
+/** Nothing after a read, or after an event that is newer than this app. */
+export function staleAfter(change: Change | EndpointName, id?: string): QueryKey[] {
+  const rows: Partial<Record<typeof change, Shown[]>> = madeStale;
+  return rows[change]?.flatMap((shown) => shown(id)) ?? [];
 }
 
 /** Whatever an event would have refreshed, had the socket been there to hear it. */

@@ -1,4 +1,3 @@
-import * as z from 'zod';
 import { createStore, type StoreApi } from 'zustand';
 
 import { storedValue, type StoredFormat } from './storedValue';
@@ -14,7 +13,7 @@ export function createStoredState<State extends object>(
   storage: UserStorage,
   key: string,
   initial: State,
-  format: StoredFormat<State> = { schema: z.custom<State>(), upgrades: [] },
+  format: StoredFormat<State>,
 ): StoredState<State> {
   const stored = storedValue(storage, key, initial, format);
   const store = createStore<State>(() => initial);
