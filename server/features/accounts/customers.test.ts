@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { minute } from '../../basics/time';
 import { serverForTest, type SignedInClient } from '../../testing';
+import { openFirm } from '../../testing/firm';
 
 const [oldPhone, newPhone] = ['+6281234567890', '+6285700001111'];
 
@@ -125,5 +126,53 @@ describe('an operator', () => {
     }
     const move = { params: { id: colleague.user.id }, body: { phone: '081299990000' } };
     expect((await operator.refusal('moveCustomer', move)).status).toBe(404);
+  });
+});
+
+describe('her orders', () => {
+  it('are cancelled by a block where unpaid, with one notice to staff, and go on where paid', async () => {
+    const { server, operator, customer } = await openFirm();
+    const orders = [
+      await customer.book('submitted'),
+      await customer.book('confirmed'),
+      await customer.book('paid'),
+    ];
+    const [draft, racing] = [await customer.draft(), await customer.draft()];
+    const colleague = await server.signIn('operator', { language: 'en' });
+    const params = { id: customer.user.id };
+    const submit = ({ id, totalIdr }: typeof draft) => ({
+      params: { id },
+      body: { action: 'submit', expectedTotalIdr: totalIdr },
+    });
+
+    await operator.call('blockCustomer', { params, body: { isBlocked: true } });
+    const statuses = await Promise.all(orders.map(async (it) => (await customer.read(it)).status));
+    expect(statuses).toEqual(['cancelled', 'cancelled', 'paid']);
+    expect(await noticesOf(colleague)).toEqual([
+      'Olivia blocked Siti Rahayu. Unpaid orders cancelled: 2.',
+    ]);
+    expect((await customer.refusal('actOnBooking', submit(draft))).code).toBe('CUSTOMER_BLOCKED');
+
+    await operator.call('blockCustomer', { params, body: { isBlocked: false } });
+    expect((await customer.submit(draft)).status).toBe('submitted');
+    await Promise.all([
+      customer.attempt('actOnBooking', submit(racing)),
+      operator.call('blockCustomer', { params, body: { isBlocked: true } }),
+    ]);
+    expect(['draft', 'cancelled']).toContain((await customer.read(racing)).status);
+  });
+
+  it('carry her new number, and are found by it', async () => {
+    const { operator, customer } = await openFirm();
+    const order = await customer.book('submitted');
+    await operator.call('moveCustomer', {
+      params: { id: customer.user.id },
+      body: { phone: newPhone },
+    });
+    expect((await operator.read(order)).customerPhone).toBe(newPhone);
+    const found = async (q: string) =>
+      (await operator.call('listBookings', { query: { q } })).items;
+    expect(await found(newPhone)).toMatchObject([{ id: order.id }]);
+    expect(await found(customer.user.phone)).toEqual([]);
   });
 });
