@@ -83,6 +83,9 @@ export const test = base.extend<Fixtures & { device: Fixtures['visitor'] }>({
   async signedIn({ server, device, apiUser }, use) {
     await use(async (who, { path = '', ...options } = {}) => {
       const person = typeof who === 'string' ? await apiUser(who) : who;
+      if (options.locale === 'id-ID') {
+        person.user = await person.call('updateMe', { body: { language: 'id' } });
+      }
       const storageState = signedInState(server.url, person);
       const opened = await device({ storageState, ...options });
       await opened.page.goto(`/app/${path}`);
