@@ -2,7 +2,6 @@ import {
   limits,
   listedStatuses,
   operatorTasks,
-  type BookingCounts,
   type BookingStatus,
   type OperatorTask,
 } from '#contract';
@@ -31,10 +30,6 @@ export function readFilter(param: string | undefined): Reading {
   const task = operatorTasks.find((known) => known === param);
   const view = 'needsAction';
   return { filter: task ?? view, view, query: { view, task } };
-}
-
-export function taskTotal({ needsAction }: BookingCounts): number {
-  return needsAction;
 }
 
 export function cappedCount(count: number, format: Format): string {
