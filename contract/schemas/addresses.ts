@@ -24,7 +24,7 @@ export const place = z.object({
   lat: z.number(),
   lng: z.number(),
   /** If false, `lat` and `lng` are only where the map opened. */
-  pinPlaced: z.boolean().optional(),
+  pinPlaced: z.boolean(),
   directions: z.string().nullable(),
 });
 export type Place = z.infer<typeof place>;
