@@ -17,6 +17,8 @@ export const defaultCapacity: Capacity = {
   sockets: { perUser: 20, perAddress: 8_000, overall: 10_000 },
 };
 
+export const retryAfterMs = 5 * second;
+
 export function noRoom(): Refusal {
-  return rateLimited(5 * second);
+  return rateLimited(retryAfterMs);
 }

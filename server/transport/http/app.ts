@@ -38,7 +38,7 @@ interface AppOptions extends HttpSettings {
 }
 
 export function createApp(options: AppOptions): FastifyInstance {
-  const { log } = options.services;
+  const { log, clock } = options.services;
 
   const app = fastify({
     genReqId: () => randomUUID(),
@@ -80,7 +80,7 @@ export function createApp(options: AppOptions): FastifyInstance {
   );
 
   drainOnClose(app);
-  boundInFlight(app, options.capacity.bytesInFlight);
+  boundInFlight(app, options.capacity.bytesInFlight, clock);
   acceptJsonBodies(app);
   addRoutes(app, options.handlers, options.authenticate);
   addWebApp(app, options.webDir, options.mapTileUrl);

@@ -68,6 +68,13 @@ describe('half-sent bodies', () => {
     const answers = await untilOpen(halves, 4);
     expect(answers).toContainEqual(expect.stringMatching(refused));
 
+    // Until the wait that she was told of has passed, a large one is refused before it is read.
+    const headers = { 'content-type': formType, 'content-length': 200_000 };
+    const early = keep(
+      openWire(server.url, { line: 'POST /uploads', token: abuser.token, headers }),
+    );
+    expect(await early.closed).toMatch(refused);
+
     await abuser.uploadPhoto();
     slow.finish();
     await slow.hears('HTTP/1.1 201');
@@ -120,7 +127,7 @@ it('an upload keeps its share until it has been worked on, even if its client ha
   isStalled = false;
   stalled[0]?.();
   const file = { name: 'photo.jpg', bytes: photo };
-  const again = () => attempt('uploadPhoto', { file });
+  const again = () => (server.clock.advance(5_000), attempt('uploadPhoto', { file }));
   await vi.waitFor(async () => expect((await again()).status).toBe(201), 30_000);
 });
 

@@ -1,6 +1,8 @@
-import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import type { FastifyInstance, FastifyReply } from 'fastify';
+import { LRUCache } from 'lru-cache';
 
-import { noRoom } from '../capacity';
+import type { Clock } from '../../services';
+import { noRoom, retryAfterMs } from '../capacity';
 import { createRoom, type Place, type RoomLimits } from '../room';
 
 declare module 'fastify' {
@@ -19,17 +21,27 @@ interface Flight {
 const bytesPerRequest = 16_000;
 const bytesPerChunk = 200;
 const bytesPerStream = 64_000;
+/** Anything but a file is smaller. */
+const largeBody = 64_000;
 
 /** Bounds the memory that requests hold. Only one that is waiting for its client is ever cut off. */
-export function boundInFlight(app: FastifyInstance, limits: RoomLimits): void {
+export function boundInFlight(app: FastifyInstance, limits: RoomLimits, clock: Clock): void {
   const enter = createRoom(limits);
+  const lastCutOff = new LRUCache<string, number>({ max: 10_000 });
   app.decorateRequest('flight', undefined);
 
   // After the route's own check of its caller.
   app.addHook('preParsing', (request, reply, payload, done) => {
     const { raw, address, caller } = request;
-    if (raw.socket.destroyed) return done(noRoom());
-    request.flight = follow(request, reply, enter({ address, userId: caller?.id }));
+    const sender = caller?.id ?? address;
+    // Reading body after body only to drop them would keep the process from everyone else.
+    const isTooSoon =
+      Number(raw.headers['content-length']) > largeBody &&
+      Math.abs(clock.now() - (lastCutOff.get(sender) ?? 0)) < retryAfterMs;
+    if (isTooSoon || raw.socket.destroyed) return refuseAndHangUp(reply);
+
+    const place = enter({ address, userId: caller?.id });
+    request.flight = follow(reply, place, () => lastCutOff.set(sender, clock.now()));
     done(null, payload);
   });
 
@@ -39,18 +51,24 @@ export function boundInFlight(app: FastifyInstance, limits: RoomLimits): void {
   });
 }
 
-function follow({ raw }: FastifyRequest, reply: FastifyReply, place: Place): Flight {
+function refuseAndHangUp(reply: FastifyReply): void {
+  const { socket } = reply.request.raw;
+  reply.header('connection', 'close').send(noRoom());
+  // What has arrived is freed with the connection, even if the refusal is never read.
+  setImmediate(() => socket.destroy());
+}
+
+function follow(reply: FastifyReply, place: Place, onCutOff: () => void): Flight {
+  const { raw } = reply.request;
   const { socket } = raw;
-  const hangUp = (): void => void socket.destroy();
   let stage: 'arriving' | 'working' | 'answering' = 'arriving';
   let weight = bytesPerRequest;
 
   function refuseBody(): void {
     stage = 'answering';
     place.leave();
-    reply.header('connection', 'close').send(noRoom());
-    // What has arrived is freed with the connection, even if the refusal is never read.
-    setImmediate(hangUp);
+    onCutOff();
+    refuseAndHangUp(reply);
   }
 
   function weighChunk({ length }: Buffer): void {
@@ -77,7 +95,7 @@ function follow({ raw }: FastifyRequest, reply: FastifyReply, place: Place): Fli
       stage = 'answering';
       // The work is done, so its answer goes out whether or not it fits.
       if (socket.destroyed) place.leave();
-      else place.hold(weight + sizeOf(payload), hangUp);
+      else place.hold(weight + sizeOf(payload), () => socket.destroy());
     },
   };
 }
