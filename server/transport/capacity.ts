@@ -13,7 +13,7 @@ export interface Capacity {
 
 export const defaultCapacity: Capacity = {
   bytesInFlight: { perUser: 16_000_000, perAddress: 64_000_000, overall: 96_000_000 },
-  handshakes: { perAddress: 1_000, overall: 2_000 },
+  handshakes: { perUser: 1_000, perAddress: 1_000, overall: 2_000 },
   sockets: { perUser: 20, perAddress: 8_000, overall: 10_000 },
 };
 

@@ -1,14 +1,13 @@
 /** The most that may be held at once, in whatever the room weighs. */
 export interface RoomLimits {
-  /** Left out where only strangers come. */
-  perUser?: number;
+  perUser: number;
   perAddress: number;
   overall: number;
 }
 
 export interface Holder {
   address: string;
-  /** Strangers at one address cannot be told apart, so they count as one holder. */
+  /** Strangers at one address cannot be told apart, so they count as one user. */
   userId?: string;
 }
 
@@ -51,9 +50,7 @@ export function createRoom(limits: RoomLimits): (holder: Holder) => Place {
   }
 
   function enter({ address, userId }: Holder): Guest {
-    const own = userId
-      ? shareFor(`user ${userId}`, limits.perUser ?? 0)
-      : shareFor(`strangers ${address}`, limits.perAddress);
+    const own = shareFor(`user ${userId ?? address}`, limits.perUser);
     const wider = [shareFor(`at ${address}`, limits.perAddress), shareFor('all', limits.overall)];
     const guest: Guest = { weight: 0, shares: [own, ...wider] };
     for (const { guests } of guest.shares) guests.add(guest);

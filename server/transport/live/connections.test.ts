@@ -117,7 +117,7 @@ describe('connections are counted', () => {
   });
 
   it('so that silent strangers give way to a user at their address', async () => {
-    const handshakes = { perAddress: 2, overall: 10 };
+    const handshakes = { perUser: 2, perAddress: 2, overall: 10 };
     const { server, open } = await start({ http: { capacity: { handshakes } } });
     const person = await server.signIn();
     const earlier = await person.connect();

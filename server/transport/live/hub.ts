@@ -12,6 +12,7 @@ export interface SocketData {
   userId: string;
   sessionId: string;
   role: Role;
+  expiresAt: number;
   /** The socket's latest call. The next one waits for it, so messages are stored as they were sent. */
   lastCall?: Promise<void>;
 }

@@ -8,7 +8,7 @@ import { refusalFor } from '../failures';
 import { createRateLimiter } from '../rateLimiter';
 import { checkedCalls } from './calls';
 import { guardConnections, type GuardOptions } from './connections';
-import { closeOnExpiry } from './expiry';
+import { closeOnExpiry, expiryOf } from './expiry';
 import { rooms, type SocketData, type SocketServer } from './hub';
 import { resyncAfterGaps } from './resync';
 
@@ -36,7 +36,13 @@ export function serveSockets(httpServer: HttpServer, options: SocketOptions): ()
     const token = typeof given === 'string' ? given : '';
     const { id: userId, sessionId, role } = await authenticate(token);
     seat(socket.conn, userId);
-    socket.data = { token, userId, sessionId, role };
+    socket.data = {
+      token,
+      userId,
+      sessionId,
+      role,
+      expiresAt: await expiryOf(services, sessionId),
+    };
   }
 
   function receive(socket: Client, name: unknown, args: unknown[]): void {
@@ -75,12 +81,14 @@ export function serveSockets(httpServer: HttpServer, options: SocketOptions): ()
   });
 
   io.on('connection', (socket) => {
-    const { userId, sessionId, role } = socket.data;
+    const { token, userId, sessionId, role, expiresAt } = socket.data;
     void socket.join([rooms.user(userId), rooms.session(sessionId), rooms.role(role)]);
     socket.onAny((name: unknown, ...args: unknown[]) => receive(socket, name, args));
     // Left open, the connection would keep its user's seat.
     socket.on('disconnect', () => socket.conn.close());
-    closeOnExpiry(services, socket, sessionId).catch(() => socket.conn.close());
+    closeOnExpiry(socket, expiresAt, clock);
+    // The session may have ended after it was checked and before its room was joined.
+    authenticate(token).catch(() => socket.conn.close());
   });
 
   signals.on('userChanged', ({ endedSessionIds }) => {
