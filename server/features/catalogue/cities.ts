@@ -1,6 +1,6 @@
 import { sql, type Expression, type SqlBool } from 'kysely';
 
-import { cityCentre, cityKey, findCity, type City } from '#contract';
+import { cityCentre, cityKey, findCity, liveStatuses, type City } from '#contract';
 
 import { invalidInput } from '../../basics/refusal';
 import { isOneOf, type Database } from '../../database';
@@ -27,8 +27,9 @@ export const cities: Kind<'cities', City> = {
     // An upgrade may have left a second city of the old name, which then keeps its people.
     const servedAs = (await findServedCity(tx.db, previous.name)) ?? previous;
     if (servedAs.id !== city.id) return;
-    await moveAddresses(tx, previous.name, city.name);
+    await moveOpenBookings(tx, previous.name, city.name);
     await moveWorkers(tx, previous.name, city.name);
+    await moveAddresses(tx, previous.name, city.name);
   },
 };
 
@@ -57,6 +58,22 @@ async function moveAddresses(tx: Tx, from: string, to: string): Promise<void> {
     .where(await inCity(tx.db, 'addresses', from))
     .execute();
   tx.emit({ roles: ['customer'] }, 'addresses:changed', {});
+}
+
+/** So that its workers stay local to them. The address on a booking stays as it was written. */
+async function moveOpenBookings(tx: Tx, from: string, to: string): Promise<void> {
+  const open = await tx.db
+    .selectFrom('bookings')
+    .select(['id', 'customerId'])
+    .where('status', 'in', liveStatuses)
+    .where('city', '=', from)
+    .orderBy('id')
+    .forUpdate()
+    .execute();
+  for (const { id, customerId } of open) {
+    await tx.db.updateTable('bookings').set({ city: to }).where('id', '=', id).execute();
+    tx.emit({ userIds: [customerId], roles: ['operator'] }, 'booking:changed', { id });
+  }
 }
 
 async function moveWorkers({ db }: Tx, from: string, to: string): Promise<void> {
