@@ -134,7 +134,12 @@ test('a save whose answer is lost is owned up to, and a repeat saves the edits o
   await dialogButton(page, 'Keep editing').click();
   expect(await stored()).toMatchObject([{ dayRateIdr: 200_000 }]);
   await dialogButton(page, 'Save').click();
+  await loseAnswer('**/catalogue/trades/*');
   await dialogButton(page, 'Save at Rp0').click();
+  await expect(dialog(page).getByText('but this was saved')).toBeVisible();
+  // Nothing is unsaved, so closing asks nothing.
+  await dialogButton(page, 'Close').last().click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
   await expect(entry(page, 'Tukang Sumur Bor')).toContainText('Rp0');
 });
 

@@ -126,7 +126,7 @@ export const businessWalks: Walk[] = [
     async run({ open }) {
       const { tap, see, go, stop, loseServer } = await open('operator', 'business');
       await stop('business');
-      for (const setting of ['bank', 'support', 'export'] as const) {
+      for (const setting of ['bank', 'deposit', 'support', 'export'] as const) {
         await tap(`business.${setting}.title`);
         await stop(setting);
         await tap('common.close');

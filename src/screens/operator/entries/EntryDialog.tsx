@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import type { FieldValues } from 'react-hook-form';
+import { useWatch, type FieldValues } from 'react-hook-form';
 
 import type { BookingReference } from '#contract';
 
@@ -59,6 +59,8 @@ export function EntryDialog<
   const [switched, setSwitched] = useState<boolean>();
   const active = switched ?? entry?.active;
   const activeChange = active === entry?.active ? {} : { active };
+  const typed = JSON.stringify([useWatch({ control: form.control }), active]);
+  const [lastSent, setLastSent] = useState<string>();
   const review = useReview({
     [t('catalogue.name')]: entry?.name,
     ...facts,
@@ -67,6 +69,7 @@ export function EntryDialog<
 
   function send(request: EntrySave<Kind>): void {
     setFreeOfCharge(undefined);
+    setLastSent(typed);
     command.mutate(request, {
       onSuccess() {
         onClose();
@@ -119,7 +122,8 @@ export function EntryDialog<
       visible={useIsFocused()}
       needsConnection
       title={t(`catalogue.${kind}.${entry ? 'edit' : 'add'}`)}
-      dirty={form.isEdited || active !== entry?.active}
+      dirty={hasArrived ? typed !== lastSent : form.isEdited || active !== entry?.active}
+      dismissLabel={hasArrived ? t('common.close') : undefined}
       review={hasArrived ? undefined : review}
       loading={command.isPending}
       notice={notice}

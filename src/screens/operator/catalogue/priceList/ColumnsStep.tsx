@@ -36,8 +36,10 @@ export function ColumnsStep({
   function whatIsMissing(): string | undefined {
     if (read.length === 0) return t('catalogue.priceList.oneSheet');
     const open = read.find((sheet) => !hasItsColumns(sheet));
-    const where = open && sheets.length > 1 ? `${open.name}: ` : '';
-    return open && where + t('catalogue.priceList.threeColumns');
+    if (!open) return undefined;
+    const advice = t('catalogue.priceList.threeColumns');
+    if (sheets.length === 1) return advice;
+    return `${t('catalogue.priceList.sheet', { sheet: open.name })}: ${advice}`;
   }
 
   function noteOn({ columns, isHidden }: PriceListSheet): string | undefined {
