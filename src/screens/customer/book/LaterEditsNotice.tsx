@@ -33,7 +33,13 @@ export function LaterEditsNotice({ order, edits, onOpenOrder }: Props): ReactEle
         ))}
       </Stack>
       <Text variant="small">{t('draft.laterEdits.hint')}</Text>
-      <Button compact tone="warning" label={t('draft.laterEdits.drop')} onPress={onOpenOrder} />
+      <Button
+        compact
+        variant="outlined"
+        tone="warning"
+        label={t('draft.laterEdits.drop')}
+        onPress={onOpenOrder}
+      />
       <Button
         compact
         variant="outlined"
