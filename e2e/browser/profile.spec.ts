@@ -41,7 +41,7 @@ test('a new number shows on her other device, which she then signs out', async (
   await page.getByRole('button', { name: 'Change number' }).click();
   await page.getByLabel('New number').fill('0857 0000 1111');
   await page.keyboard.press('Enter');
-  await page.getByRole('button', { name: 'Save' }).click();
+  await page.getByRole('button', { name: 'Save', exact: true }).click();
   await expect(page.getByRole('dialog')).toBeHidden();
   for (const shown of [page, other.page])
     await expect(shown.getByText(/857.0000.1111/)).toBeVisible();

@@ -1,3 +1,7 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+
 import { createClient } from '../../server/testing/client';
 import { demoPhones } from '../support/apiUser';
 import { runCommand } from '../support/serverProcess';
@@ -109,6 +113,41 @@ test.describe('on a real server', () => {
       .getByLabel('Code', { exact: true })
       .pressSequentially(/: ([\d ]+)/.exec(printed)![1]!, { delay: 50 });
     await expect(page.getByRole('tab', { name: 'Bookings' })).toBeVisible();
+  });
+});
+
+test.describe('with WhatsApp and SMS', () => {
+  test.use({
+    mode: 'serve',
+    async settings({ settings }, use) {
+      const providers = createServer((_, response) => response.end('{}')).listen(0, '127.0.0.1');
+      await once(providers, 'listening');
+      const url = `http://127.0.0.1:${(providers.address() as AddressInfo).port}`;
+      await use({
+        ...settings,
+        OTP_PROVIDER: 'whatsapp,twilio',
+        WHATSAPP_API_URL: url,
+        WHATSAPP_ACCESS_TOKEN: 'token',
+        WHATSAPP_PHONE_NUMBER_ID: '1',
+        WHATSAPP_TEMPLATE: 'code',
+        TWILIO_API_URL: url,
+        TWILIO_ACCOUNT_SID: 'AC1',
+        TWILIO_AUTH_TOKEN: 'token',
+        TWILIO_FROM: 'RENOVASI',
+      });
+      providers.close();
+    },
+  });
+
+  test('a resend offers the other', async ({ visitor }) => {
+    const { page } = await visitor();
+    await askForCode(page, '081234567890');
+    await expect(page.getByText('Sent by WhatsApp')).toBeVisible();
+    await page.clock.setSystemTime(Date.now() + 61_000);
+
+    const resent = page.waitForRequest(/otp/);
+    await page.getByRole('button', { name: 'Send it by SMS instead' }).click();
+    expect((await resent).postDataJSON()).toMatchObject({ channel: 'sms' });
   });
 });
 
