@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { signInToDemo } from '../support/apiUser';
 import { act, at, confirmedOrder, read, receiveCash, sample, sendProof } from './steps/bookings';
 import { button } from './steps/customer';
 import {
@@ -197,6 +198,27 @@ test('a job cancelled after it started keeps what the work cost', async ({ apiUs
   });
 });
 
+test('a booking left unpaid past its start asks for a new date, and history keeps its names', async ({
+  apiUser,
+  signedIn,
+  server,
+}) => {
+  const operator = await apiUser('operator');
+  const booking = await sample(operator, { task: 'startPassed', status: 'paid' });
+  const hire = { phone: '+628125550009', role: 'operator' } as const;
+  const { id } = await operator.call('addStaff', { body: { ...hire, name: 'Rina' } });
+  const { page: hers } = await signedIn(await signInToDemo(server.url, hire.phone), at(booking));
+  await correct(hers, 'Correct the amount', '0', 'It never arrived');
+  await expect(stage(hers)).toContainText('is still unpaid. Reschedule or cancel it.');
+  await expect(button(hers, 'Start job')).toBeHidden();
+
+  await operator.call('updateStaff', { params: { id }, body: { active: false } });
+  await operator.call('addStaff', { body: { ...hire, name: 'Joko' } });
+  const { page } = await signedIn(operator, at(booking));
+  await expect(ledger(page)).toContainText('Rina');
+  await expect(admin(page)).not.toContainText('Joko');
+});
+
 test('a booking with two tasks shows both, and the filter says which comes first', async ({
   apiUser,
   signedIn,
@@ -237,4 +259,23 @@ test('"Next booking" keeps to the filter, and ends', async ({ apiUser, signedIn 
   }
   await expect(button(page, 'Next booking')).toBeHidden();
   expect((await operator.call('countBookings', {})).needsAction).toBeGreaterThan(0);
+});
+
+test('"Next booking" passes each balance that is still owed once', async ({
+  apiUser,
+  signedIn,
+}) => {
+  const operator = await apiUser('operator');
+  const working = await sample(operator, { status: 'in_progress' });
+  const params = { id: working.id, paymentId: working.payments[0]!.id };
+  const body = { status: 'verified', receivedIdr: 1_000, note: 'Misread' } as const;
+  await operator.call('decidePayment', { params, body });
+  const { items } = await operator.call('listBookings', { query: { task: 'balanceDue' } });
+  expect(items).toHaveLength(2);
+
+  const { page } = await signedIn(operator, { path: '?filter=balanceDue' });
+  await boardRow(page, items[1]!.code).click();
+  await openAction(page, 'Next booking');
+  await expect(admin(page).getByRole('heading', { name: items[0]!.code })).toBeVisible();
+  await expect(button(page, 'Next booking')).toBeHidden();
 });

@@ -37,6 +37,11 @@ test('an operator clears thirty bookings by keyboard alone', async ({ apiUser, s
     await expect(admin(page).getByRole('heading', { name: code })).toBeVisible();
     await expect(admin(page).locator(':focus')).toBeVisible();
     await page.keyboard.press('Enter');
+    if (task === 'balanceDue') {
+      const amount = dialog(page).getByLabel('Amount received');
+      await expect(amount).not.toBeFocused();
+      while ((await focused(page).and(amount).count()) === 0) await page.keyboard.press('Tab');
+    }
     await expect(dialog(page).locator(':focus')).not.toHaveAccessibleName('Close');
     if (task === 'refundDue') await page.keyboard.type('TRF-1');
     await page.keyboard.press('Enter');

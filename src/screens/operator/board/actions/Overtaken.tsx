@@ -46,7 +46,7 @@ export function Overtaken({ seen, booking, onContinue }: Props): ReactElement {
     <ReviewNotice
       title={t('board.overtaken.title')}
       message={[...new Set(steps), outcome].join(' ')}
-      changes={changesBetween(factsOf(seen), factsOf(booking))}
+      changes={onContinue ? changesBetween(factsOf(seen), factsOf(booking)) : []}
       accept={onContinue}
     />
   );

@@ -55,6 +55,8 @@ export function RecordPaymentDialog({ context }: ActionProps): ReactElement {
         control={control}
         name="receivedIdr"
         label={t('board.proof.received')}
+        // With no proof to look at, Enter and Enter down the queue must not record money.
+        autoFocus={false}
         outcomeOf={(amount) => afterReceiving(money, amount)}
       />
       <FormField control={control} name="note" label={t('board.proof.note')} optional />

@@ -110,10 +110,11 @@ function Loaded({
       </Card>
     </Section>
   );
+  const next = onNext && { label: t('board.next'), onPress: onNext };
   const footer = action ? (
-    <MainAction key={action} {...parts} action={action} autoFocus={autoFocus} />
+    <MainAction key={action} {...parts} action={action} autoFocus={autoFocus} next={next} />
   ) : (
-    onNext && <ActionBar icon="arrow-right" label={t('board.next')} onPress={onNext} />
+    next && <ActionBar icon="arrow-right" {...next} />
   );
 
   return (

@@ -12,9 +12,10 @@ import { pendingProofOf } from '../actions/proofDialogs';
 interface Props extends BookingPartProps {
   action: OperatorAction;
   autoFocus?: boolean;
+  next?: ButtonProps;
 }
 
-export function MainAction({ booking, open, action, autoFocus }: Props): ReactElement {
+export function MainAction({ booking, open, action, autoFocus, next }: Props): ReactElement {
   const t = useT();
   const format = useFormat();
   // The price lines are often below the fold, and a desk has room for the sum in question.
@@ -30,11 +31,17 @@ export function MainAction({ booking, open, action, autoFocus }: Props): ReactEl
     };
   }
 
+  const secondaries: Partial<Record<OperatorAction, ButtonProps>> = {
+    verifyPayment: buttonFor('rejectPayment'),
+    // The money may not have come yet, and the queue must not end here.
+    recordPayment: next,
+  };
+
   return (
     <ActionBar
       {...buttonFor(action)}
       total={total}
-      secondary={action === 'verifyPayment' ? buttonFor('rejectPayment') : undefined}
+      secondary={secondaries[action]}
       autoFocus={autoFocus && 'afterPause'}
     />
   );

@@ -7,16 +7,16 @@ import { useFormat } from '../../../../utils/format';
 import { useT } from '../../../../utils/i18n';
 import type { BookingPartProps } from '../actions/actionContext';
 
-/** What is still to be returned. Refunds that were sent are in the ledger. */
+/** What is still to be returned, and where to. Refunds that were sent are in the ledger. */
 export function RefundSection({ booking, open }: BookingPartProps): ReactElement | null {
   const t = useT();
-  if (booking.money.refundDueIdr === 0) return null;
+  if (booking.money.refundDueIdr === 0 || !booking.refundAccount) return null;
   const changeAccount = {
     label: t('board.refund.changeAccount'),
     needsConnection: true,
     onPress: () => open('setRefundAccount'),
   };
-  const canChange = booking.refundAccount && booking.allowedActions.includes('setRefundAccount');
+  const canChange = booking.allowedActions.includes('setRefundAccount');
   return (
     <Section title={t('board.refund.title')} action={canChange ? changeAccount : undefined}>
       <RefundDetails booking={booking} />
