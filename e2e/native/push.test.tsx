@@ -226,6 +226,8 @@ describe('after a sign-out with no signal', () => {
     phone.push.reachesFirebase = false;
     await signOut();
     await closeApp();
+    // As on a full phone, so the server never hears of the sign-out.
+    phone.storage.entries.delete('signOuts');
     phone.network.goOnline();
     await openApp();
     await seeSignIn();

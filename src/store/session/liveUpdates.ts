@@ -22,7 +22,7 @@ export function followLiveUpdates({ socket, queries, connection, closed }: Parts
   socket.onAny((event: keyof LiveEvents, about?: { id?: string }) =>
     refresh(...staleAfter(event, about?.id)),
   );
-  watchMidnight(() => refresh(...staleAfter('midnight')), closed);
+  const stopWatchingMidnight = watchMidnight(() => refresh(...staleAfter('midnight')));
 
   // The server buffers nothing, so whatever happened while the socket was away must be fetched.
   socket.once('connect', () => {
@@ -47,6 +47,7 @@ export function followLiveUpdates({ socket, queries, connection, closed }: Parts
   });
 
   closed.addEventListener('abort', () => {
+    stopWatchingMidnight();
     stopFollowingConnection();
     foreground.remove();
   });

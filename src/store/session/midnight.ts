@@ -12,8 +12,8 @@ function nextTurnAfter(now: number): number {
   return Math.min(...turns.filter((turn) => turn > now));
 }
 
-/** Calls back soon after a day begins anywhere in Indonesia, until `closed` fires. */
-export function watchMidnight(onNewDay: () => void, closed: AbortSignal): void {
+/** Calls back soon after a day begins anywhere in Indonesia. Returns the function that stops. */
+export function watchMidnight(onNewDay: () => void): () => void {
   let timer: ReturnType<typeof setTimeout>;
   function wait(): void {
     const now = Date.now();
@@ -26,5 +26,5 @@ export function watchMidnight(onNewDay: () => void, closed: AbortSignal): void {
     );
   }
   wait();
-  closed.addEventListener('abort', () => clearTimeout(timer));
+  return () => clearTimeout(timer);
 }
