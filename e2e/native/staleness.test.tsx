@@ -4,7 +4,7 @@ import { openFirm } from './support/firm';
 import { phone } from './support/phone';
 import { masonTile, offlineBanner } from './support/steps';
 import { savedQueries, storedText } from './support/stored';
-import { button, openTab, press, see, seeIn, seeNo, until } from './support/user';
+import { button, press, see, seeIn, seeNo, until } from './support/user';
 
 const startsAt = new Date().toISOString();
 const firm = openFirm({ startsAt });
