@@ -71,6 +71,8 @@ export function PagedList<Item extends { id: string }>({
       data={data}
       keyExtractor={idOf}
       keyboardShouldPersistTaps="handled"
+      // With no rows to focus, a keyboard could not scroll it.
+      tabIndex={data?.length === 0 ? 0 : undefined}
       // Otherwise a new first row would arrive out of sight, above the old one.
       maintainVisibleContentPosition={unanchored}
       contentContainerStyle={divided ? styles.rows : styles.cards}
