@@ -22,7 +22,7 @@ export function ReviewNotice({ changes, accept, title, message }: Props): ReactE
     <Notice
       tone="error"
       title={title ?? t('business.review.title')}
-      message={message ?? t('business.review.unsaved')}
+      message={message ?? t('business.review.check')}
       action={accept && { label: t('business.review.continue'), onPress: accept }}
     >
       {changes.map(({ label, before, after }) => (

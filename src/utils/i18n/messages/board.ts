@@ -116,6 +116,7 @@ export const board = defineMessages({
     overtaken: {
       title: 'This booking has just changed',
       change: '{{what}} by {{who}}.',
+      check: 'Your change has not been saved.',
       tooLate: 'This step no longer applies.',
       start: 'Start date',
       received: 'Received',
@@ -353,6 +354,7 @@ export const board = defineMessages({
     overtaken: {
       title: 'Pesanan ini baru saja berubah',
       change: '{{what}} oleh {{who}}.',
+      check: 'Perubahan Anda belum disimpan.',
       tooLate: 'Langkah ini sudah tidak berlaku.',
       start: 'Tanggal mulai',
       received: 'Diterima',

@@ -4,7 +4,7 @@ export const business = defineMessages({
   en: {
     review: {
       title: 'This has just been changed',
-      unsaved: 'Your change has not been saved.',
+      check: 'Check the new values before you save.',
       change: '{{label}}: {{before}} → {{after}}',
       nothing: 'none',
       continue: 'Review and continue',
@@ -53,7 +53,7 @@ export const business = defineMessages({
   id: {
     review: {
       title: 'Data ini baru saja diubah',
-      unsaved: 'Perubahan Anda belum disimpan.',
+      check: 'Periksa data barunya sebelum menyimpan.',
       change: '{{label}}: {{before}} → {{after}}',
       nothing: 'kosong',
       continue: 'Periksa dan lanjutkan',

@@ -41,7 +41,7 @@ export function Overtaken({ seen, booking, onContinue }: Props): ReactElement {
       who: actorName ?? t(`booking.timeline.role.${actorRole}`),
     }),
   );
-  const outcome = t(onContinue ? 'business.review.unsaved' : 'board.overtaken.tooLate');
+  const outcome = t(onContinue ? 'board.overtaken.check' : 'board.overtaken.tooLate');
   return (
     <ReviewNotice
       title={t('board.overtaken.title')}
