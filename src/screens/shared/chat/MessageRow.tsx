@@ -45,7 +45,13 @@ function MessageRowView({
     <Stack gap="xs" style={[styles.row, startsRun && styles.firstOfRun]}>
       {startsDay && <DayDivider instant={row.sentAt} />}
       {startsRun && !row.isMine && (
-        <Text variant="caption" bold quiet align={isOurSide ? 'right' : undefined} numberOfLines={1}>
+        <Text
+          variant="caption"
+          bold
+          quiet
+          align={isOurSide ? 'right' : undefined}
+          numberOfLines={1}
+        >
           {author}
         </Text>
       )}
