@@ -20,6 +20,8 @@ export type Who = keyof typeof demoPhones | 'newCustomer';
 interface Fixtures {
   /** `serve` starts with an empty database and `firstOperator`. */
   mode: 'demo' | 'serve';
+  /** Runs the demo a day behind, until `catchUp`, so that a test can set up a day gone by. */
+  startsYesterday: boolean;
   /** What the server runs with, for commands on the same data. */
   settings: Settings;
   server: ServerProcess;
@@ -34,8 +36,17 @@ interface Fixtures {
   ): Promise<Device & ApiUser>;
 }
 
+function startDemoYesterday(settings: Settings): Promise<ServerProcess> {
+  const STARTS_AT = new Date(Date.now() - 86_400_000).toISOString();
+  const fromSource = { ...settings, STARTS_AT, NODE_OPTIONS: '--import tsx' };
+  return startServerProcess('demo', fromSource, 'server/testing/demoWithPush.ts');
+}
+
+export const catchUp = ({ pid }: ServerProcess): void => void process.kill(pid, 'SIGUSR2');
+
 export const test = base.extend<Fixtures & { device: Fixtures['visitor'] }>({
   mode: ['demo', { option: true }],
+  startsYesterday: [false, { option: true }],
 
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from the pattern
   async settings({}, use) {
@@ -44,10 +55,12 @@ export const test = base.extend<Fixtures & { device: Fixtures['visitor'] }>({
     await data.remove();
   },
 
-  async server({ mode, settings }, use) {
+  async server({ mode, startsYesterday, settings }, use) {
     if (mode === 'serve')
       await runCommand(['add-operator', firstOperator.phone, firstOperator.name], settings);
-    const server = await startServerProcess(mode, settings);
+    const server = await (startsYesterday
+      ? startDemoYesterday(settings)
+      : startServerProcess(mode, settings));
     await use(server);
     await server.stop();
   },

@@ -42,6 +42,7 @@ export interface Walk {
   /** Set where a desk has a layout of its own, which the checks then visit too. */
   hasDeskLayout?: boolean;
   mode?: 'demo' | 'serve';
+  startsYesterday?: boolean;
   run(guide: Guide): Promise<void>;
 }
 
@@ -64,7 +65,7 @@ export function take(
   atStop: (page: Page, name: string) => Promise<void>,
 ): void {
   test.describe(walk.name, () => {
-    test.use({ mode: walk.mode ?? 'demo' });
+    test.use({ mode: walk.mode ?? 'demo', startsYesterday: walk.startsYesterday ?? false });
     const title = `${pass.language} ${pass.isDesk ? 'desk' : 'phone'}${pass.hasLargeText ? ' 200%' : ''}`;
     test(title, async ({ server, apiUser, visitor, signedIn }) => {
       test.slow();

@@ -6,47 +6,42 @@ import { useFormat } from '../../utils/format';
 import { useT } from '../../utils/i18n';
 import { ReceiptLine, Stack } from '../ui';
 
+type Outcome = 'refundDue' | 'dueNow' | 'dueLater' | 'settled';
+type Line = 'total' | 'credited' | 'paid' | 'refunded' | Outcome;
+
 /** Where an order's money stands, the same for both sides. For the inside of a card. */
 export function Statement({ money }: { money: Money }): ReactElement {
   const t = useT();
   const format = useFormat();
-  const {
-    chargedIdr,
-    creditedIdr,
-    receivedIdr,
-    refundedIdr,
-    dueNowIdr,
-    dueLaterIdr,
-    refundDueIdr,
-  } = money;
+  const { chargedIdr, creditedIdr, receivedIdr, refundedIdr, dueLaterIdr } = money;
+  const [outcome, outcomeIdr] = outcomeOf(money);
 
-  function line(
-    name: 'total' | 'credited' | 'paid' | 'refunded' | 'dueLater',
-    amountIdr: number,
-  ): ReactElement {
+  function line(name: Line, amountIdr: number): ReactElement {
     return (
       <ReceiptLine
+        total={name === outcome}
         label={t(`booking.statement.${name}`)}
-        value={format.rupiah(amountIdr)}
+        value={`${name === 'credited' ? '−' : ''}${format.rupiah(amountIdr)}`}
         testID={`statement-${name}`}
       />
     );
   }
 
-  const outcome = refundDueIdr > 0 ? 'refundDue' : money.balanceIdr > 0 ? 'dueNow' : 'settled';
   return (
     <Stack testID="statement">
       {line('total', chargedIdr)}
       {creditedIdr > 0 && line('credited', creditedIdr)}
       {line('paid', receivedIdr)}
       {refundedIdr > 0 && line('refunded', refundedIdr)}
-      <ReceiptLine
-        total
-        label={t(`booking.statement.${outcome}`)}
-        value={format.rupiah(refundDueIdr || dueNowIdr)}
-        testID={`statement-${outcome}`}
-      />
-      {dueLaterIdr > 0 && line('dueLater', dueLaterIdr)}
+      {line(outcome, outcomeIdr)}
+      {outcome === 'dueNow' && dueLaterIdr > 0 && line('dueLater', dueLaterIdr)}
     </Stack>
   );
+}
+
+/** The next money to move. */
+function outcomeOf({ refundDueIdr, dueNowIdr, dueLaterIdr }: Money): [Outcome, number] {
+  if (refundDueIdr > 0) return ['refundDue', refundDueIdr];
+  if (dueNowIdr > 0) return ['dueNow', dueNowIdr];
+  return dueLaterIdr > 0 ? ['dueLater', dueLaterIdr] : ['settled', 0];
 }

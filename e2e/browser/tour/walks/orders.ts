@@ -1,7 +1,10 @@
 import type { NextStep } from '#contract';
 
 import type { ApiUser } from '../../../support/apiUser';
-import { choosePhoto } from '../../steps/customer';
+import { daysFromNow, moveOrder, orderWallOnDeposit } from '../../../support/orders';
+import { act, confirmedOrder, freeWorkers, read, receiveCash } from '../../steps/bookings';
+import { choosePhoto, saveAddress } from '../../steps/customer';
+import { catchUp, expect } from '../../support/test';
 import type { Walk } from '../walk';
 
 /** The sample customer has an order at nearly every step. */
@@ -21,7 +24,7 @@ export const orderWalks: Walk[] = [
       await stop('submitted');
       await tap('orders.cancel.action');
       await stop('cancel');
-      await go(`orders/${await orderAt(her, 'payAgain')}`);
+      await go(`orders/${await orderAt(her, 'payRest')}`);
       await see('orders.next.payRest');
       await stop('paid too little');
       await go(`orders/${await orderAt(her, 'pay')}`);
@@ -62,6 +65,43 @@ export const orderWalks: Walk[] = [
       await go('orders/00000000-0000-4000-8000-000000000000');
       await see('common.notFoundHint');
       await stop('not found');
+    },
+  },
+  {
+    name: 'deposit',
+    startsYesterday: true,
+    async run({ open, apiUser, server }) {
+      const [her, operator] = [await apiUser('newCustomer'), await apiUser('operator')];
+      const late = await moveOrder(operator, await confirmedOrder(operator, her), daysFromNow(-1));
+      catchUp(server);
+      await expect.poll(async () => (await read(her, late)).nextStep).toBe('chooseNewDate');
+
+      const order = await orderWallOnDeposit(operator, her, (await saveAddress(her)).id);
+      const [worker] = await freeWorkers(operator, order);
+      await act(operator, order, { action: 'confirm', workerIds: [worker!.id] });
+      const { tap, see, go, stop } = await open(her, `orders/${order.id}`);
+      await see('orders.next.payDeposit');
+      await stop('deposit due');
+      await receiveCash(operator, order, 1_711_000);
+      await see('orders.next.depositPaid');
+      await stop('deposit paid');
+      await tap('orders.payment.showEntries');
+      await stop('entries');
+      await tap('orders.payment.hideEntries');
+      await tap('orders.payment.early');
+      await stop('paying early');
+      await moveOrder(operator, order, daysFromNow(0));
+      await act(operator, order, { action: 'start' });
+      await act(her, order, { action: 'complete' });
+      await see('orders.next.payBalance');
+      await stop('balance due');
+
+      await go(`orders/${late.id}`);
+      await see('orders.next.chooseNewDate');
+      await stop('start has passed');
+      await tap('orders.newDate.action');
+      await see('orders.newDate.message');
+      await stop('new date');
     },
   },
   {

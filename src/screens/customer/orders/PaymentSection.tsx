@@ -5,7 +5,7 @@ import type { BookingDetail } from '#contract';
 import { LedgerRows } from '../../../components/booking/LedgerRows';
 import { ProofRow } from '../../../components/booking/ProofRow';
 import { Statement } from '../../../components/booking/Statement';
-import { Button, Card, CopyRow, Notice, Section } from '../../../components/ui';
+import { Button, Card, CopyRow, Notice, Section, Text } from '../../../components/ui';
 import { useFormat } from '../../../utils/format';
 import { useT } from '../../../utils/i18n';
 import { customersActions } from './turn';
@@ -121,8 +121,11 @@ function UnaskedProof({ order, onUpload }: Props): ReactElement {
   }
   return (
     <>
+      <Text variant="small" quiet>
+        {t('orders.payment.howTo')}
+      </Text>
       <Instructions order={order} />
-      <Button variant="outlined" {...upload} />
+      <Button icon="upload" {...upload} />
     </>
   );
 }

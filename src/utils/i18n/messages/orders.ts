@@ -42,7 +42,7 @@ export const orders = defineMessages({
       payBalance:
         'The work is finished. Transfer the balance of {{amount}}, then upload its proof.',
       depositPaid: 'Your deposit is paid, and your workers start on {{date}}.',
-      chooseNewDate: 'The start date, {{date}}, has passed. Choose a new one before you pay.',
+      chooseNewDate: 'The start date ({{date}}) has passed. Choose a new one before you pay.',
       payAgain:
         'We could not accept your proof of payment, so please read the note and upload a new one.',
       payRest:
@@ -68,8 +68,8 @@ export const orders = defineMessages({
       allAtOnce: 'You may also pay all {{amount}} at once.',
       early: 'Pay the balance now',
       another: 'Transferred again? Send the proof',
-      showEntries: 'Show entries',
-      hideEntries: 'Hide entries',
+      showEntries: 'Show details',
+      hideEntries: 'Hide details',
       beforeNewDate: 'Upload the proof, and we will arrange a new date with you.',
       lateTitle: 'Already transferred?',
       lateMessage: 'Upload the proof, and we will refund what arrived.',
@@ -179,7 +179,7 @@ export const orders = defineMessages({
       payBalance: 'Pekerjaan sudah selesai. Transfer pelunasan {{amount}}, lalu unggah buktinya.',
       depositPaid: 'DP sudah kami terima dan tukang mulai bekerja {{date}}.',
       chooseNewDate:
-        'Tanggal mulainya, {{date}}, sudah lewat. Pilih tanggal baru dulu sebelum membayar.',
+        'Tanggal mulainya ({{date}}) sudah lewat. Pilih tanggal baru dulu sebelum membayar.',
       payAgain:
         'Bukti pembayaran belum bisa kami terima, mohon baca catatannya lalu unggah bukti baru.',
       payRest:
@@ -204,7 +204,7 @@ export const orders = defineMessages({
       code: 'Kode pesanan',
       allAtOnce: 'Anda juga boleh langsung melunasi {{amount}}.',
       early: 'Lunasi sekarang',
-      another: 'Transfer lagi? Kirim buktinya',
+      another: 'Telanjur transfer lagi? Kirim bukti',
       showEntries: 'Lihat mutasi',
       hideEntries: 'Tutup mutasi',
       beforeNewDate: 'Unggah buktinya, lalu kami atur tanggal baru bersama Anda.',
