@@ -49,6 +49,8 @@ export function createRelay(route: Route) {
     const [reply] = (await once(sent, 'response')) as [IncomingMessage];
     const replyBody = route.reword(call, await buffer(reply));
     await route.pass('reply', call);
+    // The body is passed on whole, and a length beside chunked encoding is no valid reply.
+    delete reply.headers['transfer-encoding'];
     toApp
       .writeHead(reply.statusCode!, { ...reply.headers, 'content-length': replyBody.length })
       .end(replyBody);
