@@ -23,6 +23,15 @@ const harms = {
   [`update payments set status = 'pending' where ${one('payments')}`]: 'payments',
   [`insert into payments (id, bookingId, version, amountIdr, status, createdAt)
     select 'twin', bookingId, 99, amountIdr, status, createdAt from payments limit 1`]: 'payments',
+  [`delete from ledgerEntries where ${one('ledgerEntries', "kind = 'receipt'")}`]: 'ledger',
+  [`update ledgerEntries set at = at + 1`]: 'entries seen earlier',
+  [`update ledgerEntries set at = 0 where ${one('ledgerEntries')}`]: 'export',
+  [`update bookings set creditedIdr = creditedIdr + 1`]: 'sums',
+  [`update bookings set totalIdr = totalIdr + 1`]: 'charge',
+  [`update bookings set status = 'confirmed' where status = 'paid'`]: 'status',
+  [`update payments set receivedIdr = receivedIdr + 1`]: 'a payment',
+  [`insert into tasks (bookingId, kind, showsFrom, showsUntil)
+    select id, 'balanceDue', 0, 0 from bookings limit 1`]: 'tasks',
   [`delete from attachments where ${one('attachments')}`]: 'payments',
   [`insert into workerDays select workers.id, '2000-01-01', bookings.id from workers, bookings limit 1`]:
     "worker's days",
@@ -38,17 +47,31 @@ const harms = {
 
 it('passes a real drill, and fails each kind of harm', async () => {
   const storage = await storageForTest();
-  const { ledger, counts } = await runDrill({ storage: storage.environment, kills: 2, seed: 1 });
+  const { acknowledged, counts } = await runDrill({
+    storage: storage.environment,
+    kills: 2,
+    seed: 1,
+  });
   const db = inspect(storage);
   const photos = diskStore(join(storage.dataDir, 'photos'));
   const complaint = (what: string) => expect.stringMatching(`^${what} of `);
   expect(counts.cutOff).toBeGreaterThan(0);
-  expect(await audit(db, photos, ledger)).toEqual([]);
+  const steps = [...acknowledged.bookings.values()].flatMap((booking) => booking.steps);
+  expect(steps.map(({ action }) => action)).toEqual(
+    expect.arrayContaining([
+      'recordPayment',
+      'credit',
+      'noteReceived',
+      'correctEntry',
+      'recordRefund',
+    ]),
+  );
+  expect(await audit(db, photos, acknowledged)).toEqual([]);
 
   for (const [harm, what] of Object.entries(harms)) {
     const trx = await db.startTransaction().execute();
     await sql.raw(harm).execute(trx);
-    const problems = await audit(trx, photos, ledger);
+    const problems = await audit(trx, photos, acknowledged);
     await trx.rollback().execute();
     expect(problems, harm).toContainEqual(complaint(what));
   }
@@ -57,8 +80,8 @@ it('passes a real drill, and fails each kind of harm', async () => {
     ...photos,
     get: async (key: string) => (await photos.get(key))?.subarray(0, 99),
   };
-  expect(await audit(db, halved, ledger)).toContainEqual(complaint('proof files'));
-  expect(await audit(db, photos, { ...ledger, bookings: new Map() })).toContainEqual(
+  expect(await audit(db, halved, acknowledged)).toContainEqual(complaint('proof files'));
+  expect(await audit(db, photos, { ...acknowledged, bookings: new Map() })).toContainEqual(
     complaint('unacknowledged bookings'),
   );
 });

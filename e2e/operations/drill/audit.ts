@@ -1,18 +1,32 @@
-/** Holds the database to the ledger. The rules are restated here, so the server is not its own judge. */
+/** Holds the database to what was acknowledged. The rules are restated, so the server is not its own judge. */
 import { isDeepStrictEqual } from 'node:util';
 
-import type { BookingAction, BookingStatus } from '#contract';
+import { noSums, type BookingAction, type BookingStatus, type Sums } from '#contract';
 
 import type { Database } from '../../../server/database';
+import { readLines } from '../../../server/features/bookings/export/lines';
 import { photoKey, photoSizes } from '../../../server/features/uploads';
 import type { PhotoStore } from '../../../server/services';
-import type { BookingRecord, Ledger, MessageRecord } from './ledger';
+import { auditBooks } from '../../../server/testing/books';
+import { inDays } from '../support/business';
+import {
+  balanceOf,
+  sumOf,
+  type Acknowledged,
+  type BookingRecord,
+  type MessageRecord,
+  type Movement,
+} from './acknowledged';
 
 type Compare = (what: string, stored: unknown, expected: unknown) => void;
 
 /** One line for each disagreement. */
-export async function audit(db: Database, photos: PhotoStore, ledger: Ledger): Promise<string[]> {
-  const problems: string[] = [];
+export async function audit(
+  db: Database,
+  photos: PhotoStore,
+  acknowledged: Acknowledged,
+): Promise<string[]> {
+  const problems = await auditBooks(db);
   const compareFor =
     (subject: string): Compare =>
     (what, stored, expected) => {
@@ -22,31 +36,36 @@ export async function audit(db: Database, photos: PhotoStore, ledger: Ledger): P
       );
     };
 
-  const bookings = await db.selectFrom('bookings').select('id').execute();
-  const strays = bookings.filter(({ id }) => !ledger.bookings.has(id));
+  const bookings = await db.selectFrom('bookings').select(['id', 'code']).execute();
+  const codes = new Map(bookings.map(({ id, code }) => [id, code]));
+  const exported = await exportedSums(db);
+  const strays = bookings.filter(({ id }) => !acknowledged.bookings.has(id));
   compareFor('the business')('unacknowledged bookings', strays, []);
 
   const notifications = await db
     .selectFrom('notifications')
     .select(['bookingId', 'consultationId', 'userId', 'kind'])
     .execute();
-  for (const [id, record] of ledger.bookings) {
+  for (const [id, record] of acknowledged.bookings) {
     const compare = compareFor(`booking ${id}`);
     await auditBooking(db, id, record, compare);
+    await auditLedger(db, id, record, compare);
+    compare('export', exported.get(codes.get(id)), expectedOf(record).sums);
     const notices = notifications
       .filter(({ bookingId }) => bookingId === id)
       .map(
         ({ userId, kind }) => `${userId === record.customerId ? 'customer' : 'operator'} ${kind}`,
       );
     compare('notifications', notices.sort(), expectedOf(record).notices.sort());
-    for (const { uploadId } of record.proofs) {
+    for (const { uploadId } of record.payments) {
+      if (uploadId === null) continue;
       const files = await Promise.all(
         photoSizes.map((size) => photos.get(photoKey(uploadId, size))),
       );
       compare('proof files', files.map(isWholeJpeg), [true, true]);
     }
   }
-  for (const [id, messages] of ledger.messages) {
+  for (const [id, messages] of acknowledged.messages) {
     const compare = compareFor(`chat ${id}`);
     await auditChat(db, id, messages, compare);
     const notices = notifications.filter((it) => it.consultationId === id && it.kind === 'message');
@@ -60,7 +79,6 @@ const isWholeJpeg = (bytes?: Buffer) => bytes?.subarray(-2).toString('hex') === 
 const leadsTo: Partial<Record<BookingAction, BookingStatus>> = {
   submit: 'submitted',
   confirm: 'confirmed',
-  verifyPayment: 'paid',
   start: 'in_progress',
   complete: 'completed',
   cancel: 'cancelled',
@@ -72,6 +90,10 @@ const noticesOf: Partial<Record<BookingAction, string[]>> = {
   uploadProof: ['operator payment'],
   verifyPayment: ['customer payment'],
   rejectPayment: ['customer payment'],
+  noteReceived: ['customer payment'],
+  recordPayment: ['customer payment'],
+  credit: ['customer payment'],
+  correctEntry: ['customer payment'],
   reschedule: ['customer booking'],
   start: ['customer booking'],
   complete: ['customer booking'],
@@ -82,38 +104,72 @@ const noticesOf: Partial<Record<BookingAction, string[]>> = {
 
 function expectedOf({ steps, totalIdr }: BookingRecord) {
   const timeline: { action: BookingAction; status: BookingStatus }[] = [];
-  const proofs: string[] = [];
+  const payments: string[] = [];
   const notices: string[] = [];
+  const entries: Movement[] = [];
+  const dueBackIdr = () => Math.max(0, -balanceOf(entries));
   let status = 'draft' as BookingStatus;
-  for (const { action, by } of steps) {
-    if (status !== 'cancelled') status = leadsTo[action] ?? status;
+  for (const { action, by, moved } of steps) {
+    const wasDueBackIdr = dueBackIdr();
+    entries.push(...moved);
+    status = leadsTo[action] ?? status;
+    if (status === 'confirmed' || status === 'paid')
+      status = balanceOf(entries) > 0 ? 'confirmed' : 'paid';
     timeline.push({ action, status });
-    if (action === 'uploadProof') proofs.push('pending');
-    if (action === 'verifyPayment') proofs.splice(-1, 1, 'verified');
-    if (action === 'rejectPayment') proofs.splice(-1, 1, 'rejected');
+    if (action === 'uploadProof') payments.push('pending');
+    if (action === 'recordPayment') payments.push('verified');
+    if (action === 'verifyPayment') payments.splice(-1, 1, 'verified');
+    if (action === 'rejectPayment') payments.splice(-1, 1, 'rejected');
     notices.push(...(noticesOf[action] ?? []));
     if (action === 'cancel' && by === 'customer') notices.push('operator booking');
+    if (dueBackIdr() > wasDueBackIdr) notices.push('customer payment');
   }
   const did = (wanted: BookingAction) => steps.some(({ action }) => action === wanted);
-  const isRefundOwed = did('cancel') && did('verifyPayment');
-  if (isRefundOwed) notices.push('customer payment');
 
-  const booking = {
-    status,
-    totalIdr,
-    latestProof: proofs.at(-1) ?? null,
-    receivedIdr: did('verifyPayment') ? totalIdr : 0,
-    refundedIdr: did('recordRefund') ? totalIdr : 0,
+  const sums = {
+    chargedIdr: sumOf(entries, 'charge'),
+    creditedIdr: sumOf(entries, 'credit'),
+    receivedIdr: sumOf(entries, 'receipt'),
+    refundedIdr: sumOf(entries, 'refund'),
   };
+  const booking = { status, totalIdr, latestProof: payments.at(-1) ?? null, ...sums };
   const daysHeld = did('assignWorkers') && !did('cancel') && !did('complete') ? 1 : 0;
-  return { booking, timeline, proofs, notices, daysHeld };
+  return { booking, sums, entries, timeline, payments, notices, daysHeld };
+}
+
+const sumColumns = ['chargedIdr', 'creditedIdr', 'receivedIdr', 'refundedIdr'] as const;
+
+/** The sums of the export's lines, by order code. */
+async function exportedSums(db: Database): Promise<Map<unknown, Sums>> {
+  const sumsOf = new Map<unknown, Sums>();
+  for await (const line of readLines(db, 'en', { from: inDays(-7), to: inDays(1) })) {
+    const sums = sumsOf.get(line.code) ?? { ...noSums };
+    for (const column of sumColumns) sums[column] += Number(line[column] ?? 0);
+    sumsOf.set(line.code, sums);
+  }
+  return sumsOf;
+}
+
+async function auditLedger(db: Database, id: string, record: BookingRecord, compare: Compare) {
+  const stored = await db
+    .selectFrom('ledgerEntries')
+    .select(['id', 'kind', 'amountIdr', 'at'])
+    .where('bookingId', '=', id)
+    .orderBy('version')
+    .orderBy('position')
+    .execute();
+  const moved = stored.map(({ kind, amountIdr }) => ({ kind, amountIdr }));
+  compare('ledger', moved, expectedOf(record).entries);
+
+  const seen = [...record.seenEntries].map(([entryId, entry]) => ({ id: entryId, ...entry }));
+  compare('entries seen earlier', stored.slice(0, seen.length), seen);
 }
 
 async function auditBooking(db: Database, id: string, record: BookingRecord, compare: Compare) {
   const expected = expectedOf(record);
   const booking = await db
     .selectFrom('bookings')
-    .select(['status', 'totalIdr', 'latestProof', 'receivedIdr', 'refundedIdr'])
+    .select(['status', 'totalIdr', 'latestProof', ...sumColumns])
     .where('id', '=', id)
     .executeTakeFirst();
   compare('state', booking, expected.booking);
@@ -128,11 +184,11 @@ async function auditBooking(db: Database, id: string, record: BookingRecord, com
     .where('bookingId', '=', id)
     .orderBy('version')
     .execute();
-  const proofs = record.proofs.map((proof, index) => ({
-    ...proof,
-    status: expected.proofs[index],
+  const noted = record.payments.map((payment, index) => ({
+    ...payment,
+    status: expected.payments[index],
   }));
-  compare('payments', payments, proofs);
+  compare('payments', payments, noted);
 
   const days = await db
     .selectFrom('workerDays')

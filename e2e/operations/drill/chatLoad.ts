@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { connectSocket, type TestSocket } from '../../../server/testing/socket';
 import type { ApiUser } from '../../support/apiUser';
 import type { ServerProcess } from '../../support/serverProcess';
-import type { MessageRecord } from './ledger';
+import type { MessageRecord } from './acknowledged';
 import { WrongAnswer, type Target } from './target';
 
 /** Gives a function that sends one new message. */

@@ -4,16 +4,19 @@ import type { ServerProcess, Settings } from '../../support/serverProcess';
 import { openBusiness, serve } from '../support/business';
 import { bookingLoad } from './bookingLoad';
 import { chatLoad } from './chatLoad';
-import type { Ledger, MessageRecord } from './ledger';
+import type { Acknowledged, MessageRecord } from './acknowledged';
 import { randomFor } from './random';
 import { targetOf, type Target } from './target';
 
 const customers = 6;
 const chats = 2;
+/** So that what even the shortest drill covers follows from its seed. */
+const fewestEach = 4;
 const unlimited = {
   REQUESTS_PER_MINUTE_PER_IP: '1000000',
   SOCKET_CALLS_PER_MINUTE_PER_USER: '1000000',
   UPLOADS_PER_DAY_PER_USER: '1000000',
+  ORDERS_PER_DAY_PER_USER: '1000000',
   LOG_LEVEL: 'error',
 };
 
@@ -31,7 +34,7 @@ export async function runDrill({ storage, kills, seed, onKill }: Drill) {
   const settings = { ...storage, ...unlimited };
   const first = await serve(settings);
   const target = targetOf(first, settings);
-  const ledger: Ledger = { bookings: new Map(), messages: new Map() };
+  const acknowledged: Acknowledged = { bookings: new Map(), messages: new Map() };
   let isOver = false;
 
   async function keepKilling() {
@@ -47,35 +50,35 @@ export async function runDrill({ storage, kills, seed, onKill }: Drill) {
   }
 
   try {
-    const users = await gatherUsers(first, settings, target, ledger, seed);
+    const users = await gatherUsers(first, settings, target, acknowledged, seed);
     const working = users.map(async (doSomething) => {
-      while (!isOver) await doSomething();
+      for (let done = 0; !isOver || done < fewestEach; done++) await doSomething();
     });
     await Promise.all([keepKilling(), ...working]);
   } finally {
     isOver = true;
     await target.stop();
   }
-  return { ledger, counts: target.counts };
+  return { acknowledged, counts: target.counts };
 }
 
 async function gatherUsers(
   server: ServerProcess,
   settings: Settings,
   target: Target,
-  ledger: Ledger,
+  acknowledged: Acknowledged,
   seed: number,
 ) {
   const { operator, addCustomer, hire, openChat } = await openBusiness(server, settings);
   const users: (() => Promise<void>)[] = [];
   for (let index = 0; index < customers; index++) {
     const cast = { operator, customer: await addCustomer(), workerId: (await hire()).id };
-    users.push(bookingLoad(target, ledger, cast, randomFor(seed, `customer ${index}`)));
+    users.push(bookingLoad(target, acknowledged, cast, randomFor(seed, `customer ${index}`)));
   }
   for (let index = 0; index < chats; index++) {
     const { id, customer, consultant } = await openChat();
     const messages: MessageRecord[] = [];
-    ledger.messages.set(id, messages);
+    acknowledged.messages.set(id, messages);
     users.push(...[customer, consultant].map((sender) => chatLoad(target, messages, id, sender)));
   }
   return users;

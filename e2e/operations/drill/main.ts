@@ -28,7 +28,7 @@ const { kills, seed, database } = program
 async function drillOn(name: string, clusterUrl: string): Promise<void> {
   const storage = await createStorage('template0', clusterUrl);
   try {
-    const { ledger, counts } = await runDrill({
+    const { acknowledged, counts } = await runDrill({
       storage: storage.environment,
       kills,
       seed,
@@ -36,15 +36,15 @@ async function drillOn(name: string, clusterUrl: string): Promise<void> {
     });
     const db = openDatabase(storage.database, createLog('error'));
     const photos = diskStore(join(storage.dataDir, 'photos'));
-    const problems = await audit(db, photos, ledger).finally(() => db.destroy());
+    const problems = await audit(db, photos, acknowledged).finally(() => db.destroy());
 
-    const bookings = [...ledger.bookings.values()];
+    const bookings = [...acknowledged.bookings.values()];
     for (const problem of problems) console.error(problem);
     console.log(
       `${name}: ${counts.kills} kills with seed ${seed} cut off ${counts.cutOff} writes.`,
       `${counts.acknowledged} were acknowledged, for ${bookings.length} bookings,`,
-      `${bookings.flatMap(({ proofs }) => proofs).length} proofs and`,
-      `${[...ledger.messages.values()].flat().length} messages. Problems: ${problems.length}.`,
+      `${bookings.flatMap(({ payments }) => payments).length} payments and`,
+      `${[...acknowledged.messages.values()].flat().length} messages. Problems: ${problems.length}.`,
     );
     if (problems.length > 0) process.exitCode = 1;
   } finally {

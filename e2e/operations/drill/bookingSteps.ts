@@ -1,0 +1,171 @@
+import { randomUUID } from 'node:crypto';
+
+import type {
+  BookingAction,
+  BookingCommand,
+  BookingDetail,
+  CalendarDate,
+  EndpointName,
+  Payment,
+} from '#contract';
+
+import { uploadIdOf } from '../../../server/features/uploads';
+import { createClient, type LooseRequest } from '../../../server/testing/client';
+import { plainImage } from '../../../server/testing/photos';
+import type { ApiUser } from '../../support/apiUser';
+import type { Customer } from '../support/business';
+import {
+  balanceOf,
+  sumOf,
+  type Acknowledged,
+  type BookingRecord,
+  type Movement,
+} from './acknowledged';
+import { WrongAnswer, type Target } from './target';
+
+export interface Cast {
+  customer: Customer;
+  operator: ApiUser;
+  /** A worker whom no other customer's bookings use. */
+  workerId: string;
+}
+
+export type BookingSteps = Awaited<ReturnType<typeof startBooking>>;
+
+/** How a step is refused when it has been taken already. The audit then shows if it was. */
+const alreadyDone = ['INVALID_STATE', 'PROOF_DECIDED'];
+const reason = 'Agreed by phone';
+
+/** Creates a draft, and gives the steps that can be taken on it. Each notes what was acknowledged. */
+export async function startBooking(
+  target: Target,
+  acknowledged: Acknowledged,
+  { customer, operator, workerId }: Cast,
+  startDate: CalendarDate,
+) {
+  function write<Answer>(by: ApiUser, name: EndpointName, request: LooseRequest) {
+    return target.write(async ({ url }, isRetry) => {
+      const { status, body } = await createClient(url, by.token).attempt(name, request);
+      const isRepeat = isRetry && alreadyDone.includes(Reflect.get(Object(body), 'code'));
+      if (status < 300 || isRepeat) return body as Answer;
+      throw new WrongAnswer(`${name} ${JSON.stringify(request.body)}: ${JSON.stringify(body)}`);
+    });
+  }
+
+  const id = randomUUID();
+  const { totalIdr } = await write<BookingDetail>(customer, 'createBooking', {
+    body: { ...customer.order, id, startDate },
+  });
+  const record: BookingRecord = {
+    customerId: customer.user.id,
+    totalIdr,
+    steps: [],
+    payments: [],
+    seenEntries: new Map(),
+  };
+  acknowledged.bookings.set(id, record);
+  const movements = () => record.steps.flatMap(({ moved }) => moved);
+  const note = (by: ApiUser, action: BookingAction, moved: Movement[] = []) =>
+    void record.steps.push({ action, by: by.user.role, moved });
+
+  /** A repeat that was refused gives no booking. */
+  async function act(by: ApiUser, body: BookingCommand, ...moved: Movement[]) {
+    const request = { params: { id }, body };
+    const answer = await write<Partial<BookingDetail>>(by, 'actOnBooking', request);
+    note(by, body.action, moved);
+    for (const { id: entryId, kind, amountIdr, at } of answer.ledger ?? []) {
+      if (!record.seenEntries.has(entryId))
+        record.seenEntries.set(entryId, { kind, amountIdr, at: Date.parse(at) });
+    }
+    return answer;
+  }
+
+  async function decide(action: BookingAction, body: object, ...moved: Movement[]) {
+    const params = { id, paymentId: record.payments.at(-1)!.id };
+    await write(operator, 'decidePayment', { params, body });
+    note(operator, action, moved);
+  }
+
+  /** The reversal of the latest movement, and the same again with the right amount. */
+  function corrected(amountIdr: number): Movement[] {
+    const { kind, amountIdr: wrongIdr } = movements().at(-1)!;
+    return [
+      { kind, amountIdr: -wrongIdr },
+      { kind, amountIdr },
+    ];
+  }
+
+  return {
+    totalIdr,
+    act,
+    balanceIdr: () => balanceOf(movements()),
+    hasTaken: (wanted: BookingAction) => record.steps.some(({ action }) => action === wanted),
+
+    async confirm() {
+      await act(operator, { action: 'assignWorkers', workerIds: [workerId] });
+      await act(operator, { action: 'confirm' }, { kind: 'charge', amountIdr: totalIdr });
+    },
+
+    cancel(by: ApiUser) {
+      const amountIdr = totalIdr - sumOf(movements(), 'credit');
+      return act(by, { action: 'cancel', reason }, { kind: 'credit', amountIdr });
+    },
+
+    async sendProof() {
+      const file = { name: 'proof.jpg', bytes: await plainImage().jpeg().toBuffer() };
+      const { url } = await write<{ url: string }>(customer, 'uploadPhoto', { file });
+      const request = { params: { id }, body: { proofUrl: url } };
+      const payment = await write<Payment>(customer, 'addPayment', request);
+      record.payments.push({ id: payment.id, uploadId: uploadIdOf(url)! });
+      note(customer, 'uploadProof');
+    },
+
+    reject: () => decide('rejectPayment', { status: 'rejected', note: 'Not arrived' }),
+
+    verify: (amountIdr: number) =>
+      decide(
+        'verifyPayment',
+        { status: 'verified', receivedIdr: amountIdr },
+        { kind: 'receipt', amountIdr },
+      ),
+
+    correctPayment: (receivedIdr: number) =>
+      decide('noteReceived', { status: 'verified', receivedIdr }, ...corrected(receivedIdr)),
+
+    async takeCash(amountIdr: number) {
+      const { payments } = await act(
+        operator,
+        { action: 'recordPayment', id: randomUUID(), receivedIdr: amountIdr, method: 'cash' },
+        { kind: 'receipt', amountIdr },
+      );
+      record.payments.push({ id: payments!.at(-1)!.id, uploadId: null });
+    },
+
+    credit: (amountIdr: number) =>
+      act(
+        operator,
+        { action: 'credit', id: randomUUID(), amountIdr, reason },
+        { kind: 'credit', amountIdr },
+      ),
+
+    refund: (amountIdr: number) =>
+      act(
+        operator,
+        { action: 'recordRefund', id: randomUUID(), amountIdr, reference: 'TRF-1' },
+        { kind: 'refund', amountIdr },
+      ),
+
+    /** For the credit or refund that has just been entered. */
+    correctEntry(amountIdr: number) {
+      const entryId = [...record.seenEntries.keys()].at(-1)!;
+      const body = {
+        action: 'correctEntry',
+        id: randomUUID(),
+        entryId,
+        amountIdr,
+        reason,
+      } as const;
+      return act(operator, body, ...corrected(amountIdr));
+    },
+  };
+}
