@@ -73,7 +73,8 @@ it('knows every table that the migrations make', async () => {
 
 it('reproduces every row of every table, and every photo', async () => {
   const server = await serverForTest({ isDemo: true });
-  await server.signIn();
+  const [{ user }, operator] = [await server.signIn(), await server.signIn('operator')];
+  await operator.call('blockCustomer', { params: { id: user.id }, body: { isBlocked: true } });
   await server.anonymous.call('requestCode', { body: { phone: '+628123456789' } });
   await runDueChores(server.services, chores);
   const [source, target] = [reach(server.storage), await emptyTarget()];
