@@ -127,6 +127,7 @@ test('a save whose answer is lost is owned up to, and a repeat saves the edits o
   await fillDialog(page, { 'Day rate': '200,000' });
   await submitDialog(page, 'Save');
   expect(await stored()).toMatchObject([{ dayRateIdr: 200_000 }]);
+  await expect(entry(page, 'Tukang Sumur Bor')).toContainText('Rp200,000');
 
   await entry(page, 'Tukang Sumur Bor').click();
   await fillDialog(page, { 'Day rate': '0' });
