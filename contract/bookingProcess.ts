@@ -1,7 +1,9 @@
 import { completableFrom, type CalendarDate } from './calendar';
 import type { ErrorCode } from './errors';
+import type { Job, JobState } from './jobs';
 import { moneyOf, netChargeIdr, type Account, type Money } from './money';
 import type { Role } from './schemas/accounts';
+import { firstOf } from './workCalendar';
 
 export const bookingStatuses = [
   'draft',
@@ -37,6 +39,13 @@ export const bookingActions = [
   'correctEntry',
   'reschedule',
   'start',
+  'finishJob',
+  'extendJob',
+  'explainLabour',
+  'proposeChange',
+  'acceptChange',
+  'declineChange',
+  'withdrawChange',
   'complete',
   'rate',
   'cancel',
@@ -50,7 +59,12 @@ export interface Standing {
   status: BookingStatus;
   startDate: CalendarDate;
   endDate: CalendarDate;
+  jobs: readonly Job[];
   money: Money;
+  /** Labour that never came, and is neither credited nor explained. */
+  labourShortIdr: number;
+  /** Who proposed the change that is waiting, if one is. */
+  changeBy: Role | null;
   /** What became of the latest payment: `rejected` only if none of it arrived. */
   latestProof: PaymentStatus | null;
   isRated: boolean;
@@ -69,13 +83,15 @@ export interface BookingFacts extends BookingProgress {
   hasBankAccount: boolean;
 }
 
-type Guard = readonly [holds: (facts: BookingFacts) => boolean, otherwise: ErrorCode];
+type Guard = readonly [holds: (facts: BookingFacts, job?: Job) => boolean, otherwise: ErrorCode];
 
 interface Move {
   by: Role;
   from: readonly BookingStatus[];
   /** Left out where the status stays as it is, or follows the money: see `settledStatus`. */
   to?: BookingStatus;
+  /** For a step that is about one job: the states that the job may be in. */
+  job?: readonly JobState[];
   guards?: readonly Guard[];
 }
 
@@ -88,7 +104,10 @@ const hasBankAccount: Guard = [(b) => b.hasBankAccount, 'BANK_ACCOUNT_MISSING'];
 const hasProof: Guard = [(b) => b.latestProof !== null, 'INVALID_STATE'];
 const proofIsPending: Guard = [(b) => b.latestProof === 'pending', 'PROOF_DECIDED'];
 const noProofIsPending: Guard = [(b) => b.latestProof !== 'pending', 'PROOF_PENDING'];
-const startDateHasCome: Guard = [(b) => b.today >= b.startDate, 'TOO_EARLY_TO_START'];
+const startDateHasCome: Guard = [
+  (b, job) => b.today >= firstOf(job?.workDays ?? [b.startDate]),
+  'TOO_EARLY_TO_START',
+];
 const startHasPassed: Guard = [(b) => b.today > b.startDate, 'INVALID_STATE'];
 const graceHasPassed: Guard = [
   (b) => b.today >= completableFrom(b.endDate),
@@ -108,6 +127,20 @@ const mayBeRefunded: Guard = [
 ];
 const refundHasSomewhereToGo: Guard = [canBeRefunded, 'REFUND_ACCOUNT_MISSING'];
 
+const labourIsShort: Guard = [(b) => b.labourShortIdr > 0, 'INVALID_STATE'];
+const noChangeWaits: Guard = [(b) => b.changeBy === null, 'CHANGE_PENDING'];
+const aChangeWaits: Guard = [(b) => b.changeBy !== null, 'CHANGE_OVERTAKEN'];
+const sheProposedIt: Guard = [(b) => b.changeBy === 'customer', 'FORBIDDEN'];
+const staffProposedIt: Guard = [(b) => b.changeBy !== 'customer', 'FORBIDDEN'];
+
+/** A step on the change that waits: for the customer under one guard, and for the firm under the other. */
+function changeMoves(byCustomer: Guard, byOperator: Guard): Move[] {
+  return [
+    { by: 'customer', from: liveStatuses, guards: [aChangeWaits, byCustomer] },
+    { by: 'operator', from: liveStatuses, guards: [aChangeWaits, byOperator] },
+  ];
+}
+
 const sinceConfirmation = ['confirmed', 'paid', 'in_progress', 'completed', 'cancelled'] as const;
 
 /** Money moves whatever the work's status: people pay late, twice, and after cancelling. */
@@ -119,13 +152,27 @@ function moneyMove(by: Role, ...guards: Guard[]): Move {
 const movesOf: Record<BookingAction, readonly Move[]> = {
   edit: [{ by: 'customer', from: ['draft'] }],
   submit: [{ by: 'customer', from: ['draft'], to: 'submitted' }],
-  assignWorkers: [{ by: 'operator', from: liveStatuses }],
+  assignWorkers: [{ by: 'operator', from: liveStatuses, job: ['planned', 'started'] }],
   confirm: [{ by: 'operator', from: ['submitted'], to: 'confirmed', guards: [hasBankAccount] }],
   reschedule: [
-    { by: 'operator', from: ['submitted', 'confirmed', 'paid'] },
+    { by: 'operator', from: liveStatuses, job: ['planned'] },
+    { by: 'customer', from: ['submitted'] },
     { by: 'customer', from: ['confirmed'], guards: [startHasPassed] },
   ],
-  start: [{ by: 'operator', from: ['paid'], to: 'in_progress', guards: [startDateHasCome] }],
+  start: [
+    {
+      by: 'operator',
+      from: ['paid', 'in_progress'],
+      to: 'in_progress',
+      job: ['planned'],
+      guards: [startDateHasCome],
+    },
+  ],
+  finishJob: [{ by: 'operator', from: ['in_progress'], job: ['started'] }],
+  extendJob: [
+    { by: 'operator', from: ['confirmed', 'paid', 'in_progress'], job: ['planned', 'started'] },
+  ],
+  explainLabour: [{ by: 'operator', from: ['in_progress', 'completed'], guards: [labourIsShort] }],
   complete: [
     { by: 'customer', from: ['in_progress'], to: 'completed' },
     { by: 'operator', from: ['in_progress'], to: 'completed', guards: [graceHasPassed] },
@@ -134,6 +181,23 @@ const movesOf: Record<BookingAction, readonly Move[]> = {
   cancel: [
     { by: 'customer', from: ['submitted', 'confirmed'], to: 'cancelled' },
     { by: 'operator', from: liveStatuses, to: 'cancelled' },
+  ],
+
+  // A consultant proposes one by revising the order's plan.
+  proposeChange: (['customer', 'operator', 'consultant'] as const).map((by) => ({
+    by,
+    from: liveStatuses,
+    guards: [noChangeWaits],
+  })),
+  acceptChange: changeMoves(staffProposedIt, sheProposedIt),
+  declineChange: changeMoves(staffProposedIt, sheProposedIt),
+  withdrawChange: [
+    ...changeMoves(sheProposedIt, staffProposedIt),
+    {
+      by: 'consultant',
+      from: liveStatuses,
+      guards: [[(b) => b.changeBy === 'consultant', 'FORBIDDEN']],
+    },
   ],
 
   uploadProof: [moneyMove('customer', wasConfirmed, noProofIsPending)],
@@ -147,27 +211,43 @@ const movesOf: Record<BookingAction, readonly Move[]> = {
   recordRefund: [moneyMove('operator', refundIsDue, refundHasSomewhereToGo)],
 };
 
-/** Between confirmation and the start, `paid` means that what is due before work is covered. */
-export function settledStatus(account: Account): BookingStatus {
+/** Between confirmation and the start, `paid` means that what is due before work is covered. What a change added after that is due too, but never holds up the start. */
+export function settledStatus(account: Account & { addedWhenPaidIdr: number }): BookingStatus {
   if (account.status !== 'confirmed' && account.status !== 'paid') return account.status;
-  return moneyOf(account).dueNowIdr > 0 ? 'confirmed' : 'paid';
+  return moneyOf(account).dueNowIdr > account.addedWhenPaidIdr ? 'confirmed' : 'paid';
 }
 
 export type Decision = { ok: true; to: BookingStatus } | { ok: false; code: ErrorCode };
 
-export function decide(action: BookingAction, role: Role, facts: BookingFacts): Decision {
+/** For a step about one job, `jobs` are those that it could be about. It is allowed if it is for any. */
+export function decide(
+  action: BookingAction,
+  role: Role,
+  facts: BookingFacts,
+  jobs = facts.jobs,
+): Decision {
   const moves = movesOf[action].filter((move) => move.by === role);
   if (moves.length === 0) return { ok: false, code: 'FORBIDDEN' };
 
   const move = moves.find(({ from }) => from.includes(facts.status));
-  if (!move) return { ok: false, code: 'INVALID_STATE' };
+  const subjects = move?.job ? jobs.filter(({ state }) => move.job?.includes(state)) : [undefined];
+  if (!move || subjects.length === 0) return { ok: false, code: 'INVALID_STATE' };
 
-  const broken = move.guards?.find(([holds]) => !holds(facts));
-  return broken ? { ok: false, code: broken[1] } : { ok: true, to: move.to ?? facts.status };
+  const broken = subjects.map((job) => move.guards?.find(([holds]) => !holds(facts, job)));
+  const code = broken.includes(undefined) ? undefined : broken[0]?.[1];
+  return code ? { ok: false, code } : { ok: true, to: move.to ?? facts.status };
 }
 
 export function allowedActions(role: Role, facts: BookingFacts): BookingAction[] {
   return bookingActions.filter((action) => decide(action, role, facts).ok);
+}
+
+export function allowedOnJob(role: Role, facts: BookingFacts, job: Job): BookingAction[] {
+  return bookingActions.filter(
+    (action) =>
+      movesOf[action].some((move) => move.by === role && move.job) &&
+      decide(action, role, facts, [job]).ok,
+  );
 }
 
 export function revealsWorkerPhones(status: BookingStatus): boolean {
@@ -177,12 +257,4 @@ export function revealsWorkerPhones(status: BookingStatus): boolean {
 /** The most that the firm may keep for work done, if it cancels now. */
 export function keepableIdr(account: Account): number {
   return account.status === 'in_progress' ? netChargeIdr(account) : 0;
-}
-
-/** Whether these are the workers already assigned, in whatever order. */
-export function isCrewOf(
-  { assignedWorkerIds: crew }: { assignedWorkerIds: readonly string[] },
-  workerIds: readonly string[],
-): boolean {
-  return crew.length === workerIds.length && workerIds.every((id) => crew.includes(id));
 }

@@ -29,6 +29,9 @@ export const errorTable = {
   BALANCE_DUE: [409, 'The account owes a balance on finished work.'],
   ALREADY_RECORDED: [409, 'This id was already used for another amount or action.'],
   SETTINGS_CHANGED: [409, 'Someone else changed the bank account first.'],
+  PLAN_BOOKED: [409, 'This plan, or a revision of it, already has an order.'],
+  CHANGE_PENDING: [409, 'Another change is waiting for an answer.'],
+  CHANGE_OVERTAKEN: [409, 'The change was settled, or no longer fits the order.'],
   TOO_MANY_RECORDS: [409, 'The account has reached its limit for this kind of record.'],
 
   TOO_LARGE: [413, 'The request is too large.'],
@@ -51,6 +54,9 @@ export const errorTable = {
   IMAGE_UNREADABLE: [422, 'The file is not a JPEG, PNG or WebP photo.'],
   MESSAGE_EMPTY: [422, 'A message needs text or a photo.'],
   MESSAGE_TOO_LONG: [422, 'The message is too long.'],
+  START_DATE_CLOSED: [422, 'The firm is closed on that date.'],
+  DAYS_WORKED: [422, 'Days that have been worked cannot be removed or moved.'],
+  NOTHING_CHANGED: [422, 'The change would leave the order as it is.'],
   NOT_A_PRICE_LIST: [422, 'The file is not a CSV or XLSX price list.'],
   COLUMNS_UNCLEAR: [422, 'Choose the name, unit and price columns.'],
 

@@ -1,4 +1,5 @@
-import type { Consultation, Message, MessageInput, Plan } from './schemas/consultations';
+import type { Consultation, Message, MessageInput } from './schemas/consultations';
+import type { Plan } from './schemas/plans';
 import type { ErrorBody } from './schemas/errors';
 import type { Notification } from './schemas/notifications';
 

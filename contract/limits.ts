@@ -2,10 +2,18 @@
 export const limits = {
   workers: 20,
   days: 90,
+  jobs: 12,
+  waitDays: 60,
+  /** On one job, beyond those that are billed. */
+  extraDays: 90,
+  closedRanges: 100,
+  closedRangeDays: 60,
   quantity: 10_000,
   materialLines: 200,
   unitPriceIdr: 1_000_000_000,
   photos: 6,
+  /** Of those that she sent in the chat, so many reach an order that is booked from its plan. */
+  planPhotos: 12,
   photoBytes: 1_000_000,
   nameLength: 120,
   materialNameLength: 200,

@@ -50,13 +50,17 @@ export interface Money extends Sums, Dues {
 
 export interface Account extends Sums {
   status: BookingStatus;
+  totalIdr: number;
   depositIdr: number | null;
+  /** The day on which the last job was finished, or the order completed. */
+  finishedOn: string | null;
 }
 
 export function moneyOf(account: Account): Money {
   const { status, depositIdr, chargedIdr, creditedIdr, receivedIdr, refundedIdr } = account;
-  const isOver = status === 'completed' || status === 'cancelled';
-  const deferredIdr = isOver || depositIdr === null ? 0 : Math.max(0, chargedIdr - depositIdr);
+  const isOver = account.finishedOn !== null || status === 'cancelled';
+  const deferredIdr =
+    isOver || depositIdr === null ? 0 : Math.max(0, account.totalIdr - depositIdr);
   const dues = duesOf(chargedIdr - creditedIdr - receivedIdr + refundedIdr, deferredIdr);
   return { chargedIdr, creditedIdr, receivedIdr, refundedIdr, depositIdr, ...dues };
 }

@@ -3,6 +3,8 @@ import type { BookingProgress } from './bookingProcess';
 export const nextSteps = [
   'submit',
   'awaitConfirmation',
+  'answerChange',
+  'awaitChangeAnswer',
   'chooseNewDate',
   'pay',
   'payAgain',
@@ -20,8 +22,10 @@ export type NextStep = (typeof nextSteps)[number];
 
 /** What happens next, from the customer's side. */
 export function nextStep(booking: BookingProgress): NextStep {
-  const { status, money, latestProof, today } = booking;
+  const { status, money, latestProof, today, changeBy } = booking;
+  if (changeBy !== null && changeBy !== 'customer') return 'answerChange';
   if (latestProof === 'pending') return 'awaitProofCheck';
+  if (changeBy === 'customer') return 'awaitChangeAnswer';
   // Nobody should pay for days that have gone by.
   if (status === 'confirmed' && today > booking.startDate) return 'chooseNewDate';
   if (money.dueNowIdr > 0) {
@@ -33,7 +37,7 @@ export function nextStep(booking: BookingProgress): NextStep {
   return step === 'none' && money.refundDueIdr > 0 ? 'awaitRefund' : step;
 }
 
-function stepOfTheWork({ status, today, endDate, isRated }: BookingProgress): NextStep {
+function stepOfTheWork({ status, today, endDate, isRated, jobs }: BookingProgress): NextStep {
   switch (status) {
     case 'draft':
       return 'submit';
@@ -43,7 +47,9 @@ function stepOfTheWork({ status, today, endDate, isRated }: BookingProgress): Ne
     case 'paid':
       return 'awaitStart';
     case 'in_progress':
-      return today < endDate ? 'awaitFinish' : 'complete';
+      return today < endDate && jobs.some(({ state }) => state !== 'finished')
+        ? 'awaitFinish'
+        : 'complete';
     case 'completed':
       return isRated ? 'none' : 'rate';
     case 'cancelled':

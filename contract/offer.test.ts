@@ -6,8 +6,7 @@ const trade = { name: 'Tukang', nameEn: null, icon: 'wall', dayRateIdr: 150_000 
 const sand = { materialId: 'sand', name: 'Pasir', nameEn: null, unit: 'sak', unitPriceIdr: 50_000 };
 const warranty = { name: 'Garansi', nameEn: null, description: '90 hari', descriptionEn: null };
 const seen: Offer = {
-  tradeId: 'mason',
-  trade,
+  jobs: [{ tradeId: 'mason', trade }],
   materials: [sand],
   premiumPackageId: 'warranty',
   premiumPackage: warranty,
@@ -17,7 +16,7 @@ const seen: Offer = {
 it('lists each price that changed, even when the total comes out the same', () => {
   const changes = offerChanges(seen, {
     ...seen,
-    trade: { ...trade, dayRateIdr: 160_000 },
+    jobs: [{ tradeId: 'mason', trade: { ...trade, dayRateIdr: 160_000 } }],
     materials: [{ ...sand, unitPriceIdr: 90_000 }],
     premiumIdr: 300_000,
   });
@@ -38,5 +37,11 @@ it.each<[string, Partial<Offer>]>([
 
 it('ignores new names, and items that only one of the offers holds', () => {
   const materials = [{ ...sand, materialId: 'brick', unitPriceIdr: 900 }];
-  expect(offerChanges(seen, { ...seen, materials, trade: { ...trade, name: 'Batu' } })).toEqual([]);
+  expect(
+    offerChanges(seen, {
+      ...seen,
+      materials,
+      jobs: [{ tradeId: 'mason', trade: { ...trade, name: 'Batu' } }],
+    }),
+  ).toEqual([]);
 });

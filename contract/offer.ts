@@ -3,8 +3,7 @@ import type { MaterialLine, PricedTrade } from './schemas/job';
 
 /** What an order takes from the catalogue, at the prices and terms of one moment. */
 export interface Offer {
-  tradeId: string | null;
-  trade: PricedTrade | null;
+  jobs: readonly { tradeId: string; trade: PricedTrade }[];
   materials: readonly Omit<MaterialLine, 'quantity'>[];
   premiumPackageId: string | null;
   premiumPackage: PackageTerms | null;
@@ -27,9 +26,10 @@ export interface OfferChange extends OfferItem {
 }
 
 export function offerItems(offer: Offer): OfferItem[] {
-  const { tradeId, trade, materials, premiumPackageId, premiumPackage, premiumIdr } = offer;
+  const { jobs, materials, premiumPackageId, premiumPackage, premiumIdr } = offer;
   const items = materials.map((line) => item(line.materialId, line, line.unitPriceIdr, line.unit));
-  if (tradeId && trade) items.unshift(item(tradeId, trade, trade.dayRateIdr));
+  const trades = new Map(jobs.map(({ tradeId, trade }) => [tradeId, trade]));
+  items.unshift(...Array.from(trades, ([id, trade]) => item(id, trade, trade.dayRateIdr)));
   if (premiumPackageId && premiumPackage) {
     const { description, descriptionEn } = premiumPackage;
     items.push(item(premiumPackageId, premiumPackage, premiumIdr, description, descriptionEn));

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import { limits } from './limits';
-import { lineTotalIdr, priceJob } from './pricing';
+import { laborOf, lineTotalIdr, priceOrder, type PricedLine } from './pricing';
 
 const seeded = { seed: 20270309, numRuns: 500 };
 
@@ -31,6 +31,15 @@ function exactPrice({ dayRateIdr, workerCount, days, lines, premiumIdr }: Job) {
   );
   const fee = (((labor + materials) * 5n + 50_000n) / 100_000n) * 1_000n;
   return [labor, materials, fee, labor + materials + BigInt(premiumIdr) + fee];
+}
+
+function priceJob(
+  one: Pick<Job, 'dayRateIdr' | 'workerCount' | 'days'> & {
+    materials: PricedLine[];
+    premiumIdr?: number;
+  },
+) {
+  return priceOrder({ ...one, jobs: [{ laborIdr: laborOf({ ...one, trade: one }) }] });
 }
 
 function actualPrice({ lines, ...rest }: Job) {

@@ -4,9 +4,7 @@ export interface PricedLine {
 }
 
 export interface PricingInput {
-  dayRateIdr: number;
-  workerCount: number;
-  days: number;
+  jobs: readonly { laborIdr: number }[];
   materials: readonly PricedLine[];
   premiumIdr?: number;
 }
@@ -32,11 +30,18 @@ export function lineTotalIdr({ quantity, unitPriceIdr }: PricedLine): number {
   return divideHalfUp(Math.round(quantity * 100) * unitPriceIdr, 100);
 }
 
-/** The one price calculation: the running subtotal, a plan's estimate and the frozen booking. */
-export function priceJob(job: PricingInput): Price {
-  const laborIdr = job.dayRateIdr * job.workerCount * job.days;
-  const materialsIdr = job.materials.reduce((sum, line) => sum + lineTotalIdr(line), 0);
-  const premiumIdr = job.premiumIdr ?? 0;
+export function laborOf(job: {
+  trade: { dayRateIdr: number };
+  workerCount: number;
+  days: number;
+}): number {
+  return job.trade.dayRateIdr * job.workerCount * job.days;
+}
+
+/** The one price calculation: the running subtotal, a plan's estimate, the frozen booking and a change. */
+export function priceOrder({ jobs, materials, premiumIdr = 0 }: PricingInput): Price {
+  const laborIdr = jobs.reduce((sum, job) => sum + job.laborIdr, 0);
+  const materialsIdr = materials.reduce((sum, line) => sum + lineTotalIdr(line), 0);
   const basePerFeeStep = (feeStepIdr * 100) / serviceFeePercent;
   const serviceFeeIdr = divideHalfUp(laborIdr + materialsIdr, basePerFeeStep) * feeStepIdr;
   const totalIdr = laborIdr + materialsIdr + premiumIdr + serviceFeeIdr;

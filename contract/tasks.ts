@@ -1,5 +1,7 @@
 import { canBeRefunded, type BookingAction, type Standing } from './bookingProcess';
 import { addDays, completableFrom, type CalendarDate } from './calendar';
+import { crewOf } from './jobs';
+import { firstOf } from './workCalendar';
 
 export const operatorTasks = [
   'toConfirm',
@@ -9,6 +11,9 @@ export const operatorTasks = [
   'canComplete',
   'refundDue',
   'balanceDue',
+  'changeToAnswer',
+  'crewShort',
+  'labourShort',
 ] as const;
 export type OperatorTask = (typeof operatorTasks)[number];
 
@@ -16,6 +21,7 @@ export interface Task {
   kind: OperatorTask;
   /** What the operator does about it. */
   action: BookingAction;
+  jobId?: string;
 }
 
 export interface DatedTask extends Task {
@@ -25,23 +31,34 @@ export interface DatedTask extends Task {
   until?: CalendarDate;
 }
 
+/** A job that is short of its crew is a task from this many days before it starts. */
+const staffingDays = 3;
+
 /** Every task that an order has or will have if nobody touches it, the most pressing first. */
 export function tasksOf(order: Standing): DatedTask[] {
   const { status, startDate, money } = order;
-  const dayAfterStart = addDays(startDate, 1);
+  const isBeingStaffed = status === 'confirmed' || status === 'paid' || status === 'in_progress';
+  const toCome = (isBeingStaffed ? order.jobs : [])
+    .filter(({ state }) => state === 'planned')
+    .map((job) => ({ job, start: firstOf(job.workDays) }))
+    .sort((a, b) => Date.parse(a.start) - Date.parse(b.start));
+  const [next] = toCome;
+  const short = toCome.find(({ job }) => crewOf(job).length < job.workerCount);
   const isBeingChecked = order.latestProof === 'pending';
   // Waiting for a first payment is nobody's task, unless the firm has sent back too much.
   const isOverdue = money.dueNowIdr > 0 && (status !== 'confirmed' || money.refundedIdr > 0);
 
   const tasks: DatedTask[] = [];
   if (isBeingChecked) tasks.push({ kind: 'proofToCheck', action: 'verifyPayment' });
-  if (status === 'submitted') tasks.push({ kind: 'toConfirm', action: 'confirm' });
+  if (order.changeBy === 'customer') tasks.push({ kind: 'changeToAnswer', action: 'acceptChange' });
+  if (status === 'submitted' && order.changeBy === null)
+    tasks.push({ kind: 'toConfirm', action: 'confirm' });
   if (status === 'confirmed') {
-    tasks.push({ kind: 'startPassed', action: 'reschedule', from: dayAfterStart });
-  }
-  if (status === 'paid') {
-    tasks.push({ kind: 'startsToday', action: 'start', from: startDate, until: dayAfterStart });
-    tasks.push({ kind: 'startPassed', action: 'start', from: dayAfterStart });
+    tasks.push({ kind: 'startPassed', action: 'reschedule', from: addDays(startDate, 1) });
+  } else if (next) {
+    const [jobId, dayAfter] = [next.job.id, addDays(next.start, 1)];
+    tasks.push({ kind: 'startsToday', action: 'start', jobId, from: next.start, until: dayAfter });
+    tasks.push({ kind: 'startPassed', action: 'start', jobId, from: dayAfter });
   }
   if (money.refundDueIdr > 0 && canBeRefunded(order)) {
     tasks.push({ kind: 'refundDue', action: 'recordRefund' });
@@ -49,6 +66,11 @@ export function tasksOf(order: Standing): DatedTask[] {
   if (status === 'in_progress') {
     tasks.push({ kind: 'canComplete', action: 'complete', from: completableFrom(order.endDate) });
   }
+  if (short) {
+    const from = addDays(short.start, -staffingDays);
+    tasks.push({ kind: 'crewShort', action: 'assignWorkers', jobId: short.job.id, from });
+  }
+  if (order.labourShortIdr > 0) tasks.push({ kind: 'labourShort', action: 'credit' });
   if (isOverdue && !isBeingChecked) tasks.push({ kind: 'balanceDue', action: 'recordPayment' });
   return tasks;
 }
@@ -56,7 +78,7 @@ export function tasksOf(order: Standing): DatedTask[] {
 export function tasksOn(today: CalendarDate, order: Standing): Task[] {
   return tasksOf(order)
     .filter(({ from = today, until }) => from <= today && (until === undefined || today < until))
-    .map(({ kind, action }) => ({ kind, action }));
+    .map(({ from: _from, until: _until, ...task }) => task);
 }
 
 /** A refund that is the customer's move, and so no task yet. */

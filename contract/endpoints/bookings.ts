@@ -1,3 +1,5 @@
+import * as z from 'zod';
+
 import {
   bookingCommand,
   bookingInput,
@@ -11,9 +13,11 @@ import {
   bookingQuery,
   crewOption,
   crewQuery,
+  crewSuggestions,
   payment,
 } from '../schemas/bookings';
-import { exportQuery, exportRange } from '../schemas/business';
+import { exportQuery, dateRange } from '../schemas/business';
+import { changeEffect, changeInput } from '../schemas/changes';
 import { pageOf } from '../schemas/fields';
 import { customers, operators, xlsxType, type EndpointTable } from './endpoint';
 
@@ -57,8 +61,16 @@ export const bookingEndpoints = {
     method: 'GET',
     path: '/bookings/export.xlsx',
     access: operators,
-    query: exportRange,
+    query: dateRange,
     response: xlsxType,
+  },
+  findBookingsOnDates: {
+    summary: 'See which live bookings have work on these dates',
+    method: 'GET',
+    path: '/bookings/on-dates',
+    access: operators,
+    query: dateRange,
+    response: z.object({ bookings: z.array(booking) }),
   },
   getBooking: {
     summary: 'Read a booking',
@@ -82,6 +94,21 @@ export const bookingEndpoints = {
     access: operators,
     query: crewQuery,
     response: pageOf(crewOption),
+  },
+  suggestCrews: {
+    summary: 'Suggest free workers for every job of a booking',
+    method: 'GET',
+    path: '/bookings/:id/crew-suggestions',
+    access: operators,
+    response: crewSuggestions,
+  },
+  previewChange: {
+    summary: 'See what a change would do, without proposing it',
+    method: 'POST',
+    path: '/bookings/:id/change-preview',
+    access: parties,
+    body: changeInput,
+    response: changeEffect,
   },
   addPayment: {
     summary: 'Send a proof of payment',

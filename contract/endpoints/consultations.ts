@@ -5,12 +5,10 @@ import {
   consultationQuery,
   message,
   messageQuery,
-  plan,
-  planInput,
-  planRevision,
   readMark,
 } from '../schemas/consultations';
 import { pageOf } from '../schemas/fields';
+import { plan, planInput, planRevision } from '../schemas/plans';
 import { consultants, customers, type EndpointTable } from './endpoint';
 
 const parties = [...customers, ...consultants] as const;
@@ -86,5 +84,11 @@ export const consultationEndpoints = {
     access: consultants,
     body: planRevision,
     response: plan,
+  },
+  withdrawPlan: {
+    summary: 'Withdraw a plan, so that it can no longer be booked',
+    method: 'DELETE',
+    path: '/plans/:id',
+    access: consultants,
   },
 } as const satisfies EndpointTable;

@@ -3,6 +3,7 @@ import * as z from 'zod';
 import { limits } from '../limits';
 import { paymentMethods } from '../money';
 import { bankAccountInput } from './business';
+import { changeInput } from './changes';
 import {
   amount,
   calendarDate,
@@ -15,9 +16,9 @@ import {
   text,
   wholeNumber,
 } from './fields';
-import { jobInput } from './job';
+import { contentInput } from './job';
 
-const draftFields = jobInput.extend({
+const draftFields = contentInput.extend({
   startDate: calendarDate,
   description: optionalText(limits.descriptionLength),
   addressId: id,
@@ -31,6 +32,15 @@ export const bookingInput = draftFields.extend({ id: id.optional() });
 export type BookingInput = z.infer<typeof bookingInput>;
 
 const workerIds = listOf(id, limits.workers);
+const jobId = id.optional();
+/** Several jobs' crews at once. */
+const crews = listOf(
+  z.strictObject({ jobId: id, workerIds }),
+  limits.jobs,
+  (crew) => crew.jobId,
+).optional();
+/** Whether the jobs that come after it move too. */
+const moveLater = z.boolean().optional();
 const rating = wholeNumber(1, 5);
 const note = clearableText(limits.noteLength);
 const reason = text(limits.noteLength);
@@ -47,10 +57,34 @@ function command<const Action extends string, Fields extends z.ZodRawShape>(
 export const bookingCommand = z.discriminatedUnion('action', [
   command('edit', draftFields.partial().shape),
   command('submit', { expectedTotalIdr: amount }),
-  command('assignWorkers', { workerIds }),
-  command('confirm', { workerIds: workerIds.optional() }),
-  command('reschedule', { startDate: calendarDate, workerIds: workerIds.optional(), reason: note }),
-  command('start', {}),
+  command('assignWorkers', { jobId, workerIds: workerIds.optional(), crews }),
+  command('confirm', { workerIds: workerIds.optional(), crews }),
+  command('reschedule', {
+    jobId,
+    moveLater,
+    startDate: calendarDate,
+    workerIds: workerIds.optional(),
+    reason: note,
+  }),
+  command('start', { jobId, moveLater }),
+  command('finishJob', { jobId }),
+  command('extendJob', {
+    id,
+    jobId,
+    moveLater,
+    days: wholeNumber(1, limits.extraDays),
+    reason: note,
+  }),
+  command('explainLabour', { reason }),
+  command('proposeChange', {
+    id,
+    reason,
+    ...changeInput.shape,
+    expectedTotalIdr: amount.optional(),
+  }),
+  command('acceptChange', { changeId: id }),
+  command('declineChange', { changeId: id, reason: note }),
+  command('withdrawChange', { changeId: id }),
   command('complete', { rating: rating.optional() }),
   command('rate', { rating }),
   command('cancel', { reason: note, refundIdr: amount.optional(), keptIdr: amount.optional() }),

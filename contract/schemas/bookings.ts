@@ -2,6 +2,7 @@ import * as z from 'zod';
 
 import { bookingActions, bookingStatuses, paymentStatuses } from '../bookingProcess';
 import { timeZones } from '../calendar';
+import { jobStates } from '../jobs';
 import { entryKinds, paymentMethods } from '../money';
 import { nextSteps } from '../nextStep';
 import { operatorTasks } from '../tasks';
@@ -9,13 +10,34 @@ import { bookingReference, languages, roles } from './accounts';
 import { place } from './addresses';
 import { bankAccount } from './business';
 import { worker } from './catalogue';
-import { calendarDate, instant, searchQuery } from './fields';
-import { materialLine, pricedJob } from './job';
+import { pendingChange } from './changes';
+import { calendarDate, id, instant, searchQuery } from './fields';
+import { materialLine, plannedJob, pricedContent, pricedTrade } from './job';
+import { measurements } from './measurements';
 
 const status = z.enum(bookingStatuses);
 const action = z.enum(bookingActions);
 
-export const booking = pricedJob.extend({
+const job = plannedJob.extend({
+  id: z.string(),
+  state: z.enum(jobStates),
+  startDate: z.string(),
+  endDate: z.string(),
+  /** The days that are billed, then any that were added at no charge. */
+  workDays: z.array(z.string()),
+  finishedOn: z.string().nullable(),
+  assignedWorkerIds: z.array(z.string()),
+});
+export type BookingJob = z.infer<typeof job>;
+
+const jobDetail = job.extend({
+  /** Which of its work days today is, or the last that has passed. Null unless it is under way. */
+  dayNumber: z.number().nullable(),
+  allowedActions: z.array(action),
+});
+export type JobDetail = z.infer<typeof jobDetail>;
+
+export const booking = pricedContent.extend({
   id: z.string(),
   /** Short, and easy to read aloud or type into a transfer note. */
   code: z.string(),
@@ -31,6 +53,8 @@ export const booking = pricedJob.extend({
   city: z.string().nullable(),
   premiumPackageId: z.string().nullable(),
   consultationId: z.string().nullable(),
+  planId: z.string().nullable(),
+  jobs: z.array(job),
   premiumIdr: z.number(),
   totalIdr: z.number(),
   /** Above zero she owes, below zero the firm does. */
@@ -40,7 +64,7 @@ export const booking = pricedJob.extend({
   cancelReason: z.string().nullable(),
   nextStep: z.enum(nextSteps),
   /** The most pressing first. `task` is the kind of that one. */
-  tasks: z.array(z.object({ kind: z.enum(operatorTasks), action })),
+  tasks: z.array(z.object({ kind: z.enum(operatorTasks), action, jobId: z.string().optional() })),
   task: z.enum(operatorTasks).nullable(),
   createdAt: instant,
   updatedAt: instant,
@@ -106,7 +130,11 @@ const timelineEntry = z.object({
   note: z.string().nullable(),
   /** Whichever figures the action changed. */
   startDate: z.string().optional(),
+  endDate: z.string().optional(),
+  /** The job that it was about. */
+  trade: pricedTrade.pick({ name: true, nameEn: true }).optional(),
   crewSize: z.number().optional(),
+  workerNames: z.array(z.string()).optional(),
   amountIdr: z.number().optional(),
   rating: z.number().optional(),
   at: instant,
@@ -147,7 +175,19 @@ export const bookingDetail = booking.extend({
   address: place.nullable(),
   timeZone: z.enum(timeZones),
   premiumPackage: packageTerms.nullable(),
+  jobs: z.array(jobDetail),
   materials: z.array(materialLine),
+  /** What came with its plan: the whole notes, her photos from the chat, and the sizes. */
+  fromPlan: z
+    .object({
+      notes: z.string(),
+      photoUrls: z.array(z.string()),
+      measurements: measurements.nullable(),
+    })
+    .nullable(),
+  pendingChange: pendingChange.nullable(),
+  /** Labour that was billed and never came, and is neither credited nor explained yet. */
+  labourShortfall: z.object({ personDays: z.number(), amountIdr: z.number() }).nullable(),
   workers: z.array(assignedWorker),
   payments: z.array(payment),
   /** All the money that has arrived, short payments included. */
@@ -191,6 +231,8 @@ export const bookingCounts = z.object({
 export type BookingCounts = z.infer<typeof bookingCounts>;
 
 export const crewQuery = searchQuery.extend({
+  /** Needed where the booking has several jobs. */
+  jobId: id.optional(),
   /** Asks about other dates, before a reschedule. */
   startDate: calendarDate.optional(),
 });
@@ -198,8 +240,30 @@ export const crewQuery = searchQuery.extend({
 export const crewOption = worker.extend({
   /** The bookings that hold this worker on those days. Empty means free. */
   busyWith: z.array(
-    bookingReference.extend({ startDate: z.string(), endDate: z.string(), days: z.number() }),
+    bookingReference.extend({
+      startDate: z.string(),
+      endDate: z.string(),
+      days: z.number(),
+      isRunningOver: z.boolean(),
+    }),
   ),
   isFromAnotherCity: z.boolean(),
 });
 export type CrewOption = z.infer<typeof crewOption>;
+
+/** Each job's crew as it is, filled up with free workers, locals first. */
+export const crewSuggestions = z.object({
+  crews: z.array(
+    z.object({
+      jobId: z.string(),
+      workers: z.array(z.object({ id: z.string(), name: z.string() })),
+    }),
+  ),
+});
+export type CrewSuggestions = z.infer<typeof crewSuggestions>;
+
+/** The `details` of `WORKER_UNAVAILABLE` and `WORKER_UNSUITABLE`. */
+export interface RefusedCrew {
+  workerIds: string[];
+  jobId: string;
+}

@@ -1,7 +1,8 @@
 import * as z from 'zod';
 
 import { issueMessage } from '../issues';
-import { amount, calendarDate, instant, name, phone, text, wholeNumber } from './fields';
+import { limits } from '../limits';
+import { amount, calendarDate, instant, listOf, name, phone, text, wholeNumber } from './fields';
 
 export const bankAccountInput = z.strictObject({
   bank: name,
@@ -16,12 +17,33 @@ export type BankAccount = z.infer<typeof bankAccount>;
 
 export const depositRule = z.strictObject({ percent: wholeNumber(1, 99), fromIdr: amount });
 
+export const closedDatesInput = z
+  .strictObject({ from: calendarDate, to: calendarDate, name })
+  .refine(({ from, to }) => from <= to, { path: ['to'], error: issueMessage('INVALID') })
+  .refine(
+    ({ from, to }) => !(Date.parse(to) - Date.parse(from) >= limits.closedRangeDays * 86_400_000),
+    {
+      path: ['to'],
+      error: issueMessage('TOO_LARGE', limits.closedRangeDays),
+    },
+  );
+
+const timeOfDay = z.iso.time({ precision: -1, error: issueMessage('INVALID') });
+
+export const workingHoursInput = z
+  .strictObject({ from: timeOfDay, to: timeOfDay })
+  .refine(({ from, to }) => from < to, { path: ['to'], error: issueMessage('INVALID') });
+
 export const settings = z.object({
   /** Operators only. A customer sees it on a confirmed booking. */
   bankAccount: bankAccount.extend({ changedBy: z.string(), changedAt: instant }).nullable(),
   supportPhone: z.string().nullable(),
   /** Null where every order is paid at once. */
   deposit: z.object({ percent: z.number(), fromIdr: z.number() }).nullable(),
+  /** Weekly, from 1 for Monday to 7 for Sunday. */
+  restDays: z.array(z.number()),
+  closedDates: z.array(z.object({ from: z.string(), to: z.string(), name: z.string() })),
+  workingHours: z.object({ from: z.string(), to: z.string() }),
 });
 export type Settings = z.infer<typeof settings>;
 
@@ -32,6 +54,9 @@ export const settingsChanges = z
     bankAccountChangedAt: text(40).nullable(),
     supportPhone: phone,
     deposit: depositRule.nullable(),
+    restDays: listOf(wholeNumber(1, 7), 6),
+    closedDates: listOf(closedDatesInput, limits.closedRanges),
+    workingHours: workingHoursInput,
   })
   .partial();
 
@@ -48,9 +73,9 @@ export type SetupStep = (typeof setupSteps)[number];
 
 export const setupChecklist = z.object({ missing: z.array(z.enum(setupSteps)) });
 
-export const exportRange = z.strictObject({ from: calendarDate, to: calendarDate });
+export const dateRange = z.strictObject({ from: calendarDate, to: calendarDate });
 
-export const exportQuery = exportRange.extend({
+export const exportQuery = dateRange.extend({
   /** Excel splits on semicolons where the decimal mark is a comma, as in Indonesia. */
   separator: z.enum(['comma', 'semicolon']).default('comma'),
 });

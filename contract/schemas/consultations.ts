@@ -12,7 +12,7 @@ import {
   text,
   wholeNumber,
 } from './fields';
-import { jobInput, materialLine, pricedJob } from './job';
+import { plan } from './plans';
 
 export const consultationStatuses = ['open', 'claimed', 'closed'] as const;
 export type ConsultationStatus = (typeof consultationStatuses)[number];
@@ -85,28 +85,6 @@ export const consultationCommand = z.strictObject({
 });
 
 export const readMark = z.strictObject({ seq });
-
-export const plan = pricedJob.extend({
-  id: z.string(),
-  consultationId: z.string(),
-  materials: z.array(materialLine),
-  notes: z.string(),
-  estimateIdr: z.number(),
-  replacesId: z.string().nullable(),
-  replacedById: z.string().nullable(),
-  createdAt: instant,
-});
-export type Plan = z.infer<typeof plan>;
-
-/** The client's own `id` makes a retry safe. */
-export const planInput = jobInput.extend({
-  id: id.optional(),
-  consultationId: id,
-  notes: optionalText(limits.planNotesLength).optional(),
-});
-
-/** What is left out stays as it was in the plan being revised. */
-export const planRevision = planInput.partial();
 
 export const message = z.object({
   id: z.string(),

@@ -35,6 +35,8 @@ export const tableKeys: { [Name in keyof Tables]: Key<Tables[Name]> } = {
   timelineEntries: { bookingId: 'text', version: 'integer' },
   ledgerEntries: byId,
   tasks: { bookingId: 'text', kind: 'text' },
+  changes: byId,
+  crews: { jobId: 'text', workerId: 'text' },
   workerDays: { workerId: 'text', day: 'text' },
   customerTerms: { customerId: 'text', term: 'text' },
 };

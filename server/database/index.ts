@@ -17,3 +17,4 @@ export { cutPage, lastKeysOf, mapPage, readPage, readPages } from './paging';
 export { precompiled, type OrSlot, type Slots } from './precompiled';
 export { contains, startsWith } from './search';
 export type { Database, Row, Tables } from './tables';
+export type { Content, Proposal } from './tables/bookings';

@@ -10,10 +10,13 @@ import {
   bookingsHolding,
   cancelOrdersOfBlocked,
   hasBookings,
+  lockBooking,
+  proposeRevision,
   remindUnpaid,
   removeStaleDrafts,
   renameCustomer,
   tellOfNewBankAccount,
+  withdrawRevision,
 } from './bookings';
 import { catalogueHandlers } from './catalogue';
 import { consultationHandlers, hasConsultations, releaseConsultations } from './consultations';
@@ -44,7 +47,11 @@ export function featureHandlers(services: Services): FeatureHandlers {
     ...notificationHandlers(services),
     ...catalogueHandlers(services, { liveBookingsOf: ({ db }, id) => bookingsHolding(db, id) }),
     ...firmHandlers(services, { onBankAccountChanged: tellOfNewBankAccount }),
-    ...consultationHandlers(services),
+    ...consultationHandlers(services, {
+      lockOrder: lockBooking,
+      onRevised: proposeRevision,
+      onWithdrawn: withdrawRevision,
+    }),
     ...bookingHandlers(services),
     ...deletionHandlers(services),
     ...syncHandlers(services),

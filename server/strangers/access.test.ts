@@ -55,13 +55,13 @@ const mayCall = new Map([
   ]),
   ...each(['owner'], ['updateAddress', 'deleteAddress', 'createBooking', 'addPayment']),
   ...each([...customers, 'operator'], ['listBookings']),
-  ...each(['owner', 'operator'], ['getBooking', 'actOnBooking']),
+  ...each(['owner', 'operator'], ['getBooking', 'actOnBooking', 'previewChange']),
   ...each([...customers, ...consultants], ['listConsultations']),
   ...each(
     ['owner', 'consultant'],
     ['getConsultation', 'actOnConsultation', 'listMessages', 'markChatRead', 'getPlan'],
   ),
-  ...each(['consultant'], ['createPlan', 'revisePlan']),
+  ...each(['consultant'], ['createPlan', 'revisePlan', 'withdrawPlan']),
   ...each(
     ['operator'],
     [
@@ -71,6 +71,8 @@ const mayCall = new Map([
       'blockCustomer',
       'moveCustomer',
       'exportWorkbook',
+      'suggestCrews',
+      'findBookingsOnDates',
       'listStaff',
       'addStaff',
       'updateStaff',

@@ -137,6 +137,9 @@ export async function setScene({ server, operator, trade, cement, hire, addCusto
     getBooking: { params: { id: unpaid.id } },
     actOnBooking: { params: { id: unpaid.id }, body: { action: 'cancel', reason: name } },
     listCrewOptions: { params: { id: unpaid.id }, query: { limit: 5, startDate: '2027-04-01' } },
+    suggestCrews: { params: { id: unpaid.id } },
+    findBookingsOnDates: { query: { from: '2027-01-01', to: '2027-12-31' } },
+    previewChange: { params: { id: unpaid.id }, body: { startDate: '2027-04-01' } },
     addPayment: { params: { id: unpaid.id }, body: { proofUrl: await owner.uploadPhoto() } },
     decidePayment: {
       params: { id: withProof.id, paymentId: payment.id },
@@ -150,6 +153,7 @@ export async function setScene({ server, operator, trade, cement, hire, addCusto
     listMessages: { ...inChat, query: { limit: 200, afterSeq: 0 } },
     markChatRead: { ...inChat, body: { seq: 1 } },
     createPlan: { body: { ...planInput, id: randomUUID() } },
+    withdrawPlan: { params: { id: plan.id } },
     getPlan: { params: { id: plan.id } },
     revisePlan: { params: { id: plan.id }, body: { ...job, days: 3 } },
   };

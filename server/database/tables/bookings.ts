@@ -7,14 +7,16 @@ import type {
   CalendarDate,
   DepositTerms,
   EntryKind,
+  Job,
   MaterialLine,
+  Measurements,
+  PlannedJob,
   OperatorTask,
   PackageTerms,
   PaymentMethod,
   PaymentStatus,
   Place,
   Price,
-  PricedTrade,
   Role,
   Sums,
   TimeZone,
@@ -25,6 +27,27 @@ type OptionalJson<Value extends object> = JSONColumnType<
   string | null,
   string | null
 >;
+
+export interface FromPlan {
+  notes: string;
+  photoIds: string[];
+  measurements: Measurements | null;
+}
+
+/** What an order buys and when. */
+export interface Content extends Price {
+  jobs: Job[];
+  materials: MaterialLine[];
+}
+
+/** What a change asks for, at the prices of the day on which it was proposed. */
+export interface Proposal {
+  startDate?: CalendarDate;
+  jobs: (PlannedJob & { id: string })[];
+  materials: MaterialLine[];
+  /** The revision that it came from. */
+  planId?: string;
+}
 
 /** Holds all that a list shows, and copies of the catalogue and address that submitting freezes. */
 interface BookingsTable extends Price, DepositTerms, Sums {
@@ -40,23 +63,34 @@ interface BookingsTable extends Price, DepositTerms, Sums {
   /** Her name and phone as the board searches them. */
   searchText: string;
 
-  tradeId: string;
-  trade: JSONColumnType<PricedTrade>;
-  workerCount: number;
-  days: number;
+  title: string | null;
+  /** In the row, since they are always read and changed with it. `crews` and `workerDays` mirror them. */
+  jobs: JSONColumnType<Job[]>;
   startDate: CalendarDate;
+  endDate: CalendarDate;
+  /** Everyone on any of its crews. */
+  workerIds: JSONColumnType<string[]>;
+  /** The day on which the last job was finished, or the order completed. */
+  finishedOn: CalendarDate | null;
+  /** How much of the labour that never came has been credited or explained. */
+  labourSettledIdr: number;
+  /** Who proposed the change that is waiting, if one is. */
+  changeBy: Role | null;
   description: string;
   photoIds: JSONColumnType<string[]>;
   materials: JSONColumnType<MaterialLine[]>;
   premiumPackageId: string | null;
   premiumPackage: OptionalJson<PackageTerms>;
   consultationId: string | null;
+  planId: string | null;
+  /** The first of its plan's revisions. An index allows it one order that is not cancelled. */
+  firstPlanId: string | null;
+  fromPlan: OptionalJson<FromPlan>;
   addressId: string | null;
   address: OptionalJson<Place>;
   city: string | null;
   timeZone: TimeZone;
 
-  assignedWorkerIds: JSONColumnType<string[]>;
   rating: number | null;
   cancelReason: string | null;
   cancelledFrom: BookingStatus | null;
@@ -64,6 +98,8 @@ interface BookingsTable extends Price, DepositTerms, Sums {
   latestProof: PaymentStatus | null;
   /** The transfer that she is asked for, so that an operator can search for what the bank shows. */
   askedIdr: number;
+  /** What changes added after it was paid, which does not hold up the start. */
+  addedWhenPaidIdr: number;
   refundAccount: OptionalJson<BankAccount>;
   /** The last reminder to pay that was sent, and the start date that it was about. */
   reminded: string | null;
@@ -136,13 +172,41 @@ export interface BookingTables {
     /** Why it was done or, for a refund, the bank's reference. */
     note: string | null;
     startDate: CalendarDate | null;
+    endDate: CalendarDate | null;
+    /** The whole order's, after the step, so that a past export can show it as it was. */
+    orderStartDate: CalendarDate | null;
+    tradeName: string | null;
+    tradeNameEn: string | null;
     crewSize: number | null;
+    /** One to a line. */
+    workerNames: string | null;
     amountIdr: number | null;
     rating: number | null;
     at: number;
   };
-  /** The days that live bookings hold. Its key makes double-booking a worker impossible. */
-  workerDays: { workerId: string; day: CalendarDate; bookingId: string };
+  changes: {
+    id: string;
+    bookingId: string;
+    status: 'pending' | 'accepted' | 'declined' | 'withdrawn' | 'overtaken';
+    proposedBy: Role;
+    authorName: string | null;
+    reason: string | null;
+    proposal: JSONColumnType<Proposal>;
+    before: JSONColumnType<Content>;
+    after: JSONColumnType<Content>;
+    createdAt: number;
+    decidedAt: number | null;
+  };
+  /** Who is on each job that is not yet over. */
+  crews: {
+    jobId: string;
+    workerId: string;
+    bookingId: string;
+    /** Once the job has started: its last day, past which it holds the worker until it is finished. */
+    lastDay: CalendarDate | null;
+  };
+  /** The days that were worked, and those that are held. Its key makes double-booking a worker impossible. */
+  workerDays: { workerId: string; day: CalendarDate; bookingId: string; jobId: string };
   /** Each word of a customer's name and each ending of her phone, to be found by their start. */
   customerTerms: {
     customerId: string;

@@ -1,6 +1,6 @@
 import type { JSONColumnType } from 'kysely';
 
-import type { BankAccount, NormMaterialId, NormTrade, TimeZone, TradeIcon } from '#contract';
+import type { NormMaterialId, NormTrade, TimeZone, TradeIcon } from '#contract';
 
 export interface EntryColumns {
   id: string;
@@ -36,15 +36,4 @@ export interface CatalogueTables {
   };
   workers: EntryColumns & { tradeId: string; phone: string; city: string };
   cities: EntryColumns & { lat: number; lng: number; timeZone: TimeZone };
-  /** At most one row, made by the first change. */
-  settings: {
-    id: 'business';
-    bankAccount: JSONColumnType<
-      (BankAccount & { changedBy: string; changedAt: number }) | null,
-      string | undefined
-    >;
-    supportPhone: string | null;
-    depositPercent: number | null;
-    depositFromIdr: number | null;
-  };
 }

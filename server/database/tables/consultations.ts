@@ -1,6 +1,12 @@
 import type { JSONColumnType } from 'kysely';
 
-import type { ConsultationStatus, MaterialLine, Milestone, PricedTrade } from '#contract';
+import type {
+  ConsultationStatus,
+  MaterialLine,
+  Measurements,
+  Milestone,
+  PlannedJob,
+} from '#contract';
 
 export interface ConsultationTables {
   consultations: {
@@ -25,10 +31,12 @@ export interface ConsultationTables {
   plans: {
     id: string;
     consultationId: string;
-    tradeId: string;
-    trade: JSONColumnType<PricedTrade>;
-    workerCount: number;
-    days: number;
+    /** The first of the revisions that it is one of. */
+    firstId: string;
+    title: string | null;
+    jobs: JSONColumnType<PlannedJob[]>;
+    measurements: JSONColumnType<Measurements | null, string | null, string | null>;
+    isWithdrawn: boolean;
     materials: JSONColumnType<MaterialLine[]>;
     notes: string;
     laborIdr: number;

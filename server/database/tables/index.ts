@@ -5,6 +5,7 @@ import type { AddressTables } from './addresses';
 import type { BookingTables } from './bookings';
 import type { ConsultationTables } from './consultations';
 import type { CatalogueTables } from './catalogue';
+import type { FirmTables } from './firm';
 import type { InstallationTables } from './installation';
 import type { NotificationTables } from './notifications';
 import type { UploadTables } from './uploads';
@@ -16,6 +17,7 @@ export interface Tables
     AddressTables,
     UploadTables,
     CatalogueTables,
+    FirmTables,
     NotificationTables,
     ConsultationTables,
     BookingTables {}

@@ -1,19 +1,25 @@
 import {
+  dateIn,
   decide,
   moneyOf,
   nextTransferIdr,
   settledStatus,
+  spanOf,
   withEntries,
   type BookingStatus,
 } from '#contract';
 
 import { notFound, Refusal } from '../../basics/refusal';
 import type { Tx } from '../../services/transact';
+import { changeStillWaiting } from './changes/waiting';
 import { visibleTo } from './conditions';
+import { saveCrews } from './crew';
 import { bankAccountFor } from './detail';
 import { erasePaymentTraces } from './erasure';
+import { everyoneOn, jobOf } from './jobs';
 import { followBalance, post } from './ledger';
 import { announce } from './notices';
+import { tellThePlansChat } from './plan';
 import { factsOf, hasUnsettledMoney, stored, type BookingRow } from './rows';
 import type { Acting, Outcome, Step, Target } from './step';
 import { saveTasks } from './tasks';
@@ -28,13 +34,7 @@ export async function changeBooking(
   { user, id }: Target,
   choose: (acting: Acting) => Step | null | Promise<Step | null>,
 ): Promise<void> {
-  const booking = await tx.db
-    .selectFrom('bookings')
-    .selectAll()
-    .where('id', '=', id)
-    .where(visibleTo(user))
-    .forUpdate()
-    .executeTakeFirstOrThrow(notFound);
+  const booking = await lockBooking(tx, { user, id });
   const acting = { tx, user, booking };
 
   const step = await choose(acting);
@@ -42,13 +42,19 @@ export async function changeBooking(
   checkVersion(booking, step.version);
 
   const hasBankAccount = (await bankAccountFor(tx.db, booking, user.role)) !== null;
-  const decision = decide(step.action, user.role, factsOf(booking, tx.now, hasBankAccount));
+  const decision = decide(
+    step.action,
+    user.role,
+    factsOf(booking, tx.now, hasBankAccount),
+    step.jobId ? [jobOf(booking, step.jobId)] : undefined,
+  );
   if (!decision.ok) throw new Refusal(decision.code);
 
   const outcome = await step.perform(acting);
   if (!outcome) return;
   const after = await save(acting, outcome, decision.to);
   if (after.status === 'draft') return;
+  await saveCrews(tx, booking, after);
 
   const made = {
     bookingId: id,
@@ -64,6 +70,7 @@ export async function changeBooking(
       ...made,
       commandId: step.retry?.id,
       status: after.status,
+      orderStartDate: after.startDate,
       actorRole: user.role,
     })
     .execute();
@@ -73,7 +80,14 @@ export async function changeBooking(
   await announce(acting, { ...outcome.entry, action: step.action, after });
   tx.emit({ userIds: [after.customerId], roles: ['operator'] }, 'booking:changed', { id });
 
+  tellThePlansChat(tx, booking, after);
+
   if (after.customerId === null && !hasUnsettledMoney(after)) await erasePaymentTraces(tx, id);
+}
+
+export function lockBooking({ db }: Tx, { user, id }: Target): Promise<BookingRow> {
+  const booking = db.selectFrom('bookings').selectAll().where('id', '=', id).where(visibleTo(user));
+  return booking.forUpdate().executeTakeFirstOrThrow(notFound);
 }
 
 export function checkVersion(booking: BookingRow, seen: number | undefined): void {
@@ -102,11 +116,22 @@ async function save(
   { changes, postings = [] }: Outcome,
   to: BookingStatus,
 ): Promise<BookingRow> {
-  const moved = { ...changes, ...withEntries(booking, postings), status: to };
+  const jobs = changes?.jobs ?? booking.jobs;
+  const isFinished =
+    to === 'completed' || (to === 'in_progress' && jobs.every(({ state }) => state === 'finished'));
+  const moved = {
+    ...changes,
+    ...spanOf(jobs),
+    workerIds: everyoneOn(jobs),
+    ...withEntries(booking, postings),
+    status: to,
+    finishedOn: isFinished ? (booking.finishedOn ?? dateIn(booking.timeZone, tx.now)) : null,
+  };
   const account = { ...booking, ...moved };
   const all = {
     ...moved,
     status: settledStatus(account),
+    changeBy: await changeStillWaiting(tx, booking, account),
     askedIdr: nextTransferIdr(moneyOf(account)),
     version: booking.version + 1,
     updatedAt: tx.now,

@@ -7,8 +7,18 @@ import { transactAs } from '../../services/transactAs';
 import { cancel } from './actions/cancelling';
 import { correctEntry, credit, recordRefund, setRefundAccount } from './actions/money';
 import { edit, editIfDraft, OutdatedDraft, submit } from './actions/ordering';
-import { assignWorkers, complete, confirm, rate, reschedule, start } from './actions/work';
+import { assignWorkers, confirm } from './actions/staffing';
+import {
+  complete,
+  explainLabour,
+  extendJob,
+  finishJob,
+  rate,
+  reschedule,
+  start,
+} from './actions/work';
 import { changeBooking } from './change';
+import { acceptChange, dropChange, proposeChange } from './changes/steps';
 import { readBooking } from './detail';
 import { recordPayment } from './payments';
 import type { Acting, Step, Target } from './step';
@@ -41,6 +51,7 @@ function runCommand(tx: Tx, target: Target, command: BookingCommand): Promise<vo
     return {
       action,
       version,
+      jobId: 'jobId' in command ? command.jobId : undefined,
       retry: retryOf(command),
       perform: (acting) => perform(acting, command),
     };
@@ -48,11 +59,24 @@ function runCommand(tx: Tx, target: Target, command: BookingCommand): Promise<vo
 }
 
 function retryOf(command: BookingCommand): Step['retry'] {
-  if (!('id' in command) || !command.id) return undefined;
-  return {
-    id: command.id,
-    amountIdr: 'receivedIdr' in command ? command.receivedIdr : command.amountIdr,
-  };
+  switch (command.action) {
+    case 'recordPayment':
+      return { id: command.id, amountIdr: command.receivedIdr };
+    case 'credit':
+    case 'correctEntry':
+    case 'recordRefund':
+      return command.id ? { id: command.id, amountIdr: command.amountIdr } : undefined;
+    case 'proposeChange':
+      return { id: command.id, amountIdr: command.expectedTotalIdr };
+    case 'extendJob':
+      return { id: command.id };
+    case 'acceptChange':
+    case 'declineChange':
+    case 'withdrawChange':
+      return { id: `${command.action} ${command.changeId}` };
+    default:
+      return undefined;
+  }
 }
 
 function perform(acting: Acting, command: BookingCommand): ReturnType<Step['perform']> {
@@ -68,7 +92,21 @@ function perform(acting: Acting, command: BookingCommand): ReturnType<Step['perf
     case 'reschedule':
       return reschedule(acting, command);
     case 'start':
-      return start(acting);
+      return start(acting, command);
+    case 'finishJob':
+      return finishJob(acting, command);
+    case 'extendJob':
+      return extendJob(acting, command);
+    case 'explainLabour':
+      return explainLabour(acting, command);
+    case 'proposeChange':
+      return proposeChange(acting, command);
+    case 'acceptChange':
+      return acceptChange(acting, command);
+    case 'declineChange':
+      return dropChange(acting, 'declined', command);
+    case 'withdrawChange':
+      return dropChange(acting, 'withdrawn', command);
     case 'complete':
       return complete(acting, command);
     case 'rate':

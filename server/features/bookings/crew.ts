@@ -1,65 +1,129 @@
-import { addDays, type BookingReference, type CalendarDate } from '#contract';
+import { isDeepStrictEqual } from 'node:util';
+
+import {
+  crewOf,
+  dateIn,
+  lastOf,
+  liveStatuses,
+  personDaysOf,
+  type BookingReference,
+  type Job,
+  type RefusedCrew,
+} from '#contract';
 
 import { Refusal } from '../../basics/refusal';
-import type { Database } from '../../database';
-import type { Acting } from './step';
+import type { Database, Row } from '../../database';
+import type { Tx } from '../../services/transact';
+import type { ListRow } from './rows';
 
-/** Makes these workers the booking's whole crew from this date, or refuses and names who cannot. */
-export async function holdCrew(
-  acting: Acting,
-  workerIds: readonly string[],
-  startDate: CalendarDate,
-): Promise<void> {
-  const { tx, booking } = acting;
-  if (workerIds.length === 0) {
-    if (booking.status !== 'submitted') throw new Refusal('NO_WORKER_ASSIGNED');
-    return releaseCrew(acting);
-  }
+/** What one job holds. */
+interface Hold {
+  job: Job;
+  crew: Row<'crews'>[];
+  days: Row<'workerDays'>[];
+}
+
+/** When an order is over, the days that were worked stay with their workers and the rest are freed. */
+export function holdsOf({
+  id: bookingId,
+  status,
+  jobs,
+}: Pick<ListRow, 'id' | 'status' | 'jobs'>): Hold[] {
+  const isLive = liveStatuses.some((live) => live === status);
+  return jobs.map((job) => {
+    const { id: jobId, state } = job;
+    const lastDay = state === 'started' ? lastOf(job.workDays) : null;
+    return {
+      job,
+      crew:
+        isLive && state !== 'finished'
+          ? crewOf(job).map((workerId) => ({ jobId, workerId, bookingId, lastDay }))
+          : [],
+      days:
+        isLive || state !== 'planned'
+          ? personDaysOf(job).map((day) => ({ ...day, bookingId, jobId }))
+          : [],
+    };
+  });
+}
+
+/** Makes the workers' rows mirror the booking's jobs, or refuses and names who cannot be there. */
+export async function saveCrews(tx: Tx, before: ListRow, after: ListRow): Promise<void> {
+  const [had, has] = [holdsOf(before), holdsOf(after)];
+  const differsFrom = (others: Hold[]) => (hold: Hold) => {
+    const { crew = [], days = [] } = others.find(({ job }) => job.id === hold.job.id) ?? {};
+    return !isDeepStrictEqual([hold.crew, hold.days], [crew, days]);
+  };
+  const [dropped, taken] = [had.filter(differsFrom(has)), has.filter(differsFrom(had))];
+  const changed = [...dropped, ...taken];
+  if (changed.length === 0) return;
 
   // Locking those who leave as well lets two bookings swap workers without a deadlock.
+  const workerIds = changed.flatMap(({ job }) => job.stints.map(({ workerId }) => workerId));
   const workers = await tx.db
     .selectFrom('workers')
     .select(['id', 'tradeId', 'active'])
-    .where('id', 'in', [...workerIds, ...booking.assignedWorkerIds])
+    .where('id', 'in', [...new Set(workerIds)])
     .orderBy('id')
     .forUpdate()
     .execute();
-  refuseThose('WORKER_UNSUITABLE', workerIds, (workerId) => {
-    const worker = workers.find(({ id }) => id === workerId);
-    return !worker?.active || worker.tradeId !== booking.tradeId;
-  });
+  const jobIds = changed.map(({ job }) => job.id);
+  for (const table of ['crews', 'workerDays'] as const) {
+    await tx.db
+      .deleteFrom(table)
+      .where('bookingId', '=', after.id)
+      .where('jobId', 'in', jobIds)
+      .execute();
+  }
 
-  await releaseCrew(acting);
-  const days = Array.from({ length: booking.days }, (_, index) => addDays(startDate, index));
-  const held = await tx.db
-    .insertInto('workerDays')
-    .values(
-      workerIds.flatMap((workerId) =>
-        days.map((day) => ({ workerId, day, bookingId: booking.id })),
-      ),
-    )
-    .onConflict((conflict) => conflict.doNothing())
-    .returning('workerId')
-    .execute();
-  refuseThose(
-    'WORKER_UNAVAILABLE',
-    workerIds,
-    (id) => held.filter(({ workerId }) => workerId === id).length < days.length,
-  );
+  for (const { job, crew } of taken) {
+    const unsuitable = crew.filter(
+      ({ workerId }) =>
+        !workers.some(
+          ({ id, active, tradeId }) => id === workerId && active && tradeId === job.tradeId,
+        ),
+    );
+    refuseThose('WORKER_UNSUITABLE', job, unsuitable);
+  }
+  for (const hold of taken) await take(tx, hold, dateIn(after.timeZone, tx.now));
 }
 
-/** Frees the workers' days. The booking still says who its crew was. */
-export async function releaseCrew({ tx, booking }: Acting): Promise<void> {
-  await tx.db.deleteFrom('workerDays').where('bookingId', '=', booking.id).execute();
+async function take({ db }: Tx, { job, crew, days }: Hold, today: string): Promise<void> {
+  const runningOver =
+    crew.length === 0
+      ? []
+      : await db
+          .selectFrom('crews')
+          .select('workerId')
+          .where('workerId', 'in', crewOf(job))
+          .where('lastDay', '<', today)
+          .execute();
+  if (crew.length > 0) await db.insertInto('crews').values(crew).execute();
+
+  const held =
+    days.length === 0
+      ? []
+      : await db
+          .insertInto('workerDays')
+          .values(days)
+          .onConflict((conflict) => conflict.doNothing())
+          .returning(['workerId', 'day'])
+          .execute();
+  const got = new Set(held.map(({ workerId, day }) => workerId + day));
+  refuseThose('WORKER_UNAVAILABLE', job, [
+    ...runningOver,
+    ...days.filter(({ workerId, day }) => !got.has(workerId + day)),
+  ]);
 }
 
 function refuseThose(
   code: 'WORKER_UNSUITABLE' | 'WORKER_UNAVAILABLE',
-  candidates: readonly string[],
-  isAtFault: (workerId: string) => boolean,
+  job: Job,
+  atFault: { workerId: string }[],
 ): void {
-  const workerIds = candidates.filter(isAtFault);
-  if (workerIds.length > 0) throw new Refusal(code, { workerIds });
+  const workerIds = [...new Set(atFault.map(({ workerId }) => workerId))];
+  if (workerIds.length > 0)
+    throw new Refusal(code, { workerIds, jobId: job.id } satisfies RefusedCrew);
 }
 
 /** The live bookings that hold a worker. With the worker's row locked, no other can join them. */
@@ -67,11 +131,7 @@ export function bookingsHolding(db: Database, workerId: string): Promise<Booking
   return db
     .selectFrom('bookings')
     .select(['id', 'code'])
-    .where(
-      'id',
-      'in',
-      db.selectFrom('workerDays').select('bookingId').where('workerId', '=', workerId),
-    )
+    .where('id', 'in', db.selectFrom('crews').select('bookingId').where('workerId', '=', workerId))
     .orderBy('startDate')
     .execute();
 }

@@ -1,69 +1,155 @@
-import { sql } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 
-import { cityKey, lastWorkDay, type CrewOption, type Page } from '#contract';
+import {
+  cityKey,
+  crewOf,
+  dateIn,
+  spanOf,
+  type CalendarDate,
+  type CrewOption,
+  type CrewSuggestions,
+  type Job,
+  type Page,
+} from '#contract';
 
 import { notFound } from '../../basics/refusal';
-import { jsonArrayFrom, mapPage, readPage } from '../../database';
+import {
+  isOneOf,
+  jsonArrayFrom,
+  mapPage,
+  readPage,
+  type Database,
+  type Tables,
+} from '../../database';
 import type { Services } from '../../services';
-import type { Call } from '../../services/handlers';
+import type { Call, Caller } from '../../services/handlers';
 import { matchesSearch } from '../catalogue';
+import { readCalendar } from '../firm';
 import { visibleTo } from './conditions';
+import { jobOf, movedTo } from './jobs';
+import type { BookingRow } from './rows';
 
-/** The trade's workers: the crew first, then those who are free, locals ahead, then the busy. */
-export async function listCrewOptions(
-  { db }: Services,
-  { user, params, query }: Call<'listCrewOptions'>,
-): Promise<Page<CrewOption>> {
-  const booking = await db
+type Staffing = Pick<BookingRow, 'city' | 'jobs'> & { today: CalendarDate };
+
+async function findStaffing({ db, clock }: Services, user: Caller, id: string): Promise<Staffing> {
+  const { timeZone, ...booking } = await db
     .selectFrom('bookings')
-    .select(['id', 'tradeId', 'startDate', 'days', 'city', 'assignedWorkerIds'])
-    .where('id', '=', params.id)
+    .select(['jobs', 'city', 'timeZone'])
+    .where('id', '=', id)
     .where(visibleTo(user))
     .executeTakeFirstOrThrow(notFound);
-  const startDate = query.startDate ?? booking.startDate;
+  return { ...booking, today: dateIn(timeZone, clock.now()) };
+}
 
-  const clashes = db
-    .selectFrom('workerDays')
-    .select('bookingId')
-    .where('workerId', '=', sql.ref<string>('worker.id'))
-    .where('day', '>=', startDate)
-    .where('day', '<=', lastWorkDay({ startDate, days: booking.days }))
-    .where('bookingId', '!=', booking.id);
+/** A worker who joins a job that is under way is needed only from today. */
+function daysNeeded({ state, workDays }: Job, today: CalendarDate): CalendarDate[] {
+  return state === 'planned' ? workDays : workDays.filter((day) => day >= today);
+}
 
-  // The rank is 64-bit, like every number that a cursor can hold.
-  const ranked = db
+/** The other jobs that hold `worker` on this job's days, or that have run over and so hold him still. */
+function clashesWith(
+  db: Database,
+  job: Job,
+  today: CalendarDate,
+): SelectQueryBuilder<Tables, never, { bookingId: string; jobId: string }> {
+  const heldBy = <Table extends 'workerDays' | 'crews'>(table: Table) =>
+    db
+      .selectFrom<'workerDays' | 'crews'>(table)
+      .select(['bookingId', 'jobId'])
+      .where('workerId', '=', sql.ref<string>('worker.id'))
+      .where('jobId', '!=', job.id);
+  return heldBy('workerDays')
+    .where(isOneOf('day', sql.val(JSON.stringify(daysNeeded(job, today)))))
+    .union(heldBy('crews').where(sql.ref('lastDay'), '<', today));
+}
+
+const ranks = { onTheCrew: 0, local: 1, fromElsewhere: 2, busy: 3 };
+
+/** The trade's workers, each with a rank. It is 64-bit, like every number that a cursor can hold. */
+function ranked(db: Database, { city, today }: Staffing, job: Job) {
+  return db
     .selectFrom('workers as worker')
     .select(['id', 'name', 'tradeId', 'phone', 'city', 'active', 'key'])
     .select((eb) =>
       eb
         .case()
-        .when(eb.or(booking.assignedWorkerIds.map((id) => eb('id', '=', id))))
-        .then(sql<number>`cast(0 as bigint)`)
-        .when(eb.exists(clashes))
-        .then(sql.lit(3))
-        .when('city', '=', booking.city ?? '')
-        .then(sql.lit(1))
-        .else(sql.lit(2))
+        .when(eb.or(crewOf(job).map((id) => eb('id', '=', id))))
+        .then(sql<number>`cast(${sql.lit(ranks.onTheCrew)} as bigint)`)
+        .when(eb.exists(clashesWith(db, job, today)))
+        .then(sql.lit(ranks.busy))
+        .when('city', '=', city ?? '')
+        .then(sql.lit(ranks.local))
+        .else(sql.lit(ranks.fromElsewhere))
         .end()
         .as('rank'),
     )
-    .where('tradeId', '=', booking.tradeId)
-    .where('active', '=', true)
-    .where(matchesSearch(query.q));
+    .where('tradeId', '=', job.tradeId)
+    .where('active', '=', true);
+}
 
-  const busyWith = db
-    .selectFrom('bookings')
-    .select(['id', 'code', 'startDate', 'days'])
-    .where('id', 'in', clashes)
-    .orderBy('startDate');
+/** The trade's workers: the crew first, then those who are free, locals ahead, then the busy. */
+export async function listCrewOptions(
+  services: Services,
+  { user, params, query }: Call<'listCrewOptions'>,
+): Promise<Page<CrewOption>> {
+  const { db } = services;
+  const booking = await findStaffing(services, user, params.id);
+  const asItIs = jobOf(booking, query.jobId);
+  const job = query.startDate ? movedTo(asItIs, query.startDate, await readCalendar(db)) : asItIs;
 
   const page = await readPage(
-    db.selectFrom(ranked.as('worker')).selectAll().select(jsonArrayFrom(busyWith).as('busyWith')),
+    db
+      .selectFrom(ranked(db, booking, job).where(matchesSearch(query.q)).as('worker'))
+      .selectAll()
+      .select(jsonArrayFrom(clashesWith(db, job, booking.today)).as('clashes')),
     { ...query, by: { rank: 'integer', key: 'text' }, direction: 'asc' },
   );
-  return mapPage(page, ({ key: _key, rank: _rank, ...worker }) => ({
+  const bookingIds = page.items.flatMap(({ clashes }) => clashes.map(({ bookingId }) => bookingId));
+  const others = await db
+    .selectFrom('bookings')
+    .select(['id', 'code', 'jobs'])
+    .where(isOneOf('id', sql.val(JSON.stringify(bookingIds))))
+    .orderBy('startDate')
+    .execute();
+
+  return mapPage(page, ({ key: _key, rank: _rank, clashes, ...worker }) => ({
     ...worker,
-    busyWith: worker.busyWith.map((other) => ({ ...other, endDate: lastWorkDay(other) })),
+    busyWith: others.flatMap(({ id, code, jobs }) =>
+      jobs
+        .filter((other) => clashes.some(({ jobId }) => jobId === other.id))
+        .map((other) => {
+          const span = spanOf([other]);
+          const isRunningOver = other.state === 'started' && span.endDate < booking.today;
+          return { id, code, ...span, days: other.days, isRunningOver };
+        }),
+    ),
     isFromAnotherCity: cityKey(worker.city) !== cityKey(booking.city ?? ''),
   }));
+}
+
+export async function suggestCrews(
+  services: Services,
+  { user, params }: Call<'suggestCrews'>,
+): Promise<CrewSuggestions> {
+  const booking = await findStaffing(services, user, params.id);
+  const suggested: { job: Job; workers: { id: string; name: string }[] }[] = [];
+
+  for (const job of booking.jobs.filter(({ state }) => state !== 'finished')) {
+    const days = daysNeeded(job, booking.today);
+    // The suggestions are not saved yet, so the database does not know that they clash.
+    const spokenFor = suggested
+      .filter((other) => other.job.workDays.some((day) => days.includes(day)))
+      .flatMap(({ workers }) => workers.map(({ id }) => id));
+    const workers = await services.db
+      .selectFrom(ranked(services.db, booking, job).as('worker'))
+      .select(['id', 'name'])
+      .where('rank', '<', ranks.busy)
+      .where((eb) => eb.not(isOneOf('id', sql.val(JSON.stringify(spokenFor)))))
+      .orderBy('rank')
+      .orderBy('key')
+      .limit(Math.max(job.workerCount, crewOf(job).length))
+      .execute();
+    suggested.push({ job, workers });
+  }
+  return { crews: suggested.map(({ job, workers }) => ({ jobId: job.id, workers })) };
 }

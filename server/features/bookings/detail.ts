@@ -14,6 +14,7 @@ import {
 import type { Services } from '../../services';
 import type { Caller } from '../../services/handlers';
 import { readBankAccount } from '../firm';
+import { readPendingChange } from './changes/waiting';
 import { visibleTo } from './conditions';
 import { presentDetail, type DetailRow } from './present';
 import { listColumns, type BookingRow } from './rows';
@@ -35,6 +36,10 @@ const detailColumns = [
   'depositPercent',
   'askedIdr',
   'reminded',
+  'addedWhenPaidIdr',
+  'firstPlanId',
+  'fromPlan',
+  'workerIds',
 ] as const;
 
 const booking = expressionBuilder<Tables, 'bookings'>();
@@ -44,7 +49,7 @@ const related = [
     booking
       .selectFrom('workers')
       .select(['workers.id', 'name', 'workers.tradeId', 'phone'])
-      .where(isOneOf('workers.id', booking.ref('bookings.assignedWorkerIds')))
+      .where(isOneOf('workers.id', booking.ref('bookings.workerIds')))
       .orderBy('name'),
   ).as('workers'),
   jsonArrayFrom(
@@ -70,6 +75,7 @@ const related = [
       .selectFrom('timelineEntries as entry')
       .select(['entry.version', 'action', 'entry.status', 'actorRole', 'staffName', 'note', 'at'])
       .select(['entry.startDate', 'crewSize', 'amountIdr', 'entry.rating'])
+      .select(['entry.endDate', 'tradeName', 'tradeNameEn', 'workerNames'])
       .whereRef('bookingId', '=', 'bookings.id')
       .orderBy('entry.version'),
   ).as('timeline'),
@@ -100,7 +106,13 @@ export async function readBooking(
   const bankAccount = await bankAccountFor(services.db, row, user.role);
   const customerLanguage =
     user.role === 'customer' ? user.language : await languageOf(services.db, row.customerId);
-  return presentDetail(services, row, { role: user.role, bankAccount, customerLanguage });
+  const pendingChange = await readPendingChange(services.db, row);
+  return presentDetail(services, row, {
+    role: user.role,
+    bankAccount,
+    customerLanguage,
+    pendingChange,
+  });
 }
 
 async function languageOf(db: Database, userId: string | null): Promise<Language | null> {

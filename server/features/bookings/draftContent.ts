@@ -1,34 +1,49 @@
+import { randomUUID } from 'node:crypto';
+
 import {
+  closureOn,
   depositTermsOf,
+  scheduleJobs,
+  spanOf,
   type BookingInput,
   type DepositRule,
   type DepositTerms,
+  type Job,
   type Place,
-  type Price,
+  type WorkCalendar,
 } from '#contract';
 
-import { invalidInput, Refusal } from '../../basics/refusal';
-import { precompiled, type Database, type Slots } from '../../database';
-import { quoteJob } from '../catalogue';
-import { consultationOfPlan } from '../consultations';
-import { depositRuleOf } from '../firm';
+import { Refusal } from '../../basics/refusal';
+import { precompiled, type Content, type Database, type Slots } from '../../database';
+import { jobsIn, quote } from '../catalogue';
+import { calendarOf, depositRuleOf } from '../firm';
 import { draftsOf } from './draftRemoval';
+import { takeFromPlan, type PlanCopy } from './plan';
 import type { BookingRow } from './rows';
 
-/** What a customer asks for, apart from her photos and the plan that it came from. */
-export type Order = Omit<BookingInput, 'id' | 'photoUrls' | 'planId'>;
+/** What a customer asks for, apart from her photos. */
+export type Order = Omit<BookingInput, 'id' | 'photoUrls'>;
 
-export type PricedOrder = Pick<
-  BookingRow,
-  Exclude<keyof Order, 'materials'> | keyof Price | 'trade' | 'materials' | 'premiumPackage'
-> &
-  DepositTerms & { address: Place; city: string };
+export type PricedOrder = Content &
+  DepositTerms &
+  PlanCopy &
+  Pick<
+    BookingRow,
+    | 'title'
+    | 'startDate'
+    | 'endDate'
+    | 'description'
+    | 'addressId'
+    | 'premiumPackageId'
+    | 'premiumPackage'
+  > & { address: Place; city: string };
 
 /** All that a draft depends on besides the catalogue. */
 interface Surroundings {
   /** Missing where it is not hers, or is gone. */
   address: Place | undefined;
   depositRule: DepositRule | null;
+  calendar: WorkCalendar;
   draftCount: number;
   isIdTaken: boolean;
 }
@@ -45,7 +60,7 @@ const findSurroundings = precompiled((db, { id, customerId, addressId }: Slots<I
       join.on('addresses.id', '=', addressId).on('userId', '=', customerId),
     )
     .select(['label', 'line', 'city', 'lat', 'lng', 'pinPlaced', 'directions'])
-    .select(['depositPercent', 'depositFromIdr'])
+    .select(['depositPercent', 'depositFromIdr', 'restDays', 'closedDates'])
     .select(({ exists, fn }) => [
       exists(bookings.select('id').where('id', '=', id)).as('isTaken'),
       bookings.select(fn.countAll<number>().as('count')).where(draftsOf(customerId)).as('drafts'),
@@ -55,48 +70,57 @@ const findSurroundings = precompiled((db, { id, customerId, addressId }: Slots<I
 export async function lookAround(db: Database, ids: Ids): Promise<Surroundings> {
   const [found] = await findSurroundings(db, ids);
   if (!found) throw new Error('The database has no installation');
-  const { depositPercent, depositFromIdr, drafts, isTaken, ...address } = found;
+  const { depositPercent, depositFromIdr, restDays, closedDates, drafts, isTaken, ...address } =
+    found;
   return {
     address: address.label === null ? undefined : (address as Place),
     depositRule: depositRuleOf({ depositPercent, depositFromIdr }),
+    calendar: calendarOf({ restDays, closedDates }),
     draftCount: drafts ?? 0,
     isIdTaken: Boolean(isTaken),
   };
 }
 
-/** The order at today's catalogue and terms, with the copies that a booking keeps. */
-export async function priceOrder(
+/** The order at today's catalogue, terms and calendar. Its jobs keep the ids of those that it had. */
+export async function priceDraft(
   db: Database,
+  customerId: string,
   order: Order,
-  { address, depositRule }: Surroundings,
+  { address, depositRule, calendar }: Surroundings,
+  earlier: Job[] = [],
 ): Promise<PricedOrder> {
+  const wanted = jobsIn(order, earlier);
   if (!address) throw new Refusal('ADDRESS_MISSING');
-  const { price, trade, materials, premiumPackage } = await quoteJob(db, order);
+  if (closureOn(order.startDate, calendar)) throw new Refusal('START_DATE_CLOSED');
+  const plan = await takeFromPlan(db, customerId, order.planId);
+  const { premiumPackageId = null } = order;
+  const quoted = await quote(db, {
+    jobs: wanted,
+    materials: order.materials,
+    customLines: plan.lines,
+    premiumPackageId,
+  });
+
+  const jobs = scheduleJobs(quoted.jobs, order.startDate, calendar).map((job, index): Job => ({
+    ...job,
+    id: earlier[index]?.id ?? randomUUID(),
+    state: 'planned',
+    stints: [],
+    finishedOn: null,
+  }));
   return {
-    ...price,
-    ...depositTermsOf(price.totalIdr, depositRule),
-    trade,
-    materials,
-    premiumPackage,
-    tradeId: order.tradeId,
-    workerCount: order.workerCount,
-    days: order.days,
-    startDate: order.startDate,
+    ...quoted.price,
+    ...depositTermsOf(quoted.price.totalIdr, depositRule),
+    ...plan.copy,
+    ...spanOf(jobs),
+    title: order.title ?? plan.title,
+    jobs,
+    materials: quoted.materials,
+    premiumPackageId,
+    premiumPackage: quoted.premiumPackage,
     description: order.description,
-    premiumPackageId: order.premiumPackageId ?? null,
     addressId: order.addressId,
     address,
     city: address.city,
   };
-}
-
-export async function consultationBehind(
-  db: Database,
-  customerId: string,
-  planId: string | null | undefined,
-): Promise<string | null> {
-  if (!planId) return null;
-  const consultationId = await consultationOfPlan(db, planId, customerId);
-  if (!consultationId) throw invalidInput({ path: 'planId', issue: 'INVALID' });
-  return consultationId;
 }

@@ -8,9 +8,10 @@ import { isUniqueViolation, precompiled, type Slots } from '../../database';
 import type { Services } from '../../services';
 import type { Caller } from '../../services/handlers';
 import { holdsSession, sessionToCheck, transactAs } from '../../services/transactAs';
+import { jobsIn } from '../catalogue';
 import { editIfDraft } from './actions/ordering';
 import { readBooking } from './detail';
-import { consultationBehind, lookAround, priceOrder, type PricedOrder } from './draftContent';
+import { lookAround, priceDraft, type PricedOrder } from './draftContent';
 import { draftsPerCustomer, makeRoom } from './draftRemoval';
 import { newOrderCode } from './orderCode';
 import { presentDetail } from './present';
@@ -42,10 +43,17 @@ async function createOrEdit(
   if (created && !input.photoUrls?.length) {
     const detail = { ...created, workers: [], payments: [], ledger: [], timeline: [] };
     const { role, language: customerLanguage } = user;
-    return presentDetail(services, detail, { role, bankAccount: null, customerLanguage });
+    return presentDetail(services, detail, {
+      role,
+      bankAccount: null,
+      customerLanguage,
+      pendingChange: null,
+    });
   }
 
-  const whole = { materials: [], photoUrls: [], premiumPackageId: null, planId: null, ...input };
+  const { tradeId: _tradeId, workerCount: _workerCount, days: _days, ...rest } = input;
+  const blank = { title: null, materials: [], photoUrls: [], premiumPackageId: null, planId: null };
+  const whole = { ...blank, ...rest, jobs: [...jobsIn(input)] };
   return transactAs(services, user, async (tx) => {
     await editIfDraft(tx, { user, id }, whole);
     return readBooking(tx, user, id);
@@ -69,8 +77,7 @@ async function createDraft(
 
   const draft: BookingRow = {
     ...emptyDraft(id, user, services.clock.now()),
-    ...(await priceOrder(db, input, surroundings)),
-    consultationId: await consultationBehind(db, user.id, input.planId),
+    ...(await priceDraft(db, user.id, input, surroundings)),
   };
   if (surroundings.draftCount >= draftsPerCustomer) await makeRoom(services, user);
 
@@ -107,9 +114,12 @@ export function emptyDraft(
     customerPhone: customer.phone,
     searchText: '',
     photoIds: [],
-    consultationId: null,
     timeZone: defaultTimeZone,
-    assignedWorkerIds: [],
+    workerIds: [],
+    finishedOn: null,
+    labourSettledIdr: 0,
+    changeBy: null,
+    addedWhenPaidIdr: 0,
     rating: null,
     cancelReason: null,
     cancelledFrom: null,

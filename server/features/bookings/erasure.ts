@@ -23,13 +23,22 @@ export async function anonymise(
   await eraseUploadsOn(tx, hers.select('id'));
   await eraseTraces(tx, isHers);
   await tx.db
+    .updateTable('changes')
+    .set({ reason: null })
+    .where('bookingId', 'in', hers.select('id'))
+    .execute();
+  await tx.db
     .updateTable('bookings')
     .set((eb) => ({
       customerId: null,
       customerName: null,
       customerPhone: null,
       searchText: '',
+      title: null,
       description: '',
+      planId: null,
+      firstPlanId: null,
+      fromPlan: null,
       photoIds: '[]',
       consultationId: null,
       addressId: null,

@@ -1,19 +1,23 @@
 import type { Services } from '../../services';
 import type { Handlers } from '../../services/handlers';
+import { previewChange } from './changes/revisions';
 import { actOnBooking } from './commands';
 import { countBookings } from './counts';
-import { listCrewOptions } from './crewOptions';
+import { listCrewOptions, suggestCrews } from './crewOptions';
 import { readBooking } from './detail';
 import { saveDraft } from './drafts';
 import { exportCsv, exportWorkbook } from './export/files';
 import { listBookings } from './lists';
+import { findBookingsOnDates } from './onDates';
 import { addPayment, decidePayment } from './payments';
 
+export { lockBooking } from './change';
+export { proposeRevision, withdrawRevision } from './changes/revisions';
 export { bookingsHolding } from './crew';
 export { renameCustomer } from './customerSearch';
 export { removeStaleDrafts } from './draftRemoval';
 export { hasBookings, leaveBookings, previewLeaving } from './leaving';
-export { remindUnpaid, tellOfNewBankAccount } from './reminders';
+export { remindUnpaid, tellOfNewBankAccount } from './notices/reminders';
 export { cancelOrdersOfBlocked } from './wholesale';
 
 export function bookingHandlers(
@@ -27,6 +31,9 @@ export function bookingHandlers(
   | 'getBooking'
   | 'actOnBooking'
   | 'listCrewOptions'
+  | 'suggestCrews'
+  | 'findBookingsOnDates'
+  | 'previewChange'
   | 'addPayment'
   | 'decidePayment'
 > {
@@ -39,6 +46,9 @@ export function bookingHandlers(
     getBooking: ({ user, params }) => readBooking(services, user, params.id),
     actOnBooking: ({ user, params, body }) => actOnBooking(services, { user, id: params.id }, body),
     listCrewOptions: (call) => listCrewOptions(services, call),
+    suggestCrews: (call) => suggestCrews(services, call),
+    findBookingsOnDates: ({ query }) => findBookingsOnDates(services, query),
+    previewChange: (call) => previewChange(services, call),
     addPayment: (call) => addPayment(services, call),
     decidePayment: (call) => decidePayment(services, call),
   };

@@ -33,13 +33,15 @@ export function standingEntries<Item extends Reversible>(ledger: Item[]): Item[]
   return ledger.filter(({ id, reversesId }) => reversesId === null && !reversed.has(id));
 }
 
-/** A cancellation credited whatever was left, so after one the credits stay as they are. */
-export function correctableEntries<Item extends Reversible & Pick<Entry, 'kind'>>(
+/** A change's credit is undone by another change. A cancellation credited whatever was left, so after one all credits stay. */
+export function correctableEntries<Item extends Reversible & Pick<Entry, 'kind' | 'action'>>(
   ledger: Item[],
   status: BookingStatus,
 ): Item[] {
   return standingEntries(ledger).filter(
-    ({ kind }) => kind === 'refund' || (kind === 'credit' && status !== 'cancelled'),
+    ({ kind, action }) =>
+      kind === 'refund' ||
+      (kind === 'credit' && action !== 'acceptChange' && status !== 'cancelled'),
   );
 }
 

@@ -1,5 +1,13 @@
 import {
   allowedActions,
+  allowedOnJob,
+  crewOf,
+  shortfallOf,
+  spanOf,
+  type BookingJob,
+  type CalendarDate,
+  type Job,
+  type PendingChange,
   completableFrom,
   keepableIdr,
   nextStep,
@@ -17,7 +25,9 @@ import {
 import { toInstant } from '../../basics/time';
 import type { Row } from '../../database';
 import type { Services } from '../../services';
+import { flatFieldsOf } from '../catalogue';
 import { photoLink } from '../uploads';
+import { firstJobOf } from './jobs';
 import {
   presentLedger,
   presentPayment,
@@ -27,7 +37,7 @@ import {
 } from './presentMoney';
 import { factsOf, progressOf, type BookingRow, type ListRow } from './rows';
 
-type EntryRow = Omit<Row<'timelineEntries'>, 'bookingId' | 'commandId'>;
+type EntryRow = Omit<Row<'timelineEntries'>, 'bookingId' | 'commandId' | 'orderStartDate'>;
 
 export interface DetailRow extends BookingRow {
   workers: AssignedWorker[];
@@ -45,10 +55,9 @@ export function presentBooking(services: Services, row: ListRow): Booking {
     customerId: row.customerId,
     customerName: row.customerName,
     status: row.status,
-    tradeId: row.tradeId,
-    trade: row.trade,
-    workerCount: row.workerCount,
-    days: row.days,
+    title: row.title,
+    ...flatFieldsOf(row),
+    jobs: row.jobs.map(presentJob),
     startDate: row.startDate,
     endDate: progress.endDate,
     description: row.description,
@@ -57,13 +66,14 @@ export function presentBooking(services: Services, row: ListRow): Booking {
     city: row.city,
     premiumPackageId: row.premiumPackageId,
     consultationId: row.consultationId,
+    planId: row.planId,
     laborIdr: row.laborIdr,
     materialsIdr: row.materialsIdr,
     premiumIdr: row.premiumIdr,
     serviceFeeIdr: row.serviceFeeIdr,
     totalIdr: row.totalIdr,
     balanceIdr: progress.money.balanceIdr,
-    assignedWorkerIds: row.assignedWorkerIds,
+    assignedWorkerIds: crewOf(firstJobOf(row)),
     rating: row.rating,
     cancelReason: row.cancelReason,
     nextStep: nextStep(progress),
@@ -74,17 +84,27 @@ export function presentBooking(services: Services, row: ListRow): Booking {
   };
 }
 
+function presentJob(job: Job): BookingJob {
+  const { stints: _stints, ...shown } = job;
+  return Object.assign(shown, spanOf([job]), { assignedWorkerIds: crewOf(job) });
+}
+
+function dayNumberOf({ state, workDays }: Job, today: CalendarDate): number | null {
+  return state === 'started' ? workDays.filter((day) => day <= today).length : null;
+}
+
 /** Who is looking, and what a detail shows from outside the booking's own rows. */
 interface DetailContext {
   role: Role;
   bankAccount: BankAccount | null;
   customerLanguage: Language | null;
+  pendingChange: PendingChange | null;
 }
 
 export function presentDetail(
   services: Services,
   row: DetailRow,
-  { role, bankAccount, customerLanguage }: DetailContext,
+  { role, bankAccount, customerLanguage, pendingChange }: DetailContext,
 ): BookingDetail {
   const showsPhones = role === 'operator' || revealsWorkerPhones(row.status);
   const facts = factsOf(row, services.clock.now(), bankAccount !== null);
@@ -95,7 +115,22 @@ export function presentDetail(
     address: row.address,
     timeZone: row.timeZone,
     premiumPackage: row.premiumPackage,
+    jobs: row.jobs.map((job) => ({
+      ...presentJob(job),
+      dayNumber: dayNumberOf(job, facts.today),
+      allowedActions: allowedOnJob(role, facts, job),
+    })),
     materials: row.materials,
+    fromPlan: row.fromPlan && {
+      notes: row.fromPlan.notes,
+      measurements: row.fromPlan.measurements,
+      photoUrls: row.fromPlan.photoIds.map((id) => photoLink(services, id)),
+    },
+    pendingChange,
+    labourShortfall:
+      facts.labourShortIdr > 0
+        ? { ...shortfallOf(row.jobs, row.status === 'completed'), amountIdr: facts.labourShortIdr }
+        : null,
     workers: showsPhones ? row.workers : row.workers.map((worker) => ({ ...worker, phone: null })),
     payments: row.payments.map((payment) => presentPayment(services, payment)),
     receivedIdr: row.receivedIdr,
@@ -123,7 +158,11 @@ function presentEntry(entry: EntryRow, customerName: string | null): TimelineEnt
     actorName: entry.actorRole === 'customer' ? customerName : entry.staffName,
     note: entry.note,
     startDate: entry.startDate ?? undefined,
+    endDate: entry.endDate ?? undefined,
+    trade:
+      entry.tradeName === null ? undefined : { name: entry.tradeName, nameEn: entry.tradeNameEn },
     crewSize: entry.crewSize ?? undefined,
+    workerNames: entry.workerNames?.split('\n'),
     amountIdr: entry.amountIdr ?? undefined,
     rating: entry.rating ?? undefined,
     at: toInstant(entry.at),

@@ -1,6 +1,6 @@
 import {
   dateIn,
-  lastWorkDay,
+  shortfallOf,
   moneyOf,
   type BookingFacts,
   type BookingProgress,
@@ -19,15 +19,18 @@ export const listColumns = [
   'status',
   'customerId',
   'customerName',
-  'tradeId',
-  'trade',
-  'workerCount',
-  'days',
+  'title',
+  'jobs',
   'startDate',
+  'endDate',
+  'finishedOn',
+  'labourSettledIdr',
+  'changeBy',
   'description',
   'photoIds',
   'premiumPackageId',
   'consultationId',
+  'planId',
   'addressId',
   'city',
   'timeZone',
@@ -36,7 +39,6 @@ export const listColumns = [
   'premiumIdr',
   'serviceFeeIdr',
   'totalIdr',
-  'assignedWorkerIds',
   'rating',
   'cancelReason',
   'latestProof',
@@ -68,11 +70,20 @@ export function hasUnsettledMoney(booking: ListRow): boolean {
   return booking.latestProof === 'pending' || moneyOf(booking).refundDueIdr > 0;
 }
 
+/** A cancellation settles labour by what the firm keeps, so it leaves none. */
+export function labourShortIdr({ status, jobs, labourSettledIdr }: ListRow): number {
+  if (status !== 'in_progress' && status !== 'completed') return 0;
+  return Math.max(0, shortfallOf(jobs, status === 'completed').amountIdr - labourSettledIdr);
+}
+
 export function standingOf(booking: ListRow): Standing {
   return {
     status: booking.status,
     startDate: booking.startDate,
-    endDate: lastWorkDay(booking),
+    endDate: booking.endDate,
+    jobs: booking.jobs,
+    labourShortIdr: labourShortIdr(booking),
+    changeBy: booking.changeBy,
     money: moneyOf(booking),
     latestProof: booking.latestProof,
     isRated: booking.rating !== null,

@@ -22,7 +22,11 @@ export interface Acting {
 export interface EntryDetails {
   note?: string | null;
   startDate?: CalendarDate;
+  endDate?: CalendarDate;
   crewSize?: number;
+  workerNames?: string;
+  tradeName?: string;
+  tradeNameEn?: string | null;
   amountIdr?: number;
   rating?: number;
 }
@@ -39,8 +43,10 @@ export interface Outcome {
 
 export interface Step {
   action: BookingAction;
+  /** The job that it is about, where one is named. */
+  jobId?: string;
   /** The client's own id for the step, and the amount that a true retry repeats. */
-  retry?: { id: string; amountIdr: number | undefined };
+  retry?: { id: string; amountIdr?: number };
   /** The version that the caller was looking at. */
   version?: number;
   /** Runs once the process allows the action. Null means that it is already so. */

@@ -90,6 +90,7 @@ async function cancelUnconfirmed(
     version: sql`version + 1`,
     action: 'cancel',
     status: 'cancelled',
+    orderStartDate: sql.ref('startDate'),
     actorRole: user.role,
     staffName: user.role === 'customer' ? null : user.name,
     at: now,
@@ -99,13 +100,21 @@ async function cancelUnconfirmed(
     .columns(Object.keys(entry) as (keyof typeof entry)[])
     .expression(sql`select ${sql.join(Object.values(entry))} from bookings where id in ${ids}`)
     .execute();
-  await db.deleteFrom('tasks').where('bookingId', 'in', ids).execute();
-  await db.deleteFrom('workerDays').where('bookingId', 'in', ids).execute();
+  for (const table of ['tasks', 'crews', 'workerDays'] as const) {
+    await db.deleteFrom(table).where('bookingId', 'in', ids).execute();
+  }
+  await db
+    .updateTable('changes')
+    .set({ status: 'overtaken', decidedAt: now })
+    .where('bookingId', 'in', ids)
+    .where('status', '=', 'pending')
+    .execute();
   const { numUpdatedRows } = await db
     .updateTable('bookings')
     .set((eb) => ({
       status: 'cancelled',
       cancelledFrom: 'submitted',
+      changeBy: null,
       version: eb('version', '+', 1),
       updatedAt: now,
     }))

@@ -1,4 +1,5 @@
 export { findServedCity } from './cities';
 export { catalogueHandlers } from './handlers';
-export { quoteJob } from './lookups';
+export { lookUp, type Offers } from './lookups';
+export { flatFieldsOf, jobsIn, linked, quote } from './quote';
 export { matchesSearch } from './search';

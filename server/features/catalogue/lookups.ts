@@ -1,45 +1,47 @@
+import { randomUUID } from 'node:crypto';
+
 import {
-  priceJob,
-  type JobInput,
   type MaterialLine,
   type PackageTerms,
-  type Price,
   type PricedTrade,
   type UnavailableItems,
+  type WantedLine,
 } from '#contract';
 
 import { Refusal } from '../../basics/refusal';
 import { isOneOf, jsonArrayFrom, precompiled, type Database, type Slots } from '../../database';
 
-/** A job at today's catalogue, with a copy of every name and price that went into it. */
-interface Quote {
-  trade: PricedTrade;
-  materials: MaterialLine[];
-  premiumPackage: PackageTerms | null;
-  price: Price;
-}
-
 interface Wanted {
-  tradeId: string;
-  /** A JSON array. */
-  materialIds: string;
-  packageId: string | null;
+  tradeIds: string[];
+  materials: readonly WantedLine[];
+  /** Lines outside the catalogue that a plan or order already has, and that may be named by their id. */
+  customLines?: readonly MaterialLine[];
+  premiumPackageId?: string | null;
 }
 
-const findOffers = precompiled((db, { tradeId, materialIds, packageId }: Slots<Wanted>) =>
+/** What was wanted, at today's catalogue. */
+export interface Offers {
+  tradeOf(id: string): PricedTrade;
+  materials: MaterialLine[];
+  premium: { terms: PackageTerms; priceIdr: number } | null;
+}
+
+type Ids = Record<'tradesAsJson' | 'materialsAsJson', string> & { packageId: string | null };
+
+const findOffers = precompiled((db, { tradesAsJson, materialsAsJson, packageId }: Slots<Ids>) =>
   db.selectNoFrom([
     jsonArrayFrom(
       db
         .selectFrom('trades')
-        .select(['name', 'nameEn', 'icon', 'dayRateIdr'])
-        .where('id', '=', tradeId)
+        .select(['id', 'name', 'nameEn', 'icon', 'dayRateIdr'])
+        .where(isOneOf('id', tradesAsJson))
         .where('active', '=', true),
     ).as('trades'),
     jsonArrayFrom(
       db
         .selectFrom('materials')
         .select(['id as materialId', 'name', 'nameEn', 'unit', 'priceIdr as unitPriceIdr'])
-        .where(isOneOf('id', materialIds))
+        .where(isOneOf('id', materialsAsJson))
         .where('active', '=', true),
     ).as('materials'),
     jsonArrayFrom(
@@ -52,34 +54,51 @@ const findOffers = precompiled((db, { tradeId, materialIds, packageId }: Slots<W
   ]),
 );
 
-/** Prices a job in one query, so all its prices are of one moment. Names every withdrawn item. */
-export async function quoteJob(
-  db: Database,
-  job: JobInput & { premiumPackageId?: string | null },
-): Promise<Quote> {
-  const { tradeId, premiumPackageId, materials: wanted = [] } = job;
+/** One query, so all the prices are of one moment. Names every withdrawn item. */
+export async function lookUp(db: Database, wanted: Wanted): Promise<Offers> {
+  const { tradeIds, customLines = [], premiumPackageId = null } = wanted;
   const [found] = await findOffers(db, {
-    tradeId,
-    materialIds: JSON.stringify(wanted.map((line) => line.materialId)),
-    packageId: premiumPackageId ?? null,
+    tradesAsJson: JSON.stringify(tradeIds),
+    materialsAsJson: JSON.stringify(wanted.materials.flatMap((line) => line.materialId ?? [])),
+    packageId: premiumPackageId,
   });
-
-  const trade = found?.trades[0];
+  const trades = new Map(found?.trades.map(({ id, ...trade }) => [id, trade]));
+  const known = [...(found?.materials ?? []), ...customLines.filter(({ isCustom }) => isCustom)];
+  const linesById = new Map(known.map((line) => [line.materialId, line]));
   const offer = found?.packages[0];
-  const materialsById = new Map(found?.materials.map((each) => [each.materialId, each]));
+
+  const items: UnavailableItems['items'] = [...new Set(tradeIds)]
+    .filter((id) => !trades.has(id))
+    .map((id) => ({ kind: 'trade', id }));
   const materials: MaterialLine[] = [];
-  const items: UnavailableItems['items'] = trade ? [] : [{ kind: 'trade', id: tradeId }];
-  for (const { materialId, quantity } of wanted) {
-    const material = materialsById.get(materialId);
-    if (material) materials.push({ ...material, quantity });
-    else items.push({ kind: 'material', id: materialId });
+  for (const line of wanted.materials) {
+    if ('name' in line) {
+      materials.push({
+        ...line,
+        materialId: line.materialId ?? randomUUID(),
+        nameEn: null,
+        isCustom: true,
+      });
+      continue;
+    }
+    const material = linesById.get(line.materialId);
+    if (material) materials.push({ ...material, quantity: line.quantity });
+    else items.push({ kind: 'material', id: line.materialId });
   }
   if (premiumPackageId && !offer) items.push({ kind: 'package', id: premiumPackageId });
-  if (!trade || items.length > 0) throw new Refusal('ITEM_UNAVAILABLE', { items });
+  if (items.length > 0) throw new Refusal('ITEM_UNAVAILABLE', { items });
 
-  const { workerCount, days } = job;
-  const priced = { dayRateIdr: trade.dayRateIdr, workerCount, days, materials };
-  if (!offer) return { trade, materials, premiumPackage: null, price: priceJob(priced) };
-  const { priceIdr: premiumIdr, ...premiumPackage } = offer;
-  return { trade, materials, premiumPackage, price: priceJob({ ...priced, premiumIdr }) };
+  const premium = ({ priceIdr, ...terms }: NonNullable<typeof offer>): Offers['premium'] => ({
+    terms,
+    priceIdr,
+  });
+  return {
+    materials,
+    premium: offer ? premium(offer) : null,
+    tradeOf(id) {
+      const trade = trades.get(id);
+      if (!trade) throw new Error('The trade was not looked up');
+      return trade;
+    },
+  };
 }

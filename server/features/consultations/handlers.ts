@@ -4,7 +4,7 @@ import { transactAs } from '../../services/transactAs';
 import { findOwn } from './access';
 import { listMessages, markChatRead } from './history';
 import { actOnConsultation } from './lifecycle';
-import { getPlan, revisePlan, sendPlan } from './plans';
+import { getPlan, revisePlan, sendPlan, withdrawPlan, type PlanHooks } from './plans';
 import { getConsultation, listConsultations } from './reading';
 import { sendMessage } from './sending';
 import { createConsultation } from './starting';
@@ -18,9 +18,13 @@ type ConsultationEndpoint =
   | 'markChatRead'
   | 'createPlan'
   | 'getPlan'
-  | 'revisePlan';
+  | 'revisePlan'
+  | 'withdrawPlan';
 
-export function consultationHandlers(services: Services): Handlers<ConsultationEndpoint> {
+export function consultationHandlers(
+  services: Services,
+  hooks: PlanHooks,
+): Handlers<ConsultationEndpoint> {
   return {
     createConsultation: (call) =>
       transactAs(services, call.user, (tx, user) => createConsultation(tx, { ...call, user })),
@@ -32,7 +36,8 @@ export function consultationHandlers(services: Services): Handlers<ConsultationE
     markChatRead: (call) => transactAs(services, call.user, (tx) => markChatRead(tx, call)),
     createPlan: ({ user, body }) => transactAs(services, user, (tx) => sendPlan(tx, user, body)),
     getPlan: (call) => getPlan(services, call),
-    revisePlan: (call) => transactAs(services, call.user, (tx) => revisePlan(tx, call)),
+    revisePlan: (call) => transactAs(services, call.user, (tx) => revisePlan(tx, hooks, call)),
+    withdrawPlan: (call) => transactAs(services, call.user, (tx) => withdrawPlan(tx, hooks, call)),
   };
 }
 

@@ -6,6 +6,7 @@ import type { Call } from '../../services/handlers';
 import type { Tx } from '../../services/transact';
 import { markNotificationsRead } from '../notifications';
 import { findOwn, lockOwn, unreadColumn } from './access';
+import { selectPlans } from './planReading';
 import { presentMessage, presentPlan } from './present';
 
 export async function listMessages(
@@ -34,7 +35,7 @@ export async function listMessages(
 
 async function findPlans({ db }: Services, ids: string[]): Promise<Plan[]> {
   if (ids.length === 0) return [];
-  const rows = await db.selectFrom('plans').selectAll().where('id', 'in', ids).execute();
+  const rows = await selectPlans(db).where('id', 'in', ids).execute();
   return rows.map(presentPlan);
 }
 

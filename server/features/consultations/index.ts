@@ -1,5 +1,5 @@
 export { countChats } from './counts';
 export { consultationHandlers, socketHandlers } from './handlers';
 export { releaseConsultations } from './lifecycle';
-export { consultationOfPlan } from './plans';
+export { findPlanToBook, lockRevisions, type PlanToBook } from './planReading';
 export { eraseConsultations, hasConsultations } from './records';

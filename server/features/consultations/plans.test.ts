@@ -4,7 +4,7 @@ import { afterAll, expect, it } from 'vitest';
 
 import { startTestServer } from '../../testing';
 import { actOn, claimedChat, samplePlan, say } from '../../testing/chats';
-import { consultationOfPlan } from './plans';
+import { findPlanToBook } from './planReading';
 
 const server = await startTestServer();
 afterAll(() => server.close());
@@ -93,8 +93,8 @@ it('keeps a plan usable after closing, for its own customer only', async () => {
   await actOn(customer, id, 'close');
   const { db } = server.services;
 
-  expect(await consultationOfPlan(db, plan.id, customer.user.id)).toBe(id);
-  expect(await consultationOfPlan(db, plan.id, consultant.user.id)).toBeUndefined();
+  expect(await findPlanToBook(db, plan.id, customer.user.id)).toMatchObject({ consultationId: id });
+  expect(await findPlanToBook(db, plan.id, consultant.user.id)).toBeUndefined();
   expect(
     await consultant.refusal('createPlan', { body: { ...body, id: randomUUID() } }),
   ).toMatchObject({ code: 'CONSULTATION_CLOSED' });

@@ -1,66 +1,104 @@
 import { randomUUID } from 'node:crypto';
 
-import type { CheckedOf, Plan } from '#contract';
+import type { ChangedPrice, CheckedOf, Plan } from '#contract';
 
 import { invalidInput, notFound, Refusal } from '../../basics/refusal';
-import type { Database, Row } from '../../database';
 import type { Services } from '../../services';
 import type { Call, Caller } from '../../services/handlers';
 import type { Tx } from '../../services/transact';
-import { quoteJob } from '../catalogue';
+import { jobsIn, quote } from '../catalogue';
 import { findOwn, lockOwn, refuseIfClosed } from './access';
+import { findPlan, lockRevisions, type PlanRow } from './planReading';
 import { presentPlan } from './present';
 import { appendMessage } from './sending';
 
-function findPlan(db: Database, id: string): Promise<Row<'plans'> | undefined> {
-  return db.selectFrom('plans').selectAll().where('id', '=', id).executeTakeFirst();
+/** What a booked plan's order does when the plan changes, inside that change's transaction. */
+export interface PlanHooks {
+  lockOrder(tx: Tx, target: { user: Caller; id: string }): Promise<unknown>;
+  onRevised(tx: Tx, user: Caller, bookingId: string, revision: Plan): Promise<void>;
+  /** False unless the order was waiting for an answer to a revision. */
+  onWithdrawn(tx: Tx, user: Caller, bookingId: string): Promise<boolean>;
+}
+
+async function findOwnPlan(services: Services, user: Caller, id: string): Promise<PlanRow> {
+  const row = await findPlan(services.db, id);
+  if (!row) throw notFound();
+  await findOwn(services, user, row.consultationId);
+  return row;
 }
 
 export async function getPlan(
   services: Services,
-  { user, params }: Pick<Call<'getPlan'>, 'user' | 'params'>,
+  { user, params }: Call<'getPlan'>,
 ): Promise<Plan> {
-  const row = await findPlan(services.db, params.id);
-  if (!row) throw notFound();
-  await findOwn(services, user, row.consultationId);
-  return presentPlan(row);
+  return presentPlan(await findOwnPlan(services, user, params.id));
 }
 
-/** The consultation that a plan was sent in, if that is this customer's. */
-export async function consultationOfPlan(
-  db: Database,
-  planId: string,
-  customerId: string,
-): Promise<string | undefined> {
-  const row = await db
-    .selectFrom('plans')
-    .innerJoin('consultations', 'consultations.id', 'plans.consultationId')
-    .select('consultationId')
-    .where('plans.id', '=', planId)
-    .where('customerId', '=', customerId)
-    .executeTakeFirst();
-  return row?.consultationId;
+/** While this is held, the plan is neither booked nor revised by anyone else. */
+async function lockPlan(tx: Tx, hooks: PlanHooks, user: Caller, id: string): Promise<PlanRow> {
+  await lockRevisions(tx, (await findOwnPlan(tx, user, id)).firstId);
+  const row = await findOwnPlan(tx, user, id);
+  if (row.bookingId) await hooks.lockOrder(tx, { user, id: row.bookingId });
+  return findOwnPlan(tx, user, id);
 }
 
-export async function revisePlan(tx: Tx, call: Call<'revisePlan'>): Promise<Plan> {
-  const { id, consultationId, tradeId, workerCount, days, materials, notes } = await getPlan(
-    tx,
-    call,
-  );
-  const revision = { consultationId, tradeId, workerCount, days, materials, notes, ...call.body };
-  if (revision.consultationId !== consultationId) {
+export async function revisePlan(
+  tx: Tx,
+  hooks: PlanHooks,
+  { user, params, body }: Call<'revisePlan'>,
+): Promise<Plan> {
+  const earlier = await lockPlan(tx, hooks, user, params.id);
+  const { consultationId, title, materials, measurements, notes, bookingId } = earlier;
+  if ((body.consultationId ?? consultationId) !== consultationId) {
     throw invalidInput({ path: 'consultationId', issue: 'INVALID' });
   }
-  return sendPlan(tx, call.user, revision, id);
+  const isRepeat = earlier.replacedById !== null;
+  const lines = materials.map(({ materialId, quantity }) => ({ materialId, quantity }));
+  const plan = await sendPlan(
+    tx,
+    user,
+    { consultationId, title, materials: lines, measurements, notes, ...body },
+    earlier,
+  );
+  if (bookingId && !isRepeat) await hooks.onRevised(tx, user, bookingId, plan);
+  return plan;
+}
+
+export async function withdrawPlan(
+  tx: Tx,
+  hooks: PlanHooks,
+  { user, params: { id } }: Call<'withdrawPlan'>,
+): Promise<void> {
+  const { consultationId, bookingId, replacedById, isWithdrawn } = await lockPlan(
+    tx,
+    hooks,
+    user,
+    id,
+  );
+  if (isWithdrawn) return;
+  if (replacedById) throw new Refusal('PLAN_REPLACED');
+  if (bookingId && !(await hooks.onWithdrawn(tx, user, bookingId)))
+    throw new Refusal('PLAN_BOOKED', { bookingId });
+
+  const { customerId, consultantId } = await lockOwn(tx, user, consultationId);
+  await tx.db.updateTable('plans').set({ isWithdrawn: true }).where('id', '=', id).execute();
+  tx.emit({ userIds: [customerId, consultantId] }, 'consultation:changed', { id: consultationId });
 }
 
 /** Prices the plan at today's catalogue and posts its card. It charges nothing. */
 export async function sendPlan(
   tx: Tx,
   user: Caller,
-  { id = randomUUID(), consultationId, notes = '', ...job }: CheckedOf<'createPlan', 'body'>,
-  replacesId: string | null = null,
+  {
+    id = randomUUID(),
+    consultationId,
+    expectedTotalIdr,
+    ...input
+  }: CheckedOf<'createPlan', 'body'>,
+  replaced?: PlanRow,
 ): Promise<Plan> {
+  const replacesId = replaced?.id ?? null;
+  const wanted = jobsIn(input, replaced?.jobs);
   const consultation = await lockOwn(tx, user, consultationId);
   const earlier = await findPlan(tx.db, id);
   if (earlier?.consultationId === consultationId && earlier.replacesId === replacesId) {
@@ -70,30 +108,48 @@ export async function sendPlan(
   refuseIfClosed(consultation);
   if (replacesId) await markReplaced(tx, replacesId, id);
 
-  const { trade, materials, price } = await quoteJob(tx.db, job);
+  const { jobs, materials, price } = await quote(tx.db, {
+    jobs: wanted,
+    materials: input.materials,
+    customLines: replaced?.materials,
+  });
+  const { laborIdr, materialsIdr, serviceFeeIdr, totalIdr } = price;
+  if ((expectedTotalIdr ?? totalIdr) !== totalIdr)
+    throw new Refusal('PRICE_CHANGED', { totalIdr } satisfies ChangedPrice);
+
+  const { title = null, notes = '', measurements = null } = input;
   const row = {
     id,
     consultationId,
-    tradeId: job.tradeId,
-    trade,
-    workerCount: job.workerCount,
-    days: job.days,
-    materials,
+    firstId: replaced?.firstId ?? id,
+    title,
     notes,
-    laborIdr: price.laborIdr,
-    materialsIdr: price.materialsIdr,
-    serviceFeeIdr: price.serviceFeeIdr,
-    estimateIdr: price.totalIdr,
+    laborIdr,
+    materialsIdr,
+    serviceFeeIdr,
+    estimateIdr: totalIdr,
     replacesId,
     replacedById: null,
+    isWithdrawn: false,
     createdAt: tx.now,
   };
   await tx.db
     .insertInto('plans')
-    .values({ ...row, trade: JSON.stringify(trade), materials: JSON.stringify(materials) })
+    .values({
+      ...row,
+      jobs: JSON.stringify(jobs),
+      materials: JSON.stringify(materials),
+      measurements: measurements && JSON.stringify(measurements),
+    })
     .execute();
 
-  const plan = presentPlan(row);
+  const plan = presentPlan({
+    ...row,
+    jobs,
+    materials,
+    measurements,
+    bookingId: replaced?.bookingId ?? null,
+  });
   await appendMessage(tx, user, { consultationId, clientId: randomUUID() }, plan);
   return plan;
 }

@@ -3,10 +3,12 @@ import type { Message, Plan } from '#contract';
 import { toInstant } from '../../basics/time';
 import type { Row } from '../../database';
 import type { Services } from '../../services';
+import { flatFieldsOf } from '../catalogue';
 import { photoLink } from '../uploads';
+import type { PlanRow } from './planReading';
 
-export function presentPlan(row: Row<'plans'>): Plan {
-  return { ...row, createdAt: toInstant(row.createdAt) };
+export function presentPlan({ firstId: _firstId, ...row }: PlanRow): Plan {
+  return { ...row, ...flatFieldsOf(row), createdAt: toInstant(row.createdAt) };
 }
 
 export function presentMessage(

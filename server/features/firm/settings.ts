@@ -1,6 +1,8 @@
 import type { Insertable } from 'kysely';
 
 import {
+  defaultRestDays,
+  defaultWorkingHours,
   roles,
   type BankAccount,
   type CheckedOf,
@@ -33,6 +35,20 @@ export function depositRuleOf({
   return percent === null || fromIdr === null ? null : { percent, fromIdr };
 }
 
+type Calendar = Pick<Settings, 'restDays' | 'closedDates' | 'workingHours'>;
+
+export function calendarOf(row: Partial<Pick<Row<'settings'>, keyof Calendar>> = {}): Calendar {
+  return {
+    restDays: row.restDays ?? defaultRestDays,
+    closedDates: row.closedDates ?? [],
+    workingHours: row.workingHours ?? defaultWorkingHours,
+  };
+}
+
+export async function readCalendar(db: Database): Promise<Calendar> {
+  return calendarOf(await readRow(db));
+}
+
 export async function readSettings(db: Database, user: Caller): Promise<Settings> {
   const row = await readRow(db);
   const account = user.role === 'operator' ? row?.bankAccount : null;
@@ -40,6 +56,7 @@ export async function readSettings(db: Database, user: Caller): Promise<Settings
     bankAccount: account ? { ...account, changedAt: toInstant(account.changedAt) } : null,
     supportPhone: row?.supportPhone ?? null,
     deposit: row ? depositRuleOf(row) : null,
+    ...calendarOf(row),
   };
 }
 
@@ -52,11 +69,19 @@ export function updateSettings(
   services: Services,
   hooks: FirmHooks,
   user: Caller,
-  { bankAccount, bankAccountChangedAt, supportPhone, deposit }: CheckedOf<'updateSettings', 'body'>,
+  {
+    bankAccount,
+    bankAccountChangedAt,
+    supportPhone,
+    deposit,
+    ...calendar
+  }: CheckedOf<'updateSettings', 'body'>,
 ): Promise<Settings> {
   return transactAs(services, user, async (tx) => {
     await lock(tx, 'settings');
     if (supportPhone) await store(tx, { supportPhone });
+    for (const [name, value] of Object.entries(calendar))
+      await store(tx, { [name]: JSON.stringify(value) });
     if (deposit !== undefined) {
       await store(tx, {
         depositPercent: deposit?.percent ?? null,

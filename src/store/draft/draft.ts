@@ -1,4 +1,4 @@
-import { priceJob, type BookingInput, type Price } from '#contract';
+import { laborOf, priceOrder, type BookingInput, type Price } from '#contract';
 
 import type { Draft } from './draftFormat';
 
@@ -21,9 +21,9 @@ export function hasDetails({ description, photos, materials }: Draft): boolean {
 }
 
 export function priceOf(draft: Draft): Price {
-  return priceJob({
-    ...draft,
-    dayRateIdr: draft.trade?.dayRateIdr ?? 0,
+  return priceOrder({
+    materials: draft.materials,
+    jobs: draft.trade ? [{ laborIdr: laborOf({ ...draft, trade: draft.trade }) }] : [],
     premiumIdr: draft.premiumPackage?.priceIdr,
   });
 }

@@ -29,8 +29,7 @@ export function pricesIn(booking: BookingDetail): Prices {
 
 function offerOf({ trade, materials, premiumPackage }: Draft): Offer {
   return {
-    tradeId: trade?.id ?? null,
-    trade,
+    jobs: trade ? [{ tradeId: trade.id, trade }] : [],
     materials,
     premiumPackageId: premiumPackage?.id ?? null,
     premiumPackage,

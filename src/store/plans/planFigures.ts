@@ -4,7 +4,8 @@ import {
   estimateWork,
   excessesOf,
   parseMeasurement,
-  priceJob,
+  laborOf,
+  priceOrder,
   workNorms,
   type EstimatorCatalogue,
   type Excess,
@@ -93,7 +94,10 @@ export function figuresOf(draft: PlanDraft, catalogue: EstimatorCatalogue): Plan
       workerCount,
       materials: materials.map(({ materialId: id, quantity }) => ({ material: { id }, quantity })),
     }),
-    price: priceJob({ dayRateIdr: trade?.dayRateIdr ?? 0, workerCount, days, materials }),
+    price: priceOrder({
+      jobs: trade ? [{ laborIdr: laborOf({ trade, workerCount, days }) }] : [],
+      materials,
+    }),
   };
 }
 

@@ -1,4 +1,4 @@
-import { planInput, type JobInput, type Plan } from '#contract';
+import { planInput, type ContentInput, type JobInput, type Plan } from '#contract';
 
 import { hasCode } from '../api/ApiError';
 import type { Api } from '../api/client';
@@ -7,7 +7,8 @@ import { revisionOf, type PlanDraft } from './planDraft';
 
 export interface PlanToSend {
   draft: PlanDraft;
-  content: Required<JobInput> & { consultationId: string; notes: string };
+  content: JobInput &
+    Required<Pick<ContentInput, 'materials'>> & { consultationId: string; notes: string };
 }
 
 /** `revised`: an earlier try had arrived unanswered, so the edits since went out as its revision. */

@@ -16,10 +16,17 @@ const one =
 
 const booking = one(
   'getBooking',
-  all('listBookings', 'countBookings', 'listCrewOptions', 'previewDeletion'),
+  all(
+    'listBookings',
+    'countBookings',
+    'listCrewOptions',
+    'suggestCrews',
+    'findBookingsOnDates',
+    'previewDeletion',
+  ),
 );
 const everyBooking: Shown = () => booking();
-const consultation = one('getConsultation', all('listConsultations', 'getBadges'));
+const consultation = one('getConsultation', all('listConsultations', 'getBadges', 'getPlan'));
 const notifications = all('listNotifications', 'getBadges');
 const pricedDraft = all('createBooking');
 const addresses = all('listAddresses');
@@ -58,6 +65,8 @@ const madeStale: Record<Change, Shown[]> = {
   'consultation:claimed': [consultation],
   createConsultation: [consultation],
   actOnConsultation: [consultation],
+  revisePlan: [all('getPlan')],
+  withdrawPlan: [all('getPlan')],
   markChatRead: [all('getBadges')],
 
   'notification:new': [notifications],
@@ -98,13 +107,13 @@ const madeStale: Record<Change, Shown[]> = {
   'message:new': [],
   'plan:new': [],
   createPlan: [],
-  revisePlan: [],
 
   // `liveUpdates.ts` refreshes everything.
   resync: [],
 
   // No query shows what these change.
   createBooking: [],
+  previewChange: [],
   uploadPhoto: [],
   requestCode: [],
   verifyCode: [],

@@ -3,6 +3,7 @@ import { upgradeAccounts } from './accounts';
 import { upgradeAddresses } from './addresses';
 import { upgradeCatalogue } from './catalogue';
 import { upgradeConsultations } from './consultations';
+import { addJobs } from './jobs';
 import { addLedger } from './ledger';
 import { upgradeNotifications } from './notifications';
 import { addTasks } from './tasks';
@@ -20,4 +21,5 @@ export async function upgradeToRenovations(trx: Untyped): Promise<void> {
   await upgradeConsultations(trx);
   await addLedger(trx);
   await addTasks(trx);
+  await addJobs(trx);
 }

@@ -13,6 +13,8 @@ interface Booking {
   status: string;
   startDate: string;
   days: number;
+  workerCount: number;
+  assignedWorkerIds: string[];
   timeZone: string;
   latestProof: string | null;
   balanceIdr: number;
@@ -43,7 +45,7 @@ export async function addTasks(trx: Untyped): Promise<void> {
 
   const balance = sql`("chargedIdr" - "creditedIdr" - "receivedIdr" + "refundedIdr")`;
   const { rows } = await sql<Booking>`
-    select id, status, "startDate", days, "timeZone", "latestProof", "refundedIdr",
+    select id, status, "startDate", days, "workerCount", "assignedWorkerIds", "timeZone", "latestProof", "refundedIdr",
       ${balance} as "balanceIdr",
       case when "refundAccount" is not null or "customerId" is null then 1 else 0 end as "canBeRefunded",
       case when "taskKind" in ('toConfirm', 'proofToCheck', 'refundDue') then "taskDueAt"
@@ -67,6 +69,7 @@ export async function addTasks(trx: Untyped): Promise<void> {
 function tasksOf(booking: Booking): Task[] {
   const { status, balanceIdr, waitingSince } = booking;
   const start = Date.parse(booking.startDate) - (offsetHours[booking.timeZone] ?? 7) * hourMs;
+  const isAwaitingStart = status === 'confirmed' || status === 'paid';
   const isBeingChecked = booking.latestProof === 'pending';
   const isOverdue = balanceIdr > 0 && (status !== 'confirmed' || booking.refundedIdr > 0);
 
@@ -74,9 +77,14 @@ function tasksOf(booking: Booking): Task[] {
     [isBeingChecked, 'proofToCheck', waitingSince],
     [status === 'submitted', 'toConfirm', waitingSince],
     [status === 'paid', 'startsToday', start, start + dayMs],
-    [status === 'confirmed' || status === 'paid', 'startPassed', start + dayMs],
+    [isAwaitingStart, 'startPassed', start + dayMs],
     [balanceIdr < 0, booking.canBeRefunded ? 'refundDue' : 'awaitingAccount', waitingSince],
     [status === 'in_progress', 'canComplete', start + (booking.days + 2) * dayMs],
+    [
+      isAwaitingStart && booking.assignedWorkerIds.length < booking.workerCount,
+      'crewShort',
+      start - 3 * dayMs,
+    ],
     [isOverdue && !isBeingChecked, 'balanceDue', waitingSince],
   ];
   return candidates

@@ -1,10 +1,11 @@
 import { afterCancelling, keepableIdr, netChargeIdr } from '#contract';
 
 import { invalidInput, Refusal } from '../../../basics/refusal';
-import { releaseCrew } from '../crew';
+import { allStopped } from '../jobs';
 import type { BookingRow } from '../rows';
 import type { Acting, Outcome } from '../step';
 import { refuseAbove } from './money';
+import { todayOf } from './work';
 
 interface Cancellation {
   reason?: string | null;
@@ -14,15 +15,18 @@ interface Cancellation {
 }
 
 /** Credits all that she was charged, but for what the firm keeps. */
-export async function cancel(acting: Acting, command: Cancellation): Promise<Outcome> {
+export function cancel(acting: Acting, command: Cancellation): Outcome {
   const { booking } = acting;
   const { reason = null } = command;
   const keptIdr = keptBy(command, booking);
   const { refundDueIdr } = afterCancelling(booking, keptIdr);
 
-  await releaseCrew(acting);
   return {
-    changes: { cancelReason: reason, cancelledFrom: booking.status },
+    changes: {
+      cancelReason: reason,
+      cancelledFrom: booking.status,
+      jobs: allStopped(booking.jobs, todayOf(acting)),
+    },
     postings: [{ kind: 'credit', amountIdr: netChargeIdr(booking) - keptIdr }],
     entry: { note: reason, amountIdr: booking.receivedIdr > 0 ? refundDueIdr : undefined },
   };

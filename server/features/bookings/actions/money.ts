@@ -4,6 +4,7 @@ import { moneyOf, netChargeIdr, type BankAccount } from '#contract';
 
 import { invalidInput, Refusal } from '../../../basics/refusal';
 import { correctableEntries, readLedger, reversalOf } from '../ledger';
+import { labourShortIdr } from '../rows';
 import type { Acting, Outcome } from '../step';
 
 export function refuseAbove(limit: number, path: string, amountIdr: number): void {
@@ -15,7 +16,13 @@ export function credit(
   { amountIdr, reason }: { amountIdr: number; reason: string },
 ): Outcome {
   refuseAbove(netChargeIdr(booking), 'amountIdr', amountIdr);
-  return { postings: [{ kind: 'credit', amountIdr }], entry: { amountIdr, note: reason } };
+  // While labour that never came is an open matter, a credit goes towards it.
+  const labourSettledIdr = booking.labourSettledIdr + Math.min(amountIdr, labourShortIdr(booking));
+  return {
+    changes: { labourSettledIdr },
+    postings: [{ kind: 'credit', amountIdr }],
+    entry: { amountIdr, note: reason },
+  };
 }
 
 export function setRefundAccount(

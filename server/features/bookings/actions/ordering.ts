@@ -15,18 +15,13 @@ import { day } from '../../../basics/time';
 import { nextAllowedAt } from '../../../services/allowance';
 import type { Tx } from '../../../services/transact';
 import { findServedCity } from '../../catalogue';
+import { lockRevisions } from '../../consultations';
 import { attachUploads, detachUploads } from '../../uploads';
 import { changeBooking } from '../change';
 import { hasStatus, unindexed } from '../conditions';
 import { indexCustomer } from '../customerSearch';
-import {
-  consultationBehind,
-  lookAround,
-  priceOrder,
-  type Order,
-  type PricedOrder,
-} from '../draftContent';
-import type { BookingChanges } from '../rows';
+import { lookAround, priceDraft, type Order, type PricedOrder } from '../draftContent';
+import type { BookingChanges, BookingRow } from '../rows';
 import type { Acting, Outcome, Target } from '../step';
 
 type Edits = Partial<Omit<BookingInput, 'id'>>;
@@ -37,13 +32,10 @@ export class OutdatedDraft extends Refusal {}
 /** What is left out stays as it was, and the whole draft is priced again. */
 export async function edit(
   acting: Acting,
-  { photoUrls, planId, ...edits }: Edits,
+  { photoUrls, ...edits }: Edits,
 ): Promise<Outcome | null> {
   const { tx, user, booking } = acting;
   const changes: BookingChanges = await priceAgain(acting, edits);
-  if (planId !== undefined) {
-    changes.consultationId = await consultationBehind(tx.db, user.id, planId);
-  }
   if (photoUrls) {
     await detachUploads(tx, [booking.id]);
     changes.photoIds = await attachUploads(tx, {
@@ -72,6 +64,7 @@ export async function submit(
 ): Promise<Outcome> {
   const { tx, user, booking } = acting;
   await refuseIfOverLimits(acting);
+  if (booking.firstPlanId) await lockRevisions(tx, booking.firstPlanId);
   const order = await priceAgain(acting, {});
 
   const city = await findServedCity(tx.db, order.city);
@@ -85,7 +78,11 @@ export async function submit(
   if (order.totalIdr !== expectedTotalIdr || (sawTheDraft && hasNewTerms)) {
     throw new OutdatedDraft('PRICE_CHANGED', { totalIdr: order.totalIdr } satisfies ChangedPrice);
   }
-  if (version !== undefined && !isDeepStrictEqual(order.address, booking.address)) {
+  const whereAndWhen = ({ address, jobs }: Pick<BookingRow, 'address' | 'jobs'>): unknown => [
+    address,
+    jobs.map(({ workDays }) => workDays),
+  ];
+  if (version !== undefined && !isDeepStrictEqual(whereAndWhen(order), whereAndWhen(booking))) {
     throw new OutdatedDraft('BOOKING_CHANGED');
   }
 
@@ -126,7 +123,19 @@ async function priceAgain(
   { tx, user, booking }: Acting,
   edits: Partial<Order>,
 ): Promise<PricedOrder> {
-  const order = { ...booking, addressId: booking.addressId ?? '', ...edits };
+  const { title, startDate, description, premiumPackageId, planId, jobs } = booking;
+  const materials = booking.materials.map(({ materialId, quantity }) => ({ materialId, quantity }));
+  const addressId = booking.addressId ?? '';
+  const order = {
+    title,
+    startDate,
+    description,
+    premiumPackageId,
+    planId,
+    materials,
+    addressId,
+    ...edits,
+  };
   const ids = { id: booking.id, customerId: user.id, addressId: order.addressId };
-  return priceOrder(tx.db, order, await lookAround(tx.db, ids));
+  return priceDraft(tx.db, user.id, order, await lookAround(tx.db, ids), jobs);
 }

@@ -1,72 +1,154 @@
 import {
   bookableDates,
+  closureOn,
+  crewOf,
   dateIn,
-  isCrewOf,
+  firstOf,
+  lastOf,
+  limits,
   reschedulableDates,
+  resized,
+  shortfallOf,
   startDateRefusal,
   type CalendarDate,
+  type Job,
+  type WorkCalendar,
 } from '#contract';
 
-import { Refusal } from '../../../basics/refusal';
-import { holdCrew, releaseCrew } from '../crew';
+import { invalidInput, Refusal } from '../../../basics/refusal';
+import { readCalendar } from '../../firm';
+import {
+  about,
+  allStopped,
+  finished,
+  firstJobOf,
+  jobOf,
+  movedTo,
+  replacing,
+  withLaterJobsMoved,
+} from '../jobs';
 import type { Acting, Outcome } from '../step';
+import { naming, staffed } from './staffing';
 
-export async function assignWorkers(
-  acting: Acting,
-  { workerIds }: { workerIds: string[] },
-): Promise<Outcome | null> {
-  if (isCrewOf(acting.booking, workerIds)) return null;
-  await holdCrew(acting, workerIds, acting.booking.startDate);
-  return { changes: { assignedWorkerIds: workerIds }, entry: { crewSize: workerIds.length } };
+interface OnAJob {
+  jobId?: string;
+  moveLater?: boolean;
+  reason?: string | null;
 }
 
-/** Takes the crew as it is, or the one that is given, and charges the total. */
-export async function confirm(
-  acting: Acting,
-  { workerIds = acting.booking.assignedWorkerIds }: { workerIds?: string[] },
-): Promise<Outcome> {
-  if (workerIds.length === 0) throw new Refusal('NO_WORKER_ASSIGNED');
-  const amountIdr = acting.booking.totalIdr;
-  return {
-    changes: (await assignWorkers(acting, { workerIds }))?.changes,
-    postings: [{ kind: 'charge', amountIdr }],
-    entry: { amountIdr, crewSize: workerIds.length },
-  };
+export function todayOf({ tx, booking }: Acting): CalendarDate {
+  return dateIn(booking.timeZone, tx.now);
 }
 
+/** A customer starts from tomorrow, and staff also today. Nobody starts on a closed date. */
+export function checkStartDate(
+  startDate: CalendarDate,
+  today: CalendarDate,
+  calendar: WorkCalendar,
+  isCustomer: boolean,
+): void {
+  const refusal = startDateRefusal(
+    startDate,
+    (isCustomer ? bookableDates : reschedulableDates)(today),
+  );
+  if (refusal) throw new Refusal(refusal);
+  if (closureOn(startDate, calendar)) throw new Refusal('START_DATE_CLOSED');
+}
+
+/** Moves one job or, where none is named, the whole order. */
 export async function reschedule(
   acting: Acting,
-  command: { startDate: CalendarDate; workerIds?: string[]; reason?: string | null },
+  {
+    jobId,
+    moveLater = !jobId,
+    startDate,
+    workerIds,
+    reason,
+  }: OnAJob & { startDate: CalendarDate; workerIds?: string[] },
 ): Promise<Outcome | null> {
   const { tx, user, booking } = acting;
-  const { startDate, workerIds = booking.assignedWorkerIds } = command;
-  if (user.role === 'customer' && command.workerIds) throw new Refusal('FORBIDDEN');
-  const datesFrom = user.role === 'customer' ? bookableDates : reschedulableDates;
-  const refusal = startDateRefusal(startDate, datesFrom(dateIn(booking.timeZone, tx.now)));
-  if (refusal) throw new Refusal(refusal);
+  const isCustomer = user.role === 'customer';
+  if (isCustomer && (workerIds || jobId || !moveLater)) throw new Refusal('FORBIDDEN');
+  const calendar = await readCalendar(tx.db);
+  checkStartDate(startDate, todayOf(acting), calendar, isCustomer);
 
-  const keepsCrew = isCrewOf(booking, workerIds);
-  if (keepsCrew && startDate === booking.startDate) return null;
-  await holdCrew(acting, workerIds, startDate);
+  const before = jobId ? jobOf(booking, jobId) : firstJobOf(booking);
+  if (before.state !== 'planned') throw invalidInput({ path: 'jobId', issue: 'REQUIRED' });
+  const moved = movedTo(before, startDate, calendar);
+  let jobs = replacing(booking.jobs, moved);
+  if (moveLater && moved !== before) jobs = withLaterJobsMoved(jobs, moved, calendar);
+  if (workerIds) jobs = await staffed(acting, jobs, [{ jobId: moved.id, workerIds }]);
+
+  const job = jobOf({ jobs }, moved.id);
+  if (job === before) return null;
+  const crew = job !== moved && (await naming(acting, [job]));
   return {
-    changes: { startDate, assignedWorkerIds: workerIds },
-    entry: { startDate, note: command.reason, crewSize: keepsCrew ? undefined : workerIds.length },
+    changes: { jobs },
+    entry: { startDate, note: reason, ...crew, ...(jobId && about(job, booking)) },
   };
 }
 
 /** A late start moves the job to today, which needs the crew on days that it did not hold. */
-export async function start(acting: Acting): Promise<Outcome> {
+export async function start(acting: Acting, { jobId, moveLater }: OnAJob): Promise<Outcome> {
   const { tx, booking } = acting;
-  const startDate = dateIn(booking.timeZone, tx.now);
-  if (startDate === booking.startDate) return {};
-  await holdCrew(acting, booking.assignedWorkerIds, startDate);
-  return { changes: { startDate }, entry: { startDate } };
+  const [planned, today] = [jobOf(booking, jobId), todayOf(acting)];
+  if (crewOf(planned).length === 0) throw new Refusal('NO_WORKER_ASSIGNED');
+
+  const calendar = await readCalendar(tx.db);
+  const job: Job = { ...movedTo(planned, today, calendar), state: 'started' };
+  const isLate = firstOf(planned.workDays) !== today;
+  return {
+    changes: { jobs: pushingLater(booking.jobs, job, calendar, isLate && moveLater) },
+    entry: {
+      startDate: isLate ? today : undefined,
+      endDate: lastOf(job.workDays),
+      ...about(job, booking),
+    },
+  };
 }
 
-export async function complete(acting: Acting, { rating }: { rating?: number }): Promise<Outcome> {
+/** Adds days at no charge. */
+export async function extendJob(
+  acting: Acting,
+  { jobId, moveLater, days, reason }: OnAJob & { days: number },
+): Promise<Outcome> {
+  const { tx, booking } = acting;
+  const before = jobOf(booking, jobId);
+  const limit = before.days + limits.extraDays - before.workDays.length;
+  if (days > limit) throw invalidInput({ path: 'days', issue: 'TOO_LARGE', limit });
+
+  const calendar = await readCalendar(tx.db);
+  const job = {
+    ...before,
+    workDays: resized(before.workDays, before.workDays.length + days, calendar),
+  };
+  return {
+    changes: { jobs: pushingLater(booking.jobs, job, calendar, moveLater) },
+    entry: { endDate: lastOf(job.workDays), note: reason, ...about(job, booking) },
+  };
+}
+
+function pushingLater(jobs: Job[], changed: Job, calendar: WorkCalendar, moveLater = true): Job[] {
+  const all = replacing(jobs, changed);
+  return moveLater ? withLaterJobsMoved(all, changed, calendar, { onlyLater: true }) : all;
+}
+
+export function finishJob(acting: Acting, { jobId }: OnAJob): Outcome {
+  const { booking } = acting;
+  const job = finished(jobOf(booking, jobId), todayOf(acting));
+  return { changes: { jobs: replacing(booking.jobs, job) }, entry: about(job, booking) };
+}
+
+/** Closes the matter of labour that never came, with a reason in place of a credit. */
+export function explainLabour({ booking }: Acting, { reason }: { reason: string }): Outcome {
+  const { amountIdr } = shortfallOf(booking.jobs, booking.status === 'completed');
+  return { changes: { labourSettledIdr: amountIdr }, entry: { note: reason } };
+}
+
+export function complete(acting: Acting, { rating }: { rating?: number }): Outcome {
   if (rating !== undefined && acting.user.role !== 'customer') throw new Refusal('FORBIDDEN');
-  await releaseCrew(acting);
-  return rating === undefined ? {} : rate({ rating });
+  const jobs = allStopped(acting.booking.jobs, todayOf(acting));
+  return { changes: { jobs, rating: rating ?? null }, entry: { rating } };
 }
 
 export function rate({ rating }: { rating: number }): Outcome {

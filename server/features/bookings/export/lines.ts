@@ -12,6 +12,7 @@ import {
 
 import { invalidInput } from '../../../basics/refusal';
 import { jsonArrayFrom, readPages, type Database } from '../../../database';
+import { firstJobOf } from '../jobs';
 import { reasonFor } from '../presentMoney';
 import { listColumns, type BookingRow, type ListRow } from '../rows';
 import { words, type headers } from './texts';
@@ -68,8 +69,8 @@ async function* bookingLines(scope: Scope): AsyncGenerator<Line[]> {
   for await (const rows of readPages(bookings, by, rowsPerRead)) {
     yield (await asTheyStood(scope, rows)).map((row) => ({
       ...aboutBooking(row, row.submittedAt ?? row.createdAt),
-      workerCount: row.workerCount,
-      days: row.days,
+      workerCount: firstJobOf(row).workerCount,
+      days: firstJobOf(row).days,
       laborIdr: row.laborIdr,
       materialsIdr: row.materialsIdr,
       premiumIdr: row.premiumIdr,
@@ -78,7 +79,9 @@ async function* bookingLines(scope: Scope): AsyncGenerator<Line[]> {
       record: words.booking[language],
       status: words[row.status][language],
       city: row.city,
-      trade: inLanguage(row.trade.name, row.trade.nameEn, language),
+      trade: row.jobs
+        .map(({ trade }) => inLanguage(trade.name, trade.nameEn, language))
+        .join(' + '),
       startDate: row.startDate,
       refundDueIdr: moneyOf(row).refundDueIdr || null,
       note: row.status === 'cancelled' ? row.cancelReason : null,
@@ -99,7 +102,7 @@ async function asTheyStood<Row extends ListRow>({ db, to }: Scope, rows: Row[]):
       jsonArrayFrom(
         eb
           .selectFrom('timelineEntries as entry')
-          .select(['entry.status', 'entry.startDate', 'at'])
+          .select(['entry.status', 'entry.orderStartDate', 'at'])
           .whereRef('bookingId', '=', 'bookings.id')
           .orderBy('entry.version'),
       ).as('timeline'),
@@ -112,6 +115,13 @@ async function asTheyStood<Row extends ListRow>({ db, to }: Scope, rows: Row[]):
     ])
     .where('id', 'in', changed)
     .execute();
+  const accepted = await db
+    .selectFrom('changes')
+    .select(['bookingId', 'before', 'decidedAt'])
+    .where('bookingId', 'in', changed)
+    .where('status', '=', 'accepted')
+    .orderBy('decidedAt')
+    .execute();
   const historyOf = new Map(histories.map((history) => [history.id, history]));
 
   return rows.map((row) => {
@@ -121,9 +131,12 @@ async function asTheyStood<Row extends ListRow>({ db, to }: Scope, rows: Row[]):
     const timeline = history.timeline.filter(isInTime);
     return {
       ...row,
+      ...accepted.find(
+        ({ bookingId, decidedAt }) => bookingId === row.id && !isInTime({ at: decidedAt ?? 0 }),
+      )?.before,
       ...withEntries(noSums, history.ledger.filter(isInTime)),
       status: timeline.at(-1)?.status ?? row.status,
-      startDate: timeline.findLast(({ startDate }) => startDate)?.startDate ?? row.startDate,
+      startDate: timeline.at(-1)?.orderStartDate ?? row.startDate,
     };
   });
 }

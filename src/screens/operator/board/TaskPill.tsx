@@ -12,6 +12,9 @@ export const taskLooks: Record<OperatorTask, { icon: IconName; tone: Tone }> = {
   startsToday: { icon: 'calendar-today-outline', tone: 'trust' },
   startPassed: { icon: 'calendar-alert-outline', tone: 'error' },
   canComplete: { icon: 'flag-checkered', tone: 'success' },
+  changeToAnswer: { icon: 'swap-horizontal', tone: 'info' },
+  crewShort: { icon: 'account-alert-outline', tone: 'warning' },
+  labourShort: { icon: 'account-clock-outline', tone: 'warning' },
   balanceDue: { icon: 'cash-clock', tone: 'warning' },
   refundDue: { icon: 'cash-refund', tone: 'warning' },
 };

@@ -15,6 +15,9 @@ export const board = defineMessages({
       startPassed: 'Start date passed',
       canComplete: 'Can be completed',
       balanceDue: 'Balance due',
+      changeToAnswer: 'Change to answer',
+      crewShort: 'Crew short',
+      labourShort: 'Days not worked',
       refundDue: 'Refund due',
     },
     empty: {
@@ -67,6 +70,10 @@ export const board = defineMessages({
       canComplete:
         'The work days are over and the customer has not marked the job complete. Check with them, then complete it.',
       balanceDue: 'The customer owes {{due}}. Remind them, or record money that has arrived.',
+      changeToAnswer: 'The customer asks for a change. Accept or decline it.',
+      crewShort: 'A job has fewer workers than were ordered.',
+      labourShort:
+        'Fewer days were worked than billed. Give a credit, or tell the customer why not.',
       refundDue: 'Transfer {{refund}} to the customer, then record it.',
       refundNeedsAccount:
         '{{refund}} is due back. The customer has not given an account for it yet.',
@@ -249,6 +256,9 @@ export const board = defineMessages({
       startPassed: 'Lewat tanggal mulai',
       canComplete: 'Bisa diselesaikan',
       balanceDue: 'Belum lunas',
+      changeToAnswer: 'Jawab perubahan',
+      crewShort: 'Tukang kurang',
+      labourShort: 'Hari kerja kurang',
       refundDue: 'Kembalikan dana',
     },
     empty: {
@@ -304,6 +314,9 @@ export const board = defineMessages({
         'Pekerjaan ini seharusnya mulai {{start}} dan belum dibayar. Jadwalkan ulang atau batalkan.',
       canComplete:
         'Hari kerja sudah lewat dan pelanggan belum menandainya selesai. Pastikan ke pelanggan, lalu tandai selesai.',
+      changeToAnswer: 'Pelanggan meminta perubahan. Setujui atau tolak.',
+      crewShort: 'Ada pekerjaan yang tukangnya kurang dari yang dipesan.',
+      labourShort: 'Hari kerja kurang dari yang ditagih. Beri potongan, atau jelaskan alasannya.',
       balanceDue:
         'Pelanggan masih punya tagihan {{due}}. Ingatkan, atau catat dana yang sudah masuk.',
       refundDue: 'Transfer {{refund}} ke pelanggan, lalu catat di sini.',

@@ -39,6 +39,10 @@ export const errors = defineMessages({
     ALREADY_RECORDED:
       'This was already saved, with another amount. Check the statement, and correct it there if needed.',
     SETTINGS_CHANGED: 'Someone else just changed the bank account. Check it and try again.',
+    PLAN_BOOKED: 'This plan has already been booked.',
+    CHANGE_PENDING: 'Another change is still waiting for an answer. Settle that one first.',
+    CHANGE_OVERTAKEN:
+      'This change no longer fits the order as it is now, so it cannot be accepted.',
     TOO_MANY_RECORDS: 'You have reached the limit for these. Remove or close one first.',
     TOO_LARGE: 'This is too large to send.',
     EXPORT_TOO_LONG: 'This range is too long for an Excel file. Choose a shorter one, or CSV.',
@@ -59,6 +63,9 @@ export const errors = defineMessages({
     IMAGE_UNREADABLE: 'This file is not a JPEG, PNG or WebP photo.',
     MESSAGE_EMPTY: 'Write a message or add a photo.',
     MESSAGE_TOO_LONG: 'This message is too long. Send it in parts.',
+    START_DATE_CLOSED: 'We are closed on that date. Choose another day.',
+    DAYS_WORKED: 'Days that have already been worked cannot be removed or moved.',
+    NOTHING_CHANGED: 'Nothing is different yet. Change something first.',
     NOT_A_PRICE_LIST: 'This file is not a CSV or XLSX price list.',
     COLUMNS_UNCLEAR: 'Choose the name, unit and price columns.',
     DAILY_LIMIT: "You have reached today's limit for this. Please try again tomorrow.",
@@ -104,6 +111,10 @@ export const errors = defineMessages({
     ALREADY_RECORDED:
       'Ini sudah tersimpan dengan jumlah lain. Periksa rinciannya, lalu koreksi di sana jika perlu.',
     SETTINGS_CHANGED: 'Rekening bank baru saja diubah orang lain. Periksa, lalu coba lagi.',
+    PLAN_BOOKED: 'Rencana ini sudah dipesan.',
+    CHANGE_PENDING: 'Masih ada usulan perubahan yang menunggu jawaban. Selesaikan itu dulu.',
+    CHANGE_OVERTAKEN:
+      'Usulan ini sudah tidak sesuai dengan keadaan pesanan, jadi tidak bisa disetujui.',
     TOO_MANY_RECORDS: 'Jumlahnya sudah mencapai batas. Hapus atau tutup salah satu dulu.',
     TOO_LARGE: 'Ukurannya terlalu besar untuk dikirim.',
     EXPORT_TOO_LONG:
@@ -125,6 +136,9 @@ export const errors = defineMessages({
     IMAGE_UNREADABLE: 'Berkas ini bukan foto JPEG, PNG, atau WebP.',
     MESSAGE_EMPTY: 'Tulis pesan atau tambahkan foto.',
     MESSAGE_TOO_LONG: 'Pesan terlalu panjang. Kirim dalam beberapa bagian.',
+    START_DATE_CLOSED: 'Kami libur pada tanggal itu. Pilih hari lain.',
+    DAYS_WORKED: 'Hari yang sudah dikerjakan tidak bisa dihapus atau dipindahkan.',
+    NOTHING_CHANGED: 'Belum ada yang berbeda. Ubah sesuatu dulu.',
     NOT_A_PRICE_LIST: 'Berkas ini bukan daftar harga CSV atau XLSX.',
     COLUMNS_UNCLEAR: 'Pilih kolom nama, satuan, dan harga.',
     DAILY_LIMIT: 'Batas harian untuk ini sudah tercapai. Silakan coba lagi besok.',

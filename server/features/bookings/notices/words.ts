@@ -1,12 +1,16 @@
 import type { BookingStatus, Language, NextStep, Notification } from '#contract';
 
-/** All that a notification may say, already in its language. Nothing about the crew is here. */
+/** All that a notification may say, already in its language. No worker's phone is here. */
 export interface Figures {
   code: string;
   status: BookingStatus;
   nextStep: NextStep;
   trade: string;
+  /** The trade in brackets, where the step is about one of several jobs. */
+  job: string;
+  crew: string;
   start: string;
+  end: string;
   total: string;
   amount: string;
   /** This and the next two are empty when they are zero. */

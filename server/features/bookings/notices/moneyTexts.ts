@@ -1,4 +1,4 @@
-import { because, whatIsDue, type NoticeText } from './noticeWords';
+import { because, whatIsDue, type NoticeText } from './words';
 
 export const moneyTexts = {
   paymentVerified: {

@@ -1,11 +1,11 @@
 /** Notices about money still to be paid that no step of the booking itself causes. */
 import { addDays, dateIn, midnightOf } from '#contract';
 
-import { hour } from '../../basics/time';
-import type { Services } from '../../services';
-import { transact, type Tx } from '../../services/transact';
-import { tellCustomer, type NoticeName } from './notices';
-import { listColumns, type ListRow } from './rows';
+import { hour } from '../../../basics/time';
+import type { Services } from '../../../services';
+import { transact, type Tx } from '../../../services/transact';
+import { tellCustomer, type NoticeName } from '.';
+import { listColumns, type ListRow } from '../rows';
 
 /** Reminders wait for the morning in the job's city. */
 const remindsFrom = 9 * hour;

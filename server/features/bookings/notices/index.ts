@@ -7,15 +7,16 @@ import {
   type Language,
 } from '#contract';
 
-import type { Tx } from '../../services/transact';
-import { notify } from '../notifications';
+import type { Tx } from '../../../services/transact';
+import { notify } from '../../notifications';
+import { changeTexts } from './changeTexts';
 import { moneyTexts } from './moneyTexts';
-import type { Figures } from './noticeWords';
+import type { Figures } from './words';
 import { orderTexts } from './orderTexts';
-import { progressOf, type ListRow } from './rows';
-import type { Acting, EntryDetails } from './step';
+import { progressOf, type ListRow } from '../rows';
+import type { Acting, EntryDetails } from '../step';
 
-const noticeTexts = { ...orderTexts, ...moneyTexts };
+const noticeTexts = { ...orderTexts, ...moneyTexts, ...changeTexts };
 export type NoticeName = keyof typeof noticeTexts;
 
 interface Change extends EntryDetails {
@@ -31,6 +32,9 @@ const toCustomer: Partial<Record<BookingAction, NoticeName>> = {
   credit: 'credited',
   correctEntry: 'entryCorrected',
   reschedule: 'rescheduled',
+  finishJob: 'jobFinished',
+  extendJob: 'jobExtended',
+  explainLabour: 'labourExplained',
   start: 'started',
   complete: 'completed',
   cancel: 'cancelled',
@@ -44,6 +48,20 @@ const toOperators: Partial<Record<BookingAction, NoticeName>> = {
   reschedule: 'customerRescheduled',
   cancel: 'customerCancelled',
   setRefundAccount: 'refundAccountGiven',
+  proposeChange: 'customerProposed',
+  acceptChange: 'customerAccepted',
+  declineChange: 'customerDeclined',
+  withdrawChange: 'customerWithdrew',
+};
+
+/** For what staff did, where the same step by her own hand needs no telling. */
+const fromStaff: Partial<Record<BookingAction, NoticeName>> = {
+  assignWorkers: 'crewChanged',
+  setRefundAccount: 'refundAccountEntered',
+  proposeChange: 'changeProposed',
+  acceptChange: 'changeAccepted',
+  declineChange: 'changeDeclined',
+  withdrawChange: 'changeWithdrawn',
 };
 
 export async function announce(acting: Acting, change: Change): Promise<void> {
@@ -80,19 +98,27 @@ function tell(
 }
 
 function customerNotices(acting: Acting, change: Change): NoticeName[] {
-  const name = toCustomer[change.action] ?? moneyNotice(acting, change);
+  const { action, after } = change;
+  // Crews are still being tried out until the order is confirmed.
+  if (action === 'assignWorkers' && after.status === 'submitted') return [];
+  const name =
+    toCustomer[action] ??
+    (acting.user.role === 'customer' ? undefined : fromStaff[action]) ??
+    moneyNotice(acting, change);
   const names = name ? [name] : [];
+  const hasLapsed =
+    acting.booking.changeBy && !after.changeBy && !action.endsWith('Change') && action !== 'cancel';
+  if (hasLapsed) names.push('changeOvertaken');
   const isMoreDueBack = moneyOf(change.after).refundDueIdr > moneyOf(acting.booking).refundDueIdr;
   return isMoreDueBack ? [...names, 'refundDue'] : names;
 }
 
 /** Whatever arrived is thanked for, also on a proof that was marked as rejected. */
-function moneyNotice({ user, booking }: Acting, { action, after }: Change): NoticeName | null {
+function moneyNotice({ booking }: Acting, { action, after }: Change): NoticeName | null {
   if (after.receivedIdr > booking.receivedIdr) {
     return moneyOf(after).dueNowIdr > 0 ? 'partReceived' : 'paymentVerified';
   }
-  if (action === 'verifyPayment' || action === 'rejectPayment') return 'paymentRejected';
-  return action === 'setRefundAccount' && user.role === 'operator' ? 'refundAccountEntered' : null;
+  return action === 'verifyPayment' || action === 'rejectPayment' ? 'paymentRejected' : null;
 }
 
 const formats = { id: formatsOf('id-ID'), en: formatsOf('en-GB') };
@@ -111,7 +137,7 @@ function formatsOf(locale: string): {
 
 function figuresOf(
   booking: ListRow,
-  { amountIdr, note }: EntryDetails,
+  { amountIdr, note, startDate, endDate, tradeName, tradeNameEn, workerNames }: EntryDetails,
   language: Language,
   now: number,
 ): Figures {
@@ -122,8 +148,13 @@ function figuresOf(
     code: booking.code,
     status: booking.status,
     nextStep: nextStep(progress),
-    trade: inLanguage(booking.trade.name, booking.trade.nameEn, language),
-    start: date(booking.startDate),
+    trade: [
+      ...new Set(booking.jobs.map(({ trade }) => inLanguage(trade.name, trade.nameEn, language))),
+    ].join(', '),
+    job: tradeName ? ` (${inLanguage(tradeName, tradeNameEn, language)})` : '',
+    crew: workerNames?.replaceAll('\n', ', ') ?? '',
+    start: date(startDate ?? booking.startDate),
+    end: date(endDate ?? booking.endDate),
     total: rupiah(booking.totalIdr),
     amount: rupiah(amountIdr ?? 0),
     dueNow: unlessZero(progress.money.dueNowIdr),

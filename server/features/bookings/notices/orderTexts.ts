@@ -1,4 +1,4 @@
-import { because, whatIsDue, type NoticeText } from './noticeWords';
+import { because, whatIsDue, type NoticeText } from './words';
 
 export const orderTexts = {
   submitted: {
@@ -33,13 +33,13 @@ export const orderTexts = {
     kind: 'booking',
     id: (it) => [
       'Jadwal berubah',
-      `Pesanan ${it.code} kini dimulai ${it.start}.`,
+      `Pesanan ${it.code}${it.job} kini dimulai ${it.start}.`,
       it.dueNow && whatIsDue.id(it),
       because('Alasan', it.note),
     ],
     en: (it) => [
       'New start date',
-      `Order ${it.code} now starts on ${it.start}.`,
+      `Order ${it.code}${it.job} now starts on ${it.start}.`,
       it.dueNow && whatIsDue.en(it),
       because('Reason', it.note),
     ],
@@ -48,11 +48,65 @@ export const orderTexts = {
     kind: 'booking',
     id: (it) => [
       'Pekerjaan dimulai',
-      `Pesanan ${it.code} mulai dikerjakan ${it.start}. Tandai selesai setelah Anda puas dengan hasilnya.`,
+      `Pesanan ${it.code}${it.job} mulai dikerjakan hari ini, dan dijadwalkan selesai ${it.end}.`,
     ],
     en: (it) => [
       'Work has started',
-      `Work on order ${it.code} began on ${it.start}. Mark it complete once you are happy with it.`,
+      `Work on order ${it.code}${it.job} began today, and is planned until ${it.end}.`,
+    ],
+  },
+  crewChanged: {
+    kind: 'booking',
+    id: (it) => [
+      'Tukang Anda berubah',
+      it.crew
+        ? `Pesanan ${it.code}${it.job} kini dikerjakan oleh ${it.crew}.`
+        : `Kami sedang mencarikan tukang lain untuk pesanan ${it.code}${it.job}.`,
+    ],
+    en: (it) => [
+      'Your workers have changed',
+      it.crew
+        ? `Order ${it.code}${it.job} is now with ${it.crew}.`
+        : `We are finding other workers for order ${it.code}${it.job}.`,
+    ],
+  },
+  jobExtended: {
+    kind: 'booking',
+    id: (it) => [
+      'Tambahan hari tanpa biaya',
+      `Pesanan ${it.code}${it.job} kini dikerjakan sampai ${it.end}, tanpa biaya tambahan.`,
+      because('Alasan', it.note),
+    ],
+    en: (it) => [
+      'Extra days at no charge',
+      `Order ${it.code}${it.job} now runs until ${it.end}, at no extra charge.`,
+      because('Reason', it.note),
+    ],
+  },
+  jobFinished: {
+    kind: 'booking',
+    id: (it) => [
+      'Tukang sudah selesai bekerja',
+      `Pekerjaan pesanan ${it.code}${it.job} sudah rampung. Silakan periksa hasilnya.`,
+      it.dueNow && whatIsDue.id(it),
+    ],
+    en: (it) => [
+      'A job is finished',
+      `The work on order ${it.code}${it.job} is finished. Please check it.`,
+      it.dueNow && whatIsDue.en(it),
+    ],
+  },
+  labourExplained: {
+    kind: 'booking',
+    id: (it) => [
+      'Tentang hari kerja pesanan Anda',
+      `Pesanan ${it.code} dikerjakan dengan hari kerja lebih sedikit dari yang dipesan.`,
+      because('Alasan', it.note),
+    ],
+    en: (it) => [
+      'About the days worked',
+      `Order ${it.code} took fewer days of labour than were ordered.`,
+      because('Reason', it.note),
     ],
   },
   completed: {
