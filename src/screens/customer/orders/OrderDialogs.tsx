@@ -2,48 +2,16 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
-import {
-  bankAccountInput,
-  bookableDates,
-  dateIn,
-  limits,
-  type BookingDetail,
-  type CalendarDate,
-} from '#contract';
+import { bankAccountInput, bookableDates, dateIn, limits, type CalendarDate } from '#contract';
 
 import { BankAccountFields } from '../../../components/booking/BankAccountFields';
 import { DateField } from '../../../components/platform/DateField';
-import { ConfirmDialog, Field, FormDialog, RatingStars, TextField } from '../../../components/ui';
+import { ConfirmDialog, FormDialog, TextField } from '../../../components/ui';
 import { hasCode } from '../../../store/api/ApiError';
-import { useBookingCommand, type BookingCommandInput } from '../../../store/queries/bookings';
 import { useT } from '../../../utils/i18n';
+import { useCommandDialog, type OrderDialogProps } from './useCommandDialog';
 
-interface Props {
-  order: BookingDetail;
-  onClose: () => void;
-}
-
-interface CommandDialog {
-  frame: {
-    visible: true;
-    needsConnection: true;
-    loading: boolean;
-    error: unknown;
-    onDismiss: () => void;
-  };
-  run: (command: BookingCommandInput) => void;
-}
-
-/** A dialog that stays open, with the reason, until its step has been taken. */
-function useCommandDialog({ order, onClose }: Props): CommandDialog {
-  const { mutate, isPending, error } = useBookingCommand(order.id);
-  return {
-    frame: { visible: true, needsConnection: true, loading: isPending, error, onDismiss: onClose },
-    run: (command) => mutate(command, { onSuccess: onClose }),
-  };
-}
-
-export function CancelDialog(props: Props): ReactElement {
+export function CancelDialog(props: OrderDialogProps): ReactElement {
   const t = useT();
   const { frame, run } = useCommandDialog(props);
   const [reason, setReason] = useState('');
@@ -69,7 +37,7 @@ export function CancelDialog(props: Props): ReactElement {
   );
 }
 
-export function NewDateDialog(props: Props): ReactElement {
+export function NewDateDialog(props: OrderDialogProps): ReactElement {
   const t = useT();
   const { frame, run } = useCommandDialog(props);
   const [dates] = useState(() => bookableDates(dateIn(props.order.timeZone, Date.now())));
@@ -95,45 +63,7 @@ export function NewDateDialog(props: Props): ReactElement {
   );
 }
 
-export function CompleteDialog(props: Props): ReactElement {
-  const t = useT();
-  const { frame, run } = useCommandDialog(props);
-  const [rating, setRating] = useState<number>();
-  return (
-    <ConfirmDialog
-      {...frame}
-      title={t('orders.complete.title')}
-      message={t('orders.complete.message')}
-      confirmLabel={t('orders.complete.confirm')}
-      dismissLabel={t('orders.complete.notYet')}
-      onConfirm={() => run({ action: 'complete', rating })}
-    >
-      <Field optional label={t('orders.rate.title')}>
-        <RatingStars value={rating} onChange={setRating} />
-      </Field>
-    </ConfirmDialog>
-  );
-}
-
-export function RateDialog(props: Props): ReactElement {
-  const t = useT();
-  const { frame, run } = useCommandDialog(props);
-  const [rating, setRating] = useState(0);
-  return (
-    <ConfirmDialog
-      {...frame}
-      title={t('orders.rate.title')}
-      message={t('orders.rate.message')}
-      confirmLabel={t('orders.rate.send')}
-      disabled={rating === 0}
-      onConfirm={() => run({ action: 'rate', rating })}
-    >
-      <RatingStars value={rating} onChange={setRating} />
-    </ConfirmDialog>
-  );
-}
-
-export function RefundAccountDialog(props: Props): ReactElement {
+export function RefundAccountDialog(props: OrderDialogProps): ReactElement {
   const t = useT();
   const { frame, run } = useCommandDialog(props);
   const { control, handleSubmit, formState } = useForm({

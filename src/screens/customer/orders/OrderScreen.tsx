@@ -19,15 +19,10 @@ import { useFormat } from '../../../utils/format';
 import { useT } from '../../../utils/i18n';
 import { useAppNavigation, type ScreenProps } from '../../shared/useAppNavigation';
 import { NextStepCard } from './NextStepCard';
-import {
-  CancelDialog,
-  CompleteDialog,
-  NewDateDialog,
-  RateDialog,
-  RefundAccountDialog,
-} from './OrderDialogs';
+import { CancelDialog, NewDateDialog, RefundAccountDialog } from './OrderDialogs';
 import { PaymentSection } from './PaymentSection';
 import { ProofDialog } from './ProofDialog';
+import { CompleteDialog, RateDialog } from './ratingDialogs';
 import { RefundSection } from './RefundSection';
 import { SupportDialog } from './SupportDialog';
 import { customersActions } from './turn';
