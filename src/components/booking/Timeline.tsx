@@ -38,6 +38,7 @@ export function Timeline({ entries, status }: Props): ReactElement {
           >
             <Text variant={isLatest ? 'subtitle' : 'body'}>
               {t(`booking.timeline.action.${nameOf(entry)}`)}
+              {entry.trade && ` · ${format.name(entry.trade)}`}
             </Text>
             {figures !== '' && <Text variant="small">{figures}</Text>}
             {entry.note !== null && (
@@ -71,10 +72,14 @@ function milestonesAfter(status: BookingStatus): (typeof milestones)[number][] {
 }
 
 function figuresOf(entry: TimelineEntry, t: Translate, format: Format): string {
-  const { startDate, crewSize, amountIdr, rating } = entry;
+  const { startDate, endDate, crewSize, workerNames, amountIdr, rating } = entry;
   return [
     startDate !== undefined && t('booking.timeline.startsOn', { date: format.date(startDate) }),
-    crewSize !== undefined && t('common.workers', { count: crewSize }),
+    endDate !== undefined && t('booking.timeline.endsOn', { date: format.date(endDate) }),
+    crewSize !== undefined &&
+      [t('common.workers', { count: crewSize }), workerNames?.join(', ')]
+        .filter(Boolean)
+        .join(': '),
     amountIdr !== undefined && amountInWords(entry, format.rupiah(amountIdr), t),
     rating !== undefined && t('booking.timeline.rating', { rating }),
   ]
@@ -82,9 +87,11 @@ function figuresOf(entry: TimelineEntry, t: Translate, format: Format): string {
     .join(' · ');
 }
 
-/** Under a cancellation, a bare amount would read as charged. */
+/** Under a cancellation or a change, a bare amount would read as charged. */
 function amountInWords({ action }: TimelineEntry, amount: string, t: Translate): string {
-  return action === 'cancel' ? t('booking.timeline.refund', { amount }) : amount;
+  if (action === 'cancel') return t('booking.timeline.refund', { amount });
+  const isChange = action === 'proposeChange' || action === 'acceptChange';
+  return isChange ? t('booking.timeline.newTotal', { amount }) : amount;
 }
 
 interface StepProps {

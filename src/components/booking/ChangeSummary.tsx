@@ -1,0 +1,94 @@
+import type { ReactElement } from 'react';
+
+import type { CalendarDate, ChangeEffect } from '#contract';
+
+import { useFormat, type Format } from '../../utils/format';
+import { useT } from '../../utils/i18n';
+import { ReceiptLine, Stack } from '../ui';
+
+/** What a change would do, the same for both sides. For the inside of a card or a dialog. */
+export function ChangeSummary({ effect }: { effect: ChangeEffect }): ReactElement {
+  const t = useT();
+  const format = useFormat();
+  const { before, differenceIdr, feeDifferenceIdr } = effect;
+
+  function dateLine(name: 'startDate' | 'endDate'): ReactElement {
+    const [was, is]: [CalendarDate, CalendarDate] = [before[name], effect[name]];
+    return (
+      <ReceiptLine
+        label={t(`booking.change.${name}`)}
+        value={format.date(is)}
+        detail={
+          was === is ? t('booking.change.same') : t('booking.change.was', { was: format.date(was) })
+        }
+        testID={`change-${name}`}
+      />
+    );
+  }
+
+  return (
+    <Stack testID="change-summary">
+      {effect.jobs.map((job) => (
+        <JobLine key={(job.after ?? job.before)?.id} {...job} />
+      ))}
+      {effect.materials.map((line) => (
+        <ReceiptLine
+          key={line.materialId}
+          label={format.name(line)}
+          detail={`${fromTo(format.quantity(line.quantityBefore), format.quantity(line.quantityAfter))} ${line.unit}`}
+          value={signed(line.differenceIdr, format)}
+          testID="change-material"
+        />
+      ))}
+      {feeDifferenceIdr !== 0 && (
+        <ReceiptLine
+          label={t('booking.price.fee')}
+          value={signed(feeDifferenceIdr, format)}
+          testID="change-fee"
+        />
+      )}
+      <ReceiptLine
+        total
+        label={t(differenceIdr === 0 ? 'booking.price.total' : 'booking.change.newTotal')}
+        value={format.rupiah(effect.totalIdr)}
+        detail={
+          differenceIdr === 0
+            ? t('booking.change.same')
+            : `${t('booking.change.was', { was: format.rupiah(before.totalIdr) })} (${signed(differenceIdr, format)})`
+        }
+        testID="change-total"
+      />
+      {effect.startDate !== before.startDate && dateLine('startDate')}
+      {dateLine('endDate')}
+    </Stack>
+  );
+}
+
+function JobLine({ before, after }: ChangeEffect['jobs'][number]): ReactElement | null {
+  const t = useT();
+  const format = useFormat();
+  const job = after ?? before;
+  if (!job) return null;
+
+  const name = format.name(job.trade);
+  const sides = [before, after].filter((side) => side !== null);
+  const labour = fromTo(...sides.map(format.labour));
+  const days = fromTo(...sides.map((side) => format.dateRange(side.startDate, side.endDate)));
+  return (
+    <ReceiptLine
+      label={before && after ? name : t(`booking.change.${after ? 'added' : 'dropped'}`, { name })}
+      detail={`${labour}\n${days}`}
+      value={signed((after?.laborIdr ?? 0) - (before?.laborIdr ?? 0), format)}
+      testID="change-job"
+    />
+  );
+}
+
+/** What is the same before and after is said once. */
+function fromTo(...states: string[]): string {
+  return [...new Set(states)].join(' → ');
+}
+
+function signed(amountIdr: number, format: Format): string {
+  return amountIdr === 0 ? '' : `${amountIdr > 0 ? '+' : ''}${format.rupiah(amountIdr)}`;
+}
