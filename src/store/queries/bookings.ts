@@ -1,6 +1,9 @@
-import type { Booking, BookingDetail, InputOf } from '#contract';
+import { skipToken, useQuery } from '@tanstack/react-query';
+
+import type { Booking, BookingDetail, ChangeEffect, ChangeInput, InputOf } from '#contract';
 
 import type { QueryKey } from '../session/queryCache';
+import { useSession } from '../session/useSession';
 import {
   useApiQuery,
   useCommand,
@@ -31,5 +34,16 @@ export function useBookingCommand(id: string): Command<BookingCommandInput, Book
     const booking = await api.actOnBooking({ params: { id }, body: command });
     queries.client.setQueryData(bookingKey(id), booking);
     return booking;
+  });
+}
+
+/** What a change would do at today's prices. It is never the answer to an earlier input. */
+export function useChangePreview(id: string, body: ChangeInput | null): Query<ChangeEffect> {
+  const { api } = useSession();
+  const params = { id };
+  return useQuery({
+    queryKey: ['previewChange', { params, body }],
+    queryFn: body ? ({ signal }) => api.previewChange({ params, body }, { signal }) : skipToken,
+    gcTime: 0,
   });
 }
