@@ -2,6 +2,7 @@ import * as z from 'zod';
 
 import { issueMessage } from '../issues';
 import { limits } from '../limits';
+import { warrantyDays } from './catalogue';
 import { amount, calendarDate, instant, listOf, name, phone, text, wholeNumber } from './fields';
 
 export const bankAccountInput = z.strictObject({
@@ -34,7 +35,13 @@ export const workingHoursInput = z
   .strictObject({ from: timeOfDay, to: timeOfDay })
   .refine(({ from, to }) => from < to, { path: ['to'], error: issueMessage('INVALID') });
 
+export const firmInput = z.strictObject({ name, address: text(limits.addressLength) });
+
+const closedDates = z.object({ from: z.string(), to: z.string(), name: z.string() });
+
 export const settings = z.object({
+  /** What heads its quotes, invoices and receipts. */
+  firm: z.object({ name: z.string(), address: z.string() }).nullable(),
   /** Operators only. A customer sees it on a confirmed booking. */
   bankAccount: bankAccount.extend({ changedBy: z.string(), changedAt: instant }).nullable(),
   supportPhone: z.string().nullable(),
@@ -42,13 +49,16 @@ export const settings = z.object({
   deposit: z.object({ percent: z.number(), fromIdr: z.number() }).nullable(),
   /** Weekly, from 1 for Monday to 7 for Sunday. */
   restDays: z.array(z.number()),
-  closedDates: z.array(z.object({ from: z.string(), to: z.string(), name: z.string() })),
+  closedDates: z.array(closedDates),
   workingHours: z.object({ from: z.string(), to: z.string() }),
+  /** What every new order gets, unless its package gives more. 0 is none. */
+  warrantyDays: z.number(),
 });
 export type Settings = z.infer<typeof settings>;
 
 export const settingsChanges = z
   .strictObject({
+    firm: firmInput,
     bankAccount: bankAccountInput,
     /** The `changedAt` of the account that was on screen, so that a colleague's change is never undone unseen. */
     bankAccountChangedAt: text(40).nullable(),
@@ -56,7 +66,10 @@ export const settingsChanges = z
     deposit: depositRule.nullable(),
     restDays: listOf(wholeNumber(1, 7), 6),
     closedDates: listOf(closedDatesInput, limits.closedRanges),
+    /** The list that was on screen, so that a colleague's range is never erased unseen. */
+    closedDatesSeen: z.array(closedDates).max(limits.closedRanges),
     workingHours: workingHoursInput,
+    warrantyDays,
   })
   .partial();
 

@@ -18,6 +18,7 @@ import {
   searchQuery,
   text,
   unitPrice,
+  wholeNumber,
 } from './fields';
 
 /** Material Design icon names that an operator can give a trade. */
@@ -99,10 +100,17 @@ export const materialQuery = catalogueQuery.extend({
   linked: flag.optional(),
 });
 
+/** From the end of the work, up to ten years. 0 is no warranty. */
+export const warrantyDays = wholeNumber(0, 3_650);
+
 export const premiumPackage = translatedEntry.extend({
   description: z.string(),
   descriptionEn: z.string().nullable(),
   priceIdr: z.number(),
+  /** 0 where it adds no warranty. */
+  warrantyDays: z.number(),
+  /** It promises a progress report on every work day. */
+  dailyReports: z.boolean(),
 });
 export type PremiumPackage = z.infer<typeof premiumPackage>;
 
@@ -112,6 +120,8 @@ export const packageInput = z.strictObject({
   description: text(limits.descriptionLength),
   descriptionEn: clearableText(limits.descriptionLength),
   priceIdr: unitPrice,
+  warrantyDays: warrantyDays.optional(),
+  dailyReports: z.boolean().optional(),
   active,
 });
 

@@ -33,6 +33,8 @@ export interface CatalogueTables {
     description: string;
     descriptionEn: string | null;
     priceIdr: number;
+    warrantyDays: number;
+    dailyReports: boolean;
   };
   workers: EntryColumns & { tradeId: string; phone: string; city: string };
   cities: EntryColumns & { lat: number; lng: number; timeZone: TimeZone };

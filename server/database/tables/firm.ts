@@ -8,6 +8,7 @@ export interface FirmTables {
   /** At most one row, made by the first change. */
   settings: {
     id: 'business';
+    firm: Setting<{ name: string; address: string }>;
     bankAccount: Setting<BankAccount & { changedBy: string; changedAt: number }>;
     restDays: Setting<number[]>;
     closedDates: Setting<ClosedDates[]>;
@@ -15,5 +16,6 @@ export interface FirmTables {
     supportPhone: string | null;
     depositPercent: number | null;
     depositFromIdr: number | null;
+    warrantyDays: number | null;
   };
 }

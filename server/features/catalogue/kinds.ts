@@ -90,7 +90,7 @@ async function rememberKey(db: Tx['db'], material: Material): Promise<void> {
 
 export const packages: Kind<'packages', PremiumPackage> = {
   table: 'packages',
-  defaults: { nameEn: null, descriptionEn: null },
+  defaults: { nameEn: null, descriptionEn: null, warrantyDays: 0, dailyReports: false },
   toRow: (offer) => ({
     ...offer,
     key: keyOf(offer.name),

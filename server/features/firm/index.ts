@@ -3,7 +3,7 @@ import type { Handlers } from '../../services/handlers';
 import { missingSetupSteps } from './checklist';
 import { readSettings, updateSettings, type FirmHooks } from './settings';
 
-export { calendarOf, depositRuleOf, readBankAccount, readCalendar } from './settings';
+export { calendarOf, depositRuleOf, readBankAccount, readCalendar, readSettings } from './settings';
 
 export function firmHandlers(
   services: Services,

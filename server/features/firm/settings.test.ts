@@ -30,7 +30,7 @@ it('records who changed the bank account and tells every operator, once', async 
   expect((await consultant.call('listNotifications')).items).toEqual([]);
 });
 
-it('changes one setting at a time, and shows a customer only the support contact', async () => {
+it('changes one setting at a time, and shows a customer all but the bank account', async () => {
   const server = await serverForTest();
   const [operator, customer] = [await server.signIn('operator'), await server.signIn('customer')];
   await operator.call('updateSettings', { body: { bankAccount } });
@@ -44,7 +44,69 @@ it('changes one setting at a time, and shows a customer only the support contact
     bankAccount: null,
     supportPhone,
     deposit: null,
+    firm: null,
+    restDays: [7],
+    closedDates: [],
+    workingHours: { from: '08:00', to: '16:00' },
+    warrantyDays: 0,
   });
+
+  const changes = {
+    firm: { name: 'CV Karya', address: 'Jl. Melati 1, Depok' },
+    restDays: [5, 7],
+    closedDates: [{ from: '2027-03-08', to: '2027-03-13', name: 'Idul Fitri' }],
+    workingHours: { from: '07:30', to: '17:00' },
+    warrantyDays: 30,
+  };
+  for (const [name, value] of Object.entries(changes)) {
+    await operator.call('updateSettings', { body: { [name]: value } });
+  }
+  expect(await customer.call('getSettings')).toMatchObject({ supportPhone, ...changes });
+
+  await operator.call('updateSettings', { body: { warrantyDays: 0, restDays: [] } });
+  expect(await customer.call('getSettings')).toMatchObject({ warrantyDays: 0, restDays: [] });
+});
+
+it('refuses a calendar with no work in it, and other settings that make no sense', async () => {
+  const server = await serverForTest();
+  const operator = await server.signIn('operator');
+  const before = await operator.call('getSettings');
+  for (const body of [
+    { restDays: [1, 2, 3, 4, 5, 6, 7] },
+    { restDays: [0] },
+    { closedDates: [{ from: '2027-03-13', to: '2027-03-08', name: 'Backwards' }] },
+    { closedDates: [{ from: '2027-03-08', to: '2028-03-13', name: 'Wrong year' }] },
+    { workingHours: { from: '16:00', to: '08:00' } },
+    { warrantyDays: -1 },
+    { firm: { name: ' ', address: 'Depok' } },
+  ]) {
+    expect(await operator.refusal('updateSettings', { body })).toMatchObject({ status: 422 });
+  }
+  expect(await operator.call('getSettings')).toEqual(before);
+});
+
+it('lets one of two operators close dates at once, and takes her repeat as done', async () => {
+  const server = await serverForTest();
+  const operators = [await server.signIn('operator'), await server.signIn('operator')] as const;
+  const ranges = [
+    { from: '2027-08-17', to: '2027-08-17', name: 'Hari Kemerdekaan' },
+    { from: '2027-03-08', to: '2027-03-13', name: 'Idul Fitri' },
+  ] as const;
+  const close = (who: 0 | 1) =>
+    operators[who].call('updateSettings', {
+      body: { closedDates: [ranges[who]], closedDatesSeen: [] },
+    });
+
+  const [first] = await Promise.allSettled([close(0), close(1)]);
+  const [winner, loser] = first.status === 'fulfilled' ? ([0, 1] as const) : ([1, 0] as const);
+  await expect(close(loser)).rejects.toThrow('SETTINGS_CHANGED');
+  const { closedDates: closedDatesSeen } = await close(winner);
+  expect(closedDatesSeen).toEqual([ranges[winner]]);
+
+  const both = await operators[loser].call('updateSettings', {
+    body: { closedDates: [...ranges], closedDatesSeen },
+  });
+  expect(both.closedDates.map(({ name }) => name)).toEqual(['Idul Fitri', 'Hari Kemerdekaan']);
 });
 
 it('lists what an empty business still needs, until it has it all', async () => {

@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import type { Insertable } from 'kysely';
 
 import {
@@ -6,6 +8,7 @@ import {
   roles,
   type BankAccount,
   type CheckedOf,
+  type ClosedDates,
   type DepositRule,
   type Settings,
 } from '#contract';
@@ -49,14 +52,16 @@ export async function readCalendar(db: Database): Promise<Calendar> {
   return calendarOf(await readRow(db));
 }
 
-export async function readSettings(db: Database, user: Caller): Promise<Settings> {
+export async function readSettings(db: Database, user: Pick<Caller, 'role'>): Promise<Settings> {
   const row = await readRow(db);
   const account = user.role === 'operator' ? row?.bankAccount : null;
   return {
+    firm: row?.firm ?? null,
     bankAccount: account ? { ...account, changedAt: toInstant(account.changedAt) } : null,
     supportPhone: row?.supportPhone ?? null,
     deposit: row ? depositRuleOf(row) : null,
     ...calendarOf(row),
+    warrantyDays: row?.warrantyDays ?? 0,
   };
 }
 
@@ -74,14 +79,19 @@ export function updateSettings(
     bankAccountChangedAt,
     supportPhone,
     deposit,
-    ...calendar
+    warrantyDays,
+    closedDates,
+    closedDatesSeen,
+    ...asJson
   }: CheckedOf<'updateSettings', 'body'>,
 ): Promise<Settings> {
   return transactAs(services, user, async (tx) => {
     await lock(tx, 'settings');
     if (supportPhone) await store(tx, { supportPhone });
-    for (const [name, value] of Object.entries(calendar))
+    for (const [name, value] of Object.entries(asJson))
       await store(tx, { [name]: JSON.stringify(value) });
+    if (warrantyDays !== undefined) await store(tx, { warrantyDays });
+    if (closedDates) await changeClosedDates(tx, closedDates, closedDatesSeen);
     if (deposit !== undefined) {
       await store(tx, {
         depositPercent: deposit?.percent ?? null,
@@ -94,6 +104,19 @@ export function updateSettings(
     tx.emit({ roles }, 'settings:changed', {});
     return readSettings(tx.db, user);
   });
+}
+
+/** The list is saved whole, so one that has changed since it was read would lose a colleague's range. */
+async function changeClosedDates(
+  tx: Tx,
+  ranges: ClosedDates[],
+  seen?: ClosedDates[],
+): Promise<void> {
+  const wanted = ranges.toSorted((a, b) => a.from.localeCompare(b.from));
+  const { closedDates: current } = await readCalendar(tx.db);
+  if (isDeepStrictEqual(wanted, current)) return;
+  if (seen && !isDeepStrictEqual(seen, current)) throw new Refusal('SETTINGS_CHANGED');
+  await store(tx, { closedDates: JSON.stringify(wanted) });
 }
 
 /** Customers' money goes to this account, so no one changes it unseen. False if it stays as it is. */

@@ -27,6 +27,15 @@ type Folded = Record<EntryTable, Entry> & {
 
 export async function upgradeCatalogue(trx: Untyped): Promise<void> {
   await trx.schema.alterTable('materials').addColumn('formerKeys', column.json).execute();
+  const packages = trx.schema.alterTable('packages');
+  await packages
+    .addColumn('warrantyDays', column.integer, (it) => it.notNull().defaultTo(0))
+    .execute();
+  await packages
+    .addColumn('dailyReports', column.boolean, (it) => it.notNull().defaultTo(false))
+    .execute();
+  await trx.schema.alterTable('settings').addColumn('warrantyDays', column.integer).execute();
+  await trx.schema.alterTable('settings').addColumn('firm', column.json).execute();
 
   // Accents, invisible characters and typographic signs no longer tell texts apart.
   const db = trx.withTables<Folded>();
