@@ -11,8 +11,8 @@ import { withMaterial } from '../../../store/plans/planDraft';
 import type { PlanLine } from '../../../store/plans/planFigures';
 import { useFormat } from '../../../utils/format';
 import { useT } from '../../../utils/i18n';
+import { MaterialPicker } from '../../shared/MaterialPicker';
 import { BackToEstimate } from './BackToEstimate';
-import { MaterialPicker } from './MaterialPicker';
 import type { SectionProps } from './sectionProps';
 import { needInWords } from './words';
 

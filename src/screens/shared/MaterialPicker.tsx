@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 
 import type { MaterialLine } from '#contract';
 
-import { MaterialRow, offerOf } from '../../../components/booking/MaterialRow';
-import { Button, Dialog, EmptyState, PagedList, SearchField } from '../../../components/ui';
-import { useMaterials } from '../../../store/queries/catalogue';
-import { useT } from '../../../utils/i18n';
-import { useSearch } from '../../shared/useSearch';
+import { MaterialRow, offerOf } from '../../components/booking/MaterialRow';
+import { Button, Dialog, EmptyState, PagedList, SearchField } from '../../components/ui';
+import { useMaterials } from '../../store/queries/catalogue';
+import { useT } from '../../utils/i18n';
+import { useSearch } from './useSearch';
 
 interface Props {
   lines: readonly MaterialLine[];
