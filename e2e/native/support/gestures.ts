@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { BackHandler, DeviceEventEmitter, Platform } from 'react-native';
+import { BackHandler, DeviceEventEmitter } from 'react-native';
 import type { Position } from '../../../src/utils/device/types';
 import { topDialog } from './user';
 
@@ -13,13 +13,8 @@ export async function dragMapTo({ lat, lng }: Position): Promise<void> {
   await fireEvent(screen.getByTestId('native-map'), 'drag', { latitude: lat, longitude: lng });
 }
 
-/** Picks `YYYY-MM-DD`, today or later, in an open date picker: Android's own or our calendar. */
+/** Picks `YYYY-MM-DD`, today or later, in an open date picker. */
 export async function pickDay(day: string): Promise<void> {
-  if (Platform.OS === 'android') {
-    // Half past midnight, when the day in UTC is still yesterday for all of Indonesia.
-    const instant = new Date(`${day}T00:30`);
-    return fireEvent(screen.getByTestId('native-date-picker'), 'confirm', instant);
-  }
   for (let month = 0; month < 24 && !screen.queryByTestId(`day-${day}`); month++) {
     await fireEvent.press(screen.getByTestId('next-month'));
   }

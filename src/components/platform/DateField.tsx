@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import type { CalendarDate } from '#contract';
+import type { CalendarDate, WorkCalendar } from '#contract';
 import { localDay, useFormat } from '../../utils/format';
 import { useT } from '../../utils/i18n';
 import type { FieldProps } from '../ui/Field';
@@ -10,10 +10,21 @@ interface Props extends FieldProps {
   value: CalendarDate | null;
   min?: CalendarDate;
   max?: CalendarDate;
+  /** The firm's: its closed dates cannot be chosen, and its rest days are marked. */
+  calendar?: WorkCalendar;
   onChange: (day: CalendarDate) => void;
 }
 
-export function DateField({ value, min, max, onChange, ...field }: Props): ReactElement {
+const alwaysOpen: WorkCalendar = { restDays: [], closedDates: [] };
+
+export function DateField({
+  value,
+  min,
+  max,
+  calendar = alwaysOpen,
+  onChange,
+  ...field
+}: Props): ReactElement {
   const t = useT();
   const format = useFormat();
   const [openOn, setOpenOn] = useState<CalendarDate | null>(null);
@@ -33,6 +44,7 @@ export function DateField({ value, min, max, onChange, ...field }: Props): React
           initial={openOn}
           min={min}
           max={max}
+          calendar={calendar}
           onPick={(day) => {
             setOpenOn(null);
             onChange(day);

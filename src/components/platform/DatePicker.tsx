@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { closureOn, type CalendarDate, type WorkCalendar } from '#contract';
 import { weekdays } from '../../utils/format/dates';
 import { addMonths, formatMonth, monthOf, weeksOf } from '../../utils/format/months';
 import { useLanguage, useT } from '../../utils/i18n';
@@ -9,18 +10,27 @@ import { IconButton } from '../ui/IconButton';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
 import { CalendarDay } from './CalendarDay';
-import type { DatePickerProps } from './types';
+import { CalendarKey } from './CalendarKey';
+import { DateWheel } from './DateWheel';
+import type { DateWheelProps } from './types';
 
-/** The calendar for iOS and the web. Android has its own picker. */
+interface Props extends DateWheelProps {
+  value: CalendarDate | null;
+  calendar: WorkCalendar;
+  onDismiss: () => void;
+}
+
+/** One calendar for every platform, since their own pickers cannot mark days. */
 export function DatePicker({
   title,
   value,
   initial,
   min,
   max,
+  calendar,
   onPick,
   onDismiss,
-}: DatePickerProps): ReactElement {
+}: Props): ReactElement {
   const t = useT();
   const language = useLanguage();
   const [month, setMonth] = useState(monthOf(initial));
@@ -58,12 +68,13 @@ export function DatePicker({
         {weeksOf(month).map((days) => (
           <View key={days[0]} style={[styles.week, styles.days]}>
             {days.map((day) => (
-              <View key={day} style={styles.cell}>
+              <View key={day} style={[styles.cell, styles.day]}>
                 {monthOf(day) === month && (
                   <CalendarDay
                     day={day}
                     selected={day === value}
-                    disabled={day < (min ?? day) || day > (max ?? day)}
+                    calendar={calendar}
+                    isOutOfRange={day < (min ?? day) || day > (max ?? day)}
                     onPick={onPick}
                   />
                 )}
@@ -71,6 +82,14 @@ export function DatePicker({
             ))}
           </View>
         ))}
+        <CalendarKey month={month} calendar={calendar} />
+        <DateWheel
+          title={title}
+          initial={initial}
+          min={min}
+          max={max}
+          onPick={(day) => (closureOn(day, calendar) ? setMonth(monthOf(day)) : onPick(day))}
+        />
       </View>
     </Dialog>
   );
@@ -82,4 +101,5 @@ const styles = StyleSheet.create({
   weekdays: { paddingVertical: spacing.sm },
   days: { minHeight: touchTarget },
   cell: { flex: 1 },
+  day: { padding: 1 },
 });

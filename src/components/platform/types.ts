@@ -21,15 +21,13 @@ export interface PinMapProps {
   onMove: (position: Position) => void;
 }
 
-export interface DatePickerProps {
+export interface DateWheelProps {
   title: string;
-  value: CalendarDate | null;
   /** The day to open on: the value, or else the allowed day nearest to today. */
   initial: CalendarDate;
   min?: CalendarDate;
   max?: CalendarDate;
   onPick: (day: CalendarDate) => void;
-  onDismiss: () => void;
 }
 
 export type Scroller = Pick<ScrollViewInstance, 'scrollTo'>;

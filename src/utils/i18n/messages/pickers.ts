@@ -3,7 +3,12 @@ import { defineMessages } from '../defineMessages';
 export const pickers = defineMessages({
   en: {
     chooseDate: 'Choose a date',
-    chosenDate: '{{date}}, chosen',
+    chosen: 'chosen',
+    closedFor: 'closed: {{name}}',
+    closedKey: 'Closed {{dates}}: {{name}}',
+    restDay: 'rest day',
+    restKey: 'Rest day. Work skips it, but can start on it.',
+    goToDate: 'Go to a date',
     previousMonth: 'Previous month',
     nextMonth: 'Next month',
     map: 'Map. Move it until the pin is on the address.',
@@ -16,7 +21,12 @@ export const pickers = defineMessages({
   },
   id: {
     chooseDate: 'Pilih tanggal',
-    chosenDate: '{{date}}, dipilih',
+    chosen: 'dipilih',
+    closedFor: 'tutup: {{name}}',
+    closedKey: 'Tutup {{dates}}: {{name}}',
+    restDay: 'libur mingguan',
+    restKey: 'Libur mingguan. Dilewati, tetapi boleh jadi hari mulai.',
+    goToDate: 'Langsung ke tanggal',
     previousMonth: 'Bulan sebelumnya',
     nextMonth: 'Bulan berikutnya',
     map: 'Peta. Geser sampai pin berada tepat di alamat.',
