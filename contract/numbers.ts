@@ -1,5 +1,24 @@
 import type { Parsed } from './issues';
 import { limits } from './limits';
+import type { Language } from './schemas/accounts';
+
+export const numberMarks = {
+  id: { group: '.', decimal: ',' },
+  en: { group: ',', decimal: '.' },
+} as const;
+
+/** Grouped, with up to two decimals unless told otherwise: `1.250,5` or `1,250.5`. */
+export function formatNumber(value: number, language: Language, places = 2): string {
+  const { group, decimal } = numberMarks[language];
+  const [whole = '', fraction = ''] = value.toFixed(places).split('.');
+  const grouped = whole.replace(/\B(?=(\d{3})+$)/g, group);
+  const decimals = fraction.replace(/0+$/, '');
+  return decimals ? `${grouped}${decimal}${decimals}` : grouped;
+}
+
+export function formatRupiah(amountIdr: number, language: Language): string {
+  return `${amountIdr < 0 ? '−' : ''}Rp${formatNumber(Math.abs(amountIdr), language)}`;
+}
 
 const grouped = /^([1-9]\d{0,2}([., ])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d+))?$/;
 const ungrouped = /^(\d*)(?:[.,](\d*))?$/;

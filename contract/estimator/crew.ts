@@ -5,6 +5,11 @@ export function daysForCrew(personDays: number, workerCount: number): number {
   return roundUp(personDays / workerCount);
 }
 
+/** Two, unless one worker can do it all in a day. */
+export function usualCrew(personDays: number): number {
+  return personDays <= 1 ? 1 : 2;
+}
+
 /** A figure that one plan cannot hold. It is reported as it is, never clipped. */
 export type Excess = { value: number; limit: number } & (
   | { kind: 'workers' }

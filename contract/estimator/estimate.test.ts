@@ -2,8 +2,9 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import type { Material, Trade } from '../schemas/catalogue';
+import type { MeasuredWorkItem } from '../schemas/measurements';
 import { daysForCrew, excessesOf } from './crew';
-import { estimateByTrade, type MeasuredWorkItem } from './estimate';
+import { estimateByTrade } from './estimate';
 import { amountOf } from './measure';
 import { normMaterialIds, normTrades, type NormMaterialId, type NormTrade } from './normLinks';
 import { workNormIds, workNorms } from './workNorms';
@@ -41,7 +42,7 @@ describe('a 20 m² wall, plastered on both sides', () => {
   });
 
   it('takes 18.8 person-days: 10 days for two workers and 7 for three', () => {
-    expect(estimate.personDays).toBe(18.798);
+    expect(estimate.personDays).toBe(18.8);
     expect(daysForCrew(estimate.personDays, 2)).toBe(10);
     expect(daysForCrew(estimate.personDays, 3)).toBe(7);
     expect(excessesOf({ ...estimate, workerCount: 2 })).toEqual([]);

@@ -1,16 +1,12 @@
 import type { Material, Trade } from '../schemas/catalogue';
+import type { MeasuredWorkItem, OwnFigure } from '../schemas/measurements';
+import { daysForCrew, usualCrew } from './crew';
 import { normMaterialIds, type NormMaterialId, type NormTrade } from './normLinks';
-import { exact, exactSum, roundUp, sellingStep } from './rounding';
-import { labourLines, workNorms, type WorkNormId } from './workNorms';
-
-export interface MeasuredWorkItem {
-  normId: WorkNormId;
-  /** In the norm's unit: see `amountOf`. */
-  amount: number;
-}
+import { exact, exactSum, roundUp, sellingStep, workingDecimals } from './rounding';
+import { workNorms } from './workNorms';
 
 /** One line of the working: `amount` × `perUnit` = `total`. */
-export interface WorkingLine extends MeasuredWorkItem {
+export interface WorkingLine extends Pick<MeasuredWorkItem, 'normId' | 'amount'> {
   perUnit: number;
   total: number;
 }
@@ -27,6 +23,31 @@ export interface MaterialEstimate extends MaterialNeed {
   unitHolds: number;
   /** `needed` ÷ `unitHolds`, rounded up to how the material is sold. */
   quantity: number;
+}
+
+export interface JobWork {
+  items: readonly MeasuredWorkItem[];
+  ownFigures: readonly OwnFigure[];
+  earlierPersonDays?: number;
+  /** Left out, the usual crew for so much work. */
+  workerCount?: number | null;
+}
+
+export interface JobEstimate {
+  /** The working of `personDays`: a line for each work item, and the consultant's own figures. */
+  labour: WorkingLine[];
+  ownFigures: readonly OwnFigure[];
+  /** Rounded up to hundredths, so that the figure on show is the one that gives `days`. */
+  personDays: number;
+  workerCount: number;
+  days: number;
+}
+
+export interface PlanEstimate {
+  jobs: JobEstimate[];
+  materials: MaterialEstimate[];
+  /** Needed by the norms, but linked to nothing in the catalogue. */
+  unmatched: MaterialNeed[];
 }
 
 export interface WorkEstimate {
@@ -49,6 +70,19 @@ export interface EstimatorCatalogue {
   materials: readonly Material[];
 }
 
+export function tradeFor(normTrade: NormTrade, trades: readonly Trade[]): Trade | undefined {
+  return trades.find(({ active, normTrades }) => active && normTrades.includes(normTrade));
+}
+
+/** Labour is rounded job by job. Materials are bought once, so they are summed before rounding. */
+export function estimatePlan(
+  jobs: readonly JobWork[],
+  catalogue: readonly Material[],
+): PlanEstimate {
+  const workItems = jobs.flatMap(({ items }) => items);
+  return { jobs: jobs.map(estimateJob), ...estimateMaterials(workItems, catalogue) };
+}
+
 /** A booking has one trade, so the work items give one estimate for each, in order of first mention. */
 export function estimateByTrade(
   workItems: readonly MeasuredWorkItem[],
@@ -57,7 +91,7 @@ export function estimateByTrade(
   const itemsByTrade = new Map<Trade | NormTrade, MeasuredWorkItem[]>();
   for (const item of workItems) {
     const normTrade = workNorms[item.normId].trade;
-    const trade = catalogue.trades.find((t) => t.active && t.normTrades.includes(normTrade));
+    const trade = tradeFor(normTrade, catalogue.trades);
     const key = trade ?? normTrade;
     itemsByTrade.set(key, [...(itemsByTrade.get(key) ?? []), item]);
   }
@@ -73,22 +107,26 @@ export function estimateWork(
   workItems: MeasuredWorkItem[],
   catalogue: readonly Material[],
 ): WorkEstimate {
-  return { ...estimateLabour(workItems), ...estimateMaterials(workItems, catalogue) };
+  const { labour, personDays } = estimateJob({ items: workItems, ownFigures: [] });
+  return { labour, personDays, ...estimateMaterials(workItems, catalogue) };
 }
 
-function estimateLabour(
-  workItems: MeasuredWorkItem[],
-): Pick<WorkEstimate, 'labour' | 'personDays'> {
-  const labour = workItems.map((item) =>
-    workingLine(item, exactSum(labourLines.map((line) => workNorms[item.normId].labour[line]))),
+function estimateJob(job: JobWork): JobEstimate {
+  const { items, ownFigures, earlierPersonDays = 0 } = job;
+  const labour = items.map((item) =>
+    workingLine(item, exactSum(Object.values(workNorms[item.normId].labour))),
   );
-  return { labour, personDays: totalOf(labour) };
+  const ownPersonDays = exactSum(ownFigures.map((figure) => figure.personDays));
+  const personDays = roundUp(totalOf(labour) + ownPersonDays + earlierPersonDays, 0.01);
+  const workerCount = job.workerCount ?? usualCrew(personDays);
+  const days = daysForCrew(personDays, workerCount);
+  return { labour, ownFigures, personDays, workerCount, days };
 }
 
 function estimateMaterials(
   workItems: MeasuredWorkItem[],
   catalogue: readonly Material[],
-): Pick<WorkEstimate, 'materials' | 'unmatched'> {
+): Pick<PlanEstimate, 'materials' | 'unmatched'> {
   const materials: MaterialEstimate[] = [];
   const unmatched: MaterialNeed[] = [];
   for (const normMaterial of normMaterialIds) {
@@ -98,11 +136,12 @@ function estimateMaterials(
     });
     if (working.length === 0) continue;
 
-    const need = { normMaterial, working, needed: totalOf(working) };
+    const needed = roundUp(totalOf(working), 10 ** -workingDecimals);
+    const need = { normMaterial, working, needed };
     const material = catalogue.find((m) => m.active && m.normLink?.normMaterial === normMaterial);
     if (material?.normLink) {
       const { unitHolds } = material.normLink;
-      const quantity = roundUp(need.needed / unitHolds, sellingStep(material.unit));
+      const quantity = roundUp(needed / unitHolds, sellingStep(material.unit));
       materials.push({ ...need, material, unitHolds, quantity });
     } else {
       unmatched.push(need);

@@ -5,6 +5,7 @@ export const normTrades = [
   'painter',
   'carpenter',
   'metalworker',
+  'roofer',
   'plumber',
   'electrician',
   'labourer',
@@ -14,7 +15,7 @@ export type NormTrade = (typeof normTrades)[number];
 export interface NormMaterial {
   name: string;
   nameEn: string;
-  unit: 'buah' | 'kg' | 'lembar' | 'm' | 'm3' | 'unit';
+  unit: 'buah' | 'kg' | 'lembar' | 'liter' | 'm' | 'm2' | 'm3' | 'unit';
 }
 
 // The English names are model-labelled.
@@ -56,6 +57,51 @@ export const normMaterials = {
   wireNut: { name: 'Lasdop', nameEn: 'Wire nut', unit: 'buah' },
   sittingToilet: { name: 'Kloset duduk', nameEn: 'Sitting toilet', unit: 'unit' },
   flexibleHose: { name: 'Selang fleksibel', nameEn: 'Flexible hose', unit: 'unit' },
+  stone: { name: 'Batu kali', nameEn: 'Footing stone', unit: 'm3' },
+  formworkTimber: { name: 'Kayu bekisting (kelas III)', nameEn: 'Formwork timber', unit: 'm3' },
+  nails: { name: 'Paku 5-12 cm', nameEn: 'Nails, 5-12 cm', unit: 'kg' },
+  smallNails: { name: 'Paku 1-2,5 cm', nameEn: 'Small nails, 1-2.5 cm', unit: 'kg' },
+  rebar: { name: 'Besi beton polos', nameEn: 'Plain rebar', unit: 'kg' },
+  tieWire: { name: 'Kawat beton', nameEn: 'Tie wire', unit: 'kg' },
+  concreteSand: { name: 'Pasir beton', nameEn: 'Concrete sand', unit: 'm3' },
+  gravel: { name: 'Kerikil', nameEn: 'Gravel', unit: 'm3' },
+  formworkOil: { name: 'Minyak bekisting', nameEn: 'Formwork oil', unit: 'liter' },
+  floorTile25: {
+    name: 'Keramik lantai kasar 25x25',
+    nameEn: 'Non-slip floor tile 25x25',
+    unit: 'buah',
+  },
+  cementWaterproofing: {
+    name: 'Waterproofing semen',
+    nameEn: 'Cement-based waterproofing',
+    unit: 'kg',
+  },
+  ceilingPrimer: { name: 'Cat dasar plafon', nameEn: 'Ceiling primer', unit: 'kg' },
+  ceilingPaint: { name: 'Cat plafon', nameEn: 'Ceiling paint', unit: 'kg' },
+  cornice: { name: 'List gypsum', nameEn: 'Gypsum cornice', unit: 'm' },
+  metalRoofSheet: { name: 'Atap metal lembaran', nameEn: 'Metal roof sheet', unit: 'm2' },
+  concreteRoofTile: { name: 'Genteng beton', nameEn: 'Concrete roof tile', unit: 'buah' },
+  concreteRidgeTile: { name: 'Nok genteng beton', nameEn: 'Concrete ridge tile', unit: 'buah' },
+  gutter: { name: 'Talang seng 15 cm', nameEn: 'Zinc gutter, 15 cm', unit: 'm' },
+  flatBar: { name: 'Besi strip', nameEn: 'Flat steel bar', unit: 'kg' },
+  door70: { name: 'Pintu uPVC 70 cm', nameEn: 'uPVC door, 70 cm', unit: 'buah' },
+  door80: { name: 'Pintu uPVC 80 cm', nameEn: 'uPVC door, 80 cm', unit: 'buah' },
+  window: { name: 'Jendela uPVC 79x130', nameEn: 'uPVC window 79x130', unit: 'buah' },
+  mortiseLock: { name: 'Kunci tanam', nameEn: 'Mortise lock', unit: 'buah' },
+  drainPipe2: { name: 'Pipa PVC D 2"', nameEn: 'PVC waste pipe 2"', unit: 'm' },
+  drainPipe4: { name: 'Pipa PVC D 4"', nameEn: 'PVC waste pipe 4"', unit: 'm' },
+  tap: { name: 'Keran air 1/2"', nameEn: 'Water tap 1/2"', unit: 'buah' },
+  sealTape: { name: 'Sealtape', nameEn: 'Thread seal tape', unit: 'buah' },
+  showerSet: { name: 'Shower set', nameEn: 'Shower set', unit: 'unit' },
+  floorDrain: { name: 'Floor drain', nameEn: 'Floor drain', unit: 'unit' },
+  washbasin: { name: 'Wastafel', nameEn: 'Washbasin', unit: 'unit' },
+  kitchenSink: { name: 'Bak cuci piring', nameEn: 'Kitchen sink', unit: 'unit' },
+  sinkWaste: { name: 'Afur bak cuci piring', nameEn: 'Sink waste', unit: 'buah' },
+  waterTank: { name: 'Toren 700 liter', nameEn: 'Water tank, 700 litres', unit: 'unit' },
+  switch: { name: 'Saklar tunggal', nameEn: 'Single switch', unit: 'buah' },
+  socket: { name: 'Stop kontak', nameEn: 'Wall socket', unit: 'buah' },
+  downlight: { name: 'Downlight LED 9 W', nameEn: 'LED downlight, 9 W', unit: 'buah' },
+  breakerBox: { name: 'Boks MCB', nameEn: 'Breaker box', unit: 'unit' },
 } as const satisfies Record<string, NormMaterial>;
 
 export type NormMaterialId = keyof typeof normMaterials;

@@ -10,8 +10,11 @@ export function exactSum(values: readonly number[]): number {
 }
 
 export function roundUp(value: number, step = 1): number {
-  return Math.ceil(exact(value / step)) * step;
+  return exact(Math.ceil(exact(value / step)) * step);
 }
+
+/** Show the working with this many decimals. With fewer, 480.00004 ÷ 40 would seem to make 13. */
+export const workingDecimals = 6;
 
 const cubicMetres = ['m3', 'kubik', 'meterkubik'];
 

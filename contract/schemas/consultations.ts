@@ -13,6 +13,7 @@ import {
   wholeNumber,
 } from './fields';
 import { plan } from './plans';
+import { askedRoom } from './room';
 
 export const consultationStatuses = ['open', 'claimed', 'closed'] as const;
 export type ConsultationStatus = (typeof consultationStatuses)[number];
@@ -39,6 +40,7 @@ export const consultation = z.object({
   topic: z.string(),
   addressId: z.string().nullable(),
   city: z.string().nullable(),
+  room: askedRoom.nullable(),
   status: z.enum(consultationStatuses),
   lastSeq: z.number(),
   unreadCount: z.number(),
@@ -65,6 +67,7 @@ export const consultationInput = z.strictObject({
   addressId: id.nullable().optional(),
   /** Where the job is, when no saved address says so. */
   city: clearableText(limits.nameLength),
+  room: askedRoom.nullable().optional(),
 });
 
 /** As many as fit a URL with room to spare. */

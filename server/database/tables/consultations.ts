@@ -1,6 +1,7 @@
 import type { JSONColumnType } from 'kysely';
 
 import type {
+  Consultation,
   ConsultationStatus,
   MaterialLine,
   Measurements,
@@ -17,6 +18,7 @@ export interface ConsultationTables {
     addressId: string | null;
     /** As she typed it, or copied from the address, which can be deleted. */
     city: string | null;
+    room: JSONColumnType<Consultation['room'], string | null | undefined, string | null>;
     status: ConsultationStatus;
     lastSeq: number;
     customerUnread: number;

@@ -94,6 +94,7 @@ export function presentConsultation(row: Summary, viewerId: string): Consultatio
     topic: row.topic,
     addressId: null,
     city: row.city,
+    room: row.room,
     status: row.status,
     lastSeq: row.lastSeq,
     unreadCount: 0,

@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import { v7 as orderedId } from 'uuid';
 
 import { limits, type Consultation } from '#contract';
@@ -16,13 +18,17 @@ export const maxUnclaimedPerCustomer = 20;
 
 const daily = { most: limits.consultationsPerDay, perMs: day };
 
-type Subject = Pick<ConsultationRow, 'id' | 'topic' | 'addressId' | 'city'>;
+type Subject = Pick<ConsultationRow, 'id' | 'topic' | 'addressId' | 'city' | 'room'>;
+
+function toColumns({ room, ...subject }: Subject): Omit<Subject, 'room'> & { room: string | null } {
+  return { ...subject, room: room && JSON.stringify(room) };
+}
 
 export async function createConsultation(
   tx: Tx,
   { user, body }: Call<'createConsultation'>,
 ): Promise<Consultation> {
-  const { id = orderedId(), topic, addressId = null } = body;
+  const { id = orderedId(), topic, addressId = null, room = null } = body;
   const earlier = await tx.db
     .selectFrom('consultations')
     .selectAll()
@@ -32,7 +38,7 @@ export async function createConsultation(
   if (earlier && earlier.customerId !== user.id) throw notFound();
 
   const city = addressId ? await cityOf(tx, user, addressId) : (body.city ?? null);
-  const subject = { id, topic, addressId, city };
+  const subject = { id, topic, addressId, city, room };
   await (earlier ? amend(tx, earlier, subject) : open(tx, user, subject));
   return presentConsultation(await findSummary(tx, id), user.id);
 }
@@ -43,7 +49,7 @@ async function open(tx: Tx, user: Caller, subject: Subject): Promise<void> {
   const row = await tx.db
     .insertInto('consultations')
     .values({
-      ...subject,
+      ...toColumns(subject),
       customerId: user.id,
       status: 'open',
       lastSeq: 0,
@@ -60,11 +66,11 @@ async function open(tx: Tx, user: Caller, subject: Subject): Promise<void> {
 }
 
 /** She never saw the first answer, and changed the form before she tried again. */
-async function amend(tx: Tx, earlier: ConsultationRow, { id, ...now }: Subject): Promise<void> {
-  const { topic, addressId, city } = earlier;
-  if (topic === now.topic && addressId === now.addressId && city === now.city) return;
+async function amend(tx: Tx, earlier: ConsultationRow, subject: Subject): Promise<void> {
+  if (isDeepStrictEqual({ ...earlier, ...subject }, { ...earlier })) return;
   refuseIfClosed(earlier);
-  await tx.db.updateTable('consultations').set(now).where('id', '=', id).execute();
+  const { id, ...columns } = toColumns(subject);
+  await tx.db.updateTable('consultations').set(columns).where('id', '=', id).execute();
   announceChange(tx, earlier);
 }
 

@@ -8,6 +8,7 @@ export async function upgradeConsultations(trx: Untyped): Promise<void> {
     .alterTable('consultations')
     .addColumn('milestones', column.json, (it) => it.notNull().defaultTo('[]'))
     .execute();
+  await trx.schema.alterTable('consultations').addColumn('room', column.json).execute();
 
   await trx.schema.alterTable('messages').addColumn('senderName', column.text).execute();
   await sql`

@@ -1,0 +1,11 @@
+export * from './crew';
+export * from './estimate';
+export * from './measure';
+export * from './normLinks';
+export * from './ownWorks';
+export * from './roomJobs';
+export * from './rooms';
+export { workingDecimals } from './rounding';
+export * from './typedRoom';
+export * from './words';
+export * from './workNorms';

@@ -1,0 +1,16 @@
+/** What a customer can ask to have done, and a consultant can plan from three sizes. */
+export const roomTemplates = {
+  bathroom: { name: 'Kamar mandi', nameEn: 'Bathroom', hasHeight: true },
+  repaint: { name: 'Cat ulang', nameEn: 'Repaint', hasHeight: true },
+  kitchen: { name: 'Dapur', nameEn: 'Kitchen', hasHeight: true },
+  leakingRoof: { name: 'Atap bocor', nameEn: 'Leaking roof', hasHeight: false },
+  rewiring: { name: 'Instalasi listrik', nameEn: 'Rewiring', hasHeight: true },
+  newRoom: { name: 'Ruangan baru', nameEn: 'New room', hasHeight: true },
+} as const;
+
+export type RoomTemplate = keyof typeof roomTemplates;
+
+export const roomTemplateIds = Object.keys(roomTemplates) as RoomTemplate[];
+
+/** In metres, where none is given. */
+export const usualRoomHeight = 3;

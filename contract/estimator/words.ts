@@ -1,0 +1,93 @@
+import { inLanguage } from '../names';
+import { formatNumber } from '../numbers';
+import type { Language } from '../schemas/accounts';
+import type { MeasuredWorkItem, Measurements, OwnFigure } from '../schemas/measurements';
+import type { AskedRoom } from '../schemas/room';
+import type { NormMaterial } from './normLinks';
+import { ownWorks } from './ownWorks';
+import { roomTemplates } from './rooms';
+import { workingDecimals } from './rounding';
+import { workNorms, type WorkNorm } from './workNorms';
+
+type Unit = WorkNorm['unit'] | NormMaterial['unit'];
+
+const unitNames: Record<Unit, Record<Language, string>> = {
+  m: { id: 'm', en: 'm' },
+  m2: { id: 'm²', en: 'm²' },
+  m3: { id: 'm³', en: 'm³' },
+  kg: { id: 'kg', en: 'kg' },
+  liter: { id: 'liter', en: 'L' },
+  titik: { id: 'titik', en: 'pts' },
+  buah: { id: 'buah', en: 'pcs' },
+  lembar: { id: 'lembar', en: 'sheets' },
+  unit: { id: 'unit', en: 'pcs' },
+};
+
+const ownFigureMark = { id: 'perkiraan konsultan', en: 'consultant’s own figure' };
+const sideNames = {
+  length: { id: 'panjang', en: 'length' },
+  width: { id: 'lebar', en: 'width' },
+  height: { id: 'tinggi', en: 'height' },
+};
+
+export function unitName(unit: Unit, language: Language): string {
+  return unitNames[unit][language];
+}
+
+export function inUnits(value: number, unit: Unit, language: Language): string {
+  return `${formatNumber(value, language, workingDecimals)} ${unitName(unit, language)}`;
+}
+
+/** `Kamar mandi, 2 × 2,5 m, tinggi 3 m`, with as much of the size as is known. */
+export function roomInWords(room: AskedRoom, language: Language): string {
+  const { name, nameEn } = roomTemplates[room.template];
+  const { length, width } = room;
+  const side = (which: keyof typeof sideNames): string | undefined =>
+    room[which] === undefined
+      ? undefined
+      : `${sideNames[which][language]} ${inUnits(room[which], 'm', language)}`;
+  const floor =
+    length && width
+      ? `${formatNumber(length, language, workingDecimals)} × ${inUnits(width, 'm', language)}`
+      : (side('length') ?? side('width'));
+  return [inLanguage(name, nameEn, language), floor, side('height')].filter(Boolean).join(', ');
+}
+
+export interface MeasurementsInWords {
+  room: string | null;
+  /** In the order of the plan's jobs. */
+  jobs: { tradeId: string; lines: string[] }[];
+}
+
+/** Sizes are stored as numbers, and said in the reader's language. */
+export function measurementsInWords(
+  { room, jobs }: Measurements,
+  language: Language,
+): MeasurementsInWords {
+  return {
+    room: room && roomInWords(room, language),
+    jobs: jobs.map(({ tradeId, items, ownFigures }) => ({
+      tradeId,
+      lines: [
+        ...ownFigures.map((figure) => ownFigureInWords(figure, language)),
+        ...items.map((item) => workItemInWords(item, language)),
+      ],
+    })),
+  };
+}
+
+function workItemInWords({ normId, amount }: MeasuredWorkItem, language: Language): string {
+  return sized(workNorms[normId], amount, language);
+}
+
+function ownFigureInWords({ ownWorkId, amount }: OwnFigure, language: Language): string {
+  return `${sized(ownWorks[ownWorkId], amount, language)} (${ownFigureMark[language]})`;
+}
+
+function sized(
+  { name, nameEn, unit }: Pick<WorkNorm, 'name' | 'nameEn' | 'unit'>,
+  amount: number,
+  language: Language,
+): string {
+  return `${inLanguage(name, nameEn, language)}: ${inUnits(amount, unit, language)}`;
+}
