@@ -11,17 +11,28 @@ import {
   type BookingFacts,
   type BookingStatus,
 } from './bookingProcess';
+import type { Job } from './jobs';
 import { moneyOf, noSums, type Sums } from './money';
 import { roles, type Role } from './schemas/accounts';
 
 const moneyWith = (sums: Partial<Sums>) =>
-  moneyOf({ ...noSums, status: 'cancelled', depositIdr: null, ...sums });
+  moneyOf({
+    ...noSums,
+    status: 'cancelled',
+    totalIdr: 0,
+    depositIdr: null,
+    finishedOn: null,
+    ...sums,
+  });
 
 /** Nothing stands in the way of the next step. */
 const ready: BookingFacts = {
   status: 'draft',
   startDate: '2027-03-10',
   endDate: '2027-03-12',
+  jobs: [{ state: 'planned', workDays: ['2027-03-10', '2027-03-11', '2027-03-12'] } as Job],
+  labourShortIdr: 0,
+  changeBy: null,
   money: moneyWith({}),
   today: '2027-03-20',
   latestProof: 'pending',
@@ -43,7 +54,14 @@ function movesFrom(status: BookingStatus) {
 
 describe('the booking process', () => {
   it('is paid exactly while what is due before work is covered', () => {
-    const order = { ...noSums, chargedIdr: 1_000, depositIdr: 300 };
+    const order = {
+      ...noSums,
+      totalIdr: 1_000,
+      chargedIdr: 1_000,
+      depositIdr: 300,
+      finishedOn: null,
+      addedWhenPaidIdr: 0,
+    };
     expect(settledStatus({ ...order, status: 'confirmed', receivedIdr: 299 })).toBe('confirmed');
     expect(settledStatus({ ...order, status: 'confirmed', receivedIdr: 299, creditedIdr: 1 })).toBe(
       'paid',
@@ -70,11 +88,11 @@ describe('the booking process', () => {
     expect(movesFrom(status).map(({ role, to }) => `${role} ${to}`)).toEqual(moves);
   });
 
-  it('gives a consultant nothing to do', () => {
+  it('lets a consultant only propose a change', () => {
     const actions = bookingStatuses.flatMap((status) =>
       allowedActions('consultant', { ...ready, status }),
     );
-    expect(actions).toEqual([]);
+    expect(new Set(actions)).toEqual(new Set(['proposeChange']));
   });
 
   const cancelled = { status: 'cancelled', latestProof: null } as const;
@@ -83,6 +101,11 @@ describe('the booking process', () => {
   it.each<[BookingAction, Role, Partial<BookingFacts>, string]>([
     ['reschedule', 'customer', { status: 'confirmed', today: '2027-03-10' }, 'INVALID_STATE'],
     ['reschedule', 'customer', { status: 'confirmed', today: '2027-03-11' }, 'confirmed'],
+    ['reschedule', 'customer', { status: 'submitted' }, 'submitted'],
+    ['proposeChange', 'customer', { status: 'paid', changeBy: 'operator' }, 'CHANGE_PENDING'],
+    ['acceptChange', 'customer', { status: 'paid', changeBy: 'customer' }, 'FORBIDDEN'],
+    ['acceptChange', 'operator', { status: 'paid', changeBy: 'consultant' }, 'FORBIDDEN'],
+    ['withdrawChange', 'customer', { status: 'paid', changeBy: 'operator' }, 'FORBIDDEN'],
     ['confirm', 'operator', { status: 'submitted', hasBankAccount: false }, 'BANK_ACCOUNT_MISSING'],
     ['uploadProof', 'customer', { status: 'confirmed' }, 'PROOF_PENDING'],
     ['uploadProof', 'customer', { status: 'confirmed', latestProof: 'rejected' }, 'confirmed'],

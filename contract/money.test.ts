@@ -5,12 +5,14 @@ import { afterReceiving, depositTermsOf, moneyOf, noSums } from './money';
 
 it('takes a deposit of 30% on 5,703,200 as 1,711,000, and leaves 3,992,200 for the finish', () => {
   const { depositIdr } = depositTermsOf(5_703_200, { percent: 30, fromIdr: 5_703_200 });
-  const order = { ...noSums, chargedIdr: 5_703_200, depositIdr };
-  expect(moneyOf({ ...order, status: 'confirmed' })).toMatchObject({
+  const order = { ...noSums, totalIdr: 5_703_200, chargedIdr: 5_703_200, depositIdr };
+  expect(moneyOf({ ...order, status: 'confirmed', finishedOn: null })).toMatchObject({
     dueNowIdr: 1_711_000,
     dueLaterIdr: 3_992_200,
   });
-  expect(moneyOf({ ...order, receivedIdr: 1_711_000, status: 'completed' })).toMatchObject({
+  expect(
+    moneyOf({ ...order, receivedIdr: 1_711_000, status: 'in_progress', finishedOn: '2027-03-12' }),
+  ).toMatchObject({
     dueNowIdr: 3_992_200,
     dueLaterIdr: 0,
   });

@@ -1,12 +1,29 @@
 import { expect, it } from 'vitest';
 
 import type { BookingProgress } from './bookingProcess';
+import type { Job } from './jobs';
 import { moneyOf, noSums, type Account } from './money';
 import { nextStep, type NextStep } from './nextStep';
 import { tasksOn, type OperatorTask } from './tasks';
 
 type Case = Partial<Omit<BookingProgress, 'money'> & Account>;
 
+const job: Job = {
+  id: 'job',
+  tradeId: 'mason',
+  trade: { name: 'Tukang Batu', nameEn: 'Mason', icon: 'wall', dayRateIdr: 100 },
+  workerCount: 1,
+  days: 3,
+  alongside: false,
+  waitDays: 0,
+  laborIdr: 300,
+  state: 'planned',
+  workDays: ['2027-03-10', '2027-03-11', '2027-03-12'],
+  stints: [{ workerId: 'budi' }],
+  finishedOn: null,
+};
+
+const unstaffed = { ...job, stints: [] };
 const charged = { chargedIdr: 1_000 };
 const paid = { ...charged, receivedIdr: 1_000 };
 const overpaid = { ...charged, receivedIdr: 1_500 };
@@ -46,7 +63,17 @@ it.each<[Case, NextStep, OperatorTask[]]>([
   [{ status: 'in_progress', ...paid, today: '2027-03-12' }, 'complete', []],
   [{ status: 'in_progress', ...paid, today: '2027-03-14' }, 'complete', []],
   [{ status: 'in_progress', ...paid, today: '2027-03-15' }, 'complete', ['canComplete']],
-  [{ status: 'completed', ...depositPaid }, 'payRest', ['balanceDue']],
+  [{ status: 'completed', ...depositPaid, finishedOn: '2027-03-12' }, 'payRest', ['balanceDue']],
+  [{ status: 'completed', ...paid, labourShortIdr: 100 }, 'rate', ['labourShort']],
+  [{ status: 'paid', ...paid, jobs: [unstaffed], today: '2027-03-06' }, 'awaitStart', []],
+  [
+    { status: 'paid', ...paid, jobs: [unstaffed], today: '2027-03-07' },
+    'awaitStart',
+    ['crewShort'],
+  ],
+  [{ status: 'paid', ...paid, changeBy: 'customer' }, 'awaitChangeAnswer', ['changeToAnswer']],
+  [{ status: 'paid', ...paid, changeBy: 'consultant' }, 'answerChange', []],
+  [{ status: 'submitted', changeBy: 'operator' }, 'answerChange', []],
   [{ status: 'completed', ...paid }, 'rate', []],
   [{ status: 'completed', ...paid, isRated: true }, 'none', []],
   [cancelled, 'none', []],
@@ -64,7 +91,12 @@ it.each<[Case, NextStep, OperatorTask[]]>([
     isRated: false,
     hasRefundAccount: false,
     isCustomerDeleted: false,
+    totalIdr: 1_000,
     depositIdr: null,
+    finishedOn: null,
+    jobs: [{ ...job, state: given.status === 'in_progress' ? 'started' : 'planned' }],
+    labourShortIdr: 0,
+    changeBy: null,
     ...noSums,
     ...given,
   } as const;

@@ -179,8 +179,13 @@ function termsOf(part: unknown, path = ''): { named: string[]; demanded: string[
       child,
       /^(\d+|anyOf|oneOf)$/.test(key) && !/responses$/.test(here) ? here : `${here}/${key}`,
     );
+    // A field is not demanded where another form of the same object does without it.
+    const forms: Schema[] = key === 'anyOf' ? child.filter((form: Schema) => form.properties) : [];
+    const isAvoidable = (term: string) =>
+      term.lastIndexOf('/') === here.length &&
+      forms.some((form) => !form.required?.includes(term.slice(here.length + 1)));
     terms.named.push(here, ...inner.named);
-    terms.demanded.push(...inner.demanded);
+    terms.demanded.push(...inner.demanded.filter((term) => !isAvoidable(term)));
   }
   return terms;
 }

@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 
 import type { Database } from '../database';
+import { holdsOf } from '../features/bookings/crew';
 import { taskRowsOf } from '../features/bookings/tasks';
 
 /**
@@ -16,6 +17,9 @@ export async function auditBooks(db: Database): Promise<string[]> {
   const entriesOf = ofBooking(await db.selectFrom('ledgerEntries').selectAll().execute());
   const paymentsOf = ofBooking(await db.selectFrom('payments').selectAll().execute());
   const tasksOf = ofBooking(await db.selectFrom('tasks').selectAll().execute());
+  const changesOf = ofBooking(await db.selectFrom('changes').selectAll().execute());
+  const crewOf = ofBooking(await db.selectFrom('crews').selectAll().execute());
+  const daysOf = ofBooking(await db.selectFrom('workerDays').selectAll().execute());
 
   const problems: string[] = [];
   for (const booking of await db.selectFrom('bookings').selectAll().execute()) {
@@ -42,15 +46,36 @@ export async function auditBooks(db: Database): Promise<string[]> {
     );
 
     const wasConfirmed = !['draft', 'submitted'].includes(booking.cancelledFrom ?? status);
-    compare('charge', charged, wasConfirmed ? totalIdr : 0);
+    // A change takes off no more than is left to pay, so other credits can stand in for part of it.
+    const takenOff = total(
+      entries.filter(({ kind, action }) => kind === 'credit' && action === 'acceptChange'),
+    );
+    const absorbed = charged - takenOff - (wasConfirmed ? totalIdr : 0);
+    compare('charge', absorbed, Math.min(Math.max(absorbed, 0), credited - takenOff));
     if (status === 'confirmed' || status === 'paid') {
-      const isCovered =
-        credited + received - refunded >= Math.min(depositIdr ?? totalIdr, totalIdr);
+      const dueLater = totalIdr - Math.min(depositIdr ?? totalIdr, totalIdr);
+      const balance = charged - credited - received + refunded;
+      const isCovered = balance <= dueLater + booking.addedWhenPaidIdr;
       compare('status', status, isCovered ? 'paid' : 'confirmed');
     }
     for (const { id, receivedIdr: found } of paymentsOf(booking.id)) {
       compare('a payment', found ?? 0, total(entries.filter(({ paymentId }) => paymentId === id)));
     }
+
+    const waiting = changesOf(booking.id).filter((change) => change.status === 'pending');
+    compare(
+      'waiting change',
+      booking.changeBy ? [booking.changeBy] : [],
+      waiting.map(({ proposedBy }) => proposedBy),
+    );
+
+    const workDays = booking.jobs.flatMap((job) => job.workDays).sort();
+    compare('dates', [booking.startDate, booking.endDate], [workDays[0], workDays.at(-1)]);
+    const holds = holdsOf(booking);
+    const sorted = (rows: { jobId: string; workerId: string; day?: string }[]) =>
+      rows.map(({ jobId, workerId, day }) => `${jobId} ${workerId} ${day}`).sort();
+    compare('crew', sorted(crewOf(booking.id)), sorted(holds.flatMap(({ crew }) => crew)));
+    compare('days held', sorted(daysOf(booking.id)), sorted(holds.flatMap(({ days }) => days)));
 
     // A task that shows at once keeps the instant at which it began.
     const stored = tasksOf(booking.id);

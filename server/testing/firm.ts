@@ -156,6 +156,39 @@ interface NewCustomer {
   language?: 'id' | 'en';
 }
 
+/** A mason's 2 × 3 days from Wednesday 10 March, then a painter's 1 × 2 on Monday 15 and Tuesday 16. */
+export async function twoTrades({ operator, customer, trade, hire }: Firm) {
+  const painting = await operator.call('createTrade', {
+    body: { name: 'Tukang Cat', nameEn: 'Painter', dayRateIdr: 160_000 },
+  });
+  const jobs = [
+    { tradeId: trade.id, workerCount: 2, days: 3 },
+    { tradeId: painting.id, workerCount: 1, days: 2, waitDays: 2 },
+  ];
+  const input = { tradeId: undefined, workerCount: undefined, days: undefined, jobs };
+  const masons = [await hire({ name: 'Agus' }), await hire({ name: 'Budi' })];
+  const painter = await hire({ name: 'Cecep', tradeId: painting.id });
+
+  /** Fully staffed and paid. */
+  async function bookPaid() {
+    const submitted = await customer.book('submitted', input);
+    const crews = [masons, [painter]].map((crew, index) => ({
+      jobId: submitted.jobs[index]!.id,
+      workerIds: crew.map(({ id }) => id),
+    }));
+    await operator.act(submitted, { action: 'confirm', crews });
+    await operator.review(await customer.sendProof(submitted), { status: 'verified' });
+    const booking = await operator.read(submitted);
+    return { booking, masonry: booking.jobs[0]!.id, paintwork: booking.jobs[1]!.id };
+  }
+  return { painting, input, masons, painter, bookPaid };
+}
+
+/** Each job's days of the month. */
+export function daysOf({ jobs }: BookingDetail): number[][] {
+  return jobs.map(({ workDays }) => workDays.map((day) => Number(day.slice(-2))));
+}
+
 export function paramsOf(payment: Ref & { bookingId: string }) {
   return { id: payment.bookingId, paymentId: payment.id };
 }

@@ -74,14 +74,16 @@ describe('a worker', () => {
     expect(await operator.tries(booking, assign(visitor))).toBe('ok');
   });
 
-  it('is freed by being removed, by a cancellation and by completion', async () => {
+  it('is freed by being removed, by a cancellation and by completion, but keeps the days he worked', async () => {
     const { customer, operator } = await openFirm();
-    const [first, second] = [await customer.book('submitted'), await customer.book('submitted')];
-    const third = await customer.book('submitted');
+    const fromDayTwo = () => customer.book('submitted', { startDate: '2027-03-11' });
+    const [first, second, third] = [await fromDayTwo(), await fromDayTwo(), await fromDayTwo()];
+    const fromDayOne = await customer.book('submitted');
     const running = await customer.book('in_progress');
     const crew = assign(...running.workers);
 
     expect((await customer.act(running, { action: 'complete' })).workers).toHaveLength(1);
+    expect(await operator.tries(fromDayOne, crew)).toBe('WORKER_UNAVAILABLE');
     await operator.act(first, crew);
     await operator.act(first, assign());
     await operator.act(second, crew);

@@ -163,7 +163,7 @@ describe('the work queue', () => {
     for (const city of ['Jakarta', 'Makassar']) {
       const customer = await addCustomer({ city });
       const running = await customer.book('in_progress', {
-        startDate: city === 'Jakarta' ? '2027-03-02' : '2027-03-03',
+        startDate: city === 'Jakarta' ? '2027-03-02' : '2027-03-04',
       });
       const soon = { startDate: '2027-03-05' };
       for (const status of ['submitted', 'confirmed', 'paid', 'cancelled'] as const)
@@ -174,6 +174,15 @@ describe('the work queue', () => {
         await operator.act(paid, { action: 'cancel', reason: 'Banjir' });
         if (hasAccount) await customer.act(paid, { action: 'setRefundAccount', ...refundAccount });
       }
+      await customer.act(await customer.book('paid', soon), {
+        action: 'proposeChange',
+        id: randomUUID(),
+        reason: 'Pergi ke luar kota',
+        startDate: '2027-03-20',
+      });
+      await customer.book('completed', {
+        startDate: city === 'Jakarta' ? '2027-03-03' : '2027-03-04',
+      });
       const { payments } = running;
       await operator.review(payments[0]!, { status: 'verified', receivedIdr: 1 });
     }

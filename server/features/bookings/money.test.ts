@@ -243,8 +243,9 @@ describe('a deposit', () => {
     });
     expect(await customer.act(booking, { action: 'complete' })).toMatchObject({
       nextStep: 'payRest',
-      task: 'balanceDue',
+      tasks: [{ kind: 'labourShort' }, { kind: 'balanceDue' }],
     });
+    await operator.act(booking, { action: 'explainLabour', reason: 'Selesai lebih cepat' });
 
     const { id, code } = booking;
     expect((await customer.call('previewDeletion')).owing).toEqual([{ id, code }]);

@@ -1,4 +1,4 @@
-/** Plays seeded sequences of every money action, some sent twice and some raced by several people. */
+/** Plays seeded sequences of every money action and of changes, some sent twice and some raced by several people. */
 import { randomUUID } from 'node:crypto';
 
 import { parse } from 'csv-parse/sync';
@@ -22,6 +22,9 @@ const kinds = [
   'correctEntry',
   'account',
   'refund',
+  'propose',
+  'accept',
+  'decline',
   'start',
   'complete',
   'cancel',
@@ -29,7 +32,7 @@ const kinds = [
 
 const move = fc.record({
   // Endings are rarer, so that most moves meet a live order.
-  kind: fc.constantFrom(...kinds, ...kinds.slice(0, 10), 'proof', 'verify'),
+  kind: fc.constantFrom(...kinds, ...kinds.slice(0, 13), 'proof', 'verify', 'propose', 'accept'),
   amount: fc.constantFrom('due', 'balance', 1, 100_000, 2_000_000),
   pick: fc.nat(9),
   isSentTwice: fc.boolean(),
@@ -112,6 +115,13 @@ it('keeps the balance, the ledger and the export in step, and never rewrites an 
           reference: 'TRF',
           amountIdr: pick % 2 ? idr : undefined,
         });
+      case 'propose': {
+        const materials = pick ? [{ materialId: firm.cement.id, quantity: pick * 3 }] : [];
+        return act({ action: 'proposeChange', ...fresh, materials });
+      }
+      case 'accept':
+      case 'decline':
+        return act({ action: `${kind}Change`, changeId: seen.pendingChange?.id ?? fresh.id });
       case 'cancel':
         return act({
           action: 'cancel',
@@ -131,7 +141,9 @@ it('keeps the balance, the ledger and the export in step, and never rewrites an 
     let seen = await operator.act(booked, { action: 'reschedule', startDate: '2027-03-01' });
     const known: Known = { receivedByPayment: new Map(), cashIdr: 0 };
     if (index % 4 >= 2) {
-      const { id, receivedIdr } = await operator.review(await customer.sendProof(seen), { status: 'verified' });
+      const { id, receivedIdr } = await operator.review(await customer.sendProof(seen), {
+        status: 'verified',
+      });
       known.receivedByPayment.set(id, receivedIdr!);
       seen = await operator.act(seen, { action: 'start' });
     }
@@ -148,7 +160,7 @@ it('keeps the balance, the ledger and the export in step, and never rewrites an 
         moves.map(async (one, at) => {
           const [name, request] = await requestFor(customer, seen, one);
           const by = (turn: number) =>
-            /proof|complete/.test(one.kind) ? customer : operators[(at + turn) % 3]!;
+            /proof|accept|decline|complete/.test(one.kind) ? customer : operators[(at + turn) % 3]!;
           const answers = await Promise.all(
             (one.isSentTwice ? [0, 1] : [0]).map((turn) => by(turn).attempt(name, request)),
           );
@@ -185,6 +197,10 @@ it('keeps the balance, the ledger and the export in step, and never rewrites an 
       expect(now.money.receivedIdr).toBe(
         [...known.receivedByPayment.values()].reduce((sum, idr) => sum + idr, known.cashIdr),
       );
+      // Cement keeps its price here, so any run of changes comes to the formula's total.
+      const subtotal =
+        900_000 + now.materials.reduce((sum, line) => sum + line.quantity * 65_000, 0);
+      expect(now.totalIdr).toBe(subtotal + Math.round(subtotal / 20_000) * 1_000);
       expect(now.money.creditedIdr).toBeLessThanOrEqual(now.money.chargedIdr);
       if (now.money.refundedIdr > seen.money.refundedIdr && moves.length === 1)
         expect(now.balanceIdr).toBeLessThanOrEqual(0);

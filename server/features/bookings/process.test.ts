@@ -43,46 +43,81 @@ function withMoney(status: BookingStatus, others: Partial<Record<Role, Allowed>>
   };
 }
 
+/** While an order is live, either side proposes a change and the other answers. */
+function withChanges(
+  status: BookingStatus,
+  { customer, operator }: Partial<Record<Role, Allowed>>,
+) {
+  const changing = {
+    proposeChange: status,
+    acceptChange: status,
+    declineChange: status,
+    withdrawChange: status,
+  };
+  return { customer: { ...changing, ...customer }, operator: { ...changing, ...operator } };
+}
+
 /** Written from the product's rules, not from the process table: what succeeds, and where it leads. */
 const rules: Record<BookingStatus, Partial<Record<Role, Allowed>>> = {
   draft: { customer: { edit: 'draft', submit: 'submitted' } },
-  submitted: {
-    customer: { cancel: 'cancelled' },
+  submitted: withChanges('submitted', {
+    customer: { reschedule: 'submitted', cancel: 'cancelled' },
     operator: {
       assignWorkers: 'submitted',
       confirm: 'confirmed',
       reschedule: 'submitted',
       cancel: 'cancelled',
     },
-  },
-  confirmed: withMoney('confirmed', {
-    customer: { reschedule: 'confirmed', cancel: 'cancelled' },
-    operator: {
-      assignWorkers: 'confirmed',
-      verifyPayment: 'paid',
-      reschedule: 'confirmed',
-      cancel: 'cancelled',
-    },
   }),
-  paid: withMoney('paid', {
-    operator: {
-      assignWorkers: 'paid',
-      reschedule: 'paid',
-      start: 'in_progress',
-      cancel: 'cancelled',
-    },
+  confirmed: withMoney(
+    'confirmed',
+    withChanges('confirmed', {
+      customer: { reschedule: 'confirmed', cancel: 'cancelled' },
+      operator: {
+        assignWorkers: 'confirmed',
+        verifyPayment: 'paid',
+        reschedule: 'confirmed',
+        extendJob: 'confirmed',
+        cancel: 'cancelled',
+      },
+    }),
+  ),
+  paid: withMoney(
+    'paid',
+    withChanges('paid', {
+      operator: {
+        assignWorkers: 'paid',
+        reschedule: 'paid',
+        start: 'in_progress',
+        extendJob: 'paid',
+        cancel: 'cancelled',
+      },
+    }),
+  ),
+  in_progress: withMoney(
+    'in_progress',
+    withChanges('in_progress', {
+      customer: { complete: 'completed' },
+      operator: {
+        assignWorkers: 'in_progress',
+        finishJob: 'in_progress',
+        extendJob: 'in_progress',
+        explainLabour: 'in_progress',
+        complete: 'completed',
+        cancel: 'cancelled',
+      },
+    }),
+  ),
+  completed: withMoney('completed', {
+    customer: { rate: 'completed' },
+    operator: { explainLabour: 'completed' },
   }),
-  in_progress: withMoney('in_progress', {
-    customer: { complete: 'completed' },
-    operator: { assignWorkers: 'in_progress', complete: 'completed', cancel: 'cancelled' },
-  }),
-  completed: withMoney('completed', { customer: { rate: 'completed' } }),
   // All that was charged has been credited.
   cancelled: withMoney('cancelled', { operator: { credit: undefined } }),
 };
 
 /** A booking in this status that meets every other condition of the action, so only status and role decide. */
-async function prepare(firm: Firm, status: BookingStatus, action: BookingAction) {
+async function prepare(firm: Firm, status: BookingStatus, action: BookingAction, role?: Role) {
   const { customer, operator } = firm;
   await firm.travelTo(openingTime);
   const booking = await customer.book(status === 'cancelled' ? 'confirmed' : status);
@@ -111,7 +146,19 @@ async function prepare(firm: Firm, status: BookingStatus, action: BookingAction)
     if (action === 'verifyPayment' || action === 'rejectPayment') await customer.sendProof(booking);
   }
   if (status !== 'draft') await firm.travelTo('2027-03-15T03:00:00Z');
+  if (action === 'explainLabour' && status === 'in_progress') {
+    await operator.act(booking, { action: 'finishJob' });
+  }
+  if (answersAChange.test(action)) {
+    const isHers = (role === 'customer') === (action === 'withdrawChange');
+    await (isHers ? customer : operator).act(booking, aLittleMoreCement(firm));
+  }
   return customer.read(booking);
+}
+
+function aLittleMoreCement({ cement }: Firm): BookingCommand {
+  const materials = [{ materialId: cement.id, quantity: 10.01 }];
+  return { action: 'proposeChange', id: randomUUID(), reason: 'Kurang', materials };
 }
 
 async function attempt(
@@ -160,6 +207,16 @@ async function attempt(
       return act({ action, workerIds: [(await firm.hire()).id] });
     case 'reschedule':
       return act({ action, startDate: '2027-04-01' });
+    case 'extendJob':
+      return act({ action, id: randomUUID(), days: 1 });
+    case 'explainLabour':
+      return act({ action, reason: 'Selesai lebih cepat' });
+    case 'proposeChange':
+      return act(aLittleMoreCement(firm));
+    case 'acceptChange':
+    case 'declineChange':
+    case 'withdrawChange':
+      return act({ action, changeId: booking.pendingChange?.id ?? randomUUID() });
     case 'rate':
       return act({ action, rating: 4 });
     case 'cancel':
@@ -174,7 +231,8 @@ async function attempt(
 }
 
 const operatorOnly =
-  /assignWorkers|confirm|Payment|noteReceived|credit|correctEntry|start|recordRefund/;
+  /assignWorkers|confirm|Payment|noteReceived|credit|correctEntry|start|Job|explainLabour|recordRefund/;
+const answersAChange = /^(accept|decline|withdraw)Change/;
 const onAPayment = /verifyPayment|rejectPayment|noteReceived/;
 const customerOnly = /^edit|submit|uploadProof|rate/;
 
@@ -200,7 +258,7 @@ describe.each(bookingStatuses)('a booking that is %s', (status) => {
     for (const action of bookingActions) {
       const leadsTo = rules[status][role]?.[action];
       if (leadsTo) {
-        const booking = await prepare(firm, status, action);
+        const booking = await prepare(firm, status, action, role);
         const shown = await client.call('getBooking', { params: { id: booking.id } });
         expect(shown.allowedActions, action).toContain(action);
         expect((await attempt(firm, client, booking, action)).status, action).toBeLessThan(300);
