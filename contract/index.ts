@@ -1,3 +1,4 @@
+export * from './aftercare';
 export * from './bookingProcess';
 export * from './calendar';
 export * from './endpoints';
@@ -23,6 +24,7 @@ export * from './photos';
 export * from './pricing';
 export * from './schemas/accounts';
 export * from './schemas/addresses';
+export * from './schemas/aftercare';
 export * from './schemas/bookingCommands';
 export * from './schemas/bookings';
 export * from './schemas/changes';

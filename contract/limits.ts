@@ -25,6 +25,10 @@ export const limits = {
   planNotesLength: 2_000,
   messageLength: 4_000,
   unconfirmedOrders: 20,
+  reportsPerOrder: 3_000,
+  problemsPerOrder: 20,
+  /** Of one problem. */
+  reopenings: 10,
   consultationsPerDay: 50,
   /** A workbook is built in memory. A CSV export streams, and has no limit. */
   workbookLines: 30_000,

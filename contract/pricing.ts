@@ -30,6 +30,24 @@ export function lineTotalIdr({ quantity, unitPriceIdr }: PricedLine): number {
   return divideHalfUp(Math.round(quantity * 100) * unitPriceIdr, 100);
 }
 
+/** Quantities have two decimals, which sums of binary fractions do not keep. */
+export function inHundredths(quantity: number): number {
+  return Math.round(quantity * 100) / 100;
+}
+
+interface Amount {
+  materialId: string;
+  quantity: number;
+}
+
+/** One line for each material, whatever prices it was ordered at. */
+export function summed(lines: readonly Amount[]): Amount[] {
+  const quantities = new Map<string, number>();
+  for (const { materialId, quantity } of lines)
+    quantities.set(materialId, inHundredths((quantities.get(materialId) ?? 0) + quantity));
+  return Array.from(quantities, ([materialId, quantity]) => ({ materialId, quantity }));
+}
+
 export function laborOf(job: {
   trade: { dayRateIdr: number };
   workerCount: number;

@@ -18,6 +18,8 @@ export const plan = pricedContent.extend({
   isWithdrawn: z.boolean(),
   /** The one order, not cancelled, of this plan or of any revision of it. */
   bookingId: z.string().nullable(),
+  /** Whether that order is of this revision, or waits for her answer to it. */
+  onOrder: z.enum(['booked', 'proposed', 'notTaken']).nullable(),
   createdAt: instant,
 });
 export type Plan = z.infer<typeof plan>;

@@ -133,7 +133,10 @@ it("proposes a booked plan's revision as a change, in place of an earlier one", 
   const request = { ...withSacks(14), notes: 'Tanpa meja' };
   const second = await revise(first, request);
   await revise(first, request);
-  expect((await readPlan(second)).bookingId).toBe(booking.id);
+  const standings = async () =>
+    (await Promise.all([plan, first, second].map(readPlan))).map(({ onOrder }) => onOrder);
+  expect(second).toMatchObject({ bookingId: booking.id, onOrder: 'proposed' });
+  expect(await standings()).toEqual(['booked', 'notTaken', 'proposed']);
   const again = { body: { ...customer.input, ...orderOf(second) } };
   expect((await customer.refusal('createBooking', again)).code).toBe('PLAN_BOOKED');
 
@@ -155,7 +158,10 @@ it("proposes a booked plan's revision as a change, in place of an earlier one", 
     'PLAN_BOOKED',
   );
 
-  const third = await revise(second, withSacks(20));
+  expect(await standings()).toEqual(['notTaken', 'notTaken', 'booked']);
+
+  const third = await revise(second, { notes: 'Hanya catatan' });
+  expect((await customer.read(booking)).pendingChange).toMatchObject({ differenceIdr: 0 });
   await consultant.call('withdrawPlan', { params: { id: third.id } });
   expect((await customer.read(booking)).pendingChange).toBeNull();
 });

@@ -1,4 +1,6 @@
 /** What an order takes from the plan that it was booked from. */
+import { isDeepStrictEqual } from 'node:util';
+
 import type { BookedPlan, MaterialLine, ReplacedPlan } from '#contract';
 
 import { invalidInput, Refusal } from '../../basics/refusal';
@@ -53,13 +55,13 @@ export async function copyOfRevision(
   return plan && copyOf(plan);
 }
 
-/** The plan's card says "Booked" from the submission to a cancellation. */
-export function tellThePlansChat(
-  tx: Tx,
-  before: Pick<BookingRow, 'status'>,
-  after: Pick<BookingRow, 'status' | 'consultationId' | 'customerId'>,
-): void {
-  const { status, consultationId: id, customerId } = after;
-  if (!id || status === before.status || (status !== 'submitted' && status !== 'cancelled')) return;
+/** A plan's card says whether it is booked, and whether she has taken its revision. */
+export function tellThePlansChat(tx: Tx, before: BookingRow, after: BookingRow): void {
+  const shownOnCards = ({ status, changeBy }: BookingRow): unknown => [
+    status === 'draft' || status === 'cancelled',
+    changeBy === 'consultant',
+  ];
+  const { consultationId: id, customerId } = after;
+  if (!id || isDeepStrictEqual(shownOnCards(before), shownOnCards(after))) return;
   tx.emit({ userIds: [customerId], roles: ['consultant'] }, 'consultation:changed', { id });
 }

@@ -1,25 +1,26 @@
 import { sql, type SelectQueryBuilder } from 'kysely';
 
-import { limits } from '#contract';
+import { limits, type Plan } from '#contract';
 
 import type { Database, Row, Tables } from '../../database';
 import { lock, type Tx } from '../../services/transact';
 
-export type PlanRow = Row<'plans'> & { bookingId: string | null };
+export type PlanRow = Row<'plans'> & Pick<Plan, 'bookingId' | 'onOrder'>;
 
 export function selectPlans(db: Database): SelectQueryBuilder<Tables, 'plans', PlanRow> {
+  // The condition is spelt as in the partial index, or that would not be used.
+  const ofItsOrder = sql`from bookings where "firstPlanId" = plans."firstId"
+    and "firstPlanId" is not null and status not in ('draft', 'cancelled')`;
+  const onOrder = sql`case when "planId" = plans.id then 'booked'
+    when "changeBy" = 'consultant' and plans."replacedById" is null then 'proposed'
+    else 'notTaken' end`;
   return db
     .selectFrom('plans')
     .selectAll('plans')
-    .select((eb) =>
-      eb
-        .selectFrom('bookings')
-        .select('bookings.id')
-        .whereRef('firstPlanId', '=', 'plans.firstId')
-        // Spelt as in the partial index, or it would not be used.
-        .where(sql<boolean>`"firstPlanId" is not null and status not in ('draft', 'cancelled')`)
-        .as('bookingId'),
-    );
+    .select([
+      sql<PlanRow['bookingId']>`(select bookings.id ${ofItsOrder})`.as('bookingId'),
+      sql<PlanRow['onOrder']>`(select ${onOrder} ${ofItsOrder})`.as('onOrder'),
+    ]);
 }
 
 export function findPlan(db: Database, id: string): Promise<PlanRow | undefined> {

@@ -149,6 +149,7 @@ export async function sendPlan(
     materials,
     measurements,
     bookingId: replaced?.bookingId ?? null,
+    onOrder: replaced?.bookingId ? 'proposed' : null,
   });
   await appendMessage(tx, user, { consultationId, clientId: randomUUID() }, plan);
   return plan;

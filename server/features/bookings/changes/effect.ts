@@ -1,9 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { lineTotalIdr, spanOf, type ChangeEffect, type Job } from '#contract';
+import { lineTotalIdr, spanOf, summed, type ChangeEffect, type Job } from '#contract';
 
 import type { Content } from '../../../database';
-import { summed } from './proposal';
 
 /** The difference between two contents, as both sides are shown it. */
 export function effectOf(before: Content, after: Content): ChangeEffect {

@@ -2,7 +2,9 @@
 import { randomUUID } from 'node:crypto';
 
 import {
+  inHundredths,
   limits,
+  summed,
   type ChangeInput,
   type Job,
   type MaterialLine,
@@ -37,7 +39,7 @@ export async function proposalOf(
 
   const pairs = jobs.map((wanted, index) => ({ wanted, kept: keptJob(booking.jobs, jobs, index) }));
   const added = materials.flatMap((line): WantedLine[] => {
-    const quantity = exact(line.quantity - quantityOf(line.materialId));
+    const quantity = inHundredths(line.quantity - quantityOf(line.materialId));
     return quantity > 0 ? [{ ...line, quantity }] : [];
   });
   // Only what grows is looked up, so an item that has since been withdrawn can stay as it is.
@@ -65,25 +67,12 @@ export async function proposalOf(
   };
 }
 
-/** Quantities have two decimals, which sums of binary fractions do not keep. */
-function exact(quantity: number): number {
-  return Math.round(quantity * 100) / 100;
-}
-
-/** One line for each material, whatever prices it was ordered at. */
-export function summed(lines: MaterialLine[]): { materialId: string; quantity: number }[] {
-  const quantities = new Map<string, number>();
-  for (const { materialId, quantity } of lines)
-    quantities.set(materialId, exact((quantities.get(materialId) ?? 0) + quantity));
-  return Array.from(quantities, ([materialId, quantity]) => ({ materialId, quantity }));
-}
-
 /** What was ordered last is the first to go. */
 function keptLines(lines: MaterialLine[], wanted: WantedLine[]): MaterialLine[] {
   const left = new Map(wanted.map(({ materialId, quantity }) => [materialId, quantity]));
   return lines.flatMap((line) => {
     const quantity = Math.min(line.quantity, left.get(line.materialId) ?? 0);
-    left.set(line.materialId, exact((left.get(line.materialId) ?? 0) - quantity));
+    left.set(line.materialId, inHundredths((left.get(line.materialId) ?? 0) - quantity));
     return quantity > 0 ? [{ ...line, quantity }] : [];
   });
 }

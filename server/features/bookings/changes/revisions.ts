@@ -9,7 +9,7 @@ import type { Tx } from '../../../services/transact';
 import { transactAs } from '../../../services/transactAs';
 import { changeBooking, lockBooking } from '../change';
 import { factsOf, type BookingRow } from '../rows';
-import { changesAnything, dropChange, proposeChange, workOut } from './steps';
+import { dropChange, proposeChange, workOut } from './steps';
 import { findWaiting } from './waiting';
 
 export function previewChange(
@@ -32,13 +32,14 @@ export async function proposeRevision(
   plan: Plan,
 ): Promise<void> {
   await withdrawRevision(tx, user, bookingId);
-  await changeBooking(tx, { user, id: bookingId }, async (acting) => {
-    const [id, input] = [randomUUID(), changeToMatch(acting.booking, plan)];
-    if (!changesAnything((await workOut(acting, id, input)).effect)) return null;
-    return {
-      action: 'proposeChange',
-      perform: () => proposeChange(acting, { ...input, id, reason: null, planId: plan.id }),
+  await changeBooking(tx, { user, id: bookingId }, ({ booking }) => {
+    const change = {
+      ...changeToMatch(booking, plan),
+      id: randomUUID(),
+      reason: null,
+      planId: plan.id,
     };
+    return { action: 'proposeChange', perform: (acting) => proposeChange(acting, change) };
   });
 }
 

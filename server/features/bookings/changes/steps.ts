@@ -33,10 +33,6 @@ export async function workOut(
   return { proposal, after, effect: effectOf(booking, after) };
 }
 
-export function changesAnything({ jobs, materials }: ChangeEffect): boolean {
-  return jobs.length + materials.length > 0;
-}
-
 export async function proposeChange(
   acting: Acting,
   {
@@ -54,8 +50,9 @@ export async function proposeChange(
 ): Promise<Outcome> {
   const { tx, user, booking } = acting;
   const { proposal, after, effect } = await workOut(acting, id, input);
-  const { totalIdr, endDate } = effect;
-  if (!changesAnything(effect)) throw new Refusal('NOTHING_CHANGED');
+  const { totalIdr, endDate, jobs, materials } = effect;
+  // A revised plan brings its notes and sizes, even where the work stays the same.
+  if (jobs.length + materials.length === 0 && !planId) throw new Refusal('NOTHING_CHANGED');
   if (expectedTotalIdr !== undefined && expectedTotalIdr !== totalIdr) {
     throw new Refusal('PRICE_CHANGED', { totalIdr } satisfies ChangedPrice);
   }

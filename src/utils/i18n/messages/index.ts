@@ -12,6 +12,7 @@ export { draft } from './draft';
 export { errors } from './errors';
 export { home } from './home';
 export { issues } from './issues';
+export { jobs } from './jobs';
 export { navigation } from './navigation';
 export { orders } from './orders';
 export { pickers } from './pickers';
