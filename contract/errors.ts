@@ -28,10 +28,12 @@ export const errorTable = {
   TOO_MANY_UNCONFIRMED: [409, 'Too many orders are waiting to be confirmed.'],
   BALANCE_DUE: [409, 'The account owes a balance on finished work.'],
   ALREADY_RECORDED: [409, 'This id was already used for another amount or action.'],
-  SETTINGS_CHANGED: [409, 'Someone else changed the bank account first.'],
+  SETTINGS_CHANGED: [409, 'Someone else changed this setting first.'],
   PLAN_BOOKED: [409, 'This plan, or a revision of it, already has an order.'],
   CHANGE_PENDING: [409, 'Another change is waiting for an answer.'],
   CHANGE_OVERTAKEN: [409, 'The change was settled, or no longer fits the order.'],
+  ALREADY_SENT: [409, 'This id was already used for other words or photos.'],
+  ORDER_FULL: [409, 'The order has reached its limit of reports, problems or reopenings.'],
   TOO_MANY_RECORDS: [409, 'The account has reached its limit for this kind of record.'],
 
   TOO_LARGE: [413, 'The request is too large.'],

@@ -53,7 +53,7 @@ export type ResponseOf<Name extends EndpointName> = Endpoints[Name] extends {
 }
   ? Schema extends z.ZodType
     ? z.output<Schema>
-    : Schema extends typeof xlsxType
+    : Schema extends typeof xlsxType | 'application/pdf'
       ? ArrayBuffer
       : string
   : void;

@@ -38,11 +38,13 @@ export const errors = defineMessages({
       'You still have an amount to pay for finished work. You can delete your account once it is settled.',
     ALREADY_RECORDED:
       'This was already saved, with another amount. Check the statement, and correct it there if needed.',
-    SETTINGS_CHANGED: 'Someone else just changed the bank account. Check it and try again.',
+    SETTINGS_CHANGED: 'Someone else just changed this setting. Check it and try again.',
     PLAN_BOOKED: 'This plan has already been booked.',
     CHANGE_PENDING: 'Another change is still waiting for an answer. Settle that one first.',
     CHANGE_OVERTAKEN:
       'This change no longer fits the order as it is now, so it cannot be accepted.',
+    ALREADY_SENT: 'This was already sent, before your last edit. Close this to see it.',
+    ORDER_FULL: 'This order can take no more of these. Please contact support.',
     TOO_MANY_RECORDS: 'You have reached the limit for these. Remove or close one first.',
     TOO_LARGE: 'This is too large to send.',
     EXPORT_TOO_LONG: 'This range is too long for an Excel file. Choose a shorter one, or CSV.',
@@ -110,11 +112,13 @@ export const errors = defineMessages({
       'Masih ada tagihan untuk pekerjaan yang sudah selesai. Akun bisa dihapus setelah tagihan itu lunas.',
     ALREADY_RECORDED:
       'Ini sudah tersimpan dengan jumlah lain. Periksa rinciannya, lalu koreksi di sana jika perlu.',
-    SETTINGS_CHANGED: 'Rekening bank baru saja diubah orang lain. Periksa, lalu coba lagi.',
+    SETTINGS_CHANGED: 'Pengaturan ini baru saja diubah orang lain. Periksa, lalu coba lagi.',
     PLAN_BOOKED: 'Rencana ini sudah dipesan.',
     CHANGE_PENDING: 'Masih ada usulan perubahan yang menunggu jawaban. Selesaikan itu dulu.',
     CHANGE_OVERTAKEN:
       'Usulan ini sudah tidak sesuai dengan keadaan pesanan, jadi tidak bisa disetujui.',
+    ALREADY_SENT: 'Ini sudah terkirim sebelum perubahan terakhir Anda. Tutup untuk melihatnya.',
+    ORDER_FULL: 'Pesanan ini sudah mencapai batasnya. Silakan hubungi tim kami.',
     TOO_MANY_RECORDS: 'Jumlahnya sudah mencapai batas. Hapus atau tutup salah satu dulu.',
     TOO_LARGE: 'Ukurannya terlalu besar untuk dikirim.',
     EXPORT_TOO_LONG:

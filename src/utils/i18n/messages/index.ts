@@ -18,3 +18,4 @@ export { orders } from './orders';
 export { pickers } from './pickers';
 export { plan } from './plan';
 export { profile } from './profile';
+export { room } from './room';
