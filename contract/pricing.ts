@@ -35,17 +35,16 @@ export function inHundredths(quantity: number): number {
   return Math.round(quantity * 100) / 100;
 }
 
-interface Amount {
-  materialId: string;
-  quantity: number;
-}
-
-/** One line for each material, whatever prices it was ordered at. */
-export function summed(lines: readonly Amount[]): Amount[] {
-  const quantities = new Map<string, number>();
-  for (const { materialId, quantity } of lines)
-    quantities.set(materialId, inHundredths((quantities.get(materialId) ?? 0) + quantity));
-  return Array.from(quantities, ([materialId, quantity]) => ({ materialId, quantity }));
+/** One line for each material, whatever prices it was ordered at. Its other fields are the first line's. */
+export function summed<Line extends { materialId: string; quantity: number }>(
+  lines: readonly Line[],
+): Line[] {
+  const byId = new Map<string, Line>();
+  for (const line of lines) {
+    const first = byId.get(line.materialId) ?? { ...line, quantity: 0 };
+    byId.set(line.materialId, { ...first, quantity: inHundredths(first.quantity + line.quantity) });
+  }
+  return [...byId.values()];
 }
 
 export function laborOf(job: {

@@ -37,6 +37,10 @@ export const changeEffect = outcome.extend({
 });
 export type ChangeEffect = z.infer<typeof changeEffect>;
 
+export function changesAnything({ jobs, materials }: ChangeEffect): boolean {
+  return jobs.length + materials.length > 0;
+}
+
 export const pendingChange = changeEffect.extend({
   id: z.string(),
   proposedBy: z.enum(roles),

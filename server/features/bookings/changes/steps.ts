@@ -1,4 +1,5 @@
 import {
+  changesAnything,
   depositTermsOf,
   netChargeIdr,
   type ChangedPrice,
@@ -50,9 +51,9 @@ export async function proposeChange(
 ): Promise<Outcome> {
   const { tx, user, booking } = acting;
   const { proposal, after, effect } = await workOut(acting, id, input);
-  const { totalIdr, endDate, jobs, materials } = effect;
+  const { totalIdr, endDate } = effect;
   // A revised plan brings its notes and sizes, even where the work stays the same.
-  if (jobs.length + materials.length === 0 && !planId) throw new Refusal('NOTHING_CHANGED');
+  if (!changesAnything(effect) && !planId) throw new Refusal('NOTHING_CHANGED');
   if (expectedTotalIdr !== undefined && expectedTotalIdr !== totalIdr) {
     throw new Refusal('PRICE_CHANGED', { totalIdr } satisfies ChangedPrice);
   }
