@@ -1,38 +1,52 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
-import { lastWorkDay, type BookingDetail } from '#contract';
+import type { BookingDetail, PlannedJob, WorkingHours } from '#contract';
 
 import { photoLink } from '../../utils/device/photoLink';
 import { useFormat } from '../../utils/format';
 import { useT } from '../../utils/i18n';
-import { Icon, IconTile, PhotoThumb, Row, Stack, Text, type IconName } from '../ui';
-import { tradeTone } from './tradeTone';
+import { Icon, PhotoThumb, Row, Stack, Text, type IconName } from '../ui';
+import { WorkTile } from './WorkTile';
 
 type Job = Pick<
   BookingDetail,
-  'trade' | 'workerCount' | 'days' | 'startDate' | 'address' | 'description' | 'photoUrls'
->;
+  'title' | 'startDate' | 'endDate' | 'address' | 'description' | 'photoUrls'
+> & { jobs: readonly Pick<PlannedJob, 'trade' | 'workerCount' | 'days'>[] };
+
+interface Props {
+  job: Job;
+  /** The firm's, once its settings have loaded. */
+  workingHours?: WorkingHours;
+  /** Goes under the dates: the days of the one job, or the list of several. */
+  children?: ReactNode;
+}
 
 /** Who, when, where and what, for the inside of a card. */
-export function JobSummary({ job }: { job: Job }): ReactElement {
+export function JobSummary({ job, workingHours, children }: Props): ReactElement {
   const t = useT();
   const format = useFormat();
-  const { trade, address } = job;
+  const { jobs, address } = job;
+  const only = jobs.length === 1 ? jobs[0] : undefined;
+  const size = only
+    ? [job.title !== null && format.name(only.trade), format.crew(only)]
+    : [t('jobs.count', { count: jobs.length })];
   return (
     <Stack testID="job-summary">
       <Row gap="md">
-        <IconTile icon={trade.icon} tone={tradeTone[trade.icon]} />
+        <WorkTile jobs={jobs} />
         <Stack gap="none" grow>
-          <Text variant="title">{format.name(trade)}</Text>
+          <Text variant="title">{format.title(job)}</Text>
           <Text variant="small" quiet>
-            {`${t('common.workers', { count: job.workerCount })} · ${t('common.days', { count: job.days })}`}
+            {size.filter(Boolean).join(' · ')}
           </Text>
         </Stack>
       </Row>
       <Fact
         icon="calendar-blank-outline"
-        text={format.dateRange(job.startDate, lastWorkDay(job))}
+        text={format.dateRange(job.startDate, job.endDate)}
+        detail={workingHours && t('jobs.hours', { hours: format.hours(workingHours) })}
       />
+      {children}
       {address && (
         <Fact
           icon="map-marker-outline"

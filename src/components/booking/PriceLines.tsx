@@ -1,17 +1,22 @@
 import type { ReactElement } from 'react';
 
-import { lineTotalIdr, serviceFeePercent, type BookingDetail } from '#contract';
+import {
+  laborOf,
+  lineTotalIdr,
+  serviceFeePercent,
+  type BookingDetail,
+  type PlannedJob,
+} from '#contract';
 
 import { useFormat } from '../../utils/format';
 import { useT } from '../../utils/i18n';
 import { makeStyles, spacing } from '../theme';
 import { ReceiptLine, Stack, Text, Row } from '../ui';
 
-type PricedJob = Pick<
-  BookingDetail,
-  'trade' | 'workerCount' | 'days' | 'materials' | 'laborIdr' | 'materialsIdr' | 'serviceFeeIdr'
-> &
-  Partial<Pick<BookingDetail, 'premiumPackage' | 'premiumIdr'>>;
+type PricedJob = Pick<BookingDetail, 'materials' | 'materialsIdr' | 'serviceFeeIdr'> &
+  Partial<Pick<BookingDetail, 'premiumPackage' | 'premiumIdr'>> & {
+    jobs: readonly Pick<PlannedJob, 'trade' | 'workerCount' | 'days' | 'laborIdr'>[];
+  };
 
 interface Props {
   /** A booking or a plan. */
@@ -20,20 +25,33 @@ interface Props {
   totalLabel?: string;
 }
 
-/** The receipt of a job, for the inside of a card. */
+/** The receipt of an order or a plan, for the inside of a card. */
 export function PriceLines({ job, totalIdr, totalLabel }: Props): ReactElement {
   const t = useT();
   const format = useFormat();
   const styles = useStyles();
 
+  // Days that a change added took a later rate, and the sum would then not come out.
+  const workingOf = (labour: PricedJob['jobs'][number]): string =>
+    laborOf(labour) === labour.laborIdr
+      ? `${format.labour(labour)} × ${format.rupiah(labour.trade.dayRateIdr)}`
+      : format.labour(labour);
+
   return (
     <Stack>
-      <ReceiptLine
-        label={t('booking.price.labour')}
-        detail={`${format.labour(job)} × ${format.rupiah(job.trade.dayRateIdr)}`}
-        value={format.rupiah(job.laborIdr)}
-        testID="price-labour"
-      />
+      {job.jobs.map((labour, index) => (
+        <ReceiptLine
+          key={index}
+          label={
+            job.jobs.length === 1
+              ? t('booking.price.labour')
+              : t('jobs.labour', { trade: format.name(labour.trade) })
+          }
+          detail={workingOf(labour)}
+          value={format.rupiah(labour.laborIdr)}
+          testID="price-labour"
+        />
+      ))}
       {job.materials.length > 0 && (
         <Stack gap="sm">
           <ReceiptLine
@@ -42,8 +60,8 @@ export function PriceLines({ job, totalIdr, totalLabel }: Props): ReactElement {
             testID="price-materials"
           />
           <Stack gap="sm" style={styles.materials}>
-            {job.materials.map((line) => (
-              <Stack key={line.materialId} gap="none" testID="price-material">
+            {job.materials.map((line, index) => (
+              <Stack key={index} gap="none" testID="price-material">
                 <Text variant="small">{format.name(line)}</Text>
                 <Row wrap justify="flex-end" gap="none" style={styles.working}>
                   <Text variant="small" quiet tabular style={styles.sum}>

@@ -20,6 +20,10 @@ export function hasDetails({ description, photos, materials }: Draft): boolean {
   return description.trim() !== '' || photos.length > 0 || materials.length > 0;
 }
 
+export function firstTradeOf({ trade }: Draft): Draft['trade'] {
+  return trade;
+}
+
 export function priceOf(draft: Draft): Price {
   return priceOrder({
     materials: draft.materials,

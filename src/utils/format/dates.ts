@@ -1,4 +1,4 @@
-import { addDays, type CalendarDate, type Language } from '#contract';
+import { addDays, type CalendarDate, type Language, type WorkingHours } from '#contract';
 import type { Translate } from '../i18n';
 
 export const weekdays = {
@@ -14,11 +14,10 @@ const minuteMs = 60_000;
 /** An ISO 8601 instant, or milliseconds since 1970. */
 export type Instant = string | number;
 
+export type DateParts = Record<'weekday' | 'day' | 'month' | 'year', string>;
+
 // A calendar date parses as midnight UTC and is read back in UTC, so no zone can shift it.
-function partsOf(
-  date: CalendarDate,
-  language: Language,
-): Record<'weekday' | 'day' | 'month' | 'year', string> {
+export function partsOf(date: CalendarDate, language: Language): DateParts {
   const utc = new Date(date);
   return {
     weekday: weekdays[language][utc.getUTCDay()] ?? '',
@@ -72,8 +71,16 @@ export function localDay(instant: Instant): CalendarDate {
 
 /** `14.05` or `14:05` */
 export function formatTime(instant: Instant, language: Language): string {
-  const time = wallClock(instant).slice(11, 16);
+  return formatTimeOfDay(wallClock(instant).slice(11, 16), language);
+}
+
+function formatTimeOfDay(time: string, language: Language): string {
   return language === 'id' ? time.replace(':', '.') : time;
+}
+
+/** `08.00–16.00` or `08:00–16:00` */
+export function formatHours({ from, to }: WorkingHours, language: Language): string {
+  return `${formatTimeOfDay(from, language)}–${formatTimeOfDay(to, language)}`;
 }
 
 export function formatDateTime(instant: Instant, language: Language): string {

@@ -1,10 +1,15 @@
 import { useMemo } from 'react';
-import { inLanguage, type CalendarDate, type Language } from '#contract';
+import { inLanguage, type CalendarDate, type Language, type WorkingHours } from '#contract';
 import { useLanguage, useT, type Translate } from '../i18n';
 import * as dates from './dates';
-import type { Instant } from './dates';
+import type { DateParts, Instant } from './dates';
 import { formatNumber, formatRupiah, formatTyped, formatUngrouped } from './numbers';
 import { formatPhone } from './phone';
+
+interface Named {
+  name: string;
+  nameEn?: string | null;
+}
 
 export interface Format {
   rupiah: (amountIdr: number) => string;
@@ -16,6 +21,8 @@ export interface Format {
   shortDate: (date: CalendarDate) => string;
   nearDate: (date: CalendarDate) => string;
   dateRange: (first: CalendarDate, last: CalendarDate) => string;
+  dateParts: (date: CalendarDate) => DateParts;
+  hours: (hours: WorkingHours) => string;
   time: (instant: Instant) => string;
   dateTime: (instant: Instant) => string;
   day: (instant: Instant, now?: Instant) => string;
@@ -23,12 +30,21 @@ export interface Format {
   waiting: (since: Instant, now?: Instant) => string;
   /** `2 workers × 3 days` */
   labour: (job: { workerCount: number; days: number }) => string;
+  /** `2 workers · 3 days` */
+  crew: (job: { workerCount: number; days: number }) => string;
+  /** What an order or a plan is called: its own title, or else its trades. */
+  title: (work: { title: string | null; jobs: readonly { trade: Named }[] }) => string;
   phone: (phone: string) => string;
-  name: (entry: { name: string; nameEn?: string | null }) => string;
+  name: (entry: Named) => string;
   text: (indonesian: string, english: string | null | undefined) => string;
 }
 
 export function createFormat(language: Language, t: Translate): Format {
+  const nameOf = ({ name, nameEn }: Named): string => inLanguage(name, nameEn, language);
+  const counts = ({ workerCount, days }: { workerCount: number; days: number }): string[] => [
+    t('common.workers', { count: workerCount }),
+    t('common.days', { count: days }),
+  ];
   return {
     rupiah: (amountIdr) => formatRupiah(amountIdr, language),
     quantity: (value) => formatNumber(value, language),
@@ -39,15 +55,19 @@ export function createFormat(language: Language, t: Translate): Format {
     shortDate: (date) => dates.formatShortDate(date, language),
     nearDate: (date) => dates.formatNearDate(date, language),
     dateRange: (first, last) => dates.formatDateRange(first, last, language),
+    dateParts: (date) => dates.partsOf(date, language),
+    hours: (hours) => dates.formatHours(hours, language),
     time: (instant) => dates.formatTime(instant, language),
     dateTime: (instant) => dates.formatDateTime(instant, language),
     day: (instant, now = Date.now()) => dates.formatDay(instant, now, language, t),
     recent: (instant, now = Date.now()) => dates.formatRecent(instant, now, language, t),
     waiting: (since, now = Date.now()) => dates.formatWaiting(since, now, t),
-    labour: ({ workerCount, days }) =>
-      `${t('common.workers', { count: workerCount })} × ${t('common.days', { count: days })}`,
+    labour: (job) => counts(job).join(' × '),
+    crew: (job) => counts(job).join(' · '),
+    title: ({ title, jobs }) =>
+      title ?? [...new Set(jobs.map(({ trade }) => nameOf(trade)))].join(', '),
     phone: formatPhone,
-    name: ({ name, nameEn }) => inLanguage(name, nameEn, language),
+    name: nameOf,
     text: (indonesian, english) => inLanguage(indonesian, english, language),
   };
 }

@@ -89,6 +89,9 @@ function Review({ draft }: { draft: FilledDraft }): ReactElement {
   const job = priced ?? {
     ...draft,
     ...priceOf(draft),
+    title: null,
+    endDate: draft.startDate,
+    jobs: [{ ...draft, ...priceOf(draft) }],
     address: site.address ?? null,
     photoUrls: photoUrlsOf(draft),
   };

@@ -1,0 +1,112 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import {
+  spanOf,
+  type CalendarDate,
+  type ClosedDates,
+  type JobState,
+  type PlannedJob,
+} from '#contract';
+
+import { useFormat } from '../../utils/format';
+import { useT } from '../../utils/i18n';
+import { makeStyles, spacing, useHasLargeText, type Tone } from '../theme';
+import { IconTile, Pill, Row, Stack, Text, type IconName } from '../ui';
+import { DayStrip } from './DayStrip';
+import { tradeTone } from './tradeTone';
+
+/** A plan's job has no days yet, and a draft's no state. */
+export interface ListedJob extends Omit<PlannedJob, 'tradeId' | 'laborIdr'> {
+  workDays?: readonly CalendarDate[];
+  state?: JobState;
+}
+
+interface Props<Job> {
+  jobs: readonly Job[];
+  today?: CalendarDate;
+  closedDates?: readonly ClosedDates[];
+  /** What a role adds under a job, such as its crew and its actions. */
+  children?: (job: Job, index: number) => ReactNode;
+}
+
+const stateLooks: Record<JobState, { icon: IconName; tone: Tone }> = {
+  planned: { icon: 'clock-outline', tone: 'neutral' },
+  started: { icon: 'hammer', tone: 'primary' },
+  finished: { icon: 'check-circle-outline', tone: 'success' },
+};
+
+/** The jobs of an order or a plan in their sequence, for the inside of a card. */
+export function JobList<Job extends ListedJob>({
+  jobs,
+  today,
+  closedDates,
+  children,
+}: Props<Job>): ReactElement {
+  const styles = useStyles();
+  // Until work begins, every job would only repeat that it has not started.
+  const hasBegun = jobs.some(({ state }) => state === 'started' || state === 'finished');
+  return (
+    <Stack role="list" testID="job-list">
+      {jobs.map((job, index) => (
+        <Stack key={index} gap="sm" role="listitem" testID="job" style={index > 0 && styles.later}>
+          <JobHeading job={job} isFirst={index === 0} state={hasBegun ? job.state : undefined} />
+          {job.workDays && job.workDays.length > 1 && job.state !== 'finished' && (
+            <DayStrip
+              workDays={job.workDays}
+              today={today}
+              closedDates={closedDates}
+              tone={tradeTone[job.trade.icon]}
+            />
+          )}
+          {children?.(job, index)}
+        </Stack>
+      ))}
+    </Stack>
+  );
+}
+
+function JobHeading({
+  job,
+  isFirst,
+  state,
+}: {
+  job: ListedJob;
+  isFirst: boolean;
+  state: JobState | undefined;
+}): ReactElement {
+  const t = useT();
+  const format = useFormat();
+  const hasLargeText = useHasLargeText();
+  const { trade, workDays, alongside, waitDays } = job;
+
+  // A job that has days may have been moved since, so only they say when it is.
+  function when(): string | false {
+    if (workDays) {
+      const { startDate, endDate } = spanOf([{ workDays }]);
+      return format.dateRange(startDate, endDate);
+    }
+    if (isFirst) return false;
+    return alongside ? t('jobs.alongside') : waitDays > 0 && t('jobs.wait', { count: waitDays });
+  }
+
+  const timing = when();
+  return (
+    <Row gap="md" align="flex-start">
+      {!hasLargeText && <IconTile icon={trade.icon} tone={tradeTone[trade.icon]} size={36} />}
+      <Stack gap="none" grow>
+        <Row wrap justify="space-between" gap="xs">
+          <Text variant="subtitle">{format.name(trade)}</Text>
+          {state && <Pill label={t(`jobs.state.${state}`)} {...stateLooks[state]} />}
+        </Row>
+        <Text variant="small" quiet>
+          {format.crew(job)}
+        </Text>
+        {timing && <Text variant="small">{timing}</Text>}
+      </Stack>
+    </Row>
+  );
+}
+
+const useStyles = makeStyles((theme) => ({
+  later: { paddingTop: spacing.md, borderTopWidth: 1, borderTopColor: theme.hairline },
+}));
