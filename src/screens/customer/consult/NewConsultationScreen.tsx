@@ -1,8 +1,10 @@
 import { useState, type ReactElement } from 'react';
 
-import { consultationInput } from '#contract';
+import { consultationInput, readRoom, roomTemplates, type TypedRoom } from '#contract';
 
-import { ActionBar, Chip, Notice, Row, Screen, TextField } from '../../../components/ui';
+import { RoomFields } from '../../../components/room/RoomFields';
+import { ActionBar, Notice, Screen, TextField } from '../../../components/ui';
+import { useTypedRoom } from '../../../store/chat/useTypedRoom';
 import { useTypedText } from '../../../store/chat/useTypedText';
 import { useDraftStore } from '../../../store/draft/useDraft';
 import { useAddresses } from '../../../store/queries/addresses';
@@ -13,8 +15,6 @@ import { useIssueText, useT } from '../../../utils/i18n';
 import { useAppNavigation, type ScreenProps } from '../../shared/useAppNavigation';
 import { AddressField } from '../address/AddressField';
 import { CarriedOver, useCarryOver } from '../book/CarriedOver';
-
-const ideas = ['bathroom', 'wall', 'roof', 'paint'] as const;
 
 export function NewConsultationScreen({ route }: ScreenProps<'NewConsultation'>): ReactElement {
   const t = useT();
@@ -32,6 +32,7 @@ export function NewConsultationScreen({ route }: ScreenProps<'NewConsultation'>)
   const [topic, setTopic] = useState(
     draft?.trade ? t('chat.new.topicOfTrade', { trade: format.name(draft.trade) }) : savedTopic,
   );
+  const [room, saveRoom] = useTypedRoom();
   const [issues, setIssues] = useState<Partial<Record<PropertyKey, string>>>({});
   // A city that she typed without an address stands in for one.
   const [city, setCity] = useState(route.params?.city);
@@ -50,23 +51,35 @@ export function NewConsultationScreen({ route }: ScreenProps<'NewConsultation'>)
     saveTopic(text);
   }
 
+  /** The room's name stands in as the topic until she writes her own. */
+  function changeRoom(next: TypedRoom): void {
+    const nameOf = ({ template }: TypedRoom): string =>
+      template ? format.name(roomTemplates[template]) : '';
+    if (next.template !== room.template && ['', nameOf(room)].includes(topic)) type(nameOf(next));
+    saveRoom(next);
+  }
+
   function openChat(): void {
     saveTopic('');
+    saveRoom(null);
     if (draft) carryOver();
     navigation.replace('Chat', { id });
   }
 
   function start(): void {
+    const { asked, issues: sizeIssues } = readRoom(room);
     const input = consultationInput.safeParse({
       id,
       topic,
       addressId,
       city: (asksCity && city.trim()) || null,
+      room: asked,
     });
     setIssues(
       Object.fromEntries(input.error?.issues.map(({ path, message }) => [path[0], message]) ?? []),
     );
-    if (input.success && !create.isPending) create.mutate(input.data, { onSuccess: openChat });
+    if (!input.success || Object.keys(sizeIssues).length > 0 || create.isPending) return;
+    create.mutate(input.data, { onSuccess: openChat });
   }
 
   return (
@@ -93,14 +106,7 @@ export function NewConsultationScreen({ route }: ScreenProps<'NewConsultation'>)
         onChangeText={type}
         onSubmit={start}
       />
-      {topic === '' && (
-        <Row wrap>
-          {ideas.map((idea) => {
-            const words = t(`chat.new.ideas.${idea}`);
-            return <Chip key={idea} label={words} onPress={() => type(words)} />;
-          })}
-        </Row>
-      )}
+      <RoomFields optional value={room} onChange={changeRoom} />
       {asksCity && (
         <TextField
           optional
