@@ -4,10 +4,10 @@ import { describe, expect, it } from 'vitest';
 import type { Material, Trade } from '../schemas/catalogue';
 import type { MeasuredWorkItem } from '../schemas/measurements';
 import { daysForCrew, excessesOf } from './crew';
-import { estimateByTrade } from './estimate';
+import { estimatePlan, tradeFor } from './estimate';
 import { amountOf } from './measure';
-import { normMaterialIds, normTrades, type NormMaterialId, type NormTrade } from './normLinks';
-import { workNormIds, workNorms } from './workNorms';
+import { normMaterialIds, type NormMaterialId, type NormTrade } from './normLinks';
+import { workNormIds, workNorms, type WorkNormId } from './workNorms';
 
 function trade(id: string, ...linked: NormTrade[]): Trade {
   const terms = { dayRateIdr: 150_000, icon: 'wall', normTrades: linked } as const;
@@ -22,18 +22,21 @@ function material(id: NormMaterialId, unit: string, unitHolds: number): Material
 const bricks = material('redBrick', 'buah', 1);
 const cement = material('cement', 'sak', 40);
 const sand = material('sand', 'm³', 1);
-const catalogue = { trades: [trade('mason', 'mason')], materials: [bricks, cement, sand] };
+const catalogue = [bricks, cement, sand];
 const plasteredWall: MeasuredWorkItem[] = [
   { normId: 'brickWallHalf', amount: 20 },
   { normId: 'plaster', amount: 40 },
 ];
 
+function oneJob(items: MeasuredWorkItem[], materials = catalogue) {
+  const { jobs, ...needs } = estimatePlan([{ items, ownFigures: [] }], materials);
+  return { ...jobs[0]!, ...needs };
+}
+
 describe('a 20 m² wall, plastered on both sides', () => {
-  const estimates = estimateByTrade(plasteredWall, catalogue);
-  const estimate = estimates[0]!;
+  const estimate = oneJob(plasteredWall);
 
   it('takes 1,439 bricks, 12 sacks of cement and 2 m³ of sand', () => {
-    expect(estimates).toHaveLength(1);
     expect(estimate.materials.map((line) => [line.material.id, line.quantity])).toEqual([
       ['redBrick', 1439],
       ['cement', 12],
@@ -61,36 +64,83 @@ describe('a 20 m² wall, plastered on both sides', () => {
   });
 });
 
+describe('a plan of several jobs', () => {
+  const job = (normId: WorkNormId, amount: number) => ({
+    items: [{ normId, amount }],
+    ownFigures: [],
+  });
+
+  it('sums materials before rounding: 3 × 13 kg is one sack, not three', () => {
+    const { materials } = estimatePlan(Array(3).fill(job('skimCoat', 4)), catalogue);
+    expect(materials).toMatchObject([{ needed: 39, quantity: 1 }]);
+  });
+
+  it('gives a small job one worker, counts her own figures, and keeps a crew that she chose', () => {
+    const ownFigures = [{ ownWorkId: 'traceLeak', amount: 12, personDays: 2.5 } as const];
+    const { jobs } = estimatePlan(
+      [
+        job('tap', 2),
+        job('tap', 3),
+        { ...job('tap', 2), ownFigures, earlierPersonDays: 4, workerCount: 3 },
+      ],
+      [],
+    );
+    expect(jobs).toMatchObject([
+      { personDays: 0.93, workerCount: 1, days: 1 },
+      { personDays: 1.39, workerCount: 2, days: 1 },
+      { personDays: 7.43, workerCount: 3, days: 3 },
+    ]);
+  });
+
+  it('shows the person-days that its days come from: 16.001 is not 16', () => {
+    const [estimate] = estimatePlan([job('plaster', 51.072)], []).jobs;
+    expect(estimate).toMatchObject({ personDays: 16.01, workerCount: 2, days: 9 });
+  });
+
+  it('buys one fixture for each that is fitted', () => {
+    for (const id of [
+      'washbasin',
+      'waterTank',
+      'switch',
+      'socket',
+      'downlight',
+      'breakerBox',
+    ] as const) {
+      const { materials } = estimatePlan([job(id, 1), job(id, 9)], [material(id, 'buah', 1)]);
+      expect(materials).toMatchObject([{ quantity: 10 }]);
+    }
+  });
+});
+
 describe('matching the catalogue', () => {
   it('shows a material that is unlinked or withdrawn', () => {
-    const materials = [bricks, { ...cement, active: false }];
-    const [estimate] = estimateByTrade(plasteredWall, { ...catalogue, materials });
-    expect(estimate?.unmatched).toMatchObject([
+    expect(oneJob(plasteredWall, [bricks, { ...cement, active: false }]).unmatched).toMatchObject([
       { normMaterial: 'cement', needed: 479.6 },
       { normMaterial: 'sand', needed: 1.82 },
     ]);
   });
 
-  it('gives one estimate for each catalogue trade, and one for each trade that has no match', () => {
-    const workItems = (['plaster', 'repaint', 'floorTile30', 'lightPoint'] as const).map(
-      (normId) => ({
-        normId,
-        amount: 10,
-      }),
-    );
-    const trades = [trade('builder', 'mason', 'tiler'), trade('painter', 'painter')];
-    const estimates = estimateByTrade(workItems, { ...catalogue, trades });
-    expect(estimates.map((each) => [each.trade?.id, each.normTrades])).toEqual([
-      ['builder', ['mason', 'tiler']],
-      ['painter', ['painter']],
-      [undefined, ['electrician']],
-    ]);
+  it('gives roof work to the roofer, and no work to a withdrawn trade', () => {
+    const trades = [
+      trade('joiner', 'carpenter'),
+      trade('builder', 'mason', 'roofer'),
+      { ...trade('painter', 'painter'), active: false },
+    ];
+    expect(tradeFor(workNorms.clayRoof.trade, trades)?.id).toBe('builder');
+    expect(tradeFor(workNorms.repaint.trade, trades)).toBeUndefined();
   });
 });
 
+it('has 53 norms, with every id that 0.1.0 could save in a draft', () => {
+  const released = `brickWallHalf lightBlockWall plaster skimCoat floorTile30 floorTile40 floorTile60
+    wallTile20 paintNew paintNewExterior repaint gypsumCeiling ceilingFrame clayRoof waterproofing
+    pvcPipeHalf pvcPipeThreeQuarter lightPoint socketPoint toiletSitting demolishBrick`;
+  expect(workNormIds).toHaveLength(53);
+  expect(workNormIds).toEqual(expect.arrayContaining(released.split(/\s+/)));
+});
+
 describe('a result past the limits', () => {
-  const wall = (amount: number) =>
-    estimateByTrade([{ normId: 'brickWallHalf', amount }], catalogue)[0]!;
+  const wall = (amount: number) => oneJob([{ normId: 'brickWallHalf', amount }]);
 
   it('keeps its figures and names the crew that would fit', () => {
     expect(excessesOf({ ...wall(600), workerCount: 2 })).toEqual([
@@ -127,14 +177,13 @@ describe('any list of work items', () => {
     fc.record({ normId: fc.constantFrom(...workNormIds), amount: hundredths.map((n) => n / 100) }),
     { minLength: 1, maxLength: 8 },
   );
-  const trades = [trade('anyone', ...normTrades)];
 
   it('buys what integer arithmetic says: enough, and not one step more', () => {
     const packs = fc.constantFrom(['sak', 40, 1], ['kg', 1, 1], ['dus', 6, 1], ['m3', 1, 4]);
     fc.assert(
       fc.property(anyWorkItems, packs, (workItems, [unit, holds, stepsPerUnit]) => {
         const materials = normMaterialIds.map((id) => material(id, unit, holds));
-        for (const line of estimateByTrade(workItems, { trades, materials })[0]!.materials) {
+        for (const line of oneJob(workItems, materials).materials) {
           const millionths = workItems.reduce((sum, { normId, amount }) => {
             const perUnit = workNorms[normId].materials[line.normMaterial] ?? 0;
             return sum + BigInt(Math.round(amount * 100)) * BigInt(Math.round(perUnit * 10_000));
@@ -148,15 +197,14 @@ describe('any list of work items', () => {
   });
 
   it('loses no work item and no material, whatever the catalogue lacks', () => {
-    const links = [fc.subarray([...normTrades]), fc.subarray(normMaterialIds)] as const;
     fc.assert(
-      fc.property(anyWorkItems, ...links, (workItems, linkedTrades, linkedMaterials) => {
-        const estimates = estimateByTrade(workItems, {
-          trades: linkedTrades.map((id) => trade(id, id)),
-          materials: linkedMaterials.map((id) => material(id, 'buah', 1)),
-        });
-        const needs = estimates.flatMap((each) => [...each.materials, ...each.unmatched]);
-        expect(estimates.flatMap((each) => each.labour)).toHaveLength(workItems.length);
+      fc.property(anyWorkItems, fc.subarray(normMaterialIds), (workItems, linked) => {
+        const { labour, materials, unmatched } = oneJob(
+          workItems,
+          linked.map((id) => material(id, 'buah', 1)),
+        );
+        const needs = [...materials, ...unmatched];
+        expect(labour).toHaveLength(workItems.length);
         expect(needs.flatMap((need) => need.working)).toHaveLength(
           workItems.flatMap((item) => Object.keys(workNorms[item.normId].materials)).length,
         );

@@ -35,7 +35,10 @@ export function unitName(unit: Unit, language: Language): string {
 }
 
 export function inUnits(value: number, unit: Unit, language: Language): string {
-  return `${formatNumber(value, language, workingDecimals)} ${unitName(unit, language)}`;
+  const name = unitName(unit, language);
+  // Only the English names have a plural.
+  const agreeing = value === 1 ? name.replace(/s$/, '') : name;
+  return `${formatNumber(value, language, workingDecimals)} ${agreeing}`;
 }
 
 /** `Kamar mandi, 2 × 2,5 m, tinggi 3 m`, with as much of the size as is known. */

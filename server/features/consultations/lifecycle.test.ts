@@ -37,6 +37,28 @@ describe('starting a consultation', () => {
     expect(items).toMatchObject([{ id, topic: 'Gutter', city: 'Kupang', addressId }]);
   });
 
+  it('carries the room to the queue, with as much of its size as she knows', async () => {
+    const [customer, consultant] = [
+      await server.signIn('customer'),
+      await server.signIn('consultant'),
+    ];
+    const id = randomUUID();
+    const start = (room?: object) =>
+      customer.attempt('createConsultation', { body: { id, topic: 'Bathroom', room } as never });
+    const seen = async () => (await consultant.call('getConsultation', { params: { id } })).room;
+
+    const sized = { template: 'bathroom', length: 2, width: 2.5 };
+    for (const room of [undefined, { template: 'kitchen' }, sized]) {
+      await start(room);
+      expect(await seen()).toEqual(room ?? null);
+    }
+    expect((await start({ ...sized, length: 200 })).body).toMatchObject({
+      details: { fields: [{ path: 'room.length', issue: 'TOO_LARGE', limit: 50 }] },
+    });
+    await actOn(customer, id, 'close');
+    expect((await start(sized)).body).toMatchObject({ status: 'closed', room: sized });
+  });
+
   it("refuses another customer's id or address", async () => {
     const [owner, other] = [await server.signIn('customer'), await server.signIn('customer')];
     const id = await openConsultation(owner);
@@ -77,7 +99,7 @@ describe('starting a consultation', () => {
 });
 
 describe('the queue', () => {
-  it('is oldest first, live, and shows only topic, city and waiting time', async () => {
+  it('is oldest first, live, and shows only topic, room, city and waiting time', async () => {
     const own = await serverForTest({ now: '2027-03-01T03:00:00Z' });
     const customer = await own.signIn('customer', { name: 'Sari' });
     const consultant = await own.signIn('consultant');
