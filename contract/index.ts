@@ -3,6 +3,7 @@ export * as fields from './schemas/fields';
 export * from './aftercare';
 export * from './bookingProcess';
 export * from './calendar';
+export * from './dateWords';
 export * from './documents';
 export * from './endpoints';
 export * from './errors';
