@@ -2,6 +2,7 @@ import type {
   BookingCounts,
   CalendarDate,
   CrewOption,
+  CrewSuggestions,
   InputOf,
   Payment,
   SetupStep,
@@ -18,8 +19,13 @@ export function useMissingSetup(): SetupStep[] {
 }
 
 /** Who was free a moment ago may not be now, so the answer is never shown twice. */
-export function useCrewOptions(id: string, startDate: CalendarDate): Query<CrewOption[]> {
-  return useWholeList('listCrewOptions', { params: { id }, query: { startDate } }, { gcTime: 0 });
+export function useCrewOptions(id: string, jobId: string | undefined, startDate?: CalendarDate): Query<CrewOption[]> {
+  const request = { params: { id }, query: { jobId, startDate } };
+  return useWholeList('listCrewOptions', request, { gcTime: 0, enabled: jobId !== undefined });
+}
+
+export function useCrewSuggestions(id: string, enabled: boolean): Query<CrewSuggestions> {
+  return useApiQuery('suggestCrews', { params: { id } }, { gcTime: 0, enabled });
 }
 
 export function useDecidePayment(

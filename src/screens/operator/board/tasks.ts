@@ -1,6 +1,13 @@
 import type { BookingDetail, Task } from '#contract';
 
-import { operatorActions, type OperatorAction } from './actions/actionContext';
+import { operatorActions, type OpenAction, type OperatorAction } from './actions/actionContext';
+
+/** The other way to settle a task, beside its own action. */
+export const alternatives: Partial<Record<Task['action'], OperatorAction>> = {
+  verifyPayment: 'rejectPayment',
+  acceptChange: 'declineChange',
+  credit: 'explainLabour',
+};
 
 /** A booking's tasks, starting with the one that the board is filtered by. */
 export function tasksInTurn({ tasks }: BookingDetail, filter: string | undefined): Task[] {
@@ -10,4 +17,12 @@ export function tasksInTurn({ tasks }: BookingDetail, filter: string | undefined
 /** Nothing, where a newer server names an action that this app has no form for. */
 export function actionOf(task: Task | undefined): OperatorAction | undefined {
   return operatorActions.find((action) => action === task?.action);
+}
+
+export function settlesTask({ action, seen, subjectId }: OpenAction): boolean {
+  return seen.tasks.some(
+    (task) =>
+      [task.action, alternatives[task.action]].includes(action) &&
+      (!task.jobId || !subjectId || task.jobId === subjectId),
+  );
 }

@@ -1,21 +1,28 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, type ComponentProps, type ReactElement } from 'react';
 
+import type { JobDetail } from '#contract';
+
 import { FormDialog } from '../../../../components/ui';
 import { hasCode } from '../../../../store/api/ApiError';
 import type { Command } from '../../../../store/queries/useApi';
 import { useUser } from '../../../../store/session/useSession';
+import { useFormat } from '../../../../utils/format';
 import { useT } from '../../../../utils/i18n';
+import { aboutJob, jobIn } from '../jobs';
 import type { ActionProps } from './actionContext';
 import { Overtaken, stepsSince } from './Overtaken';
+import { Remedy } from './Remedy';
 
 type Props = ActionProps &
   Omit<ComponentProps<typeof FormDialog>, 'visible' | 'title' | 'onDismiss'> & {
     /** Left out, the action's name. */
     title?: string;
     command: Pick<Command, 'isPending' | 'isSuccess' | 'error' | 'reset'>;
-    /** The proof or entry that the dialog is about has been dealt with. */
+    /** The proof, entry or change that the dialog is about has been dealt with. */
     isSubjectGone?: boolean;
+    /** The jobs whose crews are chosen in this dialog. */
+    staffedJobs?: JobDetail[];
   };
 
 /** The frame of every action. When someone else acts first it says what they did, and keeps what was typed. */
@@ -25,15 +32,19 @@ export function ActionDialog({
   title,
   disabled,
   isSubjectGone,
+  staffedJobs,
+  notice,
   ...dialog
 }: Props): ReactElement {
   const t = useT();
+  const format = useFormat();
   const { name } = useUser();
-  const { action, seen, booking } = context;
+  const { action, seen, booking, job } = context;
   const isSending = command.isPending || command.isSuccess;
   const isOvertaken = booking.version > seen.version && !isSending;
   const isExplained = isOvertaken && hasCode(command.error, 'BOOKING_CHANGED');
-  const stillApplies = booking.allowedActions.includes(action) && !isSubjectGone;
+  const subject = jobIn(seen, context.subjectId) ? job : booking;
+  const stillApplies = subject?.allowedActions.includes(action) && !isSubjectGone;
 
   // The answer was lost, but the timeline shows that the step was taken.
   const wentThrough =
@@ -55,18 +66,18 @@ export function ActionDialog({
       {...dialog}
       visible={useIsFocused()}
       needsConnection
-      title={`${title ?? t(`board.action.${action}`)} (${booking.code})`}
+      title={`${aboutJob(title ?? t(`board.action.${action}`), booking, job, format)} (${booking.code})`}
       loading={isSending}
       disabled={disabled || isOvertaken}
-      error={isExplained ? undefined : command.error}
       notice={
-        isOvertaken && (
-          <Overtaken
-            seen={seen}
-            booking={booking}
-            onContinue={stillApplies ? continueWithLatest : undefined}
-          />
-        )
+        <>
+          {isOvertaken ? (
+            <Overtaken context={context} onContinue={stillApplies ? continueWithLatest : undefined} />
+          ) : (
+            notice
+          )}
+          {!isExplained && <Remedy context={context} error={command.error} staffedJobs={staffedJobs} />}
+        </>
       }
       onDismiss={context.close}
     />

@@ -3,14 +3,19 @@ import type { ComponentType, ReactElement } from 'react';
 import { useToast } from '../../../../components/ui';
 import { useBooking } from '../../../../store/queries/bookings';
 import { useT } from '../../../../utils/i18n';
+import { jobIn } from '../jobs';
+import { settlesTask } from '../tasks';
 import type { ActionProps, OpenAction, OperatorAction } from './actionContext';
 import { CancelDialog } from './CancelDialog';
-import { CorrectEntryDialog, CorrectPaymentDialog, CreditDialog } from './correctionDialogs';
-import { ConfirmBookingDialog, CrewDialog, RescheduleDialog } from './crewDialogs';
-import { CompleteDialog, StartDialog } from './progressDialogs';
+import { AcceptChangeDialog, DeclineChangeDialog, WithdrawChangeDialog } from './change/answerDialogs';
+import { ProposeChangeDialog } from './change/ProposeChangeDialog';
+import { CorrectEntryDialog, CorrectPaymentDialog, CreditDialog, ExplainLabourDialog } from './correctionDialogs';
+import { ConfirmBookingDialog, CrewDialog } from './crewDialogs';
+import { CompleteDialog, FinishDialog, StartDialog } from './progressDialogs';
 import { RejectDialog, VerifyDialog } from './proofDialogs';
 import { RecordPaymentDialog } from './RecordPaymentDialog';
 import { RefundAccountDialog, RefundDialog } from './refundDialogs';
+import { ExtendDialog, RescheduleDialog } from './scheduleDialogs';
 
 const dialogs: Record<OperatorAction, ComponentType<ActionProps>> = {
   assignWorkers: CrewDialog,
@@ -23,6 +28,13 @@ const dialogs: Record<OperatorAction, ComponentType<ActionProps>> = {
   credit: CreditDialog,
   reschedule: RescheduleDialog,
   start: StartDialog,
+  finishJob: FinishDialog,
+  extendJob: ExtendDialog,
+  explainLabour: ExplainLabourDialog,
+  proposeChange: ProposeChangeDialog,
+  acceptChange: AcceptChangeDialog,
+  declineChange: DeclineChangeDialog,
+  withdrawChange: WithdrawChangeDialog,
   complete: CompleteDialog,
   cancel: CancelDialog,
   setRefundAccount: RefundAccountDialog,
@@ -47,8 +59,7 @@ export function BookingDialogs({ opened, onChange, onTaskDone }: Props): ReactEl
   function onSuccess(): void {
     onChange(null);
     toast(t(`board.done.${action}`, { code: seen.code }));
-    const wasTask = action === 'rejectPayment' || seen.tasks.some((task) => task.action === action);
-    if (wasTask) onTaskDone?.(seen.id);
+    if (settlesTask(opened)) onTaskDone?.(seen.id);
   }
 
   return (
@@ -56,6 +67,7 @@ export function BookingDialogs({ opened, onChange, onTaskDone }: Props): ReactEl
       context={{
         ...opened,
         booking,
+        job: jobIn(booking, opened.subjectId),
         open: (next, subjectId) => onChange({ action: next, subjectId, seen: booking }),
         close: () => onChange(null),
         onSuccess,

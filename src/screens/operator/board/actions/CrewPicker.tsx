@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
-import { foldText, type BookingDetail, type CrewOption } from '#contract';
+import { foldText, type CrewOption, type JobDetail } from '#contract';
 
 import {
   Card,
@@ -21,49 +21,49 @@ const searchableFrom = 9;
 const rowsShown = 40;
 
 interface Props {
-  booking: BookingDetail;
+  job: JobDetail;
   crew: CrewChoice;
 }
 
-export function CrewPicker({ booking, crew }: Props): ReactElement {
+export function CrewPicker({ job, crew }: Props): ReactElement {
   const t = useT();
-  const count = { assigned: crew.workerIds.length, wanted: booking.workerCount };
+  const chosen = crew.idsOf(job).length;
   return (
     <Stack gap="sm">
       <Row wrap justify="space-between">
         <Text variant="subtitle">{t('board.crew.title')}</Text>
-        <Text
-          variant="label"
-          role="status"
-          tone={count.assigned === count.wanted ? 'success' : 'warning'}
-        >
-          {t('board.crew.chosen', count)}
-        </Text>
+        <CrewCount job={job} crew={crew} />
       </Row>
-      {crew.isSuggested && (
-        <Text variant="small" quiet>
-          {t('board.crew.suggested')}
-        </Text>
-      )}
       <QueryState query={crew.options}>
         {(options) =>
           options.length > 0 ? (
-            <Roster booking={booking} crew={crew} options={options} />
+            <Roster job={job} crew={crew} options={options} />
           ) : (
             <NoRoster />
           )
         }
       </QueryState>
+      {chosen > 0 && chosen < job.workerCount && <Notice tone="warning" message={t('board.crew.fewer')} />}
     </Stack>
   );
 }
 
-function Roster({ booking, crew, options }: Props & { options: CrewOption[] }): ReactElement {
+export function CrewCount({ job, crew }: Props): ReactElement {
+  const t = useT();
+  const count = { assigned: crew.idsOf(job).length, wanted: job.workerCount };
+  return (
+    <Text variant="label" role="status" tone={count.assigned === count.wanted ? 'success' : 'warning'}>
+      {t('board.crew.chosen', count)}
+    </Text>
+  );
+}
+
+function Roster({ job, crew, options }: Props & { options: CrewOption[] }): ReactElement {
   const t = useT();
   const [search, setSearch] = useState('');
 
   function rank(option: CrewOption): number {
-    if (booking.assignedWorkerIds.includes(option.id)) return 0;
+    if (job.assignedWorkerIds.includes(option.id)) return 0;
     if (!isFree(option)) return 3;
     return option.isFromAnotherCity ? 2 : 1;
   }
@@ -71,7 +71,7 @@ function Roster({ booking, crew, options }: Props & { options: CrewOption[] }): 
   const matches = options
     .filter(({ name, city }) => foldText(`${name} ${city}`).includes(foldText(search)))
     .sort((a, b) => rank(a) - rank(b));
-  const shown = matches.filter(({ id }, index) => index < rowsShown || crew.workerIds.includes(id));
+  const shown = matches.filter(({ id }, index) => index < rowsShown || crew.idsOf(job).includes(id));
 
   return (
     <>
@@ -82,7 +82,7 @@ function Roster({ booking, crew, options }: Props & { options: CrewOption[] }): 
       {shown.length > 0 ? (
         <Card list>
           {shown.map((option) => (
-            <WorkerRow key={option.id} option={option} crew={crew} />
+            <WorkerRow key={option.id} option={option} job={job} crew={crew} />
           ))}
         </Card>
       ) : (
@@ -97,10 +97,10 @@ function Roster({ booking, crew, options }: Props & { options: CrewOption[] }): 
   );
 }
 
-function WorkerRow({ option, crew }: { option: CrewOption; crew: CrewChoice }): ReactElement {
+function WorkerRow({ option, job, crew }: Props & { option: CrewOption }): ReactElement {
   const t = useT();
   const format = useFormat();
-  const checked = crew.workerIds.includes(option.id);
+  const checked = crew.idsOf(job).includes(option.id);
   const { city, isFromAnotherCity } = option;
   return (
     <ChoiceRow
@@ -108,19 +108,18 @@ function WorkerRow({ option, crew }: { option: CrewOption; crew: CrewChoice }): 
       title={option.name}
       checked={checked}
       disabled={!checked && !isFree(option)}
-      onPress={() => crew.toggle(option.id)}
+      onPress={() => crew.toggle(job, option)}
     >
       {isFree(option) && (
         <Text variant="small" tone={isFromAnotherCity ? 'warning' : 'success'}>
           {t(isFromAnotherCity ? 'board.crew.freeElsewhere' : 'board.crew.free', { city })}
         </Text>
       )}
-      {option.busyWith.map((job) => (
-        <Text key={job.id} variant="small" tone={checked ? 'error' : undefined}>
-          {t('board.crew.busy', {
-            code: job.code,
-            dates: format.dateRange(job.startDate, job.endDate),
-          })}
+      {option.busyWith.map(({ code, startDate, endDate, isRunningOver }) => (
+        <Text key={code + startDate} variant="small" tone={checked ? 'error' : undefined}>
+          {isRunningOver
+            ? t('board.crew.runningOver', { code, end: format.date(endDate) })
+            : t('board.crew.busy', { code, dates: format.dateRange(startDate, endDate) })}
         </Text>
       ))}
     </ChoiceRow>

@@ -6,10 +6,10 @@ import { ReviewNotice } from '../../../../components/ui';
 import { changesBetween, type Facts } from '../../../../components/ui/useRecordForm';
 import { useFormat } from '../../../../utils/format';
 import { useT } from '../../../../utils/i18n';
+import { aboutJob, crewOn, namesOf } from '../jobs';
+import type { ActionProps } from './actionContext';
 
-interface Props {
-  seen: BookingDetail;
-  booking: BookingDetail;
+interface Props extends ActionProps {
   /** Left out once the step no longer applies. */
   onContinue?: () => void;
 }
@@ -19,14 +19,21 @@ export function stepsSince(seen: BookingDetail, booking: BookingDetail): Timelin
 }
 
 /** Who did what to a booking while one of its forms was open, and what it changed. */
-export function Overtaken({ seen, booking, onContinue }: Props): ReactElement {
+export function Overtaken({ context, onContinue }: Props): ReactElement {
   const t = useT();
   const format = useFormat();
+  const { seen, booking } = context;
 
-  function factsOf({ startDate, workers, money, refundAccount: account }: BookingDetail): Facts {
+  function factsOf(order: BookingDetail): Facts {
+    const { money, refundAccount: account } = order;
+    const ofJobs = order.jobs.flatMap((job): [string, string][] => [
+      [aboutJob(t('board.overtaken.start'), order, job, format), format.date(job.startDate)],
+      [aboutJob(t('board.crew.title'), order, job, format), namesOf(crewOn(order, job))],
+    ]);
     return {
-      [t('board.overtaken.start')]: format.date(startDate),
-      [t('board.crew.title')]: workers.map(({ name }) => name).join(', '),
+      ...Object.fromEntries(ofJobs),
+      [t('board.overtaken.end')]: format.date(order.endDate),
+      [t('booking.price.total')]: format.rupiah(order.totalIdr),
       [t('board.overtaken.received')]: format.rupiah(money.receivedIdr),
       [t('board.overtaken.credited')]: format.rupiah(money.creditedIdr),
       [t('board.overtaken.refunded')]: format.rupiah(money.refundedIdr),
@@ -41,7 +48,9 @@ export function Overtaken({ seen, booking, onContinue }: Props): ReactElement {
       who: actorName ?? t(`booking.timeline.role.${actorRole}`),
     }),
   );
-  const outcome = t(onContinue ? 'board.overtaken.check' : 'board.overtaken.tooLate');
+  const waitsItsTurn = context.action === 'proposeChange' && booking.pendingChange;
+  const obstacle = waitsItsTurn ? 'errors.CHANGE_PENDING' : 'board.overtaken.tooLate';
+  const outcome = t(onContinue ? 'board.overtaken.check' : obstacle);
   return (
     <ReviewNotice
       title={t('board.overtaken.title')}

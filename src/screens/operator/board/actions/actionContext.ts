@@ -1,4 +1,6 @@
-import type { BookingAction, BookingDetail } from '#contract';
+import type { BookingAction, BookingDetail, JobDetail } from '#contract';
+
+import { jobIn } from '../jobs';
 
 export const operatorActions = [
   'assignWorkers',
@@ -11,6 +13,13 @@ export const operatorActions = [
   'credit',
   'reschedule',
   'start',
+  'finishJob',
+  'extendJob',
+  'explainLabour',
+  'proposeChange',
+  'acceptChange',
+  'declineChange',
+  'withdrawChange',
   'complete',
   'cancel',
   'setRefundAccount',
@@ -23,7 +32,7 @@ export interface OpenAction {
   action: OperatorAction;
   /** The booking as the operator last saw it. Its version goes with the action. */
   seen: BookingDetail;
-  /** The payment or the ledger entry that the action is about. */
+  /** The job, payment or ledger entry that the action is about. */
   subjectId?: string;
 }
 
@@ -35,6 +44,8 @@ export interface BookingPartProps {
 }
 
 interface ActionContext extends OpenAction, BookingPartProps {
+  /** The subject as it is now, where that is a job. */
+  job: JobDetail | undefined;
   close: () => void;
   onSuccess: () => void;
 }
@@ -42,4 +53,11 @@ interface ActionContext extends OpenAction, BookingPartProps {
 export interface ActionProps {
   /** Its `booking` is live, so that a field which nobody has touched follows a colleague's change. */
   context: ActionContext;
+}
+
+/** The job that was named, even if a change has dropped it since. With none named, the order moves by its first. */
+export function jobInHand({ job, seen, subjectId, booking }: ActionContext): JobDetail {
+  const found = job ?? jobIn(seen, subjectId) ?? booking.jobs[0];
+  if (!found) throw new Error('An order always has a job');
+  return found;
 }

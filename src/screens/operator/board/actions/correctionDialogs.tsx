@@ -6,7 +6,7 @@ import { afterReceiving, fields, limits, netChargeIdr } from '#contract';
 import { useRecordForm } from '../../../../components/ui';
 import { useDecidePayment } from '../../../../store/queries/board';
 import { useFormat } from '../../../../utils/format';
-import { useT } from '../../../../utils/i18n';
+import { translatorFor, useT } from '../../../../utils/i18n';
 import { typedRupiah } from '../../typedValues';
 import { ActionDialog } from './ActionDialog';
 import type { ActionProps } from './actionContext';
@@ -14,17 +14,20 @@ import { AmountField, CustomerTextField, typedMovement } from './moneyFields';
 import { useAction } from './useAction';
 
 const reason = fields.text(limits.noteLength);
+export const reasonForm = z.object({ reason });
 const correctionForm = z.object({ amountIdr: typedRupiah(), reason });
 
-/** Lets the customer off part of the price. */
+/** Lets the customer off part of the price. Labour that never came is filled in. */
 export function CreditDialog({ context }: ActionProps): ReactElement {
   const t = useT();
-  const { money } = context.booking;
+  const format = useFormat();
+  const { money, labourShortfall: short, customerLanguage } = context.booking;
+  const inHerLanguage = customerLanguage ? translatorFor(customerLanguage) : t;
   const creditForm = z.object({ amountIdr: typedMovement(netChargeIdr(money)), reason });
   const { command, send, id } = useAction(context);
   const { control, handleSubmit, isEdited } = useRecordForm(creditForm, {
-    amountIdr: '',
-    reason: '',
+    amountIdr: short ? format.quantity(Math.min(short.amountIdr, netChargeIdr(money))) : '',
+    reason: short ? inHerLanguage('board.labour.creditReason', { count: short.personDays }) : '',
   });
   const submit = handleSubmit((values) => send({ action: 'credit', id, ...values }));
 
@@ -48,6 +51,27 @@ export function CreditDialog({ context }: ActionProps): ReactElement {
         name="reason"
         label={t('board.reason')}
       />
+    </ActionDialog>
+  );
+}
+
+/** Closes labour that never came with a reason, in place of a credit. */
+export function ExplainLabourDialog({ context }: ActionProps): ReactElement {
+  const t = useT();
+  const { command, send } = useAction(context);
+  const { control, handleSubmit, isEdited } = useRecordForm(reasonForm, { reason: '' });
+  const submit = handleSubmit((values) => send({ action: 'explainLabour', ...values }));
+
+  return (
+    <ActionDialog
+      context={context}
+      command={command}
+      message={t('board.labour.explain')}
+      submitLabel={t('common.save')}
+      dirty={isEdited}
+      onSubmit={() => void submit()}
+    >
+      <CustomerTextField autoFocus context={context} control={control} name="reason" label={t('board.reason')} />
     </ActionDialog>
   );
 }

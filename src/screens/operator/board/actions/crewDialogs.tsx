@@ -1,34 +1,38 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
-import { lastWorkDay, limits, reschedulableDates, type CalendarDate } from '#contract';
-
-import { DateField } from '../../../../components/platform/DateField';
-import { Card, Notice, ReceiptLine, TextField } from '../../../../components/ui';
+import { Card, Notice, ReceiptLine } from '../../../../components/ui';
 import { useFormat } from '../../../../utils/format';
 import { useT } from '../../../../utils/i18n';
-import { ActionDialog } from './ActionDialog';
-import { CrewPicker } from './CrewPicker';
+import { staffableJobs } from '../jobs';
 import type { ActionProps } from './actionContext';
+import { StaffingDialog } from './StaffingDialog';
 import { useAction } from './useAction';
-import { useCrewChoice } from './useCrewChoice';
+import { useCrewChoice, type CrewChoice } from './useCrewChoice';
 import { useToday } from './useToday';
+
+function crewsOf({ jobs, idsOf }: CrewChoice): { jobId: string; workerIds: string[] }[] {
+  return jobs.map((job) => ({ jobId: job.id, workerIds: idsOf(job) }));
+}
 
 export function ConfirmBookingDialog({ context }: ActionProps): ReactElement {
   const t = useT();
   const format = useFormat();
   const { booking } = context;
-  const crew = useCrewChoice(booking, { suggest: true });
+  const crew = useCrewChoice(booking, booking.jobs, { suggest: true });
+  const crews = crewsOf(crew);
   const { command, send } = useAction(context);
   const today = useToday(booking.timeZone);
+  const lacksFirstCrew = crews[0]?.workerIds.length === 0;
 
   return (
-    <ActionDialog
+    <StaffingDialog
       context={context}
       command={command}
+      crew={crew}
       autoFocus
       submitLabel={t('board.confirm.submit')}
-      disabled={crew.workerIds.length === 0 || crew.hasClash}
-      onSubmit={() => send({ action: 'confirm', workerIds: crew.workerIds })}
+      disabled={lacksFirstCrew}
+      onSubmit={() => send({ action: 'confirm', crews })}
     >
       {booking.startDate < today && (
         <Notice
@@ -47,75 +51,36 @@ export function ConfirmBookingDialog({ context }: ActionProps): ReactElement {
           value={format.rupiah(booking.totalIdr)}
         />
       </Card>
-      <CrewPicker booking={booking} crew={crew} />
-    </ActionDialog>
+      {lacksFirstCrew && crews.length > 1 && !crew.suggestions.isLoading && (
+        <Notice tone="warning" message={t('board.confirm.needsFirstCrew')} />
+      )}
+    </StaffingDialog>
   );
 }
 
+/** One job's crew or, where none is named, suggestions for them all. */
 export function CrewDialog({ context }: ActionProps): ReactElement {
   const t = useT();
   const format = useFormat();
-  const { booking } = context;
-  const crew = useCrewChoice(booking);
+  const { booking, job } = context;
+  const crew = useCrewChoice(booking, job ? [job] : staffableJobs(booking), {
+    suggest: !job || job.assignedWorkerIds.length < job.workerCount,
+  });
   const { command, send } = useAction(context);
+  const { startDate, endDate } = job ?? booking;
 
   return (
-    <ActionDialog
+    <StaffingDialog
       context={context}
       command={command}
-      title={booking.workers.length > 0 ? t('board.crew.change') : undefined}
-      message={format.dateRange(booking.startDate, booking.endDate)}
+      crew={crew}
+      autoFocus
+      title={job?.assignedWorkerIds.length ? t('board.crew.change') : undefined}
+      message={format.dateRange(startDate, endDate)}
       submitLabel={t('common.save')}
-      disabled={crew.hasClash}
-      onSubmit={() => send({ action: 'assignWorkers', workerIds: crew.workerIds })}
+      onSubmit={() => send({ action: 'assignWorkers', crews: crewsOf(crew) })}
     >
-      <CrewPicker booking={booking} crew={crew} />
-    </ActionDialog>
-  );
-}
-
-export function RescheduleDialog({ context }: ActionProps): ReactElement {
-  const t = useT();
-  const format = useFormat();
-  const { booking } = context;
-  const dates = reschedulableDates(useToday(booking.timeZone));
-  const [picked, setPicked] = useState<CalendarDate>();
-  const startDate = picked ?? (booking.startDate < dates.min ? dates.min : booking.startDate);
-  const [reason, setReason] = useState('');
-  const crew = useCrewChoice(booking, { startDate });
-  const { command, send } = useAction(context);
-
-  return (
-    <ActionDialog
-      context={context}
-      command={command}
-      message={t('board.reschedule.message', { start: format.date(booking.startDate) })}
-      dirty={reason !== ''}
-      disabled={startDate === booking.startDate || crew.hasClash}
-      onSubmit={() => send({ action: 'reschedule', startDate, workerIds: crew.workerIds, reason })}
-    >
-      <DateField
-        {...dates}
-        label={t('board.reschedule.date')}
-        hint={
-          startDate === booking.startDate
-            ? t('board.reschedule.chooseAnother')
-            : t('board.reschedule.lastDay', {
-                day: format.date(lastWorkDay({ startDate, days: booking.days })),
-              })
-        }
-        value={startDate}
-        onChange={setPicked}
-      />
-      <TextField
-        optional
-        label={t('board.reason')}
-        maxLength={limits.noteLength}
-        value={reason}
-        onChangeText={setReason}
-      />
-      {crew.hasClash && <Notice tone="warning" message={t('board.reschedule.clash')} />}
-      <CrewPicker booking={booking} crew={crew} />
-    </ActionDialog>
+      {job?.state === 'started' && <Notice message={t('board.crew.keepsDays')} />}
+    </StaffingDialog>
   );
 }

@@ -50,19 +50,17 @@ export function Outcome({ dueNowIdr, dueLaterIdr, refundDueIdr }: Dues): ReactEl
   return <Notice tone={dueNowIdr > 0 || refundDueIdr > 0 ? 'warning' : 'info'} message={message} />;
 }
 
+export function useCustomerHint({ booking }: ActionProps['context']): string {
+  const t = useT();
+  const language = useLanguage();
+  const readsAlike = (booking.customerLanguage ?? language) === language;
+  return t(readsAlike ? 'board.customerSeesThis' : 'board.customerReadsOtherLanguage');
+}
+
 /** Words for the customer. It has one line at a desk, so that Enter submits. */
 export function CustomerTextField<Typed extends FieldValues, Output>({
   context,
   ...field
 }: ActionProps & FormFieldProps<Typed, Output>): ReactElement {
-  const t = useT();
-  const language = useLanguage();
-  const readsAlike = (context.booking.customerLanguage ?? language) === language;
-  return (
-    <FormField
-      hint={t(readsAlike ? 'board.customerSeesThis' : 'board.customerReadsOtherLanguage')}
-      multiline={!useIsWide()}
-      {...field}
-    />
-  );
+  return <FormField hint={useCustomerHint(context)} multiline={!useIsWide()} {...field} />;
 }

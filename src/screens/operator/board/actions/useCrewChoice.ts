@@ -1,50 +1,74 @@
 import { useState } from 'react';
 
-import type { BookingDetail, CalendarDate, CrewOption } from '#contract';
+import type { BookingDetail, CalendarDate, CrewOption, CrewSuggestions, JobDetail } from '#contract';
 
-import { useCrewOptions } from '../../../../store/queries/board';
+import { useCrewOptions, useCrewSuggestions } from '../../../../store/queries/board';
 import type { Query } from '../../../../store/queries/useApi';
+import { crewOn, type Named } from '../jobs';
 
 export interface CrewChoice {
+  jobs: JobDetail[];
+  /** The job whose workers are listed. Among several, none is until the operator opens it. */
+  openJob: JobDetail | undefined;
+  setOpenJob: (id: string | undefined) => void;
   options: Query<CrewOption[]>;
-  workerIds: string[];
-  /** Someone chosen is on another job on those days. */
+  suggestions: Query<CrewSuggestions>;
+  crewOf: (job: JobDetail) => Named[];
+  idsOf: (job: JobDetail) => string[];
+  /** Someone chosen for the open job is on another on those days. */
   hasClash: boolean;
   isSuggested: boolean;
-  toggle: (workerId: string) => void;
+  toggle: (job: JobDetail, worker: Named) => void;
 }
 
 export function isFree(option: CrewOption): boolean {
   return option.busyWith.length === 0;
 }
 
-/** Starts from the booking's crew. With `suggest`, an empty one is filled with free local workers. */
+/** Starts from these jobs' crews. With `suggest`, short ones are filled up with free workers. */
 export function useCrewChoice(
   booking: BookingDetail,
-  { startDate = booking.startDate, suggest }: { startDate?: CalendarDate; suggest?: boolean } = {},
+  jobs: JobDetail[],
+  { startDate, suggest = false }: { startDate?: CalendarDate; suggest?: boolean } = {},
 ): CrewChoice {
-  const options = useCrewOptions(booking.id, startDate);
-  const [chosen, setChosen] = useState<string[] | null>(null);
-  const [suggested, setSuggested] = useState<string[] | null>(null);
+  const [openId, setOpenJob] = useState<string>();
+  const openJob = jobs.find(({ id }) => id === openId || jobs.length === 1);
+  const options = useCrewOptions(booking.id, openJob?.id, startDate);
+  const suggestions = useCrewSuggestions(booking.id, suggest);
+  const [chosen, setChosen] = useState<Record<string, Named[]>>({});
+  const [suggested, setSuggested] = useState<CrewSuggestions>();
 
-  // Made once, so that a live update never swaps a name after the operator has read it.
-  if (suggest && options.data && suggested === null) {
-    const local = options.data.filter((option) => isFree(option) && !option.isFromAnotherCity);
-    setSuggested(local.slice(0, booking.workerCount).map(({ id }) => id));
+  // Taken once, so that a live update never swaps a name after the operator has read it.
+  if (suggest && suggestions.data && !suggested) setSuggested(suggestions.data);
+
+  /** A colleague's choice goes before it. */
+  function suggestionFor({ id, assignedWorkerIds }: JobDetail): Named[] | undefined {
+    const workers = suggested?.crews.find(({ jobId }) => jobId === id)?.workers ?? [];
+    const kept = workers.filter((worker) => assignedWorkerIds.includes(worker.id));
+    const addsToCrew = kept.length === assignedWorkerIds.length && workers.length > kept.length;
+    return addsToCrew ? workers : undefined;
   }
 
-  const assigned = booking.assignedWorkerIds;
-  const workerIds = chosen ?? (assigned.length > 0 ? assigned : (suggested ?? []));
+  const crewOf = (job: JobDetail): Named[] =>
+    chosen[job.id] ?? suggestionFor(job) ?? crewOn(booking, job);
+  const idsOf = (job: JobDetail): string[] => crewOf(job).map(({ id }) => id);
+
   return {
+    jobs,
+    openJob,
+    setOpenJob,
     options,
-    workerIds,
+    suggestions,
+    crewOf,
+    idsOf,
     hasClash: (options.data ?? []).some(
-      (option) => workerIds.includes(option.id) && !isFree(option),
+      (option) => openJob && idsOf(openJob).includes(option.id) && !isFree(option),
     ),
-    isSuggested: workerIds === suggested && workerIds.length > 0,
-    toggle: (id) =>
-      setChosen(
-        workerIds.includes(id) ? workerIds.filter((other) => other !== id) : [...workerIds, id],
-      ),
+    isSuggested: jobs.some((job) => !chosen[job.id] && suggestionFor(job)),
+    toggle(job, worker) {
+      const others = crewOf(job).filter(({ id }) => id !== worker.id);
+      const crew = idsOf(job).includes(worker.id) ? others : [...others, worker];
+      setChosen({ ...chosen, [job.id]: crew });
+    },
   };
 }

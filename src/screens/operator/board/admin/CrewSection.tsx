@@ -1,38 +1,24 @@
 import type { ReactElement } from 'react';
 
-import { Card, ListRow, Section } from '../../../../components/ui';
+import type { BookingDetail } from '#contract';
+
+import { Card, Section } from '../../../../components/ui';
 import { useT } from '../../../../utils/i18n';
-import type { BookingPartProps } from '../actions/actionContext';
 import { ContactRow } from './ContactRow';
 
-export function CrewSection({ booking, open }: BookingPartProps): ReactElement | null {
+/** Everyone on the order's jobs, each once, ready to be called. */
+export function CrewSection({ booking }: { booking: BookingDetail }): ReactElement | null {
   const t = useT();
-  const { workers, workerCount, allowedActions } = booking;
-  const canChange = allowedActions.includes('assignWorkers');
-  if (workers.length === 0 && !canChange) return null;
-
-  const change = {
-    label: t(workers.length > 0 ? 'board.crew.change' : 'board.crew.assign'),
-    needsConnection: true,
-    onPress: () => open('assignWorkers'),
-  };
+  if (booking.workers.length === 0) return null;
   return (
     <Section
       title={t('board.crew.title')}
-      description={
-        booking.status === 'cancelled'
-          ? t('board.crew.released')
-          : t('board.crew.count', { assigned: workers.length, wanted: workerCount })
-      }
-      action={canChange ? change : undefined}
+      description={booking.status === 'cancelled' ? t('board.crew.released') : undefined}
     >
       <Card list testID="crew">
-        {workers.map(({ id, name, phone }) => (
+        {booking.workers.map(({ id, name, phone }) => (
           <ContactRow key={id} name={name} phone={phone} />
         ))}
-        {workers.length === 0 && (
-          <ListRow icon="account-hard-hat-outline" title={t('board.crew.nobody')} />
-        )}
       </Card>
     </Section>
   );

@@ -8,14 +8,17 @@ import { useFormat } from '../../../../utils/format';
 import { useT } from '../../../../utils/i18n';
 import type { BookingPartProps, OperatorAction } from '../actions/actionContext';
 import { pendingProofOf } from '../actions/proofDialogs';
+import { jobIn, jobName } from '../jobs';
+import { alternatives } from '../tasks';
 
 interface Props extends BookingPartProps {
   action: OperatorAction;
+  jobId?: string;
   autoFocus?: boolean;
   next?: ButtonProps;
 }
 
-export function MainAction({ booking, open, action, autoFocus, next }: Props): ReactElement {
+export function MainAction({ booking, open, action, jobId, autoFocus, next }: Props): ReactElement {
   const t = useT();
   const format = useFormat();
   // The price lines are often below the fold, and a desk has room for the sum in question.
@@ -27,21 +30,21 @@ export function MainAction({ booking, open, action, autoFocus, next }: Props): R
       label: t(`board.action.${name}`),
       needsConnection: true,
       disabled: !booking.allowedActions.includes(name),
-      onPress: () => open(name),
+      onPress: () => open(name, jobId),
     };
   }
 
-  const secondaries: Partial<Record<OperatorAction, ButtonProps>> = {
-    verifyPayment: buttonFor('rejectPayment'),
-    // The money may not have come yet, and the queue must not end here.
-    recordPayment: next,
-  };
+  const job = jobIn(booking, jobId);
+  const alternative = alternatives[action];
+  // Neither money nor a free worker can be made to come, and the queue must not end here.
+  const skip = action === 'recordPayment' || action === 'assignWorkers' ? next : undefined;
 
   return (
     <ActionBar
       {...buttonFor(action)}
       total={total}
-      secondary={secondaries[action]}
+      hint={job && booking.jobs.length > 1 ? jobName(booking, job, format) : undefined}
+      secondary={alternative ? buttonFor(alternative) : skip}
       autoFocus={autoFocus && 'afterPause'}
     />
   );
@@ -51,7 +54,7 @@ function sumInQuestion(
   action: OperatorAction,
   booking: BookingDetail,
 ): {
-  label: 'board.proof.expected' | 'board.refund.due' | 'booking.price.total';
+  label: 'board.proof.expected' | 'board.refund.due' | 'board.change.newTotal' | 'board.credit.amount' | 'booking.price.total';
   amountIdr: number;
 } {
   switch (action) {
@@ -61,6 +64,10 @@ function sumInQuestion(
       return { label: 'board.proof.expected', amountIdr: booking.money.dueNowIdr };
     case 'recordRefund':
       return { label: 'board.refund.due', amountIdr: booking.money.refundDueIdr };
+    case 'acceptChange':
+      return { label: 'board.change.newTotal', amountIdr: booking.pendingChange?.totalIdr ?? 0 };
+    case 'credit':
+      return { label: 'board.credit.amount', amountIdr: booking.labourShortfall?.amountIdr ?? 0 };
     default:
       return { label: 'booking.price.total', amountIdr: booking.totalIdr };
   }

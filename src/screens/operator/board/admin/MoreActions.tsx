@@ -6,7 +6,6 @@ import { useT } from '../../../../utils/i18n';
 import { useOtherApps } from '../../../shared/useOtherApps';
 import type { BookingPartProps } from '../actions/actionContext';
 import { ActionRow } from './ActionRow';
-import { jobSheet } from './jobSheet';
 
 export function MoreActions({ booking, open }: BookingPartProps): ReactElement | null {
   const t = useT();
@@ -17,20 +16,15 @@ export function MoreActions({ booking, open }: BookingPartProps): ReactElement |
 
   return (
     <Card list>
-      <ListRow
-        icon="share-variant-outline"
-        title={t('board.sheet.share')}
-        onPress={() => apps.share(jobSheet(booking), t('board.sheet.copied'))}
-      />
+      {allowedActions.includes('proposeChange') && (
+        <ActionRow action="proposeChange" icon="swap-horizontal" open={open} />
+      )}
       {address && (
         <ListRow
           icon="map-outline"
           title={t('board.openMap')}
           onPress={() => apps.open(mapLink(address))}
         />
-      )}
-      {allowedActions.includes('reschedule') && (
-        <ActionRow action="reschedule" icon="calendar-edit" open={open} />
       )}
       <ActionRow action="cancel" icon="close-circle-outline" tone="error" open={open} />
     </Card>

@@ -2,15 +2,16 @@ import type { ReactElement } from 'react';
 
 import type { BookingDetail, OperatorTask, Task } from '#contract';
 
-import { Notice, Stack, type ButtonProps } from '../../../../components/ui';
+import { Button, Notice, Row, Stack, type ButtonProps } from '../../../../components/ui';
 import { useMissingSetup } from '../../../../store/queries/board';
 import { useFormat } from '../../../../utils/format';
 import { useT } from '../../../../utils/i18n';
 import { useAppNavigation } from '../../../shared/useAppNavigation';
 import type { BookingPartProps, OperatorAction } from '../actions/actionContext';
 import { pendingProofOf } from '../actions/proofDialogs';
+import { aboutJob, jobIn } from '../jobs';
 import { taskLooks } from '../TaskPill';
-import { actionOf } from '../tasks';
+import { actionOf, alternatives } from '../tasks';
 
 interface Props extends BookingPartProps {
   /** The first is the screen's main action. Each of the others has its button here. */
@@ -32,29 +33,42 @@ export function StageNotice({ booking, open, tasks }: Props): ReactElement {
     completable: format.date(booking.completableFrom),
     rating: booking.rating ?? 0,
     reason: booking.cancelReason ?? '',
+    personDays: booking.labourShortfall?.personDays ?? 0,
+    short: format.rupiah(booking.labourShortfall?.amountIdr ?? 0),
   };
   const stage = tasks.length === 0 && stageOfStatus(booking);
 
-  function buttonFor(action: OperatorAction | undefined): ButtonProps | undefined {
+  function buttonFor(action: OperatorAction | undefined, jobId?: string): ButtonProps | undefined {
     if (!action || !booking.allowedActions.includes(action)) return undefined;
     return {
       label: t(`board.action.${action}`),
       needsConnection: true,
-      onPress: () => open(action),
+      onPress: () => open(action, jobId),
     };
   }
 
   return (
     <Stack gap="sm" testID="stage">
-      {tasks.map((task, index) => (
-        <Notice
-          key={task.kind}
-          title={t(`board.task.${task.kind}`)}
-          message={t(`board.stage.${stageOfTask(task, booking)}`, figures)}
-          action={index > 0 ? buttonFor(actionOf(task)) : undefined}
-          {...taskLooks[task.kind]}
-        />
-      ))}
+      {tasks.map((task, index) => {
+        const job = jobIn(booking, task.jobId);
+        const start = format.date((job ?? booking).startDate);
+        const alternative = index > 0 && buttonFor(alternatives[task.action]);
+        return (
+          <Notice
+            key={`${task.kind} ${task.jobId}`}
+            title={aboutJob(t(`board.task.${task.kind}`), booking, job, format)}
+            message={t(`board.stage.${stageOfTask(task, booking)}`, { ...figures, start })}
+            action={index > 0 ? buttonFor(actionOf(task), task.jobId) : undefined}
+            {...taskLooks[task.kind]}
+          >
+            {alternative && (
+              <Row>
+                <Button compact variant="outlined" tone={taskLooks[task.kind].tone} {...alternative} />
+              </Row>
+            )}
+          </Notice>
+        );
+      })}
       {stage && (
         <Notice
           tone={status === 'completed' ? 'success' : 'neutral'}
@@ -105,6 +119,8 @@ type StatusStage =
   | 'awaitStart'
   | 'awaitStartOnDeposit'
   | 'working'
+  | 'finished'
+  | 'awaitAnswer'
   | 'completed'
   | 'rated'
   | 'cancelled'
@@ -112,12 +128,14 @@ type StatusStage =
 
 function stageOfStatus(booking: BookingDetail): StatusStage | null {
   switch (booking.status) {
+    case 'submitted':
+      return 'awaitAnswer';
     case 'confirmed':
       return 'awaitPayment';
     case 'paid':
       return booking.money.dueLaterIdr > 0 ? 'awaitStartOnDeposit' : 'awaitStart';
     case 'in_progress':
-      return 'working';
+      return booking.jobs.every(({ state }) => state === 'finished') ? 'finished' : 'working';
     case 'completed':
       return booking.rating ? 'rated' : 'completed';
     case 'cancelled':
