@@ -19,7 +19,11 @@ export function useMissingSetup(): SetupStep[] {
 }
 
 /** Who was free a moment ago may not be now, so the answer is never shown twice. */
-export function useCrewOptions(id: string, jobId: string | undefined, startDate?: CalendarDate): Query<CrewOption[]> {
+export function useCrewOptions(
+  id: string,
+  jobId: string | undefined,
+  startDate?: CalendarDate,
+): Query<CrewOption[]> {
   const request = { params: { id }, query: { jobId, startDate } };
   return useWholeList('listCrewOptions', request, { gcTime: 0, enabled: jobId !== undefined });
 }

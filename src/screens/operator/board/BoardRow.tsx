@@ -20,13 +20,18 @@ export const BoardRow = memo(function BoardRow({ booking, selected, onOpen }: Pr
   const t = useT();
   const format = useFormat();
   const selection = useSelectionStyles();
-  const { tasks, status, startDate } = booking;
-  const crew = t('board.crew.count', {
-    assigned: booking.assignedWorkerIds.length,
-    wanted: booking.workerCount,
-  });
-  const isShortHanded =
-    booking.assignedWorkerIds.length > 0 && booking.assignedWorkerIds.length < booking.workerCount;
+  const { jobs, tasks, status, startDate } = booking;
+  const assigned = jobs.reduce(
+    (sum, job) => sum + Math.min(job.assignedWorkerIds.length, job.workerCount),
+    0,
+  );
+  const wanted = jobs.reduce((sum, job) => sum + job.workerCount, 0);
+  const about = [
+    format.title(booking),
+    jobs.length > 1 && t('jobs.count', { count: jobs.length }),
+    assigned > 0 && assigned < wanted && t('board.crew.count', { assigned, wanted }),
+    booking.city,
+  ];
 
   return (
     <Touchable
@@ -45,9 +50,7 @@ export const BoardRow = memo(function BoardRow({ booking, selected, onOpen }: Pr
       </Row>
       <Row align="flex-start" gap="md">
         <Text variant="small" quiet grow>
-          {[format.name(booking.trade), isShortHanded && crew, booking.city]
-            .filter(Boolean)
-            .join(' · ')}
+          {about.filter(Boolean).join(' · ')}
         </Text>
         <Text variant="small" quiet tabular style={styles.code}>
           {booking.code}
@@ -55,7 +58,7 @@ export const BoardRow = memo(function BoardRow({ booking, selected, onOpen }: Pr
       </Row>
       <Row wrap justify="space-between" style={styles.last}>
         <Row wrap gap="xs" style={styles.pills}>
-          {tasks.map(({ kind }) => (
+          {[...new Set(tasks.map(({ kind }) => kind))].map((kind) => (
             <TaskPill key={kind} task={kind} />
           ))}
           {tasks.length === 0 && <StatusPill status={status} balanceIdr={booking.balanceIdr} />}

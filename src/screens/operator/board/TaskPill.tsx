@@ -6,7 +6,10 @@ import type { Tone } from '../../../components/theme';
 import { Pill, type IconName } from '../../../components/ui';
 import { useT } from '../../../utils/i18n';
 
-export const taskLooks: Record<OperatorTask, { icon: IconName; tone: Tone }> = {
+export const taskLooks: Record<
+  OperatorTask | 'problemOpen' | 'reportDue',
+  { icon: IconName; tone: Tone }
+> = {
   toConfirm: { icon: 'account-hard-hat-outline', tone: 'info' },
   proofToCheck: { icon: 'receipt-text-outline', tone: 'warning' },
   startsToday: { icon: 'calendar-today-outline', tone: 'trust' },
@@ -15,6 +18,8 @@ export const taskLooks: Record<OperatorTask, { icon: IconName; tone: Tone }> = {
   changeToAnswer: { icon: 'swap-horizontal', tone: 'info' },
   crewShort: { icon: 'account-alert-outline', tone: 'warning' },
   labourShort: { icon: 'account-clock-outline', tone: 'warning' },
+  problemOpen: { icon: 'alert-circle-outline', tone: 'error' },
+  reportDue: { icon: 'camera-outline', tone: 'warning' },
   balanceDue: { icon: 'cash-clock', tone: 'warning' },
   refundDue: { icon: 'cash-refund', tone: 'warning' },
 };

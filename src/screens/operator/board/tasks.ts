@@ -14,7 +14,7 @@ export function tasksInTurn({ tasks }: BookingDetail, filter: string | undefined
   return [...tasks].sort((a, b) => Number(b.kind === filter) - Number(a.kind === filter));
 }
 
-/** Nothing, where a newer server names an action that this app has no form for. */
+/** Nothing for a task whose section has its own button, or whose action is newer than this app. */
 export function actionOf(task: Task | undefined): OperatorAction | undefined {
   return operatorActions.find((action) => action === task?.action);
 }

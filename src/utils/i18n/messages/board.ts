@@ -9,6 +9,8 @@ export const board = defineMessages({
     any: 'All',
     awaitingAccount: 'Refund awaits account',
     task: {
+      problemOpen: 'Problem reported',
+      reportDue: 'Daily report due',
       toConfirm: 'To confirm',
       proofToCheck: 'Proof to check',
       startsToday: 'Starts today',
@@ -56,6 +58,12 @@ export const board = defineMessages({
     customerSeesThis: 'The customer sees this.',
     customerReadsOtherLanguage: 'The customer sees this, and uses the app in Indonesian.',
     stage: {
+      problemOpen:
+        'The customer reported a problem. Answer it with a reply, a credit or a free revisit.',
+      reportDue: 'The package promises a report for every work day. Post today’s.',
+      awaitAnswer: 'You can confirm this booking once the change below is answered or withdrawn.',
+      finished:
+        'The work is finished. The customer completes the order, or you can from {{completable}}.',
       toConfirm: 'Choose the crew and confirm the price of {{total}}. The customer can then pay.',
       proofToCheck:
         'The customer sent a proof for {{claimed}}. Check it against the bank statement.',
@@ -71,9 +79,9 @@ export const board = defineMessages({
         'The work days are over and the customer has not marked the job complete. Check with them, then complete it.',
       balanceDue: 'The customer owes {{due}}. Remind them, or record money that has arrived.',
       changeToAnswer: 'The customer asks for a change. Accept or decline it.',
-      crewShort: 'A job has fewer workers than were ordered.',
+      crewShort: 'This job starts on {{start}}, and has fewer workers than were ordered.',
       labourShort:
-        'Fewer days were worked than billed. Give a credit, or tell the customer why not.',
+        'Person-days billed and not worked: {{personDays}}, worth {{short}}. Give a credit, or tell the customer why not.',
       refundDue: 'Transfer {{refund}} to the customer, then record it.',
       refundNeedsAccount:
         '{{refund}} is due back. The customer has not given an account for it yet.',
@@ -89,6 +97,13 @@ export const board = defineMessages({
       cancelledBecause: 'This booking was cancelled: “{{reason}}”',
     },
     action: {
+      finishJob: 'Finish job',
+      extendJob: 'Add days',
+      explainLabour: 'Explain instead',
+      proposeChange: 'Propose a change',
+      acceptChange: 'Accept change',
+      declineChange: 'Decline change',
+      withdrawChange: 'Withdraw change',
       assignWorkers: 'Assign workers',
       confirm: 'Assign and confirm',
       verifyPayment: 'Verify payment',
@@ -105,6 +120,13 @@ export const board = defineMessages({
       recordRefund: 'Record refund',
     },
     done: {
+      finishJob: '{{code}}: job finished',
+      extendJob: '{{code}}: days added',
+      explainLabour: '{{code}}: reason sent',
+      proposeChange: '{{code}}: change proposed',
+      acceptChange: '{{code}}: change accepted',
+      declineChange: '{{code}}: change declined',
+      withdrawChange: '{{code}}: change withdrawn',
       assignWorkers: '{{code}}: crew saved',
       confirm: '{{code}}: confirmed',
       verifyPayment: '{{code}}: payment verified',
@@ -121,6 +143,7 @@ export const board = defineMessages({
       recordRefund: '{{code}}: refund recorded',
     },
     overtaken: {
+      end: 'End date',
       title: 'This booking has just changed',
       change: '{{what}} by {{who}}.',
       check: 'Your change has not been saved.',
@@ -135,14 +158,27 @@ export const board = defineMessages({
       whatsApp: 'WhatsApp {{name}}',
     },
     crew: {
+      suggest: 'Suggest crews',
+      fewer:
+        'That is fewer workers than were ordered. Days that are not worked must be credited or explained.',
+      keepsDays: 'A worker who leaves keeps the days already worked.',
+      runningOver: 'Still on {{code}}, which was to end on {{end}} and is not finished',
+      taken: 'Someone chosen for {{job}} is on another job on those days. Choose someone else.',
+      clash:
+        '{{names}} cannot work the new days of {{job}}, being on another job. Change that crew first, then try again.',
+      extra: {
+        title: 'More workers than ordered?',
+        job: '{{job}}: {{chosen}} chosen, {{wanted}} ordered.',
+        message: 'The extra workers are held for these days, and are not billed.',
+        confirm: 'Assign them all',
+      },
       title: 'Crew',
       count: '{{assigned}} of {{wanted}} assigned',
       chosen: '{{assigned}} of {{wanted}} chosen',
-      assign: 'Assign workers',
       change: 'Change crew',
       nobody: 'Nobody yet',
       released: 'No longer assigned',
-      suggested: 'We suggested a crew from the same city.',
+      suggested: 'We suggested free workers, locals first.',
       search: 'Search workers',
       free: 'Available · {{city}}',
       freeElsewhere: 'Available, but based in another city: {{city}}',
@@ -153,6 +189,7 @@ export const board = defineMessages({
       more: '{{more}} more. Search to find them.',
     },
     confirm: {
+      needsFirstCrew: 'The first job needs at least one worker. The others can be staffed later.',
       price: 'Price to confirm',
       submit: 'Confirm booking',
       startPassed: 'The start date has passed. Agree a new one with the customer first.',
@@ -165,12 +202,51 @@ export const board = defineMessages({
       clash: 'Someone in the crew is busy on the new dates. Replace them below.',
     },
     start: {
-      message:
-        'The customer is told that work has begun, and the dates can no longer change. Crew: {{crew}}.',
+      message: 'The customer is told that work has begun. Crew: {{crew}}.',
       lateTitle: 'This is a late start',
       late: 'The start moves from {{start}} to today, so the work days become {{dates}}. The crew must be available on those days.',
       changeCrew: 'Change date or crew',
     },
+    fromPlan: 'From the plan',
+    job: { title: 'Jobs', moveLater: 'Move those after it too' },
+    extend: {
+      message:
+        'Now set to end on {{end}}. These days are at no charge, and the customer is told. To charge for them, propose a change.',
+      days: 'Extra days',
+    },
+    finish: {
+      message: 'This frees the crew and tells the customer. It cannot be undone.',
+      early:
+        'It was planned until {{end}}. Days that are not worked must then be credited or explained.',
+    },
+    labour: {
+      creditReason_one: 'A day of one worker was billed and not worked',
+      creditReason_other: '{{count}} person-days were billed and not worked',
+      explain: 'Say why the price stands, though fewer days were worked than billed.',
+    },
+    change: {
+      message:
+        'Nothing changes until the customer accepts. What is ordered keeps its price, and additions take today’s.',
+      newJob: 'New job',
+      addJob: 'Add a job',
+      moveUp: 'Move up: {{name}}',
+      drop: 'Drop {{name}}',
+      keep: 'Keep it',
+      addMaterials: 'Add materials',
+      chooseTrade: 'Choose the trade of the new job.',
+      ends: 'Ends {{end}}',
+      send: 'Send proposal',
+      daysWorked:
+        'This removes days that have been worked. Put them back. To charge less for them, give a credit.',
+      waiting: 'Waiting for the customer’s answer',
+      asked: 'The customer asks',
+      accept: 'The order changes as shown, and the customer is told.',
+      stays: 'The order stays as it is, and the customer is told.',
+      outdated:
+        'This change no longer fits the order or the calendar. Decline it, then propose one that does.',
+    },
+    completeUnstarted:
+      'A job was never started. It ends too, and its days must be credited or explained.',
     completeMessage: 'This closes the job and frees its crew. The customer can still rate it.',
     completeBalance: 'The customer is then asked for the remaining {{later}}.',
     cancel: {
@@ -250,6 +326,8 @@ export const board = defineMessages({
     any: 'Semua',
     awaitingAccount: 'Menunggu rekening',
     task: {
+      problemOpen: 'Ada keluhan',
+      reportDue: 'Laporan harian',
       toConfirm: 'Perlu konfirmasi',
       proofToCheck: 'Periksa bukti',
       startsToday: 'Mulai hari ini',
@@ -299,6 +377,12 @@ export const board = defineMessages({
     customerSeesThis: 'Akan dibaca pelanggan.',
     customerReadsOtherLanguage: 'Akan dibaca pelanggan, yang memakai bahasa Inggris.',
     stage: {
+      problemOpen:
+        'Pelanggan menyampaikan keluhan. Selesaikan dengan jawaban, potongan, atau kunjungan ulang gratis.',
+      reportDue: 'Paket ini menjanjikan laporan setiap hari kerja. Kirim laporan hari ini.',
+      awaitAnswer: 'Pesanan ini bisa dikonfirmasi setelah usulan di bawah dijawab atau ditarik.',
+      finished:
+        'Pekerjaan sudah rampung. Jika pelanggan tidak menandainya selesai, Anda bisa melakukannya mulai {{completable}}.',
       toConfirm:
         'Pilih tukang dan konfirmasi harga {{total}}. Setelah itu pelanggan bisa membayar.',
       proofToCheck:
@@ -315,8 +399,9 @@ export const board = defineMessages({
       canComplete:
         'Hari kerja sudah lewat dan pelanggan belum menandainya selesai. Pastikan ke pelanggan, lalu tandai selesai.',
       changeToAnswer: 'Pelanggan meminta perubahan. Setujui atau tolak.',
-      crewShort: 'Ada pekerjaan yang tukangnya kurang dari yang dipesan.',
-      labourShort: 'Hari kerja kurang dari yang ditagih. Beri potongan, atau jelaskan alasannya.',
+      crewShort: 'Pekerjaan ini mulai {{start}}, dan tukangnya masih kurang dari yang dipesan.',
+      labourShort:
+        'Ada {{personDays}} hari-orang senilai {{short}} yang ditagih tetapi tidak dikerjakan. Beri potongan, atau jelaskan alasannya ke pelanggan.',
       balanceDue:
         'Pelanggan masih punya tagihan {{due}}. Ingatkan, atau catat dana yang sudah masuk.',
       refundDue: 'Transfer {{refund}} ke pelanggan, lalu catat di sini.',
@@ -333,6 +418,13 @@ export const board = defineMessages({
       cancelledBecause: 'Pesanan ini dibatalkan: “{{reason}}”',
     },
     action: {
+      finishJob: 'Tandai rampung',
+      extendJob: 'Tambah hari',
+      explainLabour: 'Jelaskan saja',
+      proposeChange: 'Usulkan perubahan',
+      acceptChange: 'Setujui perubahan',
+      declineChange: 'Tolak perubahan',
+      withdrawChange: 'Tarik usulan',
       assignWorkers: 'Tugaskan tukang',
       confirm: 'Tugaskan dan konfirmasi',
       verifyPayment: 'Verifikasi',
@@ -349,6 +441,13 @@ export const board = defineMessages({
       recordRefund: 'Catat pengembalian',
     },
     done: {
+      finishJob: '{{code}}: pekerjaan rampung',
+      extendJob: '{{code}}: hari kerja ditambah',
+      explainLabour: '{{code}}: penjelasan dikirim',
+      proposeChange: '{{code}}: usulan dikirim',
+      acceptChange: '{{code}}: perubahan disetujui',
+      declineChange: '{{code}}: perubahan ditolak',
+      withdrawChange: '{{code}}: usulan ditarik',
       assignWorkers: '{{code}}: penugasan disimpan',
       confirm: '{{code}}: dikonfirmasi',
       verifyPayment: '{{code}}: pembayaran terverifikasi',
@@ -365,6 +464,7 @@ export const board = defineMessages({
       recordRefund: '{{code}}: pengembalian dicatat',
     },
     overtaken: {
+      end: 'Tanggal selesai',
       title: 'Pesanan ini baru saja berubah',
       change: '{{what}} oleh {{who}}.',
       check: 'Perubahan Anda belum disimpan.',
@@ -379,14 +479,27 @@ export const board = defineMessages({
       whatsApp: 'WhatsApp {{name}}',
     },
     crew: {
+      suggest: 'Sarankan tukang',
+      fewer:
+        'Tukangnya kurang dari yang dipesan. Hari yang tidak dikerjakan harus diberi potongan atau dijelaskan.',
+      keepsDays: 'Hari yang sudah dikerjakan tetap tercatat atas nama tukang yang diganti.',
+      runningOver: 'Masih di {{code}}, yang seharusnya berakhir {{end}} dan belum rampung',
+      taken: 'Ada tukang untuk {{job}} yang sudah bertugas di tanggal itu. Pilih tukang lain.',
+      clash:
+        '{{names}} sudah punya tugas lain di tanggal baru {{job}}. Ganti dulu tukangnya, lalu coba lagi.',
+      extra: {
+        title: 'Tukang lebih dari yang dipesan?',
+        job: '{{job}}: {{chosen}} dipilih, {{wanted}} dipesan.',
+        message: 'Tukang tambahan ikut terjadwal di tanggal ini, dan tidak ditagihkan.',
+        confirm: 'Tugaskan semua',
+      },
       title: 'Tukang',
       count: '{{assigned}} dari {{wanted}} ditugaskan',
       chosen: '{{assigned}} dari {{wanted}} dipilih',
-      assign: 'Tugaskan tukang',
       change: 'Ganti tukang',
       nobody: 'Belum ada',
       released: 'Penugasan dicabut',
-      suggested: 'Kami sarankan tukang dari kota yang sama.',
+      suggested: 'Kami sarankan tukang yang tersedia, dari kota yang sama lebih dulu.',
       search: 'Cari tukang',
       free: 'Tersedia · {{city}}',
       freeElsewhere: 'Tersedia, tetapi dari kota lain: {{city}}',
@@ -397,6 +510,7 @@ export const board = defineMessages({
       more: 'Masih ada {{more}} lagi. Gunakan pencarian.',
     },
     confirm: {
+      needsFirstCrew: 'Pekerjaan pertama perlu minimal satu tukang. Sisanya bisa menyusul.',
       price: 'Total harga',
       submit: 'Konfirmasi',
       startPassed: 'Tanggal mulai sudah lewat. Sepakati dulu tanggal baru dengan pelanggan.',
@@ -409,12 +523,52 @@ export const board = defineMessages({
       clash: 'Ada tukang yang sudah bertugas di tanggal baru. Ganti di bawah ini.',
     },
     start: {
-      message:
-        'Pelanggan diberi tahu bahwa pekerjaan dimulai, dan tanggalnya tidak bisa diubah lagi. Tukang: {{crew}}.',
+      message: 'Pelanggan diberi tahu bahwa pekerjaan dimulai. Tukang: {{crew}}.',
       lateTitle: 'Terlambat dimulai',
       late: 'Tanggal mulai bergeser dari {{start}} ke hari ini, jadi hari kerjanya menjadi {{dates}}. Tukang harus tersedia di tanggal itu.',
       changeCrew: 'Ubah tanggal atau tukang',
     },
+    fromPlan: 'Dari rencana',
+    job: { title: 'Pekerjaan', moveLater: 'Geser juga pekerjaan sesudahnya' },
+    extend: {
+      message:
+        'Saat ini dijadwalkan sampai {{end}}. Hari tambahan ini gratis, dan pelanggan diberi tahu. Untuk menagihnya, usulkan perubahan.',
+      days: 'Hari tambahan',
+    },
+    finish: {
+      message:
+        'Tukangnya bisa ditugaskan lagi dan pelanggan diberi tahu. Langkah ini tidak bisa diurungkan.',
+      early:
+        'Jadwalnya sampai {{end}}. Hari yang tidak dikerjakan nanti harus diberi potongan atau dijelaskan.',
+    },
+    labour: {
+      creditReason_one: '{{count}} hari kerja tukang ditagih tetapi tidak dikerjakan',
+      creditReason_other: '{{count}} hari kerja tukang ditagih tetapi tidak dikerjakan',
+      explain: 'Jelaskan mengapa harganya tetap, walau hari kerjanya kurang dari yang ditagih.',
+    },
+    change: {
+      message:
+        'Pesanan baru berubah setelah pelanggan setuju. Yang sudah dipesan harganya tetap, tambahannya memakai harga hari ini.',
+      newJob: 'Pekerjaan baru',
+      addJob: 'Tambah pekerjaan',
+      moveUp: 'Naikkan: {{name}}',
+      drop: 'Hapus {{name}}',
+      keep: 'Batal hapus',
+      addMaterials: 'Tambah material',
+      chooseTrade: 'Pilih keahlian untuk pekerjaan baru.',
+      ends: 'Selesai {{end}}',
+      send: 'Kirim usulan',
+      daysWorked:
+        'Usulan ini menghapus hari yang sudah dikerjakan. Kembalikan harinya. Untuk mengurangi tagihan, beri potongan.',
+      waiting: 'Menunggu jawaban pelanggan',
+      asked: 'Permintaan pelanggan',
+      accept: 'Pesanan berubah seperti di bawah ini, dan pelanggan diberi tahu.',
+      stays: 'Pesanan tidak berubah, dan pelanggan diberi tahu.',
+      outdated:
+        'Usulan ini sudah tidak sesuai dengan pesanan atau kalender. Tolak, lalu usulkan yang sesuai.',
+    },
+    completeUnstarted:
+      'Ada pekerjaan yang belum dimulai. Pekerjaan itu ikut ditutup, dan harinya harus diberi potongan atau dijelaskan.',
     completeMessage:
       'Pekerjaan ditutup dan tukangnya bisa ditugaskan lagi. Pelanggan tetap bisa memberi nilai.',
     completeBalance: 'Setelah itu pelanggan ditagih pelunasan {{later}}.',

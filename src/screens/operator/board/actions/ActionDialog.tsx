@@ -72,11 +72,16 @@ export function ActionDialog({
       notice={
         <>
           {isOvertaken ? (
-            <Overtaken context={context} onContinue={stillApplies ? continueWithLatest : undefined} />
+            <Overtaken
+              context={context}
+              onContinue={stillApplies ? continueWithLatest : undefined}
+            />
           ) : (
             notice
           )}
-          {!isExplained && <Remedy context={context} error={command.error} staffedJobs={staffedJobs} />}
+          {!isExplained && (
+            <Remedy context={context} error={command.error} staffedJobs={staffedJobs} />
+          )}
         </>
       }
       onDismiss={context.close}

@@ -7,9 +7,18 @@ import { jobIn } from '../jobs';
 import { settlesTask } from '../tasks';
 import type { ActionProps, OpenAction, OperatorAction } from './actionContext';
 import { CancelDialog } from './CancelDialog';
-import { AcceptChangeDialog, DeclineChangeDialog, WithdrawChangeDialog } from './change/answerDialogs';
+import {
+  AcceptChangeDialog,
+  DeclineChangeDialog,
+  WithdrawChangeDialog,
+} from './change/answerDialogs';
 import { ProposeChangeDialog } from './change/ProposeChangeDialog';
-import { CorrectEntryDialog, CorrectPaymentDialog, CreditDialog, ExplainLabourDialog } from './correctionDialogs';
+import {
+  CorrectEntryDialog,
+  CorrectPaymentDialog,
+  CreditDialog,
+  ExplainLabourDialog,
+} from './correctionDialogs';
 import { ConfirmBookingDialog, CrewDialog } from './crewDialogs';
 import { CompleteDialog, FinishDialog, StartDialog } from './progressDialogs';
 import { RejectDialog, VerifyDialog } from './proofDialogs';

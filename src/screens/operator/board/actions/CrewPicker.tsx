@@ -36,14 +36,12 @@ export function CrewPicker({ job, crew }: Props): ReactElement {
       </Row>
       <QueryState query={crew.options}>
         {(options) =>
-          options.length > 0 ? (
-            <Roster job={job} crew={crew} options={options} />
-          ) : (
-            <NoRoster />
-          )
+          options.length > 0 ? <Roster job={job} crew={crew} options={options} /> : <NoRoster />
         }
       </QueryState>
-      {chosen > 0 && chosen < job.workerCount && <Notice tone="warning" message={t('board.crew.fewer')} />}
+      {chosen > 0 && chosen < job.workerCount && (
+        <Notice tone="warning" message={t('board.crew.fewer')} />
+      )}
     </Stack>
   );
 }
@@ -52,7 +50,11 @@ export function CrewCount({ job, crew }: Props): ReactElement {
   const t = useT();
   const count = { assigned: crew.idsOf(job).length, wanted: job.workerCount };
   return (
-    <Text variant="label" role="status" tone={count.assigned === count.wanted ? 'success' : 'warning'}>
+    <Text
+      variant="label"
+      role="status"
+      tone={count.assigned === count.wanted ? 'success' : 'warning'}
+    >
       {t('board.crew.chosen', count)}
     </Text>
   );
@@ -71,7 +73,9 @@ function Roster({ job, crew, options }: Props & { options: CrewOption[] }): Reac
   const matches = options
     .filter(({ name, city }) => foldText(`${name} ${city}`).includes(foldText(search)))
     .sort((a, b) => rank(a) - rank(b));
-  const shown = matches.filter(({ id }, index) => index < rowsShown || crew.idsOf(job).includes(id));
+  const shown = matches.filter(
+    ({ id }, index) => index < rowsShown || crew.idsOf(job).includes(id),
+  );
 
   return (
     <>

@@ -28,7 +28,10 @@ export function Remedy({ context, error, staffedJobs = [] }: Props): ReactElemen
   const { action, booking, open } = context;
 
   if (action === 'acceptChange' && error && outdatedChange.includes(error.code)) {
-    const decline = { label: t('board.action.declineChange'), onPress: () => open('declineChange') };
+    const decline = {
+      label: t('board.action.declineChange'),
+      onPress: () => open('declineChange'),
+    };
     return <Notice tone="error" message={t('board.change.outdated')} action={decline} />;
   }
 

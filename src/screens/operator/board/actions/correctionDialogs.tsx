@@ -71,7 +71,13 @@ export function ExplainLabourDialog({ context }: ActionProps): ReactElement {
       dirty={isEdited}
       onSubmit={() => void submit()}
     >
-      <CustomerTextField autoFocus context={context} control={control} name="reason" label={t('board.reason')} />
+      <CustomerTextField
+        autoFocus
+        context={context}
+        control={control}
+        name="reason"
+        label={t('board.reason')}
+      />
     </ActionDialog>
   );
 }

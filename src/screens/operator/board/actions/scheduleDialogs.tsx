@@ -52,6 +52,7 @@ export function RescheduleDialog({ context }: ActionProps): ReactElement {
     >
       <DateField
         {...dates}
+        calendar={calendar}
         label={t('board.reschedule.date')}
         hint={isMoved ? lastDay : t('board.reschedule.chooseAnother')}
         value={startDate}

@@ -1,6 +1,12 @@
 import { useState } from 'react';
 
-import type { BookingDetail, CalendarDate, CrewOption, CrewSuggestions, JobDetail } from '#contract';
+import type {
+  BookingDetail,
+  CalendarDate,
+  CrewOption,
+  CrewSuggestions,
+  JobDetail,
+} from '#contract';
 
 import { useCrewOptions, useCrewSuggestions } from '../../../../store/queries/board';
 import type { Query } from '../../../../store/queries/useApi';

@@ -3,7 +3,6 @@ import { useWindowDimensions } from 'react-native';
 
 import type { BookingDetail } from '#contract';
 
-import { JobSummary } from '../../../../components/booking/JobSummary';
 import { PriceLines } from '../../../../components/booking/PriceLines';
 import { StatusPill } from '../../../../components/booking/StatusPill';
 import { Timeline } from '../../../../components/booking/Timeline';
@@ -21,13 +20,14 @@ import { useBooking } from '../../../../store/queries/bookings';
 import { useT } from '../../../../utils/i18n';
 import type { BookingPartProps, OpenAction } from '../actions/actionContext';
 import { actionOf, tasksInTurn } from '../tasks';
-import { ContactRow } from './ContactRow';
+import { ChangeSection } from './ChangeSection';
 import { CrewSection } from './CrewSection';
 import { MainAction } from './MainAction';
 import { LedgerSection, PaymentSection } from './moneySections';
 import { MoreActions } from './MoreActions';
 import { RefundSection } from './RefundSection';
 import { StageNotice } from './StageNotice';
+import { JobsSection, PlanSection, SummaryCard } from './workSections';
 
 /** Beside the rail and the board, a window this wide has room for two columns. */
 const twoColumnsFrom = 1200;
@@ -71,7 +71,8 @@ function Loaded({
     open: (action, subjectId) => onAction({ action, seen: booking, subjectId }),
   };
   const tasks = tasksInTurn(booking, filter);
-  const action = actionOf(tasks[0]);
+  const mainTask = tasks.find(actionOf);
+  const action = actionOf(mainTask);
 
   const status = (
     <Stack testID="booking-status">
@@ -79,21 +80,17 @@ function Loaded({
     </Stack>
   );
   const job = (
-    <Card list>
-      <Stack padding="lg">
-        <JobSummary job={booking} />
-      </Stack>
-      <ContactRow
-        name={booking.customerName ?? t('board.deletedCustomer')}
-        phone={booking.customerPhone}
-      />
-    </Card>
+    <>
+      <SummaryCard {...parts} />
+      <JobsSection {...parts} />
+    </>
   );
   const work = (
     <>
       <RefundSection {...parts} />
       <PaymentSection {...parts} />
-      <CrewSection {...parts} />
+      <CrewSection booking={booking} />
+      <PlanSection booking={booking} />
     </>
   );
   const price = (
@@ -112,7 +109,14 @@ function Loaded({
   );
   const next = onNext && { label: t('board.next'), onPress: onNext };
   const footer = action ? (
-    <MainAction key={action} {...parts} action={action} autoFocus={autoFocus} next={next} />
+    <MainAction
+      key={`${action} ${mainTask?.jobId}`}
+      {...parts}
+      action={action}
+      jobId={mainTask?.jobId}
+      autoFocus={autoFocus}
+      next={next}
+    />
   ) : (
     next && <ActionBar icon="arrow-right" {...next} />
   );
@@ -128,7 +132,8 @@ function Loaded({
       footer={footer}
     >
       {hasLargeText && status}
-      <StageNotice {...parts} tasks={tasks} />
+      <StageNotice {...parts} tasks={tasks} mainTask={mainTask} />
+      <ChangeSection {...parts} />
       {hasTwoColumns ? (
         <Row gap="lg" align="flex-start">
           <Stack gap="lg" grow>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { JobDetail } from '#contract';
@@ -9,19 +9,23 @@ import { useFormat } from '../../../../utils/format';
 import { useT } from '../../../../utils/i18n';
 import { useOtherApps } from '../../../shared/useOtherApps';
 import type { BookingPartProps, OperatorAction } from '../actions/actionContext';
-import { aboutJob } from '../jobs';
+import { aboutJob, crewOn, namesOf } from '../jobs';
 import { jobSheet } from './jobSheet';
 
 interface Props extends BookingPartProps {
   job: JobDetail;
 }
 
-/** What can be done to one job. A job that is over has nothing. */
-export function JobActions({ booking, job, open }: Props): ReactElement | null {
+/** What can be done to one job. A job that is over only names its crew. */
+export function JobActions({ booking, job, open }: Props): ReactNode {
   const t = useT();
   const format = useFormat();
   const apps = useOtherApps();
-  if (job.allowedActions.length === 0) return null;
+  const hasSeveral = booking.jobs.length > 1;
+  const names = hasSeveral && job.assignedWorkerIds.length > 0 && (
+    <Text variant="small">{namesOf(crewOn(booking, job))}</Text>
+  );
+  if (job.allowedActions.length === 0) return names;
   const count = { assigned: job.assignedWorkerIds.length, wanted: job.workerCount };
 
   function button(props: ButtonProps): ReactElement {
@@ -41,13 +45,14 @@ export function JobActions({ booking, job, open }: Props): ReactElement | null {
 
   return (
     <Stack gap="xs">
+      {names}
       {count.assigned !== count.wanted && (
         <Text variant="small" tone="warning">
           {t('board.crew.count', count)}
         </Text>
       )}
       {/* An order's only job is started by the screen's main action. */}
-      {booking.jobs.length > 1 && step('start', { variant: 'tonal' })}
+      {hasSeveral && step('start', { variant: 'tonal' })}
       {step('finishJob', { variant: 'tonal' })}
       <Row wrap gap="none" style={styles.lesser}>
         {step('assignWorkers', count.assigned > 0 ? { label: t('board.crew.change') } : {})}

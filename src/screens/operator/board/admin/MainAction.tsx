@@ -54,7 +54,12 @@ function sumInQuestion(
   action: OperatorAction,
   booking: BookingDetail,
 ): {
-  label: 'board.proof.expected' | 'board.refund.due' | 'board.change.newTotal' | 'board.credit.amount' | 'booking.price.total';
+  label:
+    | 'board.proof.expected'
+    | 'board.refund.due'
+    | 'booking.change.newTotal'
+    | 'board.credit.amount'
+    | 'booking.price.total';
   amountIdr: number;
 } {
   switch (action) {
@@ -65,7 +70,7 @@ function sumInQuestion(
     case 'recordRefund':
       return { label: 'board.refund.due', amountIdr: booking.money.refundDueIdr };
     case 'acceptChange':
-      return { label: 'board.change.newTotal', amountIdr: booking.pendingChange?.totalIdr ?? 0 };
+      return { label: 'booking.change.newTotal', amountIdr: booking.pendingChange?.totalIdr ?? 0 };
     case 'credit':
       return { label: 'board.credit.amount', amountIdr: booking.labourShortfall?.amountIdr ?? 0 };
     default:

@@ -14,12 +14,13 @@ import { taskLooks } from '../TaskPill';
 import { actionOf, alternatives } from '../tasks';
 
 interface Props extends BookingPartProps {
-  /** The first is the screen's main action. Each of the others has its button here. */
   tasks: Task[];
+  /** It has the screen's main action. Each of the others has its button here. */
+  mainTask: Task | undefined;
 }
 
 /** Where the booking stands and whose move it is: a sentence for each task, or else for its status. */
-export function StageNotice({ booking, open, tasks }: Props): ReactElement {
+export function StageNotice({ booking, open, tasks, mainTask }: Props): ReactElement {
   const t = useT();
   const format = useFormat();
   const { status, money } = booking;
@@ -49,21 +50,26 @@ export function StageNotice({ booking, open, tasks }: Props): ReactElement {
 
   return (
     <Stack gap="sm" testID="stage">
-      {tasks.map((task, index) => {
+      {tasks.map((task) => {
         const job = jobIn(booking, task.jobId);
         const start = format.date((job ?? booking).startDate);
-        const alternative = index > 0 && buttonFor(alternatives[task.action]);
+        const alternative = task !== mainTask && buttonFor(alternatives[task.action]);
         return (
           <Notice
             key={`${task.kind} ${task.jobId}`}
             title={aboutJob(t(`board.task.${task.kind}`), booking, job, format)}
             message={t(`board.stage.${stageOfTask(task, booking)}`, { ...figures, start })}
-            action={index > 0 ? buttonFor(actionOf(task), task.jobId) : undefined}
+            action={task !== mainTask ? buttonFor(actionOf(task), task.jobId) : undefined}
             {...taskLooks[task.kind]}
           >
             {alternative && (
               <Row>
-                <Button compact variant="outlined" tone={taskLooks[task.kind].tone} {...alternative} />
+                <Button
+                  compact
+                  variant="outlined"
+                  tone={taskLooks[task.kind].tone}
+                  {...alternative}
+                />
               </Row>
             )}
           </Notice>

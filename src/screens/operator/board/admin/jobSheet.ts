@@ -1,21 +1,30 @@
-import type { BookingDetail } from '#contract';
+import { measurementsInWords, summed, type BookingDetail, type JobDetail } from '#contract';
 
 import { createFormat, mapLink } from '../../../../utils/format';
 import { translatorFor } from '../../../../utils/i18n';
+import { crewOn, jobName } from '../jobs';
 
 /**
- * What the crew needs, as text for a messenger. It is Indonesian whatever the operator's language,
+ * What one job's crew needs, as text for a messenger. It is Indonesian whatever the operator's language,
  * and leaves out prices and the customer's phone.
  */
-export function jobSheet(booking: BookingDetail): string {
+export function jobSheet(booking: BookingDetail, job: JobDetail): string {
   const t = translatorFor('id');
   const format = createFormat('id', t);
   const { address, premiumPackage } = booking;
-  const dates = format.dateRange(booking.startDate, booking.endDate);
+  const dates = format.dateRange(job.startDate, job.endDate);
+  const days = t('common.days', { count: job.workDays.length });
+  const { notes, measurements } = booking.fromPlan ?? {};
+  const sizes = measurements && measurementsInWords(measurements, 'id');
   const parts: [heading: string, lines: (string | null | undefined)[]][] = [
     [
       `Pekerjaan Renovasi ${booking.code}`,
-      [format.name(booking.trade), `${dates} (${t('common.days', { count: booking.days })})`],
+      [
+        booking.title,
+        jobName(booking, job, format),
+        `${dates} (${days})`,
+        t('jobs.workDays', { days: job.workDays.map(format.shortDate).join('; ') }),
+      ],
     ],
     [
       'Alamat',
@@ -29,16 +38,29 @@ export function jobSheet(booking: BookingDetail): string {
         : [],
     ],
     ['Pekerjaan', [booking.description, premiumPackage && format.name(premiumPackage)]],
+    ['Ukuran', sizes ? [sizes.room, ...sizesOf(job, booking, sizes.jobs)] : []],
+    ['Catatan konsultan', [notes]],
     [
       'Material',
-      booking.materials.map(
+      summed(booking.materials).map(
         (line) => `- ${format.name(line)}: ${format.quantity(line.quantity)} ${line.unit}`,
       ),
     ],
-    ['Tukang', booking.workers.map(({ name }) => `- ${name}`)],
+    ['Tukang', crewOn(booking, job).map(({ name }) => `- ${name}`)],
   ];
   return parts
     .filter(([, lines]) => lines.some(Boolean))
     .map(([heading, lines]) => [heading, ...lines.filter(Boolean)].join('\n'))
     .join('\n\n');
+}
+
+/** A change may have reordered the plan's jobs, so they are matched by trade, and in turn within it. */
+function sizesOf(
+  job: JobDetail,
+  { jobs }: BookingDetail,
+  planned: { tradeId: string; lines: string[] }[],
+): string[] {
+  const isOfTrade = ({ tradeId }: { tradeId: string }): boolean => tradeId === job.tradeId;
+  const lines = planned.filter(isOfTrade)[jobs.filter(isOfTrade).indexOf(job)]?.lines ?? [];
+  return lines.map((line) => `- ${line}`);
 }

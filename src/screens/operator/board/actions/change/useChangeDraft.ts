@@ -1,0 +1,107 @@
+import { useState } from 'react';
+
+import {
+  summed,
+  type BookingDetail,
+  type CalendarDate,
+  type ChangeInput,
+  type JobState,
+  type MaterialLine,
+  type PricedTrade,
+  type WantedLine,
+} from '#contract';
+
+import { newId } from '../../../../../utils/device/ids';
+
+export interface DraftJob {
+  id: string;
+  /** `new` for one that the order does not have. */
+  state: JobState | 'new';
+  trade: (PricedTrade & { id: string }) | null;
+  workerCount: number;
+  days: number;
+  alongside: boolean;
+  waitDays: number;
+  isDropped?: boolean;
+}
+
+export interface ChangeDraft {
+  startDate: CalendarDate;
+  setStartDate: (date: CalendarDate) => void;
+  jobs: DraftJob[];
+  addJob: () => void;
+  editJob: (id: string, edit: Partial<DraftJob>) => void;
+  moveUp: (id: string) => void;
+  /** One for each material. One that is dropped stays, at zero. */
+  lines: MaterialLine[];
+  setLine: (line: MaterialLine) => void;
+  isEdited: boolean;
+  /** Null while a new job has no trade. */
+  input: ChangeInput | null;
+}
+
+const blankJob = { trade: null, workerCount: 1, days: 1, alongside: false, waitDays: 0 };
+
+/** Holds only the operator's edits, so that whatever she has not touched follows the live order. */
+export function useChangeDraft(booking: BookingDetail): ChangeDraft {
+  const [startDate, setStartDate] = useState<CalendarDate>();
+  const [addedIds, setAddedIds] = useState<string[]>([]);
+  const [jobEdits, setJobEdits] = useState<Record<string, Partial<DraftJob>>>({});
+  const [sequence, setSequence] = useState<string[]>([]);
+  const [lineEdits, setLineEdits] = useState<Record<string, MaterialLine>>({});
+
+  const placeOf = ({ id }: DraftJob): number =>
+    sequence.includes(id) ? sequence.indexOf(id) : sequence.length;
+  const jobs = [
+    ...booking.jobs.map((job): DraftJob => ({ ...job, trade: { ...job.trade, id: job.tradeId } })),
+    ...addedIds.map((id): DraftJob => ({ ...blankJob, id, state: 'new' })),
+  ]
+    .map((job) => ({ ...job, ...jobEdits[job.id] }))
+    .filter(({ state, isDropped }) => !(state === 'new' && isDropped))
+    .sort((a, b) => placeOf(a) - placeOf(b));
+
+  const ordered = new Map(summed(booking.materials).map((line) => [line.materialId, line]));
+  const lines = [...new Map([...ordered, ...Object.entries(lineEdits)]).values()].filter(
+    ({ materialId, quantity }) => quantity > 0 || ordered.has(materialId),
+  );
+
+  const kept = jobs.filter(({ isDropped }) => !isDropped);
+  const wantedJobs = kept.flatMap(({ id, state, trade, workerCount, days, alongside, waitDays }) =>
+    trade
+      ? {
+          ...(state !== 'new' && { id }),
+          tradeId: trade.id,
+          workerCount,
+          days,
+          alongside,
+          waitDays,
+        }
+      : [],
+  );
+  const materials = lines
+    .filter(({ quantity }) => quantity > 0)
+    .map(({ materialId, quantity, isCustom, name, unit, unitPriceIdr }): WantedLine =>
+      isCustom && !ordered.has(materialId)
+        ? { materialId, quantity, name, unit, unitPriceIdr }
+        : { materialId, quantity },
+    );
+
+  return {
+    startDate: startDate ?? booking.startDate,
+    setStartDate,
+    jobs,
+    addJob: () => setAddedIds([...addedIds, newId()]),
+    editJob: (id, edit) => setJobEdits((all) => ({ ...all, [id]: { ...all[id], ...edit } })),
+    moveUp(id) {
+      const others = jobs.map((job) => job.id).filter((other) => other !== id);
+      others.splice(jobs.findIndex((job) => job.id === id) - 1, 0, id);
+      setSequence(others);
+    },
+    lines,
+    setLine: (line) => setLineEdits((all) => ({ ...all, [line.materialId]: line })),
+    isEdited:
+      startDate !== undefined ||
+      [addedIds, jobEdits, sequence, lineEdits].some((edits) => Object.keys(edits).length > 0),
+    input: wantedJobs.length === kept.length ? { startDate, jobs: wantedJobs, materials } : null,
+  };
+}
