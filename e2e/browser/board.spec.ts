@@ -33,12 +33,12 @@ test('the crew list says why a worker is not free, and a reschedule swaps them',
   await expect(worker).toBeDisabled();
   await expect(dialog(page).getByText('based in another city: Depok')).toBeVisible();
   await expectAccessible(page);
-  await pickDay(page, 'New start date', addDays(first.startDate, 3));
+  await pickDay(page, 'New start date', addDays(first.endDate, 1));
   await worker.check();
   await submitDialog(page, 'Reschedule');
 
   await openAction(page, 'Reschedule');
-  await pickDay(page, 'New start date', addDays(first.startDate, 2));
+  await pickDay(page, 'New start date', first.endDate);
   await expect(dialog(page).getByText('Someone in the crew is busy')).toBeVisible();
   await expect(dialogButton(page, 'Reschedule')).toBeDisabled();
   await worker.uncheck();
@@ -46,7 +46,7 @@ test('the crew list says why a worker is not free, and a reschedule swaps them',
   await submitDialog(page, 'Reschedule');
 
   const moved = await read(operator, second);
-  expect(moved.startDate).toBe(addDays(first.startDate, 2));
+  expect(moved.startDate).toBe(first.endDate);
   expect(moved.workers).toHaveLength(1);
   expect(moved.workers[0]!.name).not.toBe(name);
 });

@@ -1,10 +1,20 @@
 import { fireEvent } from '@testing-library/react-native';
 
+import { daysFromNow } from '../support/orders';
+import { orderBathroom } from '../support/severalJobs';
 import { openAppAs } from './support/app';
 import { openFirm } from './support/firm';
 import { dragMapTo } from './support/gestures';
+import {
+  acceptChange,
+  confirmWithSuggestedCrews,
+  extendJob,
+  finishJob,
+  proposeChange,
+  startJob,
+} from './support/operatorSteps';
 import { phone } from './support/phone';
-import { dialogsClose } from './support/steps';
+import { cement, dialogsClose } from './support/steps';
 import { button, press, see, type, until } from './support/user';
 
 const firm = openFirm();
@@ -76,6 +86,50 @@ test('a double tap only opens the dialog, and an overpayment is returned', async
     status: 'paid',
     money: { refundedIdr: 55_000, balanceIdr: 0 },
   });
+});
+
+test('an order of several jobs is staffed, changed and worked job by job', async () => {
+  const customer = await firm.newCustomer();
+  const order = await orderBathroom(customer, customer.addressId, daysFromNow(200));
+  const params = { id: order.id };
+  await openAppAs(firm.operator, `orders/${order.id}`);
+  await proposeChange({
+    reason: 'The pipe is rotten',
+    addJob: { trade: 'Plumber', movesUp: 2 },
+    quantities: { [cement]: 8 },
+    customLine: { name: 'Stop kran', unit: 'buah', priceIdr: 85_000 },
+  });
+  const changeId = (await firm.read(order)).pendingChange!.id;
+  await customer.call('actOnBooking', { params, body: { action: 'acceptChange', changeId } });
+  await confirmWithSuggestedCrews();
+
+  await firm.sendProof(customer, order);
+  await firm.verify(order);
+  const [plumber, ...later] = (await firm.read(order)).jobs;
+  const query = { jobId: plumber!.id, startDate: daysFromNow(0) };
+  const { items } = await firm.operator.call('listCrewOptions', { params, query });
+  const workerIds = [items.filter(({ busyWith }) => busyWith.length === 0).at(-1)!.id];
+  const move = { action: 'reschedule', ...query, workerIds, moveLater: false } as const;
+  await firm.operator.call('actOnBooking', { params, body: move });
+  await startJob('1. Plumber');
+  await extendJob(2, '1. Plumber');
+  await finishJob('1. Plumber');
+
+  const body = { id: crypto.randomUUID(), reason: 'One more sack' };
+  const materials = (await firm.read(order)).materials.map(({ materialId, quantity }) => ({
+    materialId,
+    quantity: quantity === 8 ? 9 : quantity,
+  }));
+  await customer.call('actOnBooking', {
+    params,
+    body: { action: 'proposeChange', ...body, materials },
+  });
+  await acceptChange();
+  const { jobs, materialsIdr } = await firm.read(order);
+  expect(jobs).toMatchObject([{ state: 'finished', days: 1 }, ...later.map(({ id }) => ({ id }))]);
+  expect(jobs.map(({ workDays }) => workDays.length)).toEqual([3, 3, 2]);
+  expect(jobs.map(({ assignedWorkerIds }) => assignedWorkerIds.length)).toEqual([1, 2, 1]);
+  expect(materialsIdr).toBe(9 * 65_000 + 85_000);
 });
 
 test('the job sheet goes to the share sheet', async () => {

@@ -1,5 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
+import type { TypedChange } from '../../support/severalJobs';
+
 export const admin = (page: Page): Locator => page.getByTestId('booking-admin');
 
 export const boardRow = (page: Page, text: string): Locator =>
@@ -35,7 +37,10 @@ export async function submitDialog(page: Page, name: string): Promise<void> {
 export async function assignAndConfirm(page: Page, crewSize = 1): Promise<string[]> {
   await openAction(page, 'Assign and confirm');
   const workers = dialog(page).getByRole('checkbox', { disabled: false });
-  await workers.first().waitFor();
+  await workers
+    .and(page.getByRole('checkbox', { checked: true }))
+    .first()
+    .waitFor();
   const names: string[] = [];
   for (const [index, worker] of (await workers.all()).entries()) {
     await worker.setChecked(index < crewSize);
@@ -79,9 +84,61 @@ export async function pickDay(page: Page, label: string, day: string): Promise<v
   await page.getByTestId(`day-${day}`).click();
 }
 
-export async function startJob(page: Page): Promise<void> {
-  await openAction(page, 'Start job');
-  await submitDialog(page, 'Start job');
+/** Where an order has several jobs, `job` names one: "2. Painter". */
+const on = (action: string, job?: string): string => (job ? `${action}: ${job}` : action);
+
+async function takeStep(page: Page, action: string, job?: string): Promise<void> {
+  await openAction(page, on(action, job));
+  await submitDialog(page, action);
+}
+
+export const startJob = (page: Page, job?: string) => takeStep(page, 'Start job', job);
+export const finishJob = (page: Page, job?: string) => takeStep(page, 'Finish job', job);
+export const completeOrder = (page: Page) => takeStep(page, 'Complete job');
+export const acceptChange = (page: Page) => takeStep(page, 'Accept change');
+export const declineChange = (page: Page) => takeStep(page, 'Decline change');
+export const withdrawChange = (page: Page) => takeStep(page, 'Withdraw change');
+
+export async function confirmWithSuggestedCrews(page: Page): Promise<void> {
+  await openAction(page, 'Assign and confirm');
+  await submitDialog(page, 'Confirm booking');
+}
+
+export async function extendJob(page: Page, days: number, job?: string): Promise<void> {
+  await openAction(page, on('Add days', job));
+  await fillDialog(page, { 'Extra days': `${days}` });
+  await submitDialog(page, 'Add days');
+}
+
+/** In the open "Propose a change" form. */
+export async function fillChange(page: Page, change: TypedChange): Promise<void> {
+  const { reason, addJob, quantities = {}, customLine } = change;
+  if (addJob) {
+    await dialogButton(page, 'Add a job').click();
+    await choose(page, 'Trade', addJob.trade);
+    const added = page.getByTestId('changed-job').filter({ hasText: addJob.trade }).last();
+    await added.getByRole('textbox', { name: 'Workers' }).fill(`${addJob.workers ?? 1}`);
+    await added.getByRole('textbox', { name: 'Days', exact: true }).fill(`${addJob.days ?? 1}`);
+    for (let moves = 0; moves < (addJob.movesUp ?? 0); moves++) {
+      await added.getByRole('button', { name: 'Move up' }).click();
+    }
+  }
+  for (const [name, quantity] of Object.entries(quantities)) {
+    await fillDialog(page, { [name]: `${quantity}` });
+  }
+  if (customLine) {
+    const { name, unit, priceIdr } = customLine;
+    await dialogButton(page, 'Add a line of your own').click();
+    await fillDialog(page, { Name: name, Unit: unit, 'Price per unit': `${priceIdr}` });
+    await dialogButton(page, 'Add').click();
+  }
+  await fillDialog(page, { Reason: reason });
+}
+
+export async function proposeChange(page: Page, change: TypedChange): Promise<void> {
+  await openAction(page, 'Propose a change');
+  await fillChange(page, change);
+  await submitDialog(page, 'Send proposal');
 }
 
 export const entry = (page: Page, text: string): Locator =>

@@ -1,6 +1,9 @@
 import { bookingStatuses, limits, operatorTasks, type InputOf } from '#contract';
 
 import type { ApiUser } from '../../../support/apiUser';
+import { daysFromNow } from '../../../support/orders';
+import { orderBathroom } from '../../../support/severalJobs';
+import { act, at, read, receiveCash } from '../../steps/bookings';
 import { saveAddress, submittedOrder } from '../../steps/customer';
 import { boardRow } from '../../steps/operator';
 import type { Walk } from '../walk';
@@ -92,6 +95,75 @@ export const boardWalks: Walk[] = [
       await operator.call('actOnBooking', { params, body: { action: 'cancel', reason: 'Ganda' } });
       await see('board.overtaken.title');
       await stop('a colleague was first');
+    },
+  },
+  {
+    name: 'jobs and changes',
+    hasDeskLayout: true,
+    async run({ open, apiUser }) {
+      const [operator, her] = [await apiUser('operator'), await apiUser('newCustomer')];
+      const order = await orderBathroom(her, (await saveAddress(her)).id, daysFromNow(120));
+      const { page, tap, fill, see, go, stop } = await open(operator, at(order).path);
+      await see('board.crew.suggest');
+      await stop('several jobs');
+      await tap('board.action.confirm');
+      await see('board.crew.suggested');
+      await stop('suggested crews');
+      await tap(/^2\. /);
+      await page.getByRole('checkbox', { checked: false, disabled: false }).first().check();
+      await tap('board.confirm.submit');
+      await stop('more than ordered');
+      await tap('board.crew.extra.confirm');
+      await see('board.done.confirm');
+
+      await go(at(order).path);
+      await tap('board.action.proposeChange');
+      await tap('board.change.addJob');
+      await stop('propose a change');
+      await tap('draft.trade');
+      await tap(/^(Plumber|Tukang Ledeng)/, 'radio');
+      await fill('board.reason', 'Pipa di balik dinding sudah keropos');
+      await see('booking.change.newTotal');
+      await stop('what would change');
+      await tap('board.change.send');
+      await see('board.change.waiting');
+      await stop('a change waits');
+      await tap('board.action.withdrawChange');
+      await tap('board.action.withdrawChange');
+      await see('board.done.withdrawChange');
+
+      const materials = [{ materialId: order.materials[0]!.materialId, quantity: 13 }];
+      const request = { id: crypto.randomUUID(), reason: 'Semennya kurang', materials };
+      await act(her, order, { action: 'proposeChange', ...request });
+      await see('board.change.asked');
+      await stop('her request');
+      await tap('board.action.declineChange');
+      await stop('decline');
+      await tap('board.action.declineChange');
+      await see('board.done.declineChange');
+
+      await receiveCash(operator, order, order.totalIdr);
+      const { id: jobId, tradeId } = (await read(operator, order)).jobs[0]!;
+      const body = { name: 'Pak Darto', phone: '+628125550100', tradeId, city: 'Depok' };
+      const workerIds = [(await operator.call('createWorker', { body })).id];
+      await act(operator, order, {
+        action: 'reschedule',
+        jobId,
+        startDate: daysFromNow(0),
+        workerIds,
+      });
+      await act(operator, order, { action: 'start', jobId });
+      await go(at(order).path);
+      await tap('board.action.extendJob');
+      await stop('add days');
+      await tap('common.close');
+      await tap('board.action.finishJob');
+      await stop('finish early');
+      await tap('board.action.finishJob');
+      await see('board.stage.labourShort');
+      await stop('days not worked');
+      await tap('board.action.explainLabour');
+      await stop('explain');
     },
   },
   {
