@@ -15,7 +15,6 @@ import {
   Text,
   useRecordForm,
 } from '../../../../../components/ui';
-import { hasCode } from '../../../../../store/api/ApiError';
 import { useChangePreview } from '../../../../../store/queries/bookings';
 import { useSettings } from '../../../../../store/queries/catalogue';
 import type { Query } from '../../../../../store/queries/useApi';
@@ -115,7 +114,7 @@ interface StatusProps {
 function PreviewStatus({ preview, effect, lacksTrade }: StatusProps): ReactElement {
   const t = useT();
   const format = useFormat();
-  if (hasCode(preview.error, 'DAYS_WORKED')) {
+  if (preview.error?.code === 'DAYS_WORKED') {
     return <Notice tone="error" message={t('board.change.daysWorked')} />;
   }
   if (preview.error) {
