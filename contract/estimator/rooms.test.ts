@@ -168,3 +168,17 @@ it('says sizes in the reader’s language, and marks the consultant’s own figu
   ]);
   expect(roomInWords({ template: 'kitchen', width: 2.5 }, 'en')).toBe('Kitchen, width 2.5 m');
 });
+
+it('says what it can of a newer server’s rooms and work', () => {
+  const room = { template: 'garage', length: 3, width: 5 };
+  const items = [
+    { normId: 'rollerDoor', amount: 1 },
+    { normId: 'plaster', amount: 9 },
+  ];
+  const newer = { room, jobs: [{ tradeId, items, ownFigures: [] }] } as never;
+  expect(measurementsInWords(newer, 'en')).toEqual({
+    room: '3 × 5 m',
+    jobs: [{ tradeId, lines: ['Plaster 1:4, 15 mm (one face): 9 m²'] }],
+  });
+  expect(typedRoomOf(room as never, String).template).toBeNull();
+});

@@ -12,5 +12,10 @@ export type RoomTemplate = keyof typeof roomTemplates;
 
 export const roomTemplateIds = Object.keys(roomTemplates) as RoomTemplate[];
 
+/** A newer server may name others. */
+export function isRoomTemplate(id: string): id is RoomTemplate {
+  return id in roomTemplates;
+}
+
 /** In metres, where none is given. */
 export const usualRoomHeight = 3;

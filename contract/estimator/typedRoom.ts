@@ -3,7 +3,7 @@ import * as z from 'zod';
 import { readIssue, type Issue } from '../issues';
 import { parseMeasurement } from '../numbers';
 import { room, type AskedRoom, type Room } from '../schemas/room';
-import { roomTemplateIds, roomTemplates, type RoomTemplate } from './rooms';
+import { isRoomTemplate, roomTemplateIds, roomTemplates, type RoomTemplate } from './rooms';
 
 /** A room with its sizes as typed, so that a half-typed number survives a restart. */
 export const typedRoom = z.object({
@@ -23,7 +23,7 @@ export function sidesOf(template: RoomTemplate): RoomSide[] {
 }
 
 export function typedRoomOf(asked: AskedRoom | null, type: (size: number) => string): TypedRoom {
-  if (!asked) return blankRoom;
+  if (!asked || !isRoomTemplate(asked.template)) return blankRoom;
   const typed = (size?: number): string => (size === undefined ? '' : type(size));
   const { template, length, width, height } = asked;
   return { template, length: typed(length), width: typed(width), height: typed(height) };

@@ -1,11 +1,11 @@
 import { inLanguage } from '../names';
 import { formatNumber } from '../numbers';
 import type { Language } from '../schemas/accounts';
-import type { MeasuredWorkItem, Measurements, OwnFigure } from '../schemas/measurements';
+import type { Measurements } from '../schemas/measurements';
 import type { AskedRoom } from '../schemas/room';
 import type { NormMaterial } from './normLinks';
 import { ownWorks } from './ownWorks';
-import { roomTemplates } from './rooms';
+import { isRoomTemplate, roomTemplates } from './rooms';
 import { workingDecimals } from './rounding';
 import { workNorms, type WorkNorm } from './workNorms';
 
@@ -43,8 +43,8 @@ export function inUnits(value: number, unit: Unit, language: Language): string {
 
 /** `Kamar mandi, 2 × 2,5 m, tinggi 3 m`, with as much of the size as is known. */
 export function roomInWords(room: AskedRoom, language: Language): string {
-  const { name, nameEn } = roomTemplates[room.template];
-  const { length, width } = room;
+  const { template, length, width } = room;
+  const kind = isRoomTemplate(template) && roomTemplates[template];
   const side = (which: keyof typeof sideNames): string | undefined =>
     room[which] === undefined
       ? undefined
@@ -53,7 +53,9 @@ export function roomInWords(room: AskedRoom, language: Language): string {
     length && width
       ? `${formatNumber(length, language, workingDecimals)} × ${inUnits(width, 'm', language)}`
       : (side('length') ?? side('width'));
-  return [inLanguage(name, nameEn, language), floor, side('height')].filter(Boolean).join(', ');
+  return [kind && inLanguage(kind.name, kind.nameEn, language), floor, side('height')]
+    .filter(Boolean)
+    .join(', ');
 }
 
 export interface MeasurementsInWords {
@@ -72,25 +74,23 @@ export function measurementsInWords(
     jobs: jobs.map(({ tradeId, items, ownFigures }) => ({
       tradeId,
       lines: [
-        ...ownFigures.map((figure) => ownFigureInWords(figure, language)),
-        ...items.map((item) => workItemInWords(item, language)),
+        ...ownFigures
+          .flatMap(({ ownWorkId, amount }) => sized(ownWorks[ownWorkId], amount, language))
+          .map((line) => `${line} (${ownFigureMark[language]})`),
+        ...items.flatMap(({ normId, amount }) => sized(workNorms[normId], amount, language)),
       ],
     })),
   };
 }
 
-function workItemInWords({ normId, amount }: MeasuredWorkItem, language: Language): string {
-  return sized(workNorms[normId], amount, language);
-}
-
-function ownFigureInWords({ ownWorkId, amount }: OwnFigure, language: Language): string {
-  return `${sized(ownWorks[ownWorkId], amount, language)} (${ownFigureMark[language]})`;
-}
-
+/** Work that only a newer server knows has no line. */
 function sized(
-  { name, nameEn, unit }: Pick<WorkNorm, 'name' | 'nameEn' | 'unit'>,
+  work: Pick<WorkNorm, 'name' | 'nameEn' | 'unit'> | undefined,
   amount: number,
   language: Language,
-): string {
-  return `${inLanguage(name, nameEn, language)}: ${inUnits(amount, unit, language)}`;
+): string[] {
+  if (!work) return [];
+  return [
+    `${inLanguage(work.name, work.nameEn, language)}: ${inUnits(amount, work.unit, language)}`,
+  ];
 }

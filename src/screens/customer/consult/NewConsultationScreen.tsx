@@ -6,6 +6,7 @@ import { RoomFields } from '../../../components/room/RoomFields';
 import { ActionBar, Notice, Screen, TextField } from '../../../components/ui';
 import { useTypedRoom } from '../../../store/chat/useTypedRoom';
 import { useTypedText } from '../../../store/chat/useTypedText';
+import { firstTradeOf } from '../../../store/draft/draft';
 import { useDraftStore } from '../../../store/draft/useDraft';
 import { useAddresses } from '../../../store/queries/addresses';
 import { useCreateConsultation } from '../../../store/queries/consultations';
@@ -28,9 +29,10 @@ export function NewConsultationScreen({ route }: ScreenProps<'NewConsultation'>)
   const [id] = useState(newId);
   const carryOver = useCarryOver(id);
   const [draft] = useState(() => (route.params?.fromDraft ? draftStore.state.getState() : null));
+  const trade = draft && firstTradeOf(draft);
   const [savedTopic, saveTopic] = useTypedText('newConsultation');
   const [topic, setTopic] = useState(
-    draft?.trade ? t('chat.new.topicOfTrade', { trade: format.name(draft.trade) }) : savedTopic,
+    trade ? t('chat.new.topicOfTrade', { trade: format.name(trade) }) : savedTopic,
   );
   const [room, saveRoom] = useTypedRoom();
   const [issues, setIssues] = useState<Partial<Record<PropertyKey, string>>>({});
