@@ -1,4 +1,4 @@
-import { sql, type RawBuilder } from 'kysely';
+import { sql, type CreateIndexBuilder, type RawBuilder } from 'kysely';
 
 import { byDialect } from '../../dialect';
 import { belongsTo, column, primaryKey, required } from '../columns';
@@ -31,7 +31,7 @@ async function createLedger({ schema }: Untyped): Promise<void> {
     .addColumn('at', column.integer, required)
     .addUniqueConstraint('ledgerEntriesByBooking', ['bookingId', 'version', 'position'])
     .execute();
-  const index = (name: string) => schema.createIndex(name).on('ledgerEntries');
+  const index = (name: string): CreateIndexBuilder => schema.createIndex(name).on('ledgerEntries');
   await index('ledgerEntriesByTime').columns(['at', 'bookingId', 'version', 'position']).execute();
   await index('transfersByAmount')
     .columns(['amountIdr', 'at'])
