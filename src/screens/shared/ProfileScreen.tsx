@@ -43,8 +43,8 @@ export function ProfileScreen(): ReactElement {
 
   return (
     <Screen title={t('navigation.Profile')}>
-      <Row gap="lg" wrap={hasLargeText}>
-        {!hasLargeText && <Avatar name={name} tone="primary" size={64} />}
+      <Row gap="md" wrap={hasLargeText}>
+        {!hasLargeText && <Avatar name={name} tone="primary" size={48} />}
         <Stack gap="none" style={hasLargeText ? styles.wholeLine : styles.besideAvatar}>
           <Text variant="title">{name}</Text>
           <Text variant="small" quiet>
