@@ -78,21 +78,23 @@ it('ends a session by add-operator beside a server on SQLite too', async () => {
 });
 
 it('gives a race on a worker, a proof or a claim one winner', async () => {
-  const { first, second, operator, ...business } = await start();
+  const { first, second, ...business } = await start();
   const eight = <Value>(make: (index: number) => Promise<Value>) =>
     Promise.all(Array.from({ length: 8 }, (_, index) => make(index)));
   const side = (index: number) => (index % 2 === 0 ? first : second);
   const race = async (attempt: (index: number) => Promise<Outcome>) =>
     (await eight(attempt)).map(outcomeOf).sort();
   const oneWinner = (refusal: string) => [...Array<string>(7).fill(refusal), 'ok'];
-  const customer = await business.addCustomer();
+  // One person's writes take turns, so a race needs several.
+  const operators = await eight(() => business.addStaff('operator'));
   const consultants = await eight(business.addConsultant);
 
   for (let round = 0; round < 5; round++) {
+    const customer = await business.addCustomer();
     const bookings = await eight(() => business.submit(customer));
     const body = { action: 'assignWorkers', workerIds: [(await business.hire()).id] };
     const assigning = await race((index) =>
-      on(side(index), operator).attempt('actOnBooking', {
+      on(side(index), operators[index]!).attempt('actOnBooking', {
         params: { id: bookings[index]!.id },
         body,
       }),
@@ -101,7 +103,7 @@ it('gives a race on a worker, a proof or a claim one winner', async () => {
 
     const proof = await business.sendProof(customer);
     const deciding = await race((index) =>
-      on(side(index), operator).attempt('decidePayment', {
+      on(side(index), operators[index]!).attempt('decidePayment', {
         params: { id: proof.bookingId, paymentId: proof.id },
         body: { status: index < 4 ? 'verified' : 'rejected', note: 'Checked' },
       }),

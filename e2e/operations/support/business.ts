@@ -89,11 +89,12 @@ export async function openBusiness(server: ServerProcess, settings: Settings) {
     return { ...customer, order };
   }
 
-  async function addConsultant() {
+  async function addStaff(role: 'consultant' | 'operator') {
     const phone = newPhone();
-    await operator.call('addStaff', { body: { phone, name: 'Sample', role: 'consultant' } });
+    await operator.call('addStaff', { body: { phone, name: 'Sample', role } });
     return signIn(server, phone);
   }
+  const addConsultant = () => addStaff('consultant');
 
   async function submit(customer: ApiUser & { order: BookingInput }) {
     const draft = await customer.call('createBooking', { body: customer.order });
@@ -116,5 +117,5 @@ export async function openBusiness(server: ServerProcess, settings: Settings) {
     return { id, customer, consultant };
   }
 
-  return { operator, hire, addCustomer, addConsultant, submit, sendProof, openChat };
+  return { operator, hire, addCustomer, addStaff, addConsultant, submit, sendProof, openChat };
 }
