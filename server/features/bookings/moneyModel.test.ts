@@ -131,7 +131,9 @@ it('keeps the balance, the ledger and the export in step, and never rewrites an 
     let seen = await operator.act(booked, { action: 'reschedule', startDate: '2027-03-01' });
     const known: Known = { receivedByPayment: new Map(), cashIdr: 0 };
     if (index % 4 >= 2) {
-      const { id, receivedIdr } = await operator.review(await customer.sendProof(seen), { status: 'verified' });
+      const { id, receivedIdr } = await operator.review(await customer.sendProof(seen), {
+        status: 'verified',
+      });
       known.receivedByPayment.set(id, receivedIdr!);
       seen = await operator.act(seen, { action: 'start' });
     }
