@@ -1,7 +1,7 @@
 import { expect, it, onTestFinished } from 'vitest';
 
 import { createLog } from '../basics/log';
-import { lock, transact } from '../services/transact';
+import { deadlockWarning, lock, transact } from '../services/transact';
 import { sampleAddress, serverForTest, startPostgres } from '../testing';
 
 it('says that storage is unavailable while PostgreSQL is down, and recovers by itself', async () => {
@@ -24,8 +24,8 @@ it('says that storage is unavailable while PostgreSQL is down, and recovers by i
   expect((await attempt('createAddress', { body: sampleAddress })).status).toBe(201);
 });
 
-it('completes both sides of a deadlock', async () => {
-  const { services } = await serverForTest();
+it('completes both sides of a deadlock, and warns of it', async () => {
+  const { services, logLines } = await serverForTest();
   const holders = new Set<string>();
   let runs = 0;
   const lockBoth = (first: string, second: string) =>
@@ -39,4 +39,6 @@ it('completes both sides of a deadlock', async () => {
 
   await Promise.all([lockBoth('a', 'b'), lockBoth('b', 'a')]);
   expect(runs).toBeGreaterThan(2);
+  // Taken out of the log, where it would fail the test as an accidental one does.
+  expect(logLines.splice(0)).toContainEqual(expect.stringContaining(deadlockWarning));
 });
