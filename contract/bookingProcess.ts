@@ -70,6 +70,11 @@ export interface Standing {
   isRated: boolean;
   hasRefundAccount: boolean;
   isCustomerDeleted: boolean;
+  /** A free return to mend another order's work. */
+  isRevisit?: boolean;
+  hasOpenProblem?: boolean;
+  /** Where the package promises daily reports: the day of the latest, or null before the first. */
+  dailyReports?: { reportedOn: CalendarDate | null };
 }
 
 export interface BookingProgress extends Standing {
@@ -127,6 +132,7 @@ const mayBeRefunded: Guard = [
 ];
 const refundHasSomewhereToGo: Guard = [canBeRefunded, 'REFUND_ACCOUNT_MISSING'];
 
+const isNoRevisit: Guard = [(b) => !b.isRevisit, 'INVALID_STATE'];
 const labourIsShort: Guard = [(b) => b.labourShortIdr > 0, 'INVALID_STATE'];
 const noChangeWaits: Guard = [(b) => b.changeBy === null, 'CHANGE_PENDING'];
 const aChangeWaits: Guard = [(b) => b.changeBy !== null, 'CHANGE_OVERTAKEN'];
@@ -187,7 +193,7 @@ const movesOf: Record<BookingAction, readonly Move[]> = {
   proposeChange: (['customer', 'operator', 'consultant'] as const).map((by) => ({
     by,
     from: liveStatuses,
-    guards: [noChangeWaits],
+    guards: [isNoRevisit, noChangeWaits],
   })),
   acceptChange: changeMoves(staffProposedIt, sheProposedIt),
   declineChange: changeMoves(staffProposedIt, sheProposedIt),
@@ -200,11 +206,11 @@ const movesOf: Record<BookingAction, readonly Move[]> = {
     },
   ],
 
-  uploadProof: [moneyMove('customer', wasConfirmed, noProofIsPending)],
+  uploadProof: [moneyMove('customer', isNoRevisit, wasConfirmed, noProofIsPending)],
   verifyPayment: [moneyMove('operator', proofIsPending)],
   rejectPayment: [moneyMove('operator', proofIsPending)],
   noteReceived: [moneyMove('operator', hasProof)],
-  recordPayment: [moneyMove('operator', wasConfirmed)],
+  recordPayment: [moneyMove('operator', isNoRevisit, wasConfirmed)],
   credit: [moneyMove('operator', costsSomething)],
   correctEntry: [moneyMove('operator', hasCreditOrRefund)],
   setRefundAccount: [moneyMove('customer', mayBeRefunded), moneyMove('operator', mayBeRefunded)],

@@ -1,3 +1,4 @@
+import type { AftercareAction } from './aftercare';
 import { canBeRefunded, type BookingAction, type Standing } from './bookingProcess';
 import { addDays, completableFrom, type CalendarDate } from './calendar';
 import { crewOf } from './jobs';
@@ -14,13 +15,15 @@ export const operatorTasks = [
   'changeToAnswer',
   'crewShort',
   'labourShort',
+  'problemOpen',
+  'reportDue',
 ] as const;
 export type OperatorTask = (typeof operatorTasks)[number];
 
 export interface Task {
   kind: OperatorTask;
   /** What the operator does about it. */
-  action: BookingAction;
+  action: BookingAction | AftercareAction;
   jobId?: string;
 }
 
@@ -50,6 +53,7 @@ export function tasksOf(order: Standing): DatedTask[] {
 
   const tasks: DatedTask[] = [];
   if (isBeingChecked) tasks.push({ kind: 'proofToCheck', action: 'verifyPayment' });
+  if (order.hasOpenProblem) tasks.push({ kind: 'problemOpen', action: 'resolveProblem' });
   if (order.changeBy === 'customer') tasks.push({ kind: 'changeToAnswer', action: 'acceptChange' });
   if (status === 'submitted' && order.changeBy === null)
     tasks.push({ kind: 'toConfirm', action: 'confirm' });
@@ -72,7 +76,22 @@ export function tasksOf(order: Standing): DatedTask[] {
   }
   if (order.labourShortIdr > 0) tasks.push({ kind: 'labourShort', action: 'credit' });
   if (isOverdue && !isBeingChecked) tasks.push({ kind: 'balanceDue', action: 'recordPayment' });
-  return tasks;
+  return [...tasks, ...reportDue(order)];
+}
+
+/** From the first work day after the latest report. A day that was missed stays due until the next one. */
+function reportDue({ status, jobs, dailyReports }: Standing): DatedTask[] {
+  if (status !== 'in_progress' || !dailyReports) return [];
+  const reportedOn = dailyReports.reportedOn ?? '';
+  return jobs
+    .filter(({ state }) => state !== 'planned')
+    .flatMap(({ id: jobId, workDays, finishedOn }) =>
+      workDays
+        .filter((day) => day > reportedOn && day <= (finishedOn ?? day))
+        .map((from) => ({ kind: 'reportDue', action: 'postReport', jobId, from }) as const),
+    )
+    .sort((a, b) => Date.parse(a.from) - Date.parse(b.from))
+    .slice(0, 1);
 }
 
 export function tasksOn(today: CalendarDate, order: Standing): Task[] {

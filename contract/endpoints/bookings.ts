@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import { problem, problemCommand, problemInput, report, reportInput } from '../schemas/aftercare';
 import {
   bookingCommand,
   bookingInput,
@@ -18,7 +19,7 @@ import {
 } from '../schemas/bookings';
 import { exportQuery, dateRange } from '../schemas/business';
 import { changeEffect, changeInput } from '../schemas/changes';
-import { pageOf } from '../schemas/fields';
+import { pageOf, pageQuery } from '../schemas/fields';
 import { customers, operators, xlsxType, type EndpointTable } from './endpoint';
 
 const parties = [...customers, ...operators] as const;
@@ -126,5 +127,47 @@ export const bookingEndpoints = {
     access: operators,
     body: paymentDecision,
     response: payment,
+  },
+  postReport: {
+    summary: 'Post a progress report',
+    method: 'POST',
+    path: '/bookings/:id/reports',
+    access: operators,
+    body: reportInput,
+    response: report,
+    creates: true,
+  },
+  listReports: {
+    summary: "List a booking's progress reports, newest first",
+    method: 'GET',
+    path: '/bookings/:id/reports',
+    access: parties,
+    query: pageQuery,
+    response: pageOf(report),
+  },
+  reportProblem: {
+    summary: 'Report a problem with the work',
+    method: 'POST',
+    path: '/bookings/:id/problems',
+    access: customers,
+    body: problemInput,
+    response: problem,
+    creates: true,
+  },
+  listProblems: {
+    summary: "List a booking's problems, newest first",
+    method: 'GET',
+    path: '/bookings/:id/problems',
+    access: parties,
+    query: pageQuery,
+    response: pageOf(problem),
+  },
+  actOnProblem: {
+    summary: 'Resolve or reopen a problem',
+    method: 'PATCH',
+    path: '/bookings/:id/problems/:problemId',
+    access: parties,
+    body: problemCommand,
+    response: problem,
   },
 } as const satisfies EndpointTable;

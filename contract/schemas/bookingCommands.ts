@@ -42,6 +42,7 @@ const crews = listOf(
 /** Whether the jobs that come after it move too. */
 const moveLater = z.boolean().optional();
 const rating = wholeNumber(1, 5);
+const comment = clearableText(limits.descriptionLength);
 const note = clearableText(limits.noteLength);
 const reason = text(limits.noteLength);
 const positiveAmount = wholeNumber(1, Number.MAX_SAFE_INTEGER);
@@ -85,8 +86,8 @@ export const bookingCommand = z.discriminatedUnion('action', [
   command('acceptChange', { changeId: id }),
   command('declineChange', { changeId: id, reason: note }),
   command('withdrawChange', { changeId: id }),
-  command('complete', { rating: rating.optional() }),
-  command('rate', { rating }),
+  command('complete', { rating: rating.optional(), comment }),
+  command('rate', { rating, comment }),
   command('cancel', { reason: note, refundIdr: amount.optional(), keptIdr: amount.optional() }),
   command('setRefundAccount', bankAccountInput.shape),
   command('recordPayment', {

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import { aftercareActions } from '../aftercare';
 import { bookingActions, bookingStatuses, paymentStatuses } from '../bookingProcess';
 import { timeZones } from '../calendar';
 import { jobStates } from '../jobs';
@@ -8,6 +9,7 @@ import { nextSteps } from '../nextStep';
 import { operatorTasks } from '../tasks';
 import { bookingReference, languages, roles } from './accounts';
 import { place } from './addresses';
+import { allowedAftercareSteps, problem, report } from './aftercare';
 import { bankAccount } from './business';
 import { worker } from './catalogue';
 import { pendingChange } from './changes';
@@ -54,6 +56,8 @@ export const booking = pricedContent.extend({
   premiumPackageId: z.string().nullable(),
   consultationId: z.string().nullable(),
   planId: z.string().nullable(),
+  /** For a free revisit: the order whose work it mends. */
+  revisitOf: bookingReference.nullable(),
   jobs: z.array(job),
   premiumIdr: z.number(),
   totalIdr: z.number(),
@@ -64,7 +68,13 @@ export const booking = pricedContent.extend({
   cancelReason: z.string().nullable(),
   nextStep: z.enum(nextSteps),
   /** The most pressing first. `task` is the kind of that one. */
-  tasks: z.array(z.object({ kind: z.enum(operatorTasks), action, jobId: z.string().optional() })),
+  tasks: z.array(
+    z.object({
+      kind: z.enum(operatorTasks),
+      action: z.enum([...bookingActions, ...aftercareActions]),
+      jobId: z.string().optional(),
+    }),
+  ),
   task: z.enum(operatorTasks).nullable(),
   createdAt: instant,
   updatedAt: instant,
@@ -188,6 +198,19 @@ export const bookingDetail = booking.extend({
   pendingChange: pendingChange.nullable(),
   /** Labour that was billed and never came, and is neither credited nor explained yet. */
   labourShortfall: z.object({ personDays: z.number(), amountIdr: z.number() }).nullable(),
+  /** The longer of its package's and the firm's standard, as they were at submission. Zero is none. */
+  warrantyDays: z.number(),
+  /** The warranty's last day, counted from completion. */
+  warrantyUntil: z.string().nullable(),
+  /** Whether its package promises a report for every work day. */
+  dailyReports: z.boolean(),
+  latestReport: report.nullable(),
+  reportCount: z.number(),
+  /** Newest first. */
+  problems: z.array(problem),
+  ratingComment: z.string().nullable(),
+  /** Whether the caller may post a report, or report a problem. */
+  allowedAftercare: allowedAftercareSteps,
   workers: z.array(assignedWorker),
   payments: z.array(payment),
   /** All the money that has arrived, short payments included. */

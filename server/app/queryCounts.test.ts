@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { DefaultQueryExecutor } from 'kysely';
 import { afterAll, beforeAll, expect, it, vi } from 'vitest';
 
@@ -42,8 +44,13 @@ beforeAll(async () => {
   const chatId = await openConsultation(customer);
   await actOn(consultant, chatId, 'claim');
   const submitted = await customer.book('submitted');
+  const underWay = {
+    params: { id: (await customer.book('in_progress', { startDate: '2027-03-02' })).id },
+  };
   for (let index = 0; index < rowCount; index++) {
     const name = `Sample ${index}`;
+    await operator.call('postReport', { ...underWay, body: { id: randomUUID(), text: name } });
+    await customer.call('reportProblem', { ...underWay, body: { id: randomUUID(), text: name } });
     await customer.book('paid', { photoUrls: [await customer.uploadPhoto()] });
     await customer.book('submitted');
     await customer.call('createAddress', { body: sampleAddress });
@@ -73,6 +80,8 @@ beforeAll(async () => {
       ...boards.map((query): [SignedInClient, LooseRequest] => [operator, { query }]),
     ],
     listCrewOptions: [[operator, { params: { id: submitted.id } }]],
+    listReports: [[customer, underWay]],
+    listProblems: [[customer, underWay]],
     listConsultations: [
       [customer, {}],
       [consultant, { query: { scope: 'mine' } }],

@@ -36,6 +36,8 @@ export const tableKeys: { [Name in keyof Tables]: Key<Tables[Name]> } = {
   ledgerEntries: byId,
   tasks: { bookingId: 'text', kind: 'text' },
   changes: byId,
+  reports: { bookingId: 'text', id: 'text' },
+  problems: { bookingId: 'text', id: 'text' },
   crews: { jobId: 'text', workerId: 'text' },
   workerDays: { workerId: 'text', day: 'text' },
   customerTerms: { customerId: 'text', term: 'text' },

@@ -53,9 +53,9 @@ const mayCall = new Map([
     'createAddress',
     'createConsultation',
   ]),
-  ...each(['owner'], ['updateAddress', 'deleteAddress', 'createBooking', 'addPayment']),
+  ...each(['owner'], ['updateAddress', 'deleteAddress', 'createBooking', 'addPayment', 'reportProblem']),
   ...each([...customers, 'operator'], ['listBookings']),
-  ...each(['owner', 'operator'], ['getBooking', 'actOnBooking', 'previewChange']),
+  ...each(['owner', 'operator'], ['getBooking', 'actOnBooking', 'previewChange', 'listReports', 'listProblems']),
   ...each([...customers, ...consultants], ['listConsultations']),
   ...each(
     ['owner', 'consultant'],
@@ -94,6 +94,8 @@ const mayCall = new Map([
       'exportBookings',
       'listCrewOptions',
       'decidePayment',
+      'postReport',
+      'actOnProblem',
     ],
   ),
 ]);
@@ -113,6 +115,8 @@ function refusalFor(name: EndpointName, person: Person): string {
       : 'consultant';
   const { access }: Endpoint = endpoints[name];
   if (!access.includes(role)) return 'FORBIDDEN';
+  // The problem is hers, and resolving it is not.
+  if (name === 'actOnProblem' && person === 'owner') return 'FORBIDDEN';
   // That request names the owner's address in its body, not a record in its path.
   return name === 'createBooking' ? 'ADDRESS_MISSING' : 'NOT_FOUND';
 }
@@ -123,6 +127,7 @@ function readRecords({ people: { owner }, records }: Scene) {
     owner.call('listAddresses'),
     owner.read(records.unpaid),
     owner.read(records.withProof),
+    owner.read(records.finished),
     owner.call('getConsultation', { params: { id: records.chat.id } }),
     owner.call('listMessages', { params: { id: records.chat.id } }),
   ]);

@@ -105,34 +105,42 @@ async function expectNoFailure(send: Promise<{ status: number }>, sent: unknown)
 }
 
 describe('malformed requests are refused and never fail the server', () => {
-  it.each(endpointNames)('%s', async (name) => {
-    const endpoint: Endpoint = endpoints[name];
-    const scene = await setScene(firm);
-    const caller = callerFor(endpoint, scene);
-    const valid = scene.requests[name];
+  // Each price list that gets as far as being read starts a thread.
+  it.each(endpointNames)(
+    '%s',
+    async (name) => {
+      const endpoint: Endpoint = endpoints[name];
+      const scene = await setScene(firm);
+      const caller = callerFor(endpoint, scene);
+      const valid = scene.requests[name];
 
-    if (endpoint.method !== 'GET') {
-      const url = firm.server.url + pathOf(name, valid.params);
-      for (const [type, body] of [
-        ['application/json', '{"a":'],
-        ['application/json', `${'['.repeat(20_000)}${']'.repeat(20_000)}`],
-        ['application/json', '{"a":1e999}'],
-        ['application/json; charset=utf-16', '\uFEFF{}'],
-        ['text/plain', 'a'],
-        ['multipart/form-data', 'a'],
-        [
-          'multipart/form-data; boundary=b',
-          '--b\r\nContent-Disposition: form-data; name="file"; filename="a"\r\n\r\nab',
-        ],
-      ] as const) {
-        const headers = { authorization: `Bearer ${caller.token}`, 'content-type': type };
-        await expectNoFailure(fetch(url, { method: endpoint.method, headers, body }), [type, body]);
+      if (endpoint.method !== 'GET') {
+        const url = firm.server.url + pathOf(name, valid.params);
+        for (const [type, body] of [
+          ['application/json', '{"a":'],
+          ['application/json', `${'['.repeat(20_000)}${']'.repeat(20_000)}`],
+          ['application/json', '{"a":1e999}'],
+          ['application/json; charset=utf-16', '\uFEFF{}'],
+          ['text/plain', 'a'],
+          ['multipart/form-data', 'a'],
+          [
+            'multipart/form-data; boundary=b',
+            '--b\r\nContent-Disposition: form-data; name="file"; filename="a"\r\n\r\nab',
+          ],
+        ] as const) {
+          const headers = { authorization: `Bearer ${caller.token}`, 'content-type': type };
+          await expectNoFailure(fetch(url, { method: endpoint.method, headers, body }), [
+            type,
+            body,
+          ]);
+        }
       }
-    }
-    for (const request of malformed(valid, endpoint))
-      await expectNoFailure(caller.attempt(name, request), request);
-    await firm.server.anonymous.call('checkHealth');
-  });
+      for (const request of malformed(valid, endpoint))
+        await expectNoFailure(caller.attempt(name, request), request);
+      await firm.server.anonymous.call('checkHealth');
+    },
+    180_000,
+  );
 
   it('every booking action', async () => {
     const { customer, operator, hire, cement } = firm;

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { EndpointName, SocketCalls } from '#contract';
+import { dateIn, type EndpointName, type SocketCalls } from '#contract';
 
 import { plainImage, type LooseRequest } from '.';
 import type { Firm } from './firm';
@@ -39,6 +39,16 @@ export async function setScene({ server, operator, trade, cement, hire, addCusto
   const unpaid = await owner.book('confirmed', order);
   const withProof = await owner.book('confirmed', order);
   const payment = await owner.sendProof(withProof);
+
+  const finished = await owner.book('paid', order);
+  const today = dateIn(finished.timeZone, server.services.clock.now());
+  await operator.act(finished, { action: 'reschedule', startDate: today });
+  await operator.act(finished, { action: 'start' });
+  await owner.act(finished, { action: 'complete' });
+  const onFinished = { params: { id: finished.id } };
+  const note = () => ({ id: randomUUID(), text: secret });
+  await operator.call('postReport', { ...onFinished, body: note() });
+  const problem = await owner.call('reportProblem', { ...onFinished, body: note() });
 
   const chat = await owner.call('createConsultation', { body: { topic: 'Dapur', addressId } });
   const inChat = { params: { id: chat.id } };
@@ -145,6 +155,14 @@ export async function setScene({ server, operator, trade, cement, hire, addCusto
       params: { id: withProof.id, paymentId: payment.id },
       body: { status: 'rejected', note: name, receivedIdr: 1 },
     },
+    postReport: { ...onFinished, body: { ...note(), jobId: finished.jobs[0]!.id } },
+    listReports: { ...onFinished, ...page },
+    reportProblem: { ...onFinished, body: { ...note(), photoUrls: [photoUrl] } },
+    listProblems: { ...onFinished, ...page },
+    actOnProblem: {
+      params: { id: finished.id, problemId: problem.id },
+      body: { action: 'resolveProblem', ...note(), version: 0, creditIdr: 1 },
+    },
 
     createConsultation: { body: { id: randomUUID(), topic: name } },
     listConsultations: page,
@@ -174,7 +192,7 @@ export async function setScene({ server, operator, trade, cement, hire, addCusto
       otherConsultant,
       operator: colleague,
     },
-    records: { addressId, photoUrl, unpaid, withProof, payment, chat, plan },
+    records: { addressId, photoUrl, unpaid, withProof, finished, payment, chat, plan },
     requests,
     socketCalls,
   };

@@ -3,6 +3,7 @@ import type { JSONColumnType } from 'kysely';
 import type {
   BankAccount,
   BookingAction,
+  BookingReference,
   BookingStatus,
   CalendarDate,
   DepositTerms,
@@ -20,6 +21,7 @@ import type {
   Role,
   Sums,
   TimeZone,
+  Warranty,
 } from '#contract';
 
 type OptionalJson<Value extends object> = JSONColumnType<
@@ -50,7 +52,7 @@ export interface Proposal {
 }
 
 /** Holds all that a list shows, and copies of the catalogue and address that submitting freezes. */
-interface BookingsTable extends Price, DepositTerms, Sums {
+interface BookingsTable extends Price, DepositTerms, Sums, Warranty {
   id: string;
   code: string;
   status: BookingStatus;
@@ -90,6 +92,14 @@ interface BookingsTable extends Price, DepositTerms, Sums {
   address: OptionalJson<Place>;
   city: string | null;
   timeZone: TimeZone;
+
+  dailyReports: boolean;
+  revisitOf: OptionalJson<BookingReference>;
+  /** These four sum up its reports and problems. */
+  reportCount: number;
+  reportedOn: CalendarDate | null;
+  problemCount: number;
+  openProblemCount: number;
 
   rating: number | null;
   cancelReason: string | null;

@@ -2,6 +2,7 @@ import type { Kysely, Selectable } from 'kysely';
 
 import type { AccountTables } from './accounts';
 import type { AddressTables } from './addresses';
+import type { AftercareTables } from './aftercare';
 import type { BookingTables } from './bookings';
 import type { ConsultationTables } from './consultations';
 import type { CatalogueTables } from './catalogue';
@@ -20,7 +21,8 @@ export interface Tables
     FirmTables,
     NotificationTables,
     ConsultationTables,
-    BookingTables {}
+    BookingTables,
+    AftercareTables {}
 
 export type Database = Kysely<Tables>;
 

@@ -12,7 +12,7 @@ import {
 import { notFound, Refusal } from '../../basics/refusal';
 import type { Tx } from '../../services/transact';
 import { changeStillWaiting } from './changes/waiting';
-import { visibleTo } from './conditions';
+import { bookingFor } from './conditions';
 import { saveCrews } from './crew';
 import { bankAccountFor } from './detail';
 import { erasePaymentTraces } from './erasure';
@@ -85,9 +85,8 @@ export async function changeBooking(
   if (after.customerId === null && !hasUnsettledMoney(after)) await erasePaymentTraces(tx, id);
 }
 
-export function lockBooking({ db }: Tx, { user, id }: Target): Promise<BookingRow> {
-  const booking = db.selectFrom('bookings').selectAll().where('id', '=', id).where(visibleTo(user));
-  return booking.forUpdate().executeTakeFirstOrThrow(notFound);
+export function lockBooking({ db }: Tx, target: Target): Promise<BookingRow> {
+  return bookingFor(db, target).forUpdate().executeTakeFirstOrThrow(notFound);
 }
 
 export function checkVersion(booking: BookingRow, seen: number | undefined): void {

@@ -5,18 +5,11 @@ import type { Services } from '../../services';
 import type { Tx } from '../../services/transact';
 import { transactAs } from '../../services/transactAs';
 import { cancel } from './actions/cancelling';
+import { complete, rate } from './actions/completing';
 import { correctEntry, credit, recordRefund, setRefundAccount } from './actions/money';
 import { edit, editIfDraft, OutdatedDraft, submit } from './actions/ordering';
 import { assignWorkers, confirm } from './actions/staffing';
-import {
-  complete,
-  explainLabour,
-  extendJob,
-  finishJob,
-  rate,
-  reschedule,
-  start,
-} from './actions/work';
+import { explainLabour, extendJob, finishJob, reschedule, start } from './actions/work';
 import { changeBooking } from './change';
 import { acceptChange, dropChange, proposeChange } from './changes/steps';
 import { readBooking } from './detail';
@@ -110,7 +103,7 @@ function perform(acting: Acting, command: BookingCommand): ReturnType<Step['perf
     case 'complete':
       return complete(acting, command);
     case 'rate':
-      return rate(command);
+      return rate(acting, command);
     case 'cancel':
       if (acting.user.role === 'operator' && !command.reason) {
         throw invalidInput({ path: 'reason', issue: 'REQUIRED' });

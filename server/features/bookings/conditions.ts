@@ -1,8 +1,8 @@
-import type { ExpressionBuilder, ExpressionWrapper, SqlBool } from 'kysely';
+import type { ExpressionBuilder, ExpressionWrapper, SelectQueryBuilder, SqlBool } from 'kysely';
 
 import type { BookingStatus, Role } from '#contract';
 
-import type { OrSlot, Tables } from '../../database';
+import type { Database, OrSlot, Row, Tables } from '../../database';
 
 export type Condition = (
   eb: ExpressionBuilder<Tables, 'bookings'>,
@@ -22,6 +22,14 @@ export function unindexed(condition: Condition): Condition {
 export function visibleTo(user: Viewer): Condition {
   return (eb) =>
     user.role === 'customer' ? eb('customerId', '=', user.id) : eb('submittedAt', 'is not', null);
+}
+
+/** The whole row, if this user may see it. */
+export function bookingFor(
+  db: Database,
+  { user, id }: { user: Viewer; id: string },
+): SelectQueryBuilder<Tables, 'bookings', Row<'bookings'>> {
+  return db.selectFrom('bookings').selectAll().where('id', '=', id).where(visibleTo(user));
 }
 
 export function hasStatus(status: OrSlot<BookingStatus>): Condition {

@@ -14,6 +14,7 @@ import {
 import type { Services } from '../../services';
 import type { Caller } from '../../services/handlers';
 import { readBankAccount } from '../firm';
+import { readAftercare } from './aftercare/reading';
 import { readPendingChange } from './changes/waiting';
 import { visibleTo } from './conditions';
 import { presentDetail, type DetailRow } from './present';
@@ -40,6 +41,10 @@ const detailColumns = [
   'firstPlanId',
   'fromPlan',
   'workerIds',
+  'warrantyDays',
+  'warrantyUntil',
+  'reportCount',
+  'problemCount',
 ] as const;
 
 const booking = expressionBuilder<Tables, 'bookings'>();
@@ -112,6 +117,7 @@ export async function readBooking(
     bankAccount,
     customerLanguage,
     pendingChange,
+    ...(await readAftercare(services, row, user.role)),
   });
 }
 

@@ -36,6 +36,8 @@ export type PricedOrder = Content &
     | 'addressId'
     | 'premiumPackageId'
     | 'premiumPackage'
+    | 'warrantyDays'
+    | 'dailyReports'
   > & { address: Place; city: string };
 
 /** All that a draft depends on besides the catalogue. */
@@ -44,6 +46,7 @@ interface Surroundings {
   address: Place | undefined;
   depositRule: DepositRule | null;
   calendar: WorkCalendar;
+  standardWarrantyDays: number;
   draftCount: number;
   isIdTaken: boolean;
 }
@@ -60,7 +63,7 @@ const findSurroundings = precompiled((db, { id, customerId, addressId }: Slots<I
       join.on('addresses.id', '=', addressId).on('userId', '=', customerId),
     )
     .select(['label', 'line', 'city', 'lat', 'lng', 'pinPlaced', 'directions'])
-    .select(['depositPercent', 'depositFromIdr', 'restDays', 'closedDates'])
+    .select(['depositPercent', 'depositFromIdr', 'restDays', 'closedDates', 'warrantyDays'])
     .select(({ exists, fn }) => [
       exists(bookings.select('id').where('id', '=', id)).as('isTaken'),
       bookings.select(fn.countAll<number>().as('count')).where(draftsOf(customerId)).as('drafts'),
@@ -70,12 +73,21 @@ const findSurroundings = precompiled((db, { id, customerId, addressId }: Slots<I
 export async function lookAround(db: Database, ids: Ids): Promise<Surroundings> {
   const [found] = await findSurroundings(db, ids);
   if (!found) throw new Error('The database has no installation');
-  const { depositPercent, depositFromIdr, restDays, closedDates, drafts, isTaken, ...address } =
-    found;
+  const {
+    depositPercent,
+    depositFromIdr,
+    restDays,
+    closedDates,
+    warrantyDays,
+    drafts,
+    isTaken,
+    ...address
+  } = found;
   return {
     address: address.label === null ? undefined : (address as Place),
     depositRule: depositRuleOf({ depositPercent, depositFromIdr }),
     calendar: calendarOf({ restDays, closedDates }),
+    standardWarrantyDays: warrantyDays ?? 0,
     draftCount: drafts ?? 0,
     isIdTaken: Boolean(isTaken),
   };
@@ -86,7 +98,7 @@ export async function priceDraft(
   db: Database,
   customerId: string,
   order: Order,
-  { address, depositRule, calendar }: Surroundings,
+  { address, depositRule, calendar, standardWarrantyDays }: Surroundings,
   earlier: Job[] = [],
 ): Promise<PricedOrder> {
   const wanted = jobsIn(order, earlier);
@@ -118,6 +130,8 @@ export async function priceDraft(
     materials: quoted.materials,
     premiumPackageId,
     premiumPackage: quoted.premiumPackage,
+    warrantyDays: Math.max(quoted.promises.warrantyDays, standardWarrantyDays),
+    dailyReports: quoted.promises.dailyReports,
     description: order.description,
     addressId: order.addressId,
     address,

@@ -10,6 +10,7 @@ import type { Caller } from '../../services/handlers';
 import { holdsSession, sessionToCheck, transactAs } from '../../services/transactAs';
 import { jobsIn } from '../catalogue';
 import { editIfDraft } from './actions/ordering';
+import { noAftercare } from './aftercare/summary';
 import { readBooking } from './detail';
 import { lookAround, priceDraft, type PricedOrder } from './draftContent';
 import { draftsPerCustomer, makeRoom } from './draftRemoval';
@@ -48,6 +49,8 @@ async function createOrEdit(
       bankAccount: null,
       customerLanguage,
       pendingChange: null,
+      latestReport: null,
+      problems: [],
     });
   }
 
@@ -101,7 +104,7 @@ const insert = precompiled((db, { sessionId, ...row }: Slots<Insertion>) =>
 
 export function emptyDraft(
   id: string,
-  customer: Caller,
+  customer: Pick<Caller, 'id' | 'name' | 'phone'>,
   now: number,
 ): Omit<BookingRow, keyof PricedOrder> {
   return {
@@ -120,6 +123,9 @@ export function emptyDraft(
     labourSettledIdr: 0,
     changeBy: null,
     addedWhenPaidIdr: 0,
+    warrantyUntil: null,
+    revisitOf: null,
+    ...noAftercare,
     rating: null,
     cancelReason: null,
     cancelledFrom: null,

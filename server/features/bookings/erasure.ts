@@ -2,6 +2,7 @@ import type { BankAccount } from '#contract';
 
 import type { Tx } from '../../services/transact';
 import { eraseUploadsOn } from '../uploads';
+import { eraseAftercare, noAftercare } from './aftercare/summary';
 import type { Condition } from './conditions';
 import { hasUnsettledMoney, listColumns, stored } from './rows';
 import { saveTasks } from './tasks';
@@ -22,6 +23,7 @@ export async function anonymise(
 
   await eraseUploadsOn(tx, hers.select('id'));
   await eraseTraces(tx, isHers);
+  await eraseAftercare(tx, hers.select('id'));
   await tx.db
     .updateTable('changes')
     .set({ reason: null })
@@ -45,6 +47,7 @@ export async function anonymise(
       address: null,
       city: null,
       cancelReason: null,
+      ...noAftercare,
       version: eb('version', '+', 1),
       updatedAt: tx.now,
     }))

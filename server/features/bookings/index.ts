@@ -1,5 +1,9 @@
 import type { Services } from '../../services';
 import type { Handlers } from '../../services/handlers';
+import { reportProblem } from './aftercare/problems';
+import { actOnProblem } from './aftercare/problemSteps';
+import { listProblems, listReports } from './aftercare/reading';
+import { postReport } from './aftercare/reports';
 import { previewChange } from './changes/revisions';
 import { actOnBooking } from './commands';
 import { countBookings } from './counts';
@@ -36,6 +40,11 @@ export function bookingHandlers(
   | 'previewChange'
   | 'addPayment'
   | 'decidePayment'
+  | 'postReport'
+  | 'listReports'
+  | 'reportProblem'
+  | 'listProblems'
+  | 'actOnProblem'
 > {
   return {
     createBooking: ({ user, body }) => saveDraft(services, user, body),
@@ -51,5 +60,10 @@ export function bookingHandlers(
     previewChange: (call) => previewChange(services, call),
     addPayment: (call) => addPayment(services, call),
     decidePayment: (call) => decidePayment(services, call),
+    postReport: (call) => postReport(services, call),
+    listReports: (call) => listReports(services, call),
+    reportProblem: (call) => reportProblem(services, call),
+    listProblems: (call) => listProblems(services, call),
+    actOnProblem: (call) => actOnProblem(services, call),
   };
 }

@@ -1,5 +1,6 @@
 import {
   allowedActions,
+  allowedAftercare,
   allowedOnJob,
   crewOf,
   shortfallOf,
@@ -67,6 +68,7 @@ export function presentBooking(services: Services, row: ListRow): Booking {
     premiumPackageId: row.premiumPackageId,
     consultationId: row.consultationId,
     planId: row.planId,
+    revisitOf: row.revisitOf,
     laborIdr: row.laborIdr,
     materialsIdr: row.materialsIdr,
     premiumIdr: row.premiumIdr,
@@ -94,7 +96,7 @@ function dayNumberOf({ state, workDays }: Job, today: CalendarDate): number | nu
 }
 
 /** Who is looking, and what a detail shows from outside the booking's own rows. */
-interface DetailContext {
+interface DetailContext extends Pick<BookingDetail, 'latestReport' | 'problems'> {
   role: Role;
   bankAccount: BankAccount | null;
   customerLanguage: Language | null;
@@ -104,7 +106,7 @@ interface DetailContext {
 export function presentDetail(
   services: Services,
   row: DetailRow,
-  { role, bankAccount, customerLanguage, pendingChange }: DetailContext,
+  { role, bankAccount, customerLanguage, pendingChange, latestReport, problems }: DetailContext,
 ): BookingDetail {
   const showsPhones = role === 'operator' || revealsWorkerPhones(row.status);
   const facts = factsOf(row, services.clock.now(), bankAccount !== null);
@@ -131,6 +133,14 @@ export function presentDetail(
       facts.labourShortIdr > 0
         ? { ...shortfallOf(row.jobs, row.status === 'completed'), amountIdr: facts.labourShortIdr }
         : null,
+    warrantyDays: row.warrantyDays,
+    warrantyUntil: row.warrantyUntil,
+    dailyReports: row.dailyReports,
+    latestReport,
+    reportCount: row.reportCount,
+    problems,
+    ratingComment: row.timeline.find(({ rating }) => rating !== null)?.note ?? null,
+    allowedAftercare: allowedAftercare(role, facts),
     workers: showsPhones ? row.workers : row.workers.map((worker) => ({ ...worker, phone: null })),
     payments: row.payments.map((payment) => presentPayment(services, payment)),
     receivedIdr: row.receivedIdr,

@@ -40,6 +40,10 @@ export const listColumns = [
   'serviceFeeIdr',
   'totalIdr',
   'rating',
+  'dailyReports',
+  'reportedOn',
+  'openProblemCount',
+  'revisitOf',
   'cancelReason',
   'latestProof',
   'depositIdr',
@@ -89,6 +93,9 @@ export function standingOf(booking: ListRow): Standing {
     isRated: booking.rating !== null,
     hasRefundAccount: booking.refundAccount !== null,
     isCustomerDeleted: booking.customerId === null,
+    isRevisit: booking.revisitOf !== null,
+    hasOpenProblem: booking.openProblemCount > 0,
+    dailyReports: booking.dailyReports ? { reportedOn: booking.reportedOn } : undefined,
   };
 }
 

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { sql } from 'kysely';
+
 import {
   type MaterialLine,
   type PackageTerms,
@@ -24,6 +26,8 @@ export interface Offers {
   tradeOf(id: string): PricedTrade;
   materials: MaterialLine[];
   premium: { terms: PackageTerms; priceIdr: number } | null;
+  /** What the package binds the firm to. */
+  promises: { warrantyDays: number; dailyReports: boolean };
 }
 
 type Ids = Record<'tradesAsJson' | 'materialsAsJson', string> & { packageId: string | null };
@@ -48,6 +52,7 @@ const findOffers = precompiled((db, { tradesAsJson, materialsAsJson, packageId }
       db
         .selectFrom('packages')
         .select(['name', 'nameEn', 'description', 'descriptionEn', 'priceIdr'])
+        .select(['warrantyDays', sql<number>`cast("dailyReports" as integer)`.as('dailyReports')])
         .where('id', '=', packageId)
         .where('active', '=', true),
     ).as('packages'),
@@ -88,13 +93,20 @@ export async function lookUp(db: Database, wanted: Wanted): Promise<Offers> {
   if (premiumPackageId && !offer) items.push({ kind: 'package', id: premiumPackageId });
   if (items.length > 0) throw new Refusal('ITEM_UNAVAILABLE', { items });
 
-  const premium = ({ priceIdr, ...terms }: NonNullable<typeof offer>): Offers['premium'] => ({
-    terms,
+  const premium = ({
+    name,
+    nameEn,
+    description,
+    descriptionEn,
+    priceIdr,
+  }: NonNullable<typeof offer>): Offers['premium'] => ({
+    terms: { name, nameEn, description, descriptionEn },
     priceIdr,
   });
   return {
     materials,
     premium: offer ? premium(offer) : null,
+    promises: { warrantyDays: offer?.warrantyDays ?? 0, dailyReports: offer?.dailyReports === 1 },
     tradeOf(id) {
       const trade = trades.get(id);
       if (!trade) throw new Error('The trade was not looked up');

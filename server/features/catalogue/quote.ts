@@ -12,13 +12,14 @@ import {
 
 import { invalidInput } from '../../basics/refusal';
 import type { Database } from '../../database';
-import { lookUp } from './lookups';
+import { lookUp, type Offers } from './lookups';
 
 /** An order or plan at today's catalogue, with a copy of every name and price that went into it. */
 interface Quote {
   jobs: PlannedJob[];
   materials: MaterialLine[];
   premiumPackage: PackageTerms | null;
+  promises: Offers['promises'];
   price: Price;
 }
 
@@ -52,6 +53,7 @@ export async function quote(
     jobs,
     materials: offers.materials,
     premiumPackage: offers.premium?.terms ?? null,
+    promises: offers.promises,
     price: priceOrder({ jobs, materials: offers.materials, premiumIdr: offers.premium?.priceIdr }),
   };
 }

@@ -23,8 +23,10 @@ const booking = one(
     'suggestCrews',
     'findBookingsOnDates',
     'previewDeletion',
+    'previewChange',
   ),
 );
+const reports = one('listReports', all());
 const everyBooking: Shown = () => booking();
 const consultation = one('getConsultation', all('listConsultations', 'getBadges', 'getPlan'));
 const notifications = all('listNotifications', 'getBadges');
@@ -38,9 +40,10 @@ const catalogue = all(
   'listWorkers',
   'listCities',
   'listCrewOptions',
+  'previewChange',
   'getSetupChecklist',
 );
-const settings = all('getSettings', 'getSetupChecklist', 'getBooking');
+const settings = all('getSettings', 'getSetupChecklist', 'getBooking', 'previewChange');
 const people = all('listStaff', 'listCustomers', 'getCustomer', 'getSetupChecklist');
 
 type Write = {
@@ -53,15 +56,19 @@ type Change = Write | keyof LiveEvents | 'midnight';
  * A new write or event does not compile until it has its row.
  */
 const madeStale: Record<Change, Shown[]> = {
-  'booking:changed': [booking],
+  'booking:changed': [booking, reports],
   actOnBooking: [booking, pricedDraft, addresses, all('listCities')],
   addPayment: [booking],
   decidePayment: [booking],
+  postReport: [booking, reports],
+  reportProblem: [booking],
+  actOnProblem: [booking],
   // Tasks and allowed actions follow the date.
   midnight: [booking, pricedDraft],
   deleteMe: [all('previewDeletion')],
 
-  'consultation:changed': [consultation],
+  'consultation:changed': [consultation, pricedDraft],
+  'plan:new': [pricedDraft],
   'consultation:claimed': [consultation],
   createConsultation: [consultation],
   actOnConsultation: [consultation],
@@ -105,8 +112,7 @@ const madeStale: Record<Change, Shown[]> = {
   updateMe: [people],
   changePhone: [people],
   'message:new': [],
-  'plan:new': [],
-  createPlan: [],
+    createPlan: [],
 
   // `liveUpdates.ts` refreshes everything.
   resync: [],

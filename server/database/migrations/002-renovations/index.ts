@@ -1,6 +1,7 @@
 import type { Untyped } from '../migration';
 import { upgradeAccounts } from './accounts';
 import { upgradeAddresses } from './addresses';
+import { addAftercare } from './aftercare';
 import { upgradeCatalogue } from './catalogue';
 import { upgradeConsultations } from './consultations';
 import { addJobs } from './jobs';
@@ -22,4 +23,5 @@ export async function upgradeToRenovations(trx: Untyped): Promise<void> {
   await addLedger(trx);
   await addTasks(trx);
   await addJobs(trx);
+  await addAftercare(trx);
 }

@@ -73,8 +73,12 @@ export async function submit(
   if (refusal) throw new Refusal(refusal);
 
   const sawTheDraft = booking.totalIdr === expectedTotalIdr;
+  const promisesLess =
+    order.warrantyDays < booking.warrantyDays || (booking.dailyReports && !order.dailyReports);
   const hasNewTerms =
-    offerChanges(booking, order).length > 0 || booking.depositIdr !== order.depositIdr;
+    offerChanges(booking, order).length > 0 ||
+    booking.depositIdr !== order.depositIdr ||
+    promisesLess;
   if (order.totalIdr !== expectedTotalIdr || (sawTheDraft && hasNewTerms)) {
     throw new OutdatedDraft('PRICE_CHANGED', { totalIdr: order.totalIdr } satisfies ChangedPrice);
   }

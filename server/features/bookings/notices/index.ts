@@ -9,6 +9,7 @@ import {
 
 import type { Tx } from '../../../services/transact';
 import { notify } from '../../notifications';
+import { aftercareTexts } from './aftercareTexts';
 import { changeTexts } from './changeTexts';
 import { moneyTexts } from './moneyTexts';
 import type { Figures } from './words';
@@ -16,7 +17,7 @@ import { orderTexts } from './orderTexts';
 import { progressOf, type ListRow } from '../rows';
 import type { Acting, EntryDetails } from '../step';
 
-const noticeTexts = { ...orderTexts, ...moneyTexts, ...changeTexts };
+const noticeTexts = { ...orderTexts, ...moneyTexts, ...changeTexts, ...aftercareTexts };
 export type NoticeName = keyof typeof noticeTexts;
 
 interface Change extends EntryDetails {
@@ -69,7 +70,7 @@ export async function announce(acting: Acting, change: Change): Promise<void> {
   for (const name of customerNotices(acting, change))
     await tellCustomer(tx, name, change.after, change);
   const forOperators = user.role === 'customer' && toOperators[change.action];
-  if (forOperators) await tell(tx, { role: 'operator' }, forOperators, change.after, change);
+  if (forOperators) await tellOperators(tx, forOperators, change.after, change);
 }
 
 export async function tellCustomer(
@@ -79,6 +80,15 @@ export async function tellCustomer(
   details: EntryDetails = {},
 ): Promise<void> {
   if (booking.customerId) await tell(tx, { userIds: [booking.customerId] }, name, booking, details);
+}
+
+export function tellOperators(
+  tx: Tx,
+  name: NoticeName,
+  booking: ListRow,
+  details: EntryDetails = {},
+): Promise<void> {
+  return tell(tx, { role: 'operator' }, name, booking, details);
 }
 
 function tell(
@@ -161,7 +171,7 @@ function figuresOf(
     dueLater: unlessZero(progress.money.dueLaterIdr),
     refund: unlessZero(progress.money.refundDueIdr),
     note: note ?? '',
-    isRated: progress.isRated,
+    rating: booking.rating,
     hasRefundAccount: progress.hasRefundAccount,
   };
 }

@@ -1,3 +1,5 @@
+import { isLowRating } from '#contract';
+
 import { because, whatIsDue, type NoticeText } from './words';
 
 export const orderTexts = {
@@ -115,13 +117,21 @@ export const orderTexts = {
       'Pekerjaan selesai',
       `Pesanan ${it.code} sudah selesai.`,
       whatIsDue.id(it),
-      it.isRated ? 'Terima kasih atas penilaian Anda.' : 'Bagaimana hasilnya? Beri nilai, ya.',
+      it.rating === null
+        ? 'Bagaimana hasilnya? Beri nilai, ya.'
+        : isLowRating(it.rating)
+          ? 'Maaf, hasilnya belum memuaskan. Kami akan menindaklanjutinya.'
+          : 'Terima kasih atas penilaian Anda.',
     ],
     en: (it) => [
       'Job completed',
       `Order ${it.code} is complete.`,
       whatIsDue.en(it),
-      it.isRated ? 'Thank you for your rating.' : 'How did it go? Please rate the work.',
+      it.rating === null
+        ? 'How did it go? Please rate the work.'
+        : isLowRating(it.rating)
+          ? 'We are sorry that it fell short, and will get back to you.'
+          : 'Thank you for your rating.',
     ],
   },
   cancelled: {

@@ -18,7 +18,7 @@ export interface Figures {
   dueLater: string;
   refund: string;
   note: string;
-  isRated: boolean;
+  rating: number | null;
   hasRefundAccount: boolean;
 }
 
