@@ -5,8 +5,10 @@ import type { KeptPhotos } from '../../utils/device/types';
 import type { Api } from '../api/client';
 import { createStoredState, type StoredState } from '../session/storedState';
 import type { UserStorage } from '../session/userStorage';
-import { draftFormat, type Draft } from './draftFormat';
+import { draftFormat, type Draft, type DraftJob } from './draftFormat';
+import { emptyJob, withJobAdded, withJobChanged, withoutJob } from './draftJobs';
 import { createDraftPhotos, type DraftPhotos } from './draftPhotos';
+import { withPlan } from './draftPlan';
 import { repriced, type Prices } from './prices';
 
 export interface DraftStore {
@@ -15,29 +17,30 @@ export interface DraftStore {
   /** Their uploads carry on when Book Job is left. */
   photos: DraftPhotos;
   update(changes: Partial<Draft>): void;
-  /** With another trade, it is no longer the job that a plan described. */
-  chooseTrade(trade: Draft['trade']): void;
+  change(rule: (draft: Draft) => Draft): void;
+  addJob(trade?: DraftJob['trade']): void;
+  changeJob(key: string, changes: Partial<DraftJob>): void;
+  removeJob(key: string): void;
   /** A quantity of zero removes the line. Returns false when the order has no room for another. */
   setMaterial(line: MaterialLine): boolean;
   /** Moves to the prices that the server gave at this time, unless it has given later ones. */
   takePrices(prices: Prices, at: number): void;
-  startFromPlan(plan: Plan, context: Pick<Draft, 'description' | 'addressId'>): void;
+  startFromPlan(plan: Plan, addressId: Draft['addressId']): void;
   clear(): void;
 }
 
 export function emptyDraft(): Draft {
   return {
     id: newId(),
-    trade: null,
-    workerCount: 1,
-    days: 1,
+    title: '',
+    jobs: [emptyJob()],
     startDate: null,
     description: '',
     photos: [],
     addressId: null,
     materials: [],
     premiumPackage: null,
-    planId: null,
+    plan: null,
     priceChanges: [],
   };
 }
@@ -69,9 +72,9 @@ export function createDraft(
     return true;
   }
 
-  function startAfresh(choices?: Partial<Draft>): void {
+  function startAfresh(draft: Draft): void {
     photos.removeAll();
-    state.setState({ ...emptyDraft(), ...choices });
+    state.setState(draft);
   }
 
   return {
@@ -81,20 +84,11 @@ export function createDraft(
     takePrices,
     setMaterial,
     update: (changes) => state.setState(changes),
-    chooseTrade: (trade) =>
-      state.setState((draft) => ({
-        trade,
-        planId: trade?.id === draft.trade?.id ? draft.planId : null,
-      })),
-    startFromPlan: ({ id, tradeId, trade, workerCount, days, materials }, context) =>
-      startAfresh({
-        ...context,
-        planId: id,
-        trade: { ...trade, id: tradeId },
-        workerCount,
-        days,
-        materials,
-      }),
-    clear: () => startAfresh(),
+    change: (rule) => state.setState(rule),
+    addJob: (trade = null) => state.setState((draft) => withJobAdded(draft, trade)),
+    changeJob: (key, changes) => state.setState((draft) => withJobChanged(draft, key, changes)),
+    removeJob: (key) => state.setState((draft) => withoutJob(draft, key)),
+    startFromPlan: (plan, addressId) => startAfresh(withPlan({ ...emptyDraft(), addressId }, plan)),
+    clear: () => startAfresh(emptyDraft()),
   };
 }

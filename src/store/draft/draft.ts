@@ -1,33 +1,38 @@
-import { laborOf, priceOrder, type BookingInput, type Price } from '#contract';
+import { priceOrder, type BookingInput, type JobInput, type Price } from '#contract';
 
-import type { Draft } from './draftFormat';
+import type { Draft, DraftJob } from './draftFormat';
+import { hasEveryTrade, plannedJobsOf, withJobChanged } from './draftJobs';
 
 export type { Draft };
 
 /** Whether there is anything to come back to. Merely looking at a trade is not. */
 export function isStarted(draft: Draft): boolean {
-  const { workerCount, days, startDate, premiumPackage, planId } = draft;
   return (
-    workerCount > 1 ||
-    days > 1 ||
-    Boolean(startDate ?? premiumPackage ?? planId) ||
+    draft.jobs.some(({ workerCount, days }) => workerCount > 1 || days > 1) ||
+    Boolean(draft.startDate ?? draft.premiumPackage) ||
     hasDetails(draft)
   );
 }
 
 /** Whether it holds work that would be a pity to lose. */
-export function hasDetails({ description, photos, materials }: Draft): boolean {
-  return description.trim() !== '' || photos.length > 0 || materials.length > 0;
+export function hasDetails({ title, jobs, description, photos, materials, plan }: Draft): boolean {
+  const parts = [title.trim(), description.trim(), photos, materials];
+  return plan !== null || jobs.length > 1 || parts.some(({ length }) => length > 0);
 }
 
-export function firstTradeOf({ trade }: Draft): Draft['trade'] {
-  return trade;
+export function firstTradeOf({ jobs }: Draft): DraftJob['trade'] {
+  return jobs[0]?.trade ?? null;
+}
+
+/** Left blank, an order from a plan takes the plan's. */
+export function titleOf({ title, plan }: Draft): string | null {
+  return title.trim() || plan?.title || null;
 }
 
 export function priceOf(draft: Draft): Price {
   return priceOrder({
     materials: draft.materials,
-    jobs: draft.trade ? [{ laborIdr: laborOf({ ...draft, trade: draft.trade }) }] : [],
+    jobs: plannedJobsOf(draft),
     premiumIdr: draft.premiumPackage?.priceIdr,
   });
 }
@@ -42,32 +47,45 @@ export function photoUrlsOf({ photos }: Draft): string[] {
   return photos.flatMap(({ url }) => url ?? []);
 }
 
-/** What the server is sent, or null while something that it needs is missing. */
-export function bookingInputOf(draft: Draft): BookingInput | null {
-  const { id, trade, workerCount, days, startDate, description, photos, addressId, planId } = draft;
-  const photoUrls = photoUrlsOf(draft);
-  if (!trade || !startDate || !addressId || photoUrls.length < photos.length) return null;
-  return {
-    id,
+export function jobInputsOf(jobs: readonly JobInput[]): JobInput[] {
+  return jobs.map(({ tradeId, workerCount, days, alongside, waitDays }) => ({
+    tradeId,
     workerCount,
     days,
+    alongside,
+    waitDays,
+  }));
+}
+
+/** What the server is sent, or null while something that it needs is missing. */
+export function bookingInputOf(draft: Draft): BookingInput | null {
+  const { id, startDate, description, photos, addressId } = draft;
+  const photoUrls = photoUrlsOf(draft);
+  if (!hasEveryTrade(draft) || !startDate || !addressId || photoUrls.length < photos.length)
+    return null;
+  return {
+    id,
     startDate,
     description,
     photoUrls,
     addressId,
-    planId,
-    tradeId: trade.id,
+    title: titleOf(draft),
+    planId: draft.plan?.id ?? null,
+    jobs: jobInputsOf(plannedJobsOf(draft)),
     materials: draft.materials.map(({ materialId, quantity }) => ({ materialId, quantity })),
     premiumPackageId: draft.premiumPackage?.id ?? null,
   };
 }
 
+/** A job whose trade is among them stays, and waits for another. */
 export function withoutItems(draft: Draft, ids: string[]): Draft {
-  const { trade, materials, premiumPackage } = draft;
-  return {
+  const { jobs, materials, premiumPackage } = draft;
+  const rest: Draft = {
     ...draft,
-    trade: trade && ids.includes(trade.id) ? null : trade,
     materials: materials.filter(({ materialId }) => !ids.includes(materialId)),
     premiumPackage: premiumPackage && ids.includes(premiumPackage.id) ? null : premiumPackage,
   };
+  return jobs
+    .filter(({ trade }) => trade && ids.includes(trade.id))
+    .reduce((left, { key }) => withJobChanged(left, key, { trade: null }), rest);
 }

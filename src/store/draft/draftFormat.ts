@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { materialLine, packageTerms, photoPath, pricedTrade } from '#contract';
+import { limits, materialLine, packageTerms, photoPath, pricedTrade } from '#contract';
 
 import type { StoredFormat } from '../session/storedValue';
 
@@ -22,19 +22,37 @@ const priceChange = z.object({
 });
 export type PriceChange = z.infer<typeof priceChange>;
 
+const job = z.object({
+  /** Tells it from the others on this device. */
+  key: z.string(),
+  trade: pricedTrade.extend({ id: z.string() }).nullable(),
+  workerCount: z.number().catch(1),
+  days: z.number().catch(1),
+  alongside: z.boolean().default(false),
+  waitDays: z.number().default(0),
+});
+export type DraftJob = z.infer<typeof job>;
+
+/** What the plan brought, so that its revision can replace that and leave what she added. */
+const plan = z.object({
+  id: z.string(),
+  title: z.string(),
+  jobKeys: z.array(z.string()),
+  materialIds: z.array(z.string()),
+});
+
 const draft = z.object({
   /** Becomes the booking's id, which is what makes retrying safe. */
   id: z.string(),
-  trade: pricedTrade.extend({ id: z.string() }).nullable(),
-  workerCount: z.number(),
-  days: z.number(),
+  title: z.string(),
+  jobs: z.array(job).min(1).max(limits.jobs),
   startDate: z.string().nullable(),
   description: z.string(),
   photos: z.array(photo),
   addressId: z.string().nullable(),
   materials: z.array(materialLine),
   premiumPackage: packageTerms.extend({ id: z.string(), priceIdr: z.number() }).nullable(),
-  planId: z.string().nullable(),
+  plan: plan.nullable(),
   /** What has changed since she chose it, until she has taken note. */
   priceChanges: z.array(priceChange),
 });
@@ -43,8 +61,29 @@ const draft = z.object({
 export type Draft = z.infer<typeof draft>;
 
 /** Version 1 held only the links of photos that had been uploaded. */
-function withPhotoIds({ photoUrls, ...rest }: { photoUrls: string[] }): { photos: DraftPhoto[] } {
-  return { ...rest, photos: photoUrls.map((url) => ({ id: photoPath(url).slice(-36), url })) };
+function withPhotoIds({ photoUrls, ...rest }: { photoUrls: unknown }): { photos: DraftPhoto[] } {
+  const urls = z.array(z.string()).catch([]).parse(photoUrls);
+  return { ...rest, photos: urls.map((url) => ({ id: photoPath(url).slice(-36), url })) };
 }
 
-export const draftFormat: StoredFormat<Draft> = { schema: draft, upgrades: [withPhotoIds] };
+interface OneJobDraft extends Pick<DraftJob, 'trade' | 'workerCount' | 'days'> {
+  materials: unknown;
+  planId: string | null;
+}
+
+/** Version 2 held one job, and of its plan only the id. */
+function withJobs({ trade, workerCount, days, planId, ...rest }: OneJobDraft): object {
+  const key = 'first';
+  const lines = z.array(materialLine).catch([]).parse(rest.materials);
+  const materialIds = lines.map(({ materialId }) => materialId);
+  return {
+    ...rest,
+    jobs: [{ key, trade, workerCount, days }],
+    plan: planId && { id: planId, title: '', jobKeys: [key], materialIds },
+  };
+}
+
+export const draftFormat: StoredFormat<Draft> = {
+  schema: draft,
+  upgrades: [withPhotoIds, withJobs],
+};

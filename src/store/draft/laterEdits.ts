@@ -1,19 +1,19 @@
 import { bookingInput, photoPath, type BookingDetail } from '#contract';
 
+import { jobInputsOf, titleOf } from './draft';
 import type { Draft } from './draftFormat';
+import { plannedJobsOf } from './draftJobs';
 
 export type DraftPart =
-  'crew' | 'startDate' | 'address' | 'description' | 'photos' | 'materials' | 'premium';
+  'title' | 'crew' | 'startDate' | 'address' | 'description' | 'photos' | 'materials' | 'premium';
 
 /** What she changed after a submit that got through without her knowing, and so is not ordered. */
 export function laterEdits(draft: Draft, order: BookingDetail): DraftPart[] {
   // The firm may have moved the date since, and she may have deleted the address.
   const submitted = order.timeline.find(({ action }) => action === 'submit');
   const pairs: Record<DraftPart, [drafted: unknown, ordered: unknown]> = {
-    crew: [
-      [draft.trade?.id, draft.workerCount, draft.days],
-      [order.tradeId, order.workerCount, order.days],
-    ],
+    title: [bookingInput.shape.title.safeParse(titleOf(draft)).data, order.title],
+    crew: [jobInputsOf(plannedJobsOf(draft)), jobInputsOf(order.jobs)],
     startDate: [draft.startDate, submitted?.startDate ?? order.startDate],
     address: [draft.addressId, order.addressId ?? draft.addressId],
     description: [

@@ -7,11 +7,12 @@ import {
   type OfferItem,
 } from '#contract';
 
-import type { Draft, PriceChange } from './draftFormat';
+import type { Draft, DraftJob, PriceChange } from './draftFormat';
+import { plannedJobsOf } from './draftJobs';
 
 /** Some of the catalogue, as the server has just described it. */
 export interface Prices {
-  trades?: readonly NonNullable<Draft['trade']>[];
+  trades?: readonly NonNullable<DraftJob['trade']>[];
   materials?: readonly Omit<MaterialLine, 'quantity'>[];
   packages?: readonly NonNullable<Draft['premiumPackage']>[];
 }
@@ -19,17 +20,17 @@ export interface Prices {
 /** A submitted order's prices are frozen, and say nothing about today's. */
 export function pricesIn(booking: BookingDetail): Prices {
   if (booking.status !== 'draft') return {};
-  const { trade, tradeId, materials, premiumPackage, premiumPackageId: id, premiumIdr } = booking;
+  const { jobs, materials, premiumPackage, premiumPackageId: id, premiumIdr } = booking;
   return {
-    trades: [{ ...trade, id: tradeId }],
+    trades: jobs.map(({ trade, tradeId }) => ({ ...trade, id: tradeId })),
     materials,
     packages: id && premiumPackage ? [{ ...premiumPackage, id, priceIdr: premiumIdr }] : [],
   };
 }
 
-function offerOf({ trade, materials, premiumPackage }: Draft): Offer {
+function offerOf({ jobs, materials, premiumPackage }: Draft): Offer {
   return {
-    jobs: trade ? [{ tradeId: trade.id, trade }] : [],
+    jobs: plannedJobsOf({ jobs }),
     materials,
     premiumPackageId: premiumPackage?.id ?? null,
     premiumPackage,
@@ -47,7 +48,10 @@ export function repriced(draft: Draft, { trades, materials, packages }: Prices):
   const offers = new Map(materials?.map((offer) => [offer.materialId, offer]));
   const today: Draft = {
     ...draft,
-    trade: trades?.find(({ id }) => id === draft.trade?.id) ?? draft.trade,
+    jobs: draft.jobs.map((job) => ({
+      ...job,
+      trade: trades?.find(({ id }) => id === job.trade?.id) ?? job.trade,
+    })),
     materials: draft.materials.map((line) => ({
       ...(offers.get(line.materialId) ?? line),
       quantity: line.quantity,

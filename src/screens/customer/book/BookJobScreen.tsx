@@ -1,15 +1,16 @@
 import { useState, type ReactElement } from 'react';
 
 import { Button, Card, Screen, ScrollHere, Text } from '../../../components/ui';
+import { hasEveryTrade } from '../../../store/draft/draftJobs';
 import { useDraft, useUnsentPhotos } from '../../../store/draft/useDraft';
 import { useT } from '../../../utils/i18n';
 import { useAppNavigation, type ScreenProps } from '../../shared/useAppNavigation';
 import { useRefusedFields } from '../../shared/useRefusedFields';
 import { BookingSteps } from './BookingSteps';
 import { useCatalogueNotices } from './CatalogueNotices';
-import { CrewFields } from './CrewFields';
 import { DescriptionField, descriptionIssue, PhotosField } from './DescriptionFields';
 import { DraftSummary } from './DraftSummary';
+import { JobsFields, titleIssue } from './JobsFields';
 import { PremiumRow } from './PremiumRow';
 import { JobAddressField, StartDateField } from './SiteFields';
 import { SubtotalBar } from './SubtotalBar';
@@ -21,11 +22,12 @@ export function BookJobScreen({ route }: ScreenProps<'BookJob'>): ReactElement {
   const site = useJobSite();
   const notices = useCatalogueNotices();
   const counts = useRefusedFields();
-  const hasTrade = useDraft((draft) => draft.trade !== null);
+  const hasTrades = useDraft(hasEveryTrade);
   const hasStartDate = useDraft((draft) => draft.startDate !== null);
   const premiumPackage = useDraft((draft) => draft.premiumPackage);
-  const isFromPlan = useDraft((draft) => draft.planId !== null);
+  const isFromPlan = useDraft((draft) => draft.plan !== null);
   const hasBadDescription = useDraft((draft) => descriptionIssue(draft) !== undefined);
+  const hasBadTitle = useDraft((draft) => titleIssue(draft) !== undefined);
   const unsentPhotos = useUnsentPhotos();
   // What the latest press of the button ran into. The form scrolls to it then, and only then.
   const [stop, setStop] = useState<{ need?: string; presses: number }>({ presses: 0 });
@@ -33,9 +35,11 @@ export function BookJobScreen({ route }: ScreenProps<'BookJob'>): ReactElement {
   useUsualAddress();
 
   // A plan has settled everything but where and when.
-  const asksOnlySite = isFromPlan && hasTrade && !hasBadDescription && !route.params?.details;
+  const asksOnlySite =
+    isFromPlan && hasTrades && !hasBadTitle && !hasBadDescription && !route.params?.details;
   const needs = {
-    trade: !hasTrade,
+    title: hasBadTitle,
+    trade: !hasTrades,
     counts: counts.hasAny,
     address: site.needsAddress,
     servedCity: site.isUnserved,
@@ -70,7 +74,7 @@ export function BookJobScreen({ route }: ScreenProps<'BookJob'>): ReactElement {
         />
       }
     >
-      {stopAt('trade', 'counts')}
+      {stopAt('title', 'counts')}
       {notices}
       {asksOnlySite ? (
         <Card>
@@ -87,7 +91,11 @@ export function BookJobScreen({ route }: ScreenProps<'BookJob'>): ReactElement {
           />
         </Card>
       ) : (
-        <CrewFields tradeError={errorFor('trade')} onValidChange={counts.report} />
+        <JobsFields
+          tradeError={errorFor('trade')}
+          tradeStop={stop.need === 'trade' ? stop.presses : undefined}
+          onValidChange={counts.report}
+        />
       )}
       {stopAt('address', 'servedCity')}
       <JobAddressField isUnserved={site.isUnserved} error={errorFor('address')} />

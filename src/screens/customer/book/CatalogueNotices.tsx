@@ -25,10 +25,10 @@ export function useCatalogueNotices(): ReactElement | undefined {
   useFollowPrices(trades, tradePrices);
   useFollowPrices(packages, packagePrices);
   const changes = useDraft(useShallow(priceChangesOf));
-  const tradeId = useDraft(({ trade }) => trade?.id);
+  const tradeIds = useDraft(useShallow(({ jobs }) => jobs.map(({ trade }) => trade?.id)));
   const packageId = useDraft(({ premiumPackage }) => premiumPackage?.id);
   const withdrawn = [
-    ...missingFrom(trades, 'trade', tradeId),
+    ...tradeIds.flatMap((id) => missingFrom(trades, 'trade', id)),
     ...missingFrom(packages, 'package', packageId),
   ];
   const noted = {

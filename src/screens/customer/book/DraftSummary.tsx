@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { tradeTone } from '../../../components/booking/tradeTone';
+import { WorkTile } from '../../../components/booking/WorkTile';
 import { IconTile, Row, Stack, Text } from '../../../components/ui';
 import type { Tone } from '../../../components/theme';
+import { titleOf } from '../../../store/draft/draft';
+import { plannedJobsOf } from '../../../store/draft/draftJobs';
 import { useDraft } from '../../../store/draft/useDraft';
 import { useFormat } from '../../../utils/format';
 import { useT } from '../../../utils/i18n';
@@ -17,27 +19,28 @@ export function DraftSummary({
 }): ReactElement {
   const t = useT();
   const format = useFormat();
-  const trade = useDraft((draft) => draft.trade);
+  const title = useDraft(titleOf);
+  const jobs = plannedJobsOf({ jobs: useDraft((draft) => draft.jobs) });
   const premiumPackage = useDraft((draft) => draft.premiumPackage);
-  const workerCount = useDraft((draft) => draft.workerCount);
-  const days = useDraft((draft) => draft.days);
   const materialCount = useDraft((draft) => draft.materials.length);
+  const [first, ...later] = jobs;
   const counts = [
-    t('common.workers', { count: workerCount }),
-    t('common.days', { count: days }),
+    first && later.length === 0 ? format.crew(first) : t('jobs.count', { count: jobs.length }),
     materialCount > 0 && t('draft.materialCount', { count: materialCount }),
   ];
-  const subject = trade ?? premiumPackage;
+  const subject = first
+    ? format.title({ title, jobs })
+    : premiumPackage && format.name(premiumPackage);
   return (
     <Row gap="md">
-      <IconTile icon={trade?.icon ?? 'hammer-wrench'} tone={trade ? tradeTone[trade.icon] : tone} />
+      {first ? <WorkTile jobs={jobs} /> : <IconTile icon="hammer-wrench" tone={tone} />}
       <Stack gap="none" grow>
         <Text variant="caption" bold tone={tone}>
           {caption}
         </Text>
-        {subject && <Text variant="subtitle">{format.name(subject)}</Text>}
+        {subject && <Text variant="subtitle">{subject}</Text>}
         <Text variant="small" quiet>
-          {trade ? counts.filter(Boolean).join(' · ') : t('draft.needs.trade')}
+          {first ? counts.filter(Boolean).join(' · ') : t('draft.needs.trade')}
         </Text>
       </Stack>
     </Row>

@@ -4,7 +4,7 @@ import type { BookingDetail } from '#contract';
 
 import { Button, Notice, Stack, Text } from '../../../components/ui';
 import type { DraftPart } from '../../../store/draft/laterEdits';
-import { useDraftStore } from '../../../store/draft/useDraft';
+import { useDraft, useDraftStore } from '../../../store/draft/useDraft';
 import { newId } from '../../../utils/device/ids';
 import { useT } from '../../../utils/i18n';
 
@@ -18,6 +18,8 @@ interface Props {
 export function LaterEditsNotice({ order, edits, onOpenOrder }: Props): ReactElement {
   const t = useT();
   const draft = useDraftStore();
+  // A plan is booked once, so what she changed can only become a change to its order.
+  const canOrderAgain = useDraft(({ plan }) => plan === null);
   return (
     <Notice
       tone="warning"
@@ -32,7 +34,9 @@ export function LaterEditsNotice({ order, edits, onOpenOrder }: Props): ReactEle
           </Text>
         ))}
       </Stack>
-      <Text variant="small">{t('draft.laterEdits.hint')}</Text>
+      <Text variant="small">
+        {t(canOrderAgain ? 'draft.laterEdits.hint' : 'draft.laterEdits.planHint')}
+      </Text>
       <Button
         compact
         variant="outlined"
@@ -40,13 +44,15 @@ export function LaterEditsNotice({ order, edits, onOpenOrder }: Props): ReactEle
         label={t('draft.laterEdits.drop')}
         onPress={onOpenOrder}
       />
-      <Button
-        compact
-        variant="outlined"
-        tone="warning"
-        label={t('draft.laterEdits.keep')}
-        onPress={() => draft.update({ id: newId() })}
-      />
+      {canOrderAgain && (
+        <Button
+          compact
+          variant="outlined"
+          tone="warning"
+          label={t('draft.laterEdits.keep')}
+          onPress={() => draft.update({ id: newId() })}
+        />
+      )}
     </Notice>
   );
 }

@@ -10,6 +10,7 @@ import {
   EmptyState,
   Icon,
   IconTile,
+  Pill,
   QueryState,
   Row,
   Screen,
@@ -17,6 +18,7 @@ import {
   Text,
   Touchable,
 } from '../../../components/ui';
+import { hasEveryTrade } from '../../../store/draft/draftJobs';
 import { useDraft, useDraftStore } from '../../../store/draft/useDraft';
 import { usePackages } from '../../../store/queries/catalogue';
 import { useFormat } from '../../../utils/format';
@@ -32,7 +34,7 @@ export function PremiumServicesScreen({ route }: ScreenProps<'PremiumServices'>)
   const packages = usePackages();
   const notices = useCatalogueNotices();
   const chosenId = useDraft(({ premiumPackage }) => premiumPackage?.id);
-  const hasTrade = useDraft(({ trade }) => trade !== null);
+  const hasTrade = useDraft(hasEveryTrade);
 
   const onward = route.params?.from === 'Review' ? 'Review' : 'BookJob';
 
@@ -98,6 +100,7 @@ interface CardProps {
 }
 
 function PackageCard({ offer, isChosen, onPress }: CardProps): ReactElement {
+  const t = useT();
   const format = useFormat();
   const styles = useStyles();
   return (
@@ -123,6 +126,20 @@ function PackageCard({ offer, isChosen, onPress }: CardProps): ReactElement {
       <Text variant="small" quiet={!isChosen}>
         {format.text(offer.description, offer.descriptionEn)}
       </Text>
+      {(offer.warrantyDays > 0 || offer.dailyReports) && (
+        <Row wrap>
+          {offer.warrantyDays > 0 && (
+            <Pill
+              icon="shield-check-outline"
+              tone="premium"
+              label={t('draft.premium.warranty', { days: offer.warrantyDays })}
+            />
+          )}
+          {offer.dailyReports && (
+            <Pill icon="camera-outline" tone="premium" label={t('draft.premium.dailyReports')} />
+          )}
+        </Row>
+      )}
     </Touchable>
   );
 }

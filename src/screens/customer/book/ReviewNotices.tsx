@@ -46,6 +46,22 @@ export function AddressChangedNotice({ address }: { address: Place }): ReactElem
   );
 }
 
+export function DaysChangedNotice({
+  startDate,
+  endDate,
+}: Pick<BookingDetail, 'startDate' | 'endDate'>): ReactElement {
+  const t = useT();
+  const format = useFormat();
+  return (
+    <Notice
+      tone="warning"
+      title={t('draft.review.daysChanged')}
+      message={t('draft.review.daysChangedHint', { dates: format.dateRange(startDate, endDate) })}
+      testID="days-changed"
+    />
+  );
+}
+
 const accountCodes: ApiErrorCode[] = ['TOO_MANY_UNCONFIRMED', 'DAILY_LIMIT', 'CUSTOMER_BLOCKED'];
 
 /** Nothing in the order is wrong, so no edit would help. */

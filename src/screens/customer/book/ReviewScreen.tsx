@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 
-import type { UnavailableItems } from '#contract';
+import { scheduleJobs, spanOf, type ReplacedPlan, type UnavailableItems } from '#contract';
 
-import { JobSummary } from '../../../components/booking/JobSummary';
 import { PriceLines } from '../../../components/booking/PriceLines';
 import {
   ActionBar,
@@ -15,7 +14,8 @@ import {
   Section,
 } from '../../../components/ui';
 import type { ApiErrorCode } from '../../../store/api/ApiError';
-import { photoUrlsOf, priceOf, type Draft } from '../../../store/draft/draft';
+import { photoUrlsOf, priceOf, titleOf, type Draft } from '../../../store/draft/draft';
+import { hasEveryTrade, plannedJobsOf } from '../../../store/draft/draftJobs';
 import { priceChangesOf } from '../../../store/draft/prices';
 import { useDraft, useUnsentPhotos } from '../../../store/draft/useDraft';
 import { useIsOffline } from '../../../store/session/useSession';
@@ -26,23 +26,30 @@ import { BookingSteps } from './BookingSteps';
 import { PriceChangeNotice, WithdrawnNotice } from './CatalogueNotices';
 import { PhotosField } from './DescriptionFields';
 import { LaterEditsNotice } from './LaterEditsNotice';
+import { PlanBookedNotice, PlanReplacedNotice, PlanWithdrawnNotice } from './PlanNotices';
 import { PremiumRow } from './PremiumRow';
+import { ReviewedWork } from './ReviewedWork';
 import {
   AccountRefusalNotice,
   AddressChangedNotice,
+  DaysChangedNotice,
   isAccountRefusal,
   PaymentTermsNotice,
 } from './ReviewNotices';
 import { JobAddressField, StartDateField } from './SiteFields';
+import { useCalendar } from './useCalendar';
 import { useJobSite } from './useJobSite';
 import { useReview } from './useReview';
+
+const dateCodes = ['START_DATE_TOO_EARLY', 'START_DATE_TOO_LATE', 'START_DATE_CLOSED'] as const;
 
 /** Refusals that the screen shows beside the way to put them right. */
 const fixableCodes: ApiErrorCode[] = [
   'CITY_NOT_SERVED',
   'ADDRESS_MISSING',
-  'START_DATE_TOO_EARLY',
-  'START_DATE_TOO_LATE',
+  ...dateCodes,
+  'PLAN_BOOKED',
+  'PLAN_REPLACED',
   'ITEM_UNAVAILABLE',
   'UPLOAD_MISSING',
 ];
@@ -51,8 +58,8 @@ export function ReviewScreen(): ReactElement {
   const t = useT();
   const navigation = useAppNavigation();
   const draft = useDraft((current) => current);
-  const { trade, startDate } = draft;
-  if (trade && startDate) return <Review draft={{ ...draft, trade, startDate }} />;
+  const { startDate } = draft;
+  if (hasEveryTrade(draft) && startDate) return <Review draft={{ ...draft, startDate }} />;
   return (
     <Screen title={t('draft.review.title')} onBack={navigation.goBack}>
       <EmptyState
@@ -65,17 +72,25 @@ export function ReviewScreen(): ReactElement {
   );
 }
 
-type FilledDraft = Draft & { trade: NonNullable<Draft['trade']>; startDate: string };
-
-function Review({ draft }: { draft: FilledDraft }): ReactElement {
+function Review({ draft }: { draft: Draft & { startDate: string } }): ReactElement {
   const t = useT();
   const format = useFormat();
   const navigation = useAppNavigation();
   const site = useJobSite();
+  const calendar = useCalendar();
   const isOffline = useIsOffline();
   const unsentPhotos = useUnsentPhotos();
-  const { priced, overtaken, changedAddress, refusal, isBusy, priceAgain, submit } =
-    useReview(draft);
+  const {
+    priced,
+    overtaken,
+    changedAddress,
+    hasNewDays,
+    openPlansOrder,
+    refusal,
+    isBusy,
+    priceAgain,
+    submit,
+  } = useReview(draft);
 
   if (overtaken) {
     return (
@@ -85,29 +100,34 @@ function Review({ draft }: { draft: FilledDraft }): ReactElement {
     );
   }
 
-  // Until the server answers, the phone's own total stands in, and cannot be submitted.
+  // Until the server answers, the phone's own days and total stand in, and cannot be submitted.
+  const jobs = scheduleJobs(plannedJobsOf(draft), draft.startDate, calendar);
   const job = priced ?? {
     ...draft,
     ...priceOf(draft),
-    title: null,
-    endDate: draft.startDate,
-    jobs: [{ ...draft, ...priceOf(draft) }],
+    ...spanOf(jobs),
+    jobs,
+    title: titleOf(draft),
+    fromPlan: null,
     address: site.address ?? null,
     photoUrls: photoUrlsOf(draft),
   };
   const changes = priceChangesOf(draft);
-  const hasNews = changes.length > 0 || changedAddress !== null;
+  const hasNews = changes.length > 0 || changedAddress !== null || hasNewDays;
   const code = refusal?.code;
   const isUnserved = site.isUnserved || code === 'CITY_NOT_SERVED';
   const needsAddress = site.needsAddress || code === 'ADDRESS_MISSING';
-  const dateProblem =
-    site.dateProblem ??
-    (code === 'START_DATE_TOO_EARLY' || code === 'START_DATE_TOO_LATE' ? code : null);
+  const dateProblem = site.dateProblem ?? dateCodes.find((dateCode) => dateCode === code);
+  const replaced = code === 'PLAN_REPLACED' ? (refusal?.details as ReplacedPlan) : undefined;
   const isFixable = code !== undefined && fixableCodes.includes(code);
   const isOutdated = code === 'PRICE_CHANGED' || code === 'BOOKING_CHANGED';
   const isExplained = isFixable || isOutdated || isAccountRefusal(refusal);
   const isBlocked =
-    isFixable || isUnserved || needsAddress || dateProblem !== null || unsentPhotos !== undefined;
+    isFixable ||
+    isUnserved ||
+    needsAddress ||
+    dateProblem !== undefined ||
+    unsentPhotos !== undefined;
 
   return (
     <Screen
@@ -127,10 +147,19 @@ function Review({ draft }: { draft: FilledDraft }): ReactElement {
         />
       }
     >
-      {(isBlocked || isExplained || hasNews) && <ScrollHere key={`${code} ${job.totalIdr}`} />}
+      {(isBlocked || isExplained || hasNews) && (
+        <ScrollHere key={`${code} ${job.totalIdr} ${job.endDate}`} />
+      )}
       {!priced && !isExplained && !isOffline && (
         <ErrorNotice error={refusal} onRetry={priceAgain} />
       )}
+      {openPlansOrder && <PlanBookedNotice onOpenOrder={openPlansOrder} />}
+      {replaced &&
+        (replaced.planId ? (
+          <PlanReplacedNotice planId={replaced.planId} />
+        ) : (
+          <PlanWithdrawnNotice />
+        ))}
       {(isUnserved || needsAddress) && (
         <JobAddressField
           isUnserved={isUnserved}
@@ -145,6 +174,7 @@ function Review({ draft }: { draft: FilledDraft }): ReactElement {
       {isAccountRefusal(refusal) && <AccountRefusalNotice refusal={refusal} />}
       {isOutdated && !hasNews && <Notice tone="warning" message={t('draft.review.orderChanged')} />}
       {changedAddress && <AddressChangedNotice address={changedAddress} />}
+      {hasNewDays && <DaysChangedNotice {...job} />}
       {changes.length > 0 && <PriceChangeNotice changes={changes} />}
       <PaymentTermsNotice priced={priced} />
 
@@ -156,9 +186,7 @@ function Review({ draft }: { draft: FilledDraft }): ReactElement {
           onPress: () => navigation.popTo('BookJob', { details: true }),
         }}
       >
-        <Card>
-          <JobSummary job={job} />
-        </Card>
+        <ReviewedWork order={job} />
       </Section>
       <Section
         title={t('orders.price')}

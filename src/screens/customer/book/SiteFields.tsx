@@ -1,6 +1,14 @@
 import type { ReactElement } from 'react';
 
-import { addDays, lastWorkDay, type DateRange } from '#contract';
+import {
+  addDays,
+  closureOn,
+  scheduleJobs,
+  spanOf,
+  type CalendarDate,
+  type DateRange,
+  type WorkCalendar,
+} from '#contract';
 
 import { DateField } from '../../../components/platform/DateField';
 import { FilterChips, Stack } from '../../../components/ui';
@@ -11,8 +19,18 @@ import { useAppNavigation } from '../../shared/useAppNavigation';
 import { AddressField } from '../address/AddressField';
 import type { ConsultationSite } from '../address/AddressForm';
 import { UnservedCityNotice } from '../address/UnservedCityNotice';
+import { useCalendar } from './useCalendar';
 
-const suggestedDays = [0, 1, 2, 3, 4];
+const suggestedDays = 5;
+
+/** The first few days on which work may start. A rest day is one, if she wants it. */
+function firstOpenDays({ min, max }: DateRange, calendar: WorkCalendar): CalendarDate[] {
+  const days: CalendarDate[] = [];
+  for (let day = min; day <= max && days.length < suggestedDays; day = addDays(day, 1)) {
+    if (!closureOn(day, calendar)) days.push(day);
+  }
+  return days;
+}
 
 export function JobAddressField({
   isUnserved,
@@ -51,14 +69,17 @@ export function StartDateField({
   const format = useFormat();
   const draft = useDraftStore();
   const startDate = useDraft((current) => current.startDate);
-  const days = useDraft((current) => current.days);
+  const jobs = useDraft((current) => current.jobs);
+  const calendar = useCalendar();
   const choose = (day: string): void => draft.update({ startDate: day });
-  const lastDay = startDate && days > 1 ? format.date(lastWorkDay({ startDate, days })) : undefined;
+  const endDate = startDate && spanOf(scheduleJobs(jobs, startDate, calendar)).endDate;
+  const lastDay = endDate && endDate !== startDate ? format.date(endDate) : undefined;
   return (
     <Stack gap="sm">
       <DateField
         {...dates}
         label={t('draft.startDate')}
+        calendar={calendar}
         value={startDate}
         error={error}
         hint={lastDay && t('draft.lastDay', { date: lastDay })}
@@ -66,10 +87,10 @@ export function StartDateField({
       />
       <FilterChips
         label={t('draft.suggestedDates')}
-        options={suggestedDays.map((offset) => {
-          const day = addDays(dates.min, offset);
-          return { value: day, label: offset === 0 ? t('draft.tomorrow') : format.nearDate(day) };
-        })}
+        options={firstOpenDays(dates, calendar).map((day) => ({
+          value: day,
+          label: day === dates.min ? t('draft.tomorrow') : format.nearDate(day),
+        }))}
         value={startDate ?? ''}
         onChange={choose}
       />

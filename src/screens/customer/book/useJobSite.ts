@@ -2,11 +2,13 @@ import { useEffect } from 'react';
 
 import {
   bookableDates,
+  closureOn,
   dateIn,
   defaultTimeZone,
   findCity,
   startDateRefusal,
   type Address,
+  type CalendarDate,
   type City,
   type DateRange,
 } from '#contract';
@@ -15,6 +17,7 @@ import { useDraft, useDraftStore } from '../../../store/draft/useDraft';
 import { useAddresses } from '../../../store/queries/addresses';
 import { useBookings } from '../../../store/queries/bookings';
 import { useServedCities } from '../../../store/queries/catalogue';
+import { useCalendar } from './useCalendar';
 
 export interface JobSite {
   address: Address | undefined;
@@ -23,7 +26,7 @@ export interface JobSite {
   isUnserved: boolean;
   /** The days on which the job may start, by the clock of its city. */
   dates: DateRange;
-  dateProblem: ReturnType<typeof startDateRefusal>;
+  dateProblem: ReturnType<typeof startDateRefusal> | 'START_DATE_CLOSED';
 }
 
 /** Where the draft's job is, and what follows from that. */
@@ -35,12 +38,15 @@ export function useJobSite(): JobSite {
   const address = addresses?.find(({ id }) => id === addressId);
   const city = address && cities && findCity(cities, address.city);
   const dates = datesBookableNow(city);
+  const calendar = useCalendar();
+  const problemOf = (day: CalendarDate): JobSite['dateProblem'] =>
+    startDateRefusal(day, dates) ?? (closureOn(day, calendar) ? 'START_DATE_CLOSED' : null);
   return {
     address,
     needsAddress: addressId === null || (addresses !== undefined && !address),
     isUnserved: address !== undefined && cities !== undefined && !city,
     dates,
-    dateProblem: startDate === null ? null : startDateRefusal(startDate, dates),
+    dateProblem: startDate === null ? null : problemOf(startDate),
   };
 }
 

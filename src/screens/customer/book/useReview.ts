@@ -1,11 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import type { BookingDetail, MissingUploads, Place } from '#contract';
+import type { BookedPlan, BookingDetail, MissingUploads, Place } from '#contract';
 
 import { useToast } from '../../../components/ui';
 import { hasCode, type ApiError } from '../../../store/api/ApiError';
 import { bookingInputOf, type Draft } from '../../../store/draft/draft';
+import { hasOwnParts } from '../../../store/draft/draftPlan';
 import { laterEdits, type DraftPart } from '../../../store/draft/laterEdits';
 import { pricesIn } from '../../../store/draft/prices';
 import { useDraftStore, useFollowPrices } from '../../../store/draft/useDraft';
@@ -21,6 +22,10 @@ interface Review {
   overtaken: { order: BookingDetail; edits: DraftPart[]; onOpenOrder: () => void } | null;
   /** Her address as it is now, if it was edited after this screen showed it. */
   changedAddress: Place | null;
+  /** The firm's calendar has moved the work since this screen showed it. */
+  hasNewDays: boolean;
+  /** Set when the draft's plan turns out to have an order already. */
+  openPlansOrder: (() => void) | null;
   /** Why the draft could not be priced or submitted. */
   refusal: ApiError | null;
   isBusy: boolean;
@@ -47,7 +52,15 @@ export function useReview(draft: Draft): Review {
   useEffect(() => reset, [asked, reset]);
   useFollowPrices(pricing, pricesIn);
   useFollowPhotos(pricing);
-  const changedAddress = useChangedAddress(priced);
+  const hasNewAddress = useHasChanged(priced, input?.addressId, ({ address }) => address);
+  const hasNewDays = useHasChanged(priced, [input?.startDate, input?.jobs], ({ jobs }) =>
+    jobs.map(({ workDays }) => workDays),
+  );
+  // An outage comes last, so that losing the signal does not hide what she has to put right.
+  const refusal = pricingRefusal ?? submission.error ?? pricing.error;
+  const bookedId = hasCode(refusal, 'PLAN_BOOKED')
+    ? (refusal.details as BookedPlan).bookingId
+    : undefined;
 
   function openOrder(id: string): void {
     navigation.reset({
@@ -62,10 +75,11 @@ export function useReview(draft: Draft): Review {
 
   const order = booking?.id === draft.id && booking.status !== 'draft' ? booking : undefined;
   const edits = order && !submission.data ? laterEdits(draft, order) : [];
-  const finishedId = edits.length === 0 ? order?.id : undefined;
+  const finishedId = bookedId ? !hasOwnParts(draft) && bookedId : edits.length === 0 && order?.id;
   const finish = useEffectEvent((id: string) => {
     openOrder(id);
-    toast(t(submission.data ? 'draft.review.submitted' : 'draft.review.alreadySubmitted'));
+    if (bookedId) toast(t('errors.PLAN_BOOKED'));
+    else toast(t(submission.data ? 'draft.review.submitted' : 'draft.review.alreadySubmitted'));
   });
   useEffect(() => {
     if (finishedId) finish(finishedId);
@@ -75,9 +89,10 @@ export function useReview(draft: Draft): Review {
     priced,
     overtaken:
       order && edits.length > 0 ? { order, edits, onOpenOrder: () => openOrder(order.id) } : null,
-    changedAddress,
-    // An outage comes last, so that losing the signal does not hide what she has to put right.
-    refusal: pricingRefusal ?? submission.error ?? pricing.error,
+    changedAddress: hasNewAddress ? (priced?.address ?? null) : null,
+    hasNewDays,
+    openPlansOrder: bookedId ? () => openOrder(bookedId) : null,
+    refusal,
     isBusy: submission.isPending || pricing.isLoading,
     priceAgain: () => void pricing.refetch(),
     submit: () => priced && submission.mutate(priced),
@@ -94,12 +109,16 @@ function useFollowPhotos({ data, error }: Query<BookingDetail>): void {
   }, [photos, data, error]);
 }
 
-function useChangedAddress(priced: BookingDetail | undefined): Place | null {
-  const [first, setFirst] = useState(priced);
-  if (!priced) return null;
-  if (first?.addressId !== priced.addressId) {
-    setFirst(priced);
-    return null;
-  }
-  return JSON.stringify(first.address) === JSON.stringify(priced.address) ? null : priced.address;
+/** Whether a part of the server's answer differs from the first that she saw for the same choice. */
+function useHasChanged(
+  priced: BookingDetail | undefined,
+  choice: unknown,
+  partOf: (priced: BookingDetail) => unknown,
+): boolean {
+  const [first, setFirst] = useState<{ choice: string; part: string }>();
+  if (!priced) return false;
+  const now = { choice: JSON.stringify(choice), part: JSON.stringify(partOf(priced)) };
+  if (first && first.choice === now.choice) return first.part !== now.part;
+  setFirst(now);
+  return false;
 }

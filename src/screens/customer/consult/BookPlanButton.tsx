@@ -1,9 +1,10 @@
 import { useState, type ReactElement } from 'react';
 
-import { limits, type Plan } from '#contract';
+import type { Plan } from '#contract';
 
 import { Button, ConfirmDialog, Stack, Text } from '../../../components/ui';
 import { hasDetails } from '../../../store/draft/draft';
+import { withPlan } from '../../../store/draft/draftPlan';
 import { useDraftStore } from '../../../store/draft/useDraft';
 import { useConsultation } from '../../../store/queries/consultations';
 import { useT } from '../../../utils/i18n';
@@ -13,21 +14,19 @@ export function BookPlanButton({ plan }: { plan: Plan }): ReactElement {
   const t = useT();
   const navigation = useAppNavigation();
   const draft = useDraftStore();
-  const { topic = '', addressId = null } = useConsultation(plan.consultationId).data ?? {};
+  const addressId = useConsultation(plan.consultationId).data?.addressId ?? null;
   const [isAsking, setIsAsking] = useState(false);
 
   function start(): void {
     setIsAsking(false);
-    // Notes too long for a description stay in the chat rather than being cut in mid-sentence.
-    const withNotes = `${topic}\n\n${plan.notes}`.trim();
-    const description = withNotes.length <= limits.descriptionLength ? withNotes : topic;
-    draft.startFromPlan(plan, { description, addressId });
+    draft.startFromPlan(plan, addressId);
     navigation.navigate('BookJob');
   }
 
   function book(): void {
     const current = draft.state.getState();
-    if (current.planId === plan.id) navigation.navigate('BookJob');
+    if (current.plan?.id === plan.replacesId) draft.change((held) => withPlan(held, plan));
+    if (draft.state.getState().plan?.id === plan.id) navigation.navigate('BookJob');
     else if (hasDetails(current)) setIsAsking(true);
     else start();
   }

@@ -18,7 +18,8 @@ import {
   Touchable,
 } from '../../../components/ui';
 import { hasDetails } from '../../../store/draft/draft';
-import { useDraftStore } from '../../../store/draft/useDraft';
+import { canAddJob } from '../../../store/draft/draftJobs';
+import { useDraft, useDraftStore } from '../../../store/draft/useDraft';
 import { useTrades } from '../../../store/queries/catalogue';
 import { useFormat } from '../../../utils/format';
 import { useT } from '../../../utils/i18n';
@@ -34,15 +35,27 @@ export function TradeGrid(): ReactElement {
   const draft = useDraftStore();
   const trades = useTrades();
   const [askingAbout, setAskingAbout] = useState<Trade>();
+  const hasOneJob = useDraft(({ jobs }) => jobs.length === 1);
+  const hasRoom = useDraft(canAddJob);
   const { width } = useWindowDimensions();
   const textScale = useTextScale();
   const room = Math.min(width, columnWidth) - 2 * spacing.lg;
   const columns = Math.min(mostColumns, Math.floor(room / (narrowestTile * textScale)) || 1);
 
-  function book(trade: Trade): void {
+  function open(): void {
     setAskingAbout(undefined);
-    draft.chooseTrade(trade);
     navigation.navigate('BookJob', { details: true });
+  }
+
+  function book(trade: Trade): void {
+    const [first] = draft.state.getState().jobs;
+    if (first) draft.changeJob(first.key, { trade });
+    open();
+  }
+
+  function add(trade: Trade): void {
+    draft.addJob(trade);
+    open();
   }
 
   function bookAfresh(trade: Trade): void {
@@ -52,8 +65,9 @@ export function TradeGrid(): ReactElement {
 
   function pick(trade: Trade): void {
     const current = draft.state.getState();
-    const isAnotherJob = current.trade !== null && current.trade.id !== trade.id;
-    if (isAnotherJob && hasDetails(current)) setAskingAbout(trade);
+    const chosen = current.jobs.flatMap((job) => job.trade?.id ?? []);
+    if (chosen.includes(trade.id)) open();
+    else if (chosen.length > 0 && hasDetails(current)) setAskingAbout(trade);
     else book(trade);
   }
 
@@ -80,13 +94,24 @@ export function TradeGrid(): ReactElement {
                 title={t('home.draft.conflictTitle')}
                 onDismiss={() => setAskingAbout(undefined)}
               >
-                <ListRow
-                  icon="swap-horizontal"
-                  tone="primary"
-                  title={t('home.draft.switchTo', { trade: format.name(askingAbout) })}
-                  subtitle={t('home.draft.switchHint')}
-                  onPress={() => book(askingAbout)}
-                />
+                {hasRoom && (
+                  <ListRow
+                    icon="playlist-plus"
+                    tone="primary"
+                    title={t('draft.addTrade', { trade: format.name(askingAbout) })}
+                    subtitle={t('draft.addTradeHint')}
+                    onPress={() => add(askingAbout)}
+                  />
+                )}
+                {hasOneJob && (
+                  <ListRow
+                    icon="swap-horizontal"
+                    tone="primary"
+                    title={t('home.draft.switchTo', { trade: format.name(askingAbout) })}
+                    subtitle={t('home.draft.switchHint')}
+                    onPress={() => book(askingAbout)}
+                  />
+                )}
                 <ListRow
                   icon="plus"
                   tone="primary"
