@@ -7,6 +7,7 @@ import {
   cement,
   enterAddress,
   field,
+  firstOpenDay,
   shown,
   submitOrder,
 } from './steps/customer';
@@ -142,7 +143,7 @@ test('an old draft asks for a new start date', async ({ customer }) => {
 
   await expect(page.getByRole('alert')).toContainText('The start date is too early');
   await expect(button(page, 'Submit order')).toBeDisabled();
-  await page.getByRole('radio', { name: 'Tomorrow' }).click();
+  await firstOpenDay(page).click();
   await submitOrder(page);
   expect(await ordersOf(customer)).toHaveLength(1);
 });

@@ -1,13 +1,24 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Page } from '@playwright/test';
+
+import type { Plan } from '#contract';
+
+import type { ApiUser } from '../support/apiUser';
+import { sendBathroomPlan, submittedPlan } from '../support/plans';
 import { bubble, claimedChat, measureWall, say, sendSamplePlan } from './steps/consult';
 import {
+  bookPlan,
   button,
   choosePhoto,
   describeJob,
   field,
+  reviewPlan,
   saveAddress,
   shown,
   submitOrder,
 } from './steps/customer';
+import { beforeSubmitArrives, ordersOf } from './steps/draft';
 import { expectAccessible } from './support/accessibility';
 import { expect, test } from './support/test';
 
@@ -51,9 +62,7 @@ test('acceptance 9 and 10: a free consultation ends in a plan that Review shows,
 
   await page.getByRole('tab', { name: 'Consult' }).click();
   await page.getByTestId('consultation').click();
-  await button(page, 'Book this plan').click();
-  await page.getByRole('radio', { name: 'Tomorrow' }).click();
-  await button(page, 'Review order').click();
+  await reviewPlan(page);
   await expect(button(page, 'Submit order')).toBeEnabled();
   await expect(page.getByText('Mason').filter({ visible: true }).first()).toBeVisible();
   await expect(shown(page, 'price-labour')).toContainText('2 workers × 10 days');
@@ -65,24 +74,109 @@ test('acceptance 9 and 10: a free consultation ends in a plan that Review shows,
   await expect(shown(page, 'price-total')).toContainText('Rp5,703,200');
 });
 
-test('a plan card is at most 4 taps from a submitted order', async ({ apiUser, signedIn }) => {
+test('a whole plan is 4 taps from one submitted order', async ({ apiUser, signedIn }) => {
   const [her, him] = [await apiUser('newCustomer'), await apiUser('consultant')];
   await saveAddress(her);
   const consultationId = await claimedChat(her, him);
-  await sendSamplePlan(him, consultationId);
+  const socket = await her.connect();
+  const photoUrl = await her.uploadPhoto();
+  await socket.call('message:send', { clientId: randomUUID(), consultationId, photoUrl });
+  socket.close();
+  const plan = await sendBathroomPlan(him, consultationId);
   const { page } = await signedIn(her, { path: `chats/${consultationId}` });
-  await page.evaluate(`taps = 0; addEventListener('pointerdown', () => taps++, true)`);
 
-  await button(page, 'Book this plan').click();
-  await page.getByRole('radio', { name: 'Tomorrow' }).click();
-  await button(page, 'Review order').click();
-  const id = await submitOrder(page);
+  await reviewPlan(page);
+  await expect(shown(page, 'from-plan')).toContainText(/notes go with.*photo from the chat/);
+  await expect(shown(page, 'price-material')).toContainText(['Buang puing']);
+  await page.goto(`/app/chats/${consultationId}`);
+  const id = await bookPlan(page);
 
-  expect(await page.evaluate('taps')).toBe(4);
   expect(await her.call('getBooking', { params: { id } })).toMatchObject({
     status: 'submitted',
     consultationId,
-    totalIdr: 1_628_000,
+    title: 'Kamar mandi',
+    description: '',
+    jobs: plan.jobs,
+    materials: plan.materials,
+    totalIdr: plan.estimateIdr,
+    fromPlan: { notes: plan.notes, photoUrls: [expect.any(String)] },
+  });
+});
+
+test.describe('a plan that is left in a draft', () => {
+  const draftTest = test.extend<{ scene: { her: ApiUser; him: ApiUser; plan: Plan; page: Page } }>({
+    async scene({ apiUser, signedIn }, use) {
+      const [her, him] = [await apiUser('newCustomer'), await apiUser('consultant')];
+      await saveAddress(her);
+      const plan = await sendBathroomPlan(him, await claimedChat(her, him));
+      const { page } = await signedIn(her, { path: `chats/${plan.consultationId}` });
+      await reviewPlan(page);
+      await expect(button(page, 'Submit order')).toBeEnabled();
+      await use({ her, him, plan, page });
+    },
+  });
+
+  async function describeMore(page: Page): Promise<void> {
+    await button(page, 'Edit the job').click();
+    await field(page, 'Job description').fill('Use the side gate');
+    await button(page, 'Continue').click();
+    await button(page, 'Review order').click();
+    await expect(button(page, 'Submit order')).toBeEnabled();
+  }
+
+  const revise = (him: ApiUser, { id }: Plan, days: number): Promise<Plan> =>
+    him.call('revisePlan', { params: { id }, body: { days } });
+
+  draftTest('opens the order that another phone has made of it', async ({ scene }) => {
+    const { her, plan, page } = scene;
+    await beforeSubmitArrives(page, () => submittedPlan(her, plan));
+    const id = await submitOrder(page);
+    await expect(page.getByText('This plan has already been booked.')).toBeVisible();
+    expect(await ordersOf(her)).toMatchObject([{ id }]);
+    await page.goto('/app/');
+    await expect(button(page, /^Painter/)).toBeVisible();
+    await expect(shown(page, 'draft-card')).toBeHidden();
+  });
+
+  draftTest(
+    'is not ordered beside its revision, and she is told what is left out',
+    async ({ scene }) => {
+      const { her, him, plan, page } = scene;
+      await describeMore(page);
+      await beforeSubmitArrives(page, async () => submittedPlan(her, await revise(him, plan, 4)));
+      await button(page, 'Submit order').click();
+      await expect(shown(page, 'plan-notice')).toContainText('You have already booked this plan');
+      await expect(button(page, 'Submit order')).toBeDisabled();
+      const id = await submitOrder(page, 'Drop the changes, open the order');
+      expect(await ordersOf(her)).toMatchObject([{ id, days: 4 }]);
+    },
+  );
+
+  draftTest('gives way to its latest revision, with all that she typed', async ({ scene }) => {
+    const { her, him, plan, page } = scene;
+    await describeMore(page);
+    const revised = await revise(him, plan, 4);
+    await page.goto(`/app/chats/${plan.consultationId}`);
+    await reviewPlan(page);
+    await expect(shown(page, 'price-labour').first()).toContainText('4 days');
+
+    await beforeSubmitArrives(page, async () => revise(him, await revise(him, revised, 5), 6));
+    await button(page, 'Submit order').click();
+    await expect(button(page, 'Use the newer plan')).toBeEnabled();
+    await expect(button(page, 'Submit order')).toBeDisabled();
+    await expectAccessible(page);
+    await button(page, 'Use the newer plan').click();
+    await submitOrder(page);
+    expect(await ordersOf(her)).toMatchObject([{ days: 6, description: 'Use the side gate' }]);
+  });
+
+  draftTest('can be ordered as her own once it is withdrawn', async ({ scene }) => {
+    const { her, him, plan, page } = scene;
+    await beforeSubmitArrives(page, () => him.call('withdrawPlan', { params: { id: plan.id } }));
+    await button(page, 'Submit order').click();
+    await button(page, 'Order without the plan').click();
+    await submitOrder(page);
+    expect(await ordersOf(her)).toMatchObject([{ planId: null, jobs: plan.jobs, materialsIdr: 0 }]);
   });
 });
 

@@ -1,8 +1,10 @@
 import { screen } from '@testing-library/react-native';
+import { sendBathroomPlan } from '../support/plans';
 import { openApp, openAppAs } from './support/app';
 import { openFirm } from './support/firm';
 import { phone } from './support/phone';
 import {
+  bookPlan,
   bubbles,
   cement,
   chooseStartDate,
@@ -164,6 +166,16 @@ test('9 and 10: a consultation charges nothing, and Review shows the plan that i
   expect(lines).toHaveLength(3);
   expect(lines[0]).toHaveTextContent(/Red brick.*1,439/);
   await seeIn('price-total', `Rp${plan.estimateIdr.toLocaleString('en')}`);
+});
+
+test('a plan of several jobs is 4 presses from one submitted order', async () => {
+  const her = await firm.newCustomer();
+  const plan = await sendBathroomPlan(firm.consultant, await firm.chatWith(her));
+  await openAppAs(her, `chats/${plan.consultationId}`);
+  await bookPlan();
+  expect((await her.call('listBookings')).items).toMatchObject([
+    { planId: plan.id, title: 'Kamar mandi', jobs: plan.jobs, totalIdr: plan.estimateIdr },
+  ]);
 });
 
 test('11: a message written offline is pending, survives a restart, and is delivered once', async () => {

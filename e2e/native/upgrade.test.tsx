@@ -76,6 +76,9 @@ test("a customer's session, draft, outbox and typed text open whole", async () =
   await see(/6 Jan/);
   phone.system.openLink('renovasi://book/materials');
   await seeTyped(cement, '10');
+  // It becomes the order's id, so a submit that 0.1.0 never heard back from is not made twice.
+  const { state } = JSON.parse(phone.storage.entries.get(`user:${her.user.id}:draft`)!);
+  expect(state.id).toBe('445de92f-a6bb-4c96-9326-2d8e1e3eda35');
 });
 
 test("a consultant's unsent plan and typed text open whole", async () => {

@@ -17,6 +17,20 @@ export const field = (page: Page, name: string): Locator =>
 export const shown = (page: Page, testId: string): Locator =>
   page.getByTestId(testId).filter({ visible: true });
 
+/** The first of the suggested start dates: tomorrow, unless the firm is closed then. */
+export const firstOpenDay = (page: Page): Locator =>
+  page.getByRole('radiogroup', { name: 'The next few days' }).getByRole('radio').first();
+
+/** Gives the function that says how often the page has been tapped since. */
+export async function countTaps(page: Page): Promise<() => Promise<number>> {
+  const taps = await page.evaluateHandle(() => {
+    const counted = { count: 0 };
+    addEventListener('pointerdown', () => counted.count++, true);
+    return counted;
+  });
+  return () => taps.evaluate(({ count }) => count);
+}
+
 export function saveAddress(customer: ApiUser, city = 'Jakarta Selatan'): Promise<Address> {
   return customer.call('createAddress', {
     body: { label: 'Home', line: 'Jl. Melati 12', city, lat: -6.27, lng: 106.81 },
@@ -52,7 +66,7 @@ export async function describeJob(page: Page): Promise<void> {
   await button(page, /^Mason/).click();
   await field(page, 'Workers').fill('2');
   await field(page, 'Days').fill('3');
-  await page.getByRole('radio', { name: 'Tomorrow' }).click();
+  await firstOpenDay(page).click();
 }
 
 /** On Book Job, for a customer with no saved address. */
@@ -78,6 +92,22 @@ export async function submitOrder(page: Page, label = 'Submit order'): Promise<s
   await button(page, label).click();
   await page.waitForURL(/\/orders\/[\w-]{36}$/);
   return page.url().slice(-36);
+}
+
+/** From a chat with one plan to book, for a customer with a saved address. It stays on Review. */
+export async function reviewPlan(page: Page): Promise<void> {
+  await button(page, 'Book this plan').click();
+  await firstOpenDay(page).click();
+  await button(page, 'Review order').click();
+}
+
+/** From the plan's card to a submitted order, which must take 4 taps. Returns the id of the order. */
+export async function bookPlan(page: Page): Promise<string> {
+  const taps = await countTaps(page);
+  await reviewPlan(page);
+  const id = await submitOrder(page);
+  expect(await taps()).toBe(4);
+  return id;
 }
 
 export async function choosePhoto(

@@ -1,9 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { addDays, dateIn } from '#contract';
 import { pickDay } from './gestures';
 import { images } from './images';
 import { phone } from './phone';
-import { field, openTab, press, see, seeIn, topDialog, type, until } from './user';
+import { button, field, openTab, press, see, seeIn, topDialog, type, until } from './user';
 
 export const offlineBanner = 'You are offline. Reconnecting…';
 export const needsConnection = 'Available once you are back online.';
@@ -45,6 +45,24 @@ export async function describeJob(startDate?: string): Promise<void> {
   await type('Days', '3');
   await see(/^Home · /);
   await chooseStartDate(startDate);
+}
+
+/**
+ * From a chat with one plan to book to a submitted order, for a customer with a saved address.
+ * The work starts on the first open day. It must take 4 presses.
+ */
+export async function bookPlan(): Promise<void> {
+  const presses = jest.spyOn(fireEvent, 'press');
+  await press('Book this plan');
+  await see(/^Home · /);
+  const days = within(screen.getByLabelText('The next few days')).getAllByRole('radio');
+  await fireEvent.press(days[0]!);
+  await press('Review order');
+  await until(() => expect(button('Submit order')).not.toBeBusy());
+  await press('Submit order');
+  await seeIn('next-step', 'Submitted');
+  expect(presses).toHaveBeenCalledTimes(4);
+  presses.mockRestore();
 }
 
 /** From Saved addresses. The form stays open. */

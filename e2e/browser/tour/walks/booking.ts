@@ -1,3 +1,7 @@
+import { addDays, dateIn } from '#contract';
+
+import { sendBathroomPlan, submittedPlan } from '../../../support/plans';
+import { claimedChat } from '../../steps/consult';
 import { choosePhoto, saveAddress, submittedOrder } from '../../steps/customer';
 import { editStoredDraft } from '../../steps/draft';
 import type { Visit, Walk } from '../walk';
@@ -5,10 +9,14 @@ import type { Visit, Walk } from '../walk';
 const mason = /^(Mason|Tukang Bangunan)/;
 const cement = /^(Cement, 40 kg|Semen 40 kg)/;
 
-async function describeJob({ tap, fill }: Visit): Promise<void> {
+const chooseFirstDay = ({ control }: Visit): Promise<void> =>
+  control('draft.suggestedDates', 'radiogroup').getByRole('radio').first().click();
+
+async function describeJob(visit: Visit): Promise<void> {
+  const { fill } = visit;
   await fill('draft.workers', '2');
   await fill('draft.days', '3');
-  await tap('draft.tomorrow', 'radio');
+  await chooseFirstDay(visit);
   await fill('draft.description', 'Dinding kamar mandi rembes dan perlu diplester ulang.');
 }
 
@@ -110,6 +118,58 @@ export const bookingWalks: Walk[] = [
       await tap('draft.review.removeWithdrawn');
       await see('common.offline');
       await stop('offline');
+    },
+  },
+  {
+    name: 'book-plan',
+    async run({ open, apiUser }) {
+      const [her, him] = [await apiUser('newCustomer'), await apiUser('consultant')];
+      const operator = await apiUser('operator');
+      const close = (from: number, to: number): Promise<unknown> => {
+        const today = dateIn('Asia/Jakarta', Date.now());
+        const range = { from: addDays(today, from), to: addDays(today, to), name: 'Idul Fitri' };
+        return operator.call('updateSettings', { body: { closedDates: [range] } });
+      };
+      await saveAddress(her, 'Bekasi');
+      await close(3, 8);
+      const plan = await sendBathroomPlan(him, await claimedChat(her, him));
+      const visit = await open(her, `chats/${plan.consultationId}`);
+      const { page, tap, fill, see, stop } = visit;
+      await tap('plan.book.action');
+      await chooseFirstDay(visit);
+      await stop('site');
+      await tap('draft.toReview');
+      await see('draft.plan.notesCome');
+      await stop('review');
+      await tap('draft.review.editJob');
+      await fill('draft.description', 'Lewat pintu samping.');
+      await stop('several jobs');
+      await visit.go('book/review');
+      await see('draft.plan.notesCome');
+      await close(3, 12);
+      await see('draft.review.daysChanged');
+      await stop('days changed');
+
+      const body = { days: 60 };
+      const revised = await him.call('revisePlan', { params: { id: plan.id }, body });
+      await page.reload();
+      await see('draft.plan.replaced');
+      await stop('plan replaced');
+      await tap('draft.plan.useNewer');
+      await see('draft.plan.notesCome');
+      await stop('a long job');
+      const order = await submittedPlan(her, revised);
+      await page.reload();
+      await see('draft.plan.booked');
+      await stop('plan booked');
+      await her.call('actOnBooking', {
+        params: { id: order.id },
+        body: { action: 'cancel', reason: 'Salah pesan' },
+      });
+      await him.call('withdrawPlan', { params: { id: revised.id } });
+      await page.reload();
+      await see('draft.plan.withdrawn');
+      await stop('plan withdrawn');
     },
   },
   {
