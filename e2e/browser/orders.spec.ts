@@ -77,6 +77,8 @@ test('a customer and an operator carry an order from booking to rating', async (
     await rejectProof(desk, 'The amount cannot be read');
     await expect(nextStep).toContainText('The amount cannot be read');
     await uploadProof(page);
+    await expect(shown(page, 'proof')).toHaveText([/Being checked/]);
+    await button(page, 'Show details').click();
     await expect(shown(page, 'proof')).toHaveText([/Being checked/, /Rejected.*cannot be read/]);
     await expect(workers).not.toContainText('+62');
     await expect(button(page, 'Cancel order')).toBeVisible();
@@ -191,5 +193,5 @@ test('the reason for a new date shows while the order is waiting to be paid', as
     body: { action: 'reschedule', startDate: addDays(startDate, 30), reason: 'Heavy rain' },
   });
   const { page } = await signedIn(her, { path: `orders/${id}` });
-  await expect(page.getByTestId('timeline')).toContainText('Heavy rain');
+  await expect(page.getByTestId('next-step')).toContainText('Heavy rain');
 });

@@ -4,13 +4,17 @@ import type { CalendarDate, ChangeEffect } from '#contract';
 
 import { useFormat, type Format } from '../../utils/format';
 import { useT } from '../../utils/i18n';
-import { ReceiptLine, Stack } from '../ui';
+import { ReceiptLine, Stack, Text } from '../ui';
 
 /** What a change would do, the same for both sides. For the inside of a card or a dialog. */
 export function ChangeSummary({ effect }: { effect: ChangeEffect }): ReactElement {
   const t = useT();
   const format = useFormat();
   const { before, differenceIdr, feeDifferenceIdr } = effect;
+  const isMoved = effect.startDate !== before.startDate;
+  // The days of a lone job that only moves are the order's, which follow below.
+  const jobs = isMoved && isOnlyMoved(effect.jobs) ? [] : effect.jobs;
+  const hasLines = jobs.length + effect.materials.length > 0;
 
   function dateLine(name: 'startDate' | 'endDate'): ReactElement {
     const [was, is]: [CalendarDate, CalendarDate] = [before[name], effect[name]];
@@ -28,7 +32,8 @@ export function ChangeSummary({ effect }: { effect: ChangeEffect }): ReactElemen
 
   return (
     <Stack testID="change-summary">
-      {effect.jobs.map((job) => (
+      {!hasLines && !isMoved && <Text quiet>{t('booking.change.sameWork')}</Text>}
+      {jobs.map((job) => (
         <JobLine key={(job.after ?? job.before)?.id} {...job} />
       ))}
       {effect.materials.map((line) => (
@@ -48,7 +53,7 @@ export function ChangeSummary({ effect }: { effect: ChangeEffect }): ReactElemen
         />
       )}
       <ReceiptLine
-        total
+        total={hasLines}
         label={t(differenceIdr === 0 ? 'booking.price.total' : 'booking.change.newTotal')}
         value={format.rupiah(effect.totalIdr)}
         detail={
@@ -58,7 +63,7 @@ export function ChangeSummary({ effect }: { effect: ChangeEffect }): ReactElemen
         }
         testID="change-total"
       />
-      {effect.startDate !== before.startDate && dateLine('startDate')}
+      {isMoved && dateLine('startDate')}
       {dateLine('endDate')}
     </Stack>
   );
@@ -81,6 +86,13 @@ function JobLine({ before, after }: ChangeEffect['jobs'][number]): ReactElement 
       value={signed((after?.laborIdr ?? 0) - (before?.laborIdr ?? 0), format)}
       testID="change-job"
     />
+  );
+}
+
+function isOnlyMoved([job, ...others]: ChangeEffect['jobs']): boolean {
+  const { before, after } = job ?? {};
+  return (
+    others.length === 0 && before?.days === after?.days && before?.laborIdr === after?.laborIdr
   );
 }
 

@@ -19,10 +19,14 @@ const looks: Record<BookingStatus, { icon: IconName; tone: Tone }> = {
 interface Props {
   status: BookingStatus;
   balanceIdr?: number;
+  /** It is cleared to start once confirmed, with nothing paid. */
+  isFree?: boolean;
 }
 
-export function StatusPill({ status, balanceIdr = 0 }: Props): ReactElement {
+export function StatusPill({ status, balanceIdr = 0, isFree }: Props): ReactElement {
   const t = useT();
-  const name = status === 'paid' && balanceIdr > 0 ? 'depositPaid' : status;
+  const paid = balanceIdr > 0 ? 'depositPaid' : 'paid';
+  const cleared = isFree ? 'confirmed' : paid;
+  const name = status === 'paid' ? cleared : status;
   return <Pill label={t(`booking.status.${name}`)} {...looks[status]} />;
 }

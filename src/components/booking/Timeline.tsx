@@ -5,7 +5,7 @@ import { bookingStatuses, type BookingStatus, type TimelineEntry } from '#contra
 
 import { useFormat, type Format } from '../../utils/format';
 import { useT, type Translate } from '../../utils/i18n';
-import { fullRadius, makeStyles, spacing } from '../theme';
+import { fullRadius, makeStyles, spacing, type TextVariant } from '../theme';
 import { Row, Stack, Text } from '../ui';
 
 const milestones = ['confirmed', 'paid', 'in_progress', 'completed'] as const;
@@ -21,34 +21,19 @@ interface Props {
 /** What happened to a booking: who, when and why. For the inside of a card. */
 export function Timeline({ entries, status }: Props): ReactElement {
   const t = useT();
-  const format = useFormat();
   const ahead = status ? milestonesAfter(status) : [];
 
   return (
     <Stack gap="none" role="list" testID="timeline">
       {entries.map((entry, index) => {
         const isLatest = index === entries.length - 1;
-        const figures = figuresOf(entry, t, format);
-        const actor = entry.actorName ?? t(`booking.timeline.role.${entry.actorRole}`);
         return (
           <Step
             key={index}
             state={isLatest ? 'latest' : 'past'}
             isLast={isLatest && ahead.length === 0}
           >
-            <Text variant={isLatest ? 'subtitle' : 'body'}>
-              {t(`booking.timeline.action.${nameOf(entry)}`)}
-              {entry.trade && ` · ${format.name(entry.trade)}`}
-            </Text>
-            {figures !== '' && <Text variant="small">{figures}</Text>}
-            {entry.note !== null && (
-              <Text variant="small">
-                {entry.action === 'recordRefund'
-                  ? t('booking.reference', { reference: entry.note })
-                  : `“${entry.note}”`}
-              </Text>
-            )}
-            <Text variant="caption" quiet>{`${format.dateTime(entry.at)} · ${actor}`}</Text>
+            <TimelineEntryText entry={entry} variant={isLatest ? 'subtitle' : 'body'} />
           </Step>
         );
       })}
@@ -57,6 +42,35 @@ export function Timeline({ entries, status }: Props): ReactElement {
           <Text quiet>{t(`booking.timeline.ahead.${milestone}`)}</Text>
         </Step>
       ))}
+    </Stack>
+  );
+}
+
+export function TimelineEntryText({
+  entry,
+  variant,
+}: {
+  entry: TimelineEntry;
+  /** Of its first line. */
+  variant: TextVariant;
+}): ReactElement {
+  const t = useT();
+  const format = useFormat();
+  const figures = figuresOf(entry, t, format);
+  const actor = entry.actorName ?? t(`booking.timeline.role.${entry.actorRole}`);
+  const job = entry.trade ? ` · ${format.name(entry.trade)}` : '';
+  return (
+    <Stack gap="none">
+      <Text variant={variant}>{`${t(`booking.timeline.action.${nameOf(entry)}`)}${job}`}</Text>
+      {figures !== '' && <Text variant="small">{figures}</Text>}
+      {entry.note !== null && (
+        <Text variant="small">
+          {entry.action === 'recordRefund'
+            ? t('booking.reference', { reference: entry.note })
+            : `“${entry.note}”`}
+        </Text>
+      )}
+      <Text variant="caption" quiet>{`${format.dateTime(entry.at)} · ${actor}`}</Text>
     </Stack>
   );
 }

@@ -2,6 +2,12 @@ import type { NextStep } from '#contract';
 
 import type { ApiUser } from '../../../support/apiUser';
 import { daysFromNow, moveOrder, orderWallOnDeposit } from '../../../support/orders';
+import {
+  clearToStart,
+  orderWithCement,
+  proposePlumber,
+  startOn,
+} from '../../../support/renovations';
 import { act, confirmedOrder, freeWorkers, read, receiveCash } from '../../steps/bookings';
 import { choosePhoto, saveAddress } from '../../steps/customer';
 import { catchUp, expect } from '../../support/test';
@@ -102,6 +108,59 @@ export const orderWalks: Walk[] = [
       await tap('orders.newDate.action');
       await see('orders.newDate.message');
       await stop('new date');
+    },
+  },
+  {
+    name: 'changing',
+    async run({ open, apiUser }) {
+      const [customer, operator] = [await apiUser('newCustomer'), await apiUser('operator')];
+      const her = { ...customer, addressId: (await saveAddress(customer)).id };
+      const trades = ['Bangunan', 'Ledeng', 'Keramik', 'Listrik', 'Cat'].map(
+        (one) => `Tukang ${one}`,
+      );
+      const order = await orderWithCement(her, { title: 'Kamar mandi', trades });
+      const { page, tap, fill, see, stop } = await open(her, `orders/${order.id}`);
+      await stop('five jobs');
+      await clearToStart(operator, order);
+      await tap('orders.newDate.ask');
+      await tap('orders.newDate.label');
+      await page
+        .getByTestId(/^day-/)
+        .and(page.locator(':not([aria-disabled=true])'))
+        .last()
+        .click();
+      await see('booking.change.endDate');
+      await stop('asking for a date');
+      await fill('orders.change.reason', 'Kami ke luar kota minggu itu.');
+      await tap('orders.change.send');
+      await see('orders.change.by.customer');
+      await stop('request waits');
+      await tap('orders.change.withdraw');
+      await tap('orders.change.withdrawChange.confirm');
+      await see('orders.materials.action');
+
+      await startOn(operator, order, daysFromNow(0));
+      await see('orders.visit.dayOf');
+      await stop('five jobs under way');
+      await tap('orders.complete.action');
+      await stop('ending early');
+      await tap('orders.complete.notYet');
+      await tap('orders.materials.action');
+      await page.getByTestId('material-row').first().getByRole('button').last().click();
+      await tap('common.done');
+      await see('booking.change.newTotal');
+      await stop('more materials');
+      await tap('common.cancel');
+      await tap('common.discard');
+
+      await proposePlumber(operator, order);
+      await see('orders.change.by.firm');
+      await stop('change proposed');
+      await tap('orders.change.decline');
+      await stop('declining');
+      await tap('common.back');
+      await tap('orders.change.accept');
+      await stop('accepting');
     },
   },
   {

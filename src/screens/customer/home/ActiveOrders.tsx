@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { tradeTone } from '../../../components/booking/tradeTone';
+import { workLook } from '../../../components/booking/WorkTile';
 import { Card, ErrorNotice, ListRow, Section, Text } from '../../../components/ui';
 import { useBookings } from '../../../store/queries/bookings';
 import { useOrdersKeptReady } from '../../../store/queries/orders';
@@ -39,9 +39,8 @@ export function ActiveOrders(): ReactElement | null {
         {hersFirst.slice(0, shownOrders).map((order) => (
           <ListRow
             key={order.id}
-            icon={order.trade.icon}
-            tone={tradeTone[order.trade.icon]}
-            title={format.name(order.trade)}
+            {...workLook(order.jobs)}
+            title={format.title(order)}
             onPress={() => navigation.navigate('Order', { id: order.id })}
           >
             <Text variant="small" quiet tone={isCustomersTurn(order) ? 'primary' : undefined}>

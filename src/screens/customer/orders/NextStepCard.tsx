@@ -1,12 +1,25 @@
 import type { ReactElement } from 'react';
 
-import { nextSteps, type BookingDetail } from '#contract';
+import { nextSteps, type BookingAction, type BookingDetail } from '#contract';
 
 import { StatusPill } from '../../../components/booking/StatusPill';
-import { Card, Notice, RatingStars, Row, Text } from '../../../components/ui';
+import { TimelineEntryText } from '../../../components/booking/Timeline';
+import { Card, Divider, Notice, RatingStars, Row, Text } from '../../../components/ui';
 import { useFormat, type Format } from '../../../utils/format';
 import { useT, type Translate } from '../../../utils/i18n';
-import { isCustomersTurn } from './turn';
+import { isCustomersTurn, isFree } from './turn';
+
+/** Steps whose outcome or reason she would otherwise find only in the folded history. */
+const news: BookingAction[] = [
+  'reschedule',
+  'extendJob',
+  'explainLabour',
+  'credit',
+  'correctEntry',
+  'acceptChange',
+  'declineChange',
+  'withdrawChange',
+];
 
 /** One sentence on what happens next, and who must act. */
 export function NextStepCard({ order }: { order: BookingDetail }): ReactElement {
@@ -15,10 +28,11 @@ export function NextStepCard({ order }: { order: BookingDetail }): ReactElement 
   const isHerTurn = isCustomersTurn(order);
   const rejection =
     order.nextStep === 'payAgain' ? order.payments[order.payments.length - 1]?.note : null;
+  const latest = order.timeline[order.timeline.length - 1];
   return (
     <Card selected={isHerTurn} testID="next-step">
       <Row wrap justify="space-between">
-        <StatusPill status={order.status} balanceIdr={order.balanceIdr} />
+        <StatusPill status={order.status} balanceIdr={order.balanceIdr} isFree={isFree(order)} />
         {order.nextStep !== 'none' && nextSteps.includes(order.nextStep) && (
           <Text variant="caption" bold quiet tone={isHerTurn ? 'primary' : undefined}>
             {t(isHerTurn ? 'orders.yourTurn' : 'orders.ourTurn')}
@@ -37,24 +51,34 @@ export function NextStepCard({ order }: { order: BookingDetail }): ReactElement 
         </Text>
       ) : null}
       {order.rating !== null && <RatingStars value={order.rating} />}
+      {latest && news.includes(latest.action) && (
+        <>
+          <Divider />
+          <TimelineEntryText entry={latest} variant="label" />
+        </>
+      )}
     </Card>
   );
 }
 
 function sentenceFor(order: BookingDetail, t: Translate, format: Format): string {
-  const { nextStep, money, status } = order;
+  const { nextStep, money, status, jobs } = order;
   const figures = {
     amount: format.rupiah(money.refundDueIdr || money.dueNowIdr),
     received: format.rupiah(money.receivedIdr - money.refundedIdr),
     date: format.date(nextStep === 'awaitFinish' ? order.endDate : order.startDate),
   };
   const hasBalanceLeft = money.dueLaterIdr > 0;
+  const isWorkOver = status === 'completed' || jobs.every(({ state }) => state === 'finished');
   switch (nextStep) {
+    case 'awaitConfirmation':
+      return t(isFree(order) ? 'orders.next.freeConfirmation' : 'orders.next.awaitConfirmation');
     case 'pay':
       return t(hasBalanceLeft ? 'orders.next.payDeposit' : 'orders.next.pay', figures);
     case 'payRest':
-      return t(status === 'completed' ? 'orders.next.payBalance' : 'orders.next.payRest', figures);
+      return t(isWorkOver ? 'orders.next.payBalance' : 'orders.next.payRest', figures);
     case 'awaitStart':
+      if (isFree(order)) return t('orders.next.freeStart', figures);
       return t(hasBalanceLeft ? 'orders.next.depositPaid' : 'orders.next.awaitStart', figures);
     case 'none':
       if (status === 'completed') return t('orders.next.finished');

@@ -2,12 +2,10 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { bankAccountInput, bookableDates, dateIn, limits, type CalendarDate } from '#contract';
+import { bankAccountInput, limits } from '#contract';
 
 import { BankAccountFields } from '../../../components/booking/BankAccountFields';
-import { DateField } from '../../../components/platform/DateField';
 import { ConfirmDialog, FormDialog, TextField } from '../../../components/ui';
-import { hasCode } from '../../../store/api/ApiError';
 import { useT } from '../../../utils/i18n';
 import { useCommandDialog, type OrderDialogProps } from './useCommandDialog';
 
@@ -32,32 +30,6 @@ export function CancelDialog(props: OrderDialogProps): ReactElement {
         maxLength={limits.noteLength}
         value={reason}
         onChangeText={setReason}
-      />
-    </ConfirmDialog>
-  );
-}
-
-export function NewDateDialog(props: OrderDialogProps): ReactElement {
-  const t = useT();
-  const { frame, run } = useCommandDialog(props);
-  const [dates] = useState(() => bookableDates(dateIn(props.order.timeZone, Date.now())));
-  const [startDate, setStartDate] = useState<CalendarDate>(dates.min);
-  const isCrewBusy = hasCode(frame.error, 'WORKER_UNAVAILABLE');
-  return (
-    <ConfirmDialog
-      {...frame}
-      error={isCrewBusy ? undefined : frame.error}
-      title={t('orders.newDate.action')}
-      message={t('orders.newDate.message')}
-      confirmLabel={t('orders.newDate.confirm')}
-      onConfirm={() => run({ action: 'reschedule', startDate })}
-    >
-      <DateField
-        {...dates}
-        label={t('orders.newDate.label')}
-        value={startDate}
-        error={isCrewBusy ? t('orders.newDate.crewBusy') : undefined}
-        onChange={setStartDate}
       />
     </ConfirmDialog>
   );

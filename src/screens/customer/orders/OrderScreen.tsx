@@ -1,38 +1,36 @@
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 
-import type { BookingAction, BookingDetail } from '#contract';
+import { dateIn, type BookingDetail, type CalendarDate } from '#contract';
 
-import { JobSummary } from '../../../components/booking/JobSummary';
-import { PriceLines } from '../../../components/booking/PriceLines';
-import { Timeline } from '../../../components/booking/Timeline';
-import {
-  ActionBar,
-  Card,
-  ListRow,
-  Notice,
-  QueryState,
-  Screen,
-  Section,
-} from '../../../components/ui';
+import { ActionBar, QueryState, Screen } from '../../../components/ui';
 import { useBooking } from '../../../store/queries/bookings';
 import { useFormat } from '../../../utils/format';
 import { useT } from '../../../utils/i18n';
 import { useAppNavigation, type ScreenProps } from '../../shared/useAppNavigation';
+import { ChangeCard } from './changes/ChangeCard';
+import { DueSection } from './DueSection';
+import { HistorySection } from './HistorySection';
 import { NextStepCard } from './NextStepCard';
-import { CancelDialog, NewDateDialog, RefundAccountDialog } from './OrderDialogs';
-import { PaymentSection } from './PaymentSection';
-import { ProofDialog } from './ProofDialog';
-import { CompleteDialog, RateDialog } from './ratingDialogs';
+import { ChangeActions, ClosingActions } from './OrderActions';
+import { OrderDialogHost, type DialogName } from './OrderDialogHost';
+import { PlanSection } from './PlanSection';
+import { PriceSection } from './PriceSection';
 import { RefundSection } from './RefundSection';
-import { SupportDialog } from './SupportDialog';
-import { customersActions } from './turn';
-import { WorkersSection } from './WorkersSection';
+import { StatementSection } from './StatementSection';
+import { customersActions, isFree } from './turn';
+import { VisitCard } from './VisitCard';
+import { WorkSection } from './WorkSection';
 
 export function OrderScreen({ route }: ScreenProps<'Order'>): ReactElement {
   const t = useT();
   const navigation = useAppNavigation();
   const query = useBooking(route.params.id);
-  if (query.data) return <OrderDetail key={query.data.id} order={query.data} />;
+  const { data: order, dataUpdatedAt, errorUpdatedAt } = query;
+  if (order) {
+    // It is fetched again at midnight and on waking, and offline the attempt tells the time.
+    const today = dateIn(order.timeZone, Math.max(dataUpdatedAt, errorUpdatedAt));
+    return <OrderDetail key={order.id} order={order} today={today} />;
+  }
   return (
     <Screen title={t('orders.order')} onBack={navigation.goBack}>
       <QueryState query={query} />
@@ -40,110 +38,72 @@ export function OrderScreen({ route }: ScreenProps<'Order'>): ReactElement {
   );
 }
 
-function OrderDetail({ order }: { order: BookingDetail }): ReactElement {
+function OrderDetail({
+  order,
+  today,
+}: {
+  order: BookingDetail;
+  today: CalendarDate;
+}): ReactElement {
   const t = useT();
   const format = useFormat();
   const navigation = useAppNavigation();
-  const [dialog, setDialog] = useState<BookingAction | 'support'>();
-  const onClose = (): void => setDialog(undefined);
+  const [dialog, setDialog] = useState<DialogName>();
+  const close = useCallback(() => setDialog(undefined), []);
+  const { pendingChange, allowedActions } = order;
   const main = customersActions[order.nextStep];
-  const { premiumPackage } = order;
+  const decline = {
+    label: t('orders.change.decline'),
+    needsConnection: true,
+    onPress: () => setDialog('declineChange'),
+  };
+  const upload = (): void => setDialog('uploadProof');
+  const due = <DueSection order={order} onUpload={upload} />;
+  // While the work is on, it comes first. Before and after, a payment is what she came for.
+  const leadsWithMoney = order.status !== 'paid' && order.status !== 'in_progress';
 
   return (
     <Screen
-      title={t('orders.orderWithCode', { code: order.code })}
-      subtitle={format.name(order.trade)}
-      resetKey={order.status}
+      title={format.title(order)}
+      subtitle={t('orders.orderWithCode', { code: order.code })}
+      resetKey={`${order.status} ${order.nextStep} ${pendingChange?.id}`}
       onBack={navigation.goBack}
       footer={
         main &&
-        order.allowedActions.includes(main.action) && (
+        allowedActions.includes(main.action) && (
           <ActionBar
             needsConnection
             icon={main.icon}
             label={t(main.label)}
+            secondary={allowedActions.includes('declineChange') ? decline : undefined}
             onPress={() => setDialog(main.action)}
           />
         )
       }
     >
       <NextStepCard order={order} />
-      <TimelineSection order={order} />
+      {pendingChange && (
+        <ChangeCard
+          change={pendingChange}
+          onWithdraw={
+            allowedActions.includes('withdrawChange')
+              ? () => setDialog('withdrawChange')
+              : undefined
+          }
+        />
+      )}
+      {leadsWithMoney && due}
+      <VisitCard order={order} today={today} />
+      {!leadsWithMoney && due}
       <RefundSection order={order} onChangeAccount={() => setDialog('setRefundAccount')} />
-      <PaymentSection order={order} onUpload={() => setDialog('uploadProof')} />
-      <WorkersSection order={order} />
-      <Section title={t('orders.job')}>
-        <Card>
-          <JobSummary job={order} />
-        </Card>
-      </Section>
-      <Section title={t('orders.price')}>
-        <Card>
-          <PriceLines job={order} totalIdr={order.totalIdr} />
-        </Card>
-        {premiumPackage && (
-          <Notice
-            tone="premium"
-            icon="crown-outline"
-            title={format.name(premiumPackage)}
-            message={format.text(premiumPackage.description, premiumPackage.descriptionEn)}
-          />
-        )}
-      </Section>
-      <Card list>
-        <ListRow
-          icon="lifebuoy"
-          tone="trust"
-          title={t('orders.support.contact')}
-          onPress={() => setDialog('support')}
-        />
-        {order.allowedActions.includes('cancel') && (
-          <ListRow
-            icon="close-circle-outline"
-            tone="error"
-            title={t('orders.cancel.action')}
-            onPress={() => setDialog('cancel')}
-          />
-        )}
-      </Card>
-
-      <SupportDialog visible={dialog === 'support'} orderCode={order.code} onClose={onClose} />
-      <ProofDialog orderId={order.id} isPicking={dialog === 'uploadProof'} onPickingEnd={onClose} />
-      {dialog === 'cancel' && <CancelDialog order={order} onClose={onClose} />}
-      {dialog === 'complete' && <CompleteDialog order={order} onClose={onClose} />}
-      {dialog === 'reschedule' && <NewDateDialog order={order} onClose={onClose} />}
-      {dialog === 'rate' && <RateDialog order={order} onClose={onClose} />}
-      {dialog === 'setRefundAccount' && <RefundAccountDialog order={order} onClose={onClose} />}
+      <WorkSection order={order} today={today} />
+      <ChangeActions order={order} onOpen={setDialog} />
+      {!isFree(order) && <PriceSection order={order} />}
+      <StatementSection order={order} onUpload={upload} />
+      <PlanSection order={order} />
+      <HistorySection order={order} />
+      <ClosingActions order={order} onOpen={setDialog} />
+      <OrderDialogHost open={dialog} order={order} today={today} onClose={close} />
     </Screen>
-  );
-}
-
-/** A long history starts folded, to keep the bank details and the workers' numbers in reach. */
-function TimelineSection({ order }: { order: BookingDetail }): ReactElement {
-  const t = useT();
-  const [isExpanded, setIsExpanded] = useState(false);
-  const isPaymentDue = customersActions[order.nextStep]?.action === 'uploadProof';
-  // A rejection's note is already in the card above.
-  const latest = order.timeline
-    .slice(isPaymentDue ? -1 : -2)
-    .map((entry) =>
-      isPaymentDue && entry.action === 'rejectPayment' ? { ...entry, note: null } : entry,
-    );
-  const toggle = {
-    label: t(isExpanded ? 'orders.showLess' : 'orders.showAll'),
-    onPress: () => setIsExpanded(!isExpanded),
-  };
-  return (
-    <Section
-      title={t('orders.timeline')}
-      action={latest.length < order.timeline.length ? toggle : undefined}
-    >
-      <Card>
-        <Timeline
-          entries={isExpanded ? order.timeline : latest}
-          status={isExpanded || !isPaymentDue ? order.status : undefined}
-        />
-      </Card>
-    </Section>
   );
 }

@@ -3,13 +3,12 @@ import { memo, type ReactElement } from 'react';
 import type { Booking } from '#contract';
 
 import { StatusPill } from '../../../components/booking/StatusPill';
-import { tradeTone } from '../../../components/booking/tradeTone';
+import { WorkTile } from '../../../components/booking/WorkTile';
 import {
   Card,
   Divider,
   EmptyState,
   Icon,
-  IconTile,
   PagedList,
   RatingStars,
   Row,
@@ -22,7 +21,7 @@ import { useOrdersKeptReady } from '../../../store/queries/orders';
 import { useFormat } from '../../../utils/format';
 import { useT } from '../../../utils/i18n';
 import { useAppNavigation } from '../../shared/useAppNavigation';
-import { isCustomersTurn } from './turn';
+import { isCustomersTurn, isFree } from './turn';
 
 export function OrdersScreen(): ReactElement {
   const t = useT();
@@ -55,9 +54,9 @@ function OrderCardView({ order }: { order: Booking }): ReactElement {
   return (
     <Card testID="order-card" onPress={() => navigation.navigate('Order', { id: order.id })}>
       <Row gap="md">
-        <IconTile icon={order.trade.icon} tone={tradeTone[order.trade.icon]} />
+        <WorkTile jobs={order.jobs} />
         <Stack gap="none" grow>
-          <Text variant="subtitle">{format.name(order.trade)}</Text>
+          <Text variant="subtitle">{format.title(order)}</Text>
           <Text variant="small" quiet>
             {format.dateRange(order.startDate, order.endDate)}
           </Text>
@@ -65,7 +64,7 @@ function OrderCardView({ order }: { order: Booking }): ReactElement {
       </Row>
       <Row wrap justify="space-between">
         <Row wrap>
-          <StatusPill status={order.status} balanceIdr={order.balanceIdr} />
+          <StatusPill status={order.status} balanceIdr={order.balanceIdr} isFree={isFree(order)} />
           <Text variant="caption" quiet>
             {order.code}
           </Text>

@@ -5,14 +5,8 @@ import type { IconName } from '../../../components/ui';
 interface CustomersAction {
   action: BookingAction;
   icon: IconName;
-  label: `orders.${'newDate.action' | 'proof.upload' | 'proof.uploadAgain' | 'complete.action' | 'rate.action' | 'refund.giveAccount'}`;
+  label: `orders.${'change.accept' | 'newDate.action' | 'proof.upload' | 'proof.uploadAgain' | 'complete.action' | 'rate.action' | 'refund.giveAccount'}`;
 }
-
-const complete: CustomersAction = {
-  action: 'complete',
-  icon: 'check',
-  label: 'orders.complete.action',
-};
 
 /** The main button at each step that has one. */
 export const customersActions: Partial<Record<NextStep, CustomersAction>> = {
@@ -24,8 +18,8 @@ export const customersActions: Partial<Record<NextStep, CustomersAction>> = {
     label: 'orders.newDate.action',
   },
   payAgain: { action: 'uploadProof', icon: 'upload', label: 'orders.proof.uploadAgain' },
-  awaitFinish: complete,
-  complete,
+  answerChange: { action: 'acceptChange', icon: 'check', label: 'orders.change.accept' },
+  complete: { action: 'complete', icon: 'check', label: 'orders.complete.action' },
   rate: { action: 'rate', icon: 'star-outline', label: 'orders.rate.action' },
   giveRefundAccount: {
     action: 'setRefundAccount',
@@ -35,6 +29,14 @@ export const customersActions: Partial<Record<NextStep, CustomersAction>> = {
 };
 
 export function isCustomersTurn({ nextStep }: { nextStep: NextStep }): boolean {
-  // She may complete a job that ends early, but nothing urges her to.
-  return nextStep in customersActions && nextStep !== 'awaitFinish';
+  return nextStep in customersActions;
+}
+
+export function isAskedToPay({ nextStep }: { nextStep: NextStep }): boolean {
+  return customersActions[nextStep]?.action === 'uploadProof';
+}
+
+/** A revisit, unless something has been added to it. */
+export function isFree({ totalIdr }: { totalIdr: number }): boolean {
+  return totalIdr === 0;
 }

@@ -30,6 +30,7 @@ export const booking = defineMessages({
       endDate: 'End date',
       was: 'Was {{was}}',
       same: 'No change',
+      sameWork: 'The jobs and materials stay the same.',
     },
     statement: {
       total: 'Total',
@@ -130,6 +131,7 @@ export const booking = defineMessages({
       endDate: 'Tanggal selesai',
       was: 'Semula {{was}}',
       same: 'Tidak berubah',
+      sameWork: 'Pekerjaan dan materialnya tetap sama.',
     },
     statement: {
       total: 'Total',

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+
+import type { BookingDetail } from '#contract';
+
+import { PriceLines } from '../../../components/booking/PriceLines';
+import { Card, Notice, Section } from '../../../components/ui';
+import { useFormat } from '../../../utils/format';
+import { useT } from '../../../utils/i18n';
+
+export function PriceSection({ order }: { order: BookingDetail }): ReactElement {
+  const t = useT();
+  const format = useFormat();
+  const { premiumPackage } = order;
+  return (
+    <Section title={t('orders.price')}>
+      <Card>
+        <PriceLines job={order} totalIdr={order.totalIdr} />
+      </Card>
+      {premiumPackage && (
+        <Notice
+          tone="premium"
+          icon="crown-outline"
+          title={format.name(premiumPackage)}
+          message={format.text(premiumPackage.description, premiumPackage.descriptionEn)}
+        />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+
+import type { BookingDetail, CalendarDate, JobDetail } from '#contract';
+
+import { DayStrip } from '../../../components/booking/DayStrip';
+import { JobList } from '../../../components/booking/JobList';
+import { JobSummary } from '../../../components/booking/JobSummary';
+import { tradeTone } from '../../../components/booking/tradeTone';
+import { Card, Divider, Section } from '../../../components/ui';
+import { useSettings } from '../../../store/queries/catalogue';
+import { useT } from '../../../utils/i18n';
+import { visitsOf, workersOn } from './visits';
+import { WorkerRow } from './WorkerRow';
+
+interface Props {
+  order: BookingDetail;
+  today: CalendarDate;
+}
+
+/** What was ordered: each job on its real days, and where. */
+export function WorkSection({ order, today }: Props): ReactElement {
+  const t = useT();
+  const settings = useSettings().data;
+  const { jobs, status } = order;
+  const only = jobs.length === 1 ? jobs[0] : undefined;
+  const { current } = visitsOf(order);
+  const isOver = status === 'completed' || status === 'cancelled';
+  const isOn = status === 'paid' || status === 'in_progress';
+  const days = { today: isOn ? today : undefined, closedDates: settings?.closedDates };
+
+  /** The workers who come now are named at the top of the screen. */
+  function crewOf(job: JobDetail): ReactElement[] {
+    if (status === 'cancelled' || current.includes(job)) return [];
+    return workersOn(job, order).map((worker) => <WorkerRow key={worker.id} worker={worker} />);
+  }
+
+  return (
+    <Section title={t('orders.job')}>
+      <Card>
+        <JobSummary job={order}>
+          {only ? (
+            <>
+              {!isOver && only.workDays.length > 1 && (
+                <DayStrip workDays={only.workDays} tone={tradeTone[only.trade.icon]} {...days} />
+              )}
+              {crewOf(only)}
+            </>
+          ) : (
+            <>
+              <Divider />
+              <JobList jobs={jobs} {...days}>
+                {crewOf}
+              </JobList>
+              <Divider />
+            </>
+          )}
+        </JobSummary>
+      </Card>
+    </Section>
+  );
+}
