@@ -1,4 +1,5 @@
 export { address } from './address';
+export { aftercare } from './aftercare';
 export { auth } from './auth';
 export { bank } from './bank';
 export { board } from './board';
