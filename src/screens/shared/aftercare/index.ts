@@ -1,0 +1,4 @@
+export { ProblemsSection } from './ProblemsSection';
+export { RatingSection } from './RatingSection';
+export { ReportsSection } from './ReportsSection';
+export { RevisitNotice } from './RevisitNotice';
