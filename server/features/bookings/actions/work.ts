@@ -19,7 +19,6 @@ import { invalidInput, Refusal } from '../../../basics/refusal';
 import { readCalendar } from '../../firm';
 import {
   about,
-  allStopped,
   finished,
   firstJobOf,
   jobOf,
@@ -143,14 +142,4 @@ export function finishJob(acting: Acting, { jobId }: OnAJob): Outcome {
 export function explainLabour({ booking }: Acting, { reason }: { reason: string }): Outcome {
   const { amountIdr } = shortfallOf(booking.jobs, booking.status === 'completed');
   return { changes: { labourSettledIdr: amountIdr }, entry: { note: reason } };
-}
-
-export function complete(acting: Acting, { rating }: { rating?: number }): Outcome {
-  if (rating !== undefined && acting.user.role !== 'customer') throw new Refusal('FORBIDDEN');
-  const jobs = allStopped(acting.booking.jobs, todayOf(acting));
-  return { changes: { jobs, rating: rating ?? null }, entry: { rating } };
-}
-
-export function rate({ rating }: { rating: number }): Outcome {
-  return { changes: { rating }, entry: { rating } };
 }
