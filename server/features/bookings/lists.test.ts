@@ -160,9 +160,13 @@ describe('search', () => {
 
 describe('the work queue', () => {
   async function bookOneOfEach({ operator, addCustomer }: Firm) {
+    const withReports = await operator.call('createPackage', {
+      body: { name: 'Plus', description: 'Laporan harian', priceIdr: 0, dailyReports: true },
+    });
     for (const city of ['Jakarta', 'Makassar']) {
       const customer = await addCustomer({ city });
       const running = await customer.book('in_progress', {
+        premiumPackageId: withReports.id,
         startDate: city === 'Jakarta' ? '2027-03-02' : '2027-03-03',
       });
       const soon = { startDate: '2027-03-05' };
@@ -180,6 +184,8 @@ describe('the work queue', () => {
         reason: 'Pergi ke luar kota',
         startDate: '2027-03-20',
       });
+      const problem = { id: randomUUID(), text: 'Bocor' };
+      await customer.call('reportProblem', { params: { id: running.id }, body: problem });
       const { payments } = running;
       await operator.review(payments[0]!, { status: 'verified', receivedIdr: 1 });
       if (city === 'Makassar') await operator.act(running, { action: 'finishJob' });

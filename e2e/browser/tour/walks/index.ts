@@ -1,5 +1,6 @@
 import type { Walk } from '../walk';
 import { accountWalks } from './account';
+import { aftercareWalks } from './aftercare';
 import { boardWalks } from './board';
 import { bookingWalks } from './booking';
 import { businessWalks } from './business';
@@ -18,5 +19,6 @@ export const walks: Walk[] = [
   ...consultWalks,
   ...consultantWalks,
   ...boardWalks,
+  ...aftercareWalks,
   ...businessWalks,
 ];
