@@ -27,6 +27,7 @@ export const BoardRow = memo(function BoardRow({ booking, selected, onOpen }: Pr
   );
   const wanted = jobs.reduce((sum, job) => sum + job.workerCount, 0);
   const about = [
+    booking.revisitOf && t('board.revisit'),
     format.title(booking),
     jobs.length > 1 && t('jobs.count', { count: jobs.length }),
     assigned > 0 && assigned < wanted && t('board.crew.count', { assigned, wanted }),

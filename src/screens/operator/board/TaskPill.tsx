@@ -6,10 +6,7 @@ import type { Tone } from '../../../components/theme';
 import { Pill, type IconName } from '../../../components/ui';
 import { useT } from '../../../utils/i18n';
 
-export const taskLooks: Record<
-  OperatorTask | 'problemOpen' | 'reportDue',
-  { icon: IconName; tone: Tone }
-> = {
+export const taskLooks: Record<OperatorTask, { icon: IconName; tone: Tone }> = {
   toConfirm: { icon: 'account-hard-hat-outline', tone: 'info' },
   proofToCheck: { icon: 'receipt-text-outline', tone: 'warning' },
   startsToday: { icon: 'calendar-today-outline', tone: 'trust' },

@@ -18,6 +18,12 @@ import {
 } from '../../../../components/ui';
 import { useBooking } from '../../../../store/queries/bookings';
 import { useT } from '../../../../utils/i18n';
+import {
+  ProblemsSection,
+  RatingSection,
+  ReportsSection,
+  RevisitNotice,
+} from '../../../shared/aftercare';
 import type { BookingPartProps, OpenAction } from '../actions/actionContext';
 import { actionOf, tasksInTurn } from '../tasks';
 import { ChangeSection } from './ChangeSection';
@@ -83,6 +89,7 @@ function Loaded({
     <>
       <SummaryCard {...parts} />
       <JobsSection {...parts} />
+      <ReportsSection booking={booking} />
     </>
   );
   const work = (
@@ -132,8 +139,11 @@ function Loaded({
       footer={footer}
     >
       {hasLargeText && status}
+      <RevisitNotice booking={booking} />
       <StageNotice {...parts} tasks={tasks} mainTask={mainTask} />
       <ChangeSection {...parts} />
+      <ProblemsSection booking={booking} />
+      <RatingSection booking={booking} />
       {hasTwoColumns ? (
         <Row gap="lg" align="flex-start">
           <Stack gap="lg" grow>
