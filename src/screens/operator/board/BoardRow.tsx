@@ -62,7 +62,13 @@ export const BoardRow = memo(function BoardRow({ booking, selected, onOpen }: Pr
           {[...new Set(tasks.map(({ kind }) => kind))].map((kind) => (
             <TaskPill key={kind} task={kind} />
           ))}
-          {tasks.length === 0 && <StatusPill status={status} balanceIdr={booking.balanceIdr} />}
+          {tasks.length === 0 && (
+            <StatusPill
+              status={status}
+              balanceIdr={booking.balanceIdr}
+              isFree={booking.totalIdr === 0}
+            />
+          )}
         </Row>
         <Text variant="small" tabular>
           {format.dateRange(startDate, booking.endDate)}

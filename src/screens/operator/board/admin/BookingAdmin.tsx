@@ -82,7 +82,11 @@ function Loaded({
 
   const status = (
     <Stack testID="booking-status">
-      <StatusPill status={booking.status} balanceIdr={booking.balanceIdr} />
+      <StatusPill
+        status={booking.status}
+        balanceIdr={booking.balanceIdr}
+        isFree={booking.totalIdr === 0}
+      />
     </Stack>
   );
   const job = (

@@ -5,9 +5,9 @@ import { measurementsInWords, type BookingDetail } from '#contract';
 import { DayStrip } from '../../../../components/booking/DayStrip';
 import { JobList } from '../../../../components/booking/JobList';
 import { JobSummary } from '../../../../components/booking/JobSummary';
-import { Card, PhotoThumb, Row, Section, Stack, Text } from '../../../../components/ui';
+import { PhotoRow } from '../../../../components/booking/PhotoRow';
+import { Card, Section, Stack, Text } from '../../../../components/ui';
 import { useSettings } from '../../../../store/queries/catalogue';
-import { photoLink } from '../../../../utils/device/photoLink';
 import { useLanguage, useT } from '../../../../utils/i18n';
 import type { BookingPartProps } from '../actions/actionContext';
 import { useToday } from '../actions/useToday';
@@ -88,18 +88,7 @@ export function PlanSection({ booking }: { booking: BookingDetail }): ReactEleme
             {text}
           </Text>
         ))}
-        {photoUrls.length > 0 && (
-          <Row wrap>
-            {photoUrls.map((url, index) => (
-              <PhotoThumb
-                key={index}
-                {...photoLink(url)}
-                size={64}
-                label={t('common.photoNumber', { number: index + 1 })}
-              />
-            ))}
-          </Row>
-        )}
+        <PhotoRow urls={photoUrls} />
       </Card>
     </Section>
   );
