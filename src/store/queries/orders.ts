@@ -7,7 +7,7 @@ import type { LocalFile } from '../../utils/device/files';
 import type { Session } from '../session/openSession';
 import { useIsOffline, useSession } from '../session/useSession';
 import { bookingKey } from './bookings';
-import { useCommand, type Command, type PagedQuery, type Query } from './useApi';
+import { useApiQuery, useCommand, type Command, type PagedQuery, type Query } from './useApi';
 
 const ordersKeptReady = 20;
 
@@ -48,6 +48,8 @@ export function useSendProof(id: string): Command<LocalFile> {
 export function useOrdersKeptReady({ data: orders, dataUpdatedAt }: PagedQuery<Booking>): void {
   const session = useSession();
   const isOffline = useIsOffline();
+  // An order also shows the firm's working hours and support number.
+  useApiQuery('getSettings', {}, { enabled: Boolean(orders?.length) });
   useEffect(() => {
     if (!orders || isOffline) return undefined;
     const outdated = new AbortController();

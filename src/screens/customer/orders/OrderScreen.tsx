@@ -6,6 +6,12 @@ import { ActionBar, QueryState, Screen } from '../../../components/ui';
 import { useBooking } from '../../../store/queries/bookings';
 import { useFormat } from '../../../utils/format';
 import { useT } from '../../../utils/i18n';
+import {
+  ProblemsSection,
+  RatingSection,
+  ReportsSection,
+  RevisitNotice,
+} from '../../shared/aftercare';
 import { useAppNavigation, type ScreenProps } from '../../shared/useAppNavigation';
 import { ChangeCard } from './changes/ChangeCard';
 import { DueSection } from './DueSection';
@@ -82,6 +88,7 @@ function OrderDetail({
       }
     >
       <NextStepCard order={order} />
+      <RevisitNotice booking={order} />
       {pendingChange && (
         <ChangeCard
           change={pendingChange}
@@ -94,8 +101,11 @@ function OrderDetail({
       )}
       {leadsWithMoney && due}
       <VisitCard order={order} today={today} />
+      <ReportsSection booking={order} />
       {!leadsWithMoney && due}
       <RefundSection order={order} onChangeAccount={() => setDialog('setRefundAccount')} />
+      <RatingSection booking={order} />
+      <ProblemsSection booking={order} />
       <WorkSection order={order} today={today} />
       <ChangeActions order={order} onOpen={setDialog} />
       {!isFree(order) && <PriceSection order={order} />}
