@@ -10,11 +10,10 @@ const months = {
   en: ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'],
 };
 
+export type DateParts = Record<'weekday' | 'day' | 'month' | 'year', string>;
+
 // A calendar date parses as midnight UTC and is read back in UTC, so no zone can shift it.
-function partsOf(
-  date: CalendarDate,
-  language: Language,
-): Record<'weekday' | 'day' | 'month' | 'year', string> {
+export function datePartsOf(date: CalendarDate, language: Language): DateParts {
   const utc = new Date(date);
   return {
     weekday: weekdays[language][utc.getUTCDay()] ?? '',
@@ -26,18 +25,18 @@ function partsOf(
 
 /** `9 Mar 2027` */
 export function formatShortDate(date: CalendarDate, language: Language): string {
-  const { day, month, year } = partsOf(date, language);
+  const { day, month, year } = datePartsOf(date, language);
   return `${day} ${month} ${year}`;
 }
 
 /** `Tue, 9 Mar 2027` */
 export function formatDate(date: CalendarDate, language: Language): string {
-  return `${partsOf(date, language).weekday}, ${formatShortDate(date, language)}`;
+  return `${datePartsOf(date, language).weekday}, ${formatShortDate(date, language)}`;
 }
 
 /** `Tue, 9 Mar`, for a day so near that its year is plain. */
 export function formatNearDate(date: CalendarDate, language: Language): string {
-  const { weekday, day, month } = partsOf(date, language);
+  const { weekday, day, month } = datePartsOf(date, language);
   return `${weekday}, ${day} ${month}`;
 }
 
@@ -48,8 +47,8 @@ export function formatDateRange(
   language: Language,
 ): string {
   if (first === last) return formatDate(first, language);
-  const from = partsOf(first, language);
-  const to = partsOf(last, language);
+  const from = datePartsOf(first, language);
+  const to = datePartsOf(last, language);
   const end = formatShortDate(last, language);
   if (from.year !== to.year) return `${formatShortDate(first, language)} – ${end}`;
   return from.month === to.month ? `${from.day}–${end}` : `${from.day} ${from.month} – ${end}`;

@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { closureOn, type CalendarDate, type WorkCalendar } from '#contract';
-import { weekdays } from '../../utils/format/dates';
+import { closureOn, weekdays, type CalendarDate, type WorkCalendar } from '#contract';
 import { addMonths, formatMonth, monthOf, weeksOf } from '../../utils/format/months';
 import { useLanguage, useT } from '../../utils/i18n';
 import { spacing, touchTarget } from '../theme';

@@ -1,62 +1,17 @@
-import { addDays, type CalendarDate, type Language, type WorkingHours } from '#contract';
+import {
+  addDays,
+  formatDate,
+  formatShortDate,
+  type CalendarDate,
+  type Language,
+  type WorkingHours,
+} from '#contract';
 import type { Translate } from '../i18n';
 
-export const weekdays = {
-  id: ['Min', 'Sen', 'Sel', 'Rab', 'Kam', 'Jum', 'Sab'],
-  en: ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'],
-};
-const months = {
-  id: ['Jan', 'Feb', 'Mar', 'Apr', 'Mei', 'Jun', 'Jul', 'Agu', 'Sep', 'Okt', 'Nov', 'Des'],
-  en: ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'],
-};
 const minuteMs = 60_000;
 
 /** An ISO 8601 instant, or milliseconds since 1970. */
 export type Instant = string | number;
-
-export type DateParts = Record<'weekday' | 'day' | 'month' | 'year', string>;
-
-// A calendar date parses as midnight UTC and is read back in UTC, so no zone can shift it.
-export function partsOf(date: CalendarDate, language: Language): DateParts {
-  const utc = new Date(date);
-  return {
-    weekday: weekdays[language][utc.getUTCDay()] ?? '',
-    day: String(utc.getUTCDate()),
-    month: months[language][utc.getUTCMonth()] ?? '',
-    year: String(utc.getUTCFullYear()),
-  };
-}
-
-/** `9 Mar 2027` */
-export function formatShortDate(date: CalendarDate, language: Language): string {
-  const { day, month, year } = partsOf(date, language);
-  return `${day} ${month} ${year}`;
-}
-
-/** `Tue, 9 Mar 2027` */
-export function formatDate(date: CalendarDate, language: Language): string {
-  return `${partsOf(date, language).weekday}, ${formatShortDate(date, language)}`;
-}
-
-/** `Tue, 9 Mar`, for a day so near that its year is plain. */
-export function formatNearDate(date: CalendarDate, language: Language): string {
-  const { weekday, day, month } = partsOf(date, language);
-  return `${weekday}, ${day} ${month}`;
-}
-
-/** `9–11 Mar 2027`: what both ends share is said once. */
-export function formatDateRange(
-  first: CalendarDate,
-  last: CalendarDate,
-  language: Language,
-): string {
-  if (first === last) return formatDate(first, language);
-  const from = partsOf(first, language);
-  const to = partsOf(last, language);
-  const end = formatShortDate(last, language);
-  if (from.year !== to.year) return `${formatShortDate(first, language)} – ${end}`;
-  return from.month === to.month ? `${from.day}–${end}` : `${from.day} ${from.month} – ${end}`;
-}
 
 /** What the phone's own clock showed at an instant, as `YYYY-MM-DDTHH:mm…`. */
 function wallClock(instant: Instant): string {
@@ -74,7 +29,7 @@ export function formatTime(instant: Instant, language: Language): string {
   return formatTimeOfDay(wallClock(instant).slice(11, 16), language);
 }
 
-function formatTimeOfDay(time: string, language: Language): string {
+export function formatTimeOfDay(time: string, language: Language): string {
   return language === 'id' ? time.replace(':', '.') : time;
 }
 

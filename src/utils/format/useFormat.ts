@@ -1,10 +1,21 @@
 import { useMemo } from 'react';
-import { inLanguage, type CalendarDate, type Language, type WorkingHours } from '#contract';
+import {
+  datePartsOf,
+  formatDate,
+  formatDateRange,
+  formatNearDate,
+  formatPhone,
+  formatShortDate,
+  inLanguage,
+  type CalendarDate,
+  type DateParts,
+  type Language,
+  type WorkingHours,
+} from '#contract';
 import { useLanguage, useT, type Translate } from '../i18n';
 import * as dates from './dates';
-import type { DateParts, Instant } from './dates';
+import type { Instant } from './dates';
 import { formatNumber, formatRupiah, formatTyped, formatUngrouped } from './numbers';
-import { formatPhone } from './phone';
 
 interface Named {
   name: string;
@@ -23,6 +34,8 @@ export interface Format {
   dateRange: (first: CalendarDate, last: CalendarDate) => string;
   dateParts: (date: CalendarDate) => DateParts;
   hours: (hours: WorkingHours) => string;
+  /** From `HH:MM`. */
+  clockTime: (time: string) => string;
   time: (instant: Instant) => string;
   dateTime: (instant: Instant) => string;
   day: (instant: Instant, now?: Instant) => string;
@@ -51,12 +64,13 @@ export function createFormat(language: Language, t: Translate): Format {
     decimal: (value, places) => formatNumber(value, language, places),
     ungrouped: (value) => formatUngrouped(value, language),
     typed: (value) => formatTyped(value, language),
-    date: (date) => dates.formatDate(date, language),
-    shortDate: (date) => dates.formatShortDate(date, language),
-    nearDate: (date) => dates.formatNearDate(date, language),
-    dateRange: (first, last) => dates.formatDateRange(first, last, language),
-    dateParts: (date) => dates.partsOf(date, language),
+    date: (date) => formatDate(date, language),
+    shortDate: (date) => formatShortDate(date, language),
+    nearDate: (date) => formatNearDate(date, language),
+    dateRange: (first, last) => formatDateRange(first, last, language),
+    dateParts: (date) => datePartsOf(date, language),
     hours: (hours) => dates.formatHours(hours, language),
+    clockTime: (time) => dates.formatTimeOfDay(time, language),
     time: (instant) => dates.formatTime(instant, language),
     dateTime: (instant) => dates.formatDateTime(instant, language),
     day: (instant, now = Date.now()) => dates.formatDay(instant, now, language, t),
