@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { issueMessage, parseRupiah, type Parsed } from '#contract';
+import { issueMessage, parseRupiah, parseWholeNumber, warrantyDays, type Parsed } from '#contract';
 
 /** A form field that holds text while it is typed, and gives a number when it is submitted. */
 export function typedNumber<Value extends number | undefined>(
@@ -17,6 +17,11 @@ export function typedNumber<Value extends number | undefined>(
 export function typedRupiah(max?: number): z.ZodType<number, string> {
   return typedNumber((typed) => parseRupiah(typed, max));
 }
+
+/** Left empty, there is none. */
+export const typedWarrantyDays = typedNumber((typed) =>
+  parseWholeNumber(typed.trim() || '0', 0, Number.MAX_SAFE_INTEGER),
+).pipe(warrantyDays);
 
 /** For `setValue`, so that a picked value counts like a typed one. */
 export const asTyped = { shouldDirty: true, shouldValidate: true };

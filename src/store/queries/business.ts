@@ -1,10 +1,16 @@
-import type { InputOf, Settings } from '#contract';
+import type { InputOf, ResponseOf, Settings } from '#contract';
 
 import { saveFile } from '../../utils/device/files';
-import { useCommand, type Command } from './useApi';
+import { useApiQuery, useCommand, type Command, type Query } from './useApi';
 
 export function useUpdateSettings(): Command<InputOf<'updateSettings', 'body'>, Settings> {
   return useCommand(({ api }, body) => api.updateSettings({ body }));
+}
+
+export function useBookingsOnDates(
+  query: InputOf<'findBookingsOnDates', 'query'>,
+): Query<ResponseOf<'findBookingsOnDates'>> {
+  return useApiQuery('findBookingsOnDates', { query });
 }
 
 const byteOrderMark = '\uFEFF';

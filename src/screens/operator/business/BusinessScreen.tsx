@@ -9,9 +9,14 @@ import { useFormat } from '../../../utils/format';
 import { useT } from '../../../utils/i18n';
 import { useAppNavigation } from '../../shared/useAppNavigation';
 import { useTab } from '../../shared/useTab';
+import { ClosedDatesDialog } from './closedDates/ClosedDatesDialog';
+import { upcoming } from './closedDates/ranges';
 import { DepositDialog, depositInWords } from './DepositDialog';
 import { ExportDialog } from './ExportDialog';
+import { FirmDialog } from './FirmDialog';
 import { BankAccountDialog, SupportDialog } from './settingsDialogs';
+import { WarrantyDialog, warrantyInWords } from './WarrantyDialog';
+import { WorkWeekDialog, workWeekInWords } from './WorkWeekDialog';
 
 export function BusinessScreen(): ReactElement {
   const t = useT();
@@ -24,17 +29,23 @@ export function BusinessScreen(): ReactElement {
   );
 }
 
-function Business({
-  settings: { bankAccount, deposit, supportPhone },
-}: {
-  settings: Settings;
-}): ReactElement {
+type Edit =
+  | 'bankAccount'
+  | 'deposit'
+  | 'supportPhone'
+  | 'export'
+  | 'firm'
+  | 'warranty'
+  | 'week'
+  | 'closedDates';
+
+function Business({ settings }: { settings: Settings }): ReactElement {
+  const { bankAccount, deposit, supportPhone, firm, warrantyDays, closedDates } = settings;
+  const [nextClosure] = upcoming(closedDates);
   const t = useT();
   const format = useFormat();
   const navigation = useAppNavigation();
-  const { params, setParams } = useTab<{
-    edit?: 'bankAccount' | 'deposit' | 'supportPhone' | 'export';
-  }>();
+  const { params, setParams } = useTab<{ edit?: Edit }>();
   const hasNoCity = useMissingSetup().includes('cities');
   const close = (): void => setParams({ edit: undefined });
 
@@ -79,8 +90,48 @@ function Business({
         </Card>
       </Section>
 
+      <Section title={t('business.calendar')}>
+        <Card list>
+          <ListRow
+            icon="calendar-week-outline"
+            tone="info"
+            title={t('business.week.title')}
+            subtitle={workWeekInWords(settings, t, format)}
+            onPress={() => setParams({ edit: 'week' })}
+          />
+          <ListRow
+            icon="calendar-remove-outline"
+            tone="info"
+            title={t('business.closed.title')}
+            subtitle={
+              nextClosure
+                ? t('business.closed.next', {
+                    name: nextClosure.name,
+                    dates: format.dateRange(nextClosure.from, nextClosure.to),
+                  })
+                : t('business.closed.none')
+            }
+            onPress={() => setParams({ edit: 'closedDates' })}
+          />
+        </Card>
+      </Section>
+
       <Section title={t('business.service')}>
         <Card list>
+          <ListRow
+            icon="domain"
+            tone={firm ? 'primary' : 'warning'}
+            title={t('business.firm.title')}
+            subtitle={firm ? `${firm.name}\n${firm.address}` : t('business.firm.missing')}
+            onPress={() => setParams({ edit: 'firm' })}
+          />
+          <ListRow
+            icon="shield-check-outline"
+            tone="primary"
+            title={t('business.warranty.title')}
+            subtitle={warrantyInWords(warrantyDays, t)}
+            onPress={() => setParams({ edit: 'warranty' })}
+          />
           <ListRow
             icon="map-marker-radius-outline"
             tone={hasNoCity ? 'warning' : 'primary'}
@@ -115,6 +166,12 @@ function Business({
       {params.edit === 'bankAccount' && <BankAccountDialog account={bankAccount} onClose={close} />}
       {params.edit === 'deposit' && <DepositDialog deposit={deposit} onClose={close} />}
       {params.edit === 'supportPhone' && <SupportDialog phone={supportPhone} onClose={close} />}
+      {params.edit === 'firm' && <FirmDialog firm={firm} onClose={close} />}
+      {params.edit === 'warranty' && <WarrantyDialog days={warrantyDays} onClose={close} />}
+      {params.edit === 'week' && <WorkWeekDialog {...settings} onClose={close} />}
+      {params.edit === 'closedDates' && (
+        <ClosedDatesDialog closedDates={closedDates} onClose={close} />
+      )}
       {params.edit === 'export' && <ExportDialog onClose={close} />}
     </>
   );

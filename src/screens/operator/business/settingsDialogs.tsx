@@ -77,10 +77,12 @@ export function SupportDialog({
 }
 
 interface Props<Typed extends FieldValues, Values> {
-  setting: 'bank' | 'deposit' | 'support';
+  setting: 'bank' | 'deposit' | 'support' | 'firm' | 'warranty' | 'week' | 'closing';
   form: RecordForm<Typed, Values>;
   facts: Facts;
   toChanges: (values: Values) => InputOf<'updateSettings', 'body'>;
+  /** Stays in view beside the button. */
+  notice?: ReactElement;
   onClose: () => void;
   children: ReactNode;
 }
@@ -90,6 +92,7 @@ export function SettingDialog<Typed extends FieldValues, Values>({
   form,
   facts,
   toChanges,
+  notice,
   onClose,
   children,
 }: Props<Typed, Values>): ReactElement {
@@ -120,6 +123,7 @@ export function SettingDialog<Typed extends FieldValues, Values>({
         },
       }}
       loading={update.isPending}
+      notice={notice}
       error={update.error}
       onSubmit={() => void submit()}
       onDismiss={onClose}

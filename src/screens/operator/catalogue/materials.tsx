@@ -8,13 +8,14 @@ import {
   normMaterialIds,
   normMaterials,
   parseMeasurement,
+  unitName,
   type Parsed,
 } from '#contract';
 
 import { FormField, MoneyField, SelectField, useRecordForm } from '../../../components/ui';
 import { useCategories } from '../../../store/queries/catalogue';
 import { useFormat } from '../../../utils/format';
-import { useT } from '../../../utils/i18n';
+import { useLanguage, useT } from '../../../utils/i18n';
 import { EntryDialog } from '../entries/EntryDialog';
 import type { EntryFormProps, EntryRowProps, EntryView } from '../entries/EntryListScreen';
 import { EntryRow } from '../entries/EntryRow';
@@ -71,6 +72,10 @@ function MaterialRow({ entry, onPress }: EntryRowProps<'materials'>): ReactEleme
 function MaterialForm({ entry, onClose }: EntryFormProps<'materials'>): ReactElement {
   const t = useT();
   const format = useFormat();
+  const language = useLanguage();
+  const norms = normMaterialIds
+    .map((value) => ({ value, label: format.name(normMaterials[value]) }))
+    .sort((a, b) => (a.label < b.label ? -1 : 1));
   const values = {
     name: entry?.name ?? '',
     nameEn: entry?.nameEn ?? '',
@@ -121,10 +126,7 @@ function MaterialForm({ entry, onClose }: EntryFormProps<'materials'>): ReactEle
       <SelectField
         label={t('catalogue.materials.norm')}
         hint={t('catalogue.materials.normHint')}
-        options={[
-          { value: 'none', label: t('catalogue.materials.noNorm') },
-          ...normMaterialIds.map((value) => ({ value, label: format.name(normMaterials[value]) })),
-        ]}
+        options={[{ value: 'none', label: t('catalogue.materials.noNorm') }, ...norms]}
         value={norm.value}
         onChange={norm.onChange}
       />
@@ -133,7 +135,7 @@ function MaterialForm({ entry, onClose }: EntryFormProps<'materials'>): ReactEle
           control={control}
           name="normLink.unitHolds"
           label={t('catalogue.materials.holds', { unit: unit.trim() || 'unit' })}
-          suffix={t(`plan.units.${normMaterials[norm.value].unit}`)}
+          suffix={unitName(normMaterials[norm.value].unit, language)}
           measurement
         />
       )}

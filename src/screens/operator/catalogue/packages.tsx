@@ -1,16 +1,20 @@
 import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
 
 import { limits, packageInput } from '#contract';
 
-import { FormField, MoneyField, useRecordForm } from '../../../components/ui';
+import { Card, FormField, MoneyField, SwitchRow, useRecordForm } from '../../../components/ui';
 import { useFormat } from '../../../utils/format';
 import { useT } from '../../../utils/i18n';
 import { EntryDialog } from '../entries/EntryDialog';
 import type { EntryFormProps, EntryRowProps, EntryView } from '../entries/EntryListScreen';
 import { EntryRow } from '../entries/EntryRow';
-import { typedRupiah } from '../typedValues';
+import { typedRupiah, typedWarrantyDays } from '../typedValues';
 
-const packageForm = packageInput.extend({ priceIdr: typedRupiah(limits.unitPriceIdr) });
+const packageForm = packageInput.extend({
+  priceIdr: typedRupiah(limits.unitPriceIdr),
+  warrantyDays: typedWarrantyDays,
+});
 
 export const packages: EntryView<'packages'> = {
   kind: 'packages',
@@ -42,12 +46,17 @@ function PackageForm({ entry, onClose }: EntryFormProps<'packages'>): ReactEleme
     description: entry?.description ?? '',
     descriptionEn: entry?.descriptionEn ?? '',
     priceIdr: entry ? format.quantity(entry.priceIdr) : '',
+    warrantyDays: entry?.warrantyDays ? String(entry.warrantyDays) : '',
+    dailyReports: entry?.dailyReports ?? false,
   };
   const form = useRecordForm(packageForm, values);
   const { control } = form;
+  const reports = useController({ control, name: 'dailyReports' }).field;
   const facts = {
     [t('catalogue.packages.price')]: entry && format.rupiah(entry.priceIdr),
     [t('catalogue.packages.description')]: values.description,
+    [t('business.warranty.days')]: values.warrantyDays,
+    [t('catalogue.packages.dailyReports')]: values.dailyReports ? t('catalogue.active') : null,
     [t('catalogue.nameEn')]: values.nameEn,
     [t('catalogue.packages.descriptionEn')]: values.descriptionEn,
   };
@@ -62,6 +71,22 @@ function PackageForm({ entry, onClose }: EntryFormProps<'packages'>): ReactEleme
         label={t('catalogue.packages.description')}
         multiline
       />
+      <FormField
+        control={control}
+        name="warrantyDays"
+        label={t('business.warranty.days')}
+        hint={t('business.warranty.hint')}
+        inputMode="numeric"
+        optional
+      />
+      <Card list>
+        <SwitchRow
+          title={t('catalogue.packages.dailyReports')}
+          subtitle={t('catalogue.packages.dailyReportsHint')}
+          value={reports.value === true}
+          onChange={reports.onChange}
+        />
+      </Card>
       <FormField control={control} name="nameEn" label={t('catalogue.nameEn')} optional />
       <FormField
         control={control}

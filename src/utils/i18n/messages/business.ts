@@ -35,6 +35,75 @@ export const business = defineMessages({
       missing: 'Not set. Customers have no number to call.',
       message: 'Customers reach this number from every order. Use one that has WhatsApp.',
     },
+    calendar: 'Calendar',
+    week: {
+      title: 'Work days and hours',
+      message: 'New jobs skip the days that are off. Jobs that already have their days keep them.',
+      from: 'Work starts at',
+      to: 'Work ends at',
+      endsTooEarly: 'Choose a time after the start.',
+      workDays: 'Work days',
+      needsADay: 'Keep at least one work day.',
+      rests: 'Off on {{days}}',
+      everyDay: 'Every day',
+      days: {
+        mon: 'Monday',
+        tue: 'Tuesday',
+        wed: 'Wednesday',
+        thu: 'Thursday',
+        fri: 'Friday',
+        sat: 'Saturday',
+        sun: 'Sunday',
+      },
+    },
+    closed: {
+      title: 'Closed dates',
+      none: 'None ahead. Enter holidays, and new jobs will skip them.',
+      next: 'Next: {{name}}, {{dates}}',
+      message: 'New jobs skip these dates, and cannot start on them.',
+      hits_one: '1 order has work on these dates. It has not been moved: open it to move its jobs.',
+      hits_other:
+        '{{count}} orders have work on these dates. They have not been moved: open one to move its jobs.',
+      reopen: 'Open again',
+      reopenNamed: 'Open again: {{name}}',
+      reopenMessage:
+        'Customers will be able to book {{dates}}. Jobs that already have their days keep them.',
+    },
+    closing: {
+      title: 'Close dates',
+      message: 'Customers see the name in their calendar. No order is moved.',
+      name: 'Holiday or reason',
+    },
+    firm: {
+      title: 'Name and address',
+      missing: 'Not set. Quotes, invoices and receipts only say “Renovasi”.',
+      message: 'These head every quote, invoice and receipt.',
+      name: 'Business name',
+      address: 'Business address',
+    },
+    warranty: {
+      title: 'Standard warranty',
+      none: 'None. Only premium packages give one.',
+      message:
+        'Every new order gets it, unless its package gives a longer one. Orders already submitted keep theirs.',
+      days: 'Warranty in days',
+      hint: 'From when the order is completed. Leave empty for none.',
+    },
+    document: {
+      save: {
+        quote: 'Save quote (PDF)',
+        invoice: 'Save invoice (PDF)',
+        receipt: 'Save receipt (PDF)',
+        failed: 'The file could not be saved. Check that there is free space, and try again.',
+      },
+      share: {
+        short: 'Share',
+        quote: 'Share quote',
+        invoice: 'Share invoice',
+        receipt: 'Share receipt',
+        failed: 'The file could not be shared. Try again, or save it and send it from there.',
+      },
+    },
     export: {
       title: 'Export for bookkeeping',
       purpose: 'Bookings and the ledger, for Excel or as CSV',
@@ -84,6 +153,76 @@ export const business = defineMessages({
       missing: 'Belum diisi. Pelanggan tidak tahu harus menghubungi siapa.',
       message:
         'Pelanggan menghubungi nomor ini dari halaman pesanan. Gunakan nomor yang punya WhatsApp.',
+    },
+    calendar: 'Kalender',
+    week: {
+      title: 'Hari dan jam kerja',
+      message: 'Pekerjaan baru melewati hari libur mingguan. Jadwal yang sudah ada tidak berubah.',
+      from: 'Jam mulai',
+      to: 'Jam selesai',
+      endsTooEarly: 'Pilih jam setelah jam mulai.',
+      workDays: 'Hari kerja',
+      needsADay: 'Sisakan setidaknya satu hari kerja.',
+      rests: 'Libur hari {{days}}',
+      everyDay: 'Setiap hari',
+      days: {
+        mon: 'Senin',
+        tue: 'Selasa',
+        wed: 'Rabu',
+        thu: 'Kamis',
+        fri: 'Jumat',
+        sat: 'Sabtu',
+        sun: 'Minggu',
+      },
+    },
+    closed: {
+      title: 'Tanggal tutup',
+      none: 'Belum ada. Masukkan hari raya agar dilewati pekerjaan baru.',
+      next: 'Berikutnya: {{name}}, {{dates}}',
+      message: 'Pekerjaan baru melewati tanggal ini dan tidak bisa dimulai pada tanggal ini.',
+      hits_one:
+        '1 pesanan dijadwalkan pada tanggal ini dan belum digeser. Buka pesanannya untuk mengubah jadwal.',
+      hits_other:
+        '{{count}} pesanan dijadwalkan pada tanggal ini dan belum digeser. Buka pesanannya untuk mengubah jadwal.',
+      reopen: 'Buka kembali',
+      reopenNamed: 'Buka kembali: {{name}}',
+      reopenMessage:
+        'Pelanggan bisa memesan lagi untuk {{dates}}. Jadwal yang sudah ada tidak berubah.',
+    },
+    closing: {
+      title: 'Tambah tanggal tutup',
+      message: 'Namanya tampil di kalender pelanggan. Tidak ada pesanan yang digeser.',
+      name: 'Nama hari libur atau alasan',
+    },
+    firm: {
+      title: 'Nama dan alamat',
+      missing: 'Belum diisi. Penawaran, faktur, dan kuitansi hanya bertuliskan “Renovasi”.',
+      message: 'Menjadi kop setiap penawaran, faktur, dan kuitansi.',
+      name: 'Nama usaha',
+      address: 'Alamat usaha',
+    },
+    warranty: {
+      title: 'Garansi standar',
+      none: 'Tidak ada. Garansi hanya dari paket premium.',
+      message:
+        'Berlaku untuk setiap pesanan baru, kecuali paketnya memberi garansi lebih lama. Pesanan yang sudah masuk tidak berubah.',
+      days: 'Lama garansi (hari)',
+      hint: 'Dihitung sejak pesanan selesai. Kosongkan jika tanpa garansi.',
+    },
+    document: {
+      save: {
+        quote: 'Simpan penawaran (PDF)',
+        invoice: 'Simpan faktur (PDF)',
+        receipt: 'Simpan kuitansi (PDF)',
+        failed: 'Berkas gagal disimpan. Pastikan ruang penyimpanan cukup, lalu coba lagi.',
+      },
+      share: {
+        short: 'Bagikan',
+        quote: 'Bagikan penawaran',
+        invoice: 'Bagikan faktur',
+        receipt: 'Bagikan kuitansi',
+        failed: 'Berkas gagal dibagikan. Coba lagi, atau simpan dulu lalu kirim.',
+      },
     },
     export: {
       title: 'Ekspor untuk pembukuan',

@@ -64,6 +64,8 @@ export const catalogue = defineMessages({
       price: 'Price',
       description: 'Description',
       descriptionEn: 'English description',
+      dailyReports: 'Daily photo reports',
+      dailyReportsHint: 'A work day without a report becomes a task.',
     },
     workers: {
       title: 'Workers',
@@ -284,6 +286,8 @@ export const catalogue = defineMessages({
       price: 'Harga',
       description: 'Keterangan',
       descriptionEn: 'Keterangan dalam bahasa Inggris',
+      dailyReports: 'Laporan foto harian',
+      dailyReportsHint: 'Hari kerja tanpa laporan akan muncul sebagai tugas.',
     },
     workers: {
       title: 'Tukang',
