@@ -12,7 +12,7 @@ const packages = (...names) => `^node_modules/(${names.join('|')})/`;
 const nativeModules = packages(
   '@react-native-(async-storage|clipboard|community|documents|firebase)',
   '@bam\\.tech',
-  'react-native-(date-picker|file-access|image-picker|keyboard-controller|maps|permissions)',
+  'react-native-(date-picker|file-access|image-picker|keyboard-controller|maps|permissions|share)',
   'leaflet',
 );
 

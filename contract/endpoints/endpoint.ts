@@ -16,9 +16,11 @@ export interface Endpoint {
   /** The request is multipart: a `file`, with `body` as the fields beside it. */
   file?: 'photo' | 'priceList';
   /** Left out, the answer is 204. */
-  response?: z.ZodType | 'text/csv' | typeof xlsxType | 'image/jpeg';
+  response?: z.ZodType | 'text/csv' | typeof xlsxType | 'application/pdf' | 'image/jpeg';
   /** The answer is 201. */
   creates?: true;
+  /** For a call that is costly to answer: how many of them one person may make in a minute. */
+  perMinute?: number;
 }
 
 export type EndpointTable = Record<string, Endpoint>;

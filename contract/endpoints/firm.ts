@@ -1,5 +1,7 @@
 import { settings, settingsChanges, setupChecklist } from '../schemas/business';
-import { everyone, operators, type EndpointTable } from './endpoint';
+import { consultants, customers, everyone, operators, type EndpointTable } from './endpoint';
+
+const document = { method: 'GET', response: 'application/pdf', perMinute: 20 } as const;
 
 export const firmEndpoints = {
   getSettings: {
@@ -23,5 +25,17 @@ export const firmEndpoints = {
     path: '/setup',
     access: operators,
     response: setupChecklist,
+  },
+  getBookingDocument: {
+    ...document,
+    summary: 'Get a booking’s quote, invoice or receipt, whichever it has now',
+    path: '/bookings/:id/document',
+    access: [...customers, ...operators],
+  },
+  getPlanDocument: {
+    ...document,
+    summary: 'Get a plan as a quote',
+    path: '/plans/:id/document',
+    access: [...customers, ...consultants],
   },
 } as const satisfies EndpointTable;

@@ -21,6 +21,7 @@ import {
 import { catalogueHandlers } from './catalogue';
 import { consultationHandlers, hasConsultations, releaseConsultations } from './consultations';
 import { deletionHandlers } from './deletion';
+import { documentHandlers } from './documents';
 import { firmHandlers } from './firm';
 import { notificationHandlers, notify, pruneNotifications } from './notifications';
 import { syncHandlers } from './sync';
@@ -41,18 +42,22 @@ export const accountHooks: AccountHooks = {
 };
 
 export function featureHandlers(services: Services): FeatureHandlers {
-  return {
-    ...accountHandlers(services, accountHooks),
-    ...uploadHandlers(services),
-    ...notificationHandlers(services),
-    ...catalogueHandlers(services, { liveBookingsOf: ({ db }, id) => bookingsHolding(db, id) }),
-    ...firmHandlers(services, { onBankAccountChanged: tellOfNewBankAccount }),
+  const records = {
     ...consultationHandlers(services, {
       lockOrder: lockBooking,
       onRevised: proposeRevision,
       onWithdrawn: withdrawRevision,
     }),
     ...bookingHandlers(services),
+  };
+  return {
+    ...accountHandlers(services, accountHooks),
+    ...uploadHandlers(services),
+    ...notificationHandlers(services),
+    ...catalogueHandlers(services, { liveBookingsOf: ({ db }, id) => bookingsHolding(db, id) }),
+    ...firmHandlers(services, { onBankAccountChanged: tellOfNewBankAccount }),
+    ...records,
+    ...documentHandlers(services, records),
     ...deletionHandlers(services),
     ...syncHandlers(services),
   };

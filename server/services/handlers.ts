@@ -29,9 +29,9 @@ export interface UploadedFile {
   bytes: Buffer;
 }
 
-export interface CsvFile {
+export interface Download {
   fileName: string;
-  content: string | Readable;
+  content: string | Buffer | Readable;
 }
 
 export interface Photo {
@@ -51,9 +51,9 @@ export interface Call<Name extends EndpointName> {
 
 /** An answer is sent as it is, so it holds the contract's fields and no others. */
 export type Answer<Name extends EndpointName> = Endpoints[Name] extends {
-  response: 'text/csv' | typeof xlsxType;
+  response: 'text/csv' | typeof xlsxType | 'application/pdf';
 }
-  ? CsvFile
+  ? Download
   : Endpoints[Name] extends { response: 'image/jpeg' }
     ? Photo
     : ResponseOf<Name>;

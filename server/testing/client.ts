@@ -63,12 +63,14 @@ export function createClient(url: string, token?: string): ApiClient {
     // Not `text()`, which would drop a byte order mark.
     const bytes = await response.arrayBuffer();
     const text = Buffer.from(bytes).toString();
-    const isWorkbook = response.headers.get('content-type') === xlsxType;
+    const isBinary = [xlsxType, 'application/pdf'].includes(
+      response.headers.get('content-type') ?? '',
+    );
     const isJson = response.headers.get('content-type')?.startsWith('application/json');
     const outcome = {
       status: response.status,
       headers: response.headers,
-      body: isJson ? (JSON.parse(text) as unknown) : isWorkbook ? bytes : text || undefined,
+      body: isJson ? (JSON.parse(text) as unknown) : isBinary ? bytes : text || undefined,
     };
     holdToContract(endpoint, outcome);
     return outcome;

@@ -82,7 +82,7 @@ export function createApp(options: AppOptions): FastifyInstance {
   drainOnClose(app);
   boundInFlight(app, options.capacity.bytesInFlight, clock);
   acceptJsonBodies(app);
-  addRoutes(app, options.handlers, options.authenticate);
+  addRoutes(app, options.handlers, options.authenticate, clock);
   addWebApp(app, options.webDir, options.mapTileUrl);
 
   let description: string | undefined;

@@ -13,7 +13,9 @@ import {
 
 import { notFound, Refusal } from '../../basics/refusal';
 import type { Authenticate } from '../../features/accounts';
-import type { Caller, CsvFile, Handlers, Photo } from '../../services/handlers';
+import type { Clock } from '../../services';
+import type { Caller, Download, Handlers, Photo } from '../../services/handlers';
+import { createRateLimiter } from '../rateLimiter';
 import { checkerFor } from '../validation';
 import { readForm } from './bodies';
 
@@ -33,11 +35,12 @@ export function addRoutes(
   app: FastifyInstance,
   handlers: Handlers,
   authenticate: Authenticate,
+  clock: Clock,
 ): void {
   app.decorateRequest('caller', undefined);
   const takesFile = (name: EndpointName): boolean => 'file' in endpoints[name];
   const route = (name: EndpointName): RouteOptions =>
-    routeFor(endpoints[name], handlers[name] as Handler, authenticate);
+    routeFor(endpoints[name], handlers[name] as Handler, authenticate, clock);
 
   for (const name of endpointNames) if (!takesFile(name)) app.route(route(name));
   void app.register(async (forms) => {
@@ -49,8 +52,14 @@ export function addRoutes(
 /** A handler seen without its endpoint's types, which the checks below make true. */
 type Handler = (call: object) => Promise<unknown>;
 
-function routeFor(endpoint: Endpoint, handle: Handler, authenticate: Authenticate): RouteOptions {
-  const { access } = endpoint;
+function routeFor(
+  endpoint: Endpoint,
+  handle: Handler,
+  authenticate: Authenticate,
+  clock: Clock,
+): RouteOptions {
+  const { access, perMinute } = endpoint;
+  const countCall = perMinute === undefined ? null : createRateLimiter(perMinute, clock);
   const checkQuery = checkerFor(endpoint.query ?? nothing);
   const checkBody = checkerFor(endpoint.body ?? nothing);
 
@@ -79,6 +88,7 @@ function routeFor(endpoint: Endpoint, handle: Handler, authenticate: Authenticat
       if (endpoint.method !== 'GET') await checkCaller(request);
       const body = checkBody(form?.fields ?? request.body ?? {});
       const { caller: user, address: ip } = request;
+      countCall?.(user?.id ?? ip);
       const answer = await handle({ user, params, query, body, file: form?.file, ip });
       return send(reply, endpoint, answer);
     },
@@ -90,10 +100,11 @@ function send(reply: FastifyReply, endpoint: Endpoint, answer: unknown): Fastify
     case undefined:
       return reply.code(204).send();
     case 'text/csv':
+    case 'application/pdf':
     case xlsxType: {
-      const { fileName, content } = answer as CsvFile;
+      const { fileName, content } = answer as Download;
       return reply
-        .type(endpoint.response === xlsxType ? xlsxType : 'text/csv; charset=utf-8')
+        .type(endpoint.response === 'text/csv' ? 'text/csv; charset=utf-8' : endpoint.response)
         .header('content-disposition', `attachment; filename="${fileName}"`)
         .send(content);
     }

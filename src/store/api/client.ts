@@ -98,7 +98,8 @@ function describeCall(
     url: pathOf(name, params),
     params: query,
     data: file ? toForm(file, body) : body,
-    responseType: response === xlsxType ? 'arraybuffer' : undefined,
+    responseType:
+      response === xlsxType || response === 'application/pdf' ? 'arraybuffer' : undefined,
     timeout: file || typeof response === 'string' ? fileTimeoutMs : callTimeoutMs,
     signal,
     onUploadProgress: onProgress && (({ progress }) => onProgress(progress ?? 0)),

@@ -6,7 +6,8 @@ import {
   types,
 } from '@react-native-documents/picker';
 import { Dirs, FileSystem } from 'react-native-file-access';
-import type { AppendFile, PickSpreadsheet, SaveFile } from './types';
+import Share from 'react-native-share';
+import type { AppendFile, PickSpreadsheet, SaveFile, ShareFile } from './types';
 
 export type { LocalFile } from './types';
 
@@ -48,6 +49,19 @@ export const saveFile: SaveFile = async (name, mimeType, content) => {
   } finally {
     await FileSystem.unlink(path);
   }
+};
+
+export const canShareFiles = (): boolean => true;
+
+/** The other app reads the file after the sheet has closed, so it stays until the next one is shared. */
+export const shareFile: ShareFile = async (name, type, content) => {
+  const folder = `${Dirs.CacheDir}/shared`;
+  if (await FileSystem.exists(folder)) await FileSystem.unlink(folder);
+  await FileSystem.mkdir(folder);
+  await FileSystem.writeFile(`${folder}/${name}`, toBase64(content), 'base64');
+  const url = encodeURI(`file://${folder}/${name}`);
+  const { success } = await Share.open({ url, type, failOnCancel: false });
+  return success ? 'shared' : 'cancelled';
 };
 
 // Hermes has it, and React Native's types leave it out.

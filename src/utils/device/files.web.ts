@@ -1,5 +1,5 @@
 import { chooseFiles } from './chooseFiles.web';
-import type { AppendFile, PickSpreadsheet, SaveFile } from './types';
+import type { AppendFile, PickSpreadsheet, SaveFile, ShareFile } from './types';
 
 export type { LocalFile } from './types';
 
@@ -19,4 +19,19 @@ export const saveFile: SaveFile = async (name, type, content) => {
   Object.assign(document.createElement('a'), { href, download: name }).click();
   URL.revokeObjectURL(href);
   return 'saved';
+};
+
+/** Most desktop browsers have no share sheet. */
+export const canShareFiles = (): boolean =>
+  'canShare' in navigator &&
+  navigator.canShare({ files: [new File([], 'a.pdf', { type: 'application/pdf' })] });
+
+export const shareFile: ShareFile = async (name, type, content) => {
+  try {
+    await navigator.share({ files: [new File([content], name, { type })] });
+    return 'shared';
+  } catch (error) {
+    if (error instanceof DOMException && error.name === 'AbortError') return 'cancelled';
+    throw error;
+  }
 };

@@ -34,6 +34,12 @@ export type SaveFile = (
   content: string | ArrayBuffer,
 ) => Promise<'saved' | 'cancelled'>;
 
+export type ShareFile = (
+  name: string,
+  mimeType: string,
+  content: ArrayBuffer,
+) => Promise<'shared' | 'cancelled'>;
+
 export type PhotoSource = 'camera' | 'library';
 
 export type PhotosResult =

@@ -1,10 +1,12 @@
 import { fileAccess, readFile, writeFile } from './disk';
+import { system } from './system';
 
 let choices: { name: string; contents: Buffer | string }[] = [];
 
 export const documents = {
   saveDialog: 'saves' as 'saves' | 'cancelled' | 'diskFull',
   saved: [] as { name: string; bytes: Buffer }[],
+  shared: [] as { name: string; bytes: Buffer }[],
   /** The file that the user picks next. With nothing chosen, she backs out. */
   choose(name: string, contents: Buffer | string): void {
     choices.push({ name, contents });
@@ -12,6 +14,7 @@ export const documents = {
   reset(): void {
     documents.saveDialog = 'saves';
     documents.saved = [];
+    documents.shared = [];
     choices = [];
   },
 };
@@ -35,7 +38,15 @@ async function saveDocuments(options: { sourceUris: [string]; fileName: string }
   return [{ name, error: null }];
 }
 
+async function openShareSheet({ url }: { url: string }) {
+  if (system.shareSheet === 'fails') throw new Error('Failed to open the share dialog');
+  const success = system.shareSheet === 'shares';
+  if (success) documents.shared.push({ name: url.replace(/.*\//, ''), bytes: readFile(url) });
+  return { success };
+}
+
 export const documentModules = {
+  'react-native-share': () => ({ default: { open: openShareSheet } }),
   '@react-native-documents/picker': () => ({
     pick,
     saveDocuments,

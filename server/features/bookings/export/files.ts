@@ -8,7 +8,7 @@ import { limits } from '#contract';
 
 import { Refusal } from '../../../basics/refusal';
 import type { Services } from '../../../services';
-import type { Call, CsvFile } from '../../../services/handlers';
+import type { Call, Download } from '../../../services/handlers';
 import { readLines, type Line, type Range } from './lines';
 import { headers } from './texts';
 
@@ -18,7 +18,10 @@ function fileNameOf({ from, to }: Range, extension: string): string {
   return `renovasi-${from}-${to}.${extension}`;
 }
 
-export function exportCsv({ db, log }: Services, { user, query }: Call<'exportBookings'>): CsvFile {
+export function exportCsv(
+  { db, log }: Services,
+  { user, query }: Call<'exportBookings'>,
+): Download {
   const lines = readLines(db, user.language, query);
   const csv = stringify({
     bom: true,
@@ -43,7 +46,7 @@ const inTurn = pLimit(1);
 export function exportWorkbook(
   { db }: Services,
   { user, query }: Call<'exportWorkbook'>,
-): Promise<CsvFile> {
+): Promise<Download> {
   return inTurn(async () => {
     const rows: Cell[][] = [
       columns.map((key) => ({ value: headers[key][user.language], fontWeight: 'bold' })),

@@ -35,7 +35,8 @@ export function s3Store({ url, ...credentials }: Bucket): PhotoStore {
   }
 
   return {
-    async put(key, body) {
+    async put(key, bytes) {
+      const body = new Uint8Array(bytes);
       await request(key, { method: 'PUT', body, headers: { 'content-type': 'image/jpeg' } });
     },
     get: (key) => request(key, { method: 'GET' }),
