@@ -1,119 +1,133 @@
 import {
-  amountOf,
   daysForCrew,
-  estimateWork,
+  estimatePlan,
   excessesOf,
-  parseMeasurement,
   laborOf,
+  limits,
   priceOrder,
-  workNorms,
   type EstimatorCatalogue,
   type Excess,
-  type Issue,
+  type JobEstimate,
+  type Material,
   type MaterialLine,
+  type MeasuredJob,
+  type PlanEstimate,
+  type PlannedJob,
   type Price,
   type Trade,
-  type WorkEstimate,
 } from '#contract';
 
-import type { PlanDraft, TypedWorkItem } from './planDraft';
+import type { DraftJob, PlanDraft } from './planDraft';
+import { readOwnFigure, readWorkItem } from './readWork';
 
-export type MeasureField = 'amount' | 'length' | 'height' | 'openings';
-
-interface WorkItemReading {
-  /** Null until every measurement can be used. */
-  amount: number | null;
-  issues: Partial<Record<MeasureField, Issue>>;
-}
-
-/** A field that is still empty leaves the work item unmeasured, but is no mistake. */
-export function readWorkItem(item: TypedWorkItem): WorkItemReading {
-  const issues: WorkItemReading['issues'] = {};
-  function read(field: MeasureField, whenEmpty = NaN): number {
-    if (item[field].trim() === '') return whenEmpty;
-    const parsed = parseMeasurement(item[field]);
-    if (!parsed.ok) issues[field] = parsed;
-    else if (parsed.value === 0 && whenEmpty !== 0) issues[field] = { issue: 'NOT_POSITIVE' };
-    else return parsed.value;
-    return NaN;
-  }
-
-  const measure = item.bySides
-    ? { length: read('length'), height: read('height'), openings: read('openings', 0) }
-    : { amount: read('amount') };
-  if (Object.values(measure).some(Number.isNaN)) return { amount: null, issues };
-
-  const amount = amountOf(measure, workNorms[item.normId].unit);
-  if (amount.ok) return { amount: amount.value, issues };
-  return { amount: null, issues: { [item.bySides ? 'openings' : 'amount']: amount } };
+export interface JobFigures {
+  job: DraftJob;
+  trade: Trade | undefined;
+  /** Of its work, what has been measured so far. */
+  measured: Pick<MeasuredJob, 'items' | 'ownFigures'>;
+  lacksSize: boolean;
+  lacksOwnFigure: boolean;
+  personDays: number;
+  workerCount: number;
+  estimatedDays: number | undefined;
+  days: number;
+  tooLong: Extract<Excess, { kind: 'days' }> | undefined;
 }
 
 export interface PlanLine extends MaterialLine {
-  /** What the norms give, if they need this material. */
+  /** What the estimate gives, if it needs this material. */
   estimated: number | undefined;
 }
 
 export interface PlanFigures {
-  trade: Trade | undefined;
-  estimate: WorkEstimate;
-  hasUnmeasuredItem: boolean;
-  estimatedDays: number | undefined;
-  days: number;
+  estimate: PlanEstimate;
+  jobs: JobFigures[];
+  /** The jobs that have a trade, and so a price. */
+  pricedJobs: PlannedJob[];
   /** Every row of the editor, those set to zero included. */
   lines: PlanLine[];
   /** What the plan is sent with. */
   materials: MaterialLine[];
-  excesses: Excess[];
   price: Price;
 }
 
-/** The estimate for a draft's work items, with the consultant's own figures laid over it. */
+/** The estimate for a draft's work, with the consultant's own figures laid over it. */
 export function figuresOf(draft: PlanDraft, catalogue: EstimatorCatalogue): PlanFigures {
-  const { workerCount } = draft;
-  const trade = catalogue.trades.find(({ id }) => id === draft.tradeId);
-  const measured = draft.workItems.flatMap((item) => {
-    const { amount } = readWorkItem(item);
-    return amount === null ? [] : [{ normId: item.normId, amount }];
+  const work = draft.jobs.map(({ workItems, ownFigures, workerCount }) => ({
+    items: workItems.flatMap((item) => readWorkItem(item).measured ?? []),
+    ownFigures: ownFigures.flatMap((figure) => readOwnFigure(figure).measured ?? []),
+    workerCount,
+  }));
+  const estimate = estimatePlan(work, catalogue.materials);
+  const jobs = draft.jobs.flatMap((job, index) => {
+    const [measured, itsEstimate] = [work[index], estimate.jobs[index]];
+    return measured && itsEstimate ? figuresOfJob(job, measured, itsEstimate, catalogue.trades) : [];
   });
-  const estimate = estimateWork(measured, catalogue.materials);
-  const estimatedDays = daysForCrew(estimate.personDays, workerCount) || undefined;
-  const days = draft.days ?? estimatedDays ?? 1;
-  const lines = linesOf(draft.materials, estimate);
+  const pricedJobs = jobs.flatMap(priced);
+  const lines = linesOf(draft, estimate, catalogue.materials);
   const materials = lines.filter(({ quantity }) => quantity > 0);
+  const price = priceOrder({ jobs: pricedJobs, materials });
+  return { estimate, jobs, pricedJobs, lines, materials, price };
+}
 
+function figuresOfJob(
+  job: DraftJob,
+  { items, ownFigures }: JobFigures['measured'],
+  estimate: JobEstimate,
+  trades: readonly Trade[],
+): JobFigures {
+  const { workerCount } = estimate;
+  const personDays = estimate.personDays + job.earlierPersonDays;
+  const estimatedDays = daysForCrew(personDays, workerCount) || undefined;
+  const excesses = job.days === null ? excessesOf({ personDays, workerCount, materials: [] }) : [];
   return {
-    trade,
-    estimate,
-    hasUnmeasuredItem: measured.length < draft.workItems.length,
+    job,
+    trade: trades.find(({ id }) => id === job.tradeId),
+    measured: { items, ownFigures },
+    lacksSize: items.length < job.workItems.length,
+    lacksOwnFigure: ownFigures.length < job.ownFigures.length,
+    personDays,
+    workerCount,
     estimatedDays,
-    days,
-    lines,
-    materials,
-    excesses: excessesOf({
-      personDays: draft.days === null ? estimate.personDays : draft.days * workerCount,
-      workerCount,
-      materials: materials.map(({ materialId: id, quantity }) => ({ material: { id }, quantity })),
-    }),
-    price: priceOrder({
-      jobs: trade ? [{ laborIdr: laborOf({ trade, workerCount, days }) }] : [],
-      materials,
-    }),
+    days: job.days ?? estimatedDays ?? 1,
+    tooLong: excesses.find((excess) => excess.kind === 'days'),
   };
 }
 
-function linesOf(byHand: readonly MaterialLine[], estimate: WorkEstimate): PlanLine[] {
-  const estimated = estimate.materials.map(({ material, quantity }) => ({
-    materialId: material.id,
-    name: material.name,
-    nameEn: material.nameEn,
-    unit: material.unit,
-    unitPriceIdr: material.priceIdr,
-    quantity: byHand.find(({ materialId }) => materialId === material.id)?.quantity ?? quantity,
-    estimated: quantity,
-  }));
-  const added = byHand.filter(
-    ({ materialId, quantity }) =>
-      quantity > 0 && !estimated.some((line) => line.materialId === materialId),
-  );
-  return [...estimated, ...added.map((line) => ({ ...line, estimated: undefined }))];
+function priced({ job, trade, workerCount, days }: JobFigures, index: number): PlannedJob[] {
+  if (!trade) return [];
+  // A job keeps its link while it is first, for when it is moved down again.
+  const alongside = index > 0 && job.alongside;
+  const waitDays = index === 0 || alongside ? 0 : job.waitDays;
+  const crew = { trade, workerCount, days };
+  return [{ ...crew, tradeId: trade.id, alongside, waitDays, laborIdr: laborOf(crew) }];
+}
+
+export const isTooMuch = ({ quantity }: MaterialLine): boolean => quantity > limits.quantity;
+
+function lineOf({ id, name, nameEn, unit, priceIdr }: Material, quantity: number): MaterialLine {
+  return { materialId: id, name, nameEn, unit, unitPriceIdr: priceIdr, quantity };
+}
+
+function linesOf(
+  { materials: byHand, earlierMaterials }: PlanDraft,
+  estimate: PlanEstimate,
+  catalogue: readonly Material[],
+): PlanLine[] {
+  const lines = new Map<string, PlanLine>();
+  const byNorms = estimate.materials.map(({ material, quantity }) => lineOf(material, quantity));
+  for (const line of [...earlierMaterials, ...byNorms]) {
+    const sum = line.quantity + (lines.get(line.materialId)?.quantity ?? 0);
+    const quantity = Math.round(sum * 100) / 100;
+    lines.set(line.materialId, { ...line, quantity, estimated: quantity });
+  }
+  for (const line of byHand) {
+    const estimated = lines.get(line.materialId)?.estimated;
+    if (line.quantity > 0 || estimated) lines.set(line.materialId, { ...line, estimated });
+  }
+  // The draft remembers a line as it was when it was added, and prices move.
+  return [...lines.values()].map((line) => {
+    const today = catalogue.find(({ id }) => id === line.materialId);
+    return today ? { ...line, ...lineOf(today, line.quantity) } : line;
+  });
 }

@@ -1,14 +1,16 @@
-import { planInput, type ContentInput, type JobInput, type Plan } from '#contract';
+import { planInput, type Plan } from '#contract';
 
 import { hasCode } from '../api/ApiError';
 import type { Api } from '../api/client';
 import type { PlanEdits } from './createPlanDrafts';
+import { contentOf, type PlanContent } from './planContent';
 import { revisionOf, type PlanDraft } from './planDraft';
 
 export interface PlanToSend {
   draft: PlanDraft;
-  content: JobInput &
-    Required<Pick<ContentInput, 'materials'>> & { consultationId: string; notes: string };
+  content: PlanContent;
+  /** What the editor shows. The customer gets that total or no plan. */
+  expectedTotalIdr: number;
 }
 
 /** `revised`: an earlier try had arrived unanswered, so the edits since went out as its revision. */
@@ -21,23 +23,25 @@ export type SendOutcome = 'sent' | 'revised';
 export async function sendPlan(
   api: Api,
   edits: PlanEdits,
-  { draft, content }: PlanToSend,
+  { draft, content, expectedTotalIdr }: PlanToSend,
 ): Promise<SendOutcome> {
   async function post({ key, planId, replacesId }: PlanDraft): Promise<Plan> {
-    const body = { ...content, id: planId };
+    const body = { ...content, id: planId, expectedTotalIdr };
+    if (!replacesId) return api.createPlan({ body });
     try {
-      return await (replacesId
-        ? api.revisePlan({ params: { id: replacesId }, body })
-        : api.createPlan({ body }));
+      return await api.revisePlan({ params: { id: replacesId }, body });
     } catch (error) {
-      // It can no longer go out as a revision, but the work in it can as a plan of its own.
-      if (hasCode(error, 'PLAN_REPLACED')) edits.edit(key, () => ({ replacesId: null }));
+      // As a plan of its own it could be booked beside the newer one, so the next try replaces that.
+      if (hasCode(error, 'PLAN_REPLACED')) {
+        const latestId = await findLatestId(api, replacesId);
+        edits.edit(key, () => revisionOf(latestId));
+      }
       throw error;
     }
   }
 
   const plan = await post(draft);
-  if (termsOf(plan) === termsOf(content)) {
+  if (plan.estimateIdr === expectedTotalIdr && termsOf(contentOf(plan)) === termsOf(content)) {
     edits.markSent(draft);
     return 'sent';
   }
@@ -50,12 +54,12 @@ export async function sendPlan(
   return 'revised';
 }
 
-function termsOf(plan: Plan | PlanToSend['content']): string {
-  return JSON.stringify([
-    plan.tradeId,
-    plan.workerCount,
-    plan.days,
-    plan.materials.map(({ materialId, quantity }) => `${materialId} ${quantity}`).sort(),
-    planInput.shape.notes.parse(plan.notes),
-  ]);
+async function findLatestId(api: Api, id: string): Promise<string> {
+  const { replacedById } = await api.getPlan({ params: { id } });
+  return replacedById ? findLatestId(api, replacedById) : id;
+}
+
+/** Parsing tidies texts as the server does, and puts the fields in one order. */
+function termsOf(content: PlanContent): string {
+  return JSON.stringify(planInput.parse(content));
 }

@@ -1,12 +1,14 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
-import type { EstimatorCatalogue } from '#contract';
+import type { EstimatorCatalogue, Plan } from '#contract';
 
+import { hasCode } from '../api/ApiError';
 import { useTrades } from '../queries/catalogue';
-import { useCommand, useWholeList, type Command } from '../queries/useApi';
+import { useApiQuery, useCommand, useWholeList, type Command } from '../queries/useApi';
 import { useSession } from '../session/useSession';
 import type { PlanEdits } from './createPlanDrafts';
+import type { PlanDraft } from './planDraft';
 import type { UnsentPlans } from './savedPlans';
 import { sendPlan, type PlanToSend, type SendOutcome } from './sendPlan';
 
@@ -19,28 +21,67 @@ export function usePlanEdits(consultationId: string): PlanEdits {
   return useMemo(() => plans.editsOf(consultationId), [plans, consultationId]);
 }
 
+/** Whether the chat, as far as it is loaded, holds a plan. */
+export function useHasSentPlan(consultationId: string): boolean {
+  const { store } = useSession().chats.historyOf(consultationId);
+  return useStore(store, ({ messages }) => messages.some(({ plan }) => plan));
+}
+
+/** A message holds its plan as it was sent. Until it is replaced, it can be booked or withdrawn. */
+export function useLivePlan(sent: Plan): Plan {
+  const isOpen = sent.replacedById === null;
+  const { data } = useApiQuery('getPlan', { params: { id: sent.id } }, { enabled: isOpen });
+  return (isOpen && data) || sent;
+}
+
+export function useRevisedPlan({ replacesId }: PlanDraft): Plan | undefined {
+  const request = { params: { id: replacesId ?? '' } };
+  return useApiQuery('getPlan', request, { enabled: replacesId !== null }).data;
+}
+
 interface CatalogueQuery {
   data: EstimatorCatalogue | undefined;
   error: unknown;
   refetch(): unknown;
 }
 
-/** The trades, and the materials that the work norms link to. */
-export function useEstimatorCatalogue(): CatalogueQuery {
+/** The trades, the materials that the work norms link to, and those that the draft has besides. */
+export function useEstimatorCatalogue(draft?: PlanDraft): CatalogueQuery {
   const trades = useTrades();
-  const materials = useWholeList('listMaterials', { query: { linked: true } });
+  const linked = useWholeList('listMaterials', { query: { linked: true } });
+  const ids = [...(draft?.materials ?? []), ...(draft?.earlierMaterials ?? [])]
+    .filter(({ isCustom, quantity }) => !isCustom && quantity > 0)
+    .map(({ materialId }) => materialId);
+  const others = useWholeList(
+    'listMaterials',
+    { query: { ids: [...new Set(ids)].sort().join(',') } },
+    { enabled: ids.length > 0 },
+  );
   const data = useMemo(
-    () => trades.data && materials.data && { trades: trades.data, materials: materials.data },
-    [trades.data, materials.data],
+    () =>
+      trades.data &&
+      linked.data && { trades: trades.data, materials: [...linked.data, ...(others.data ?? [])] },
+    [trades.data, linked.data, others.data],
   );
   return {
     data,
-    error: trades.error ?? materials.error,
-    refetch: () => Promise.all([trades.refetch(), materials.refetch()]),
+    error: trades.error ?? linked.error,
+    refetch: () => Promise.all([trades.refetch(), linked.refetch()]),
   };
 }
 
 export function useSendPlan(consultationId: string): Command<PlanToSend, SendOutcome> {
   const edits = usePlanEdits(consultationId);
-  return useCommand(({ api }, plan) => sendPlan(api, edits, plan));
+  return useCommand(({ api, queries }, plan) =>
+    sendPlan(api, edits, plan).catch((error: unknown) => {
+      if (hasCode(error, 'PRICE_CHANGED') || hasCode(error, 'ITEM_UNAVAILABLE')) {
+        queries.refreshNow('listTrades', 'listMaterials');
+      }
+      throw error;
+    }),
+  );
+}
+
+export function useWithdrawPlan(): Command<string> {
+  return useCommand(({ api }, id) => api.withdrawPlan({ params: { id } }));
 }
