@@ -98,6 +98,7 @@ export const materialQuery = catalogueQuery.extend({
   category: name.optional(),
   /** Only the defaults of the work norms, which is all that the estimator needs. */
   linked: flag.optional(),
+  ids: joinedIds(limits.materialLines).optional(),
 });
 
 /** From the end of the work, up to ten years. 0 is no warranty. */

@@ -8,11 +8,13 @@ import type { Database, Tables } from '../../database';
 export function materialFilters({
   category,
   linked,
+  ids,
 }: CheckedOf<'listMaterials', 'query'>): Expression<SqlBool>[] {
   const eb = expressionBuilder<Tables, 'materials'>();
   return [
     ...(category === undefined ? [] : [eb('category', '=', category)]),
     ...(linked ? [eb('normMaterial', 'is not', null)] : []),
+    ...(ids ? [eb('id', 'in', ids)] : []),
   ];
 }
 

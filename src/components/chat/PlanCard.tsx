@@ -1,49 +1,59 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { Plan } from '#contract';
 
 import { useFormat } from '../../utils/format';
 import { useT } from '../../utils/i18n';
-import { PriceLines } from '../booking/PriceLines';
-import { tradeTone } from '../booking/tradeTone';
-import { makeStyles, radius, spacing, useHasLargeText } from '../theme';
-import { IconButton, IconTile, Pill, ReceiptLine, Row, Stack, Text } from '../ui';
+import { WorkTile } from '../booking/WorkTile';
+import { makeStyles, radius, spacing, useHasLargeText, type Tone } from '../theme';
+import { Button, IconButton, Pill, Row, Stack, Text, type IconName } from '../ui';
+import { PlanDetails } from './PlanDetails';
+import { durationInWords } from './planWords';
+
+const standings = {
+  replaced: { icon: 'swap-horizontal', tone: 'neutral' },
+  withdrawn: { icon: 'cancel', tone: 'neutral' },
+  booked: { icon: 'check-circle-outline', tone: 'success' },
+  proposed: { icon: 'clock-outline', tone: 'warning' },
+  notTaken: { icon: 'information-outline', tone: 'neutral' },
+} as const satisfies Record<string, { icon: IconName; tone: Tone }>;
+
+function standingOf({ replacedById, isWithdrawn, onOrder }: Plan): keyof typeof standings | null {
+  if (replacedById) return 'replaced';
+  return isWithdrawn ? 'withdrawn' : onOrder;
+}
 
 interface Props {
   plan: Plan;
   isMine: boolean;
   onShare: () => void;
-  /** What can be done with the plan. A replaced plan does not show it. */
+  /** At the foot of its details. */
+  document?: ReactNode;
+  /** What can be done with the plan. */
   children: ReactNode;
 }
 
-/** A plan as a small cost estimate. Once replaced, it folds down to its total. */
-export function PlanCard({ plan, isMine, onShare, children }: Props): ReactElement {
+/** A plan at a glance: what, how long and how much. It opens to everything that it holds. */
+export function PlanCard({ plan, isMine, onShare, document, children }: Props): ReactElement {
   const t = useT();
   const format = useFormat();
   const styles = useStyles();
   const hasLargeText = useHasLargeText();
-  const isReplaced = plan.replacedById !== null;
-  const tone = isReplaced ? 'neutral' : 'trust';
+  const [isOpen, setIsOpen] = useState(false);
+  const standing = standingOf(plan);
+  const isPast = standing === 'replaced' || standing === 'withdrawn';
   return (
     <View testID="plan-card" style={[styles.card, isMine && styles.mine]}>
-      <Row gap="md" style={[styles.head, isReplaced && styles.replacedHead]}>
-        {!hasLargeText && (
-          <IconTile
-            solid
-            icon={plan.trade.icon}
-            tone={isReplaced ? tone : tradeTone[plan.trade.icon]}
-            size={40}
-          />
-        )}
+      <Row gap="md" style={[styles.head, isPast && styles.pastHead]}>
+        {!hasLargeText && <WorkTile jobs={plan.jobs} />}
         <Stack gap="none" grow>
-          <Text variant="caption" tone={tone} bold>
+          <Text variant="caption" tone={isPast ? 'neutral' : 'trust'} bold>
             {`${t(plan.replacesId ? 'plan.card.revised' : 'plan.card.title')} · ${format.time(plan.createdAt)}`}
           </Text>
-          <Text variant="title">{format.name(plan.trade)}</Text>
+          <Text variant="title">{format.title(plan)}</Text>
         </Stack>
-        {!isReplaced && (
+        {!isPast && (
           <IconButton
             icon="share-variant-outline"
             tone="trust"
@@ -52,24 +62,39 @@ export function PlanCard({ plan, isMine, onShare, children }: Props): ReactEleme
           />
         )}
       </Row>
-      <Stack padding="lg">
-        {isReplaced ? (
-          <>
-            <ReceiptLine label={format.labour(plan)} value={format.rupiah(plan.estimateIdr)} />
-            <Pill icon="swap-horizontal" label={t('plan.card.replaced')} />
-          </>
-        ) : (
-          <>
-            {plan.notes !== '' && (
-              <Text variant="small" selectable style={styles.notes}>
-                {plan.notes}
-              </Text>
-            )}
-            <PriceLines job={plan} totalIdr={plan.estimateIdr} totalLabel={t('plan.total')} />
-            {children}
-          </>
+      <Stack padding="lg" gap="sm">
+        <Stack gap="none">
+          <Text variant="caption" quiet>
+            {t('plan.total')}
+          </Text>
+          <Text variant="title" quiet={isPast} tabular testID="plan-total">
+            {format.rupiah(plan.estimateIdr)}
+          </Text>
+          <Text variant="small" quiet tabular>
+            {durationInWords(plan.jobs, t)}
+          </Text>
+        </Stack>
+        {standing && <Pill {...standings[standing]} label={t(`plan.card.${standing}`)} />}
+        {!isPast && plan.notes !== '' && (
+          <Text variant="small" numberOfLines={3}>
+            {plan.notes}
+          </Text>
         )}
+        <Button
+          compact
+          variant="text"
+          tone="trust"
+          icon="format-list-bulleted"
+          label={t('plan.card.open')}
+          onPress={() => setIsOpen(true)}
+        />
+        {children}
       </Stack>
+      {isOpen && (
+        <PlanDetails plan={plan} onDismiss={() => setIsOpen(false)}>
+          {document}
+        </PlanDetails>
+      )}
     </View>
   );
 }
@@ -91,6 +116,5 @@ const useStyles = makeStyles(({ surface, hairline, tones }) => ({
     paddingVertical: spacing.md,
     backgroundColor: tones.trust.soft,
   },
-  replacedHead: { backgroundColor: tones.neutral.soft },
-  notes: { paddingBottom: spacing.md, borderBottomWidth: 1, borderBottomColor: hairline },
+  pastHead: { backgroundColor: tones.neutral.soft },
 }));

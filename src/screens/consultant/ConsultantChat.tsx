@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
 
-import type { Consultation, Plan } from '#contract';
+import type { Consultation } from '#contract';
 
 import { useIsWide } from '../../components/theme';
 import { Button, Screen, SplitView, useToast } from '../../components/ui';
 import { usePlanEdits, useUnsentPlans } from '../../store/plans/usePlans';
-import { useConsultation } from '../../store/queries/consultations';
 import { useT } from '../../utils/i18n';
 import { ChatFooter } from '../shared/chat/ChatFooter';
 import { ChatLoader } from '../shared/chat/ChatLoader';
 import { ChatMenu, type Ending } from '../shared/chat/ChatMenu';
 import { MessageList } from '../shared/chat/MessageList';
 import { useAppNavigation } from '../shared/useAppNavigation';
+import { PlanButtons } from './PlanButtons';
 import { PlanEditor } from './planEditor/PlanEditor';
 import { QueueCard } from './QueueCard';
 import { useClaim } from './useClaim';
@@ -67,11 +67,11 @@ export function ConsultantChat({ id, onLeave }: Props): ReactElement {
         scroll={false}
         footer={<ChatFooter consultation={consultation} />}
       >
-        <MessageList consultation={consultation} PlanAction={RevisePlanButton} />
+        <MessageList consultation={consultation} PlanAction={PlanButtons} />
       </Screen>
     );
     if (!isWide || !isClaimed) return chat;
-    return <SplitView narrow="detail" primary={chat} detail={<PlanEditor consultationId={id} />} />;
+    return <SplitView narrow="detail" primary={chat} detail={<PlanEditor consultationId={id} room={consultation.room} />} />;
   }
 
   return (
@@ -93,23 +93,5 @@ function PlanEditorButton({ consultationId }: { consultationId: string }): React
       label={t(hasUnsent ? 'plan.continue' : 'plan.write')}
       onPress={() => navigation.navigate('PlanEditor', { consultationId })}
     />
-  );
-}
-
-function RevisePlanButton({ plan }: { plan: Plan }): ReactElement | null {
-  const t = useT();
-  const navigation = useAppNavigation();
-  const isWide = useIsWide();
-  const { consultationId } = plan;
-  const edits = usePlanEdits(consultationId);
-  if (useConsultation(consultationId).data?.status !== 'claimed') return null;
-
-  function revise(): void {
-    edits.revise(plan);
-    if (!isWide) navigation.navigate('PlanEditor', { consultationId });
-  }
-
-  return (
-    <Button variant="outlined" icon="pencil-outline" label={t('plan.revise')} onPress={revise} />
   );
 }

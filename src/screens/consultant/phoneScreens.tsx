@@ -33,10 +33,10 @@ export function PlanEditorScreen({ route }: ScreenProps<'PlanEditor'>): ReactEle
   const leave = (): void => navigation.popTo('Chat', { id });
   return (
     <ChatLoader id={id} onBack={leave}>
-      {({ status }) =>
+      {({ status, room }) =>
         // Released or closed meanwhile: the chat says which.
         status === 'claimed' ? (
-          <PlanEditor consultationId={id} onLeave={leave} />
+          <PlanEditor consultationId={id} room={room} onLeave={leave} />
         ) : (
           <ConsultantChat id={id} onLeave={leave} />
         )

@@ -30,7 +30,8 @@ import { useChat } from '../../../store/chat/useChat';
 import { useIsOffline, useUser } from '../../../store/session/useSession';
 import { localDay } from '../../../utils/format';
 import { useT } from '../../../utils/i18n';
-import { MessageRow, type PlanAction } from './MessageRow';
+import type { PlanAction } from './LivePlanCard';
+import { MessageRow } from './MessageRow';
 
 const anchoredToLatest = {
   startRenderingFromBottom: true,
@@ -54,6 +55,10 @@ function MessageListView({ consultation, PlanAction }: Props): ReactElement {
   const list = useRef<FlashListRef<TimelineRow>>(null);
   const { rows } = chat;
   const showLatest = useCallback(() => void list.current?.scrollToEnd({ animated: false }), []);
+  const showPlan = useCallback((id: string) => {
+    const item = list.current?.props.data?.find((row) => 'plan' in row && row.plan?.id === id);
+    if (item) list.current?.scrollToItem({ item, animated: true });
+  }, []);
 
   // Whoever writes while reading further up is brought down to what they wrote.
   const last = rows[rows.length - 1];
@@ -103,6 +108,7 @@ function MessageListView({ consultation, PlanAction }: Props): ReactElement {
         startsDay={startsDay}
         startsRun={startsDay || 'milestone' in before || before.senderId !== item.senderId}
         PlanAction={PlanAction}
+        onShowPlan={showPlan}
       />
     );
   }

@@ -1,22 +1,14 @@
-import { memo, type ComponentType, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-
-import type { Plan } from '#contract';
 
 import { Bubble } from '../../../components/chat/Bubble';
 import { DayDivider } from '../../../components/chat/DayDivider';
-import { PlanCard } from '../../../components/chat/PlanCard';
 import { spacing } from '../../../components/theme';
 import { Button, Row, Stack, Text } from '../../../components/ui';
 import type { ChatRow } from '../../../store/chat/rows';
 import { useChatActions, useQueuedPhoto } from '../../../store/chat/useChat';
-import { useFormat } from '../../../utils/format';
 import { useErrorText, useT } from '../../../utils/i18n';
-import { useOtherApps } from '../useOtherApps';
-import { planText } from './planText';
-
-/** The button on a plan card, which differs by role. */
-export type PlanAction = ComponentType<{ plan: Plan }>;
+import { LivePlanCard, type PlanAction } from './LivePlanCard';
 
 interface Props {
   consultationId: string;
@@ -27,6 +19,7 @@ interface Props {
   startsDay: boolean;
   startsRun: boolean;
   PlanAction: PlanAction;
+  onShowPlan: (id: string) => void;
 }
 
 function MessageRowView({
@@ -37,6 +30,7 @@ function MessageRowView({
   startsDay,
   startsRun,
   PlanAction,
+  onShowPlan,
 }: Props): ReactElement {
   const photo = useQueuedPhoto(row.clientId);
   const upload = row.hasFile ? { uri: photo?.file.uri, progress: photo?.progress ?? 0 } : undefined;
@@ -56,7 +50,7 @@ function MessageRowView({
         </Text>
       )}
       {row.plan ? (
-        <SharablePlan plan={row.plan} isMine={isOurSide} PlanAction={PlanAction} />
+        <LivePlanCard key={row.plan.id} sent={row.plan} isMine={isOurSide} PlanAction={PlanAction} onShowPlan={onShowPlan} />
       ) : (
         <Bubble message={row} upload={upload} isOurSide={isOurSide} startsRun={startsRun} />
       )}
@@ -66,27 +60,6 @@ function MessageRowView({
 }
 
 export const MessageRow = memo(MessageRowView);
-
-interface PlanProps {
-  plan: Plan;
-  isMine: boolean;
-  PlanAction: PlanAction;
-}
-
-function SharablePlan({ plan, isMine, PlanAction }: PlanProps): ReactElement {
-  const t = useT();
-  const format = useFormat();
-  const apps = useOtherApps();
-  return (
-    <PlanCard
-      plan={plan}
-      isMine={isMine}
-      onShare={() => apps.share(planText(plan, t, format), t('plan.card.copied'))}
-    >
-      <PlanAction key={plan.id} plan={plan} />
-    </PlanCard>
-  );
-}
 
 /** What can be done with a refused message, or with a photo that others are waiting behind. */
 function Unsent({
