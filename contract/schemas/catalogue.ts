@@ -10,6 +10,7 @@ import {
   decimal,
   flag,
   id,
+  joinedIds,
   latitude,
   listOf,
   longitude,
@@ -98,6 +99,7 @@ export const materialQuery = catalogueQuery.extend({
   category: name.optional(),
   /** Only the defaults of the work norms, which is all that the estimator needs. */
   linked: flag.optional(),
+  /** Only these. */
   ids: joinedIds(limits.materialLines).optional(),
 });
 

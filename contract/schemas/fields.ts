@@ -92,6 +92,14 @@ export const phone = z
 /** A boolean in a query string. */
 export const flag = z.union([z.boolean(), z.stringbool()]);
 
+/** Ids in a query string, separated by commas. */
+export function joinedIds(maxLength: number): z.ZodType<string[], string> {
+  return z
+    .string()
+    .transform((joined) => joined.split(','))
+    .pipe(listOf(id, maxLength));
+}
+
 /** An instant in a response: ISO 8601 in UTC. */
 export const instant = z.string().meta({ format: 'date-time' });
 

@@ -71,7 +71,13 @@ export function ConsultantChat({ id, onLeave }: Props): ReactElement {
       </Screen>
     );
     if (!isWide || !isClaimed) return chat;
-    return <SplitView narrow="detail" primary={chat} detail={<PlanEditor consultationId={id} room={consultation.room} />} />;
+    return (
+      <SplitView
+        narrow="detail"
+        primary={chat}
+        detail={<PlanEditor consultationId={id} room={consultation.room} />}
+      />
+    );
   }
 
   return (

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { Consultation } from '#contract';
+import { roomInWords, type Consultation } from '#contract';
 
 import { WaitingTime } from '../../components/chat/WaitingTime';
 import { Button, Card, Icon, Row, Stack, Text } from '../../components/ui';
-import { useT } from '../../utils/i18n';
+import { useLanguage, useT } from '../../utils/i18n';
 
 interface Props {
   consultation: Consultation;
@@ -15,10 +15,12 @@ interface Props {
 
 export function QueueCard({ consultation, isClaiming, onClaim }: Props): ReactElement {
   const t = useT();
-  const { id, topic, city, waitingSince, createdAt } = consultation;
+  const language = useLanguage();
+  const { id, topic, room, city, waitingSince, createdAt } = consultation;
   return (
     <Card testID="queued-consultation" gap="sm">
       <Text variant="subtitle">{topic}</Text>
+      {room && <Text variant="small">{roomInWords(room, language)}</Text>}
       <Row wrap justify="space-between">
         <Stack gap="xs" style={styles.facts}>
           <Row gap="xs">

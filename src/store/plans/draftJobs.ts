@@ -32,7 +32,7 @@ export function hasWork({ workItems, ownFigures }: DraftJob): boolean {
   return workItems.length + ownFigures.length > 0;
 }
 
-const isUnused = (job: DraftJob): boolean => job.tradeId === null && !hasWork(job);
+export const isUnused = (job: DraftJob): boolean => job.tradeId === null && !hasWork(job);
 
 /** A plan always has a job to fill in. */
 export const orBlank = (jobs: DraftJob[]): DraftJob[] => (jobs.length > 0 ? jobs : [blankJob()]);

@@ -49,7 +49,14 @@ export function contentOf(
     alongside,
     waitDays,
   }));
-  return { consultationId, title, jobs, materials: plan.materials.map(wanted), measurements, notes };
+  return {
+    consultationId,
+    title,
+    jobs,
+    materials: plan.materials.map(wanted),
+    measurements,
+    notes,
+  };
 }
 
 function wanted(line: MaterialLine): WantedLine {

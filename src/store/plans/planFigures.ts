@@ -1,5 +1,4 @@
 import {
-  daysForCrew,
   estimatePlan,
   excessesOf,
   laborOf,
@@ -20,15 +19,13 @@ import {
 import type { DraftJob, PlanDraft } from './planDraft';
 import { readOwnFigure, readWorkItem } from './readWork';
 
-export interface JobFigures {
+export interface JobFigures extends Pick<JobEstimate, 'labour' | 'personDays' | 'workerCount'> {
   job: DraftJob;
   trade: Trade | undefined;
   /** Of its work, what has been measured so far. */
   measured: Pick<MeasuredJob, 'items' | 'ownFigures'>;
   lacksSize: boolean;
   lacksOwnFigure: boolean;
-  personDays: number;
-  workerCount: number;
   estimatedDays: number | undefined;
   days: number;
   tooLong: Extract<Excess, { kind: 'days' }> | undefined;
@@ -53,15 +50,18 @@ export interface PlanFigures {
 
 /** The estimate for a draft's work, with the consultant's own figures laid over it. */
 export function figuresOf(draft: PlanDraft, catalogue: EstimatorCatalogue): PlanFigures {
-  const work = draft.jobs.map(({ workItems, ownFigures, workerCount }) => ({
+  const work = draft.jobs.map(({ workItems, ownFigures, earlierPersonDays, workerCount }) => ({
     items: workItems.flatMap((item) => readWorkItem(item).measured ?? []),
     ownFigures: ownFigures.flatMap((figure) => readOwnFigure(figure).measured ?? []),
+    earlierPersonDays,
     workerCount,
   }));
   const estimate = estimatePlan(work, catalogue.materials);
   const jobs = draft.jobs.flatMap((job, index) => {
     const [measured, itsEstimate] = [work[index], estimate.jobs[index]];
-    return measured && itsEstimate ? figuresOfJob(job, measured, itsEstimate, catalogue.trades) : [];
+    return measured && itsEstimate
+      ? figuresOfJob(job, measured, itsEstimate, catalogue.trades)
+      : [];
   });
   const pricedJobs = jobs.flatMap(priced);
   const lines = linesOf(draft, estimate, catalogue.materials);
@@ -76,9 +76,8 @@ function figuresOfJob(
   estimate: JobEstimate,
   trades: readonly Trade[],
 ): JobFigures {
-  const { workerCount } = estimate;
-  const personDays = estimate.personDays + job.earlierPersonDays;
-  const estimatedDays = daysForCrew(personDays, workerCount) || undefined;
+  const { workerCount, personDays, labour } = estimate;
+  const estimatedDays = estimate.days || undefined;
   const excesses = job.days === null ? excessesOf({ personDays, workerCount, materials: [] }) : [];
   return {
     job,
@@ -86,6 +85,7 @@ function figuresOfJob(
     measured: { items, ownFigures },
     lacksSize: items.length < job.workItems.length,
     lacksOwnFigure: ownFigures.length < job.ownFigures.length,
+    labour,
     personDays,
     workerCount,
     estimatedDays,

@@ -1,7 +1,7 @@
 /** From sizes as they were typed to measurements. An empty field is no mistake, only unfinished. */
 import {
   amountOf,
-  limits,
+  largestAmount,
   ownWorks,
   parseMeasurement,
   workNorms,
@@ -25,11 +25,11 @@ interface Reading<Measured> {
 function read(typed: string, field: MeasureField, issues: MeasureIssues): number {
   const mayBeZero = field === 'openings';
   if (typed.trim() === '') return mayBeZero ? 0 : NaN;
-  const limit = field === 'personDays' ? limits.workers * limits.days : limits.quantity;
   const parsed = parseMeasurement(typed);
   if (!parsed.ok) issues[field] = parsed;
   else if (parsed.value === 0 && !mayBeZero) issues[field] = { issue: 'NOT_POSITIVE' };
-  else if (parsed.value > limit) issues[field] = { issue: 'TOO_LARGE', limit };
+  else if (parsed.value > largestAmount)
+    issues[field] = { issue: 'TOO_LARGE', limit: largestAmount };
   else return parsed.value;
   return NaN;
 }

@@ -96,16 +96,17 @@ function measuredJob(
   const all = [...items, ...ownFigures];
   const isSizedBy = (job: RoomJob | undefined, work: Work & { amount: number }): boolean =>
     sizeIn(job, work) === work.amount;
-  const source =
-    template.find((job) => all.some((work) => isSizedBy(job, work))) ??
-    template.find((job) => all.some((work) => sizeIn(job, work) !== undefined));
+  // A trade can come twice in a room, so the job is the one that has most of this work.
+  const shared = template.map((job) => all.filter((work) => sizeIn(job, work)).length);
+  const roomJob = shared.indexOf(Math.max(1, ...shared));
+  const source = template[roomJob];
 
   return {
     ...blankJob(),
     tradeId,
     alongside,
     waitDays,
-    roomJob: source ? template.indexOf(source) : null,
+    roomJob: source ? roomJob : null,
     workItems: items.map((item) => ({
       ...typedItem(item, typed),
       followsRoom: !item.sides && isSizedBy(source, item),

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import type { Trade } from '#contract';
 
-import { useHasLargeText } from '../../../components/theme';
-import { FilterChips, Stack, Text } from '../../../components/ui';
+import { FilterChips } from '../../../components/ui';
+import { titleOf } from '../../../store/plans/planContent';
 import type { PlanDraft } from '../../../store/plans/planDraft';
 import { useFormat } from '../../../utils/format';
 import { useT } from '../../../utils/i18n';
@@ -15,22 +15,20 @@ interface Props {
   onShow: (key: string) => void;
 }
 
+/** A revision can be begun while a new plan is still unsent. */
 export function DraftTabs({ drafts, shown, trades, onShow }: Props): ReactElement {
   const t = useT();
   const format = useFormat();
-  const hasLargeText = useHasLargeText();
-  const options = drafts.map(({ key, tradeId }) => {
-    const trade = trades.find(({ id }) => id === tradeId);
-    return { value: key, label: trade ? format.name(trade) : t('plan.noTrade'), icon: trade?.icon };
+  const options = drafts.map((draft) => {
+    const trade = trades.find(({ id }) => id === draft.jobs[0]?.tradeId);
+    const label = titleOf(draft) || (trade ? format.name(trade) : t('plan.untitled'));
+    return {
+      value: draft.key,
+      label,
+      icon: draft.replacesId ? ('pencil-outline' as const) : trade?.icon,
+    };
   });
   return (
-    <Stack gap="sm">
-      {!hasLargeText && (
-        <Text variant="small" quiet>
-          {t('plan.onePerTrade', { plans: drafts.length })}
-        </Text>
-      )}
-      <FilterChips label={t('plan.unsent')} options={options} value={shown.key} onChange={onShow} />
-    </Stack>
+    <FilterChips label={t('plan.unsent')} options={options} value={shown.key} onChange={onShow} />
   );
 }

@@ -1,20 +1,26 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { limits, type MaterialLine, type UnavailableItems } from '#contract';
+import {
+  inUnits,
+  limits,
+  normMaterials,
+  type MaterialLine,
+  type UnavailableItems,
+} from '#contract';
 
 import { MaterialRow } from '../../../components/booking/MaterialRow';
 import { spacing } from '../../../components/theme';
-import { Card, Notice, Section } from '../../../components/ui';
+import { Button, Card, Notice, Section } from '../../../components/ui';
 import { hasCode } from '../../../store/api/ApiError';
 import { withMaterial } from '../../../store/plans/planDraft';
-import type { PlanLine } from '../../../store/plans/planFigures';
+import { isTooMuch, type PlanLine } from '../../../store/plans/planFigures';
 import { useFormat } from '../../../utils/format';
-import { useT } from '../../../utils/i18n';
+import { useLanguage, useT } from '../../../utils/i18n';
+import { CustomLineDialog } from '../../shared/CustomLineDialog';
 import { MaterialPicker } from '../../shared/MaterialPicker';
 import { BackToEstimate } from './BackToEstimate';
 import type { SectionProps } from './sectionProps';
-import { needInWords } from './words';
 
 interface Props extends SectionProps {
   sendError: unknown;
@@ -23,6 +29,8 @@ interface Props extends SectionProps {
 export function MaterialsSection({ figures, edit, onValidChange, sendError }: Props): ReactElement {
   const t = useT();
   const format = useFormat();
+  const language = useLanguage();
+  const [custom, setCustom] = useState<{ line?: MaterialLine } | null>(null);
   const [isPicking, setIsPicking] = useState(false);
   const { lines, estimate } = figures;
   const withdrawn = hasCode(sendError, 'ITEM_UNAVAILABLE')
@@ -37,11 +45,10 @@ export function MaterialsSection({ figures, edit, onValidChange, sendError }: Pr
     edit((draft) => ({ materials: draft.materials.filter(({ materialId }) => materialId !== id) }));
   }
 
-  function problemOf({ materialId, quantity, unit }: PlanLine): string | undefined {
+  function problemOf(line: PlanLine): string | undefined {
+    const { materialId, quantity, unit } = line;
     if (withdrawn.some(({ id }) => id === materialId)) return t('plan.materials.withdrawn');
-    if (!figures.excesses.some((one) => 'materialId' in one && one.materialId === materialId)) {
-      return undefined;
-    }
+    if (!isTooMuch(line)) return undefined;
     return t('plan.excess.quantity', {
       quantity: `${format.quantity(quantity)} ${unit}`,
       limit: format.quantity(limits.quantity),
@@ -83,6 +90,18 @@ export function MaterialsSection({ figures, edit, onValidChange, sendError }: Pr
                     />
                   </View>
                 )}
+                {material.isCustom && (
+                  <Button
+                    compact
+                    variant="text"
+                    tone="trust"
+                    icon="pencil-outline"
+                    label={t('common.edit')}
+                    accessibilityLabel={t('plan.customLine.edit', { name: material.name })}
+                    onPress={() => setCustom({ line: { ...material, quantity } })}
+                    style={styles.edit}
+                  />
+                )}
                 {problem !== undefined && (
                   <View style={styles.problem}>
                     <Notice tone="warning" message={problem} />
@@ -98,10 +117,22 @@ export function MaterialsSection({ figures, edit, onValidChange, sendError }: Pr
           tone="warning"
           title={t('plan.materials.unmatchedTitle')}
           message={[
-            ...estimate.unmatched.map((need) => needInWords(need, t, format)),
+            ...estimate.unmatched.map(({ normMaterial, needed }) => {
+              const material = normMaterials[normMaterial];
+              return `${format.name(material)}: ${inUnits(needed, material.unit, language)}`;
+            }),
             t('plan.materials.unmatchedAdvice'),
           ].join('\n')}
         />
+      )}
+      <Button
+        variant="text"
+        icon="plus"
+        label={t('plan.customLine.add')}
+        onPress={() => setCustom({})}
+      />
+      {custom && (
+        <CustomLineDialog {...custom} onSave={setLine} onDismiss={() => setCustom(null)} />
       )}
       {isPicking && (
         <MaterialPicker lines={lines} onChange={setLine} onDismiss={() => setIsPicking(false)} />
@@ -112,5 +143,6 @@ export function MaterialsSection({ figures, edit, onValidChange, sendError }: Pr
 
 const styles = StyleSheet.create({
   byHand: { marginTop: -spacing.sm, paddingLeft: spacing.lg, paddingRight: spacing.xs },
+  edit: { alignSelf: 'flex-start', marginTop: -spacing.md, marginLeft: spacing.xs },
   problem: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
 });

@@ -1,29 +1,33 @@
 import { memo, useState, type ReactElement } from 'react';
 
+import { typedRoomOf, type AskedRoom, type EstimatorCatalogue } from '#contract';
+
 import { QueryState, Screen } from '../../../components/ui';
-import { blankDraft } from '../../../store/plans/planDraft';
-import { useEstimatorCatalogue, useUnsentPlans } from '../../../store/plans/usePlans';
+import { withRoom } from '../../../store/plans/draftJobs';
+import { blankDraft, type PlanDraft } from '../../../store/plans/planDraft';
+import {
+  useEstimatorCatalogue,
+  useHasSentPlan,
+  useUnsentPlans,
+} from '../../../store/plans/usePlans';
+import { useFormat } from '../../../utils/format';
 import { useT } from '../../../utils/i18n';
 import { PlanForm } from './PlanForm';
 
 interface Props {
   consultationId: string;
+  /** What the customer said of her room. */
+  room: AskedRoom | null;
   /** Back to the chat, where the editor is a screen of its own. */
   onLeave?: () => void;
 }
 
-function PlanEditorView({ consultationId, onLeave }: Props): ReactElement {
+function PlanEditorView({ consultationId, room, onLeave }: Props): ReactElement {
   const t = useT();
-  const catalogue = useEstimatorCatalogue();
-  const unsent = useUnsentPlans(consultationId);
-  const [blank, setBlank] = useState(() => blankDraft());
-  // Once the empty form has become a draft, the next one must start as a form of its own.
-  if (unsent?.shownKey === blank.key) setBlank(blankDraft());
-  // Until work items are added, the keyboard belongs to the chat beside the editor.
-  const [isMeasuring, setIsMeasuring] = useState(false);
-
-  const drafts = unsent?.drafts ?? [];
-  const draft = drafts.find(({ key }) => key === unsent?.shownKey) ?? blank;
+  const { drafts = [], shownKey } = useUnsentPlans(consultationId) ?? {};
+  const shown = drafts.find(({ key }) => key === shownKey);
+  const catalogue = useEstimatorCatalogue(shown);
+  const isFirstPlan = !useHasSentPlan(consultationId);
 
   if (!catalogue.data) {
     return (
@@ -32,19 +36,31 @@ function PlanEditorView({ consultationId, onLeave }: Props): ReactElement {
       </Screen>
     );
   }
-  return (
-    <PlanForm
-      // Text that a field refused must not outlive the draft that it was typed into.
-      key={draft.key}
-      consultationId={consultationId}
-      draft={draft}
-      drafts={drafts}
-      catalogue={catalogue.data}
-      isMeasuring={isMeasuring}
-      onWorkItemsAdded={() => setIsMeasuring(true)}
-      onLeave={onLeave}
-    />
-  );
+  const form = { consultationId, drafts, catalogue: catalogue.data, onLeave };
+  return <OpenEditor {...form} shown={shown} room={isFirstPlan ? room : null} />;
 }
 
 export const PlanEditor = memo(PlanEditorView);
+
+interface OpenProps extends Props {
+  drafts: readonly PlanDraft[];
+  shown: PlanDraft | undefined;
+  catalogue: EstimatorCatalogue;
+}
+
+function OpenEditor({ shown, room, ...form }: OpenProps): ReactElement {
+  const format = useFormat();
+  const [opening, setOpening] = useState(() => {
+    const blank = blankDraft();
+    const asked = typedRoomOf(room, format.typed);
+    const draft = { ...blank, ...withRoom(blank, asked, form.catalogue.trades, format.typed) };
+    return { draft, hasRoom: room !== null };
+  });
+  // Her room is planned once. After it, and after each draft, comes an empty form with new ids.
+  const isUsed = shown?.key === opening.draft.key || (opening.hasRoom && (shown || !room));
+  if (isUsed) setOpening({ draft: blankDraft(), hasRoom: false });
+
+  const draft = shown ?? opening.draft;
+  // Text that a field refused must not outlive the draft that it was typed into.
+  return <PlanForm key={draft.key} {...form} draft={draft} />;
+}

@@ -1,30 +1,25 @@
 import type { ReactElement } from 'react';
 
-import { limits, planInput, type EstimatorCatalogue, type WorkNormId } from '#contract';
+import { normMaterials, planInput, type EstimatorCatalogue } from '#contract';
 
 import { PriceLines } from '../../../components/booking/PriceLines';
-import {
-  ActionBar,
-  Card,
-  Notice,
-  Screen,
-  Section,
-  TextField,
-  useToast,
-} from '../../../components/ui';
+import { durationInWords } from '../../../components/chat/planWords';
+import { Card, Notice, Screen, Section, TextField, useToast } from '../../../components/ui';
+import { contentOf, measurementsOf, titleOf } from '../../../store/plans/planContent';
 import type { PlanDraft } from '../../../store/plans/planDraft';
 import { figuresOf } from '../../../store/plans/planFigures';
-import { usePlanEdits, useSendPlan } from '../../../store/plans/usePlans';
+import { usePlanEdits, useRevisedPlan, useSendPlan } from '../../../store/plans/usePlans';
 import { useFormat } from '../../../utils/format';
 import { useIssueText, useT } from '../../../utils/i18n';
 import { useRefusedFields } from '../../shared/useRefusedFields';
-import { CrewSection } from './CrewSection';
 import { DiscardButton } from './DiscardButton';
 import { DraftTabs } from './DraftTabs';
-import { WorkItemsSection } from './WorkItemsSection';
+import { JobsSection } from './JobsSection';
 import { MaterialsSection } from './MaterialsSection';
+import { obstacleOf } from './obstacle';
+import { RoomSection } from './RoomSection';
 import type { SectionProps } from './sectionProps';
-import { workItemsInWords } from './words';
+import { SendBar } from './SendBar';
 import { WorkingSection } from './WorkingSection';
 
 interface Props {
@@ -32,8 +27,6 @@ interface Props {
   draft: PlanDraft;
   drafts: readonly PlanDraft[];
   catalogue: EstimatorCatalogue;
-  isMeasuring: boolean;
-  onWorkItemsAdded: () => void;
   onLeave?: () => void;
 }
 
@@ -42,8 +35,6 @@ export function PlanForm({
   draft,
   drafts,
   catalogue,
-  isMeasuring,
-  onWorkItemsAdded,
   onLeave,
 }: Props): ReactElement {
   const t = useT();
@@ -53,55 +44,47 @@ export function PlanForm({
   const edits = usePlanEdits(consultationId);
   const sending = useSendPlan(consultationId);
   const refusedFields = useRefusedFields();
+  const isBooked = Boolean(useRevisedPlan(draft)?.bookingId);
 
   const figures = figuresOf(draft, catalogue);
-  const { trade, days, materials, price } = figures;
-  const { workerCount } = draft;
-  const notes = draft.notes ?? workItemsInWords(figures.estimate, t, format);
+  const { pricedJobs: jobs, materials, price } = figures;
+  const missing = figures.estimate.unmatched
+    .map(({ normMaterial }) => format.name(normMaterials[normMaterial]))
+    .join(', ');
+  const title = titleOf(draft);
+  const notes = draft.notes ?? (missing && t('plan.notIncluded', { materials: missing }));
+  const titleIssue = planInput.shape.title.safeParse(title).error?.issues[0]?.message;
   const notesIssue = planInput.shape.notes.safeParse(notes).error?.issues[0]?.message;
-  const section: SectionProps = {
-    draft,
-    figures,
-    edit: (change) => edits.edit(draft.key, change),
-    onValidChange: refusedFields.report,
-  };
+  const hasMistake = refusedFields.hasAny || Boolean(titleIssue ?? notesIssue);
 
-  function obstacle(): string | undefined {
-    if (!trade) return t(draft.workItems.length > 0 ? 'plan.needs.trade' : 'plan.needs.start');
-    if (figures.hasUnmeasuredItem) return t('plan.needs.measurements');
-    if (figures.excesses.length > 0) return t('plan.needs.smaller');
-    if (materials.length > limits.materialLines) {
-      return t('plan.needs.fewerLines', { limit: limits.materialLines });
-    }
-    return refusedFields.hasAny || notesIssue ? t('plan.needs.corrections') : undefined;
-  }
-
-  function addWorkItems(normIds: WorkNormId[]): void {
-    onWorkItemsAdded();
-    edits.addWorkItems(normIds, catalogue.trades);
+  function edit(change: (current: PlanDraft) => Partial<PlanDraft>): void {
+    if (drafts.length === 0) edits.start(draft);
+    edits.edit(draft.key, change);
   }
 
   function send(): void {
-    if (!trade) return;
-    const lines = materials.map(({ materialId, quantity }) => ({ materialId, quantity }));
-    const content = {
-      consultationId,
-      tradeId: trade.id,
-      workerCount,
-      days,
-      materials: lines,
-      notes,
-    };
+    const measurements = measurementsOf(draft, figures);
+    const content = contentOf({ consultationId, title, jobs, materials, measurements, notes });
+    edits.start(draft);
     // The form of a sent draft is gone before any callback given to `mutate` could run.
-    sending.mutateAsync({ draft, content }).then(
+    sending.mutateAsync({ draft, content, expectedTotalIdr: price.totalIdr }).then(
       (outcome) => {
         if (outcome === 'revised') toast(t('plan.sentAsRevision'));
-        if (edits.isEmpty()) onLeave?.();
+        if (!edits.has(draft.key)) onLeave?.();
       },
       () => undefined,
     );
   }
 
+  const { trades } = catalogue;
+  const section: SectionProps = {
+    draft,
+    figures,
+    edit,
+    trades,
+    onValidChange: refusedFields.report,
+  };
+  const isRevision = draft.replacesId !== null;
   return (
     <Screen
       testID="plan-editor"
@@ -110,45 +93,57 @@ export function PlanForm({
       actions={drafts.length > 0 && <DiscardButton onDiscard={() => edits.discard(draft.key)} />}
       header={
         drafts.length > 1 && (
-          <DraftTabs drafts={drafts} shown={draft} trades={catalogue.trades} onShow={edits.show} />
+          <DraftTabs drafts={drafts} shown={draft} trades={trades} onShow={edits.show} />
         )
       }
       footer={
-        <ActionBar
-          needsConnection
-          label={t(draft.replacesId ? 'plan.sendRevision' : 'plan.send')}
-          total={{ label: t('plan.total'), value: format.rupiah(price.totalIdr) }}
-          disabledReason={obstacle()}
-          loading={sending.isPending}
-          error={sending.error}
-          onPress={send}
+        <SendBar
+          label={t(isBooked ? 'plan.sendChange' : isRevision ? 'plan.sendRevision' : 'plan.send')}
+          totalIdr={price.totalIdr}
+          obstacle={
+            obstacleOf(draft, figures, t) ?? (hasMistake ? t('plan.needs.corrections') : undefined)
+          }
+          sending={sending}
+          onSend={send}
         />
       }
     >
-      {draft.replacesId !== null && <Notice icon="pencil-outline" message={t('plan.revising')} />}
-      <WorkItemsSection {...section} autoFocus={isMeasuring} onAdd={addWorkItems} />
-      <CrewSection {...section} trades={catalogue.trades} />
+      {isBooked ? (
+        <Notice tone="warning" title={t('plan.booked.title')} message={t('plan.booked.message')} />
+      ) : (
+        isRevision && <Notice icon="pencil-outline" message={t('plan.revising')} />
+      )}
+      <RoomSection {...section} />
+      <JobsSection {...section} />
       <MaterialsSection {...section} sendError={sending.error} />
+      <TextField
+        optional
+        label={t('plan.planTitle')}
+        value={title}
+        error={issueText(titleIssue)}
+        onChangeText={(typed) => edit(() => ({ title: typed }))}
+      />
       <TextField
         multiline
         optional
         label={t('plan.notes')}
+        hint={t('plan.notesHint')}
         value={notes}
         error={issueText(notesIssue)}
-        onChangeText={(typed) => section.edit(() => ({ notes: typed }))}
+        onChangeText={(typed) => edit(() => ({ notes: typed }))}
       />
-      {trade && (
-        <Section title={t('plan.preview')}>
+      {jobs.length > 0 && (
+        <Section title={t('plan.preview')} description={durationInWords(jobs, t)}>
           <Card>
             <PriceLines
-              job={{ trade, workerCount, days, materials, ...price }}
+              job={{ jobs, materials, ...price }}
               totalIdr={price.totalIdr}
               totalLabel={t('plan.total')}
             />
           </Card>
         </Section>
       )}
-      <WorkingSection estimate={figures.estimate} />
+      <WorkingSection {...section} />
     </Screen>
   );
 }

@@ -1,15 +1,21 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { foldText, normTrades, workNormIds, workNorms, type WorkNormId } from '#contract';
+import { foldText, normTrades, ownWorkIds, workNormIds } from '#contract';
 
 import { spacing } from '../../../components/theme';
 import { Button, ChoiceRow, Dialog, SearchField, Text } from '../../../components/ui';
+import { normOf, type Work } from '../../../store/plans/draftJobs';
 import { useFormat } from '../../../utils/format';
 import { useT } from '../../../utils/i18n';
 
+const allWork: Work[] = [
+  ...workNormIds.map((normId) => ({ normId })),
+  ...ownWorkIds.map((ownWorkId) => ({ ownWorkId })),
+];
+
 interface Props {
-  onAdd: (normIds: WorkNormId[]) => void;
+  onAdd: (picked: Work[]) => void;
   onDismiss: () => void;
 }
 
@@ -17,23 +23,23 @@ export function WorkItemPicker({ onAdd, onDismiss }: Props): ReactElement {
   const t = useT();
   const format = useFormat();
   const [search, setSearch] = useState('');
-  const [picked, setPicked] = useState<WorkNormId[]>([]);
+  const [picked, setPicked] = useState<Work[]>([]);
 
   const words = foldText(search).split(' ');
   const groups = normTrades
     .map((trade) => {
       const title = t(`plan.normTrades.${trade}`);
-      const normIds = workNormIds.filter((id) => {
-        const norm = workNorms[id];
+      const found = allWork.filter((work) => {
+        const norm = normOf(work);
         const searched = foldText(`${norm.name} ${norm.nameEn} ${title}`);
         return norm.trade === trade && words.every((word) => searched.includes(word));
       });
-      return { title, normIds };
+      return { title, found };
     })
-    .filter(({ normIds }) => normIds.length > 0);
+    .filter(({ found }) => found.length > 0);
 
-  function toggle(id: WorkNormId): void {
-    setPicked(picked.includes(id) ? picked.filter((one) => one !== id) : [...picked, id]);
+  function toggle(work: Work): void {
+    setPicked(picked.includes(work) ? picked.filter((one) => one !== work) : [...picked, work]);
   }
 
   function add(): void {
@@ -62,18 +68,19 @@ export function WorkItemPicker({ onAdd, onDismiss }: Props): ReactElement {
         />
       }
     >
-      {groups.map(({ title, normIds }) => (
+      {groups.map(({ title, found }) => (
         <View key={title} role="group" aria-label={title}>
           <Text variant="label" tone="trust" style={styles.words}>
             {title}
           </Text>
-          {normIds.map((id) => (
+          {found.map((work) => (
             <ChoiceRow
-              key={id}
+              key={normOf(work).name}
               kind="checkbox"
-              title={format.name(workNorms[id])}
-              checked={picked.includes(id)}
-              onPress={() => toggle(id)}
+              title={format.name(normOf(work))}
+              description={'ownWorkId' in work ? t('plan.ownFigure.mark') : undefined}
+              checked={picked.includes(work)}
+              onPress={() => toggle(work)}
             />
           ))}
         </View>

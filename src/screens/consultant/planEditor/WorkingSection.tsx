@@ -1,27 +1,74 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import {
+  inUnits,
   normMaterials,
+  ownWorks,
+  workingDecimals,
   workNorms,
   workNormsSource,
+  type MaterialEstimate,
   type MaterialNeed,
-  type WorkEstimate,
   type WorkingLine,
 } from '#contract';
 
-import { Card, Row, Section, Stack, Text } from '../../../components/ui';
+import { Button, Card, Row, Section, Stack, Text } from '../../../components/ui';
+import { hasWork } from '../../../store/plans/draftJobs';
+import type { JobFigures } from '../../../store/plans/planFigures';
 import { useFormat } from '../../../utils/format';
-import { useT } from '../../../utils/i18n';
-import { inUnits } from './words';
+import { useLanguage, useT } from '../../../utils/i18n';
+import type { SectionProps } from './sectionProps';
 
 /** Every multiplication behind the estimate, so that the consultant can check or explain it. */
-export function WorkingSection({ estimate }: { estimate: WorkEstimate }): ReactElement | null {
+export function WorkingSection({
+  draft: { earlierMaterials },
+  figures: { jobs, estimate },
+}: SectionProps): ReactElement | null {
   const t = useT();
   const format = useFormat();
-  if (estimate.labour.length === 0) return null;
+  const language = useLanguage();
+  const [isAskedFor, setIsAskedFor] = useState(false);
+  if (!jobs.some(({ job }) => hasWork(job))) return null;
+  // A whole room's working runs to a hundred lines.
+  if (jobs.length > 1 && !isAskedFor) {
+    return (
+      <Button
+        variant="text"
+        tone="trust"
+        icon="calculator-variant-outline"
+        label={t('plan.working.title')}
+        onPress={() => setIsAskedFor(true)}
+      />
+    );
+  }
+
+  function besidesNorms({ job, measured }: JobFigures): string | undefined {
+    const own = measured.ownFigures.map(
+      ({ ownWorkId, personDays }) =>
+        `${format.name(ownWorks[ownWorkId])} · ${t('plan.ownFigure.mark')}: ${format.decimal(personDays, workingDecimals)}`,
+    );
+    const earlier = job.earlierPersonDays
+      ? [t('plan.working.earlier', { amount: job.earlierPersonDays })]
+      : [];
+    return [...own, ...earlier].join('\n') || undefined;
+  }
+
+  function sumOf(need: MaterialEstimate): string {
+    const earlier = earlierMaterials.find(({ materialId }) => materialId === need.material.id);
+    const needed =
+      need.unitHolds === 1
+        ? neededOf(need)
+        : `${neededOf(need)} ÷ ${neededOf(need, need.unitHolds)}`;
+    return [
+      t('plan.working.roundedUp', { needed }),
+      ...(earlier
+        ? [t('plan.working.earlier', { amount: format.quantity(earlier.quantity) })]
+        : []),
+    ].join('\n');
+  }
 
   function neededOf({ needed, normMaterial }: MaterialNeed, amount = needed): string {
-    return inUnits(amount, normMaterials[normMaterial].unit, t, format);
+    return inUnits(amount, normMaterials[normMaterial].unit, language);
   }
 
   return (
@@ -30,23 +77,22 @@ export function WorkingSection({ estimate }: { estimate: WorkEstimate }): ReactE
       description={t('plan.working.credit', { source: workNormsSource })}
     >
       <Card list testID="working">
-        <Working
-          title={t('booking.price.labour')}
-          result={t('plan.working.personDays', { amount: format.decimal(estimate.personDays, 1) })}
-          lines={estimate.labour}
-        />
+        {jobs.map((job) => (
+          <Working
+            key={job.job.key}
+            title={job.trade ? format.name(job.trade) : t('booking.price.labour')}
+            result={t('plan.working.personDays', { amount: format.decimal(job.personDays, 2) })}
+            lines={job.labour}
+            conclusion={besidesNorms(job)}
+          />
+        ))}
         {estimate.materials.map((need) => (
           <Working
             key={need.normMaterial}
             title={format.name(need.material)}
             result={`${format.quantity(need.quantity)} ${need.material.unit}`}
             lines={need.working}
-            conclusion={t('plan.working.roundedUp', {
-              needed:
-                need.unitHolds === 1
-                  ? neededOf(need)
-                  : `${neededOf(need)} ÷ ${neededOf(need, need.unitHolds)}`,
-            })}
+            conclusion={sumOf(need)}
           />
         ))}
         {estimate.unmatched.map((need) => (
@@ -71,7 +117,7 @@ interface WorkingProps {
 }
 
 function Working({ title, result, lines, conclusion }: WorkingProps): ReactElement {
-  const t = useT();
+  const language = useLanguage();
   const format = useFormat();
   return (
     <Stack gap="xs" padding="lg">
@@ -89,7 +135,7 @@ function Working({ title, result, lines, conclusion }: WorkingProps): ReactEleme
               {`${format.name(norm)} · AHSP ${norm.item}`}
             </Text>
             <Text variant="small" tabular>
-              {`${inUnits(amount, norm.unit, t, format)} × ${format.decimal(perUnit, 4)} = ${format.decimal(total, 4)}`}
+              {`${inUnits(amount, norm.unit, language)} × ${format.decimal(perUnit, workingDecimals)} = ${format.decimal(total, workingDecimals)}`}
             </Text>
           </Stack>
         );

@@ -1,10 +1,22 @@
-import type { PlanDraft } from '../../../store/plans/planDraft';
-import type { PlanFigures } from '../../../store/plans/planFigures';
+import type { Trade } from '#contract';
 
-export interface SectionProps {
+import type { DraftJob, PlanDraft } from '../../../store/plans/planDraft';
+import type { JobFigures, PlanFigures } from '../../../store/plans/planFigures';
+
+interface PartProps {
+  trades: readonly Trade[];
+  /** Told when a stepper starts or stops holding text that cannot be used. */
+  onValidChange: (valid: boolean, field: string) => void;
+}
+
+export interface SectionProps extends PartProps {
   draft: PlanDraft;
   figures: PlanFigures;
   edit: (change: (draft: PlanDraft) => Partial<PlanDraft>) => void;
-  /** Told when a stepper starts or stops holding text that cannot be used. */
-  onValidChange: (valid: boolean, field: string) => void;
+}
+
+export interface JobProps extends PartProps {
+  figures: JobFigures;
+  index: number;
+  edit: (change: (job: DraftJob) => Partial<DraftJob>) => void;
 }

@@ -50,7 +50,13 @@ function MessageRowView({
         </Text>
       )}
       {row.plan ? (
-        <LivePlanCard key={row.plan.id} sent={row.plan} isMine={isOurSide} PlanAction={PlanAction} onShowPlan={onShowPlan} />
+        <LivePlanCard
+          key={row.plan.id}
+          sent={row.plan}
+          isMine={isOurSide}
+          PlanAction={PlanAction}
+          onShowPlan={onShowPlan}
+        />
       ) : (
         <Bubble message={row} upload={upload} isOurSide={isOurSide} startsRun={startsRun} />
       )}

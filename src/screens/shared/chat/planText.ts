@@ -25,7 +25,9 @@ export function planText(plan: Plan, t: Translate, format: Format, language: Lan
     `${t('plan.total')}: ${rupiah(plan.estimateIdr)}`,
   ];
   return [
-    [t('plan.card.sharedTitle', { title: format.title(plan) }), room, durationInWords(plan.jobs, t)].filter(Boolean).join('\n'),
+    [t('plan.card.sharedTitle', { title: format.title(plan) }), room, durationInWords(plan.jobs, t)]
+      .filter(Boolean)
+      .join('\n'),
     plan.notes,
     prices.join('\n'),
     t('plan.card.pricedOn', { date: format.dateTime(plan.createdAt) }),
