@@ -2,9 +2,13 @@ import type { Page } from '@playwright/test';
 
 import {
   addWorkItems,
+  button,
   claimedChat,
+  figure,
+  inDetails,
   measurement,
   measureWall,
+  planCards,
   plaster,
   sendSamplePlan,
   wall,
@@ -14,7 +18,6 @@ import { deskSize } from './support/device';
 import { loseReply } from './support/loseReply';
 import { expect, test as base } from './support/test';
 
-const figure = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 const sendButton = (page: Page) => page.getByRole('button', { name: 'Send plan' });
 
 /** A consultant at a desk, in a chat with a new customer. */
@@ -56,9 +59,7 @@ test('20 m² of wall with 40 m² of plaster becomes a priced plan, which outlive
   await expectAccessible(page);
 
   await sendButton(page).click();
-  await expect(page.getByTestId('plan-card').getByTestId('price-total')).toContainText(
-    'Rp5,860,200',
-  );
+  await expect(page.getByTestId('plan-total')).toContainText('Rp5,860,200');
   await expect(page.getByTestId('running-total')).toHaveText('Rp0');
 });
 
@@ -68,6 +69,7 @@ test('a revision starts from the measurements, keeps figures set by hand, and re
   await measureWall(page);
   await figure(page, 'Days').fill('12');
   await figure(page, 'Masonry sand').fill('0');
+  await figure(page, 'Notes for the customer').fill('Bricks from the yard');
   await page.getByRole('button', { name: 'Add materials' }).click();
   await page.getByLabel('Search materials').fill('pasir urug');
   await page.getByRole('button', { name: 'Increase Fill sand' }).click();
@@ -81,13 +83,18 @@ test('a revision starts from the measurements, keeps figures set by hand, and re
   await page.getByRole('button', { name: 'Send revision' }).click();
 
   const revised = page.getByTestId('plan-card').filter({ hasText: 'Revised plan' });
-  await expect(revised).toContainText('2 workers × 11 days');
-  await expect(revised.getByTestId('price-material')).toContainText([
-    '2,158 buah',
-    'Cement',
-    'Fill sand',
-  ]);
-  await expect(revised).not.toContainText('Masonry sand');
+  await expect(revised).toContainText('2 workers · 11 work days');
+  await inDetails(revised, async (details) => {
+    await expect(details.getByTestId('price-material')).toContainText([
+      '2,158 buah',
+      'Cement',
+      'Fill sand',
+    ]);
+    await expect(details).not.toContainText('Masonry sand');
+    await expect(details).toContainText(`${wall}: 30 m²`);
+    await expect(details).toContainText('Bricks from the yard');
+    await expect(details).not.toContainText('20 m²');
+  });
   await expect(page.getByText('Replaced by a newer plan')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Revise' })).toHaveCount(1);
 });
@@ -103,7 +110,7 @@ test('a plan edited after a lost reply goes out as the revision of the one that 
 
   await expect(page.getByText('Your earlier version had arrived')).toBeVisible();
   const revised = page.getByTestId('plan-card').filter({ hasText: 'Revised plan' });
-  await expect(revised).toContainText('2 workers × 12 days');
+  await expect(revised).toContainText('2 workers · 12 work days');
   await expect(page.getByText('Replaced by a newer plan')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Revise' })).toHaveCount(1);
   await expect(page.getByTestId('running-total')).toHaveText('Rp0');
@@ -151,7 +158,7 @@ test('a result past the limits is explained, not clipped', async ({ desk: page }
   await measurement(page, wall).fill('1000');
 
   await expect(
-    page.getByText('This takes 157 days, and a plan can cover at most 90 days.'),
+    page.getByText('This takes 157 days, and a job can last at most 90 days.'),
   ).toBeVisible();
   await expect(page.getByText(/71,910 buah is more than the 10,000/)).toBeVisible();
   await expect(figure(page, 'Red brick')).toHaveValue('71,910');
@@ -160,7 +167,7 @@ test('a result past the limits is explained, not clipped', async ({ desk: page }
   await expect(sendButton(page)).toBeDisabled();
 });
 
-test('work across two trades gives two plans, and names a material that the catalogue lacks', async ({
+test('work across two trades gives one plan of two jobs, and names a material that the catalogue lacks', async ({
   apiUser,
   desk: page,
 }) => {
@@ -172,16 +179,68 @@ test('work across two trades gives two plans, and names a material that the cata
 
   await addWorkItems(page, [wall, 'Paint new interior wall']);
   await measurement(page, wall).fill('20');
-  await sendButton(page).click();
   await measurement(page, 'Paint new interior wall').fill('40');
   await expect(page.getByText(/Wall primer: 4 kg\s+These are not in the total/)).toBeVisible();
-  await sendButton(page).click();
+  await button(page, 'Move up: 2. Painter').click();
+  await page.getByRole('radio', { name: /^Wait|wait/ }).click();
+  await button(page, 'Add a line of your own').click();
+  await figure(page, 'Name').fill('Scaffold hire');
+  await figure(page, 'Unit').fill('set');
+  await figure(page, 'Quantity').fill('2');
+  await button(page, 'Add').click();
+  await expect(page.getByRole('dialog')).toContainText('Fill this in');
+  await figure(page, 'Price per unit').fill('75.000');
+  await button(page, 'Add').click();
+  await figure(page, 'Title').fill('Back wall');
+  const total = await page.getByTestId('running-total').innerText();
+  await sendButton(page).dblclick();
 
-  const cards = page.getByTestId('plan-card');
-  await expect(cards.filter({ hasText: 'Mason' })).toHaveCount(1);
-  await expect(cards.filter({ hasText: 'Painter' })).toContainText(
-    'Not included: Wall primer: 4 kg',
+  await expect(planCards(page)).toHaveCount(1);
+  for (const words of [
+    'Back wall',
+    total,
+    '2 jobs',
+    '1 day of waiting',
+    'Not included: Wall primer',
+  ])
+    await expect(planCards(page)).toContainText(words);
+  await inDetails(planCards(page), async (details) => {
+    await expect(details.getByTestId('job')).toContainText(['Painter', 'Mason']);
+    await expect(details).toContainText(/Scaffold hire\s*2 set × Rp75,000/);
+  });
+});
+
+test('the customer gets the total that the editor showed, or nothing', async ({
+  apiUser,
+  desk: page,
+}) => {
+  const operator = await apiUser('operator');
+  const [sand] = (await operator.call('listMaterials', { query: { q: 'Pasir urug' } })).items;
+  await measureWall(page);
+  await button(page, 'Add materials').click();
+  await page.getByLabel('Search materials').fill('pasir urug');
+  await button(page, 'Increase Fill sand').click();
+  await button(page, 'Done').click();
+  const was = await page.getByTestId('running-total').innerText();
+
+  // The price moves while the plan is on its way.
+  await page.route(
+    '**/plans',
+    async (route) => {
+      const body = { priceIdr: sand!.priceIdr + 20_000 };
+      await operator.call('updateMaterial', { params: { id: sand!.id }, body });
+      await route.fallback();
+    },
+    { times: 1 },
   );
+  await sendButton(page).click();
+  const now = `Rp${(Number(was.replace(/\D/g, '')) + 21_000).toLocaleString('en')}`;
+  await expect(page.getByText(`the plan came to ${was} and now comes to ${now}`)).toBeVisible();
+  await expect(page.getByTestId('running-total')).toHaveText(now);
+  await expect(planCards(page)).toHaveCount(0);
+
+  await sendButton(page).click();
+  await expect(page.getByTestId('plan-total')).toHaveText(now);
 });
 
 test('a plan is shared as readable text', async ({ apiUser, signedIn }) => {
@@ -195,8 +254,9 @@ test('a plan is shared as readable text', async ({ apiUser, signedIn }) => {
   expect(await page.evaluate('navigator.clipboard.readText()')).toContain(
     [
       'Renovasi plan: Mason',
+      '2 workers · 3 work days',
       '',
-      'Labour: 2 workers × 3 days × Rp150,000 = Rp900,000',
+      'Mason: 2 workers × 3 days × Rp150,000 = Rp900,000',
       'Materials: Rp650,000',
       '- Cement, 40 kg: 10 sak × Rp65,000 = Rp650,000',
       'Service fee: Rp78,000',

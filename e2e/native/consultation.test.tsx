@@ -3,6 +3,7 @@ import * as bubbles from '../../src/components/chat/Bubble';
 import { openApp, openAppAs } from './support/app';
 import { openFirm } from './support/firm';
 import { phone } from './support/phone';
+import { planBathroom } from './support/planning';
 import { press, see, seeIn, seeLabel, type } from './support/user';
 
 const firm = openFirm();
@@ -53,4 +54,22 @@ test('measurements outlive a restart, and are sent as a priced plan', async () =
   const materials = [{ quantity: 1_439 }, { quantity: 12 }, { quantity: 2 }];
   expect(items).toMatchObject([{ plan: { workerCount: 2, days: 10, materials } }]);
   expect(phone.system.shared).toEqual([expect.stringContaining('Estimated total: Rp5,703,200')]);
+});
+
+test('a 2 × 2.5 m bathroom is planned in at most 12 taps and fields, and can be withdrawn', async () => {
+  const her = await firm.newCustomer();
+  const id = await firm.chatWith(her);
+  await openAppAs(firm.consultant, `chats/${id}`);
+
+  expect(await planBathroom()).toBeLessThanOrEqual(12);
+  const { items } = await her.call('listMessages', { params: { id } });
+  const room = { template: 'bathroom', length: 2, width: 2.5 };
+  expect(items).toMatchObject([{ plan: { title: 'Kamar mandi', measurements: { room } } }]);
+
+  await press('See jobs and materials');
+  await seeIn('plan-details', 'Hack off old tiles: 30.6 m² (consultant’s own figure)');
+  await press('Done');
+  await press('Withdraw');
+  await press('Withdraw plan');
+  await see('Withdrawn by the consultant');
 });

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, type Locator, type Page } from '@playwright/test';
 import { io } from 'socket.io-client';
 
-import type { Plan } from '#contract';
+import type { AskedRoom, Plan } from '#contract';
 
 import type { ApiUser } from '../../support/apiUser';
 
@@ -30,8 +30,9 @@ export async function claimedChat(
   customer: ApiUser,
   consultant: ApiUser,
   topic = 'A garden wall',
+  room?: AskedRoom,
 ): Promise<string> {
-  const { id } = await customer.call('createConsultation', { body: { topic } });
+  const { id } = await customer.call('createConsultation', { body: { topic, room } });
   await consultant.call('actOnConsultation', { params: { id }, body: { action: 'claim' } });
   return id;
 }
@@ -77,4 +78,41 @@ export async function measureWall(page: Page): Promise<void> {
   await addWorkItems(page, [wall, plaster]);
   await measurement(page, wall).fill('20');
   await measurement(page, plaster).fill('40');
+}
+
+export const figure = (scope: Page | Locator, name: string): Locator =>
+  scope.getByRole('textbox', { name, exact: true });
+
+export const button = (scope: Page | Locator, name: string): Locator =>
+  scope.getByRole('button', { name, exact: true });
+
+export const planCards = (page: Page): Locator =>
+  page.getByTestId('plan-card').filter({ visible: true });
+
+/** Runs `check` on what a plan card opens to, and closes it again. */
+export async function inDetails(
+  card: Locator,
+  check: (details: Locator) => Promise<void>,
+): Promise<void> {
+  await button(card, 'See jobs and materials').click();
+  await check(card.page().getByTestId('plan-details'));
+  await button(card.page(), 'Done').click();
+}
+
+/**
+ * On a phone, from a chat whose customer named no room to the sent plan of a 2 × 2.5 m bathroom.
+ * Gives the number of taps and fields.
+ */
+export async function planBathroom(page: Page): Promise<number> {
+  const steps = [
+    () => button(page, 'Write a plan').click(),
+    () => page.getByRole('radio', { name: 'Bathroom' }).click(),
+    () => figure(page, 'Length').fill('2'),
+    () => figure(page, 'Width').fill('2.5'),
+    () => figure(page, 'Person-days').fill('4'),
+    () => button(page, 'Send plan').click(),
+  ];
+  for (const step of steps) await step();
+  await expect(planCards(page).filter({ hasText: '7 jobs' })).toBeVisible();
+  return steps.length;
 }

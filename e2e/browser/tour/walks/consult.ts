@@ -11,7 +11,11 @@ export const consultWalks: Walk[] = [
       await tap('chat.new.start');
       await see('issues.REQUIRED');
       await stop('topic missing');
-      await tap('chat.new.ideas.bathroom');
+      await page.getByRole('radio').first().click();
+      await fill('room.sides.length', '200');
+      await stop('room too long');
+      await fill('room.sides.length', '2');
+      await fill('room.sides.width', '2,5');
       await tap('chat.new.start');
       await see('chat.noMessages');
       await stop('waiting');
@@ -39,9 +43,13 @@ export const consultWalks: Walk[] = [
     name: 'plan',
     async run({ open }) {
       const { tap, see, stop } = await open('customer', 'consult');
-      await tap(/Tembok baru/);
+      await tap(/kamar mandi utama/);
       await see('plan.book.action');
       await stop('plan card');
+      await tap('plan.card.open');
+      await see('plan.card.costs');
+      await stop('plan details');
+      await tap('common.done');
       await tap('plan.book.action');
       await tap('draft.tomorrow', 'radio');
       await stop('book the plan');

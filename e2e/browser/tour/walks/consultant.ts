@@ -91,8 +91,7 @@ export const consultantWalks: Walk[] = [
       await stop('sent plan');
       if (!isDesk) await tap('plan.write');
       await tap('plan.workItems.add');
-      for (const id of ['brickWallHalf', 'plaster', 'paintNew'] as const)
-        await tap(workItem(id), 'checkbox');
+      for (const id of ['brickWallHalf', 'plaster'] as const) await tap(workItem(id), 'checkbox');
       await stop('pick work items');
       await tap('plan.workItems.addPicked_other');
       await measure(visit, 'brickWallHalf', '1000');
@@ -110,8 +109,9 @@ export const consultantWalks: Walk[] = [
       await tap('plan.materials.add');
       await stop('add materials');
       await tap('common.done');
-      await tap('plan.send');
-      await see('plan.needs.measurements');
+      await tap('plan.customLine.add');
+      await stop('a line of her own');
+      await tap('common.cancel');
       await tap('plan.discard.action');
       await stop('discard');
       await tap('common.discard');
@@ -119,6 +119,34 @@ export const consultantWalks: Walk[] = [
       await tap('plan.revise');
       await see('plan.revising');
       await stop('revising');
+    },
+  },
+  {
+    name: 'planning-a-room',
+    hasDeskLayout: true,
+    async run({ open, isDesk }) {
+      const { tap, fill, see, stop } = await open('consultant', 'mine');
+      await tap(/kamar mandi utama/);
+      await tap('plan.revise');
+      await see('plan.ownFigure.mark');
+      await stop('a room');
+      await tap(/Kitchen|Dapur/, 'radio');
+      await stop('another room');
+      await tap('common.keepEditing');
+      await tap(/(Edit|Ubah) 4\./);
+      await stop('a job opened');
+      await tap('plan.jobs.remove');
+      await stop('remove a job');
+      await tap('common.cancel');
+      await fill('plan.ownFigure.personDays', '5');
+      await tap('plan.sendRevision');
+      await see('plan.card.revised');
+      if (isDesk) await see('plan.needs.start');
+      await tap('plan.withdraw.action');
+      await stop('withdraw');
+      await tap('plan.withdraw.confirm');
+      await see('plan.card.withdrawn');
+      await stop('replaced and withdrawn');
     },
   },
 ];

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
-import type { TypedRoom } from '#contract';
+import { blankRoom, type TypedRoom } from '#contract';
 
 import { RoomFields } from '../../../components/room/RoomFields';
 import { ConfirmDialog, Section } from '../../../components/ui';
@@ -26,7 +26,15 @@ export function RoomSection({ draft, edit, trades }: SectionProps): ReactElement
   }
 
   return (
-    <Section title={t('plan.room.title')} description={hasJobs ? undefined : t('plan.room.intro')}>
+    <Section
+      title={t('plan.room.title')}
+      description={hasJobs ? undefined : t('plan.room.intro')}
+      action={
+        draft.room.template
+          ? { label: t('plan.room.clear'), onPress: () => change(blankRoom) }
+          : undefined
+      }
+    >
       <RoomFields value={draft.room} onChange={change} />
       {otherRoom && (
         <ConfirmDialog

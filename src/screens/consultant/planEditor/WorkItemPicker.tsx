@@ -78,7 +78,7 @@ export function WorkItemPicker({ onAdd, onDismiss }: Props): ReactElement {
               key={normOf(work).name}
               kind="checkbox"
               title={format.name(normOf(work))}
-              description={'ownWorkId' in work ? t('plan.ownFigure.mark') : undefined}
+              subtitle={'ownWorkId' in work ? t('plan.ownFigure.mark') : undefined}
               checked={picked.includes(work)}
               onPress={() => toggle(work)}
             />

@@ -75,8 +75,9 @@ export const plan = defineMessages({
       confirm: 'Withdraw plan',
     },
     room: {
-      title: 'Room',
-      intro: 'Choose a room and enter its size. Its jobs are laid out in building order.',
+      title: 'Start from a room',
+      clear: 'No room',
+      intro: 'Its size gives the jobs, in building order.',
       replaceTitle: 'Remove the jobs of this room?',
       replaceMessage: 'What you changed in them is lost. Jobs that you added yourself stay.',
       replace: 'Remove them',
@@ -263,8 +264,9 @@ export const plan = defineMessages({
       confirm: 'Tarik rencana',
     },
     room: {
-      title: 'Ruangan',
-      intro: 'Pilih ruangan dan isi ukurannya. Pekerjaannya disusun otomatis sesuai urutan.',
+      title: 'Mulai dari ruangan',
+      clear: 'Kosongkan',
+      intro: 'Dari ukurannya, pekerjaan disusun otomatis sesuai urutan.',
       replaceTitle: 'Hapus pekerjaan ruangan ini?',
       replaceMessage:
         'Perubahan Anda di dalamnya ikut hilang. Pekerjaan yang Anda tambah sendiri tetap ada.',
