@@ -182,13 +182,13 @@ test('work across two trades gives one plan of two jobs, and names a material th
   await measurement(page, 'Paint new interior wall').fill('40');
   await expect(page.getByText(/Wall primer: 4 kg\s+These are not in the total/)).toBeVisible();
   await button(page, 'Move up: 2. Painter').click();
-  await page.getByRole('radio', { name: /^Wait|wait/ }).click();
+  await page.getByRole('radio', { name: 'After a wait' }).click();
   await button(page, 'Add a line of your own').click();
   await figure(page, 'Name').fill('Scaffold hire');
   await figure(page, 'Unit').fill('set');
   await figure(page, 'Quantity').fill('2');
   await button(page, 'Add').click();
-  await expect(page.getByRole('dialog')).toContainText('Fill this in');
+  await expect(page.getByRole('dialog')).toContainText('This is required.');
   await figure(page, 'Price per unit').fill('75.000');
   await button(page, 'Add').click();
   await figure(page, 'Title').fill('Back wall');

@@ -1,6 +1,6 @@
 import type { QueryClient, QueryFilters } from '@tanstack/react-query';
 
-import type { Consultation, Notification } from '#contract';
+import type { Consultation, Notification, Plan } from '#contract';
 
 import type { Pages } from '../session/pages';
 
@@ -25,10 +25,15 @@ export function findListed(client: QueryClient, id: string): Consultation | unde
   return itemsOf<Consultation>(client, mine).find((listed) => listed.id === id);
 }
 
+function cachedPlans(client: QueryClient): Plan[] {
+  return client.getQueriesData<Plan>({ queryKey: ['getPlan'] }).flatMap(([, plan]) => plan ?? []);
+}
+
 /** The chats that any cached answer names or quotes, the queue aside. */
 export function cachedConsultationIds(client: QueryClient): string[] {
   const opened = client.getQueriesData<Consultation>({ queryKey: ['getConsultation'] });
   return [
+    ...cachedPlans(client).map(({ consultationId }) => consultationId),
     ...opened.flatMap(([, consultation]) => consultation?.id ?? []),
     ...[mine, notifications]
       .flatMap((queryKey) => itemsOf<Listed>(client, queryKey))
@@ -56,6 +61,10 @@ export function dropFromCache(client: QueryClient, lostIds: readonly string[]): 
   dropItems(client, { queryKey: notifications, type: 'inactive' }, lostIds);
 
   dropItems(client, { queryKey: mine }, lostIds);
+  for (const { id, consultationId } of cachedPlans(client)) {
+    if (lostIds.includes(consultationId))
+      client.removeQueries({ queryKey: ['getPlan', { params: { id } }] });
+  }
   for (const queryKey of lostIds.map(consultationKey)) {
     client.removeQueries({ queryKey, type: 'inactive' });
     // A reset would bring back the row of the list that it started from.
