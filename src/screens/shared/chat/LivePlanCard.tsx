@@ -8,6 +8,7 @@ import { useLivePlan } from '../../../store/plans/usePlans';
 import { useUser } from '../../../store/session/useSession';
 import { useFormat } from '../../../utils/format';
 import { useLanguage, useT } from '../../../utils/i18n';
+import { DocumentButton } from '../DocumentButton';
 import { useAppNavigation } from '../useAppNavigation';
 import { useOtherApps } from '../useOtherApps';
 import { planText } from './planText';
@@ -60,6 +61,7 @@ export function LivePlanCard({ sent, isMine, PlanAction, onShowPlan }: Props): R
     <PlanCard
       plan={plan}
       isMine={isMine}
+      document={<DocumentButton plan={plan} />}
       onShare={() => apps.share(planText(plan, t, format, language), t('plan.card.copied'))}
     >
       {action()}
