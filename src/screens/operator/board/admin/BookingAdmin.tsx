@@ -24,6 +24,7 @@ import {
   ReportsSection,
   RevisitNotice,
 } from '../../../shared/aftercare';
+import { DocumentButton } from '../../../shared/DocumentButton';
 import type { BookingPartProps, OpenAction } from '../actions/actionContext';
 import { actionOf, tasksInTurn } from '../tasks';
 import { ChangeSection } from './ChangeSection';
@@ -109,6 +110,7 @@ function Loaded({
       <Card>
         <PriceLines job={booking} totalIdr={booking.totalIdr} />
       </Card>
+      <DocumentButton booking={booking} />
     </Section>
   );
   const timeline = (
