@@ -77,10 +77,10 @@ async function leaveTraces({ server, operator, trade, addCustomer }: Firm) {
   const job = async () => ({
     description: 'Zzjob',
     photoUrls: [await customer.uploadPhoto()],
-    planId: plan.id,
+    title: 'Zztitle',
   });
-  await customer.draft(await job());
-  const submitted = await customer.book('submitted', await job());
+  await customer.draft({ ...(await job()), planId: plan.id });
+  const submitted = await customer.book('submitted', { ...(await job()), planId: plan.id });
   await customer.act(await customer.book('submitted', await job()), {
     action: 'cancel',
     reason: 'Zzreason',
