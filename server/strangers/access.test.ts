@@ -53,13 +53,33 @@ const mayCall = new Map([
     'createAddress',
     'createConsultation',
   ]),
-  ...each(['owner'], ['updateAddress', 'deleteAddress', 'createBooking', 'addPayment', 'reportProblem']),
+  ...each(
+    ['owner'],
+    ['updateAddress', 'deleteAddress', 'createBooking', 'addPayment', 'reportProblem'],
+  ),
   ...each([...customers, 'operator'], ['listBookings']),
-  ...each(['owner', 'operator'], ['getBooking', 'actOnBooking', 'previewChange', 'listReports', 'listProblems']),
+  ...each(
+    ['owner', 'operator'],
+    [
+      'getBooking',
+      'getBookingDocument',
+      'actOnBooking',
+      'previewChange',
+      'listReports',
+      'listProblems',
+    ],
+  ),
   ...each([...customers, ...consultants], ['listConsultations']),
   ...each(
     ['owner', 'consultant'],
-    ['getConsultation', 'actOnConsultation', 'listMessages', 'markChatRead', 'getPlan'],
+    [
+      'getConsultation',
+      'actOnConsultation',
+      'listMessages',
+      'markChatRead',
+      'getPlan',
+      'getPlanDocument',
+    ],
   ),
   ...each(['consultant'], ['createPlan', 'revisePlan', 'withdrawPlan']),
   ...each(

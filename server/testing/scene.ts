@@ -145,6 +145,7 @@ export async function setScene({ server, operator, trade, cement, hire, addCusto
     exportBookings: { query: { from: '2027-01-01', to: '2027-12-31' } },
     exportWorkbook: { query: { from: '2027-01-01', to: '2027-12-31' } },
     getBooking: { params: { id: unpaid.id } },
+    getBookingDocument: { params: { id: unpaid.id } },
     actOnBooking: { params: { id: unpaid.id }, body: { action: 'cancel', reason: name } },
     listCrewOptions: { params: { id: unpaid.id }, query: { limit: 5, startDate: '2027-04-01' } },
     suggestCrews: { params: { id: unpaid.id } },
@@ -173,6 +174,7 @@ export async function setScene({ server, operator, trade, cement, hire, addCusto
     createPlan: { body: { ...planInput, id: randomUUID() } },
     withdrawPlan: { params: { id: plan.id } },
     getPlan: { params: { id: plan.id } },
+    getPlanDocument: { params: { id: plan.id } },
     revisePlan: { params: { id: plan.id }, body: { ...job, days: 3 } },
   };
 

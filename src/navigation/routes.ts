@@ -14,7 +14,19 @@ export type TabRoutes = {
   /** `order` is the booking that is open beside the board. */
   Board: { filter?: string; order?: string } | undefined;
   Catalogue: { kind?: string } | undefined;
-  Business: { edit?: 'bankAccount' | 'supportPhone' | 'deposit' | 'export' } | undefined;
+  Business:
+    | {
+        edit?:
+          | 'firm'
+          | 'warranty'
+          | 'week'
+          | 'closedDates'
+          | 'bankAccount'
+          | 'supportPhone'
+          | 'deposit'
+          | 'export';
+      }
+    | undefined;
 };
 
 export type StackRoutes = {
