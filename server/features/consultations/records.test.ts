@@ -22,6 +22,9 @@ it("erases a deleted customer's chat, its photos and the consultant's notificati
   }
   const body = await samplePlan(await server.signIn('operator'), id);
   await consultant.call('createPlan', { body });
+  await customer.call('createConsultation', {
+    body: { topic: 'Bathroom', room: { template: 'bathroom', length: 2 } },
+  });
 
   await customer.call('deleteMe', {});
 
@@ -29,6 +32,7 @@ it("erases a deleted customer's chat, its photos and the consultant's notificati
   expect((await consultant.call('listNotifications', {})).items).toEqual([]);
   for (const url of photoUrls) expect((await fetch(server.url + url)).status).toBe(404);
   const { db } = server.services;
+  expect(await db.selectFrom('consultations').select('room').execute()).toEqual([{ room: null }]);
   expect(await db.selectFrom('plans').select('id').execute()).toEqual([]);
   expect(await db.selectFrom('messages').select('text').execute()).toEqual([
     { text: 'I am staying' },
