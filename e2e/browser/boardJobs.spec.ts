@@ -50,7 +50,7 @@ test('each job is staffed, moved, started, extended and finished by itself', asy
   await receiveCash(operator, order, order.totalIdr);
   await expect(page.getByTestId('stage')).toContainText('Paid.');
 
-  await openAction(page, `Reschedule: ${mason}`);
+  await openAction(page, `Reschedule · ${mason}`);
   await pickDay(page, 'New start date', addDays(order.startDate, -14));
   await dialog(page).getByRole('switch', { name: 'Move those after it too' }).click();
   await submitDialog(page, 'Reschedule');
@@ -68,13 +68,13 @@ test('each job is staffed, moved, started, extended and finished by itself', asy
   );
   await act(operator, order, { action: 'assignWorkers', crews: ownCrews });
   await expect(admin(page).getByTestId('job').first()).toContainText('1 of 2 assigned');
-  await openAction(page, `Reschedule: ${mason}`);
+  await openAction(page, `Reschedule · ${mason}`);
   await pickDay(page, 'New start date', daysFromNow(0));
   await submitDialog(page, 'Reschedule');
 
-  await expect(page.getByTestId('stage')).toContainText(`Crew short: ${mason}`);
+  await expect(page.getByTestId('stage')).toContainText(`Crew short · ${mason}`);
   await page.getByTestId('stage').getByRole('button', { name: 'Assign workers' }).click();
-  await expect(dialog(page)).toHaveAccessibleName(`Change crew: ${mason} (${order.code})`);
+  await expect(dialog(page)).toHaveAccessibleName(`Change crew · ${mason} (${order.code})`);
   await dialogButton(page, 'Cancel').click();
 
   await startJob(page, mason);
@@ -84,7 +84,7 @@ test('each job is staffed, moved, started, extended and finished by itself', asy
   expect(extended!.workDays).toHaveLength(5);
   expect(next!.startDate).toBe(workDayAfter(extended!.endDate, sundaysOff));
 
-  await openAction(page, `Share job sheet: ${painter}`);
+  await openAction(page, `Share job sheet · ${painter}`);
   await expect(page.getByText('Job sheet copied')).toBeVisible();
   const sheet = await page.evaluate(() => navigator.clipboard.readText());
   expect(sheet).toContain('Kamar mandi\n2. Tukang Cat');
@@ -152,7 +152,7 @@ test('a later job whose crew is busy on its new days is named, and opens', async
   const workerIds = jobs[1]!.assignedWorkerIds;
   await act(operator, other, { action: 'assignWorkers', jobId: other.jobs[1]!.id, workerIds });
 
-  await openAction(page, `Reschedule: ${mason}`);
+  await openAction(page, `Reschedule · ${mason}`);
   await pickDay(page, 'New start date', other.startDate);
   await dialogButton(page, 'Reschedule').click();
   const { name } = workers.find(({ id }) => id === workerIds[0])!;

@@ -85,7 +85,7 @@ export async function pickDay(page: Page, label: string, day: string): Promise<v
 }
 
 /** Where an order has several jobs, `job` names one: "2. Painter". */
-const on = (action: string, job?: string): string => (job ? `${action}: ${job}` : action);
+const on = (action: string, job?: string): string => (job ? `${action} · ${job}` : action);
 
 async function takeStep(page: Page, action: string, job?: string): Promise<void> {
   await openAction(page, on(action, job));

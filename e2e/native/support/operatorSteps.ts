@@ -5,7 +5,7 @@ import type { TypedChange } from '../../support/severalJobs';
 import { dialogsClose } from './steps';
 import { press, see, type, until } from './user';
 
-const on = (action: string, job?: string) => (job ? `${action}: ${job}` : action);
+const on = (action: string, job?: string) => (job ? `${action} · ${job}` : action);
 
 async function submit(label: string): Promise<void> {
   await press(label);

@@ -24,7 +24,7 @@ export function aboutJob(
   job: JobDetail | undefined,
   format: Format,
 ): string {
-  return job && booking.jobs.length > 1 ? `${words}: ${jobName(booking, job, format)}` : words;
+  return job && booking.jobs.length > 1 ? `${words} · ${jobName(booking, job, format)}` : words;
 }
 
 export function crewOn({ workers }: BookingDetail, job: JobDetail): Named[] {

@@ -160,6 +160,7 @@ export const board = defineMessages({
     },
     crew: {
       suggest: 'Suggest crews',
+      basedIn: '{{name}} is based in {{city}}',
       fewer:
         'That is fewer workers than were ordered. Days that are not worked must be credited or explained.',
       keepsDays: 'A worker who leaves keeps the days already worked.',
@@ -422,7 +423,7 @@ export const board = defineMessages({
     action: {
       finishJob: 'Tandai rampung',
       extendJob: 'Tambah hari',
-      explainLabour: 'Jelaskan saja',
+      explainLabour: 'Beri penjelasan',
       proposeChange: 'Usulkan perubahan',
       acceptChange: 'Setujui perubahan',
       declineChange: 'Tolak perubahan',
@@ -482,6 +483,7 @@ export const board = defineMessages({
     },
     crew: {
       suggest: 'Sarankan tukang',
+      basedIn: '{{name}} berasal dari {{city}}',
       fewer:
         'Tukangnya kurang dari yang dipesan. Hari yang tidak dikerjakan harus diberi potongan atau dijelaskan.',
       keepsDays: 'Hari yang sudah dikerjakan tetap tercatat atas nama tukang yang diganti.',

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 
-import type { BookingDetail } from '#contract';
+import type { BookingDetail, JobDetail } from '#contract';
 
 import { Card, Icon, ListRow, Stack, Text } from '../../../../components/ui';
+import { useCrewOptions } from '../../../../store/queries/board';
 import { useFormat } from '../../../../utils/format';
 import { useT } from '../../../../utils/i18n';
 import { jobName, namesOf } from '../jobs';
@@ -16,7 +17,6 @@ interface Props {
 
 /** Several jobs' crews at a glance. Each opens to its trade's workers. */
 export function CrewList({ booking, crew }: Props): ReactElement {
-  const t = useT();
   const format = useFormat();
   return (
     <Card list>
@@ -30,12 +30,7 @@ export function CrewList({ booking, crew }: Props): ReactElement {
               trailing={<Icon name={isOpen ? 'chevron-up' : 'chevron-down'} />}
               onPress={() => crew.setOpenJob(isOpen ? undefined : job.id)}
             >
-              {!isOpen && (
-                <>
-                  <Text variant="small">{namesOf(crew.crewOf(job)) || t('board.crew.nobody')}</Text>
-                  <CrewCount job={job} crew={crew} />
-                </>
-              )}
+              {!isOpen && <ChosenCrew booking={booking} job={job} crew={crew} />}
             </ListRow>
             {isOpen && (
               <Stack padding="md">
@@ -46,5 +41,24 @@ export function CrewList({ booking, crew }: Props): ReactElement {
         );
       })}
     </Card>
+  );
+}
+
+/** Says who would have to travel, so that a suggestion is not taken blind. */
+function ChosenCrew({ booking, job, crew }: Props & { job: JobDetail }): ReactElement {
+  const t = useT();
+  const fromElsewhere = useCrewOptions(booking.id, job.id).data?.filter(
+    ({ id, isFromAnotherCity }) => isFromAnotherCity && crew.idsOf(job).includes(id),
+  );
+  return (
+    <>
+      <Text variant="small">{namesOf(crew.crewOf(job)) || t('board.crew.nobody')}</Text>
+      {fromElsewhere?.map(({ id, name, city }) => (
+        <Text key={id} variant="small" tone="warning">
+          {t('board.crew.basedIn', { name, city })}
+        </Text>
+      ))}
+      <CrewCount job={job} crew={crew} />
+    </>
   );
 }

@@ -138,7 +138,11 @@ function Loaded({
     <Screen
       testID="booking-admin"
       title={booking.code}
-      resetKey={booking.status}
+      resetKey={[
+        booking.status,
+        booking.pendingChange?.id,
+        booking.labourShortfall?.amountIdr,
+      ].join()}
       onBack={onBack}
       fullWidth={hasTwoColumns}
       actions={!hasLargeText && <Stack padding="md">{status}</Stack>}

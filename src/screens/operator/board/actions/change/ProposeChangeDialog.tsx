@@ -1,17 +1,14 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { changesAnything, reschedulableDates, type ChangeEffect } from '#contract';
 
 import { ChangeSummary } from '../../../../../components/booking/ChangeSummary';
 import { DateField } from '../../../../../components/platform/DateField';
-import { useIsWide } from '../../../../../components/theme';
 import {
   Card,
   ErrorNotice,
   Notice,
   ReceiptLine,
-  Stack,
   Text,
   useRecordForm,
 } from '../../../../../components/ui';
@@ -33,7 +30,6 @@ import { useChangeDraft } from './useChangeDraft';
 
 export function ProposeChangeDialog({ context }: ActionProps): ReactElement {
   const t = useT();
-  const isWide = useIsWide();
   const { booking } = context;
   const draft = useChangeDraft(booking);
   const refused = useRefusedFields();
@@ -53,8 +49,17 @@ export function ProposeChangeDialog({ context }: ActionProps): ReactElement {
     }),
   );
 
-  const fields = (
-    <Stack gap="lg" grow={isWide}>
+  return (
+    <ActionDialog
+      context={context}
+      command={command}
+      message={t('board.change.message')}
+      submitLabel={t('board.change.send')}
+      dirty={isEdited || draft.isEdited}
+      disabled={!effect || refused.hasAny}
+      notice={<PreviewStatus preview={preview} effect={effect} lacksTrade={!draft.input} />}
+      onSubmit={() => void submit()}
+    >
       {booking.jobs.every(({ state }) => state === 'planned') && (
         <DateField
           {...dates}
@@ -66,40 +71,17 @@ export function ProposeChangeDialog({ context }: ActionProps): ReactElement {
       )}
       <ChangedJobs draft={draft} onValidChange={refused.report} />
       <ChangedMaterials draft={draft} onValidChange={refused.report} />
-    </Stack>
-  );
-  const outcome = (
-    <Stack gap="lg" grow={isWide}>
-      {effect && (
-        <Card>
-          <ChangeSummary effect={effect} />
-        </Card>
-      )}
       <CustomerTextField
         context={context}
         control={control}
         name="reason"
         label={t('board.reason')}
       />
-    </Stack>
-  );
-
-  return (
-    <ActionDialog
-      context={context}
-      command={command}
-      wide={isWide}
-      message={t('board.change.message')}
-      submitLabel={t('board.change.send')}
-      dirty={isEdited || draft.isEdited}
-      disabled={!effect || refused.hasAny}
-      notice={<PreviewStatus preview={preview} effect={effect} lacksTrade={!draft.input} />}
-      onSubmit={() => void submit()}
-    >
-      <Stack gap="lg" style={isWide && styles.columns}>
-        {fields}
-        {outcome}
-      </Stack>
+      {effect && (
+        <Card>
+          <ChangeSummary effect={effect} />
+        </Card>
+      )}
     </ActionDialog>
   );
 }
@@ -137,5 +119,3 @@ function PreviewStatus({ preview, effect, lacksTrade }: StatusProps): ReactEleme
     </Text>
   );
 }
-
-const styles = StyleSheet.create({ columns: { flexDirection: 'row', alignItems: 'flex-start' } });
