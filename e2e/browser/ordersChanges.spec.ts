@@ -181,7 +181,7 @@ test.describe(() => {
     regainServer();
     await button(page, 'Mark job complete').click();
     await expect(dialog(page)).toContainText(
-      /Mason stops with 1 day to go.*Painter will not come \(3 days.*Rp1,066,000 falls due/s,
+      /Nobody will come.*Mason · 1 day.*Painter · 3 days.*Rp1,066,000 falls due/,
     );
     await submitDialog(page, 'Yes, complete');
     await payWhatIsDue(page, 'Rp1,066,000');

@@ -12,8 +12,8 @@ export function ChangeSummary({ effect }: { effect: ChangeEffect }): ReactElemen
   const format = useFormat();
   const { before, differenceIdr, feeDifferenceIdr } = effect;
   const isMoved = effect.startDate !== before.startDate;
-  // The days of a lone job that only moves are the order's, which follow below.
-  const jobs = isMoved && isOnlyMoved(effect.jobs) ? [] : effect.jobs;
+  // Where the whole order moves, its new start and end say so for every job.
+  const jobs = isMoved ? effect.jobs.filter(hasOtherLabour) : effect.jobs;
   const hasLines = jobs.length + effect.materials.length > 0;
 
   function dateLine(name: 'startDate' | 'endDate'): ReactElement {
@@ -89,11 +89,8 @@ function JobLine({ before, after }: ChangeEffect['jobs'][number]): ReactElement 
   );
 }
 
-function isOnlyMoved([job, ...others]: ChangeEffect['jobs']): boolean {
-  const { before, after } = job ?? {};
-  return (
-    others.length === 0 && before?.days === after?.days && before?.laborIdr === after?.laborIdr
-  );
+function hasOtherLabour({ before, after }: ChangeEffect['jobs'][number]): boolean {
+  return before?.days !== after?.days || before?.workerCount !== after?.workerCount;
 }
 
 /** What is the same before and after is said once. */

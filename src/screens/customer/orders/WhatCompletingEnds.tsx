@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { BookingDetail, CalendarDate } from '#contract';
 
-import { Notice } from '../../../components/ui';
+import { Notice, Row, Text } from '../../../components/ui';
 import { useFormat } from '../../../utils/format';
 import { useT } from '../../../utils/i18n';
 
@@ -20,22 +20,21 @@ export function WhatCompletingEnds({ order, today }: Props): ReactElement {
     const left = workDays.filter((day) => state === 'planned' || day > today);
     const [first] = left;
     if (state === 'finished' || !first) return [];
-    return t(state === 'planned' ? 'orders.complete.neverStarts' : 'orders.complete.stops', {
-      trade: format.name(trade),
-      days: t('common.days', { count: left.length }),
-      dates: format.dateRange(first, endDate),
-    });
+    const days = t('common.days', { count: left.length });
+    return { label: `${format.name(trade)} · ${days}`, dates: format.dateRange(first, endDate) };
   });
 
   return (
     <>
       {lostDays.length > 0 && (
-        <Notice
-          tone="warning"
-          title={t('orders.complete.early')}
-          message={[...lostDays, t('orders.complete.unworked')].join('\n')}
-          testID="completing-ends"
-        />
+        <Notice tone="warning" title={t('orders.complete.early')} message={t('orders.complete.unworked')}>
+          {lostDays.map(({ label, dates }, index) => (
+            <Row key={index} wrap gap="xs" justify="space-between">
+              <Text variant="label">{label}</Text>
+              <Text variant="small">{dates}</Text>
+            </Row>
+          ))}
+        </Notice>
       )}
       {order.pendingChange && <Notice message={t('orders.complete.changeLapses')} />}
       {dueLaterIdr > 0 && (

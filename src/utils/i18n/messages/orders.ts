@@ -171,9 +171,7 @@ export const orders = defineMessages({
       confirm: 'Yes, complete',
       notYet: 'Not yet',
       early: 'This ends the work early',
-      stops: '{{trade}} stops with {{days}} to go ({{dates}}).',
-      neverStarts: '{{trade}} will not come ({{days}}, {{dates}}).',
-      unworked: 'We credit the days that were not worked, or tell you why not.',
+      unworked: 'Nobody will come on these days. We credit them, or tell you why not.',
       changeLapses: 'The change that is waiting lapses.',
       fallsDue: 'The balance of {{amount}} falls due.',
       message:
@@ -365,10 +363,8 @@ export const orders = defineMessages({
       confirm: 'Ya, selesai',
       notYet: 'Belum',
       early: 'Pekerjaan berhenti lebih awal',
-      stops: '{{trade}} berhenti, masih tersisa {{days}} ({{dates}}).',
-      neverStarts: '{{trade}} tidak jadi datang ({{days}}, {{dates}}).',
       unworked:
-        'Hari yang tidak dikerjakan akan kami potong dari tagihan, atau kami jelaskan alasannya.',
+        'Tukang tidak datang lagi pada hari-hari ini. Upahnya kami potong dari tagihan, atau kami jelaskan jika tidak.',
       changeLapses: 'Usulan perubahan yang masih menunggu akan gugur.',
       fallsDue: 'Sisa tagihan {{amount}} perlu dilunasi.',
       message:

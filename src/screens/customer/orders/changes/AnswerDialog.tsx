@@ -12,6 +12,9 @@ interface Props extends OrderDialogProps {
   action: 'acceptChange' | 'declineChange' | 'withdrawChange';
 }
 
+/** The dialog's button opens under her finger, where a double tap would press it unread. */
+const doubleTapMs = 400;
+
 /** Answers the change that was on screen when it opened, and never one that came after. */
 export function AnswerDialog({ action, ...props }: Props): ReactElement | null {
   const t = useT();
@@ -20,6 +23,12 @@ export function AnswerDialog({ action, ...props }: Props): ReactElement | null {
   const [change] = useState(order.pendingChange);
   const [reason, setReason] = useState('');
   const isGone = order.pendingChange?.id !== change?.id;
+
+  const [hasJustOpened, setHasJustOpened] = useState(action === 'acceptChange');
+  useEffect(() => {
+    const timer = setTimeout(() => setHasJustOpened(false), doubleTapMs);
+    return () => clearTimeout(timer);
+  }, []);
 
   // Her answer may have arrived, and the order behind this dialog says what came of it.
   const isSettledUnheard = isGone && frame.error instanceof ApiError && frame.error.isOutage;
@@ -36,7 +45,7 @@ export function AnswerDialog({ action, ...props }: Props): ReactElement | null {
     <ConfirmDialog
       {...frame}
       {...(warning && { error: undefined, notice: <Notice tone="warning" message={warning} /> })}
-      disabled={isTooLate}
+      disabled={isTooLate || hasJustOpened}
       title={t(`orders.change.${action}.title`)}
       message={t(`orders.change.${action}.message`)}
       confirmLabel={t(`orders.change.${action}.confirm`)}

@@ -21,9 +21,10 @@ export function NewDateDialog({ today, ...props }: Props): ReactElement {
   const t = useT();
   const { order } = props;
   const { frame, run } = useCommandDialog(props);
-  const [startDate, setStartDate] = useState<CalendarDate | null>(null);
+  const [startDate, setStartDate] = useState(startIfAhead(order, today));
+  const move = moveOf(order, startDate);
   // The server previews nothing while another change waits.
-  const preview = useChangePreview(order.id, order.pendingChange ? null : moveOf(order, startDate));
+  const preview = useChangePreview(order.id, order.pendingChange ? null : move);
   const isCrewBusy = hasCode(frame.error, 'WORKER_UNAVAILABLE');
   return (
     <ConfirmDialog
@@ -32,7 +33,7 @@ export function NewDateDialog({ today, ...props }: Props): ReactElement {
       title={t('orders.newDate.action')}
       message={t('orders.newDate.message')}
       confirmLabel={t('orders.newDate.confirm')}
-      disabled={startDate === null}
+      disabled={move === null}
       onConfirm={() => startDate && run({ action: 'reschedule', startDate })}
     >
       <StartDateField
@@ -49,7 +50,7 @@ export function NewDateDialog({ today, ...props }: Props): ReactElement {
 /** Workers are held for her by now, so the firm has to agree. */
 export function AskForDateDialog({ today, ...props }: Props): ReactElement {
   const t = useT();
-  const [startDate, setStartDate] = useState<CalendarDate | null>(null);
+  const [startDate, setStartDate] = useState(startIfAhead(props.order, today));
   return (
     <RequestDialog
       {...props}
@@ -59,6 +60,10 @@ export function AskForDateDialog({ today, ...props }: Props): ReactElement {
       <StartDateField today={today} value={startDate} onChange={setStartDate} />
     </RequestDialog>
   );
+}
+
+function startIfAhead({ startDate }: BookingDetail, today: CalendarDate): CalendarDate | null {
+  return startDate > today ? startDate : null;
 }
 
 function moveOf(order: BookingDetail, startDate: CalendarDate | null): ChangeInput | null {
