@@ -1,6 +1,8 @@
+import type { ApiUser } from '../support/apiUser';
 import { daysFromNow } from '../support/orders';
 import {
   clearToStart,
+  orderFromPlan,
   orderWithCement,
   proposePlumber,
   setCementPrice,
@@ -13,7 +15,6 @@ import { acceptChange, askForDate, payWhatIsDue, pickMoreMaterials } from './ste
 import { expectAccessible } from './support/accessibility';
 import { loseReply } from './support/loseReply';
 import { catchUp, expect, test as base } from './support/test';
-import type { ApiUser } from '../support/apiUser';
 
 const test = base.extend<{ her: ApiUser & { addressId: string }; operator: ApiUser }>({
   async her({ apiUser }, use) {
@@ -143,6 +144,32 @@ test('she accepts only the proposal that she has seen, and only once', async ({
     await expect(shown(page, 'next-step')).toContainText('Change accepted');
     await expect(shown(page, 'statement-total')).toContainText('Rp1,995,000');
   });
+});
+
+test('an order shows its plan, and the consultant’s revision once she accepts it', async ({
+  her,
+  apiUser,
+  signedIn,
+}) => {
+  const consultant = await apiUser('consultant');
+  const order = await orderFromPlan(her, consultant);
+  const { page } = await signedIn(her, at(order));
+  const fromPlan = shown(page, 'from-plan');
+  await button(page, 'Show sizes').click();
+  await expect(fromPlan).toContainText(/3 × 4\sm.*38\.5\sm².*Dua lapis/);
+
+  const body = {
+    jobs: [{ tradeId: order.tradeId, workerCount: 1, days: 4 }],
+    notes: 'Tiga lapis.',
+  };
+  await consultant.call('revisePlan', { params: { id: order.planId! }, body });
+  await expect(shown(page, 'pending-change')).toContainText(
+    /Your consultant.*\+Rp160,000.*3\sdays → .*4\sdays/,
+  );
+  await expect(shown(page, 'change-total')).toBeInViewport();
+  await acceptChange(page);
+  await expect(fromPlan).toContainText('Tiga lapis.');
+  await expect(shown(page, 'price-total')).toContainText('Rp672,000');
 });
 
 test.describe(() => {

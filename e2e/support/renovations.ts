@@ -1,5 +1,5 @@
 /** Orders set up through the API, for tests of how they are followed and changed. */
-import type { BookingCommand, BookingDetail, CalendarDate } from '#contract';
+import type { BookingCommand, BookingDetail, CalendarDate, InputOf } from '#contract';
 
 import type { ApiUser } from './apiUser';
 import { daysFromNow } from './orders';
@@ -12,6 +12,15 @@ const idOf = async (user: ApiUser, list: 'listTrades' | 'listMaterials', q: stri
 const act = (user: ApiUser, { id }: { id: string }, body: BookingCommand) =>
   user.call('actOnBooking', { params: { id }, body });
 
+async function submit(
+  her: Customer,
+  work: Partial<InputOf<'createBooking', 'body'>>,
+): Promise<BookingDetail> {
+  const site = { startDate: daysFromNow(150), description: '', addressId: her.addressId };
+  const draft = await her.call('createBooking', { body: { ...site, ...work } });
+  return act(her, draft, { action: 'submit', expectedTotalIdr: draft.totalIdr });
+}
+
 export async function setCementPrice(operator: ApiUser, priceIdr: number): Promise<void> {
   const params = { id: await idOf(operator, 'listMaterials', 'Cement, 40 kg') };
   await operator.call('updateMaterial', { params, body: { priceIdr } });
@@ -23,17 +32,31 @@ export async function orderWithCement(
   { title, trades = ['Tukang Bangunan'] }: { title?: string; trades?: string[] } = {},
 ): Promise<BookingDetail> {
   const tradeIds = await Promise.all(trades.map((name) => idOf(her, 'listTrades', name)));
-  const draft = await her.call('createBooking', {
+  return submit(her, {
+    title,
+    jobs: tradeIds.map((tradeId, index) => ({ tradeId, workerCount: index ? 1 : 2, days: 3 })),
+    materials: [{ materialId: await idOf(her, 'listMaterials', 'Cement, 40 kg'), quantity: 10 }],
+  });
+}
+
+/** A consultant's plan for repainting a bedroom, with its sizes, submitted as it is. */
+export async function orderFromPlan(her: Customer, consultant: ApiUser): Promise<BookingDetail> {
+  const { id } = await her.call('createConsultation', { body: { topic: 'Kamar tidur' } });
+  await consultant.call('actOnConsultation', { params: { id }, body: { action: 'claim' } });
+  const tradeId = await idOf(her, 'listTrades', 'Tukang Cat');
+  const work = { title: 'Kamar tidur', jobs: [{ tradeId, workerCount: 1, days: 3 }] };
+  const plan = await consultant.call('createPlan', {
     body: {
-      title,
-      jobs: tradeIds.map((tradeId, index) => ({ tradeId, workerCount: index ? 1 : 2, days: 3 })),
-      materials: [{ materialId: await idOf(her, 'listMaterials', 'Cement, 40 kg'), quantity: 10 }],
-      startDate: daysFromNow(150),
-      description: '',
-      addressId: her.addressId,
+      ...work,
+      consultationId: id,
+      notes: 'Dua lapis, warna putih gading.',
+      measurements: {
+        room: { template: 'repaint', length: 3, width: 4 },
+        jobs: [{ tradeId, items: [{ normId: 'repaint', amount: 38.5 }], ownFigures: [] }],
+      },
     },
   });
-  return act(her, draft, { action: 'submit', expectedTotalIdr: draft.totalIdr });
+  return submit(her, { ...work, planId: plan.id });
 }
 
 /** Confirms it with free crews, and takes what is due before work in cash. */

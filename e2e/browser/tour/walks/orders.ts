@@ -4,6 +4,7 @@ import type { ApiUser } from '../../../support/apiUser';
 import { daysFromNow, moveOrder, orderWallOnDeposit } from '../../../support/orders';
 import {
   clearToStart,
+  orderFromPlan,
   orderWithCement,
   proposePlumber,
   startOn,
@@ -119,11 +120,12 @@ export const orderWalks: Walk[] = [
         (one) => `Tukang ${one}`,
       );
       const order = await orderWithCement(her, { title: 'Kamar mandi', trades });
-      const { page, tap, fill, see, stop } = await open(her, `orders/${order.id}`);
+      const { page, tap, fill, see, go, stop } = await open(her, `orders/${order.id}`);
       await stop('five jobs');
       await clearToStart(operator, order);
       await tap('orders.newDate.ask');
       await tap('orders.newDate.label');
+      await page.getByTestId('next-month').click();
       await page
         .getByTestId(/^day-/)
         .and(page.locator(':not([aria-disabled=true])'))
@@ -161,6 +163,10 @@ export const orderWalks: Walk[] = [
       await tap('common.back');
       await tap('orders.change.accept');
       await stop('accepting');
+
+      await go(`orders/${(await orderFromPlan(her, await apiUser('consultant'))).id}`);
+      await tap('orders.plan.showSizes');
+      await stop('from a plan');
     },
   },
   {

@@ -6,6 +6,7 @@ import { PriceLines } from '../../../components/booking/PriceLines';
 import { Card, Notice, Section } from '../../../components/ui';
 import { useFormat } from '../../../utils/format';
 import { useT } from '../../../utils/i18n';
+import { DocumentButton } from '../../shared/DocumentButton';
 
 export function PriceSection({ order }: { order: BookingDetail }): ReactElement {
   const t = useT();
@@ -24,6 +25,7 @@ export function PriceSection({ order }: { order: BookingDetail }): ReactElement 
           message={format.text(premiumPackage.description, premiumPackage.descriptionEn)}
         />
       )}
+      <DocumentButton booking={order} />
     </Section>
   );
 }

@@ -27,7 +27,11 @@ export function WhatCompletingEnds({ order, today }: Props): ReactElement {
   return (
     <>
       {lostDays.length > 0 && (
-        <Notice tone="warning" title={t('orders.complete.early')} message={t('orders.complete.unworked')}>
+        <Notice
+          tone="warning"
+          title={t('orders.complete.early')}
+          message={t('orders.complete.unworked')}
+        >
           {lostDays.map(({ label, dates }, index) => (
             <Row key={index} wrap gap="xs" justify="space-between">
               <Text variant="label">{label}</Text>
