@@ -10,6 +10,18 @@ export function usualCrew(personDays: number): number {
   return personDays <= 1 ? 1 : 2;
 }
 
+/** More days than one job can hold. They are reported as they are, never clipped. */
+export interface Overrun {
+  /** The smallest crew that fits, or null when the work must be split. */
+  workersNeeded: number | null;
+}
+
+export function overrunOf(personDays: number, workerCount: number): Overrun | undefined {
+  if (daysForCrew(personDays, workerCount) <= limits.days) return undefined;
+  const crew = roundUp(personDays / limits.days);
+  return { workersNeeded: crew <= limits.workers ? crew : null };
+}
+
 /** A figure that one plan cannot hold. It is reported as it is, never clipped. */
 export type Excess = { value: number; limit: number } & (
   | { kind: 'workers' }

@@ -50,21 +50,6 @@ export interface PlanEstimate {
   unmatched: MaterialNeed[];
 }
 
-export interface WorkEstimate {
-  /** The working of `personDays`, a line for each work item. */
-  labour: WorkingLine[];
-  personDays: number;
-  materials: MaterialEstimate[];
-  /** Needed by the norms, but linked to nothing in the catalogue. */
-  unmatched: MaterialNeed[];
-}
-
-export interface TradeEstimate extends WorkEstimate {
-  /** Null when no catalogue trade is linked to the norms' trade. */
-  trade: Trade | null;
-  normTrades: NormTrade[];
-}
-
 export interface EstimatorCatalogue {
   trades: readonly Trade[];
   materials: readonly Material[];
@@ -81,34 +66,6 @@ export function estimatePlan(
 ): PlanEstimate {
   const workItems = jobs.flatMap(({ items }) => items);
   return { jobs: jobs.map(estimateJob), ...estimateMaterials(workItems, catalogue) };
-}
-
-/** A booking has one trade, so the work items give one estimate for each, in order of first mention. */
-export function estimateByTrade(
-  workItems: readonly MeasuredWorkItem[],
-  catalogue: EstimatorCatalogue,
-): TradeEstimate[] {
-  const itemsByTrade = new Map<Trade | NormTrade, MeasuredWorkItem[]>();
-  for (const item of workItems) {
-    const normTrade = workNorms[item.normId].trade;
-    const trade = tradeFor(normTrade, catalogue.trades);
-    const key = trade ?? normTrade;
-    itemsByTrade.set(key, [...(itemsByTrade.get(key) ?? []), item]);
-  }
-  return Array.from(itemsByTrade, ([trade, tradeItems]) => ({
-    trade: typeof trade === 'string' ? null : trade,
-    normTrades: [...new Set(tradeItems.map((item) => workNorms[item.normId].trade))],
-    ...estimateWork(tradeItems, catalogue.materials),
-  }));
-}
-
-/** What the work items take when one crew does them all. */
-export function estimateWork(
-  workItems: MeasuredWorkItem[],
-  catalogue: readonly Material[],
-): WorkEstimate {
-  const { labour, personDays } = estimateJob({ items: workItems, ownFigures: [] });
-  return { labour, personDays, ...estimateMaterials(workItems, catalogue) };
 }
 
 function estimateJob(job: JobWork): JobEstimate {

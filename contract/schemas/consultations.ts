@@ -5,7 +5,7 @@ import {
   clearableText,
   id,
   instant,
-  listOf,
+  joinedIds,
   optionalText,
   pageQuery,
   photoUrl,
@@ -76,11 +76,7 @@ export const consultationIdsAtOnce = 100;
 export const consultationQuery = pageQuery.extend({
   scope: z.enum(['queue', 'mine']).optional(),
   /** Only these, separated by commas. */
-  ids: z
-    .string()
-    .transform((joined) => joined.split(','))
-    .pipe(listOf(id, consultationIdsAtOnce))
-    .optional(),
+  ids: joinedIds(consultationIdsAtOnce).optional(),
 });
 
 export const consultationCommand = z.strictObject({
