@@ -5,7 +5,6 @@ import {
   addDays,
   bookableDates,
   dateIn,
-  lastWorkDay,
   reschedulableDates,
   startDateRefusal,
   timeZones,
@@ -27,8 +26,8 @@ describe.each(['UTC', 'America/Los_Angeles', 'Pacific/Kiritimati'])('on a device
     vi.stubEnv('TZ', zone);
     expect(addDays('2027-03-13', 2)).toBe('2027-03-15');
     expect(addDays('2028-03-01', -1)).toBe('2028-02-29');
-    expect(lastWorkDay({ startDate: '2027-12-30', days: 3 })).toBe('2028-01-01');
-    expect(lastWorkDay({ startDate: '2027-11-07', days: 1 })).toBe('2027-11-07');
+    expect(addDays('2027-12-30', 2)).toBe('2028-01-01');
+    expect(addDays('2027-11-07', 0)).toBe('2027-11-07');
   });
 });
 

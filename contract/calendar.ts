@@ -37,10 +37,6 @@ export function addDays(date: CalendarDate, days: number): CalendarDate {
   return dateOf(Date.parse(date) + days * dayMs);
 }
 
-export function lastWorkDay(job: { startDate: CalendarDate; days: number }): CalendarDate {
-  return addDays(job.startDate, job.days - 1);
-}
-
 /** The day from which an operator may complete an order that the customer has left open. */
 export function completableFrom(endDate: CalendarDate): CalendarDate {
   return addDays(endDate, completionGraceDays);
