@@ -32,7 +32,7 @@ test('acceptance 9 and 10: a free consultation ends in a plan that Review shows,
   const consultant = (await signedIn('consultant')).page;
 
   await button(page, 'New consultation').click();
-  await button(page, 'Build a wall').click();
+  await field(page, 'Topic').fill('Build a wall');
   await button(page, 'Start consultation').click();
   await say(page, '20 m² of new wall, plastered on both sides');
 

@@ -25,11 +25,14 @@ interface Run {
 /** A longer job gets a tile for each unbroken run of days. */
 const mostSingleDays = 12;
 
-function runsOf(days: readonly CalendarDate[]): Run[] {
+/** Consecutive days, apart from those that are to stand alone. */
+function runsOf(days: readonly CalendarDate[], alone: readonly unknown[] = []): Run[] {
   const runs: Run[] = [];
   for (const day of days) {
     const run = runs[runs.length - 1];
-    if (run && addDays(run.last, 1) === day) run.last = day;
+    const joins =
+      run && addDays(run.last, 1) === day && !alone.includes(day) && !alone.includes(run.last);
+    if (joins) run.last = day;
     else runs.push({ first: day, last: day });
   }
   return runs;
@@ -46,8 +49,7 @@ export function DayStrip({
   const format = useFormat();
   const styles = useStyles();
   const runs = runsOf(workDays);
-  const tiles =
-    workDays.length > mostSingleDays ? runs : workDays.map((day) => ({ first: day, last: day }));
+  const tiles = runsOf(workDays, workDays.length > mostSingleDays ? [today] : workDays);
   const [start, end] = [firstOf(workDays), lastOf(workDays)];
   const isOn = today !== undefined && start <= today && today <= end;
   const isOffToday = isOn && !workDays.includes(today);
@@ -85,7 +87,7 @@ function Tile({ first, last, today, tone }: Run & { today?: string; tone: Tone }
   const format = useFormat();
   const styles = useStyles();
   const { main, onMain, soft, onSoft } = useTheme().tones[tone];
-  const isToday = today !== undefined && first <= today && today <= last;
+  const isToday = first === today;
   const ink = { color: isToday ? onMain : onSoft };
   const [from, to] = [format.dateParts(first), format.dateParts(last)];
   const months = from.month === to.month ? from.month : `${from.month}–${to.month}`;
@@ -112,5 +114,13 @@ const useStyles = makeStyles((theme) => ({
     paddingVertical: spacing.xs,
     borderRadius: radius,
   },
-  gap: { width: spacing.md, height: 2, backgroundColor: theme.outline },
+  // An empty slot. A dash between two days would read as "through".
+  gap: {
+    width: spacing.md,
+    alignSelf: 'stretch',
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: theme.outline,
+    borderRadius: radius,
+  },
 }));

@@ -35,7 +35,7 @@ export function JobFields({
   onValidChange,
 }: Props): ReactElement {
   const t = useT();
-  const count = { flexGrow: 1, flexBasis: 148 * useTextScale() };
+  const count = { flexGrow: 1, flexBasis: 140 * useTextScale() };
   return (
     <Stack>
       {trades && (

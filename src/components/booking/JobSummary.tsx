@@ -2,10 +2,10 @@ import type { ReactElement, ReactNode } from 'react';
 
 import type { BookingDetail, PlannedJob, WorkingHours } from '#contract';
 
-import { photoLink } from '../../utils/device/photoLink';
 import { useFormat } from '../../utils/format';
 import { useT } from '../../utils/i18n';
-import { Icon, PhotoThumb, Row, Stack, Text, type IconName } from '../ui';
+import { Icon, Row, Stack, Text, type IconName } from '../ui';
+import { PhotoRow } from './PhotoRow';
 import { WorkTile } from './WorkTile';
 
 type Job = Pick<
@@ -55,18 +55,7 @@ export function JobSummary({ job, workingHours, children }: Props): ReactElement
         />
       )}
       {job.description !== '' && <Fact icon="text" text={job.description} />}
-      {job.photoUrls.length > 0 && (
-        <Row wrap>
-          {job.photoUrls.map((url, index) => (
-            <PhotoThumb
-              key={index}
-              {...photoLink(url)}
-              size={64}
-              label={t('common.photoNumber', { number: index + 1 })}
-            />
-          ))}
-        </Row>
-      )}
+      <PhotoRow urls={job.photoUrls} />
     </Stack>
   );
 }

@@ -76,8 +76,9 @@ export function JobsFields({ tradeError, tradeStop, onValidChange }: Props): Rea
     );
   };
 
+  // No wrapper, since `ScrollHere` must be a direct child of the screen.
   return (
-    <Stack>
+    <>
       {!trades.data && <ErrorNotice error={trades.error} onRetry={() => void trades.refetch()} />}
       <TitleField />
       {jobs.map((job, index) => (
@@ -119,7 +120,7 @@ export function JobsFields({ tradeError, tradeStop, onValidChange }: Props): Rea
           </Text>
         )}
       </Stack>
-    </Stack>
+    </>
   );
 }
 
