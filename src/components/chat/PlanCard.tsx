@@ -4,12 +4,12 @@ import { View } from 'react-native';
 import type { Plan } from '#contract';
 
 import { useFormat } from '../../utils/format';
-import { useT } from '../../utils/i18n';
+import { useLanguage, useT } from '../../utils/i18n';
 import { WorkTile } from '../booking/WorkTile';
 import { makeStyles, radius, spacing, useHasLargeText, type Tone } from '../theme';
 import { Button, IconButton, Pill, Row, Stack, Text, type IconName } from '../ui';
 import { PlanDetails } from './PlanDetails';
-import { durationInWords } from './planWords';
+import { durationInWords, workInWords } from './planWords';
 
 const standings = {
   replaced: { icon: 'swap-horizontal', tone: 'neutral' },
@@ -41,6 +41,8 @@ export function PlanCard({ plan, isMine, onShare, document, children }: Props): 
   const styles = useStyles();
   const hasLargeText = useHasLargeText();
   const [isOpen, setIsOpen] = useState(false);
+  const { room, byJob } = workInWords(plan, useLanguage());
+  const summary = [room ?? byJob.flat().join('\n'), plan.notes].filter(Boolean);
   const standing = standingOf(plan);
   const isPast = standing === 'replaced' || standing === 'withdrawn';
   return (
@@ -75,11 +77,12 @@ export function PlanCard({ plan, isMine, onShare, document, children }: Props): 
           </Text>
         </Stack>
         {standing && <Pill {...standings[standing]} label={t(`plan.card.${standing}`)} />}
-        {!isPast && plan.notes !== '' && (
-          <Text variant="small" numberOfLines={3}>
-            {plan.notes}
-          </Text>
-        )}
+        {!isPast &&
+          summary.map((words, place) => (
+            <Text key={place} variant="small" numberOfLines={3}>
+              {words}
+            </Text>
+          ))}
         <Button
           compact
           variant="text"
