@@ -153,8 +153,14 @@ test('an unsent plan of 0.1.0 opens whole, and leaves the device when its chat i
   await expect.poll(() => page.evaluate('JSON.stringify(localStorage)')).not.toContain('Bu Sari’s');
 });
 
-test('a result past the limits is explained, not clipped', async ({ desk: page }) => {
+test('the working adds up, and a result past the limits is explained, not clipped', async ({
+  desk: page,
+}) => {
   await addWorkItems(page, [wall]);
+  await measurement(page, wall).fill('51.2');
+  await expect(
+    page.getByText(/^16\.0\d person-days ÷ 2 workers, rounded up to 9 days/),
+  ).toBeVisible();
   await measurement(page, wall).fill('1000');
 
   await expect(

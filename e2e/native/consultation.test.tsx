@@ -1,4 +1,5 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
+import { addDays, dateIn } from '#contract';
 import * as bubbles from '../../src/components/chat/Bubble';
 import { openApp, openAppAs } from './support/app';
 import { openFirm } from './support/firm';
@@ -72,4 +73,32 @@ test('a 2 × 2.5 m bathroom is planned in at most 12 taps and fields, and can be
   await press('Withdraw');
   await press('Withdraw plan');
   await see('Withdrawn by the consultant');
+});
+
+test('a revision that takes away a job under way is refused, and stays in the editor', async () => {
+  const her = await firm.newCustomer();
+  const consultationId = await firm.chatWith(her);
+  const trades = await her.call('listTrades', { query: { q: 'Tukang Bangunan' } });
+  const job = { tradeId: trades.items[0]!.id, workerCount: 1, days: 3 };
+  const plan = await firm.consultant.call('createPlan', { body: { consultationId, ...job } });
+  const startDate = addDays(dateIn('Asia/Jakarta', Date.now()), 200);
+  const { id, totalIdr } = await her.call('createBooking', {
+    body: { ...job, planId: plan.id, startDate, description: '', addressId: her.addressId },
+  });
+  const submit = { action: 'submit', expectedTotalIdr: totalIdr } as const;
+  const order = await her.call('actOnBooking', { params: { id }, body: submit });
+  await firm.confirm(order);
+  await firm.sendProof(her, order);
+  await firm.verify(order);
+  await firm.startToday(order);
+
+  await openAppAs(firm.consultant, `chats/${consultationId}`);
+  await see('Booked');
+  await press('Revise');
+  await see('This plan is booked');
+  await press(/^Trade/);
+  await press(/^Painter/, 'radio');
+  await press('Propose the change');
+  await see(/This takes away work that is already done/);
+  await seeIn('running-total', 'Rp504,000');
 });

@@ -28,7 +28,7 @@ interface Props {
   plan: Plan;
   isMine: boolean;
   onShare: () => void;
-  /** At the foot of its details. */
+  /** Shown with its details, while the plan stands. */
   document?: ReactNode;
   /** What can be done with the plan. */
   children: ReactNode;
@@ -95,7 +95,7 @@ export function PlanCard({ plan, isMine, onShare, document, children }: Props): 
       </Stack>
       {isOpen && (
         <PlanDetails plan={plan} onDismiss={() => setIsOpen(false)}>
-          {document}
+          {!isPast && document}
         </PlanDetails>
       )}
     </View>

@@ -35,15 +35,17 @@ export function PlanDetails({ plan, children, onDismiss }: Props): ReactElement 
           </Text>
         </Stack>
         {plan.notes !== '' && <Text selectable>{plan.notes}</Text>}
+        {children}
         <Section title={t('plan.jobs.title')}>
           <JobList jobs={plan.jobs}>
-            {(_, index) =>
-              byJob[index]?.map((line, place) => (
-                <Text key={place} variant="small" tabular>
-                  {line}
+            {(_, index) => {
+              const lines = byJob[index]?.join('\n');
+              return lines ? (
+                <Text variant="small" tabular>
+                  {lines}
                 </Text>
-              ))
-            }
+              ) : null;
+            }}
           </JobList>
         </Section>
         <Section
@@ -52,7 +54,6 @@ export function PlanDetails({ plan, children, onDismiss }: Props): ReactElement 
         >
           <PriceLines job={plan} totalIdr={plan.estimateIdr} totalLabel={t('plan.total')} />
         </Section>
-        {children}
       </Stack>
     </Dialog>
   );

@@ -1,5 +1,6 @@
 import { durationOf, measurementsInWords, type Language, type Plan } from '#contract';
 
+import { measuredAs } from '../../utils/measuredAs';
 import type { Translate } from '../../utils/i18n';
 
 /** `3 jobs · 9 work days + 2 days of waiting` */
@@ -25,6 +26,6 @@ export function workInWords(
   const words = measurements && measurementsInWords(measurements, language);
   return {
     room: words?.room ?? null,
-    byJob: jobs.map((_, index) => words?.jobs[index]?.lines ?? []),
+    byJob: jobs.map((job, index) => measuredAs(job, words?.jobs[index])?.lines ?? []),
   };
 }

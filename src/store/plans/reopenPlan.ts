@@ -11,6 +11,7 @@ import {
   type RoomJob,
 } from '#contract';
 
+import { measuredAs } from '../../utils/measuredAs';
 import { sizeIn, type Work } from './draftJobs';
 import {
   blankDraft,
@@ -58,13 +59,9 @@ function measuredDraft(plan: Plan, typed: Typed): PlanDraft {
   const { title, notes, measurements } = plan;
   const room = measurements?.room ?? null;
   const template = room ? roomJobs(room) : [];
-  // A program may have revised the jobs alone, which leaves the measurements as they were.
-  const unclaimed = [...(measurements?.jobs ?? [])];
-  const jobs = plan.jobs.map((job) => {
-    const index = unclaimed.findIndex(({ tradeId }) => tradeId === job.tradeId);
-    const [measured] = index < 0 ? [] : unclaimed.splice(index, 1);
-    return measuredJob(job, measured, template, typed);
-  });
+  const jobs = plan.jobs.map((job, index) =>
+    measuredJob(job, measuredAs(job, measurements?.jobs[index]), template, typed),
+  );
   return {
     ...blankDraft(),
     title,

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { inUnits, workNorms } from '#contract';
+import { measurementsInWords } from '#contract';
 
 import { tradeTone } from '../../../components/booking/tradeTone';
 import { spacing, useHasLargeText } from '../../../components/theme';
@@ -111,6 +111,8 @@ function Heading({ figures, index, name, isOpen, children }: HeadingProps): Reac
   const language = useLanguage();
   const hasLargeText = useHasLargeText();
   const { job, trade, measured } = figures;
+  const jobs = [{ tradeId: '', items: measured.items, ownFigures: [] }];
+  const work = measurementsInWords({ room: null, jobs }, language).jobs[0]?.lines.join('\n');
   const wait = job.waitDays > 0 && t('jobs.wait', { count: job.waitDays });
   const link = index > 0 && (job.alongside ? t('jobs.alongside') : wait);
   return (
@@ -128,12 +130,11 @@ function Heading({ figures, index, name, isOpen, children }: HeadingProps): Reac
             {link}
           </Text>
         )}
-        {!isOpen &&
-          measured.items.map(({ normId, amount }, place) => (
-            <Text key={place} variant="small" quiet tabular>
-              {`${format.name(workNorms[normId])}: ${inUnits(amount, workNorms[normId].unit, language)}`}
-            </Text>
-          ))}
+        {!isOpen && work ? (
+          <Text variant="small" quiet tabular>
+            {work}
+          </Text>
+        ) : null}
       </Stack>
       {children}
     </Row>

@@ -138,7 +138,6 @@ export const plan = defineMessages({
     },
     crew: {
       tradeMissing: 'The catalogue has no trade for this work. Choose the closest.',
-      workers: 'Workers',
       days: 'Days',
       working: '{{personDays}} person-days ÷ {{workers}}, rounded up to {{days}}',
     },
@@ -328,7 +327,6 @@ export const plan = defineMessages({
     crew: {
       tradeMissing:
         'Belum ada jenis tukang untuk pekerjaan ini di katalog. Pilih yang paling sesuai.',
-      workers: 'Jumlah tukang',
       days: 'Jumlah hari',
       working: '{{personDays}} orang-hari ÷ {{workers}}, dibulatkan menjadi {{days}}',
     },
