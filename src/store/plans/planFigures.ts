@@ -1,15 +1,15 @@
 import {
   estimatePlan,
-  excessesOf,
   laborOf,
   limits,
+  overrunOf,
   priceOrder,
   type EstimatorCatalogue,
-  type Excess,
   type JobEstimate,
   type Material,
   type MaterialLine,
   type MeasuredJob,
+  type Overrun,
   type PlanEstimate,
   type PlannedJob,
   type Price,
@@ -28,7 +28,7 @@ export interface JobFigures extends Pick<JobEstimate, 'labour' | 'personDays' | 
   lacksOwnFigure: boolean;
   estimatedDays: number | undefined;
   days: number;
-  tooLong: Extract<Excess, { kind: 'days' }> | undefined;
+  tooLong: Overrun | undefined;
 }
 
 export interface PlanLine extends MaterialLine {
@@ -78,7 +78,6 @@ function figuresOfJob(
 ): JobFigures {
   const { workerCount, personDays, labour } = estimate;
   const estimatedDays = estimate.days || undefined;
-  const excesses = job.days === null ? excessesOf({ personDays, workerCount, materials: [] }) : [];
   return {
     job,
     trade: trades.find(({ id }) => id === job.tradeId),
@@ -90,7 +89,7 @@ function figuresOfJob(
     workerCount,
     estimatedDays,
     days: job.days ?? estimatedDays ?? 1,
-    tooLong: excesses.find((excess) => excess.kind === 'days'),
+    tooLong: job.days === null ? overrunOf(personDays, workerCount) : undefined,
   };
 }
 

@@ -111,7 +111,9 @@ test('work joins the job of its trade, and a trade that the catalogue lacks gets
 
 test('days set by hand lift the limit that the estimate had passed', () => {
   const draft = masonry(item({ amount: '600' }));
-  expect(figuresOf(draft, catalogue).jobs).toMatchObject([{ days: 94, tooLong: { value: 94 } }]);
+  expect(figuresOf(draft, catalogue).jobs).toMatchObject([
+    { days: 94, tooLong: { workersNeeded: 3 } },
+  ]);
   const byHand = { ...draft, jobs: [{ ...draft.jobs[0]!, days: 90 }] };
   expect(figuresOf(byHand, catalogue).jobs).toMatchObject([{ days: 90, tooLong: undefined }]);
 });
