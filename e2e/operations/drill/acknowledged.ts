@@ -1,4 +1,4 @@
-import type { BookingAction, EntryKind, Role } from '#contract';
+import type { BookingAction, EntryKind, JobState, Role } from '#contract';
 
 /** What the server has acknowledged, as its users noted it. */
 export interface Acknowledged {
@@ -16,6 +16,9 @@ export interface Movement {
 export interface BookingRecord {
   customerId: string;
   totalIdr: number;
+  /** `days` includes those added at no charge. */
+  jobs: { id: string; days: number; state: JobState; workerId: string | null }[];
+  changes: { id: string; status: 'pending' | 'accepted' | 'declined' | 'withdrawn' }[];
   steps: { action: BookingAction; by: Role; moved: Movement[] }[];
   /** Cash has no upload. */
   payments: { id: string; uploadId: string | null }[];

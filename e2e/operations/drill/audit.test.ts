@@ -32,8 +32,15 @@ const harms = {
   [`update payments set receivedIdr = receivedIdr + 1`]: 'a payment',
   [`insert into tasks (bookingId, kind, showsFrom, showsUntil)
     select id, 'balanceDue', 0, 0 from bookings limit 1`]: 'tasks',
+  [`update bookings set jobs = json_set(jobs, '$[0].state', 'started')`]: 'jobs',
+  [`delete from changes where ${one('changes', "status = 'accepted'")}`]: 'changes',
+  [`update changes set status = 'pending' where ${one('changes')}`]: 'waiting change',
+  [`update bookings set endDate = '2000-01-01'`]: 'dates',
+  [`delete from crews where ${one('crews')}`]: 'crew',
+  [`update workerDays set day = '2000-01-01' where ${one('workerDays')}`]: 'days held',
   [`delete from attachments where ${one('attachments')}`]: 'payments',
-  [`insert into workerDays select workers.id, '2000-01-01', bookings.id from workers, bookings limit 1`]:
+  [`insert into workerDays (workerId, day, bookingId, jobId)
+    select workers.id, '2000-01-01', bookings.id, 'job' from workers, bookings limit 1`]:
     "worker's days",
   [`delete from notifications where ${one('notifications', 'bookingId is not null')}`]:
     'notifications',
@@ -64,6 +71,11 @@ it('passes a real drill, and fails each kind of harm', async () => {
       'noteReceived',
       'correctEntry',
       'recordRefund',
+      'acceptChange',
+      'declineChange',
+      'withdrawChange',
+      'extendJob',
+      'finishJob',
     ]),
   );
   expect(await audit(db, photos, acknowledged)).toEqual([]);

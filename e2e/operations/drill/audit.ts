@@ -1,7 +1,7 @@
-/** Holds the database to what was acknowledged. The rules are restated, so the server is not its own judge. */
+/** Holds the database to what was acknowledged. */
 import { isDeepStrictEqual } from 'node:util';
 
-import { noSums, type BookingAction, type BookingStatus, type Sums } from '#contract';
+import { noSums, type Sums } from '#contract';
 
 import type { Database } from '../../../server/database';
 import { readLines } from '../../../server/features/bookings/export/lines';
@@ -9,14 +9,8 @@ import { photoKey, photoSizes } from '../../../server/features/uploads';
 import type { PhotoStore } from '../../../server/services';
 import { auditBooks } from '../../../server/testing/books';
 import { inDays } from '../support/business';
-import {
-  balanceOf,
-  sumOf,
-  type Acknowledged,
-  type BookingRecord,
-  type MessageRecord,
-  type Movement,
-} from './acknowledged';
+import type { Acknowledged, BookingRecord, MessageRecord } from './acknowledged';
+import { expectedOf } from './expected';
 
 type Compare = (what: string, stored: unknown, expected: unknown) => void;
 
@@ -49,6 +43,7 @@ export async function audit(
   for (const [id, record] of acknowledged.bookings) {
     const compare = compareFor(`booking ${id}`);
     await auditBooking(db, id, record, compare);
+    await auditWork(db, id, record, compare);
     await auditLedger(db, id, record, compare);
     compare('export', exported.get(codes.get(id)), expectedOf(record).sums);
     const notices = notifications
@@ -75,67 +70,6 @@ export async function audit(
 }
 
 const isWholeJpeg = (bytes?: Buffer) => bytes?.subarray(-2).toString('hex') === 'ffd9';
-
-const leadsTo: Partial<Record<BookingAction, BookingStatus>> = {
-  submit: 'submitted',
-  confirm: 'confirmed',
-  start: 'in_progress',
-  complete: 'completed',
-  cancel: 'cancelled',
-};
-
-const noticesOf: Partial<Record<BookingAction, string[]>> = {
-  submit: ['customer booking', 'operator booking'],
-  confirm: ['customer booking'],
-  uploadProof: ['operator payment'],
-  verifyPayment: ['customer payment'],
-  rejectPayment: ['customer payment'],
-  noteReceived: ['customer payment'],
-  recordPayment: ['customer payment'],
-  credit: ['customer payment'],
-  correctEntry: ['customer payment'],
-  reschedule: ['customer booking'],
-  start: ['customer booking'],
-  complete: ['customer booking'],
-  cancel: ['customer booking'],
-  setRefundAccount: ['operator payment'],
-  recordRefund: ['customer payment'],
-};
-
-function expectedOf({ steps, totalIdr }: BookingRecord) {
-  const timeline: { action: BookingAction; status: BookingStatus }[] = [];
-  const payments: string[] = [];
-  const notices: string[] = [];
-  const entries: Movement[] = [];
-  const dueBackIdr = () => Math.max(0, -balanceOf(entries));
-  let status = 'draft' as BookingStatus;
-  for (const { action, by, moved } of steps) {
-    const wasDueBackIdr = dueBackIdr();
-    entries.push(...moved);
-    status = leadsTo[action] ?? status;
-    if (status === 'confirmed' || status === 'paid')
-      status = balanceOf(entries) > 0 ? 'confirmed' : 'paid';
-    timeline.push({ action, status });
-    if (action === 'uploadProof') payments.push('pending');
-    if (action === 'recordPayment') payments.push('verified');
-    if (action === 'verifyPayment') payments.splice(-1, 1, 'verified');
-    if (action === 'rejectPayment') payments.splice(-1, 1, 'rejected');
-    notices.push(...(noticesOf[action] ?? []));
-    if (action === 'cancel' && by === 'customer') notices.push('operator booking');
-    if (dueBackIdr() > wasDueBackIdr) notices.push('customer payment');
-  }
-  const did = (wanted: BookingAction) => steps.some(({ action }) => action === wanted);
-
-  const sums = {
-    chargedIdr: sumOf(entries, 'charge'),
-    creditedIdr: sumOf(entries, 'credit'),
-    receivedIdr: sumOf(entries, 'receipt'),
-    refundedIdr: sumOf(entries, 'refund'),
-  };
-  const booking = { status, totalIdr, latestProof: payments.at(-1) ?? null, ...sums };
-  const daysHeld = did('assignWorkers') && !did('cancel') && !did('complete') ? 1 : 0;
-  return { booking, sums, entries, timeline, payments, notices, daysHeld };
-}
 
 const sumColumns = ['chargedIdr', 'creditedIdr', 'receivedIdr', 'refundedIdr'] as const;
 
@@ -196,6 +130,20 @@ async function auditBooking(db: Database, id: string, record: BookingRecord, com
     .where('bookingId', '=', id)
     .execute();
   compare("worker's days", days.length, expected.daysHeld);
+}
+
+async function auditWork(db: Database, id: string, record: BookingRecord, compare: Compare) {
+  const booking = db.selectFrom('bookings').select('jobs').where('id', '=', id);
+  const jobs = (await booking.executeTakeFirst())?.jobs.map(({ id, workDays, state, stints }) => ({
+    id,
+    days: workDays.length,
+    state,
+    workerId: stints[0]?.workerId ?? null,
+  }));
+  compare('jobs', jobs, record.jobs);
+
+  const changes = db.selectFrom('changes').select(['id', 'status']).where('bookingId', '=', id);
+  compare('changes', await changes.orderBy('createdAt').execute(), record.changes);
 }
 
 async function auditChat(db: Database, id: string, messages: MessageRecord[], compare: Compare) {

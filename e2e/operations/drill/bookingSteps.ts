@@ -4,7 +4,6 @@ import type {
   BookingAction,
   BookingCommand,
   BookingDetail,
-  CalendarDate,
   EndpointName,
   Payment,
 } from '#contract';
@@ -26,22 +25,20 @@ import { WrongAnswer, type Target } from './target';
 export interface Cast {
   customer: Customer;
   operator: ApiUser;
-  /** A worker whom no other customer's bookings use. */
-  workerId: string;
 }
 
-export type BookingSteps = Awaited<ReturnType<typeof startBooking>>;
+export type Booking = Awaited<ReturnType<typeof startBooking>>;
 
 /** How a step is refused when it has been taken already. The audit then shows if it was. */
-const alreadyDone = ['INVALID_STATE', 'PROOF_DECIDED'];
-const reason = 'Agreed by phone';
+const alreadyDone = ['INVALID_STATE', 'PROOF_DECIDED', 'CHANGE_OVERTAKEN'];
+export const reason = 'Agreed by phone';
 
-/** Creates a draft, and gives the steps that can be taken on it. Each notes what was acknowledged. */
+/** Creates a draft, and gives its money steps. Each notes what was acknowledged. */
 export async function startBooking(
   target: Target,
   acknowledged: Acknowledged,
-  { customer, operator, workerId }: Cast,
-  startDate: CalendarDate,
+  { customer, operator }: Cast,
+  jobCount: number,
 ) {
   function write<Answer>(by: ApiUser, name: EndpointName, request: LooseRequest) {
     return target.write(async ({ url }, isRetry) => {
@@ -53,12 +50,16 @@ export async function startBooking(
   }
 
   const id = randomUUID();
-  const { totalIdr } = await write<BookingDetail>(customer, 'createBooking', {
-    body: { ...customer.order, id, startDate },
+  const { tradeId, workerCount, days, ...order } = customer.order;
+  const job = { tradeId: tradeId!, workerCount: workerCount!, days: days! };
+  const draft = await write<BookingDetail>(customer, 'createBooking', {
+    body: { ...order, id, jobs: Array.from({ length: jobCount }, () => job) },
   });
   const record: BookingRecord = {
     customerId: customer.user.id,
-    totalIdr,
+    totalIdr: draft.totalIdr,
+    jobs: draft.jobs.map(({ id }) => ({ id, days: job.days, state: 'planned', workerId: null })),
+    changes: [],
     steps: [],
     payments: [],
     seenEntries: new Map(),
@@ -96,18 +97,15 @@ export async function startBooking(
   }
 
   return {
-    totalIdr,
+    record,
+    job,
+    write,
     act,
     balanceIdr: () => balanceOf(movements()),
     hasTaken: (wanted: BookingAction) => record.steps.some(({ action }) => action === wanted),
 
-    async confirm() {
-      await act(operator, { action: 'assignWorkers', workerIds: [workerId] });
-      await act(operator, { action: 'confirm' }, { kind: 'charge', amountIdr: totalIdr });
-    },
-
     cancel(by: ApiUser) {
-      const amountIdr = totalIdr - sumOf(movements(), 'credit');
+      const amountIdr = sumOf(movements(), 'charge') - sumOf(movements(), 'credit');
       return act(by, { action: 'cancel', reason }, { kind: 'credit', amountIdr });
     },
 

@@ -69,10 +69,10 @@ async function gatherUsers(
   acknowledged: Acknowledged,
   seed: number,
 ) {
-  const { operator, addCustomer, hire, openChat } = await openBusiness(server, settings);
+  const { operator, addCustomer, openChat } = await openBusiness(server, settings);
   const users: (() => Promise<void>)[] = [];
   for (let index = 0; index < customers; index++) {
-    const cast = { operator, customer: await addCustomer(), workerId: (await hire()).id };
+    const cast = { operator, customer: await addCustomer() };
     users.push(bookingLoad(target, acknowledged, cast, randomFor(seed, `customer ${index}`)));
   }
   for (let index = 0; index < chats; index++) {
