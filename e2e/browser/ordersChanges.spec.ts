@@ -186,7 +186,7 @@ test.describe(() => {
     const trades = ['Tukang Bangunan', 'Tukang Cat'];
     const paid = await clearToStart(operator, await orderWithCement(her, { trades }));
     const order = await startOn(operator, paid, daysFromNow(-1));
-    catchUp(server);
+    await catchUp(server);
     await expect.poll(async () => (await read(her, order)).jobs[0]!.dayNumber).toBe(2);
 
     const { page, loseServer, regainServer } = await signedIn(her);

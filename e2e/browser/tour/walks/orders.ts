@@ -80,7 +80,7 @@ export const orderWalks: Walk[] = [
     async run({ open, apiUser, server }) {
       const [her, operator] = [await apiUser('newCustomer'), await apiUser('operator')];
       const late = await moveOrder(operator, await confirmedOrder(operator, her), daysFromNow(-1));
-      catchUp(server);
+      await catchUp(server);
       await expect.poll(async () => (await read(her, late)).nextStep).toBe('chooseNewDate');
 
       const order = await orderWallOnDeposit(operator, her, (await saveAddress(her)).id);

@@ -242,7 +242,7 @@ export const orders = defineMessages({
         'Terima kasih, {{received}} sudah masuk. Transfer sisanya, {{amount}}, lalu unggah buktinya.',
       awaitProofCheck: 'Kami sedang memeriksa bukti pembayaran Anda dan akan mengabarkan hasilnya.',
       awaitStart: 'Pesanan sudah lunas dan tukang mulai bekerja {{date}}.',
-      answerChange: 'Kami mengusulkan perubahan. Pesanan baru berubah setelah Anda setujui.',
+      answerChange: 'Kami mengusulkan perubahan. Pesanan tidak berubah sebelum Anda setujui.',
       awaitChangeAnswer:
         'Permintaan perubahan Anda sedang kami tinjau. Hasilnya akan kami kabarkan.',
       awaitFinish: 'Pekerjaan berlangsung sampai {{date}}.',
