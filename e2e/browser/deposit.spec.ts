@@ -83,7 +83,7 @@ test.describe(() => {
     const [operator, customer] = [await apiUser('operator'), await apiUser('newCustomer')];
     const order = await confirmedOrder(operator, customer);
     await moveOrder(operator, order, daysFromNow(-1));
-    catchUp(server);
+    await catchUp(server);
     const { page } = await signedIn(customer, at(order));
 
     await expect(shown(page, 'next-step')).toContainText('has passed. Choose a new one');

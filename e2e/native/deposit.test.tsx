@@ -13,7 +13,7 @@ beforeAll(async () => {
   const her = await firm.newCustomer();
   const order = await firm.order(her, 'confirmed');
   await firm.move(order, daysFromNow(-1));
-  firm.skipDay();
+  await firm.setClock(new Date().toISOString());
   late = { her, id: order.id };
 });
 

@@ -204,9 +204,9 @@ describe('as the days go by', () => {
     await until(() => expect(savedQueries(firm.operator, 'listBookings')).not.toEqual([]));
     await seeNo('Bayu Besok');
 
-    firm.skipDay();
     daysGone += 1;
-    await until(async () => expect((await firm.read(order)).task).toBe('startsToday'));
+    await firm.setClock(new Date(Date.parse(startsAt) + daysGone * 86_400_000).toISOString());
+    expect((await firm.read(order)).task).toBe('startsToday');
     phone.clock.skip(31 * 60_000);
     await see(/Bayu Besok/);
     await firm.move(order, addDays(today(), 300 + 4 * daysGone));

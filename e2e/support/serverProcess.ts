@@ -1,5 +1,5 @@
 import { execFile, spawn } from 'node:child_process';
-import { once } from 'node:events';
+import { on, once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
@@ -18,6 +18,8 @@ export interface ServerProcess {
   pid: number;
   /** Every line that it has printed. */
   output: string[];
+  /** For a demo that runs from source, with a clock of its own. */
+  setClock(instant: string): Promise<void>;
   stop(signal?: NodeJS.Signals): Promise<void>;
 }
 
@@ -44,9 +46,13 @@ export async function startServerProcess(
   const exited = once(child, 'close');
   const output: string[] = [];
 
+  const [said, complained] = [child.stdout, child.stderr].map((input) =>
+    createInterface({ input }),
+  );
+
   const url = await new Promise<string>((started, failed) => {
-    for (const input of [child.stdout, child.stderr]) {
-      createInterface({ input }).on('line', (line) => {
+    for (const lines of [said!, complained!]) {
+      lines.on('line', (line) => {
         output.push(line);
         const address = /is running at (http:\/\/[^/]+)/.exec(line)?.[1];
         if (address) started(address);
@@ -59,11 +65,22 @@ export async function startServerProcess(
     url,
     pid: child.pid!,
     output,
+    async setClock(instant) {
+      const lines = on(said!, 'line');
+      child.stdin.write(`${instant}\n`);
+      for await (const [line] of lines) if (line === instant) return;
+    },
     async stop(signal = 'SIGKILL') {
       child.kill(signal);
       await exited;
     },
   };
+}
+
+/** Runs the demo from source, on a clock that the test can set. */
+export function startDemoAt(instant: string, settings: Settings): Promise<ServerProcess> {
+  const fromSource = { ...settings, STARTS_AT: instant, NODE_OPTIONS: '--import tsx' };
+  return startServerProcess('demo', fromSource, 'server/testing/demoWithPush.ts');
 }
 
 export async function createDataDir(): Promise<{ path: string; remove(): Promise<void> }> {

@@ -4,6 +4,7 @@ import { demoPhones, signInToDemo, type ApiUser } from '../../support/apiUser';
 import {
   createDataDir,
   runCommand,
+  startDemoAt,
   startServerProcess,
   type ServerProcess,
   type Settings,
@@ -36,13 +37,8 @@ interface Fixtures {
   ): Promise<Device & ApiUser>;
 }
 
-function startDemoYesterday(settings: Settings): Promise<ServerProcess> {
-  const STARTS_AT = new Date(Date.now() - 86_400_000).toISOString();
-  const fromSource = { ...settings, STARTS_AT, NODE_OPTIONS: '--import tsx' };
-  return startServerProcess('demo', fromSource, 'server/testing/demoWithPush.ts');
-}
-
-export const catchUp = ({ pid }: ServerProcess): void => void process.kill(pid, 'SIGUSR2');
+export const catchUp = (server: ServerProcess): Promise<void> =>
+  server.setClock(new Date().toISOString());
 
 export const test = base.extend<Fixtures & { device: Fixtures['visitor'] }>({
   mode: ['demo', { option: true }],
@@ -59,7 +55,7 @@ export const test = base.extend<Fixtures & { device: Fixtures['visitor'] }>({
     if (mode === 'serve')
       await runCommand(['add-operator', firstOperator.phone, firstOperator.name], settings);
     const server = await (startsYesterday
-      ? startDemoYesterday(settings)
+      ? startDemoAt(new Date(Date.now() - 86_400_000).toISOString(), settings)
       : startServerProcess(mode, settings));
     await use(server);
     await server.stop();

@@ -20,7 +20,6 @@ export function openFirm(needs?: { pushes?: true; startsAt?: string }) {
   let pushes: FcmMessage[] = [];
   let customers = 0;
   let orders = 0;
-  let serverPid = Number.NaN;
 
   async function startServer(DATA_DIR: string) {
     const settings = { DATA_DIR, LOG_LEVEL: 'error' };
@@ -42,11 +41,11 @@ export function openFirm(needs?: { pushes?: true; startsAt?: string }) {
   beforeAll(async () => {
     const data = await createDataDir();
     stops.push(data.remove);
-    const { url, pid, stop } = await startServer(data.path);
+    const { url, stop, setClock } = await startServer(data.path);
     stops.push(stop);
     phone.network.connectTo(url);
     firm.url = url;
-    serverPid = pid;
+    firm.setClock = setClock;
     firm.operator = await signInToDemo(url, demoPhones.operator);
     firm.consultant = await signInToDemo(url, demoPhones.consultant);
   });
@@ -78,7 +77,7 @@ export function openFirm(needs?: { pushes?: true; startsAt?: string }) {
     pushesTo: (token: string) => pushes.filter((push) => push.token === token),
 
     /** For a firm that was opened with `startsAt`. */
-    skipDay: () => void process.kill(serverPid, 'SIGUSR2'),
+    setClock: (_instant: string) => Promise.resolve(),
 
     newNumber: () => `+6281200000${100 + customers++}`,
 
