@@ -1,9 +1,10 @@
-import { addDays, workDayAfter, type BookingDetail } from '#contract';
+import { addDays, workDayAfter, workNorms, workNormIds, type BookingDetail } from '#contract';
 
 import type { ApiUser } from '../support/apiUser';
 import { daysFromNow } from '../support/orders';
 import { orderBathroom } from '../support/severalJobs';
 import { act, at, freeWorkers, newOrder, read, receiveCash, sample } from './steps/bookings';
+import { claimedChat, plaster } from './steps/consult';
 import { saveAddress } from './steps/customer';
 import {
   admin,
@@ -161,4 +162,43 @@ test('a later job whose crew is busy on its new days is named, and opens', async
   );
   await dialogButton(page, 'Change crew').click();
   await expect(dialog(page).getByRole('checkbox', { name })).toBeChecked();
+});
+
+test('a plan’s sizes and notes reach the order, and the job sheet has them in Indonesian', async ({
+  apiUser,
+  signedIn,
+}) => {
+  const [consultant, customer] = [await apiUser('consultant'), await apiUser('newCustomer')];
+  const consultationId = await claimedChat(customer, consultant);
+  const { items } = await customer.call('listTrades', { query: { q: 'Tukang Bangunan' } });
+  const job = { tradeId: items[0]!.id, workerCount: 1, days: 2 };
+  const normId = workNormIds.find((id) => workNorms[id].nameEn === plaster)!;
+  const measured = [26.4, 8].map((amount) => ({
+    tradeId: job.tradeId,
+    items: [{ normId, amount }],
+    ownFigures: [],
+  }));
+  const content = { jobs: [job, job], materials: [] };
+  const plan = await consultant.call('createPlan', {
+    body: {
+      ...content,
+      consultationId,
+      notes: 'Mind the pipe',
+      measurements: { room: null, jobs: measured },
+    },
+  });
+  const { id: addressId } = await saveAddress(customer);
+  const order = await customer.call('createBooking', {
+    body: { ...content, planId: plan.id, addressId, startDate: daysFromNow(120), description: '' },
+  });
+  await act(customer, order, { action: 'submit', expectedTotalIdr: order.totalIdr });
+
+  const { page } = await signedIn('operator', at(order));
+  await expect(page.getByTestId('from-plan')).toContainText(`${plaster}: 26.4 m²`);
+  await expect(page.getByTestId('from-plan')).toContainText('Mind the pipe');
+  await openAction(page, `Share job sheet · ${mason}`);
+  await expect(page.getByText('Job sheet copied')).toBeVisible();
+  const sheet = await page.evaluate(() => navigator.clipboard.readText());
+  expect(sheet).toContain(`Ukuran\n- ${workNorms[normId].name}: 26,4 m²\n\n`);
+  expect(sheet).toContain('Mind the pipe');
 });

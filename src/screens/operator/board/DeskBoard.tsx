@@ -43,6 +43,7 @@ export function DeskBoard({ board, onAction }: BoardLayoutProps): ReactElement {
         filter={board.filter}
         autoFocus={board.isChosen}
         onAction={onAction}
+        onNext={board.skip}
       />
     </SafeAreaInsetsContext>
   ) : (

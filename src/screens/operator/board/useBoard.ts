@@ -28,6 +28,8 @@ export interface Board {
   replaceSelection: (id: string | undefined) => void;
   /** Opens the next booking in the queue. */
   moveOn: (doneId: string) => void;
+  /** Passes over the open booking. Left out where the queue has no other. */
+  skip?: () => void;
 }
 
 export interface BoardLayoutProps {
@@ -53,6 +55,13 @@ export function useBoard(): Board {
     },
     [pushParams, params.filter],
   );
+
+  function nextAfter(id: string | undefined): Booking | undefined {
+    return id && view === 'needsAction' && !isSearching
+      ? nextInQueue(bookings.data, id)
+      : undefined;
+  }
+  const following = nextAfter(params.order);
 
   return {
     filter,
@@ -80,9 +89,10 @@ export function useBoard(): Board {
       [setParams],
     ),
     moveOn(doneId) {
-      const next = nextInQueue(bookings.data, doneId);
-      if (next && view === 'needsAction' && !isSearching) select(next.id);
+      const next = nextAfter(doneId);
+      if (next) select(next.id);
     },
+    skip: following && (() => select(following.id)),
   };
 }
 

@@ -47,7 +47,7 @@ interface Props {
   onAction: (opened: OpenAction) => void;
   /** Gives the main action the keyboard's focus. */
   autoFocus?: boolean;
-  /** Offered as the main action when this booking needs nothing. */
+  /** Offered as the main action when this booking has none of its own. */
   onNext?: () => void;
 }
 
@@ -131,7 +131,7 @@ function Loaded({
       next={next}
     />
   ) : (
-    next && <ActionBar icon="arrow-right" {...next} />
+    next && <ActionBar icon="arrow-right" autoFocus={autoFocus && 'afterPause'} {...next} />
   );
 
   return (
