@@ -12,7 +12,7 @@ import {
 
 import { groupsOf, noteOf, priceSums, termsNote, titleOf } from './content';
 import { present, type Note, type Paper, type Stamp } from './paper';
-import { headlineOf, paymentsOf, statementSums } from './statement';
+import { creditReasons, headlineOf, paymentsOf, statementSums } from './statement';
 import { texts } from './texts';
 
 export function orderPaper(
@@ -101,6 +101,7 @@ function notesOf(kind: DocumentKind, order: BookingDetail, language: Language): 
           ? text.warrantyUntil(warrantyDays, formatShortDate(warrantyUntil, language))
           : text.warrantyFromEnd(warrantyDays),
       ),
+    noteOf(text.credit, ...creditReasons(order)),
     noteOf(
       text.notes,
       isCancelled && text.wasCancelled,

@@ -36,20 +36,17 @@ export function headlineOf(
 
 /** From the total down to the balance, so that the column adds up. */
 export function statementSums(
-  { status, totalIdr, money, ledger }: BookingDetail,
+  { status, totalIdr, money }: BookingDetail,
   language: Language,
 ): Sum[] {
   const text = texts[language];
   const { receivedIdr, refundedIdr, refundDueIdr, balanceIdr } = money;
   // An accepted change is already in the lines and their total, so its credit is not shown again.
   const differenceIdr = netChargeIdr(money) - totalIdr;
-  const reasons = ledger
-    .filter(({ kind, isCorrectable }) => kind === 'credit' && isCorrectable)
-    .map(({ reason }) => reason);
   return present<Sum>(
     differenceIdr !== 0 && {
       label: differenceIdr < 0 ? text.credit : text.adjustment,
-      detail: status === 'cancelled' ? text.stamps.cancelled : present(...reasons).join('\n'),
+      detail: status === 'cancelled' ? text.stamps.cancelled : null,
       amountIdr: differenceIdr,
     },
     differenceIdr !== 0 && { label: text.billed, amountIdr: netChargeIdr(money), isTotal: true },
@@ -80,4 +77,11 @@ export function paymentsOf(
         amountIdr: kind === 'refund' ? -amountIdr : amountIdr,
       };
     });
+}
+
+/** The reasons that she was given, for the credits that still stand. */
+export function creditReasons({ ledger }: BookingDetail): (string | null)[] {
+  return ledger
+    .filter(({ kind, isCorrectable }) => kind === 'credit' && isCorrectable)
+    .map(({ reason }) => reason);
 }

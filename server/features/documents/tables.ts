@@ -30,8 +30,13 @@ const ruled: CustomTableLayout = {
   hLineColor: (line) => (line === 1 ? colours.ink : colours.hairline),
 };
 
+/** A row is never split between pages, so one that line breaks made taller than a page would be cut off. */
+function flowing(words: string, style?: Style): Content {
+  return written(words.replace(/\s+/g, ' '), style);
+}
+
 function described({ label, detail }: Sum, style?: Style): TableCell {
-  return { stack: present(written(label, style), detail && written(detail, quiet)) };
+  return { stack: present(flowing(label, style), detail && flowing(detail, quiet)) };
 }
 
 function money(amountIdr: number | null, language: Language, style?: Style): TableCell {
@@ -63,7 +68,7 @@ export function itemsTable({ groups, language }: Paper): ContentTable {
   return {
     layout: ruled,
     table: {
-      widths: [205, 90, 74, 90],
+      widths: [199, 90, 74, 96],
       headerRows: 1,
       dontBreakRows: true,
       body: [header, ...rows],

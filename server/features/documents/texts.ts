@@ -17,7 +17,7 @@ const en = {
   stamps: {
     draft: 'Draft',
     unconfirmed: 'Not confirmed yet',
-    cancelled: 'Cancelled',
+    cancelled: 'Order cancelled',
     replaced: 'Replaced by a revision',
     withdrawn: 'Withdrawn',
     depositPaid: 'Deposit paid',
@@ -102,7 +102,7 @@ const id: Texts = {
   stamps: {
     draft: 'Draf',
     unconfirmed: 'Belum dikonfirmasi',
-    cancelled: 'Dibatalkan',
+    cancelled: 'Pesanan dibatalkan',
     replaced: 'Diganti dengan revisi',
     withdrawn: 'Ditarik',
     depositPaid: 'Uang muka lunas',

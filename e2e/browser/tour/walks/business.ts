@@ -1,4 +1,5 @@
 import { workbook } from '../../../../server/testing/workbook';
+import { daysFromNow } from '../../../support/orders';
 import { choosePriceList } from '../../steps/operator';
 import { printedCode } from '../../steps/signIn';
 import { firstOperator } from '../../support/test';
@@ -124,13 +125,24 @@ export const businessWalks: Walk[] = [
   {
     name: 'business',
     async run({ open }) {
-      const { tap, see, go, stop, loseServer } = await open('operator', 'business');
+      const { page, tap, see, go, stop, loseServer } = await open('operator', 'business');
       await stop('business');
-      for (const setting of ['bank', 'deposit', 'support', 'export'] as const) {
+      for (const setting of ['bank', 'deposit', 'support', 'export', 'week', 'firm', 'warranty'] as const) {
         await tap(`business.${setting}.title`);
         await stop(setting);
         await tap('common.close');
       }
+      await tap('business.closed.title');
+      await stop('closed dates');
+      await tap('business.closed.reopenNamed');
+      await stop('open again');
+      await tap('common.cancel');
+      await tap('business.closing.title');
+      await tap('business.export.from');
+      await page.getByTestId(`day-${daysFromNow(0)}`).click();
+      await see(/^\d+ (orders?|pesanan) /);
+      await stop('close dates');
+      await go('business');
       await tap('catalogue.cities.title');
       await stop('cities');
       await go('business/staff');
