@@ -92,7 +92,10 @@ function notesOf(kind: DocumentKind, order: BookingDetail, language: Language): 
         text.howToPay,
         text.transfer(account.bank, account.number, account.holder, order.code),
       ),
-    kind === 'quote' && !isCancelled && termsNote(order.totalIdr, deposit, language),
+    kind === 'quote' &&
+      !isCancelled &&
+      order.totalIdr > 0 &&
+      termsNote(order.totalIdr, deposit, language),
     warrantyDays > 0 &&
       !isCancelled &&
       noteOf(

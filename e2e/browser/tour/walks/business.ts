@@ -127,7 +127,15 @@ export const businessWalks: Walk[] = [
     async run({ open }) {
       const { page, tap, see, go, stop, loseServer } = await open('operator', 'business');
       await stop('business');
-      for (const setting of ['bank', 'deposit', 'support', 'export', 'week', 'firm', 'warranty'] as const) {
+      for (const setting of [
+        'bank',
+        'deposit',
+        'support',
+        'export',
+        'week',
+        'firm',
+        'warranty',
+      ] as const) {
         await tap(`business.${setting}.title`);
         await stop(setting);
         await tap('common.close');
