@@ -62,7 +62,9 @@ test('reports arrive, a low rating is credited and reopened, and a leak gets a f
   await resolveWithRevisit(his, { reply: 'We will seal it', day: daysFromNow(45) });
   await assignAndConfirm(his);
 
-  await button(hers, 'Still not right').last().click();
+  await button(hers, /^Still not right/)
+    .last()
+    .click();
   await fillDialog(hers, { 'What is still wrong?': 'The rubble is still here' });
   await submitDialog(hers, 'Send');
   await expect(problemSaying(hers, 'The rubble is still here')).toContainText('Awaiting an answer');

@@ -61,6 +61,11 @@ export const aftercareWalks: Walk[] = [
       await hers.tap('aftercare.revisit.open');
       await hers.see('aftercare.revisit.message');
       await hers.stop('revisit');
+      await hers.go(
+        `orders/${(await sample(await apiUser('customer'), { status: 'in_progress' })).id}`,
+      );
+      await hers.page.getByTestId('report').scrollIntoViewIfNeeded();
+      await hers.stop('latest report');
     },
   },
 ];
