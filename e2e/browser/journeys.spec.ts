@@ -1,8 +1,5 @@
-import { readFile } from 'node:fs/promises';
-
 import type { Page } from '@playwright/test';
 
-import { readPdf } from '../../server/testing/pdf';
 import type { ApiUser } from '../support/apiUser';
 import {
   aBathroomFromPlanToCompletion,
@@ -13,16 +10,11 @@ import {
 import { startDemoAt } from '../support/serverProcess';
 import * as aftercare from './steps/aftercare';
 import { planBathroom } from './steps/consult';
-import { bookPlan, button, saveAddress, shown } from './steps/customer';
+import { bookPlan, saveAddress, shown } from './steps/customer';
+import { saveDocument } from './steps/documents';
 import * as board from './steps/operator';
 import * as order from './steps/order';
 import { expect, test as base } from './support/test';
-
-async function saveReceipt(page: Page): Promise<string> {
-  const download = page.waitForEvent('download');
-  await button(page, 'Save receipt (PDF)').click();
-  return readPdf(await readFile(await (await download).path()));
-}
 
 /** A step taken on a saved copy of the order would rightly be held up once the true one arrived. */
 function forgetAllButTheSession(): void {
@@ -70,7 +62,7 @@ const test = base.extend<{ stage: Stage }>({
         addMaterials: onScreen(order.addMaterials),
         completeOrder: onScreen(order.completeOrder),
         reportProblem: onScreen(aftercare.reportProblem),
-        saveReceipt: onScreen(saveReceipt),
+        saveReceipt: async () => (await saveDocument(page, 'receipt')).text,
       },
       he: {
         confirmWithSuggestedCrews: onScreen(board.confirmWithSuggestedCrews),

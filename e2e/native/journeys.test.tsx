@@ -1,4 +1,3 @@
-import { readPdf } from '../../server/testing/pdf';
 import {
   aBathroomFromPlanToCompletion,
   anOrderThatChangesAndIsStoodBehind,
@@ -7,19 +6,16 @@ import {
 } from '../support/journeys';
 import { postReport, reportProblem, resolveWithRevisit } from './support/aftercareSteps';
 import { openAppAs } from './support/app';
+import { saveDocument } from './support/documentSteps';
 import { openFirm } from './support/firm';
 import * as board from './support/operatorSteps';
 import * as order from './support/orderSteps';
 import { phone } from './support/phone';
 import { planBathroom } from './support/planning';
 import { bookPlan, dialogsClose } from './support/steps';
-import { press, seeIn, until } from './support/user';
+import { press, seeIn } from './support/user';
 
-async function saveReceipt(): Promise<string> {
-  await press('Save receipt (PDF)');
-  await until(() => expect(phone.documents.saved).toHaveLength(1));
-  return readPdf(phone.documents.saved[0]!.bytes);
-}
+const saveReceipt = async () => (await saveDocument('receipt')).text;
 
 async function fillCrews(): Promise<void> {
   await press('Suggest crews');

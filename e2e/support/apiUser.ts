@@ -26,3 +26,9 @@ export async function signInToDemo(
   });
   return { ...client, token, user: named };
 }
+
+/** Tests start orders so many days from now, which on some dates is the demo's Idul Fitri. */
+export async function clearClosedDates(url: string): Promise<void> {
+  const operator = await signInToDemo(url, demoPhones.operator);
+  await operator.call('updateSettings', { body: { closedDates: [] } });
+}

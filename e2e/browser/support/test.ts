@@ -1,6 +1,6 @@
 import { expect, test as base } from '@playwright/test';
 
-import { demoPhones, signInToDemo, type ApiUser } from '../../support/apiUser';
+import { clearClosedDates, demoPhones, signInToDemo, type ApiUser } from '../../support/apiUser';
 import {
   createDataDir,
   runCommand,
@@ -57,6 +57,7 @@ export const test = base.extend<Fixtures & { device: Fixtures['visitor'] }>({
     const server = await (startsYesterday
       ? startDemoAt(new Date(Date.now() - 86_400_000).toISOString(), settings)
       : startServerProcess(mode, settings));
+    if (mode === 'demo') await clearClosedDates(server.url);
     await use(server);
     await server.stop();
   },

@@ -1,6 +1,6 @@
 import { addDays, dateIn, type BookingDetail } from '#contract';
 import { startFcmStandIn, type FcmMessage } from '../../../server/testing/fcmStandIn';
-import { demoPhones, signInToDemo, type ApiUser } from '../../support/apiUser';
+import { clearClosedDates, demoPhones, signInToDemo, type ApiUser } from '../../support/apiUser';
 import { createDataDir, startServerProcess } from '../../support/serverProcess';
 import { phone } from './phone';
 
@@ -46,6 +46,7 @@ export function openFirm(needs?: { pushes?: true; startsAt?: string }) {
     phone.network.connectTo(url);
     firm.url = url;
     firm.setClock = setClock;
+    await clearClosedDates(url);
     firm.operator = await signInToDemo(url, demoPhones.operator);
     firm.consultant = await signInToDemo(url, demoPhones.consultant);
   });
