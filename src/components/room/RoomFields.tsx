@@ -93,6 +93,7 @@ export function RoomFields({ value, onChange, optional }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  side: { flexGrow: 1, flexBasis: '28%' },
+  // Any narrower, and what the unit leaves of the box is too small to tap.
+  side: { flexGrow: 1, flexBasis: 100 },
   wholeLine: { width: '100%' },
 });
