@@ -215,6 +215,24 @@ test('a repeat customer orders from Home in 6 taps, at her last address', async 
   });
 });
 
+test('on a slow network, Continue waits for her usual address', async ({ signedIn, apiUser }) => {
+  const customer = await apiUser('newCustomer');
+  await saveAddress(customer);
+  const { page } = await signedIn(customer);
+  let answer = (): void => {};
+  const answered = new Promise<void>((resolve) => (answer = resolve));
+  await page.route(
+    ({ pathname }) => pathname.endsWith('/addresses'),
+    (route) => answered.then(() => route.fallback()),
+  );
+  await page.goto('/app/');
+  await describeJob(page);
+  await expect(button(page, 'Continue')).toBeDisabled();
+  answer();
+  await button(page, 'Continue').click();
+  await expect(button(page, 'Skip materials')).toBeVisible();
+});
+
 async function tabTo(page: Page, target: Locator): Promise<void> {
   await expect(target).toBeEnabled();
   for (let presses = 0; presses < 60; presses++) {

@@ -32,7 +32,7 @@ export function BookJobScreen({ route }: ScreenProps<'BookJob'>): ReactElement {
   // What the latest press of the button ran into. The form scrolls to it then, and only then.
   const [stop, setStop] = useState<{ need?: string; presses: number }>({ presses: 0 });
   const hasTried = stop.need !== undefined;
-  useUsualAddress();
+  const usualAddress = useUsualAddress();
 
   // A plan has settled everything but where and when.
   const asksOnlySite =
@@ -70,6 +70,7 @@ export function BookJobScreen({ route }: ScreenProps<'BookJob'>): ReactElement {
           withFee={asksOnlySite}
           label={t(asksOnlySite ? 'draft.toReview' : 'common.continue')}
           hint={hasTried && firstNeed ? t(`draft.needs.${firstNeed}`) : undefined}
+          loading={usualAddress.isOnItsWay}
           onPress={proceed}
         />
       }

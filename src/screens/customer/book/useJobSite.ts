@@ -55,9 +55,10 @@ function datesBookableNow(city: City | undefined): DateRange {
 }
 
 /** Gives a draft with no address that of the latest order, or else the latest one saved. */
-export function useUsualAddress(): void {
+export function useUsualAddress(): { isOnItsWay: boolean } {
   const draft = useDraftStore();
-  const addresses = useAddresses().data;
+  const hasAddress = useDraft(({ addressId }) => addressId !== null);
+  const { data: addresses, isLoading } = useAddresses();
   const orders = useBookings();
   const usual =
     addresses?.find(({ id }) => id === orders.data?.[0]?.addressId) ??
@@ -66,4 +67,6 @@ export function useUsualAddress(): void {
   useEffect(() => {
     if (usualId && draft.state.getState().addressId === null) draft.update({ addressId: usualId });
   }, [draft, usualId]);
+  const isUndecided = isLoading || (usual !== undefined && orders.isLoading);
+  return { isOnItsWay: !hasAddress && isUndecided };
 }
