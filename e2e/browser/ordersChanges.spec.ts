@@ -205,6 +205,10 @@ test.describe(() => {
     await expect(button(page, 'Mark job complete')).not.toBeInViewport();
     await expect(button(page, 'Ask for a new date')).toBeHidden();
 
+    await button(page, 'Show all').click();
+    await expect(shown(page, 'timeline')).toContainText(`1 worker: ${order.workers[0]!.name}`);
+    await expect(shown(page, 'timeline')).toContainText('Work started · Mason');
+
     regainServer();
     await button(page, 'Mark job complete').click();
     await expect(dialog(page)).toContainText(
