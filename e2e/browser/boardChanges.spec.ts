@@ -115,12 +115,13 @@ test('her request is answered, and a form that it got ahead of keeps its text', 
   await expect(alert).toContainText('no longer applies');
   await dialogButton(page, 'Cancel').click();
 
-  await page.goto(`/app/${at(order).path}`);
+  await expect(page.getByTestId('pending-change')).toContainText('13 → 99');
   await openAction(page, 'Decline change');
   await fillDialog(page, { Reason: 'Out of stock' });
   await submitDialog(page, 'Decline change');
   await sheAsksFor(15);
   await page.goto(`/app/${at(order).path}`);
+  await expect(page.getByTestId('pending-change')).toContainText('13 → 15');
   await acceptChange(page);
   expect((await read(operator, order)).materialsIdr).toBe(15 * 65_000);
 });

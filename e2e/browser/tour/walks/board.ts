@@ -117,6 +117,7 @@ export const boardWalks: Walk[] = [
       await see('board.done.confirm');
 
       await go(at(order).path);
+      await see('board.stage.awaitPayment');
       await tap('board.action.proposeChange');
       await tap('board.change.addJob');
       await stop('propose a change');
@@ -154,6 +155,7 @@ export const boardWalks: Walk[] = [
       });
       await act(operator, order, { action: 'start', jobId });
       await go(at(order).path);
+      await see('board.action.finishJob');
       await tap('board.action.extendJob');
       await stop('add days');
       await tap('common.close');
