@@ -124,8 +124,11 @@ export const businessWalks: Walk[] = [
   },
   {
     name: 'business',
-    async run({ open }) {
-      const { page, tap, see, go, stop, loseServer } = await open('operator', 'business');
+    async run({ open, apiUser }) {
+      const operator = await apiUser('operator');
+      const closedDates = [{ from: daysFromNow(1), to: daysFromNow(4), name: 'Cuti bersama' }];
+      await operator.call('updateSettings', { body: { closedDates } });
+      const { page, tap, see, go, stop, loseServer } = await open(operator, 'business');
       await stop('business');
       for (const setting of [
         'bank',
@@ -141,6 +144,7 @@ export const businessWalks: Walk[] = [
         await tap('common.close');
       }
       await tap('business.closed.title');
+      await see(/^\d+ (orders?|pesanan) /);
       await stop('closed dates');
       await tap('business.closed.reopenNamed');
       await stop('open again');
@@ -148,7 +152,6 @@ export const businessWalks: Walk[] = [
       await tap('business.closing.title');
       await tap('business.export.from');
       await page.getByTestId(`day-${daysFromNow(0)}`).click();
-      await see(/^\d+ (orders?|pesanan) /);
       await stop('close dates');
       await go('business');
       await tap('catalogue.cities.title');
