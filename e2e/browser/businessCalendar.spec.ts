@@ -34,6 +34,8 @@ test('closing dates lists the orders that it hits, moves none, and keeps a colle
   await dialogButton(page, 'Save').click();
   await expect.poll(closedNames).toEqual(['Staff outing', 'Stocktaking']);
 
+  await expect(dialogButton(page, 'Open again: Staff outing')).toBeVisible();
+  await expect(hit).toBeVisible();
   await dialogButton(page, 'Open again: Stocktaking').click();
   await dialogButton(page, 'Open again').click();
   await expect.poll(closedNames).toEqual(['Staff outing']);

@@ -100,5 +100,5 @@ const styles = StyleSheet.create({
   weekdays: { paddingVertical: spacing.sm },
   days: { minHeight: touchTarget },
   cell: { flex: 1 },
-  day: { padding: 1 },
+  day: { paddingVertical: 1 },
 });

@@ -51,8 +51,8 @@ export function ClosedDatesDialog({ closedDates, onClose }: Props): ReactElement
       }
     >
       <Text quiet>{t(ranges.length > 0 ? 'business.closed.message' : 'business.closed.none')}</Text>
-      {ranges.map((range, index) => (
-        <Stack key={index} gap="sm">
+      {ranges.map((range) => (
+        <Stack key={`${range.from} ${range.to} ${range.name}`} gap="sm">
           <Card list>
             <ListRow
               title={range.name}
