@@ -62,6 +62,10 @@ export async function correctEntry(
   const { kind, method, reference } = wrong;
   const room = kind === 'credit' ? netChargeIdr(booking) : moneyOf(booking).refundDueIdr;
   refuseAbove(wrong.amountIdr + room, 'amountIdr', amountIdr);
+  // A later change may have taken off less because of this credit, and she never owes above the total.
+  const least = kind === 'credit' ? wrong.amountIdr + room - booking.totalIdr : 0;
+  if (amountIdr < least)
+    throw invalidInput({ path: 'amountIdr', issue: 'TOO_SMALL', limit: least });
   return {
     postings: [reversalOf(wrong), { kind, amountIdr, method, reference }],
     entry: { amountIdr, note: reason },

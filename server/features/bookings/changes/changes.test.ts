@@ -100,6 +100,31 @@ describe('a change', () => {
     expect(await auditBooks(firm.server.services.db)).toEqual([]);
   });
 
+  it('that shrinks an order below its credits never leaves her owing more than the total', async () => {
+    const firm = await openFirm();
+    const { customer, operator } = firm;
+    const booking = await customer.book('confirmed');
+    const fresh = () => ({ id: randomUUID(), reason: 'Salah ketik' });
+    const { ledger } = await operator.act(booking, {
+      action: 'credit',
+      ...fresh(),
+      amountIdr: 1_600_000,
+    });
+    const smaller = proposal(sacks(firm, 4));
+    await operator.act(booking, smaller);
+    expect(await customer.act(booking, accepting(smaller))).toMatchObject({
+      totalIdr: 1_218_000,
+      balanceIdr: 0,
+    });
+
+    const correction = (amountIdr: number) =>
+      ({ action: 'correctEntry', ...fresh(), entryId: ledger.at(-1)!.id, amountIdr }) as const;
+    expect((await operator.refused(booking, correction(0))).details).toMatchObject({
+      fields: [{ issue: 'TOO_SMALL', limit: 382_000 }],
+    });
+    expect((await operator.act(booking, correction(382_000))).balanceIdr).toBe(1_218_000);
+  });
+
   it('adds work and a line that is not in the catalogue, and cannot remove days that were worked', async () => {
     const firm = await openFirm();
     const { customer, operator, trade, travelTo } = firm;
