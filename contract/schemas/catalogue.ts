@@ -75,7 +75,6 @@ const normLink = z.strictObject({
   normMaterial: z.enum(normMaterialIds),
   unitHolds: decimal(0, 1_000_000).positive(issueMessage('NOT_POSITIVE')),
 });
-export type NormLink = z.infer<typeof normLink>;
 
 export const material = translatedEntry.extend({
   unit: z.string(),

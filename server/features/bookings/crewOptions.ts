@@ -10,6 +10,7 @@ import {
   type CrewSuggestions,
   type Job,
   type Page,
+  type Worker,
 } from '#contract';
 
 import { notFound } from '../../basics/refusal';
@@ -46,15 +47,18 @@ function daysNeeded({ state, workDays }: Job, today: CalendarDate): CalendarDate
   return state === 'planned' ? workDays : workDays.filter((day) => day >= today);
 }
 
+type Holding = 'workerDays' | 'crews';
+type Clash = { bookingId: string; jobId: string };
+
 /** The other jobs that hold `worker` on this job's days, or that have run over and so hold him still. */
 function clashesWith(
   db: Database,
   job: Job,
   today: CalendarDate,
-): SelectQueryBuilder<Tables, never, { bookingId: string; jobId: string }> {
-  const heldBy = <Table extends 'workerDays' | 'crews'>(table: Table) =>
+): SelectQueryBuilder<Tables, never, Clash> {
+  const heldBy = (table: Holding): SelectQueryBuilder<Tables, Holding, Clash> =>
     db
-      .selectFrom<'workerDays' | 'crews'>(table)
+      .selectFrom(table)
       .select(['bookingId', 'jobId'])
       .where('workerId', '=', sql.ref<string>('worker.id'))
       .where('jobId', '!=', job.id);
@@ -63,10 +67,16 @@ function clashesWith(
     .union(heldBy('crews').where(sql.ref('lastDay'), '<', today));
 }
 
+type RankedWorker = Worker & { key: string; rank: number };
+
 const ranks = { onTheCrew: 0, local: 1, fromElsewhere: 2, busy: 3 };
 
 /** The trade's workers, each with a rank. It is 64-bit, like every number that a cursor can hold. */
-function ranked(db: Database, { city, today }: Staffing, job: Job) {
+function ranked(
+  db: Database,
+  { city, today }: Staffing,
+  job: Job,
+): SelectQueryBuilder<Tables & { worker: Tables['workers'] }, 'worker', RankedWorker> {
   return db
     .selectFrom('workers as worker')
     .select(['id', 'name', 'tradeId', 'phone', 'city', 'active', 'key'])

@@ -9,7 +9,7 @@ import { FormDialog, FormField, MoneyField } from '../../components/ui';
 import { newId } from '../../utils/device/ids';
 import { useFormat } from '../../utils/format';
 import { useT } from '../../utils/i18n';
-import { typedNumber, typedRupiah } from '../operator/typedValues';
+import { typedNumber, typedRupiah } from './typedValues';
 
 const customLineForm = z.object({
   name: fields.text(limits.materialNameLength),

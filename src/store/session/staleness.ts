@@ -112,7 +112,7 @@ const madeStale: Record<Change, Shown[]> = {
   updateMe: [people],
   changePhone: [people],
   'message:new': [],
-    createPlan: [],
+  createPlan: [],
 
   // `liveUpdates.ts` refreshes everything.
   resync: [],

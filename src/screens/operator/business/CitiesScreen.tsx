@@ -35,7 +35,7 @@ import {
 } from '../entries/EntryListScreen';
 import { EntryRow } from '../entries/EntryRow';
 import { Suggestions } from '../entries/Suggestions';
-import { asTyped, typedNumber } from '../typedValues';
+import { asTyped, typedNumber } from '../../shared/typedValues';
 
 const zoneNames = { 'Asia/Jakarta': 'WIB', 'Asia/Makassar': 'WITA', 'Asia/Jayapura': 'WIT' };
 

@@ -7,7 +7,7 @@ import { depositRule, parseWholeNumber, type Settings } from '#contract';
 import { Card, FormField, MoneyField, SwitchRow, useRecordForm } from '../../../components/ui';
 import { useFormat, type Format } from '../../../utils/format';
 import { useT, type Translate } from '../../../utils/i18n';
-import { typedNumber, typedRupiah } from '../typedValues';
+import { typedNumber, typedRupiah } from '../../shared/typedValues';
 import { SettingDialog } from './settingsDialogs';
 
 type Deposit = Settings['deposit'];

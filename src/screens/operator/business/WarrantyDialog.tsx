@@ -3,7 +3,7 @@ import * as z from 'zod';
 
 import { FormField, useRecordForm } from '../../../components/ui';
 import { useT, type Translate } from '../../../utils/i18n';
-import { typedWarrantyDays } from '../typedValues';
+import { typedWarrantyDays } from '../../shared/typedValues';
 import { SettingDialog } from './settingsDialogs';
 
 const warrantyForm = z.object({ warrantyDays: typedWarrantyDays });

@@ -20,7 +20,7 @@ import { EntryDialog } from '../entries/EntryDialog';
 import type { EntryFormProps, EntryRowProps, EntryView } from '../entries/EntryListScreen';
 import { EntryRow } from '../entries/EntryRow';
 import { Suggestions } from '../entries/Suggestions';
-import { asTyped, typedNumber, typedRupiah } from '../typedValues';
+import { asTyped, typedNumber, typedRupiah } from '../../shared/typedValues';
 
 /** A small sack of sand holds 0.0125 m³, which is finer than any measurement. */
 function parseContents(typed: string): Parsed<number> {

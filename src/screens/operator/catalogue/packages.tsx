@@ -9,7 +9,7 @@ import { useT } from '../../../utils/i18n';
 import { EntryDialog } from '../entries/EntryDialog';
 import type { EntryFormProps, EntryRowProps, EntryView } from '../entries/EntryListScreen';
 import { EntryRow } from '../entries/EntryRow';
-import { typedRupiah, typedWarrantyDays } from '../typedValues';
+import { typedRupiah, typedWarrantyDays } from '../../shared/typedValues';
 
 const packageForm = packageInput.extend({
   priceIdr: typedRupiah(limits.unitPriceIdr),

@@ -19,7 +19,7 @@ import { useT } from '../../../utils/i18n';
 import { EntryDialog } from '../entries/EntryDialog';
 import type { EntryFormProps, EntryRowProps, EntryView } from '../entries/EntryListScreen';
 import { EntryRow } from '../entries/EntryRow';
-import { typedRupiah } from '../typedValues';
+import { typedRupiah } from '../../shared/typedValues';
 
 const tradeForm = tradeInput.extend({ dayRateIdr: typedRupiah(limits.unitPriceIdr) });
 

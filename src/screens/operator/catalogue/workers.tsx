@@ -14,7 +14,7 @@ import { EntryDialog } from '../entries/EntryDialog';
 import type { EntryFormProps, EntryRowProps, EntryView } from '../entries/EntryListScreen';
 import { EntryRow } from '../entries/EntryRow';
 import { Suggestions } from '../entries/Suggestions';
-import { asTyped } from '../typedValues';
+import { asTyped } from '../../shared/typedValues';
 
 export const workers: EntryView<'workers'> = {
   kind: 'workers',

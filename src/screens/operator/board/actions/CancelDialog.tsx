@@ -7,7 +7,7 @@ import { useIsWide } from '../../../../components/theme';
 import { Notice, useRecordForm } from '../../../../components/ui';
 import { useFormat } from '../../../../utils/format';
 import { useT } from '../../../../utils/i18n';
-import { typedRupiah } from '../../typedValues';
+import { typedRupiah } from '../../../shared/typedValues';
 import { ActionDialog } from './ActionDialog';
 import type { ActionProps } from './actionContext';
 import { AmountField, CustomerTextField, Outcome } from './moneyFields';

@@ -7,7 +7,7 @@ import { useRecordForm } from '../../../../components/ui';
 import { useDecidePayment } from '../../../../store/queries/board';
 import { useFormat } from '../../../../utils/format';
 import { translatorFor, useT } from '../../../../utils/i18n';
-import { typedRupiah } from '../../typedValues';
+import { typedRupiah } from '../../../shared/typedValues';
 import { ActionDialog } from './ActionDialog';
 import type { ActionProps } from './actionContext';
 import { AmountField, CustomerTextField, typedMovement } from './moneyFields';

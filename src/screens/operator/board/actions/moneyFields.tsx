@@ -9,7 +9,7 @@ import { FormField, MoneyField, Notice } from '../../../../components/ui';
 import type { FormFieldProps } from '../../../../components/ui/FormField';
 import { useFormat } from '../../../../utils/format';
 import { useLanguage, useT } from '../../../../utils/i18n';
-import { typedRupiah } from '../../typedValues';
+import { typedRupiah } from '../../../shared/typedValues';
 import type { ActionProps } from './actionContext';
 
 /** Money that moves, which is never nothing. */

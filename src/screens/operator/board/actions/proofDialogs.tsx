@@ -8,7 +8,7 @@ import { Chip, ChipRow, FormField, useRecordForm } from '../../../../components/
 import { useDecidePayment } from '../../../../store/queries/board';
 import { useFormat } from '../../../../utils/format';
 import { translatorFor, useLanguage, useT } from '../../../../utils/i18n';
-import { asTyped } from '../../typedValues';
+import { asTyped } from '../../../shared/typedValues';
 import { ActionDialog } from './ActionDialog';
 import type { ActionProps } from './actionContext';
 import { AmountField, CustomerTextField, typedMovement } from './moneyFields';
