@@ -19,9 +19,9 @@ export const readmePictures: Composite[] = [
     stops: [
       { walk: 'tabs', name: 'home' },
       { walk: 'plan', name: 'plan card' },
-      { walk: 'review', name: 'materials' },
-      { walk: 'review', name: 'review' },
-      { walk: 'paying', name: 'confirmed' },
+      { walk: 'plan', name: 'review' },
+      { walk: 'changing', name: 'change proposed' },
+      { walk: 'changing', name: 'five jobs under way' },
     ],
   },
   {
@@ -29,7 +29,7 @@ export const readmePictures: Composite[] = [
     isDesk: true,
     stops: [
       { walk: 'payments', name: 'proof to check' },
-      { walk: 'planning', name: 'measured' },
+      { walk: 'planning-a-room', name: 'a room' },
     ],
   },
 ];
