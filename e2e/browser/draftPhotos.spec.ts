@@ -85,10 +85,11 @@ test("0.1.0's draft keeps its id and content, and says which photos are missing"
   const links = JSON.stringify([url.replace(/expires=\d+/, 'expires=1'), swept]);
   await editStoredDraft(page, /"photos":\[.*?\]/, `"photoUrls":${links}`);
   await editStoredDraft(page, /,"priceChanges":\[\]/, '');
+  await editStoredDraft(page, /"jobs":\[\{(.*?)\}\]/, '$1,"planId":null');
   const id = '11111111-1111-4111-8111-111111111111';
   await editStoredDraft(
     page,
-    /"version":2,"state":\{"id":"[^"]+"/,
+    /"version":3,"state":\{"id":"[^"]+"/,
     `"version":1,"state":{"id":"${id}"`,
   );
 

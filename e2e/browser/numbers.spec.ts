@@ -44,21 +44,22 @@ test('a measurement takes three decimals, once he has said that they are not tho
   const him = await apiUser('consultant');
   const id = await claimedChat(await apiUser('newCustomer'), him);
   const { page } = await signedIn(him, { path: `chats/${id}` });
-  const notes = field(page, 'Notes for the customer');
+  const working = page.getByTestId('working');
   await button(page, 'Write a plan').click();
   await addWorkItems(page, [wall]);
 
   await measurement(page, wall).fill('1,125');
   await expect(button(page, 'Send plan')).toBeDisabled();
   await button(page, '1125').click();
-  await expect(notes).toHaveValue(`${wall}: 1,125 m²`);
+  await expect(working).toContainText('1,125 m² × 71.91');
 
   await measurement(page, wall).fill('1,125');
   await button(page, '1.125').click();
   await page.reload();
-  await expect(notes).toHaveValue(`${wall}: 1.125 m²`);
+  await expect(working).toContainText('1.125 m² × 71.91');
 
   await measurement(page, wall).fill('1,1255');
   await expect(page.getByText('Use at most three decimals.')).toBeVisible();
-  await expect(notes).toHaveValue('');
+  await expect(working).not.toContainText('× 71.91');
+  await expect(button(page, 'Send plan')).toBeDisabled();
 });
