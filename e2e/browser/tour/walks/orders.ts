@@ -142,6 +142,7 @@ export const orderWalks: Walk[] = [
       await see('orders.materials.action');
 
       await startOn(operator, order, daysFromNow(0));
+      await go(`orders/${order.id}`);
       await see('orders.visit.dayOf');
       await stop('five jobs under way');
       await tap('orders.complete.action');
@@ -156,6 +157,7 @@ export const orderWalks: Walk[] = [
       await tap('common.discard');
 
       await proposePlumber(operator, order);
+      await go(`orders/${order.id}`);
       await see('orders.change.by.firm');
       await stop('change proposed');
       await tap('orders.change.decline');
