@@ -3,6 +3,7 @@ import type { QueryClient, QueryFilters } from '@tanstack/react-query';
 import type { Consultation, Notification, Plan } from '#contract';
 
 import type { Pages } from '../session/pages';
+import type { QueryKey } from '../session/queryCache';
 
 type Listed = Consultation | Notification;
 
@@ -10,7 +11,7 @@ const mine = ['listConsultations', { query: { scope: 'mine' } }];
 const queue = ['listConsultations', { query: { scope: 'queue' } }];
 const notifications = ['listNotifications'];
 
-export const consultationKey = (id: string): unknown[] => ['getConsultation', { params: { id } }];
+export const consultationKey = (id: string): QueryKey => ['getConsultation', { params: { id } }];
 
 const chatOf = (item: Listed): string | null =>
   'consultationId' in item ? item.consultationId : item.id;

@@ -5,7 +5,7 @@ import type { Address, InputOf } from '#contract';
 import { newId } from '../../utils/device/ids';
 import { hasCode } from '../api/ApiError';
 import type { Session } from '../session/openSession';
-import { useCommand, useWholeList, type Command, type Query } from './useApi';
+import { useCommand, useWholeList, wholeListKey, type Command, type Query } from './useApi';
 
 export type AddressInput = Omit<InputOf<'createAddress', 'body'>, 'id'>;
 
@@ -15,9 +15,7 @@ export function useAddresses(): Query<Address[]> {
 
 /** Shows a change at once, so that a new address is never chosen before the list knows it. */
 function showChange({ queries }: Session, change: (addresses: Address[]) => Address[]): void {
-  queries.client.setQueriesData<Address[]>({ queryKey: ['listAddresses'] }, (addresses = []) =>
-    change(addresses),
-  );
+  queries.show<Address[]>(wholeListKey('listAddresses', {}), (addresses = []) => change(addresses));
 }
 
 /** Changes the address with this id, or adds one. However often it is tried, it adds only one. */

@@ -32,7 +32,7 @@ export function useBooking(id: string): Query<BookingDetail> {
 export function useBookingCommand(id: string): Command<BookingCommandInput, BookingDetail> {
   return useCommand(async ({ api, queries }, command) => {
     const booking = await api.actOnBooking({ params: { id }, body: command });
-    queries.client.setQueryData(bookingKey(id), booking);
+    queries.show(bookingKey(id), () => booking);
     return booking;
   });
 }

@@ -39,7 +39,7 @@ export function useConsultation(id: string): Query<Consultation> {
 }
 
 function remember({ queries }: Session, consultation: Consultation): Consultation {
-  queries.client.setQueryData(consultationKey(consultation.id), consultation);
+  queries.show(consultationKey(consultation.id), () => consultation);
   return consultation;
 }
 

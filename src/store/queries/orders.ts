@@ -29,7 +29,7 @@ export function useSubmitDraft(): Command<BookingDetail, BookingDetail> {
   return useCommand(async ({ api, queries }, { id, version, totalIdr }) => {
     const body = { action: 'submit', version, expectedTotalIdr: totalIdr } as const;
     const booking = await api.actOnBooking({ params: { id }, body });
-    queries.client.setQueryData(bookingKey(id), booking);
+    queries.show(bookingKey(id), () => booking);
     return booking;
   });
 }

@@ -16,6 +16,7 @@ import type { ApiError } from '../api/ApiError';
 import type { Api, ApiRequest } from '../api/client';
 import type { Session } from '../session/openSession';
 import { joinedLength, type Pages } from '../session/pages';
+import type { QueryKey } from '../session/queryCache';
 import { useSession } from '../session/useSession';
 
 export type Query<Data> = UseQueryResult<Data, ApiError>;
@@ -92,6 +93,13 @@ export function usePagedQuery<Name extends ListName>(
   });
 }
 
+export function wholeListKey<Name extends ListName>(
+  name: Name,
+  request: ApiRequest<Name>,
+): QueryKey {
+  return [name, request, 'whole'];
+}
+
 /** A short list that a screen needs whole, such as the trades or the served cities. */
 export function useWholeList<Name extends ListName>(
   name: Name,
@@ -100,7 +108,7 @@ export function useWholeList<Name extends ListName>(
 ): Query<ItemOf<Name>[]> {
   const { api } = useSession();
   return useQuery({
-    queryKey: [name, request, 'whole'],
+    queryKey: wholeListKey(name, request),
     async queryFn({ signal }) {
       const items: ItemOf<Name>[] = [];
       let cursor: string | undefined;

@@ -7,11 +7,13 @@ import { keepQueriesOnPhone } from './savedQueries';
 import type { UserStorage } from './userStorage';
 
 /** A query's key is its endpoint's name and its request, so a name reaches all its queries. */
-export type QueryKey = readonly [name: EndpointName, request?: object];
+export type QueryKey = readonly [name: EndpointName, request?: object, form?: 'whole' | 'paged'];
 
 export interface QueryCache {
   client: QueryClient;
   restored: Promise<void>;
+  /** Shows what a write answered. A read that is under way may predate it, and is dropped. */
+  show<Data>(key: QueryKey, update: (shown: Data | undefined) => Data): void;
   /** Fetches the matching queries again if they are on screen, and otherwise when next shown. */
   refresh(...keys: (QueryKey | EndpointName)[]): void;
   /** Does not wait for a burst to end, and so spares the queries that start a moment later. */
@@ -63,6 +65,10 @@ export function createQueryCache(storage: UserStorage, closed: AbortSignal): Que
   return {
     client,
     restored: keepQueriesOnPhone(client, storage, closed),
+    show(queryKey, update) {
+      void client.cancelQueries({ queryKey, exact: true });
+      client.setQueryData(queryKey, update);
+    },
     refresh: (...keys) => keys.forEach((key) => markStale(typeof key === 'string' ? [key] : key)),
     refreshNow: (...names) => names.forEach((name) => void fetchAgain([name])),
     refreshAll: () => markStale([]),
