@@ -24,12 +24,22 @@ export interface EntryFormProps<Kind extends EntryKind> {
   onClose: () => void;
 }
 
+export interface EntryColumn<Kind extends EntryKind> {
+  title: string;
+  /** Of the table's width, against the other columns. One unless told. */
+  share?: number;
+  isFigure?: boolean;
+  text: (entry: EntryOf<Kind>) => string | null | undefined;
+}
+
 /** All that differs from one kind of entry to the next. */
 export interface EntryView<Kind extends EntryKind> {
   kind: Kind;
   icon: IconName;
   Row: ComponentType<EntryRowProps<Kind>>;
   Form: ComponentType<EntryFormProps<Kind>>;
+  /** Makes the list a table at a desk. The first column names the entry. */
+  useColumns?: () => EntryColumn<Kind>[];
 }
 
 interface Props<Kind extends EntryKind> {
