@@ -25,6 +25,7 @@ const keptOnPhone: Partial<Record<EndpointName, number>> = {
   getPlan: 20,
   listAddresses: 1,
   listTrades: 2,
+  listCommonJobs: 2,
   listPackages: 2,
   listCities: 2,
   getSettings: 1,

@@ -1,0 +1,34 @@
+import type { Row } from '../../database';
+import { keyOf, lookUp, ownFields, searchTextOf, type Kind } from '../catalogue';
+
+/** A common job as the operator wrote it, without prices. */
+export type Preset = Omit<Row<'commonJobs'>, 'key' | 'searchText'>;
+
+export const presets: Kind<'commonJobs', Preset> = {
+  table: 'commonJobs',
+  defaults: { nameEn: null, otherWords: null, picture: 'toolbox', materials: [] },
+  toRow: (preset) => ({
+    ...preset,
+    jobs: JSON.stringify(preset.jobs),
+    materials: JSON.stringify(preset.materials),
+    key: keyOf(preset.name),
+    searchText: searchTextOf(preset.name, preset.nameEn, preset.otherWords),
+  }),
+  toEntry: ownFields,
+  /** What it gains must be on offer. What it had may stay, for the day that it is offered again. */
+  async beforeSave({ db }, preset, previous) {
+    const had = new Set(previous && [...tradeIdsOf(previous), ...materialIdsOf(previous)]);
+    await lookUp(db, {
+      tradeIds: tradeIdsOf(preset).filter((id) => !had.has(id)),
+      materials: preset.materials.filter(({ materialId }) => !had.has(materialId)),
+    });
+  },
+};
+
+export function tradeIdsOf({ jobs }: Preset): string[] {
+  return jobs.map(({ tradeId }) => tradeId);
+}
+
+export function materialIdsOf({ materials }: Preset): string[] {
+  return materials.map(({ materialId }) => materialId);
+}
