@@ -5,8 +5,8 @@ import { limits, type MaterialLine } from '#contract';
 import { writeFile } from '../../../e2e/native/support/standIns/disk';
 import { keptPhotosOf } from '../../utils/device/keptPhotos';
 import { createUserStorage } from '../session/userStorage';
-import { createDraft, emptyDraft } from './createDraft';
-import { photoUrlsOf, subtotalOf, withoutItems, type Draft } from './draft';
+import { createDraft } from './createDraft';
+import { emptyDraft, photoUrlsOf, subtotalOf, withoutItems, type Draft } from './draft';
 import { emptyJob } from './draftJobs';
 import { priceChangesOf } from './prices';
 

@@ -1,14 +1,13 @@
-import { limits, type MaterialLine, type Plan } from '#contract';
+import { limits, type MaterialLine } from '#contract';
 
-import { newId } from '../../utils/device/ids';
 import type { KeptPhotos } from '../../utils/device/types';
 import type { Api } from '../api/client';
 import { createStoredState, type StoredState } from '../session/storedState';
 import type { UserStorage } from '../session/userStorage';
+import { emptyDraft } from './draft';
 import { draftFormat, type Draft, type DraftJob } from './draftFormat';
-import { emptyJob, withJobAdded, withJobChanged, withoutJob } from './draftJobs';
+import { withJobAdded, withJobChanged, withoutJob } from './draftJobs';
 import { createDraftPhotos, type DraftPhotos } from './draftPhotos';
-import { withPlan } from './draftPlan';
 import { repriced, type Prices } from './prices';
 
 export interface DraftStore {
@@ -25,24 +24,9 @@ export interface DraftStore {
   setMaterial(line: MaterialLine): boolean;
   /** Moves to the prices that the server gave at this time, unless it has given later ones. */
   takePrices(prices: Prices, at: number): void;
-  startFromPlan(plan: Plan, addressId: Draft['addressId']): void;
+  /** Gives up the present draft and its photos for this one. */
+  replace(draft: Draft): void;
   clear(): void;
-}
-
-export function emptyDraft(): Draft {
-  return {
-    id: newId(),
-    title: '',
-    jobs: [emptyJob()],
-    startDate: null,
-    description: '',
-    photos: [],
-    addressId: null,
-    materials: [],
-    premiumPackage: null,
-    plan: null,
-    priceChanges: [],
-  };
 }
 
 export function createDraft(
@@ -72,7 +56,7 @@ export function createDraft(
     return true;
   }
 
-  function startAfresh(draft: Draft): void {
+  function replace(draft: Draft): void {
     photos.removeAll();
     state.setState(draft);
   }
@@ -88,7 +72,7 @@ export function createDraft(
     addJob: (trade = null) => state.setState((draft) => withJobAdded(draft, trade)),
     changeJob: (key, changes) => state.setState((draft) => withJobChanged(draft, key, changes)),
     removeJob: (key) => state.setState((draft) => withoutJob(draft, key)),
-    startFromPlan: (plan, addressId) => startAfresh(withPlan({ ...emptyDraft(), addressId }, plan)),
-    clear: () => startAfresh(emptyDraft()),
+    replace,
+    clear: () => replace(emptyDraft()),
   };
 }

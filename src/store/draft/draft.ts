@@ -1,9 +1,28 @@
 import { priceOrder, type BookingInput, type JobInput, type Price } from '#contract';
 
+import { newId } from '../../utils/device/ids';
 import type { Draft, DraftJob } from './draftFormat';
-import { hasEveryTrade, plannedJobsOf, withJobChanged } from './draftJobs';
+import { emptyJob, hasEveryTrade, plannedJobsOf, withJobChanged } from './draftJobs';
 
 export type { Draft };
+
+export function emptyDraft(): Draft {
+  return {
+    id: newId(),
+    title: '',
+    jobs: [emptyJob()],
+    startDate: null,
+    description: '',
+    photos: [],
+    addressId: null,
+    materials: [],
+    premiumPackage: null,
+    plan: null,
+    origin: null,
+    leftOut: [],
+    priceChanges: [],
+  };
+}
 
 /** Whether there is anything to come back to. Merely looking at a trade is not. */
 export function isStarted(draft: Draft): boolean {

@@ -41,6 +41,20 @@ const plan = z.object({
   materialIds: z.array(z.string()),
 });
 
+/** The ready content that it began as, other than a plan. */
+const origin = z.object({
+  kind: z.enum(['commonJob', 'earlierOrder']),
+  /** Tells whether she has changed that content since. */
+  fingerprint: z.string(),
+});
+
+const leftOut = z.object({
+  name: z.string(),
+  nameEn: z.string().nullable(),
+  reason: z.enum(['withdrawn', 'custom', 'noRoom']),
+});
+export type LeftOut = z.infer<typeof leftOut>;
+
 const draft = z.object({
   /** Becomes the booking's id, which is what makes retrying safe. */
   id: z.string(),
@@ -53,6 +67,9 @@ const draft = z.object({
   materials: z.array(materialLine),
   premiumPackage: packageTerms.extend({ id: z.string(), priceIdr: z.number() }).nullable(),
   plan: plan.nullable(),
+  origin: origin.nullable().default(null),
+  /** What she would expect in it and is not there, until she has taken note. */
+  leftOut: z.array(leftOut).default([]),
   /** What has changed since she chose it, until she has taken note. */
   priceChanges: z.array(priceChange),
 });

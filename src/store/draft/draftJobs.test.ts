@@ -2,8 +2,7 @@ import { limits, type Plan } from '#contract';
 
 import { storedValue } from '../session/storedValue';
 import { createUserStorage } from '../session/userStorage';
-import { emptyDraft } from './createDraft';
-import { bookingInputOf, withoutItems, type Draft } from './draft';
+import { bookingInputOf, emptyDraft, withoutItems, type Draft } from './draft';
 import { draftFormat } from './draftFormat';
 import { withJobAdded, withJobChanged, withoutJob } from './draftJobs';
 import { hasOwnParts, withoutPlan, withPlan } from './draftPlan';
@@ -84,6 +83,22 @@ test('a revision replaces what its plan brought, and leaves what she added', () 
   expect(revised).toMatchObject({ id: hers.id, title: 'Upstairs', plan: { id: 'new' } });
   expect(revised.materials).toEqual([line('tile', 9), line('paint')]);
   expect(withoutPlan(hers).materials).toEqual([line('cement'), line('paint')]);
+});
+
+test('a revision names the additions of hers that no longer fit', () => {
+  const lines = (count: number) => Array.from({ length: count }, (_, index) => line(`m${index}`));
+  const planned = withPlan(emptyDraft(), plan('old', ['mason']));
+  const hers = withJobAdded(withJobAdded(planned, trade('painter')), trade('roofer'));
+  const revised = withPlan(
+    { ...hers, materials: [line('paint'), line('brush')] },
+    plan('new', Array<string>(limits.jobs - 1).fill('mason'), lines(limits.materialLines - 1)),
+  );
+  expect(tradesOf(revised).slice(-1)).toEqual(['painter']);
+  expect(revised.materials.slice(-1)).toEqual([line('paint')]);
+  expect(revised.leftOut).toEqual([
+    { name: 'roofer', nameEn: null, reason: 'noRoom' },
+    { name: 'brush', nameEn: null, reason: 'noRoom' },
+  ]);
 });
 
 test.each([

@@ -1,6 +1,6 @@
-import { limits, type Plan } from '#contract';
+import { limits, type Plan, type PlannedJob } from '#contract';
 
-import type { Draft } from './draftFormat';
+import type { Draft, DraftJob, LeftOut } from './draftFormat';
 
 /** What she put into the draft herself, beyond what its plan brought. */
 function ownPartsOf({
@@ -23,23 +23,41 @@ export function hasOwnParts(draft: Draft): boolean {
   return draft.premiumPackage !== null || parts.some(({ length }) => length > 0);
 }
 
-/** The plan takes the place of any that the draft had. All that she entered herself stays. */
+export function draftJobOf(job: PlannedJob, key: string): DraftJob {
+  const { tradeId, trade, workerCount, days, alongside, waitDays } = job;
+  return { key, trade: { ...trade, id: tradeId }, workerCount, days, alongside, waitDays };
+}
+
+export function leftOutAs(
+  reason: LeftOut['reason'],
+  items: readonly Omit<LeftOut, 'reason'>[],
+): LeftOut[] {
+  return items.map(({ name, nameEn }) => ({ name, nameEn, reason }));
+}
+
+/**
+ * The plan takes the place of any that the draft had. All that she entered herself stays, as far
+ * as an order has room for it, and the rest is named.
+ */
 export function withPlan(draft: Draft, plan: Plan): Draft {
   const own = ownPartsOf(draft);
-  const jobs = plan.jobs.map(({ tradeId, trade, laborIdr: _laborIdr, ...job }, index) => ({
-    ...job,
-    key: `${plan.id} ${index}`,
-    trade: { ...trade, id: tradeId },
-  }));
+  const planned = plan.jobs.map((job, index) => draftJobOf(job, `${plan.id} ${index}`));
   const materialIds = plan.materials.map(({ materialId }) => materialId);
   const ownMaterials = own.materials.filter(({ materialId }) => !materialIds.includes(materialId));
   const title = plan.title ?? '';
+  const jobs = [...planned, ...own.jobs];
+  const materials = [...plan.materials, ...ownMaterials];
+  const surplus = [
+    ...jobs.slice(limits.jobs).flatMap(({ trade }) => trade ?? []),
+    ...materials.slice(limits.materialLines),
+  ];
   return {
     ...draft,
-    plan: { id: plan.id, title, jobKeys: jobs.map(({ key }) => key), materialIds },
+    plan: { id: plan.id, title, jobKeys: planned.map(({ key }) => key), materialIds },
     title: own.title || title,
-    jobs: [...jobs, ...own.jobs].slice(0, limits.jobs),
-    materials: [...plan.materials, ...ownMaterials].slice(0, limits.materialLines),
+    jobs: jobs.slice(0, limits.jobs),
+    materials: materials.slice(0, limits.materialLines),
+    leftOut: [...draft.leftOut, ...leftOutAs('noRoom', surplus)],
   };
 }
 

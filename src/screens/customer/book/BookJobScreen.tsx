@@ -11,6 +11,7 @@ import { useCatalogueNotices } from './CatalogueNotices';
 import { DescriptionField, descriptionIssue, PhotosField } from './DescriptionFields';
 import { DraftSummary } from './DraftSummary';
 import { JobsFields, titleIssue } from './JobsFields';
+import { LeftOutNotice } from './LeftOutNotice';
 import { PremiumRow } from './PremiumRow';
 import { JobAddressField, StartDateField } from './SiteFields';
 import { SubtotalBar } from './SubtotalBar';
@@ -25,7 +26,7 @@ export function BookJobScreen({ route }: ScreenProps<'BookJob'>): ReactElement {
   const hasTrades = useDraft(hasEveryTrade);
   const hasStartDate = useDraft((draft) => draft.startDate !== null);
   const premiumPackage = useDraft((draft) => draft.premiumPackage);
-  const isFromPlan = useDraft((draft) => draft.plan !== null);
+  const source = useDraft(({ plan, origin }) => (plan ? 'plan' : origin?.kind));
   const hasBadDescription = useDraft((draft) => descriptionIssue(draft) !== undefined);
   const hasBadTitle = useDraft((draft) => titleIssue(draft) !== undefined);
   const unsentPhotos = useUnsentPhotos();
@@ -34,9 +35,13 @@ export function BookJobScreen({ route }: ScreenProps<'BookJob'>): ReactElement {
   const hasTried = stop.need !== undefined;
   const usualAddress = useUsualAddress();
 
-  // A plan has settled everything but where and when.
+  // Ready content has settled everything but where and when.
   const asksOnlySite =
-    isFromPlan && hasTrades && !hasBadTitle && !hasBadDescription && !route.params?.details;
+    source !== undefined &&
+    hasTrades &&
+    !hasBadTitle &&
+    !hasBadDescription &&
+    !route.params?.details;
   const needs = {
     title: hasBadTitle,
     trade: !hasTrades,
@@ -77,11 +82,12 @@ export function BookJobScreen({ route }: ScreenProps<'BookJob'>): ReactElement {
     >
       {stopAt('title', 'counts')}
       {notices}
+      <LeftOutNotice />
       {asksOnlySite ? (
         <Card>
-          <DraftSummary caption={t('draft.fromPlan')} tone="trust" />
+          <DraftSummary caption={t(`draft.ready.${source}.caption`)} tone="trust" />
           <Text variant="small" quiet>
-            {t('draft.fromPlanHint')}
+            {t('draft.readyHint')}
           </Text>
           <Button
             compact

@@ -26,6 +26,7 @@ import { BookingSteps } from './BookingSteps';
 import { PriceChangeNotice, WithdrawnNotice } from './CatalogueNotices';
 import { PhotosField } from './DescriptionFields';
 import { LaterEditsNotice } from './LaterEditsNotice';
+import { LeftOutNotice } from './LeftOutNotice';
 import { PlanBookedNotice, PlanReplacedNotice, PlanWithdrawnNotice } from './PlanNotices';
 import { PremiumRow } from './PremiumRow';
 import { ReviewedWork } from './ReviewedWork';
@@ -176,6 +177,7 @@ function Review({ draft }: { draft: Draft & { startDate: string } }): ReactEleme
       {changedAddress && <AddressChangedNotice address={changedAddress} />}
       {hasNewDays && <DaysChangedNotice {...job} />}
       {changes.length > 0 && <PriceChangeNotice changes={changes} />}
+      <LeftOutNotice />
       <PaymentTermsNotice priced={priced} />
 
       <Section

@@ -35,8 +35,32 @@ export const draft = defineMessages({
     photosBlank_one: 'Photo {{numbers}} cannot be shown here. Review checks that we still have it.',
     photosBlank_other:
       'Photos {{numbers}} cannot be shown here. Review checks that we still have them.',
-    fromPlan: 'From your consultant’s plan',
-    fromPlanHint: 'Only the address and the start date are left to choose.',
+    replace: { title: 'Replace the order you started?', keep: 'Keep my order' },
+    ready: {
+      plan: {
+        caption: 'From your consultant’s plan',
+        replaces: 'You have an unfinished order. This plan takes its place.',
+        use: 'Use this plan',
+      },
+      commonJob: {
+        caption: 'With the usual crew and materials',
+        replaces: 'You have an unfinished order. This job takes its place.',
+        use: 'Use this job',
+      },
+      earlierOrder: {
+        caption: 'As before, at today’s prices',
+        replaces: 'You have an unfinished order. This one takes its place.',
+        use: 'Order this again',
+      },
+    },
+    leftOut: {
+      title: 'Left out of this order',
+      message: 'The total does not include these.',
+      withdrawn: 'No longer offered:',
+      custom: 'Written by our staff for the earlier order, and not in the catalogue:',
+      noRoom: 'An order has no room for these as well, so please order them separately:',
+    },
+    readyHint: 'Only the address and the start date are left to choose.',
     changeDetails: 'Change the details',
     materialCount_one: '{{count}}\u00a0material',
     materialCount_other: '{{count}}\u00a0materials',
@@ -181,8 +205,32 @@ export const draft = defineMessages({
       'Foto {{numbers}} belum bisa ditampilkan. Kami akan mengeceknya di langkah Periksa.',
     photosBlank_other:
       'Foto {{numbers}} belum bisa ditampilkan. Kami akan mengeceknya di langkah Periksa.',
-    fromPlan: 'Dari rencana konsultan Anda',
-    fromPlanHint: 'Tinggal pilih alamat dan tanggal mulai.',
+    replace: { title: 'Ganti pesanan yang sedang diisi?', keep: 'Jangan ganti' },
+    ready: {
+      plan: {
+        caption: 'Dari rencana konsultan Anda',
+        replaces: 'Ada pesanan yang belum selesai Anda isi. Rencana ini akan menggantikannya.',
+        use: 'Pakai rencana ini',
+      },
+      commonJob: {
+        caption: 'Tukang dan material sudah disiapkan',
+        replaces: 'Ada pesanan yang belum selesai Anda isi. Pekerjaan ini akan menggantikannya.',
+        use: 'Pakai pekerjaan ini',
+      },
+      earlierOrder: {
+        caption: 'Seperti sebelumnya, dengan harga hari ini',
+        replaces: 'Ada pesanan yang belum selesai Anda isi. Pesanan ini akan menggantikannya.',
+        use: 'Pesan ini lagi',
+      },
+    },
+    leftOut: {
+      title: 'Tidak ikut dalam pesanan ini',
+      message: 'Yang berikut tidak dihitung dalam total.',
+      withdrawn: 'Sudah tidak tersedia:',
+      custom: 'Ditulis staf kami khusus untuk pesanan sebelumnya, dan tidak ada di katalog:',
+      noRoom: 'Pesanan ini sudah penuh, jadi silakan pesan yang berikut secara terpisah:',
+    },
+    readyHint: 'Tinggal pilih alamat dan tanggal mulai.',
     changeDetails: 'Ubah rincian',
     materialCount_one: '{{count}}\u00a0material',
     materialCount_other: '{{count}}\u00a0material',

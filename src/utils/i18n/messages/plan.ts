@@ -44,10 +44,6 @@ export const plan = defineMessages({
     book: {
       action: 'Book this plan',
       assurance: 'You review it first, and pay nothing yet.',
-      replaceTitle: 'Replace the order you started?',
-      replaceMessage: 'You have an unfinished order. This plan takes its place.',
-      replace: 'Use this plan',
-      keep: 'Keep my order',
     },
     planTitle: 'Title',
     sendChange: 'Propose the change',
@@ -232,10 +228,6 @@ export const plan = defineMessages({
     book: {
       action: 'Pesan rencana ini',
       assurance: 'Bisa diperiksa dulu, belum perlu bayar.',
-      replaceTitle: 'Ganti pesanan yang sedang diisi?',
-      replaceMessage: 'Ada pesanan yang belum selesai Anda isi. Rencana ini akan menggantikannya.',
-      replace: 'Pakai rencana ini',
-      keep: 'Jangan ganti',
     },
     planTitle: 'Judul',
     sendChange: 'Usulkan perubahan',
