@@ -30,6 +30,7 @@ export * from './schemas/bookings';
 export * from './schemas/business';
 export * from './schemas/catalogue';
 export * from './schemas/changes';
+export * from './schemas/commonJobs';
 export * from './schemas/consultations';
 export * from './schemas/erasure';
 export * from './schemas/errors';

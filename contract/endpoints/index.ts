@@ -4,6 +4,7 @@ import { accountEndpoints } from './accounts';
 import { addressEndpoints } from './addresses';
 import { bookingEndpoints } from './bookings';
 import { catalogueEndpoints } from './catalogue';
+import { commonJobEndpoints } from './commonJobs';
 import { consultationEndpoints } from './consultations';
 import type { xlsxType } from './endpoint';
 import { firmEndpoints } from './firm';
@@ -17,6 +18,7 @@ export const endpoints = {
   ...accountEndpoints,
   ...addressEndpoints,
   ...catalogueEndpoints,
+  ...commonJobEndpoints,
   ...firmEndpoints,
   ...bookingEndpoints,
   ...consultationEndpoints,

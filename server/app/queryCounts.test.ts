@@ -57,6 +57,9 @@ beforeAll(async () => {
     await server.signIn('consultant');
     await server.signIn('customer');
     await operator.call('createPackage', { body: { name, description: name, priceIdr: 1 } });
+    await operator.call('createCommonJob', {
+      body: { name, jobs: [{ tradeId: firm.trade.id, workerCount: 1, days: 1 }] },
+    });
     await operator.call('createCity', {
       body: { name, lat: 1, lng: 100, timeZone: 'Asia/Jakarta' },
     });

@@ -23,6 +23,7 @@ export const tableKeys: { [Name in keyof Tables]: Key<Tables[Name]> } = {
   trades: byId,
   materials: byId,
   packages: byId,
+  commonJobs: byId,
   workers: byId,
   cities: byId,
   settings: byId,

@@ -19,6 +19,7 @@ import {
   withdrawRevision,
 } from './bookings';
 import { catalogueHandlers } from './catalogue';
+import { commonJobHandlers } from './commonJobs';
 import { consultationHandlers, hasConsultations, releaseConsultations } from './consultations';
 import { deletionHandlers } from './deletion';
 import { documentHandlers } from './documents';
@@ -55,6 +56,7 @@ export function featureHandlers(services: Services): FeatureHandlers {
     ...uploadHandlers(services),
     ...notificationHandlers(services),
     ...catalogueHandlers(services, { liveBookingsOf: ({ db }, id) => bookingsHolding(db, id) }),
+    ...commonJobHandlers(services),
     ...firmHandlers(services, { onBankAccountChanged: tellOfNewBankAccount }),
     ...records,
     ...documentHandlers(services, records),

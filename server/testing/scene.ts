@@ -66,6 +66,10 @@ export async function setScene({ server, operator, trade, cement, hire, addCusto
     body: { ...newPackage, name: `${name}a` },
   });
   const city = await operator.call('createCity', { body: { ...newCity, name: `${name}a` } });
+  const newCommonJob = { name, jobs: [{ tradeId: trade.id, workerCount: 1, days: 1 }] };
+  const commonJob = await operator.call('createCommonJob', {
+    body: { ...newCommonJob, name: `${name}a` },
+  });
   const worker = await hire();
   const image = { name: 'a.jpg', bytes: await plainImage().jpeg().toBuffer() };
   const priceList = { name: 'a.csv', bytes: Buffer.from(`Nama,Satuan,Harga\n${name}b,sak,500\n`) };
@@ -122,6 +126,9 @@ export async function setScene({ server, operator, trade, cement, hire, addCusto
       body: { name, unit: 'kg', priceIdr: 1, normLink: { normMaterial: 'sand', unitHolds: 1 } },
     },
     updateMaterial: { params: { id: cement.id }, body: { category: name } },
+    listCommonJobs: search,
+    createCommonJob: { body: newCommonJob },
+    updateCommonJob: { params: { id: commonJob.id }, body: { otherWords: name } },
     listPackages: search,
     createPackage: { body: newPackage },
     updatePackage: { params: { id: premium.id }, body: { priceIdr: 2 } },

@@ -6,6 +6,7 @@ import type { AftercareTables } from './aftercare';
 import type { BookingTables } from './bookings';
 import type { ConsultationTables } from './consultations';
 import type { CatalogueTables } from './catalogue';
+import type { CommonJobTables } from './commonJobs';
 import type { FirmTables } from './firm';
 import type { InstallationTables } from './installation';
 import type { NotificationTables } from './notifications';
@@ -18,6 +19,7 @@ export interface Tables
     AddressTables,
     UploadTables,
     CatalogueTables,
+    CommonJobTables,
     FirmTables,
     NotificationTables,
     ConsultationTables,

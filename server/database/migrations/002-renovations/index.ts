@@ -3,6 +3,7 @@ import { upgradeAccounts } from './accounts';
 import { upgradeAddresses } from './addresses';
 import { addAftercare } from './aftercare';
 import { upgradeCatalogue } from './catalogue';
+import { addCommonJobs } from './commonJobs';
 import { upgradeConsultations } from './consultations';
 import { addJobs } from './jobs';
 import { addLedger } from './ledger';
@@ -24,4 +25,5 @@ export async function upgradeToRenovations(trx: Untyped): Promise<void> {
   await addTasks(trx);
   await addJobs(trx);
   await addAftercare(trx);
+  await addCommonJobs(trx);
 }
