@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { cityKey, defaultCentre, type Address, type CheckedOf, type Place } from '#contract';
+import { cityKey, defaultCentre, foldText, type Address, type CheckedOf, type Place } from '#contract';
 
 import { notFound, Refusal } from '../../basics/refusal';
 import { mapPage, readPage, type Row } from '../../database';
@@ -34,18 +34,18 @@ export function addressHandlers(
       return mapPage(page, present);
     },
 
-    createAddress: ({ user, body: { id = randomUUID(), directions = null, ...body } }) =>
+    createAddress: ({ user, body: { id = randomUUID(), ...body } }) =>
       change(user, async (tx) => {
         const earlier = await findOwn(tx, user, id);
-        if (earlier) return update(tx, earlier, { ...body, directions });
+        if (earlier) return update(tx, earlier, { ...body, directions: body.directions ?? null });
         if ((await countAddresses(tx, user.id)) >= maxAddresses) {
           throw new Refusal('TOO_MANY_RECORDS', { limit: maxAddresses });
         }
-        const pinPlaced = body.pinPlaced ?? (await isOffCentre(tx, body));
+        const place = await placeOf(tx, body);
         return (
           tx.db
             .insertInto('addresses')
-            .values({ ...body, id, directions, pinPlaced, userId: user.id, createdAt: tx.now })
+            .values({ ...place, id, userId: user.id, createdAt: tx.now })
             // The id is someone else's.
             .onConflict((conflict) => conflict.column('id').doNothing())
             .returningAll()
@@ -71,6 +71,29 @@ export function addressHandlers(
           .executeTakeFirstOrThrow(notFound);
       }),
   };
+}
+
+export async function placeOf(
+  services: Pick<Services, 'db'>,
+  { label, line, city, lat, lng, ...given }: Omit<CheckedOf<'createAddress', 'body'>, 'id'>,
+): Promise<Place> {
+  const pinPlaced = given.pinPlaced ?? (await isOffCentre(services, { lat, lng }));
+  return { label, line, city, lat, lng, pinPlaced, directions: given.directions ?? null };
+}
+
+/** Adds a place to her addresses unless she has it, and gives its id. Null where her list is full. */
+export async function keepAddress(tx: Tx, userId: string, place: Place): Promise<string | null> {
+  const hers = await tx.db.selectFrom('addresses').selectAll().where('userId', '=', userId).execute();
+  const same = hers.find(
+    ({ line, city }) =>
+      foldText(line) === foldText(place.line) && cityKey(city) === cityKey(place.city),
+  );
+  if (same || hers.length >= maxAddresses) return same?.id ?? null;
+
+  const id = randomUUID();
+  await tx.db.insertInto('addresses').values({ ...place, id, userId, createdAt: tx.now }).execute();
+  tx.emit({ userIds: [userId] }, 'addresses:changed', {});
+  return id;
 }
 
 function findOwn({ db }: Tx, user: Caller, id: string): Promise<Row<'addresses'> | undefined> {
@@ -105,7 +128,7 @@ async function isStillPlaced(tx: Tx, before: Row<'addresses'>, after: Place): Pr
 }
 
 /** A client that does not say whether the pin was placed sends a city's centre for one that was not. */
-async function isOffCentre({ db }: Tx, pin: Point): Promise<boolean> {
+async function isOffCentre({ db }: Pick<Services, 'db'>, pin: Point): Promise<boolean> {
   const centres = await db.selectFrom('cities').select(['lat', 'lng']).execute();
   return ![...centres, defaultCentre].some((centre) => isSamePoint(centre, pin));
 }

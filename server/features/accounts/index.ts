@@ -1,6 +1,8 @@
+export { keepAddress, placeOf } from './addresses';
 export { createAuthenticator, type Authenticate } from './authenticator';
-export { makeRecoveryCode, recoveryLifetime, removeOldCodes } from './codes';
+export { lockPhone, makeRecoveryCode, recoveryLifetime, removeOldCodes } from './codes';
 export { accountHandlers } from './handlers';
+export { enrolPhoneCustomer, findHolder, findPhoneCustomer } from './phoneCustomers';
 export { dropPushToken, findPushTokens } from './pushTokens';
 export { consoleSender } from './senders/console';
 export { eitherSender } from './senders/either';
