@@ -147,6 +147,11 @@ function changeMoves(byCustomer: Guard, byOperator: Guard): Move[] {
   ];
 }
 
+/** An operator answers what she asks for, and records what she answers by phone. */
+const answerMoves = changeMoves(staffProposedIt, aChangeWaits);
+
+const parties = ['customer', 'operator'] as const;
+
 const sinceConfirmation = ['confirmed', 'paid', 'in_progress', 'completed', 'cancelled'] as const;
 
 /** Money moves whatever the work's status: people pay late, twice, and after cancelling. */
@@ -156,8 +161,8 @@ function moneyMove(by: Role, ...guards: Guard[]): Move {
 
 /** The booking process: who may do what, from which status, and where it leads. */
 const movesOf: Record<BookingAction, readonly Move[]> = {
-  edit: [{ by: 'customer', from: ['draft'] }],
-  submit: [{ by: 'customer', from: ['draft'], to: 'submitted' }],
+  edit: parties.map((by) => ({ by, from: ['draft'] })),
+  submit: parties.map((by) => ({ by, from: ['draft'], to: 'submitted' })),
   assignWorkers: [{ by: 'operator', from: liveStatuses, job: ['planned', 'started'] }],
   confirm: [{ by: 'operator', from: ['submitted'], to: 'confirmed', guards: [hasBankAccount] }],
   reschedule: [
@@ -195,8 +200,8 @@ const movesOf: Record<BookingAction, readonly Move[]> = {
     from: liveStatuses,
     guards: [isNoRevisit, noChangeWaits],
   })),
-  acceptChange: changeMoves(staffProposedIt, sheProposedIt),
-  declineChange: changeMoves(staffProposedIt, sheProposedIt),
+  acceptChange: answerMoves,
+  declineChange: answerMoves,
   withdrawChange: [
     ...changeMoves(sheProposedIt, staffProposedIt),
     {

@@ -34,6 +34,7 @@ export const errorTable = {
   CHANGE_OVERTAKEN: [409, 'The change was settled, or no longer fits the order.'],
   ALREADY_SENT: [409, 'This id was already used for other words or photos.'],
   ORDER_FULL: [409, 'The order has reached its limit of reports, problems or reopenings.'],
+  STAFF_NUMBER: [409, 'This number belongs to a member of staff.'],
   TOO_MANY_RECORDS: [409, 'The account has reached its limit for this kind of record.'],
 
   TOO_LARGE: [413, 'The request is too large.'],

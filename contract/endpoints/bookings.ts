@@ -26,10 +26,10 @@ const parties = [...customers, ...operators] as const;
 
 export const bookingEndpoints = {
   createBooking: {
-    summary: 'Save and price a draft',
+    summary: 'Save and price a draft: your own, or as an operator for a customer who phones in',
     method: 'POST',
     path: '/bookings',
-    access: customers,
+    access: parties,
     body: bookingInput,
     response: bookingDetail,
     creates: true,
@@ -149,7 +149,7 @@ export const bookingEndpoints = {
     summary: 'Report a problem with the work',
     method: 'POST',
     path: '/bookings/:id/problems',
-    access: customers,
+    access: parties,
     body: problemInput,
     response: problem,
     creates: true,

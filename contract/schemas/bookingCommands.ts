@@ -2,6 +2,7 @@ import * as z from 'zod';
 
 import { limits } from '../limits';
 import { paymentMethods } from '../money';
+import { addressInput } from './addresses';
 import { bankAccountInput } from './business';
 import { changeInput } from './changes';
 import {
@@ -12,16 +13,27 @@ import {
   listOf,
   name,
   optionalText,
+  phone,
   photoUrl,
   text,
   wholeNumber,
 } from './fields';
 import { contentInput } from './job';
 
+/** Whom an operator takes an order for. The name is used only if the firm has none for the number. */
+export const phoneCustomer = z.strictObject({ phone, name });
+
+const workerIds = listOf(id, limits.workers);
+
 const draftFields = contentInput.extend({
   startDate: calendarDate,
   description: optionalText(limits.descriptionLength),
-  addressId: id,
+  /** A customer gives `addressId`. An operator gives `customer` and `address` instead. */
+  addressId: id.optional(),
+  customer: phoneCustomer.optional(),
+  address: addressInput.optional(),
+  /** Workers from her earlier orders whom she would like again. */
+  requestedWorkerIds: workerIds.optional(),
   photoUrls: listOf(photoUrl, limits.photos).optional(),
   premiumPackageId: id.nullable().optional(),
   planId: id.nullable().optional(),
@@ -31,7 +43,6 @@ const draftFields = contentInput.extend({
 export const bookingInput = draftFields.extend({ id: id.optional() });
 export type BookingInput = z.infer<typeof bookingInput>;
 
-const workerIds = listOf(id, limits.workers);
 const jobId = id.optional();
 /** Several jobs' crews at once. */
 const crews = listOf(
@@ -45,6 +56,8 @@ const rating = wholeNumber(1, 5);
 const comment = clearableText(limits.descriptionLength);
 const note = clearableText(limits.noteLength);
 const reason = text(limits.noteLength);
+/** An operator records the customer's own answer to a change that the firm proposed. */
+const byPhone = z.boolean().optional();
 const positiveAmount = wholeNumber(1, Number.MAX_SAFE_INTEGER);
 const version = wholeNumber(0, 2 ** 31 - 1).optional();
 
@@ -83,8 +96,8 @@ export const bookingCommand = z.discriminatedUnion('action', [
     ...changeInput.shape,
     expectedTotalIdr: amount.optional(),
   }),
-  command('acceptChange', { changeId: id }),
-  command('declineChange', { changeId: id, reason: note }),
+  command('acceptChange', { changeId: id, byPhone }),
+  command('declineChange', { changeId: id, reason: note, byPhone }),
   command('withdrawChange', { changeId: id }),
   command('complete', { rating: rating.optional(), comment }),
   command('rate', { rating, comment }),

@@ -1,6 +1,7 @@
 import type { JSONColumnType } from 'kysely';
 
 import type {
+  AssignedWorker,
   BankAccount,
   BookingAction,
   BookingReference,
@@ -64,6 +65,8 @@ interface BookingsTable extends Price, DepositTerms, Sums, Warranty {
   customerPhone: string | null;
   /** Her name and phone as the board searches them. */
   searchText: string;
+  /** The operator who is taking the order by phone. It has no `customerId` until it is submitted. */
+  draftedBy: string | null;
 
   title: string | null;
   /** In the row, since they are always read and changed with it. `crews` and `workerDays` mirror them. */
@@ -72,6 +75,8 @@ interface BookingsTable extends Price, DepositTerms, Sums, Warranty {
   endDate: CalendarDate;
   /** Everyone on any of its crews. */
   workerIds: JSONColumnType<string[]>;
+  /** Those from her earlier orders whom she asked for. */
+  requestedWorkers: JSONColumnType<Omit<AssignedWorker, 'phone'>[]>;
   /** The day on which the last job was finished, or the order completed. */
   finishedOn: CalendarDate | null;
   /** How much of the labour that never came has been credited or explained. */

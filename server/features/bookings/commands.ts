@@ -2,6 +2,7 @@ import type { BookingCommand, BookingDetail } from '#contract';
 
 import { invalidInput } from '../../basics/refusal';
 import type { Services } from '../../services';
+import type { Caller } from '../../services/handlers';
 import type { Tx } from '../../services/transact';
 import { transactAs } from '../../services/transactAs';
 import { cancel } from './actions/cancelling';
@@ -14,6 +15,7 @@ import { changeBooking } from './change';
 import { acceptChange, dropChange, proposeChange } from './changes/steps';
 import { readBooking } from './detail';
 import { recordPayment } from './payments';
+import { transactToSubmit } from './phoneOrders';
 import type { Acting, Step, Target } from './step';
 
 export async function actOnBooking(
@@ -21,11 +23,14 @@ export async function actOnBooking(
   target: Target,
   command: BookingCommand,
 ): Promise<BookingDetail> {
+  const act = async (tx: Tx, user: Caller): Promise<BookingDetail> => {
+    await runCommand(tx, { ...target, user }, command);
+    return readBooking(tx, target.user, target.id);
+  };
   try {
-    return await transactAs(services, target.user, async (tx, user) => {
-      await runCommand(tx, { ...target, user }, command);
-      return readBooking(tx, target.user, target.id);
-    });
+    return await (command.action === 'submit'
+      ? transactToSubmit(services, target, act)
+      : transactAs(services, target.user, act));
   } catch (error) {
     // The refusal rolled everything back, and Review needs the draft as it is now to show what changed.
     if (error instanceof OutdatedDraft) {
@@ -37,9 +42,8 @@ export async function actOnBooking(
 
 function runCommand(tx: Tx, target: Target, command: BookingCommand): Promise<void> {
   const { action, version } = command;
-  return changeBooking(tx, target, ({ user, booking }) => {
-    const isRepeatedSubmit =
-      action === 'submit' && user.role === 'customer' && booking.status !== 'draft';
+  return changeBooking(tx, target, ({ booking }) => {
+    const isRepeatedSubmit = action === 'submit' && booking.status !== 'draft';
     if (isRepeatedSubmit) return null;
     return {
       action,

@@ -30,6 +30,8 @@ const detailColumns = [
   'version',
   'customerPhone',
   'searchText',
+  'draftedBy',
+  'requestedWorkers',
   'address',
   'premiumPackage',
   'materials',

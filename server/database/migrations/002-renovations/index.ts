@@ -8,6 +8,7 @@ import { upgradeConsultations } from './consultations';
 import { addJobs } from './jobs';
 import { addLedger } from './ledger';
 import { upgradeNotifications } from './notifications';
+import { addPhoneOrders } from './phoneOrders';
 import { addTasks } from './tasks';
 import { upgradeUploads } from './uploads';
 
@@ -25,5 +26,6 @@ export async function upgradeToRenovations(trx: Untyped): Promise<void> {
   await addTasks(trx);
   await addJobs(trx);
   await addAftercare(trx);
+  await addPhoneOrders(trx);
   await addCommonJobs(trx);
 }

@@ -45,6 +45,7 @@ export const errors = defineMessages({
       'This change no longer fits the order as it is now, so it cannot be accepted.',
     ALREADY_SENT: 'This was already sent, before your last edit. Close this to see it.',
     ORDER_FULL: 'This order can take no more of these. Please contact support.',
+    STAFF_NUMBER: 'This number belongs to a member of staff. Use the customer’s own number.',
     TOO_MANY_RECORDS: 'You have reached the limit for these. Remove or close one first.',
     TOO_LARGE: 'This is too large to send.',
     EXPORT_TOO_LONG: 'This range is too long for an Excel file. Choose a shorter one, or CSV.',
@@ -119,6 +120,7 @@ export const errors = defineMessages({
       'Usulan ini sudah tidak sesuai dengan keadaan pesanan, jadi tidak bisa disetujui.',
     ALREADY_SENT: 'Ini sudah terkirim sebelum perubahan terakhir Anda. Tutup untuk melihatnya.',
     ORDER_FULL: 'Pesanan ini sudah mencapai batasnya. Silakan hubungi tim kami.',
+    STAFF_NUMBER: 'Nomor ini milik staf. Gunakan nomor pelanggan sendiri.',
     TOO_MANY_RECORDS: 'Jumlahnya sudah mencapai batas. Hapus atau tutup salah satu dulu.',
     TOO_LARGE: 'Ukurannya terlalu besar untuk dikirim.',
     EXPORT_TOO_LONG:
