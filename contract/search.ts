@@ -81,19 +81,27 @@ export function searchTestsOf(typed: string): { found: SearchTest; ranks: Search
   };
 }
 
+/** How well an entry meets a search, from 0 for the best. Undefined where it is not found. */
+export function searchRankOf(
+  index: SearchIndex,
+  { found, ranks }: ReturnType<typeof searchTestsOf>,
+): number | undefined {
+  const meets = (test: SearchTest): boolean =>
+    test.every((pieces) => pieces.some(([within, text]) => index[within].includes(text)));
+  return meets(found) ? [...ranks, found].findIndex(meets) : undefined;
+}
+
 /** The items that the typed words find, best first. Equals keep their order. */
 export function searchAmong<Item>(
   items: readonly Item[],
   typed: string,
   textsOf: (item: Item) => (string | null | undefined)[],
 ): Item[] {
-  const { found, ranks } = searchTestsOf(typed);
-  const ranked: Item[][] = [...ranks, found].map(() => []);
+  const tests = searchTestsOf(typed);
+  const ranked: Item[][] = [...tests.ranks, tests.found].map(() => []);
   for (const item of items) {
-    const index = searchIndexOf(...textsOf(item));
-    const meets = (test: SearchTest): boolean =>
-      test.every((pieces) => pieces.some(([within, text]) => index[within].includes(text)));
-    if (meets(found)) ranked[[...ranks, found].findIndex(meets)]?.push(item);
+    const rank = searchRankOf(searchIndexOf(...textsOf(item)), tests);
+    if (rank !== undefined) ranked[rank]?.push(item);
   }
   return ranked.flat();
 }

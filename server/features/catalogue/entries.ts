@@ -1,4 +1,4 @@
-/** Listing, adding and changing, written once for the five kinds of catalogue entry. */
+/** Listing, adding and changing, written once for every kind of catalogue entry. */
 import { randomUUID } from 'node:crypto';
 
 import type { Expression, Insertable, SqlBool } from 'kysely';
@@ -13,7 +13,7 @@ import { lock, type Tx } from '../../services/transact';
 import { transactAs } from '../../services/transactAs';
 import { matchesSearch } from './search';
 
-type EntryTable = 'trades' | 'materials' | 'packages' | 'workers' | 'cities';
+type EntryTable = 'trades' | 'materials' | 'packages' | 'workers' | 'cities' | 'commonJobs';
 
 interface AnyEntry {
   id: string;

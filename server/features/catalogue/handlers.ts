@@ -15,7 +15,7 @@ type CatalogueEndpoint = {
 export function catalogueHandlers(
   services: Services,
   { liveBookingsOf }: { liveBookingsOf: LiveBookingsOf },
-): Handlers<CatalogueEndpoint> {
+): Handlers<Exclude<CatalogueEndpoint, `${string}CommonJob${string}`>> {
   const workers = workersWith(liveBookingsOf);
   return {
     listTrades: (call) => listEntries(services, trades, call),

@@ -1,6 +1,7 @@
 import {
   limits,
   type City,
+  type CommonJob,
   type EndpointName,
   type InputOf,
   type Material,
@@ -28,6 +29,7 @@ interface Kinds {
   trades: { entry: Trade; input: InputOf<'createTrade', 'body'> };
   materials: { entry: Material; input: InputOf<'createMaterial', 'body'> };
   packages: { entry: PremiumPackage; input: InputOf<'createPackage', 'body'> };
+  commonJobs: { entry: CommonJob; input: InputOf<'createCommonJob', 'body'> };
   workers: { entry: Worker; input: InputOf<'createWorker', 'body'> };
   cities: { entry: City; input: InputOf<'createCity', 'body'> };
   staff: { entry: StaffMember; input: InputOf<'addStaff', 'body'> };
@@ -51,6 +53,7 @@ const lists = {
   trades: 'listTrades',
   materials: 'listMaterials',
   packages: 'listPackages',
+  commonJobs: 'listCommonJobs',
   workers: 'listWorkers',
   cities: 'listCities',
   staff: 'listStaff',
@@ -60,6 +63,7 @@ const writes: { [Kind in EntryKind]: (api: Api) => Writes<Kind> } = {
   trades: (api) => ({ create: api.createTrade, update: api.updateTrade }),
   materials: (api) => ({ create: api.createMaterial, update: api.updateMaterial }),
   packages: (api) => ({ create: api.createPackage, update: api.updatePackage }),
+  commonJobs: (api) => ({ create: api.createCommonJob, update: api.updateCommonJob }),
   workers: (api) => ({ create: api.createWorker, update: api.updateWorker }),
   cities: (api) => ({ create: api.createCity, update: api.updateCity }),
   staff: (api) => ({ create: api.addStaff, update: api.updateStaff }),
@@ -104,9 +108,14 @@ export function useArrivedUnanswered<Kind extends EntryKind>(
   const { data } = useEntries(kind, q, { enabled: sent !== undefined });
   const stored: Record<string, unknown> | undefined = data?.find(({ id }) => id === save?.id);
   if (!sent || !stored) return false;
-  return Object.keys(sent).every(
-    (key) => JSON.stringify(sent[key]) === JSON.stringify(stored[key]),
-  );
+  return holds(stored, sent);
+}
+
+/** An answer may say more than was sent, as a common job's lines do with their prices. */
+function holds(stored: unknown, sent: unknown): boolean {
+  if (!(sent instanceof Object && stored instanceof Object)) return stored === sent;
+  if (Array.isArray(sent) && sent.length !== Reflect.get(stored, 'length')) return false;
+  return Object.entries(sent).every(([key, value]) => holds(Reflect.get(stored, key), value));
 }
 
 export interface PriceListFile {

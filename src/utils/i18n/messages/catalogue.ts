@@ -1,7 +1,9 @@
 import { defineMessages } from '../defineMessages';
+import { commonJobs } from './commonJobs';
 
 export const catalogue = defineMessages({
   en: {
+    commonJobs: commonJobs.en,
     name: 'Name',
     nameEn: 'English name',
     phone: 'Phone number',
@@ -219,6 +221,7 @@ export const catalogue = defineMessages({
     },
   },
   id: {
+    commonJobs: commonJobs.id,
     name: 'Nama',
     nameEn: 'Nama dalam bahasa Inggris',
     phone: 'Nomor HP',
