@@ -51,7 +51,8 @@ export type StackRoutes = {
    * With `fromDraft`, what was typed on Book Job is carried into the consultation.
    * It is filed under `addressId`, or under `city` where she gave only that.
    */
-  NewConsultation: { fromDraft?: true; addressId?: string; city?: string } | undefined;
+  NewConsultation:
+    { topic?: string; fromDraft?: true; addressId?: string; city?: string } | undefined;
 
   PlanEditor: { consultationId: string };
 
