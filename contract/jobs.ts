@@ -4,6 +4,16 @@ import type { PlannedJob } from './schemas/job';
 export const jobStates = ['planned', 'started', 'finished'] as const;
 export type JobState = (typeof jobStates)[number];
 
+export interface PersonDay {
+  workerId: string;
+  day: CalendarDate;
+}
+
+export interface WorkerDates {
+  workerId: string;
+  days: CalendarDate[];
+}
+
 /** One worker's time on a job. A worker who left keeps the days that he worked. */
 export interface Stint {
   workerId: string;
@@ -13,6 +23,12 @@ export interface Stint {
   until?: CalendarDate;
 }
 
+/** A work day on which a worker of the job did not come, or will not. */
+export interface Absence extends PersonDay {
+  /** Who has the day in his place. */
+  standInId?: string;
+}
+
 /** One trade's part of an order, as it is stored. */
 export interface Job extends PlannedJob {
   id: string;
@@ -20,6 +36,7 @@ export interface Job extends PlannedJob {
   /** Frozen when the job is scheduled: the days that are billed, then any that were added at no charge. */
   workDays: CalendarDate[];
   stints: Stint[];
+  absences?: Absence[];
   finishedOn: CalendarDate | null;
 }
 
@@ -32,17 +49,107 @@ export function isSameCrew(crew: readonly string[], workerIds: readonly string[]
   return crew.length === workerIds.length && workerIds.every((id) => crew.includes(id));
 }
 
-/** Who works on which day: as it was for days gone by, and as planned for the rest. */
-export function personDaysOf({
-  stints,
-  workDays,
-  finishedOn,
-}: Job): { workerId: string; day: CalendarDate }[] {
+/** The crew's days, had nobody been absent. */
+function rotaOf({ stints, workDays, finishedOn }: Job): PersonDay[] {
   return stints.flatMap(({ workerId, from = '', until }) =>
     workDays
       .filter((day) => day >= from && (!until || day < until) && (!finishedOn || day <= finishedOn))
       .map((day) => ({ workerId, day })),
   );
+}
+
+/** Follows a day of the rota from hand to hand, since a stand-in can be absent too. */
+function handOvers(absences: readonly Absence[], { workerId, day }: PersonDay): Absence[] {
+  const absence = absences.find((one) => one.workerId === workerId && one.day === day);
+  if (!absence?.standInId) return absence ? [absence] : [];
+  const others = absences.filter((one) => one !== absence);
+  return [absence, ...handOvers(others, { workerId: absence.standInId, day })];
+}
+
+/** Who works on which day: as it was for days gone by, and as planned for the rest. */
+export function personDaysOf(job: Job): PersonDay[] {
+  const { absences = [] } = job;
+  const worked = new Map<string, PersonDay>();
+  for (const planned of rotaOf(job)) {
+    const last = handOvers(absences, planned).at(-1);
+    const workerId = last ? last.standInId : planned.workerId;
+    // A stand-in who has since joined the crew still works his day only once.
+    if (workerId) worked.set(workerId + planned.day, { workerId, day: planned.day });
+  }
+  return [...worked.values()];
+}
+
+export function daysOf(personDays: readonly PersonDay[], workerId: string): CalendarDate[] {
+  return personDays
+    .filter((one) => one.workerId === workerId)
+    .map(({ day }) => day)
+    .sort();
+}
+
+/** With him absent on these days, and the stand-in, if there is one, in his place. */
+export function withAbsence(
+  job: Job,
+  workerId: string,
+  days: readonly CalendarDate[],
+  standInId?: string,
+): Job {
+  const { absences = [] } = withPresence(job, workerId, days);
+  const added = days.map((day) => ({ workerId, day, ...(standInId && { standInId }) }));
+  return { ...job, absences: [...absences, ...added] };
+}
+
+/** With these days his own again. */
+export function withPresence(job: Job, workerId: string, days: readonly CalendarDate[]): Job {
+  const isKept = (one: Absence): boolean => one.workerId !== workerId || !days.includes(one.day);
+  return { ...job, absences: job.absences?.filter(isKept) };
+}
+
+/** An absence lapses when the job leaves its day or the worker leaves the job, and its stand-in goes with it. */
+export function withoutLapsedAbsences(job: Job): Job {
+  const { absences } = job;
+  if (!absences) return job;
+  const standing = new Set(rotaOf(job).flatMap((planned) => handOvers(absences, planned)));
+  return { ...job, absences: absences.filter((absence) => standing.has(absence)) };
+}
+
+/** Those who were given some of the job's days without being on its crew. */
+export function standInsOf(job: Job): string[] {
+  const crew = crewOf(job);
+  const named = job.absences?.flatMap(({ standInId }) => standInId ?? []);
+  return [...new Set(named)].filter((id) => !crew.includes(id));
+}
+
+/** Each work day with how many fewer come than were ordered. */
+export function gapsOf(job: Job): { day: CalendarDate; missing: number }[] {
+  const personDays = personDaysOf(job);
+  return job.workDays
+    .map((day) => ({
+      day,
+      missing: job.workerCount - personDays.filter((one) => one.day === day).length,
+    }))
+    .filter(({ missing }) => missing > 0);
+}
+
+/** The days that an absence leaves short. */
+export function uncoveredDaysOf(job: Job): CalendarDate[] {
+  const { absences = [] } = job;
+  if (absences.length === 0) return [];
+  return gapsOf(job)
+    .map(({ day }) => day)
+    .filter((day) => absences.some((absence) => absence.day === day));
+}
+
+/** Who misses which days, and who comes on which in their place. */
+export function coverOf(job: Job): Record<'away' | 'standIns', WorkerDates[]> {
+  const { absences = [] } = job;
+  const datesOf = (workerIds: string[], personDays: PersonDay[]): WorkerDates[] =>
+    workerIds
+      .map((workerId) => ({ workerId, days: daysOf(personDays, workerId) }))
+      .filter(({ days }) => days.length > 0);
+  return {
+    away: datesOf(crewOf(job), absences),
+    standIns: datesOf(standInsOf(job), absences.length > 0 ? personDaysOf(job) : []),
+  };
 }
 
 /** With these workers from that day on. Before the job starts, nobody has a day to keep. */

@@ -21,7 +21,17 @@ export async function auditBooks(db: Database): Promise<string[]> {
   const crewOf = ofBooking(await db.selectFrom('crews').selectAll().execute());
   const daysOf = ofBooking(await db.selectFrom('workerDays').selectAll().execute());
 
-  const problems: string[] = [];
+  const heldWhileOff = await db
+    .selectFrom('daysOff')
+    .innerJoin('workerDays', (join) =>
+      join
+        .onRef('workerDays.workerId', '=', 'daysOff.workerId')
+        .onRef('workerDays.day', '=', 'daysOff.day'),
+    )
+    .selectAll('daysOff')
+    .execute();
+
+  const problems = heldWhileOff.map(({ workerId, day }) => `${workerId} is off and held on ${day}`);
   for (const booking of await db.selectFrom('bookings').selectAll().execute()) {
     const compare = (what: string, stored: unknown, expected: unknown) => {
       if (isDeepStrictEqual(stored, expected)) return;
@@ -71,6 +81,10 @@ export async function auditBooks(db: Database): Promise<string[]> {
 
     const workDays = booking.jobs.flatMap((job) => job.workDays).sort();
     compare('dates', [booking.startDate, booking.endDate], [workDays[0], workDays.at(-1)]);
+    const lapsed = booking.jobs.flatMap(({ absences = [], workDays: days }) =>
+      absences.filter(({ day }) => !days.includes(day)),
+    );
+    compare('absences outside the work days', lapsed, []);
     const holds = holdsOf(booking);
     const sorted = (rows: { jobId: string; workerId: string; day?: string }[]) =>
       rows.map(({ jobId, workerId, day }) => `${jobId} ${workerId} ${day}`).sort();

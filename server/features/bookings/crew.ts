@@ -1,13 +1,17 @@
 import { isDeepStrictEqual } from 'node:util';
 
+import { sql, type SqlBool } from 'kysely';
+
 import {
   crewOf,
   dateIn,
   lastOf,
   liveStatuses,
   personDaysOf,
+  standInsOf,
   type BookingReference,
   type Job,
+  type PersonDay,
   type RefusedCrew,
 } from '#contract';
 
@@ -37,7 +41,11 @@ export function holdsOf({
       job,
       crew:
         isLive && state !== 'finished'
-          ? crewOf(job).map((workerId) => ({ jobId, workerId, bookingId, lastDay }))
+          ? [
+              ...crewOf(job).map((workerId) => ({ jobId, workerId, bookingId, lastDay })),
+              // A job that runs over keeps its crew, and not those who stood in.
+              ...standInsOf(job).map((workerId) => ({ jobId, workerId, bookingId, lastDay: null })),
+            ]
           : [],
       days:
         isLive || state !== 'planned'
@@ -59,14 +67,7 @@ export async function saveCrews(tx: Tx, before: ListRow, after: ListRow): Promis
   if (changed.length === 0) return;
 
   // Locking those who leave as well lets two bookings swap workers without a deadlock.
-  const workerIds = changed.flatMap(({ job }) => job.stints.map(({ workerId }) => workerId));
-  const workers = await tx.db
-    .selectFrom('workers')
-    .select(['id', 'tradeId', 'active'])
-    .where('id', 'in', [...new Set(workerIds)])
-    .orderBy('id')
-    .forUpdate()
-    .execute();
+  const workers = await lockWorkers(tx, everyoneEverOn(changed.map(({ job }) => job)));
   const jobIds = changed.map(({ job }) => job.id);
   for (const table of ['crews', 'workerDays'] as const) {
     await tx.db
@@ -85,17 +86,62 @@ export async function saveCrews(tx: Tx, before: ListRow, after: ListRow): Promis
     );
     refuseThose('WORKER_UNSUITABLE', job, unsuitable);
   }
-  for (const hold of taken) await take(tx, hold, dateIn(after.timeZone, tx.now));
+  const today = dateIn(after.timeZone, tx.now);
+  for (const hold of taken) {
+    const earlier = had.find(({ job }) => job.id === hold.job.id);
+    await take(tx, hold, askedMoreOf(hold, earlier, today), today);
+  }
 }
 
-async function take({ db }: Tx, { job, crew, days }: Hold, today: string): Promise<void> {
+export function everyoneEverOn(jobs: Job[]): string[] {
+  return jobs.flatMap((job) => [...job.stints.map(({ workerId }) => workerId), ...standInsOf(job)]);
+}
+
+/** Whoever changes a worker's days, held or off, holds this lock. */
+export function lockWorkers(
+  { db }: Tx,
+  ids: string[],
+): Promise<Pick<Row<'workers'>, 'id' | 'tradeId' | 'active'>[]> {
+  return db
+    .selectFrom('workers')
+    .select(['id', 'tradeId', 'active'])
+    .where('id', 'in', [...new Set(ids)])
+    .orderBy('id')
+    .forUpdate()
+    .execute();
+}
+
+/** Those who join, start or get a new day ahead. What else the others are doing must not stop the step. */
+function askedMoreOf({ crew, days }: Hold, earlier: Hold | undefined, today: string): string[] {
+  const heldBefore = new Set(earlier?.days.map(keyOf));
+  return [
+    ...crew.filter((row) => !earlier?.crew.some((was) => isDeepStrictEqual(was, row))),
+    ...days.filter((row) => crew.length > 0 && row.day >= today && !heldBefore.has(keyOf(row))),
+  ].map(({ workerId }) => workerId);
+}
+
+function keyOf({ workerId, day }: PersonDay): string {
+  return workerId + day;
+}
+
+const dayIsOff = sql<SqlBool>`exists (
+  select 1 from "daysOff"
+  where "daysOff"."workerId" = "workerDays"."workerId" and "daysOff".day = "workerDays".day
+)`;
+
+async function take(
+  { db }: Tx,
+  { job, crew, days }: Hold,
+  needed: string[],
+  today: string,
+): Promise<void> {
   const runningOver =
-    crew.length === 0
+    needed.length === 0
       ? []
       : await db
           .selectFrom('crews')
           .select('workerId')
-          .where('workerId', 'in', crewOf(job))
+          .where('workerId', 'in', [...new Set(needed)])
           .where('lastDay', '<', today)
           .execute();
   if (crew.length > 0) await db.insertInto('crews').values(crew).execute();
@@ -108,11 +154,12 @@ async function take({ db }: Tx, { job, crew, days }: Hold, today: string): Promi
           .values(days)
           .onConflict((conflict) => conflict.doNothing())
           .returning(['workerId', 'day'])
+          .returning(dayIsOff.as('isOff'))
           .execute();
-  const got = new Set(held.map(({ workerId, day }) => workerId + day));
+  const got = new Set(held.filter(({ isOff }) => !isOff).map(keyOf));
   refuseThose('WORKER_UNAVAILABLE', job, [
     ...runningOver,
-    ...days.filter(({ workerId, day }) => !got.has(workerId + day)),
+    ...days.filter((day) => !got.has(keyOf(day))),
   ]);
 }
 

@@ -4,6 +4,7 @@ import {
   cityKey,
   crewOf,
   dateIn,
+  daysOf,
   spanOf,
   type CalendarDate,
   type CrewOption,
@@ -67,6 +68,18 @@ function clashesWith(
     .union(heldBy('crews').where(sql.ref('lastDay'), '<', today));
 }
 
+function daysOffOn(
+  db: Database,
+  job: Job,
+  today: CalendarDate,
+): SelectQueryBuilder<Tables, 'daysOff', { day: CalendarDate }> {
+  return db
+    .selectFrom('daysOff')
+    .select('day')
+    .where('workerId', '=', sql.ref<string>('worker.id'))
+    .where(isOneOf('day', sql.val(JSON.stringify(daysNeeded(job, today)))));
+}
+
 type RankedWorker = Worker & { key: string; rank: number };
 
 const ranks = { onTheCrew: 0, local: 1, fromElsewhere: 2, busy: 3 };
@@ -85,7 +98,7 @@ function ranked(
         .case()
         .when(eb.or(crewOf(job).map((id) => eb('id', '=', id))))
         .then(sql<number>`cast(${sql.lit(ranks.onTheCrew)} as bigint)`)
-        .when(eb.exists(clashesWith(db, job, today)))
+        .when(eb.or([eb.exists(clashesWith(db, job, today)), eb.exists(daysOffOn(db, job, today))]))
         .then(sql.lit(ranks.busy))
         .when('city', '=', city ?? '')
         .then(sql.lit(ranks.local))
@@ -97,7 +110,7 @@ function ranked(
     .where('active', '=', true);
 }
 
-/** The trade's workers: the crew first, then those who are free, locals ahead, then the busy. */
+/** The trade's workers: the crew first, then those who are free, locals ahead, then the busy and those who are off. */
 export async function listCrewOptions(
   services: Services,
   { user, params, query }: Call<'listCrewOptions'>,
@@ -111,7 +124,8 @@ export async function listCrewOptions(
     db
       .selectFrom(ranked(db, booking, job).where(matchesSearch(query.q)).as('worker'))
       .selectAll()
-      .select(jsonArrayFrom(clashesWith(db, job, booking.today)).as('clashes')),
+      .select(jsonArrayFrom(clashesWith(db, job, booking.today)).as('clashes'))
+      .select(jsonArrayFrom(daysOffOn(db, job, booking.today).orderBy('day')).as('off')),
     { ...query, by: { rank: 'integer', key: 'text' }, direction: 'asc' },
   );
   const bookingIds = page.items.flatMap(({ clashes }) => clashes.map(({ bookingId }) => bookingId));
@@ -122,8 +136,12 @@ export async function listCrewOptions(
     .orderBy('startDate')
     .execute();
 
-  return mapPage(page, ({ key: _key, rank: _rank, clashes, ...worker }) => ({
+  return mapPage(page, ({ key: _key, rank: _rank, clashes, off, ...worker }) => ({
     ...worker,
+    // A day that the job has already let him off is no obstacle.
+    daysOff: off
+      .map(({ day }) => day)
+      .filter((day) => !daysOf(job.absences ?? [], worker.id).includes(day)),
     busyWith: others.flatMap(({ id, code, jobs }) =>
       jobs
         .filter((other) => clashes.some(({ jobId }) => jobId === other.id))

@@ -2,6 +2,7 @@ import {
   crewOf,
   firstOf,
   lastOf,
+  standInsOf,
   startAfter,
   workDaysOf,
   type CalendarDate,
@@ -71,6 +72,7 @@ export function about(job: Job, { jobs }: { jobs: Job[] }): EntryDetails {
   return jobs.length > 1 ? { tradeName: job.trade.name, tradeNameEn: job.trade.nameEn } : {};
 }
 
+/** The crews, and those who stand in for them. */
 export function everyoneOn(jobs: Job[]): string[] {
-  return [...new Set(jobs.flatMap(crewOf))];
+  return [...new Set(jobs.flatMap((job) => [...crewOf(job), ...standInsOf(job)]))];
 }

@@ -7,11 +7,13 @@ import {
   withCrew,
   type CalendarDate,
   type Job,
+  type TimeZone,
+  type WorkingHours,
 } from '#contract';
 
 import { invalidInput, Refusal } from '../../../basics/refusal';
 import { readCalendar } from '../../firm';
-import { about, everyoneOn, firstJobOf, jobOf, replacing } from '../jobs';
+import { about, firstJobOf, jobOf, replacing } from '../jobs';
 import type { Acting, EntryDetails, Outcome } from '../step';
 
 interface Crew {
@@ -56,8 +58,7 @@ export async function confirm(
 }
 
 /** A job whose crew stays the same is given back as it is. Who is free is checked as the booking is saved. */
-export async function staffed(acting: Acting, jobs: Job[], crews: Crew[]): Promise<Job[]> {
-  const { booking } = acting;
+export async function staffed({ tx, booking }: Acting, jobs: Job[], crews: Crew[]): Promise<Job[]> {
   for (const { jobId, workerIds } of crews) {
     const job = jobOf({ jobs }, jobId);
     if (isSameCrew(crewOf(job), workerIds)) continue;
@@ -65,22 +66,25 @@ export async function staffed(acting: Acting, jobs: Job[], crews: Crew[]): Promi
     const needsSomeone =
       job.state === 'started' || (job === jobs[0] && booking.status !== 'submitted');
     if (needsSomeone && workerIds.length === 0) throw new Refusal('NO_WORKER_ASSIGNED');
-    jobs = replacing(jobs, withCrew(job, workerIds, await firstDayLeft(acting)));
+    const { workingHours } = await readCalendar(tx.db);
+    const from = firstDayLeft(booking.timeZone, tx.now, workingHours);
+    jobs = replacing(jobs, withCrew(job, workerIds, from));
   }
   return jobs;
 }
 
 /** Today belongs to the new crew until working hours are over, and then to the one that worked it. */
-async function firstDayLeft({ tx, booking }: Acting): Promise<CalendarDate> {
-  const today = dateIn(booking.timeZone, tx.now);
-  const { workingHours } = await readCalendar(tx.db);
-  const closesAt =
-    midnightOf(today, booking.timeZone) + Date.parse(`1970-01-01T${workingHours.to}Z`);
-  return tx.now < closesAt ? today : addDays(today, 1);
+export function firstDayLeft(timeZone: TimeZone, now: number, hours: WorkingHours): CalendarDate {
+  const today = dateIn(timeZone, now);
+  const closesAt = midnightOf(today, timeZone) + Date.parse(`1970-01-01T${hours.to}Z`);
+  return now < closesAt ? today : addDays(today, 1);
 }
 
-export async function naming({ tx }: Acting, jobs: Job[]): Promise<EntryDetails> {
-  const ids = everyoneOn(jobs);
+export function naming(acting: Acting, jobs: Job[]): Promise<EntryDetails> {
+  return namingWorkers(acting, jobs.flatMap(crewOf));
+}
+
+export async function namingWorkers({ tx }: Acting, ids: string[]): Promise<EntryDetails> {
   if (ids.length === 0) return { crewSize: 0 };
   const workers = await tx.db
     .selectFrom('workers')
@@ -88,5 +92,5 @@ export async function naming({ tx }: Acting, jobs: Job[]): Promise<EntryDetails>
     .where('id', 'in', ids)
     .orderBy('name')
     .execute();
-  return { crewSize: ids.length, workerNames: workers.map(({ name }) => name).join('\n') };
+  return { crewSize: workers.length, workerNames: workers.map(({ name }) => name).join('\n') };
 }
