@@ -41,6 +41,9 @@ export const bookingActions = [
   'start',
   'finishJob',
   'extendJob',
+  'markAbsent',
+  'markPresent',
+  'restaffDays',
   'explainLabour',
   'proposeChange',
   'acceptChange',
@@ -159,6 +162,13 @@ function moneyMove(by: Role, ...guards: Guard[]): Move {
   return { by, from: sinceConfirmation, guards };
 }
 
+/** Days are put right for pay, which can come after the order is over. */
+const attendanceMove: Move = {
+  by: 'operator',
+  from: ['in_progress', 'completed', 'cancelled'],
+  job: ['started', 'finished'],
+};
+
 /** The booking process: who may do what, from which status, and where it leads. */
 const movesOf: Record<BookingAction, readonly Move[]> = {
   edit: parties.map((by) => ({ by, from: ['draft'] })),
@@ -183,6 +193,10 @@ const movesOf: Record<BookingAction, readonly Move[]> = {
   extendJob: [
     { by: 'operator', from: ['confirmed', 'paid', 'in_progress'], job: ['planned', 'started'] },
   ],
+  markAbsent: [attendanceMove],
+  markPresent: [attendanceMove],
+  // Taken by marking a worker's time off, or taking it back.
+  restaffDays: [{ by: 'operator', from: liveStatuses, job: ['planned', 'started'] }],
   explainLabour: [{ by: 'operator', from: ['in_progress', 'completed'], guards: [labourIsShort] }],
   complete: [
     { by: 'customer', from: ['in_progress'], to: 'completed' },

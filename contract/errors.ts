@@ -9,7 +9,7 @@ export const errorTable = {
   BOOKING_CHANGED: [409, 'Someone else changed this booking first.'],
   NO_WORKER_ASSIGNED: [409, 'The booking needs at least one worker.'],
   BANK_ACCOUNT_MISSING: [409, 'Set the bank account before confirming a booking.'],
-  WORKER_UNAVAILABLE: [409, 'A worker is on another booking on those days.'],
+  WORKER_UNAVAILABLE: [409, 'A worker is on another booking, or off, on those days.'],
   WORKER_ASSIGNED: [409, 'Restaff the bookings of this worker first.'],
   TOO_EARLY_TO_START: [409, 'The start date has not come yet.'],
   TOO_EARLY_TO_COMPLETE: [409, 'An operator can complete a job 3 days after its last work day.'],

@@ -21,6 +21,8 @@ export interface LiveEvents {
   'notification:new': Notification;
   'notifications:changed': Nothing;
   'catalogue:changed': Nothing;
+  /** `id` is the worker's. */
+  'timeOff:changed': { id: string };
   'settings:changed': Nothing;
   'addresses:changed': Nothing;
   'profile:changed': Nothing;

@@ -41,6 +41,7 @@ export * from './schemas/notifications';
 export * from './schemas/plans';
 export * from './schemas/priceList';
 export * from './schemas/room';
+export * from './schemas/schedule';
 export * from './schemas/uploads';
 export * from './search';
 export * from './tasks';

@@ -6,6 +6,8 @@ export const limits = {
   waitDays: 60,
   /** On one job, beyond those that are billed. */
   extraDays: 90,
+  /** In one spell of a worker's time off. */
+  timeOffDays: 366,
   closedRanges: 100,
   closedRangeDays: 60,
   quantity: 10_000,

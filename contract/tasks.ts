@@ -1,8 +1,8 @@
 import type { AftercareAction } from './aftercare';
 import { canBeRefunded, type BookingAction, type Standing } from './bookingProcess';
 import { addDays, completableFrom, type CalendarDate } from './calendar';
-import { crewOf } from './jobs';
-import { firstOf } from './workCalendar';
+import { crewOf, uncoveredDaysOf, type Job } from './jobs';
+import { firstOf, lastOf } from './workCalendar';
 
 export const operatorTasks = [
   'toConfirm',
@@ -46,7 +46,6 @@ export function tasksOf(order: Standing): DatedTask[] {
     .map((job) => ({ job, start: firstOf(job.workDays) }))
     .sort((a, b) => Date.parse(a.start) - Date.parse(b.start));
   const [next] = toCome;
-  const short = toCome.find(({ job }) => crewOf(job).length < job.workerCount);
   const isBeingChecked = order.latestProof === 'pending';
   // Waiting for a first payment is nobody's task, unless the firm has sent back too much.
   const isOverdue = money.dueNowIdr > 0 && (status !== 'confirmed' || money.refundedIdr > 0);
@@ -70,13 +69,28 @@ export function tasksOf(order: Standing): DatedTask[] {
   if (status === 'in_progress') {
     tasks.push({ kind: 'canComplete', action: 'complete', from: completableFrom(order.endDate) });
   }
-  if (short) {
-    const from = addDays(short.start, -staffingDays);
-    tasks.push({ kind: 'crewShort', action: 'assignWorkers', jobId: short.job.id, from });
-  }
+  if (isBeingStaffed) tasks.push(...crewShort(order.jobs));
   if (order.labourShortIdr > 0) tasks.push({ kind: 'labourShort', action: 'credit' });
   if (isOverdue && !isBeingChecked) tasks.push({ kind: 'balanceDue', action: 'recordPayment' });
   return [...tasks, ...reportDue(order)];
+}
+
+/** A crew that is too small stays a task until its job starts, and an absence until its day is over. */
+function crewShort(jobs: readonly Job[]): DatedTask[] {
+  const short = jobs
+    .filter(({ state }) => state !== 'finished')
+    .map((job) => {
+      const lacksCrew = job.state === 'planned' && crewOf(job).length < job.workerCount;
+      return { jobId: job.id, lacksCrew, days: lacksCrew ? job.workDays : uncoveredDaysOf(job) };
+    })
+    .filter(({ days }) => days.length > 0)
+    .sort((a, b) => Date.parse(firstOf(a.days)) - Date.parse(firstOf(b.days)));
+  const named = short.find(({ lacksCrew }) => lacksCrew) ?? short.at(-1);
+  if (!named) return [];
+  const days = short.flatMap((one) => one.days);
+  const from = addDays(firstOf(days), -staffingDays);
+  const until = named.lacksCrew ? undefined : addDays(lastOf(days), 1);
+  return [{ kind: 'crewShort', action: 'assignWorkers', jobId: named.jobId, from, until }];
 }
 
 /** From the first work day after the latest report. A day that was missed stays due until the next one. */

@@ -9,6 +9,7 @@ import { consultationEndpoints } from './consultations';
 import type { xlsxType } from './endpoint';
 import { firmEndpoints } from './firm';
 import { generalEndpoints } from './general';
+import { scheduleEndpoints } from './schedule';
 
 export { xlsxType, type Endpoint } from './endpoint';
 
@@ -21,6 +22,7 @@ export const endpoints = {
   ...commonJobEndpoints,
   ...firmEndpoints,
   ...bookingEndpoints,
+  ...scheduleEndpoints,
   ...consultationEndpoints,
 };
 

@@ -89,6 +89,8 @@ export const bookingCommand = z.discriminatedUnion('action', [
     days: wholeNumber(1, limits.extraDays),
     reason: note,
   }),
+  command('markAbsent', { jobId, workerId: id, day: calendarDate }),
+  command('markPresent', { jobId, workerId: id, day: calendarDate }),
   command('explainLabour', { reason }),
   command('proposeChange', {
     id,

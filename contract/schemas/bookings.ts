@@ -32,7 +32,13 @@ const job = plannedJob.extend({
 });
 export type BookingJob = z.infer<typeof job>;
 
+const workerDates = z.array(z.object({ workerId: z.string(), days: z.array(z.string()) }));
+
 const jobDetail = job.extend({
+  /** Those of the crew who miss some of its days. */
+  away: workerDates,
+  /** Who comes in their place, and when. They are among the booking's `workers`. */
+  standIns: workerDates,
   /** Which of its work days today is, or the last that has passed. Null unless it is under way. */
   dayNumber: z.number().nullable(),
   allowedActions: z.array(action),
@@ -261,7 +267,9 @@ export const crewQuery = searchQuery.extend({
 });
 
 export const crewOption = worker.extend({
-  /** The bookings that hold this worker on those days. Empty means free. */
+  /** Those of the job's days on which he is off. */
+  daysOff: z.array(z.string()),
+  /** The bookings that hold this worker on those days. He is free if this and `daysOff` are empty. */
   busyWith: z.array(
     bookingReference.extend({
       startDate: z.string(),

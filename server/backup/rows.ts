@@ -41,6 +41,7 @@ export const tableKeys: { [Name in keyof Tables]: Key<Tables[Name]> } = {
   problems: { bookingId: 'text', id: 'text' },
   crews: { jobId: 'text', workerId: 'text' },
   workerDays: { workerId: 'text', day: 'text' },
+  daysOff: { workerId: 'text', day: 'text' },
   customerTerms: { customerId: 'text', term: 'text' },
 };
 

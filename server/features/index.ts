@@ -15,6 +15,7 @@ import {
   remindUnpaid,
   removeStaleDrafts,
   renameCustomer,
+  scheduleHandlers,
   tellOfNewBankAccount,
   withdrawRevision,
 } from './bookings';
@@ -60,6 +61,7 @@ export function featureHandlers(services: Services): FeatureHandlers {
     ...firmHandlers(services, { onBankAccountChanged: tellOfNewBankAccount }),
     ...records,
     ...documentHandlers(services, records),
+    ...scheduleHandlers(services),
     ...deletionHandlers(services),
     ...syncHandlers(services),
   };

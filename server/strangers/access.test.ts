@@ -26,6 +26,10 @@ const each = (people: Person[], names: EndpointName[]) =>
 /** Who may make the scene's request. Written from the product's rules, not from the table's `access`. */
 const mayCall = new Map([
   ...each(
+    ['operator'],
+    ['getSchedule', 'listTimeOff', 'previewTimeOff', 'addTimeOff', 'removeTimeOff'],
+  ),
+  ...each(
     [...signedOut, ...signedIn],
     ['checkHealth', 'getServerInfo', 'getPhoto', 'requestCode', 'verifyCode'],
   ),

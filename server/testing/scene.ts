@@ -71,6 +71,7 @@ export async function setScene({ server, operator, trade, cement, hire, addCusto
     body: { ...newCommonJob, name: `${name}a` },
   });
   const worker = await hire();
+  const spell = { from: '2027-04-01', to: '2027-04-02' };
   const image = { name: 'a.jpg', bytes: await plainImage().jpeg().toBuffer() };
   const priceList = { name: 'a.csv', bytes: Buffer.from(`Nama,Satuan,Harga\n${name}b,sak,500\n`) };
   const link = new URL(photoUrl, server.url);
@@ -135,6 +136,11 @@ export async function setScene({ server, operator, trade, cement, hire, addCusto
     listWorkers: search,
     createWorker: { body: { name, tradeId: trade.id, phone: nextPhone(), city: 'Jakarta' } },
     updateWorker: { params: { id: worker.id }, body: { city: name, tradeId: trade.id } },
+    getSchedule: { query: { from: '2027-03-01' } },
+    listTimeOff: { params: { id: worker.id } },
+    previewTimeOff: { params: { id: worker.id }, query: spell },
+    addTimeOff: { params: { id: worker.id }, body: { ...spell, jobs: [] } },
+    removeTimeOff: { params: { id: worker.id }, query: spell },
     listCities: search,
     createCity: { body: newCity },
     updateCity: { params: { id: city.id }, body: { lat: 2 } },

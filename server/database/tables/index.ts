@@ -7,6 +7,7 @@ import type { BookingTables } from './bookings';
 import type { ConsultationTables } from './consultations';
 import type { CatalogueTables } from './catalogue';
 import type { CommonJobTables } from './commonJobs';
+import type { DaysOffTables } from './daysOff';
 import type { FirmTables } from './firm';
 import type { InstallationTables } from './installation';
 import type { NotificationTables } from './notifications';
@@ -24,6 +25,7 @@ export interface Tables
     NotificationTables,
     ConsultationTables,
     BookingTables,
+    DaysOffTables,
     AftercareTables {}
 
 export type Database = Kysely<Tables>;

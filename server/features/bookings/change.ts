@@ -6,6 +6,7 @@ import {
   settledStatus,
   spanOf,
   withEntries,
+  withoutLapsedAbsences,
   type BookingStatus,
 } from '#contract';
 
@@ -115,11 +116,12 @@ async function save(
   { changes, postings = [] }: Outcome,
   to: BookingStatus,
 ): Promise<BookingRow> {
-  const jobs = changes?.jobs ?? booking.jobs;
+  const jobs = changes?.jobs?.map(withoutLapsedAbsences) ?? booking.jobs;
   const isFinished =
     to === 'completed' || (to === 'in_progress' && jobs.every(({ state }) => state === 'finished'));
   const moved = {
     ...changes,
+    ...(changes?.jobs && { jobs }),
     ...spanOf(jobs),
     workerIds: everyoneOn(jobs),
     ...withEntries(booking, postings),

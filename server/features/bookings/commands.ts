@@ -10,6 +10,7 @@ import { complete, rate } from './actions/completing';
 import { correctEntry, credit, recordRefund, setRefundAccount } from './actions/money';
 import { edit, editIfDraft, OutdatedDraft, submit } from './actions/ordering';
 import { assignWorkers, confirm } from './actions/staffing';
+import { markAbsent, markPresent } from './actions/staffingDays';
 import { explainLabour, extendJob, finishJob, reschedule, start } from './actions/work';
 import { changeBooking } from './change';
 import { acceptChange, dropChange, proposeChange } from './changes/steps';
@@ -94,6 +95,10 @@ function perform(acting: Acting, command: BookingCommand): ReturnType<Step['perf
       return finishJob(acting, command);
     case 'extendJob':
       return extendJob(acting, command);
+    case 'markAbsent':
+      return markAbsent(acting, command);
+    case 'markPresent':
+      return markPresent(acting, command);
     case 'explainLabour':
       return explainLabour(acting, command);
     case 'proposeChange':

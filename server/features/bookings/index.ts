@@ -22,6 +22,7 @@ export { renameCustomer } from './customerSearch';
 export { removeStaleDrafts } from './draftRemoval';
 export { hasBookings, leaveBookings, previewLeaving } from './leaving';
 export { remindUnpaid, tellOfNewBankAccount } from './notices/reminders';
+export { scheduleHandlers } from './schedule';
 export { cancelOrdersOfBlocked } from './wholesale';
 
 export function bookingHandlers(

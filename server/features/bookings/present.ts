@@ -2,6 +2,7 @@ import {
   allowedActions,
   allowedAftercare,
   allowedOnJob,
+  coverOf,
   crewOf,
   shortfallOf,
   spanOf,
@@ -20,6 +21,7 @@ import {
   type BookingDetail,
   type Language,
   type Role,
+  type Shortfall,
   type TimelineEntry,
 } from '#contract';
 
@@ -87,8 +89,15 @@ export function presentBooking(services: Services, row: ListRow): Booking {
 }
 
 function presentJob(job: Job): BookingJob {
-  const { stints: _stints, ...shown } = job;
+  const { stints: _stints, absences: _absences, ...shown } = job;
   return Object.assign(shown, spanOf([job]), { assignedWorkerIds: crewOf(job) });
+}
+
+/** What is not yet credited or explained, with the days that it stands for. */
+function openShortfall({ jobs, status }: ListRow, amountIdr: number): Shortfall | null {
+  if (amountIdr === 0) return null;
+  const whole = shortfallOf(jobs, status === 'completed');
+  return { personDays: Math.ceil((whole.personDays * amountIdr) / whole.amountIdr), amountIdr };
 }
 
 function dayNumberOf({ state, workDays }: Job, today: CalendarDate): number | null {
@@ -119,6 +128,7 @@ export function presentDetail(
     premiumPackage: row.premiumPackage,
     jobs: row.jobs.map((job) => ({
       ...presentJob(job),
+      ...coverOf(job),
       dayNumber: dayNumberOf(job, facts.today),
       allowedActions: allowedOnJob(role, facts, job),
     })),
@@ -129,10 +139,7 @@ export function presentDetail(
       photoUrls: row.fromPlan.photoIds.map((id) => photoLink(services, id)),
     },
     pendingChange,
-    labourShortfall:
-      facts.labourShortIdr > 0
-        ? { ...shortfallOf(row.jobs, row.status === 'completed'), amountIdr: facts.labourShortIdr }
-        : null,
+    labourShortfall: openShortfall(row, facts.labourShortIdr),
     warrantyDays: row.warrantyDays,
     warrantyUntil: row.warrantyUntil,
     dailyReports: row.dailyReports,

@@ -21,6 +21,8 @@ const booking = one(
     'countBookings',
     'listCrewOptions',
     'suggestCrews',
+    'getSchedule',
+    'previewTimeOff',
     'findBookingsOnDates',
     'previewDeletion',
     'previewChange',
@@ -39,10 +41,16 @@ const catalogue = all(
   'listPackages',
   'listCommonJobs',
   'listWorkers',
+  'getSchedule',
+  'previewTimeOff',
   'listCities',
   'listCrewOptions',
   'previewChange',
   'getSetupChecklist',
+);
+const timeOff = one(
+  'listTimeOff',
+  all('getSchedule', 'previewTimeOff', 'listCrewOptions', 'suggestCrews'),
 );
 const settings = all('getSettings', 'getSetupChecklist', 'getBooking', 'previewChange');
 const people = all('listStaff', 'listCustomers', 'getCustomer', 'getSetupChecklist');
@@ -100,6 +108,10 @@ const madeStale: Record<Change, Shown[]> = {
   createCity: [catalogue],
   updateCity: [catalogue],
   importPriceList: [catalogue],
+
+  'timeOff:changed': [timeOff],
+  addTimeOff: [timeOff, everyBooking],
+  removeTimeOff: [timeOff, everyBooking],
 
   'settings:changed': [settings, pricedDraft],
   updateSettings: [settings],

@@ -5,6 +5,7 @@ import { addAftercare } from './aftercare';
 import { upgradeCatalogue } from './catalogue';
 import { addCommonJobs } from './commonJobs';
 import { upgradeConsultations } from './consultations';
+import { addDaysOff } from './daysOff';
 import { addJobs } from './jobs';
 import { addLedger } from './ledger';
 import { upgradeNotifications } from './notifications';
@@ -25,6 +26,7 @@ export async function upgradeToRenovations(trx: Untyped): Promise<void> {
   await addLedger(trx);
   await addTasks(trx);
   await addJobs(trx);
+  await addDaysOff(trx);
   await addAftercare(trx);
   await addPhoneOrders(trx);
   await addCommonJobs(trx);

@@ -15,7 +15,7 @@ export const errors = defineMessages({
     BOOKING_CHANGED: 'Someone else just changed this order. Check it and try again.',
     NO_WORKER_ASSIGNED: 'Assign at least one worker.',
     BANK_ACCOUNT_MISSING: 'Set the bank account under Business before confirming.',
-    WORKER_UNAVAILABLE: 'A worker is on another job on those days. Choose someone else.',
+    WORKER_UNAVAILABLE: 'A worker is on another job, or off, on those days. Choose someone else.',
     WORKER_ASSIGNED: 'This worker is still assigned to a job. Replace them there first.',
     TOO_EARLY_TO_START: 'The job can start on its start date.',
     TOO_EARLY_TO_COMPLETE: 'You can complete this job 3 days after its last work day.',
@@ -90,7 +90,8 @@ export const errors = defineMessages({
     BOOKING_CHANGED: 'Pesanan ini baru saja diubah orang lain. Periksa, lalu coba lagi.',
     NO_WORKER_ASSIGNED: 'Tugaskan minimal satu tukang.',
     BANK_ACCOUNT_MISSING: 'Isi rekening bank di menu Usaha sebelum mengonfirmasi.',
-    WORKER_UNAVAILABLE: 'Ada tukang yang sudah bertugas di tanggal itu. Pilih tukang lain.',
+    WORKER_UNAVAILABLE:
+      'Ada tukang yang sudah bertugas atau izin di tanggal itu. Pilih tukang lain.',
     WORKER_ASSIGNED: 'Tukang ini masih bertugas di pesanan aktif. Ganti dulu di pesanan itu.',
     TOO_EARLY_TO_START: 'Pekerjaan baru bisa dimulai pada tanggal mulainya.',
     TOO_EARLY_TO_COMPLETE: 'Pekerjaan ini bisa diselesaikan 3 hari setelah hari kerja terakhir.',
