@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { roles } from './accounts';
+import { roles, type Role } from './accounts';
 import { calendarDate, id, instant } from './fields';
 import { jobInput, jobList, plannedJob, staffMaterialInputs } from './job';
 
@@ -39,6 +39,11 @@ export type ChangeEffect = z.infer<typeof changeEffect>;
 
 export function changesAnything({ jobs, materials }: ChangeEffect): boolean {
   return jobs.length + materials.length > 0;
+}
+
+/** An operator who answers the firm's own proposal is recording what the customer said. */
+export function isAnsweredByPhone(answeredBy: Role, proposedBy: Role | null | undefined): boolean {
+  return answeredBy === 'operator' && (proposedBy === 'operator' || proposedBy === 'consultant');
 }
 
 export const pendingChange = changeEffect.extend({

@@ -18,10 +18,10 @@ export function unindexed(condition: Condition): Condition {
   return (eb) => eb.fn<SqlBool>('coalesce', [condition(eb), eb.lit(false)]);
 }
 
-/** A customer sees her own bookings, and an operator every one that has been submitted. */
+/** A customer sees her own bookings, and an operator her own drafts and all that were submitted. */
 export function visibleTo(user: Viewer): Condition {
   return (eb) =>
-    user.role === 'customer' ? eb('customerId', '=', user.id) : eb('submittedAt', 'is not', null);
+    user.role === 'customer' ? eb('customerId', '=', user.id) : eb.or([eb('submittedAt', 'is not', null), eb('draftedBy', '=', user.id)]);
 }
 
 /** The whole row, if this user may see it. */

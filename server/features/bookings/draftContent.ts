@@ -17,6 +17,7 @@ import { Refusal } from '../../basics/refusal';
 import { precompiled, type Content, type Database, type Slots } from '../../database';
 import { jobsIn, quote } from '../catalogue';
 import { calendarOf, depositRuleOf } from '../firm';
+import { partyOf, type Author, type Party } from './draftParty';
 import { draftsOf } from './draftRemoval';
 import { takeFromPlan, type PlanCopy } from './plan';
 import type { BookingRow } from './rows';
@@ -27,18 +28,18 @@ export type Order = Omit<BookingInput, 'id' | 'photoUrls'>;
 export type PricedOrder = Content &
   DepositTerms &
   PlanCopy &
+  Party &
   Pick<
     BookingRow,
     | 'title'
     | 'startDate'
     | 'endDate'
     | 'description'
-    | 'addressId'
     | 'premiumPackageId'
     | 'premiumPackage'
     | 'warrantyDays'
     | 'dailyReports'
-  > & { address: Place; city: string };
+  > & { city: string };
 
 /** All that a draft depends on besides the catalogue. */
 interface Surroundings {
@@ -51,22 +52,22 @@ interface Surroundings {
   isIdTaken: boolean;
 }
 
-type Ids = Record<'id' | 'customerId' | 'addressId', string>;
+type Ids = Record<'id' | 'authorId' | 'addressId', string>;
 
 // The installation is always one row, whichever of the others there are.
-const findSurroundings = precompiled((db, { id, customerId, addressId }: Slots<Ids>) => {
+const findSurroundings = precompiled((db, { id, authorId, addressId }: Slots<Ids>) => {
   const bookings = db.selectFrom('bookings');
   return db
     .selectFrom('installation')
     .leftJoin('settings', (join) => join.onTrue())
     .leftJoin('addresses', (join) =>
-      join.on('addresses.id', '=', addressId).on('userId', '=', customerId),
+      join.on('addresses.id', '=', addressId).on('userId', '=', authorId),
     )
     .select(['label', 'line', 'city', 'lat', 'lng', 'pinPlaced', 'directions'])
     .select(['depositPercent', 'depositFromIdr', 'restDays', 'closedDates', 'warrantyDays'])
     .select(({ exists, fn }) => [
       exists(bookings.select('id').where('id', '=', id)).as('isTaken'),
-      bookings.select(fn.countAll<number>().as('count')).where(draftsOf(customerId)).as('drafts'),
+      bookings.select(fn.countAll<number>().as('count')).where(draftsOf(authorId)).as('drafts'),
     ]);
 });
 
@@ -96,15 +97,15 @@ export async function lookAround(db: Database, ids: Ids): Promise<Surroundings> 
 /** The order at today's catalogue, terms and calendar. Its jobs keep the ids of those that it had. */
 export async function priceDraft(
   db: Database,
-  customerId: string,
+  author: Author,
   order: Order,
   { address, depositRule, calendar, standardWarrantyDays }: Surroundings,
   earlier: Job[] = [],
 ): Promise<PricedOrder> {
   const wanted = jobsIn(order, earlier);
-  if (!address) throw new Refusal('ADDRESS_MISSING');
+  const party = await partyOf(db, author, order, address);
   if (closureOn(order.startDate, calendar)) throw new Refusal('START_DATE_CLOSED');
-  const plan = await takeFromPlan(db, customerId, order.planId);
+  const plan = await takeFromPlan(db, author.id, order.planId);
   const { premiumPackageId = null } = order;
   const quoted = await quote(db, {
     jobs: wanted,
@@ -133,8 +134,7 @@ export async function priceDraft(
     warrantyDays: Math.max(quoted.promises.warrantyDays, standardWarrantyDays),
     dailyReports: quoted.promises.dailyReports,
     description: order.description,
-    addressId: order.addressId,
-    address,
-    city: address.city,
+    ...party,
+    city: party.address.city,
   };
 }

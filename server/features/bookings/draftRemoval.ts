@@ -11,20 +11,25 @@ export const draftsPerCustomer = 100;
 const draftLifetime = 30 * day;
 const removedAtOnce = 500;
 
-export function draftsOf(customerId: OrSlot<string>): Condition {
-  return (eb) => eb.and([eb('customerId', '=', customerId), eb('submittedAt', 'is', null)]);
+/** A customer's own, or those that an operator is taking by phone. */
+export function draftsOf(authorId: OrSlot<string>): Condition {
+  return (eb) =>
+    eb.or([
+      eb.and([eb('customerId', '=', authorId), eb('submittedAt', 'is', null)]),
+      eb('draftedBy', '=', authorId),
+    ]);
 }
 
-/** A customer cannot see her server drafts, so at the cap the older half goes and she carries on. */
+/** Nobody can list her server drafts, so at the cap the older half goes and she carries on. */
 export async function makeRoom(services: Services, user: Caller): Promise<void> {
-  await transactAs(services, user, (tx, { id: customerId }) => {
+  await transactAs(services, user, (tx, { id }) => {
     const newest = tx.db
       .selectFrom('bookings')
       .select('id')
-      .where(draftsOf(customerId))
+      .where(draftsOf(id))
       .orderBy('updatedAt', 'desc')
       .limit(draftsPerCustomer / 2);
-    return removeDrafts(tx, (eb) => eb.and([draftsOf(customerId)(eb), eb('id', 'not in', newest)]));
+    return removeDrafts(tx, (eb) => eb.and([draftsOf(id)(eb), eb('id', 'not in', newest)]));
   });
 }
 
@@ -42,8 +47,12 @@ export async function removeStaleDrafts(services: Services): Promise<void> {
   if (removed === removedAtOnce) await removeStaleDrafts(services);
 }
 
-export async function removeDraftsOf(tx: Tx, customerId: string): Promise<void> {
-  await removeDrafts(tx, draftsOf(customerId));
+/** With those that operators began for her, which hold her name and an address. */
+export async function removeDraftsOf(tx: Tx, { id, phone }: Caller): Promise<void> {
+  await removeDrafts(tx, draftsOf(id));
+  await removeDrafts(tx, (eb) =>
+    eb.and([eb('draftedBy', 'is not', null), eb('customerPhone', '=', phone)]),
+  );
 }
 
 async function removeDrafts(tx: Tx, which: Condition): Promise<number> {

@@ -13,6 +13,7 @@ import { editIfDraft } from './actions/ordering';
 import { noAftercare } from './aftercare/summary';
 import { readBooking } from './detail';
 import { lookAround, priceDraft, type PricedOrder } from './draftContent';
+import type { Party } from './draftParty';
 import { draftsPerCustomer, makeRoom } from './draftRemoval';
 import { newOrderCode } from './orderCode';
 import { presentDetail } from './present';
@@ -43,11 +44,11 @@ async function createOrEdit(
   const created = await createDraft(services, user, id, input);
   if (created && !input.photoUrls?.length) {
     const detail = { ...created, workers: [], payments: [], ledger: [], timeline: [] };
-    const { role, language: customerLanguage } = user;
+    const { role, language } = user;
     return presentDetail(services, detail, {
       role,
       bankAccount: null,
-      customerLanguage,
+      customerLanguage: role === 'customer' ? language : null,
       pendingChange: null,
       latestReport: null,
       problems: [],
@@ -56,7 +57,7 @@ async function createOrEdit(
 
   const { tradeId: _tradeId, workerCount: _workerCount, days: _days, ...rest } = input;
   const blank = { title: null, materials: [], photoUrls: [], premiumPackageId: null, planId: null };
-  const whole = { ...blank, ...rest, jobs: [...jobsIn(input)] };
+  const whole = { ...blank, requestedWorkerIds: [], ...rest, jobs: [...jobsIn(input)] };
   return transactAs(services, user, async (tx) => {
     await editIfDraft(tx, { user, id }, whole);
     return readBooking(tx, user, id);
@@ -73,14 +74,14 @@ async function createDraft(
   const { db } = services;
   const surroundings = await lookAround(db, {
     id,
-    customerId: user.id,
-    addressId: input.addressId,
+    authorId: user.id,
+    addressId: input.addressId ?? '',
   });
   if (surroundings.isIdTaken) return null;
 
   const draft: BookingRow = {
     ...emptyDraft(id, user, services.clock.now()),
-    ...(await priceDraft(db, user.id, input, surroundings)),
+    ...(await priceDraft(db, user, input, surroundings)),
   };
   if (surroundings.draftCount >= draftsPerCustomer) await makeRoom(services, user);
 
@@ -106,7 +107,7 @@ export function emptyDraft(
   id: string,
   customer: Pick<Caller, 'id' | 'name' | 'phone'>,
   now: number,
-): Omit<BookingRow, keyof PricedOrder> {
+): Omit<BookingRow, Exclude<keyof PricedOrder, keyof Party> | 'address' | 'addressId'> {
   return {
     id,
     code: newOrderCode(),
@@ -116,6 +117,8 @@ export function emptyDraft(
     customerName: customer.name,
     customerPhone: customer.phone,
     searchText: '',
+    draftedBy: null,
+    requestedWorkers: [],
     photoIds: [],
     timeZone: defaultTimeZone,
     workerIds: [],

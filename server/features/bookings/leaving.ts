@@ -62,7 +62,7 @@ export async function leaveBookings(
   if (blocking.length > 0) throw new Refusal('ACTIVE_BOOKING', { bookings: blocking });
   if (owing.length > 0) throw new Refusal('BALANCE_DUE', { bookings: owing });
 
-  await removeDraftsOf(tx, user.id);
+  await removeDraftsOf(tx, user);
   await cancelUnpaid(tx, user, user.id);
   await anonymise(tx, user.id, refundAccount);
   tellOfMany(tx, { roles: ['operator'] }, ids);

@@ -13,7 +13,9 @@ import {
 import { rateLimited, Refusal } from '../../../basics/refusal';
 import { day } from '../../../basics/time';
 import { nextAllowedAt } from '../../../services/allowance';
+import type { Caller } from '../../../services/handlers';
 import type { Tx } from '../../../services/transact';
+import { enrolPhoneCustomer, keepAddress } from '../../accounts';
 import { findServedCity } from '../../catalogue';
 import { lockRevisions } from '../../consultations';
 import { attachUploads, detachUploads } from '../../uploads';
@@ -21,10 +23,13 @@ import { changeBooking } from '../change';
 import { hasStatus, unindexed } from '../conditions';
 import { indexCustomer } from '../customerSearch';
 import { lookAround, priceDraft, type Order, type PricedOrder } from '../draftContent';
+import { askedBy } from '../draftParty';
 import type { BookingChanges, BookingRow } from '../rows';
 import type { Acting, Outcome, Target } from '../step';
 
 type Edits = Partial<Omit<BookingInput, 'id'>>;
+
+type Buyer = Pick<Caller, 'id' | 'name' | 'phone' | 'isBlocked'>;
 
 /** A submit that is refused because the stored draft is no longer what it would buy. */
 export class OutdatedDraft extends Refusal {}
@@ -62,8 +67,9 @@ export async function submit(
   acting: Acting,
   { expectedTotalIdr, version }: { expectedTotalIdr: number; version?: number },
 ): Promise<Outcome> {
-  const { tx, user, booking } = acting;
-  await refuseIfOverLimits(acting);
+  const { tx, booking } = acting;
+  const buyer = await buyerOf(acting);
+  await refuseIfOverLimits(tx, buyer);
   if (booking.firstPlanId) await lockRevisions(tx, booking.firstPlanId);
   const order = await priceAgain(acting, {});
 
@@ -95,19 +101,27 @@ export async function submit(
       ...order,
       city: city.name,
       timeZone: city.timeZone,
-      customerName: user.name,
-      customerPhone: user.phone,
-      searchText: await indexCustomer(tx, user, tx.now),
+      addressId: order.addressId ?? (await keepAddress(tx, buyer.id, order.address)),
+      draftedBy: null,
+      customerId: buyer.id,
+      customerName: buyer.name,
+      customerPhone: buyer.phone,
+      searchText: await indexCustomer(tx, buyer, tx.now),
       submittedAt: tx.now,
     },
     entry: { amountIdr: order.totalIdr, startDate: order.startDate },
   };
 }
 
+async function buyerOf({ tx, user, booking }: Acting): Promise<Buyer> {
+  const { customer } = askedBy(booking);
+  return customer ? enrolPhoneCustomer(tx, customer.phone, customer.name) : user;
+}
+
 /** Keeps one account from burying the board. Her writes take turns, so the counts cannot be raced. */
-async function refuseIfOverLimits({ tx, user }: Acting): Promise<void> {
-  if (user.isBlocked) throw new Refusal('CUSTOMER_BLOCKED');
-  const hers = tx.db.selectFrom('bookings').where('customerId', '=', user.id);
+async function refuseIfOverLimits(tx: Tx, buyer: Buyer): Promise<void> {
+  if (buyer.isBlocked) throw new Refusal('CUSTOMER_BLOCKED');
+  const hers = tx.db.selectFrom('bookings').where('customerId', '=', buyer.id);
 
   const limit = limits.unconfirmedOrders;
   const unconfirmed = hers
@@ -129,7 +143,6 @@ async function priceAgain(
 ): Promise<PricedOrder> {
   const { title, startDate, description, premiumPackageId, planId, jobs } = booking;
   const materials = booking.materials.map(({ materialId, quantity }) => ({ materialId, quantity }));
-  const addressId = booking.addressId ?? '';
   const order = {
     title,
     startDate,
@@ -137,9 +150,9 @@ async function priceAgain(
     premiumPackageId,
     planId,
     materials,
-    addressId,
+    ...askedBy(booking),
     ...edits,
   };
-  const ids = { id: booking.id, customerId: user.id, addressId: order.addressId };
-  return priceDraft(tx.db, user.id, order, await lookAround(tx.db, ids), jobs);
+  const ids = { id: booking.id, authorId: user.id, addressId: order.addressId ?? '' };
+  return priceDraft(tx.db, user, order, await lookAround(tx.db, ids), jobs);
 }

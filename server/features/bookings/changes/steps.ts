@@ -1,6 +1,7 @@
 import {
   changesAnything,
   depositTermsOf,
+  isAnsweredByPhone,
   netChargeIdr,
   type ChangedPrice,
   type ChangeEffect,
@@ -18,6 +19,11 @@ import { contentAfter, contentOf } from './content';
 import { effectOf } from './effect';
 import { proposalOf } from './proposal';
 import { contentIfAccepted, findWaiting, settle, type ChangeRow } from './waiting';
+
+interface Answer {
+  changeId: string;
+  byPhone?: boolean;
+}
 
 export async function workOut(
   acting: Acting,
@@ -81,6 +87,11 @@ export async function proposeChange(
   };
 }
 
+/** The firm cannot answer its own proposal. An operator can only say that the customer did. */
+function checkWhoAnswers({ user, booking }: Acting, byPhone = false): void {
+  if (byPhone !== isAnsweredByPhone(user.role, booking.changeBy)) throw new Refusal('FORBIDDEN');
+}
+
 /** An answer names its change, so that it never lands on a later one. */
 async function findNamed({ tx, booking }: Acting, changeId: string): Promise<ChangeRow> {
   const change = await findWaiting(tx.db, booking.id);
@@ -91,8 +102,9 @@ async function findNamed({ tx, booking }: Acting, changeId: string): Promise<Cha
 /** The crews are checked again as the booking is saved. */
 export async function acceptChange(
   acting: Acting,
-  { changeId }: { changeId: string },
+  { changeId, byPhone }: Answer,
 ): Promise<Outcome> {
+  checkWhoAnswers(acting, byPhone);
   const { tx, booking } = acting;
   const change = await findNamed(acting, changeId);
   const content = await contentIfAccepted(tx, booking, change);
@@ -135,8 +147,9 @@ function postingOf(booking: BookingRow, differenceIdr: number): Posting {
 export async function dropChange(
   acting: Acting,
   status: 'declined' | 'withdrawn',
-  { changeId, reason }: { changeId: string; reason?: string | null },
+  { changeId, byPhone, reason }: Answer & { reason?: string | null },
 ): Promise<Outcome> {
+  if (status === 'declined') checkWhoAnswers(acting, byPhone);
   await settle(acting.tx, await findNamed(acting, changeId), status);
   return { changes: { changeBy: null }, entry: { note: reason } };
 }

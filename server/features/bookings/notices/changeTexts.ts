@@ -40,6 +40,32 @@ export const changeTexts = {
       because('Reason', it.note),
     ],
   },
+  agreedByPhone: {
+    kind: 'booking',
+    id: (it) => [
+      'Persetujuan Anda dicatat',
+      `Anda menyetujui perubahan lewat telepon. Total pesanan ${it.code} kini ${it.total}, selesai ${it.end}.`,
+      whatIsDue.id(it),
+      'Jika ini keliru, hubungi tim kami.',
+    ],
+    en: (it) => [
+      'Your agreement is recorded',
+      `You agreed to a change by phone. Order ${it.code} now comes to ${it.total} and ends on ${it.end}.`,
+      whatIsDue.en(it),
+      'If that is wrong, contact support.',
+    ],
+  },
+  declinedByPhone: {
+    kind: 'booking',
+    id: (it) => [
+      'Jawaban Anda dicatat',
+      `Anda menolak perubahan lewat telepon. Pesanan ${it.code} tetap seperti semula.`,
+    ],
+    en: (it) => [
+      'Your answer is recorded',
+      `You declined a change by phone. Order ${it.code} stays as it was.`,
+    ],
+  },
   changeWithdrawn: {
     kind: 'booking',
     id: (it) => ['Usulan perubahan ditarik', `Pesanan ${it.code} tetap seperti semula.`],

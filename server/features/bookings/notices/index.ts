@@ -1,5 +1,6 @@
 import {
   inLanguage,
+  isAnsweredByPhone,
   moneyOf,
   nextStep,
   type BookingAction,
@@ -65,6 +66,12 @@ const fromStaff: Partial<Record<BookingAction, NoticeName>> = {
   withdrawChange: 'changeWithdrawn',
 };
 
+/** For her own answer, which an operator recorded. */
+const byPhone: Partial<Record<BookingAction, NoticeName>> = {
+  acceptChange: 'agreedByPhone',
+  declineChange: 'declinedByPhone',
+};
+
 export async function announce(acting: Acting, change: Change): Promise<void> {
   const { tx, user } = acting;
   for (const name of customerNotices(acting, change))
@@ -113,6 +120,7 @@ function customerNotices(acting: Acting, change: Change): NoticeName[] {
   if (action === 'assignWorkers' && after.status === 'submitted') return [];
   const name =
     toCustomer[action] ??
+    (isAnsweredByPhone(acting.user.role, acting.booking.changeBy) ? byPhone[action] : undefined) ??
     (acting.user.role === 'customer' ? undefined : fromStaff[action]) ??
     moneyNotice(acting, change);
   const names = name ? [name] : [];
