@@ -17,7 +17,7 @@ export const problemStatuses = ['open', 'resolved'] as const;
 export type ProblemStatus = (typeof problemStatuses)[number];
 
 interface Move {
-  by: Role;
+  by: readonly Role[];
   /** The problem's status, for a step on one that exists. */
   from?: ProblemStatus;
   /** The order's status. Left out, any once work has begun. */
@@ -25,10 +25,11 @@ interface Move {
 }
 
 const moves: Record<AftercareAction, Move> = {
-  postReport: { by: 'operator', during: ['in_progress', 'completed'] },
-  reportProblem: { by: 'customer' },
-  resolveProblem: { by: 'operator', from: 'open' },
-  reopenProblem: { by: 'customer', from: 'resolved' },
+  postReport: { by: ['operator'], during: ['in_progress', 'completed'] },
+  // An operator records one that she phones in.
+  reportProblem: { by: ['customer', 'operator'] },
+  resolveProblem: { by: ['operator'], from: 'open' },
+  reopenProblem: { by: ['customer'], from: 'resolved' },
 };
 
 type Order = Pick<Standing, 'status' | 'jobs' | 'isCustomerDeleted'>;
@@ -41,7 +42,7 @@ export function aftercareRefusal(
   problem?: ProblemStatus,
 ): ErrorCode | null {
   const { by, from, during = [status] } = moves[action];
-  if (role !== by) return 'FORBIDDEN';
+  if (!by.includes(role)) return 'FORBIDDEN';
   const hasBegun = jobs.some(({ state }) => state !== 'planned');
   const fits = hasBegun && !isCustomerDeleted && during.includes(status) && from === problem;
   return fits ? null : 'INVALID_STATE';

@@ -77,6 +77,8 @@ export const problem = z.object({
   photoUrls: z.array(z.string()),
   /** The rating that opened it, if one did. */
   rating: z.number().nullable(),
+  /** The operator who took it down, where she phoned it in. */
+  recordedBy: z.string().nullable(),
   /** By the day on which it was first reported. */
   isUnderWarranty: z.boolean(),
   /** What followed, oldest first. */

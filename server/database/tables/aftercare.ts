@@ -21,6 +21,7 @@ export interface AftercareTables {
   problems: Note & {
     status: ProblemStatus;
     rating: number | null;
+    recordedBy: string | null;
     steps: JSONColumnType<StoredStep[]>;
   };
 }

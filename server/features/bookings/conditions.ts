@@ -21,7 +21,9 @@ export function unindexed(condition: Condition): Condition {
 /** A customer sees her own bookings, and an operator her own drafts and all that were submitted. */
 export function visibleTo(user: Viewer): Condition {
   return (eb) =>
-    user.role === 'customer' ? eb('customerId', '=', user.id) : eb.or([eb('submittedAt', 'is not', null), eb('draftedBy', '=', user.id)]);
+    user.role === 'customer'
+      ? eb('customerId', '=', user.id)
+      : eb.or([eb('submittedAt', 'is not', null), eb('draftedBy', '=', user.id)]);
 }
 
 /** The whole row, if this user may see it. */

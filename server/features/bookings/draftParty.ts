@@ -24,7 +24,9 @@ export function partyOf(
   asked: Asked,
   saved: Place | undefined,
 ): Promise<Party> {
-  return author.role === 'customer' ? ownParty(db, author, asked, saved) : phoneParty(db, author, asked);
+  return author.role === 'customer'
+    ? ownParty(db, author, asked, saved)
+    : phoneParty(db, author, asked);
 }
 
 async function ownParty(

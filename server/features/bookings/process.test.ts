@@ -234,7 +234,6 @@ const operatorOnly =
   /assignWorkers|confirm|Payment|noteReceived|credit|correctEntry|start|Job|explainLabour|recordRefund/;
 const answersAChange = /^(accept|decline|withdraw)Change/;
 const onAPayment = /verifyPayment|rejectPayment|noteReceived/;
-const customerOnly = /^edit|submit|uploadProof|rate/;
 
 /** The HTTP status when nothing may change. A repeated submit is answered as if it had worked. */
 function answerWhenNotAllowed(status: BookingStatus, role: Role, action: BookingAction): number {
@@ -246,7 +245,8 @@ function answerWhenNotAllowed(status: BookingStatus, role: Role, action: Booking
   if (action === 'uploadProof') return 403;
   if (status === 'draft') return 404;
   if (status === 'submitted' && onAPayment.test(action)) return 404;
-  return customerOnly.test(action) ? 403 : 409;
+  if (action === 'submit') return 200;
+  return action === 'rate' ? 403 : 409;
 }
 
 describe.each(bookingStatuses)('a booking that is %s', (status) => {

@@ -1,4 +1,4 @@
-/** How a problem begins: by her report, or by a low rating. */
+/** How a problem begins: by her report, in the app or by phone, or by a low rating. */
 import { limits, type Problem } from '#contract';
 
 import type { Services } from '../../../services';
@@ -36,7 +36,7 @@ export function reportProblem(
 
 /** Gives the booking's new counts, for the caller to save. */
 export async function openProblem(
-  { tx, booking }: Acting,
+  { tx, user, booking }: Acting,
   problem: Pick<ProblemRow, 'id' | 'text' | 'photoIds' | 'rating'>,
 ): Promise<Partial<Summary>> {
   const problemCount = booking.problemCount + 1;
@@ -47,6 +47,7 @@ export async function openProblem(
       bookingId: booking.id,
       position: problemCount,
       status: 'open',
+      recordedBy: user.role === 'customer' ? null : (user.name ?? ''),
       photoIds: JSON.stringify(problem.photoIds),
       steps: '[]',
       createdAt: tx.now,

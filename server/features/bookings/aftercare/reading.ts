@@ -109,6 +109,7 @@ export function presentProblem(
     text: row.text,
     photoUrls: linksTo(services, row.photoIds),
     rating: row.rating,
+    recordedBy: row.recordedBy,
     isUnderWarranty: isUnderWarranty(booking, dateIn(booking.timeZone, row.createdAt)),
     steps: row.steps.map(({ photoIds, at, ...step }) => ({
       ...step,
