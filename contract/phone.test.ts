@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
-import { parsePhone } from './phone';
+import { formatPhone, isLandline, parsePhone } from './phone';
 
 describe('a phone number', () => {
   it.each([
@@ -28,6 +28,21 @@ describe('a phone number', () => {
     ['+6281234567890123', 'PHONE_LENGTH'],
   ])('typed as %j is refused as %s', (typed, issue) => {
     expect(parsePhone(typed)).toEqual({ ok: false, issue });
+  });
+
+  it.each([
+    ['+6281234567890', '+62 812 3456 7890', false],
+    ['+62215551234', '(021) 555 1234', true],
+    ['+622129345678', '(021) 2934 5678', true],
+    ['+62318765432', '(031) 876 5432', true],
+    ['+62274512345', '(0274) 512 345', true],
+    ['+623614701234', '(0361) 470 1234', true],
+  ])('%s is shown as %s, which reads back', (phone, shown, landline) => {
+    expect([formatPhone(phone), isLandline(phone)]).toEqual([
+      shown.replaceAll(' ', '\u00a0'),
+      landline,
+    ]);
+    expect(parsePhone(formatPhone(phone))).toEqual({ ok: true, value: phone });
   });
 
   it('is the same number under every prefix and separator', () => {

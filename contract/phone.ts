@@ -15,7 +15,18 @@ export function parsePhone(typed: string): Parsed<string> {
   return { ok: true, value: `+62${national}` };
 }
 
-/** `+62 812 3456 7890`, with spaces at which a line cannot break. */
+/** Every mobile number begins with 8, and no area code does. */
+export function isLandline(phone: string): boolean {
+  return !phone.startsWith('+628');
+}
+
+const mobileParts = /^\+62(\d{3})(\d{3,4})(\d{3,})$/;
+// Jakarta, Bandung, Semarang, Surabaya and Medan have two-digit area codes, and all others three.
+const landlineParts = /^\+62(21|22|24|31|61|\d{3})(\d{3,}?)(\d{3,4})$/;
+
+/** `+62 812 3456 7890` or `(021) 555 1234`, with spaces at which a line cannot break. */
 export function formatPhone(phone: string): string {
-  return phone.replace(/^\+62(\d{3})(\d{3,4})(\d{3,})$/, '+62\u00a0$1\u00a0$2\u00a0$3');
+  return isLandline(phone)
+    ? phone.replace(landlineParts, '(0$1)\u00a0$2\u00a0$3')
+    : phone.replace(mobileParts, '+62\u00a0$1\u00a0$2\u00a0$3');
 }
