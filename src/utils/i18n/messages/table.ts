@@ -1,0 +1,43 @@
+import { defineMessages } from '../defineMessages';
+
+/** The catalogue's tables at a desk. */
+export const table = defineMessages({
+  en: {
+    status: 'Status',
+    select: 'Select {{name}}',
+    selectAll: 'Select all rows loaded so far',
+    selected_one: '{{count}} selected',
+    selected_other: '{{count}} selected',
+    tooMany: 'At most {{limit}} can be switched at once.',
+    clear: 'Clear selection',
+    switchOn: 'Switch on',
+    switchOff: 'Switch off',
+    switchedOn_one: '{{count}} switched on',
+    switchedOn_other: '{{count}} switched on',
+    switchedOff_one: '{{count}} switched off',
+    switchedOff_other: '{{count}} switched off',
+    refused_one: '{{count}} was not changed, and is still selected',
+    refused_other: '{{count}} were not changed, and are still selected',
+    edit: 'Edit {{name}}',
+    openWorker: 'Open the page of {{name}}',
+  },
+  id: {
+    status: 'Status',
+    select: 'Pilih {{name}}',
+    selectAll: 'Pilih semua baris yang sudah dimuat',
+    selected_one: '{{count}} dipilih',
+    selected_other: '{{count}} dipilih',
+    tooMany: 'Paling banyak {{limit}} sekaligus.',
+    clear: 'Batal pilih',
+    switchOn: 'Aktifkan',
+    switchOff: 'Nonaktifkan',
+    switchedOn_one: '{{count}} diaktifkan',
+    switchedOn_other: '{{count}} diaktifkan',
+    switchedOff_one: '{{count}} dinonaktifkan',
+    switchedOff_other: '{{count}} dinonaktifkan',
+    refused_one: '{{count}} tidak diubah, dan masih dipilih',
+    refused_other: '{{count}} tidak diubah, dan masih dipilih',
+    edit: 'Ubah {{name}}',
+    openWorker: 'Buka halaman {{name}}',
+  },
+});
