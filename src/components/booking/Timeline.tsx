@@ -1,7 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { bookingStatuses, type BookingStatus, type TimelineEntry } from '#contract';
+import {
+  bookingStatuses,
+  isAnsweredByPhone,
+  type BookingStatus,
+  type TimelineEntry,
+} from '#contract';
 
 import { useFormat, type Format } from '../../utils/format';
 import { useT, type Translate } from '../../utils/i18n';
@@ -9,6 +14,8 @@ import { fullRadius, makeStyles, spacing, type TextVariant } from '../theme';
 import { Row, Stack, Text } from '../ui';
 
 const milestones = ['confirmed', 'paid', 'in_progress', 'completed'] as const;
+/** Their dates are the days that they are about, and not a new start and end. */
+const aboutDays: TimelineEntry['action'][] = ['markAbsent', 'markPresent', 'restaffDays'];
 const dotSize = 12;
 
 interface Props {
@@ -33,7 +40,11 @@ export function Timeline({ entries, status }: Props): ReactElement {
             state={isLatest ? 'latest' : 'past'}
             isLast={isLatest && ahead.length === 0}
           >
-            <TimelineEntryText entry={entry} variant={isLatest ? 'subtitle' : 'body'} />
+            <TimelineEntryText
+              entry={entry}
+              before={entries.slice(0, index)}
+              variant={isLatest ? 'subtitle' : 'body'}
+            />
           </Step>
         );
       })}
@@ -48,20 +59,28 @@ export function Timeline({ entries, status }: Props): ReactElement {
 
 export function TimelineEntryText({
   entry,
+  before = [],
   variant,
 }: {
   entry: TimelineEntry;
+  /** The entries that led up to it. */
+  before?: TimelineEntry[];
   /** Of its first line. */
   variant: TextVariant;
 }): ReactElement {
   const t = useT();
   const format = useFormat();
   const figures = figuresOf(entry, t, format);
-  const actor = entry.actorName ?? t(`booking.timeline.role.${entry.actorRole}`);
+  const name = entry.actorName ?? t(`booking.timeline.role.${entry.actorRole}`);
+  const byPhone = stepByPhone(entry, before);
+  const actor = byPhone ? t('booking.timeline.recordedBy', { name }) : name;
+  const title = t(
+    byPhone ? `booking.timeline.byPhone.${byPhone}` : `booking.timeline.action.${nameOf(entry)}`,
+  );
   const job = entry.trade ? ` · ${format.name(entry.trade)}` : '';
   return (
     <Stack gap="none">
-      <Text variant={variant}>{`${t(`booking.timeline.action.${nameOf(entry)}`)}${job}`}</Text>
+      <Text variant={variant}>{`${title}${job}`}</Text>
       {figures !== '' && <Text variant="small">{figures}</Text>}
       {entry.note !== null && (
         <Text variant="small">
@@ -73,6 +92,19 @@ export function TimelineEntryText({
       <Text variant="caption" quiet>{`${format.dateTime(entry.at)} · ${actor}`}</Text>
     </Stack>
   );
+}
+
+/** The customer's own step, where an operator took it down for her. */
+function stepByPhone(
+  { action, actorRole, amountIdr }: TimelineEntry,
+  before: TimelineEntry[],
+): 'submit' | 'acceptChange' | 'declineChange' | null {
+  // An operator also submits a free revisit, which has no amount.
+  if (action === 'submit')
+    return actorRole === 'operator' && amountIdr !== undefined ? action : null;
+  if (action !== 'acceptChange' && action !== 'declineChange') return null;
+  const proposal = before.filter((earlier) => earlier.action === 'proposeChange').pop();
+  return isAnsweredByPhone(actorRole, proposal?.actorRole) ? action : null;
 }
 
 /** Money that arrived was received, whatever the proof was marked as. */
@@ -87,6 +119,10 @@ function milestonesAfter(status: BookingStatus): (typeof milestones)[number][] {
 
 function figuresOf(entry: TimelineEntry, t: Translate, format: Format): string {
   const { startDate, endDate, crewSize, workerNames, amountIdr, rating } = entry;
+  if (aboutDays.includes(entry.action) && startDate && endDate) {
+    const who = workerNames?.join(', ') ?? t('common.workers', { count: 0 });
+    return `${format.dateRange(startDate, endDate)} · ${who}`;
+  }
   return [
     startDate !== undefined && t('booking.timeline.startsOn', { date: format.date(startDate) }),
     endDate !== undefined && t('booking.timeline.endsOn', { date: format.date(endDate) }),

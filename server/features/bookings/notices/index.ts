@@ -59,6 +59,7 @@ const toOperators: Partial<Record<BookingAction, NoticeName>> = {
 /** For what staff did, where the same step by her own hand needs no telling. */
 const fromStaff: Partial<Record<BookingAction, NoticeName>> = {
   assignWorkers: 'crewChanged',
+  restaffDays: 'daysRestaffed',
   setRefundAccount: 'refundAccountEntered',
   proposeChange: 'changeProposed',
   acceptChange: 'changeAccepted',
@@ -117,7 +118,8 @@ function tell(
 function customerNotices(acting: Acting, change: Change): NoticeName[] {
   const { action, after } = change;
   // Crews are still being tried out until the order is confirmed.
-  if (action === 'assignWorkers' && after.status === 'submitted') return [];
+  const isStaffing = action === 'assignWorkers' || action === 'restaffDays';
+  if (isStaffing && after.status === 'submitted') return [];
   const name =
     toCustomer[action] ??
     (isAnsweredByPhone(acting.user.role, acting.booking.changeBy) ? byPhone[action] : undefined) ??

@@ -72,6 +72,23 @@ export const orderTexts = {
         : `We are finding other workers for order ${it.code}${it.job}.`,
     ],
   },
+  daysRestaffed: {
+    kind: 'booking',
+    id: (it) => [
+      'Tukang Anda berubah',
+      it.start === it.end ? `Pada ${it.start},` : `Pada ${it.start} sampai ${it.end},`,
+      it.crew
+        ? `pesanan ${it.code}${it.job} dikerjakan oleh ${it.crew}.`
+        : `tukang untuk pesanan ${it.code}${it.job} berhalangan, dan belum ada penggantinya.`,
+    ],
+    en: (it) => [
+      'Your workers have changed',
+      it.start === it.end ? `On ${it.start},` : `From ${it.start} to ${it.end},`,
+      it.crew
+        ? `order ${it.code}${it.job} is with ${it.crew}.`
+        : `the worker for order ${it.code}${it.job} cannot come, and there is no stand-in yet.`,
+    ],
+  },
   jobExtended: {
     kind: 'booking',
     id: (it) => [
