@@ -38,13 +38,14 @@ export function inHundredths(quantity: number): number {
 /** One line for each material, whatever prices it was ordered at. Its other fields are the first line's. */
 export function summed<Line extends { materialId: string; quantity: number }>(
   lines: readonly Line[],
+  keyOf = (line: Line): string => line.materialId,
 ): Line[] {
-  const byId = new Map<string, Line>();
+  const byKey = new Map<string, Line>();
   for (const line of lines) {
-    const first = byId.get(line.materialId) ?? { ...line, quantity: 0 };
-    byId.set(line.materialId, { ...first, quantity: inHundredths(first.quantity + line.quantity) });
+    const first = byKey.get(keyOf(line)) ?? { ...line, quantity: 0 };
+    byKey.set(keyOf(line), { ...first, quantity: inHundredths(first.quantity + line.quantity) });
   }
-  return [...byId.values()];
+  return [...byKey.values()];
 }
 
 export function laborOf(job: {

@@ -1,4 +1,4 @@
-import type { BookingAction, CalendarDate } from '#contract';
+import type { BookingAction, CalendarDate, Role } from '#contract';
 
 import type { Row } from '../../database';
 import type { Caller } from '../../services/handlers';
@@ -29,6 +29,9 @@ export interface EntryDetails {
   tradeNameEn?: string | null;
   amountIdr?: number;
   rating?: number;
+  deliveryDate?: CalendarDate;
+  /** Who had proposed a change that this step overtook. */
+  lapsedChangeBy?: Role | null;
 }
 
 /** A line for the ledger. Who made it, when and by which step is added as it is written. */

@@ -58,19 +58,20 @@ export async function cancelOrdersOfBlocked(
 
 /** Her bookings must be locked. Gives how many it cancelled. */
 export async function cancelUnpaid(tx: Tx, user: Caller, customerId: string): Promise<number> {
-  const confirmed = await tx.db
+  const agreed = await tx.db
     .selectFrom('bookings')
     .select('id')
     .where('customerId', '=', customerId)
-    .where('status', '=', 'confirmed')
+    .where('status', 'in', ['submitted', 'confirmed'])
+    .where((eb) => eb('status', '=', 'confirmed').or('revisitOf', 'is not', null))
     .execute();
-  for (const { id } of confirmed) {
+  for (const { id } of agreed) {
     await changeBooking(tx, { user, id }, () => ({
       action: 'cancel',
       perform: (acting) => cancel(acting, {}),
     }));
   }
-  return confirmed.length + (await cancelUnconfirmed(tx, user, customerId));
+  return agreed.length + (await cancelUnconfirmed(tx, user, customerId));
 }
 
 /** These hold no money, and nobody has agreed to them, so they go without a notice each. */
@@ -91,6 +92,7 @@ async function cancelUnconfirmed(
     action: 'cancel',
     status: 'cancelled',
     orderStartDate: sql.ref('startDate'),
+    lapsedChangeBy: sql.ref('changeBy'),
     actorRole: user.role,
     staffName: user.role === 'customer' ? null : user.name,
     at: now,

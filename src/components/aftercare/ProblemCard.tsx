@@ -63,7 +63,7 @@ function Step({
   const { creditIdr, revisit } = step;
   const heading =
     step.action === 'reopenProblem'
-      ? t('aftercare.problem.reopened')
+      ? t(`aftercare.problem.${revisit ? 'revisitCancelled' : 'reopened'}`)
       : t('aftercare.problem.answeredBy', {
           name: step.staffName ?? t('aftercare.problem.theFirm'),
         });
@@ -74,14 +74,14 @@ function Step({
         <Text variant="small" quiet>
           {`${heading} · ${format.dateTime(step.at)}`}
         </Text>
-        <Text selectable>{step.text}</Text>
+        {step.text !== '' && <Text selectable>{step.text}</Text>}
         <NotePhotos photoUrls={step.photoUrls} sentAt={step.at} />
         {creditIdr !== null && (
           <Text bold tabular tone="success">
             {t('aftercare.problem.credited', { amount: format.rupiah(creditIdr) })}
           </Text>
         )}
-        {revisit && (
+        {revisit && step.action === 'resolveProblem' && (
           <Button
             variant="outlined"
             tone="trust"

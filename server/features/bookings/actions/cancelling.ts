@@ -1,6 +1,7 @@
 import { afterCancelling, keepableIdr, netChargeIdr } from '#contract';
 
 import { invalidInput, Refusal } from '../../../basics/refusal';
+import { reopenMendedProblem } from '../aftercare/cancelledRevisit';
 import { allStopped } from '../jobs';
 import type { BookingRow } from '../rows';
 import type { Acting, Outcome } from '../step';
@@ -15,11 +16,12 @@ interface Cancellation {
 }
 
 /** Credits all that she was charged, but for what the firm keeps. */
-export function cancel(acting: Acting, command: Cancellation): Outcome {
+export async function cancel(acting: Acting, command: Cancellation): Promise<Outcome> {
   const { booking } = acting;
   const { reason = null } = command;
   const keptIdr = keptBy(command, booking);
   const { refundDueIdr } = afterCancelling(booking, keptIdr);
+  await reopenMendedProblem(acting, reason);
 
   return {
     changes: {

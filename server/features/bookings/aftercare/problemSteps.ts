@@ -12,12 +12,11 @@ import { tellCustomer, tellOperators } from '../notices';
 import type { Acting, Target } from '../step';
 import { findBooking, presentProblem, problemsOf, type ProblemRow } from './reading';
 import { bookRevisit } from './revisit';
-import { saveSummary } from './summary';
+import { countStep, saveStep, type StoredStep } from './saveStep';
 import { attachPhotos, refuseIfEdited, refuseIfFull, refuseUnlessAllowed } from './writing';
 
 type Resolution = Extract<ProblemCommand, { action: 'resolveProblem' }>;
 type Reopening = Extract<ProblemCommand, { action: 'reopenProblem' }>;
-type StoredStep = ProblemRow['steps'][number];
 
 export async function actOnProblem(
   services: Services,
@@ -51,31 +50,12 @@ async function takeStep(
   const { version = problem.steps.length } = command;
   if (version !== problem.steps.length) throw new Refusal('BOOKING_CHANGED');
 
-  const isResolving = command.action === 'resolveProblem';
-  await saveSummary(acting, {
-    openProblemCount: booking.openProblemCount + (isResolving ? -1 : 1),
-  });
-  const step: StoredStep = {
-    id: command.id,
-    action: command.action,
-    text: command.text,
-    photoIds: [],
-    creditIdr: null,
-    revisit: null,
-    staffName: null,
-    at: tx.now,
-    ...(await (isResolving ? resolve(acting, problem, command) : reopen(acting, problem, command))),
-  };
-  const after = await tx.db
-    .updateTable('problems')
-    .set({
-      status: isResolving ? 'resolved' : 'open',
-      steps: JSON.stringify([...problem.steps, step]),
-    })
-    .where('bookingId', '=', id)
-    .where('id', '=', problemId)
-    .returningAll()
-    .executeTakeFirstOrThrow();
+  const { action, text } = command;
+  await countStep(acting, action);
+  const brought = await (command.action === 'resolveProblem'
+    ? resolve(acting, problem, command)
+    : reopen(acting, problem, command));
+  const after = await saveStep(acting, problem, { id: command.id, action, text, ...brought });
   return presentProblem(tx, after, booking, user.role);
 }
 
@@ -121,7 +101,8 @@ async function reopen(
   { steps }: ProblemRow,
   { photoUrls }: Reopening,
 ): Promise<Partial<StoredStep>> {
-  refuseIfFull(steps.filter(({ action }) => action === 'reopenProblem').length, limits.reopenings);
+  const hers = steps.filter(({ action, revisit }) => action === 'reopenProblem' && !revisit);
+  refuseIfFull(hers.length, limits.reopenings);
   await tellOperators(acting.tx, 'problemReopened', acting.booking);
   return { photoIds: await attachPhotos(acting, photoUrls) };
 }
