@@ -27,7 +27,7 @@ export interface OrderWithMaterials {
   status: BookingStatus;
   jobs: readonly { workDays: readonly CalendarDate[] }[];
   materials: readonly MaterialLine[];
-  deliveryNotes: DeliveryNotes;
+  deliveryNotes: DeliveryNotes | null;
 }
 
 export type PlannedDelivery = Omit<Delivery, 'allowedActions'>;
@@ -39,7 +39,8 @@ export function isSupplied(status: BookingStatus): boolean {
 
 /** Earliest first. Before confirmation there are none, and an order that is over keeps only what came. */
 export function deliveriesOf(order: OrderWithMaterials, today: CalendarDate): PlannedDelivery[] {
-  const { status, materials, deliveryNotes } = order;
+  const { status, materials } = order;
+  const deliveryNotes = order.deliveryNotes ?? {};
   const workDays = order.jobs.flatMap((job) => job.workDays).sort();
   const ids = new Set([
     firstDeliveryId,

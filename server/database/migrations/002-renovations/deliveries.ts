@@ -7,9 +7,7 @@ import type { Untyped } from '../migration';
 export async function addDeliveries(trx: Untyped): Promise<void> {
   const { schema } = trx;
   const bookings = schema.alterTable('bookings');
-  await bookings
-    .addColumn('deliveryNotes', column.json, (it) => it.notNull().defaultTo('{}'))
-    .execute();
+  await bookings.addColumn('deliveryNotes', column.json).execute();
   await bookings.addColumn('firstDeliveryOn', column.text).execute();
   for (const name of ['deliveryDate', 'lapsedChangeBy']) {
     await schema.alterTable('timelineEntries').addColumn(name, column.text).execute();

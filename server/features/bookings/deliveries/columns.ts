@@ -4,7 +4,7 @@ import type { BookingRow } from '../rows';
 
 type Columns = Pick<BookingRow, 'deliveryNotes' | 'firstDeliveryOn'>;
 
-export const noDeliveries: Columns = { deliveryNotes: {}, firstDeliveryOn: null };
+export const noDeliveries: Columns = { deliveryNotes: null, firstDeliveryOn: null };
 
 /** What a booking's row says about its deliveries after any step. */
 export function deliveryColumnsOf(booking: BookingRow, now: number): Columns {

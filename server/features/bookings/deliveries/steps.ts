@@ -65,5 +65,5 @@ function noting(
   id: string,
   note: DeliveryNote,
 ): Pick<BookingRow, 'deliveryNotes'> {
-  return { deliveryNotes: { ...deliveryNotes, [id]: { ...deliveryNotes[id], ...note } } };
+  return { deliveryNotes: { ...deliveryNotes, [id]: { ...deliveryNotes?.[id], ...note } } };
 }
