@@ -42,6 +42,7 @@ export * from './schemas/plans';
 export * from './schemas/priceList';
 export * from './schemas/room';
 export * from './schemas/schedule';
+export * from './schemas/switching';
 export * from './schemas/uploads';
 export * from './search';
 export * from './tasks';

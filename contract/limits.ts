@@ -35,6 +35,7 @@ export const limits = {
   /** A workbook is built in memory. A CSV export streams, and has no limit. */
   workbookLines: 30_000,
   pageSize: 200,
+  switchedEntries: 500,
   priceListBytes: 5_000_000,
   /** An XLSX file is a zip archive, which can unpack to far more than it weighs. */
   priceListUnpackedBytes: 50_000_000,

@@ -10,6 +10,7 @@ import type { xlsxType } from './endpoint';
 import { firmEndpoints } from './firm';
 import { generalEndpoints } from './general';
 import { scheduleEndpoints } from './schedule';
+import { switchingEndpoints } from './switching';
 
 export { xlsxType, type Endpoint } from './endpoint';
 
@@ -20,6 +21,7 @@ export const endpoints = {
   ...addressEndpoints,
   ...catalogueEndpoints,
   ...commonJobEndpoints,
+  ...switchingEndpoints,
   ...firmEndpoints,
   ...bookingEndpoints,
   ...scheduleEndpoints,

@@ -218,6 +218,9 @@ export const bookingDetail = booking.extend({
   /** Whether the caller may post a report, or report a problem. */
   allowedAftercare: allowedAftercareSteps,
   workers: z.array(assignedWorker),
+  /** Workers from her earlier orders whom she asked for. It is a wish, and holds nobody. */
+  requestedWorkerIds: z.array(z.string()),
+  requestedWorkers: z.array(assignedWorker.omit({ phone: true })),
   payments: z.array(payment),
   /** All the money that has arrived, short payments included. */
   receivedIdr: z.number(),

@@ -26,6 +26,7 @@ import { deletionHandlers } from './deletion';
 import { documentHandlers } from './documents';
 import { firmHandlers } from './firm';
 import { notificationHandlers, notify, pruneNotifications } from './notifications';
+import { switchingHandlers } from './switching';
 import { syncHandlers } from './sync';
 import { removeUnusedUploads, uploadHandlers } from './uploads';
 
@@ -63,6 +64,7 @@ export function featureHandlers(services: Services): FeatureHandlers {
     ...documentHandlers(services, records),
     ...scheduleHandlers(services),
     ...deletionHandlers(services),
+    ...switchingHandlers(services, featureHandlers),
     ...syncHandlers(services),
   };
 }

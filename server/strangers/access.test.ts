@@ -113,6 +113,7 @@ const mayCall = new Map([
       'createCity',
       'updateCity',
       'importPriceList',
+      'switchEntries',
       'updateSettings',
       'getSetupChecklist',
       'countBookings',

@@ -141,6 +141,7 @@ export async function setScene({ server, operator, trade, cement, hire, addCusto
     previewTimeOff: { params: { id: worker.id }, query: spell },
     addTimeOff: { params: { id: worker.id }, body: { ...spell, jobs: [] } },
     removeTimeOff: { params: { id: worker.id }, query: spell },
+    switchEntries: { body: { kind: 'workers', ids: [worker.id], active: true } },
     listCities: search,
     createCity: { body: newCity },
     updateCity: { params: { id: city.id }, body: { lat: 2 } },

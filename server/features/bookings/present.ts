@@ -149,6 +149,8 @@ export function presentDetail(
     ratingComment: row.timeline.find(({ rating }) => rating !== null)?.note ?? null,
     allowedAftercare: allowedAftercare(role, facts),
     workers: showsPhones ? row.workers : row.workers.map((worker) => ({ ...worker, phone: null })),
+    requestedWorkerIds: row.requestedWorkers.map(({ id }) => id),
+    requestedWorkers: row.requestedWorkers,
     payments: row.payments.map((payment) => presentPayment(services, payment)),
     receivedIdr: row.receivedIdr,
     money: facts.money,

@@ -108,6 +108,7 @@ const madeStale: Record<Change, Shown[]> = {
   createCity: [catalogue],
   updateCity: [catalogue],
   importPriceList: [catalogue],
+  switchEntries: [catalogue],
 
   'timeOff:changed': [timeOff],
   addTimeOff: [timeOff, everyBooking],
