@@ -12,20 +12,23 @@ import {
   premiumPackage,
   trade,
   tradeInput,
+  tradeOrder,
+  translatedQuery,
   worker,
   workerInput,
 } from '../schemas/catalogue';
+import { category, categoryInput } from '../schemas/categories';
 import { pageOf } from '../schemas/fields';
 import { columnChoices, importQuery, priceListImport } from '../schemas/priceList';
 import { everyone, operators, type EndpointTable } from './endpoint';
 
 export const catalogueEndpoints = {
   listTrades: {
-    summary: 'List trades',
+    summary: 'List trades, in the operator’s order',
     method: 'GET',
     path: '/catalogue/trades',
     access: everyone,
-    query: catalogueQuery,
+    query: translatedQuery,
     response: pageOf(trade),
   },
   createTrade: {
@@ -44,6 +47,13 @@ export const catalogueEndpoints = {
     access: operators,
     body: tradeInput.partial(),
     response: trade,
+  },
+  arrangeTrades: {
+    summary: 'Put the trades in order',
+    method: 'POST',
+    path: '/catalogue/trade-order',
+    access: operators,
+    body: tradeOrder,
   },
   listMaterials: {
     summary: 'List materials',
@@ -75,7 +85,7 @@ export const catalogueEndpoints = {
     method: 'GET',
     path: '/catalogue/packages',
     access: everyone,
-    query: catalogueQuery,
+    query: translatedQuery,
     response: pageOf(premiumPackage),
   },
   createPackage: {
@@ -151,6 +161,21 @@ export const catalogueEndpoints = {
     path: '/catalogue/categories',
     access: everyone,
     response: pageOf(z.string()),
+  },
+  listCategoryDetails: {
+    summary: 'List those categories with their English names, drawings and trades',
+    method: 'GET',
+    path: '/catalogue/category-details',
+    access: everyone,
+    response: pageOf(category),
+  },
+  updateCategory: {
+    summary: 'Change a category’s English name, drawing or trades',
+    method: 'PATCH',
+    path: '/catalogue/category-details',
+    access: operators,
+    body: categoryInput,
+    response: category,
   },
   importPriceList: {
     summary: 'Preview or apply a CSV or XLSX price list',

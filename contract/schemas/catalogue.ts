@@ -5,6 +5,7 @@ import { normMaterialIds, normTrades } from '../estimator/normLinks';
 import { isInIndonesia } from '../indonesia';
 import { issueMessage } from '../issues';
 import { limits } from '../limits';
+import { languages } from './accounts';
 import {
   clearableText,
   decimal,
@@ -16,6 +17,7 @@ import {
   longitude,
   name,
   phone,
+  photoUrl,
   searchQuery,
   text,
   unitPrice,
@@ -53,7 +55,12 @@ export const newEntryId = { id: id.optional() };
 
 export const catalogueQuery = searchQuery.extend({ includeInactive: flag.optional() });
 
+/** For entries that have an English name. They are sorted by their names in this language. */
+export const translatedQuery = catalogueQuery.extend({ language: z.enum(languages).optional() });
+
 export const trade = translatedEntry.extend({
+  /** Its place in the operator's order, lowest first. Equals go by name. */
+  position: z.number(),
   dayRateIdr: z.number(),
   icon: z.enum(tradeIcons),
   /** The trades of the work norms that this one does. Each has one catalogue trade. */
@@ -70,6 +77,9 @@ export const tradeInput = z.strictObject({
   active,
 });
 
+/** The trades in the order that customers see them in. */
+export const tradeOrder = z.strictObject({ ids: listOf(id, limits.pageSize) });
+
 /** Makes a material the default for one of the norms', and says how much one unit of it holds. */
 const normLink = z.strictObject({
   normMaterial: z.enum(normMaterialIds),
@@ -81,6 +91,7 @@ export const material = translatedEntry.extend({
   priceIdr: z.number(),
   category: z.string().nullable(),
   normLink: normLink.nullable(),
+  photoUrl: z.string().nullable(),
 });
 export type Material = z.infer<typeof material>;
 
@@ -91,11 +102,14 @@ export const materialInput = z.strictObject({
   priceIdr: unitPrice,
   category: clearableText(limits.nameLength),
   normLink: normLink.nullable().optional(),
+  photoUrl: photoUrl.nullable().optional(),
   active,
 });
 
-export const materialQuery = catalogueQuery.extend({
+export const materialQuery = translatedQuery.extend({
   category: name.optional(),
+  /** Only the categories that are linked to any of these trades. Where none is, all materials. */
+  suits: joinedIds(limits.jobs).optional(),
   /** Only the defaults of the work norms, which is all that the estimator needs. */
   linked: flag.optional(),
   /** Only these. */

@@ -1,6 +1,6 @@
 import type { JSONColumnType } from 'kysely';
 
-import type { NormMaterialId, NormTrade, TimeZone, TradeIcon } from '#contract';
+import type { CategoryDrawing, NormMaterialId, NormTrade, TimeZone, TradeIcon } from '#contract';
 
 export interface EntryColumns {
   id: string;
@@ -11,15 +11,22 @@ export interface EntryColumns {
   searchText: string;
 }
 
+interface TranslatedColumns extends EntryColumns {
+  nameEn: string | null;
+  /** What lists sort by in English. */
+  keyEn: string;
+}
+
 export interface CatalogueTables {
-  trades: EntryColumns & {
-    nameEn: string | null;
+  trades: TranslatedColumns & {
+    position: number;
     dayRateIdr: number;
     icon: TradeIcon;
     normTrades: JSONColumnType<NormTrade[]>;
   };
-  materials: EntryColumns & {
-    nameEn: string | null;
+  materials: TranslatedColumns & {
+    searchWords: string;
+    photoId: string | null;
     unit: string;
     priceIdr: number;
     category: string | null;
@@ -28,8 +35,13 @@ export interface CatalogueTables {
     /** Its keys before the operator renamed it, by which a supplier's list still finds it. */
     formerKeys: JSONColumnType<string[] | null, string | undefined>;
   };
-  packages: EntryColumns & {
+  categories: {
+    name: string;
     nameEn: string | null;
+    drawing: CategoryDrawing;
+    tradeIds: JSONColumnType<string[]>;
+  };
+  packages: TranslatedColumns & {
     description: string;
     descriptionEn: string | null;
     priceIdr: number;

@@ -1,6 +1,6 @@
 import { sql, type Expression, type SqlBool } from 'kysely';
 
-import { cityCentre, cityKey, findCity, liveStatuses, type City } from '#contract';
+import { cityCentre, cityKey, findCity, liveStatuses, searchTextOf, type City } from '#contract';
 
 import { invalidInput } from '../../basics/refusal';
 import { isOneOf, type Database } from '../../database';
@@ -8,7 +8,6 @@ import type { Tx } from '../../services/transact';
 import type { Kind } from './entries';
 import { keyOf } from './keys';
 import { ownFields, workerSearchText } from './kinds';
-import { searchTextOf } from './search';
 
 export const cities: Kind<'cities', City> = {
   table: 'cities',

@@ -2,11 +2,13 @@ import type { EndpointName, Endpoints } from '#contract';
 
 import type { Services } from '../../services';
 import type { Handlers } from '../../services/handlers';
+import { listCategories, listCategoryDetails, updateCategory } from './categories';
 import { cities } from './cities';
 import { createEntry, listEntries, updateEntry } from './entries';
-import { materials, packages, trades, workersWith, type LiveBookingsOf } from './kinds';
-import { listCategories, materialFilters } from './materials';
+import { packages, trades, workersWith, type LiveBookingsOf } from './kinds';
+import { listMaterials, materialsWith } from './materials';
 import { importPriceList } from './priceList/importPriceList';
+import { arrangeTrades } from './tradeOrder';
 
 type CatalogueEndpoint = {
   [Name in EndpointName]: Endpoints[Name]['path'] extends `/catalogue/${string}` ? Name : never;
@@ -17,15 +19,19 @@ export function catalogueHandlers(
   { liveBookingsOf }: { liveBookingsOf: LiveBookingsOf },
 ): Handlers<Exclude<CatalogueEndpoint, `${string}CommonJob${string}`>> {
   const workers = workersWith(liveBookingsOf);
+  const materials = materialsWith(services);
   return {
     listTrades: (call) => listEntries(services, trades, call),
     createTrade: (call) => createEntry(services, trades, call),
     updateTrade: (call) => updateEntry(services, trades, call),
+    arrangeTrades: (call) => arrangeTrades(services, call),
 
-    listMaterials: (call) => listEntries(services, materials, call, materialFilters(call.query)),
+    listMaterials: (call) => listMaterials(services, call),
     createMaterial: (call) => createEntry(services, materials, call),
     updateMaterial: (call) => updateEntry(services, materials, call),
     listCategories: () => listCategories(services.db),
+    listCategoryDetails: () => listCategoryDetails(services.db),
+    updateCategory: (call) => updateCategory(services, call),
     importPriceList: (call) => importPriceList(services, call),
 
     listPackages: (call) => listEntries(services, packages, call),

@@ -12,3 +12,8 @@ export function keyOf(...parts: string[]): string {
 export function materialKey({ name, unit }: { name: string; unit: string }): string {
   return keyOf(name, unit.replace(/\.$/, ''));
 }
+
+/** An entry with no English name shows its Indonesian one. */
+export function englishKey({ name, nameEn }: { name: string; nameEn: string | null }): string {
+  return keyOf(nameEn ?? name);
+}

@@ -1,6 +1,7 @@
 import {
+  searchTextOf,
   type BookingReference,
-  type Material,
+  type Language,
   type PremiumPackage,
   type Trade,
   type Worker,
@@ -8,24 +9,32 @@ import {
 
 import { invalidInput, Refusal } from '../../basics/refusal';
 import type { Tx } from '../../services/transact';
-import type { Kind } from './entries';
-import { keyOf, materialKey } from './keys';
-import { searchTextOf } from './search';
+import type { Kind, SortColumns } from './entries';
+import { englishKey, keyOf } from './keys';
+import { unplaced } from './tradeOrder';
 
-export function ownFields<Stored extends { key: string; searchText: string }>(
+type Derived = 'key' | 'keyEn' | 'searchText';
+
+export function ownFields<Stored extends { key: string; keyEn?: string; searchText: string }>(
   row: Stored,
-): Omit<Stored, 'key' | 'searchText'> {
-  const { key: _key, searchText: _searchText, ...fields } = row;
+): Omit<Stored, Derived> {
+  const { key: _key, keyEn: _keyEn, searchText: _searchText, ...fields } = row;
   return fields;
+}
+
+export function byShownName(language?: Language): SortColumns {
+  return language === 'en' ? { keyEn: 'text', id: 'text' } : { key: 'text' };
 }
 
 export const trades: Kind<'trades', Trade> = {
   table: 'trades',
-  defaults: { nameEn: null, icon: 'hammer-wrench', normTrades: [] },
+  defaults: { nameEn: null, icon: 'hammer-wrench', normTrades: [], position: unplaced },
+  order: (language) => ({ position: 'integer', ...byShownName(language) }),
   toRow: (trade) => ({
     ...trade,
     normTrades: JSON.stringify(trade.normTrades),
     key: keyOf(trade.name),
+    keyEn: englishKey(trade),
     searchText: searchTextOf(trade.name, trade.nameEn),
   }),
   toEntry: ownFields,
@@ -45,55 +54,14 @@ export const trades: Kind<'trades', Trade> = {
   },
 };
 
-export const materials: Kind<'materials', Material> = {
-  table: 'materials',
-  defaults: { nameEn: null, category: null, normLink: null },
-  toRow: ({ normLink, ...material }) => ({
-    ...material,
-    normMaterial: normLink?.normMaterial ?? null,
-    unitHolds: normLink?.unitHolds ?? null,
-    key: materialKey(material),
-    searchText: searchTextOf(material.name, material.nameEn, material.unit),
-  }),
-  toEntry: ({ normMaterial, unitHolds, formerKeys: _formerKeys, ...row }) => ({
-    ...ownFields(row),
-    normLink: normMaterial && unitHolds ? { normMaterial, unitHolds } : null,
-  }),
-  async beforeSave({ db }, material, previous) {
-    if (previous && materialKey(previous) !== materialKey(material)) {
-      await rememberKey(db, previous);
-    }
-    const { normLink } = material;
-    if (!normLink) return;
-    // It takes its norm material over from the previous default.
-    await db
-      .updateTable('materials')
-      .set({ normMaterial: null, unitHolds: null })
-      .where('normMaterial', '=', normLink.normMaterial)
-      .execute();
-  },
-};
-
-async function rememberKey(db: Tx['db'], material: Material): Promise<void> {
-  const { formerKeys } = await db
-    .selectFrom('materials')
-    .select('formerKeys')
-    .where('id', '=', material.id)
-    .executeTakeFirstOrThrow();
-  const keys = new Set(formerKeys).add(materialKey(material));
-  await db
-    .updateTable('materials')
-    .set({ formerKeys: JSON.stringify([...keys]) })
-    .where('id', '=', material.id)
-    .execute();
-}
-
 export const packages: Kind<'packages', PremiumPackage> = {
   table: 'packages',
   defaults: { nameEn: null, descriptionEn: null, warrantyDays: 0, dailyReports: false },
+  order: byShownName,
   toRow: (offer) => ({
     ...offer,
     key: keyOf(offer.name),
+    keyEn: englishKey(offer),
     searchText: searchTextOf(offer.name, offer.nameEn),
   }),
   toEntry: ownFields,

@@ -2,7 +2,8 @@ import type { Transaction } from 'kysely';
 
 import { column } from '../columns';
 import type { Untyped } from '../migration';
-import { fold, keyOf, searchTextOf, wordsOf } from './catalogueFold';
+import { fold, keyOf, searchTextOf, searchWordsOf, wordsOf } from './catalogueFold';
+import { addShelves } from './catalogueShelves';
 
 interface Entry {
   id: string;
@@ -11,6 +12,8 @@ interface Entry {
   key: string;
   searchText: string;
   nameEn?: string | null;
+  keyEn?: string;
+  searchWords?: string;
   unit?: string;
   phone?: string;
   city?: string;
@@ -36,6 +39,7 @@ export async function upgradeCatalogue(trx: Untyped): Promise<void> {
     .execute();
   await trx.schema.alterTable('settings').addColumn('warrantyDays', column.integer).execute();
   await trx.schema.alterTable('settings').addColumn('firm', column.json).execute();
+  await addShelves(trx);
 
   // Accents, invisible characters and typographic signs no longer tell texts apart.
   const db = trx.withTables<Folded>();
@@ -69,19 +73,22 @@ const keyAndSearchText: Record<EntryTable, (entry: Entry) => [string, string]> =
 async function refoldEntries(db: Transaction<Folded>, table: EntryTable): Promise<void> {
   const entries = db.selectFrom(table).selectAll().orderBy('active', 'desc').orderBy('key');
   const taken = new Set<string>();
-  const changes = (await entries.execute()).flatMap((entry) => {
+  const changes = (await entries.execute()).map((entry) => {
     const [wanted, searchText] = keyAndSearchText[table](entry);
     const key = taken.has(wanted) ? `${wanted} ${entry.id}` : wanted;
     taken.add(key);
-    const isSame = key === entry.key && searchText === entry.searchText;
-    return isSame ? [] : [{ id: entry.id, key, searchText }];
+    const added = {
+      ...('keyEn' in entry && { keyEn: keyOf(entry.nameEn ?? entry.name) }),
+      ...('searchWords' in entry && { searchWords: searchWordsOf(searchText) }),
+    };
+    return { id: entry.id, folded: { key, searchText, ...added }, isRekeyed: key !== entry.key };
   });
 
   // Keys are unique after every statement, so the old ones are given up first.
-  for (const { id } of changes) {
+  for (const { id } of changes.filter(({ isRekeyed }) => isRekeyed)) {
     await db.updateTable(table).set({ key: id }).where('id', '=', id).execute();
   }
-  for (const { id, ...folded } of changes) {
+  for (const { id, folded } of changes) {
     await db.updateTable(table).set(folded).where('id', '=', id).execute();
   }
 }

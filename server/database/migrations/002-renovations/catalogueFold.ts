@@ -32,6 +32,30 @@ export function searchTextOf(...texts: (string | null | undefined)[]): string {
   return fold(texts.join(' ')).replace(/(\d) (?=[a-z])/g, '$1');
 }
 
+const spellingRules: readonly [RegExp, string][] = [
+  [/ph|v/g, 'f'],
+  [/sc?h|z|c(?=[eiy])/g, 's'],
+  [/ck|q|c(?=[klort]|$)/g, 'k'],
+  [/x/g, 'ks'],
+  [/th/g, 't'],
+  [/([^n])y/g, '$1i'],
+  [/([a-z])\1+/g, '$1'],
+  [/^al[ou]m[iu]n/, 'alumin'],
+  [/^se(?=[kpt])/, 's'],
+  [/^para/, 'pra'],
+  [/([bdfgkpt])e(?=[lr][aeiou])/g, '$1'],
+  [/(k)s$|(n)[dt]$|(s)t$|(o)w$/, '$1$2$3$4'],
+];
+
+export function searchWordsOf(searchText: string): string {
+  const words: string[] = searchText.match(/[a-z]+|\d+/g) ?? [];
+  const pairs = words.slice(1).map((word, index) => `${words[index]}${word}`);
+  const sounds = [...words, ...pairs.filter((pair) => /^[a-z]+$/.test(pair))].map((word) =>
+    spellingRules.reduce((sound, [pattern, plain]) => sound.replace(pattern, plain), word),
+  );
+  return ` ${[...new Set([...words, ...sounds.map((sound) => `~${sound}`)])].join(' ')} `;
+}
+
 export function wordsOf(name: string): string[] {
   const plain = fold(name)
     .normalize('NFD')

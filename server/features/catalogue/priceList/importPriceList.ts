@@ -9,7 +9,7 @@ import type { Database } from '../../../database';
 import type { Services } from '../../../services';
 import type { Call } from '../../../services/handlers';
 import { changeCatalogue } from '../entries';
-import { materials } from '../kinds';
+import { materialRow } from '../materials';
 import { matchMaterials, type KnownMaterial } from './matching';
 import { readInThread } from './readInThread';
 import type { ListedMaterial } from './rows';
@@ -76,12 +76,12 @@ function compare(
 
 /** One that a colleague has added meanwhile takes the price. */
 function insertOf(db: Database, batch: ListedMaterial[]): CompiledQuery {
-  const blank = { nameEn: null, normLink: null, active: true };
+  const blank = { nameEn: null, normLink: null, photoUrl: null, active: true };
   return db
     .insertInto('materials')
     .values(
       batch.map(({ name, unit, priceIdr, category }) =>
-        materials.toRow({ id: randomUUID(), name, unit, priceIdr, category, ...blank }),
+        materialRow({ id: randomUUID(), name, unit, priceIdr, category, ...blank }),
       ),
     )
     .onConflict((conflict) =>
