@@ -5,4 +5,5 @@ export { keyOf } from './keys';
 export { ownFields } from './kinds';
 export { lookUp, type Offers } from './lookups';
 export { flatFieldsOf, jobsIn, linked, quote } from './quote';
-export { matchesSearch, searchTextOf } from './search';
+export { matchesSearch } from './search';
+export { searchTextOf } from '#contract';

@@ -1,6 +1,6 @@
 /** What the papers of a plan and of an order have in common. */
 import {
-  formatNumber,
+  formatAmount,
   formatRupiah,
   inLanguage,
   laborOf,
@@ -55,7 +55,7 @@ export function groupsOf<Job extends PlannedJob>(
       title: text.materials,
       items: materials.map((line) => ({
         label: nameOf(line, language),
-        quantity: `${formatNumber(line.quantity, language)} ${line.unit}`,
+        quantity: formatAmount(line.quantity, line.unit, language),
         unitPriceIdr: line.unitPriceIdr,
         amountIdr: lineTotalIdr(line),
       })),

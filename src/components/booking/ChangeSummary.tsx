@@ -40,7 +40,10 @@ export function ChangeSummary({ effect }: { effect: ChangeEffect }): ReactElemen
         <ReceiptLine
           key={line.materialId}
           label={format.name(line)}
-          detail={`${fromTo(format.quantity(line.quantityBefore), format.quantity(line.quantityAfter))} ${line.unit}`}
+          detail={fromTo(
+            format.quantity(line.quantityBefore),
+            format.amount(line.quantityAfter, line.unit),
+          )}
           value={signed(line.differenceIdr, format)}
           testID="change-material"
         />

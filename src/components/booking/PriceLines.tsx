@@ -65,7 +65,7 @@ export function PriceLines({ job, totalIdr, totalLabel }: Props): ReactElement {
                 <Text variant="small">{format.name(line)}</Text>
                 <Row wrap justify="flex-end" gap="none" style={styles.working}>
                   <Text variant="small" quiet tabular style={styles.sum}>
-                    {`${format.quantity(line.quantity)} ${line.unit} × ${format.rupiah(line.unitPriceIdr)}`}
+                    {`${format.amount(line.quantity, line.unit)} × ${format.rupiah(line.unitPriceIdr)}`}
                   </Text>
                   <Text variant="small" quiet tabular>
                     {format.rupiah(lineTotalIdr(line))}

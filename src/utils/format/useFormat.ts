@@ -1,12 +1,14 @@
 import { useMemo } from 'react';
 import {
   datePartsOf,
+  formatAmount,
   formatDate,
   formatDateRange,
   formatNearDate,
   formatPhone,
   formatShortDate,
   inLanguage,
+  unitInLanguage,
   type CalendarDate,
   type DateParts,
   type Language,
@@ -25,6 +27,9 @@ interface Named {
 export interface Format {
   rupiah: (amountIdr: number) => string;
   quantity: (value: number) => string;
+  /** `3 sak`, or `3 bags`. */
+  amount: (quantity: number, unit: string) => string;
+  unit: (unit: string) => string;
   decimal: (value: number, places: number) => string;
   ungrouped: (value: number) => string;
   typed: (value: number) => string;
@@ -61,6 +66,8 @@ export function createFormat(language: Language, t: Translate): Format {
   return {
     rupiah: (amountIdr) => formatRupiah(amountIdr, language),
     quantity: (value) => formatNumber(value, language),
+    amount: (quantity, unit) => formatAmount(quantity, unit, language),
+    unit: (unit) => unitInLanguage(unit, language),
     decimal: (value, places) => formatNumber(value, language, places),
     ungrouped: (value) => formatUngrouped(value, language),
     typed: (value) => formatTyped(value, language),

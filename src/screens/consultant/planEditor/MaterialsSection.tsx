@@ -50,7 +50,7 @@ export function MaterialsSection({ figures, edit, onValidChange, sendError }: Pr
     if (withdrawn.some(({ id }) => id === materialId)) return t('plan.materials.withdrawn');
     if (!isTooMuch(line)) return undefined;
     return t('plan.excess.quantity', {
-      quantity: `${format.quantity(quantity)} ${unit}`,
+      quantity: format.amount(quantity, unit),
       limit: format.quantity(limits.quantity),
     });
   }
@@ -85,7 +85,7 @@ export function MaterialsSection({ figures, edit, onValidChange, sendError }: Pr
                   <View style={styles.byHand}>
                     <BackToEstimate
                       label={format.name(material)}
-                      estimate={`${format.quantity(estimated)} ${material.unit}`}
+                      estimate={format.amount(estimated, material.unit)}
                       onPress={() => followEstimate(material.materialId)}
                     />
                   </View>

@@ -90,7 +90,7 @@ export function WorkingSection({
           <Working
             key={need.normMaterial}
             title={format.name(need.material)}
-            result={`${format.quantity(need.quantity)} ${need.material.unit}`}
+            result={format.amount(need.quantity, need.material.unit)}
             lines={need.working}
             conclusion={sumOf(need)}
           />

@@ -14,7 +14,7 @@ export function planText(plan: Plan, t: Translate, format: Format, language: Lan
   ]);
   const materials = plan.materials.map(
     (line) =>
-      `- ${format.name(line)}: ${format.quantity(line.quantity)} ${line.unit} × ${rupiah(line.unitPriceIdr)} = ${rupiah(lineTotalIdr(line))}`,
+      `- ${format.name(line)}: ${format.amount(line.quantity, line.unit)} × ${rupiah(line.unitPriceIdr)} = ${rupiah(lineTotalIdr(line))}`,
   );
   const prices = [
     ...jobs,

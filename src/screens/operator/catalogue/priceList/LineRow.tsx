@@ -80,7 +80,7 @@ function PricedRow({ line, ticks, onTick }: Props<PricedLine>): ReactElement {
   const where = t('catalogue.priceList.line', { line: line.line });
   const content = {
     title: line.name,
-    subtitle: `${t('catalogue.materials.per', { unit: line.unit })} · ${where}`,
+    subtitle: `${t('catalogue.materials.per', { unit: format.unit(line.unit) })} · ${where}`,
     children: (
       <>
         {line.knownAs && (
