@@ -3,6 +3,8 @@ import { randomUUID } from 'node:crypto';
 import type { Kysely } from 'kysely';
 import { expect, it, onTestFinished } from 'vitest';
 
+import { searchIndexOf } from '#contract';
+
 import { createLog } from '../../../basics/log';
 import { searchEntryOf } from '../../../features/bookings/customerSearch';
 import { createStorage, serverForTest } from '../../../testing';
@@ -33,11 +35,16 @@ const person = (name: string, role: string, phone: string) => ({
 it('finds what the first release stored by the new fold, and keeps names that now collide', async () => {
   const withdrawn = material('Keramik 3x4', 'keramik3x4', false);
   const onSale = material('Keramik 3×4', 'keramik3×4');
+  // Its words meet every spelling rule.
+  const plywood = {
+    ...material('Tripleks paralon sekrup keran plafond list alumunium', 'tripleks'),
+    nameEn: 'A thin hollow triplex box, shower valve, gypsum closet',
+  };
   const customer = person('Si\u200Bti', 'customer', '+6281234567890');
   const bekasi = { name: 'Bekasi\u200B', key: 'bekasi\u200B', searchText: 'bekasi\u200B' };
   const place = { active: true, lat: -6.2, lng: 107, timeZone: 'Asia/Jakarta' };
   const stored = {
-    materials: [withdrawn, onSale, material('Cat ÉPOXY', 'catépoxy')],
+    materials: [withdrawn, onSale, material('Cat ÉPOXY', 'catépoxy'), plywood],
     cities: [{ id: randomUUID(), ...bekasi, ...place }],
     users: [customer, person('André', 'consultant', '+6281234567891')],
     customerTerms: [
@@ -61,6 +68,13 @@ it('finds what the first release stored by the new fold, and keeps names that no
   const found = async (q: string) =>
     (await operator.call('listMaterials', { query: { q, includeInactive: true } })).items;
   expect(await found('epoxy')).toMatchObject([{ name: 'Cat ÉPOXY' }]);
+  expect(await found('kran gipsum')).toMatchObject([{ id: plywood.id, photoUrl: null }]);
+  const inEnglish = await operator.call('listMaterials', { query: { language: 'en' } });
+  expect(inEnglish.items.map(({ name }) => name)).toEqual([plywood.name, 'Cat ÉPOXY', onSale.name]);
+  const indexed = server.services.db.selectFrom('materials').select(['searchText', 'searchWords']);
+  expect(await indexed.where('id', '=', plywood.id).executeTakeFirst()).toEqual(
+    searchIndexOf(plywood.name, plywood.nameEn, plywood.unit),
+  );
   expect((await operator.call('listStaff', { query: { q: 'andre' } })).items).toHaveLength(1);
   const body = { name: 'Bekasi', lat: -6.2, lng: 107, timeZone: 'Asia/Jakarta' } as const;
   expect(await operator.refusal('createCity', { body })).toMatchObject({ code: 'NAME_IN_USE' });
