@@ -100,14 +100,12 @@ export function wholeListKey<Name extends ListName>(
   return [name, request, 'whole'];
 }
 
-/** A short list that a screen needs whole, such as the trades or the served cities. */
-export function useWholeList<Name extends ListName>(
+export function wholeListQuery<Name extends ListName>(
+  api: Api,
   name: Name,
   request: ApiRequest<Name>,
-  options?: QueryOptions,
-): Query<ItemOf<Name>[]> {
-  const { api } = useSession();
-  return useQuery({
+): { queryKey: QueryKey; queryFn: (context: { signal: AbortSignal }) => Promise<ItemOf<Name>[]> } {
+  return {
     queryKey: wholeListKey(name, request),
     async queryFn({ signal }) {
       const items: ItemOf<Name>[] = [];
@@ -125,8 +123,16 @@ export function useWholeList<Name extends ListName>(
       } while (cursor);
       return items;
     },
-    ...options,
-  });
+  };
+}
+
+/** A short list that a screen needs whole, such as the trades or the served cities. */
+export function useWholeList<Name extends ListName>(
+  name: Name,
+  request: ApiRequest<Name>,
+  options?: QueryOptions,
+): Query<ItemOf<Name>[]> {
+  return useQuery({ ...wholeListQuery(useSession().api, name, request), ...options });
 }
 
 /** Gives a function that empties the cache and fetches what is on screen again. */
