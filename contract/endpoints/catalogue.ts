@@ -6,17 +6,16 @@ import {
   cityInput,
   material,
   materialInput,
-  materialQuery,
   newEntryId,
   packageInput,
   premiumPackage,
   trade,
   tradeInput,
   tradeOrder,
-  translatedQuery,
   worker,
   workerInput,
 } from '../schemas/catalogue';
+import { materialQuery, translatedQuery } from '../schemas/catalogueQueries';
 import { category, categoryInput } from '../schemas/categories';
 import { pageOf } from '../schemas/fields';
 import { columnChoices, importQuery, priceListImport } from '../schemas/priceList';

@@ -5,13 +5,11 @@ import { normMaterialIds, normTrades } from '../estimator/normLinks';
 import { isInIndonesia } from '../indonesia';
 import { issueMessage } from '../issues';
 import { limits } from '../limits';
-import { languages } from './accounts';
 import {
   clearableText,
   decimal,
   flag,
   id,
-  joinedIds,
   latitude,
   listOf,
   longitude,
@@ -54,9 +52,6 @@ const active = z.boolean().optional();
 export const newEntryId = { id: id.optional() };
 
 export const catalogueQuery = searchQuery.extend({ includeInactive: flag.optional() });
-
-/** For entries that have an English name. They are sorted by their names in this language. */
-export const translatedQuery = catalogueQuery.extend({ language: z.enum(languages).optional() });
 
 export const trade = translatedEntry.extend({
   /** Its place in the operator's order, lowest first. Equals go by name. */
@@ -104,16 +99,6 @@ export const materialInput = z.strictObject({
   normLink: normLink.nullable().optional(),
   photoUrl: photoUrl.nullable().optional(),
   active,
-});
-
-export const materialQuery = translatedQuery.extend({
-  category: name.optional(),
-  /** Only the categories that are linked to any of these trades. Where none is, all materials. */
-  suits: joinedIds(limits.jobs).optional(),
-  /** Only the defaults of the work norms, which is all that the estimator needs. */
-  linked: flag.optional(),
-  /** Only these. */
-  ids: joinedIds(limits.materialLines).optional(),
 });
 
 /** From the end of the work, up to ten years. 0 is no warranty. */

@@ -130,7 +130,7 @@ export function wholeListQuery<Name extends ListName>(
 export function useWholeList<Name extends ListName>(
   name: Name,
   request: ApiRequest<Name>,
-  options?: QueryOptions,
+  options?: QueryOptions & { select?: (items: ItemOf<Name>[]) => ItemOf<Name>[] },
 ): Query<ItemOf<Name>[]> {
   return useQuery({ ...wholeListQuery(useSession().api, name, request), ...options });
 }
