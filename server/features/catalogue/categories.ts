@@ -56,8 +56,7 @@ export function updateCategory(
       .selectAll()
       .where('name', '=', body.name)
       .executeTakeFirst();
-    const changed = { ...undescribed, ...previous, ...body };
-    const category = { ...changed, tradeIds: [...new Set(changed.tradeIds)] };
+    const category = { ...undescribed, ...previous, ...body };
     const row = { ...category, tradeIds: JSON.stringify(category.tradeIds) };
     await db
       .insertInto('categories')

@@ -110,7 +110,7 @@ it('offers what suits the trades, and everything where nothing is linked', async
   const suiting = (...ids: string[]) => names(customer, 'listMaterials', { suits: ids.join() });
   expect(await suiting(plumber)).toEqual(['Kran', 'Kuas', 'Paku']);
 
-  await operator.call('updateCategory', { body: { name: 'Pipa', tradeIds: [plumber, plumber] } });
+  await operator.call('updateCategory', { body: { name: 'Pipa', tradeIds: [plumber] } });
   await operator.call('updateCategory', {
     body: { name: 'Pipa', nameEn: 'Pipes', drawing: 'tap' },
   });
@@ -145,7 +145,6 @@ it('offers what suits the trades, and everything where nothing is linked', async
 
 it('keeps a material’s photo for as long as it is used, whoever edits the material', async () => {
   const { server, operator, customer, addMaterial } = await openShop();
-  const colleague = await server.signIn('operator');
   const { id } = await addMaterial('Kran', { photoUrl: await operator.uploadPhoto() });
   const params = { id };
   const shown = async () => (await customer.call('listMaterials')).items[0]!.photoUrl;
@@ -157,6 +156,7 @@ it('keeps a material’s photo for as long as it is used, whoever edits the mate
   };
 
   server.clock.advance(8 * day);
+  const colleague = await server.signIn('operator');
   await colleague.call('updateMaterial', {
     params,
     body: { priceIdr: 2, photoUrl: await shown() },
@@ -170,11 +170,11 @@ it('keeps a material’s photo for as long as it is used, whoever edits the mate
   expect([await stored(), await statusOf(first), await shown()]).toEqual([1, 404, second]);
 
   for (const photoUrl of [await customer.uploadPhoto(), 'kran.jpg']) {
-    const refusal = await operator.refusal('updateMaterial', { params, body: { photoUrl } });
+    const refusal = await colleague.refusal('updateMaterial', { params, body: { photoUrl } });
     expect(refusal).toMatchObject({ code: 'UPLOAD_MISSING' });
   }
   expect(await shown()).toBe(second);
-  await operator.call('updateMaterial', { params, body: { photoUrl: null } });
+  await colleague.call('updateMaterial', { params, body: { photoUrl: null } });
   server.clock.advance(8 * day);
   expect([await stored(), await shown()]).toEqual([0, null]);
 });

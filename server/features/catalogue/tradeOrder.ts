@@ -15,7 +15,7 @@ export function arrangeTrades(
   return changeCatalogue(services, user, async ({ db }) => {
     await checkTradeIds(db, ids, 'ids');
     await db.updateTable('trades').set({ position: unplaced }).execute();
-    for (const [position, id] of [...new Set(ids)].entries()) {
+    for (const [position, id] of ids.entries()) {
       await db.updateTable('trades').set({ position }).where('id', '=', id).execute();
     }
   });
