@@ -1,7 +1,5 @@
-import { defineMessages } from '../defineMessages';
-
 /** The operator's editor. These are the part `commonJobs` of the catalogue's messages. */
-export const commonJobs = defineMessages({
+export const commonJobs = {
   en: {
     title: 'Common jobs',
     add: 'Add common job',
@@ -79,4 +77,4 @@ export const commonJobs = defineMessages({
       fence: 'Pagar',
     },
   },
-});
+} as const;
