@@ -45,6 +45,9 @@ export const bookingActions = [
   'markPresent',
   'restaffDays',
   'explainLabour',
+  'setDeliveryDate',
+  'markDelivered',
+  'undoDelivered',
   'proposeChange',
   'acceptChange',
   'declineChange',
@@ -89,6 +92,7 @@ export interface BookingProgress extends Standing {
 export interface BookingFacts extends BookingProgress {
   cancelledFrom: BookingStatus | null;
   hasBankAccount: boolean;
+  hasDeliveries?: boolean;
 }
 
 type Guard = readonly [holds: (facts: BookingFacts, job?: Job) => boolean, otherwise: ErrorCode];
@@ -137,6 +141,7 @@ const refundHasSomewhereToGo: Guard = [canBeRefunded, 'REFUND_ACCOUNT_MISSING'];
 
 const isNoRevisit: Guard = [(b) => !b.isRevisit, 'INVALID_STATE'];
 const labourIsShort: Guard = [(b) => b.labourShortIdr > 0, 'INVALID_STATE'];
+const hasDeliveries: Guard = [(b) => b.hasDeliveries === true, 'DELIVERY_CHANGED'];
 const noChangeWaits: Guard = [(b) => b.changeBy === null, 'CHANGE_PENDING'];
 const aChangeWaits: Guard = [(b) => b.changeBy !== null, 'CHANGE_OVERTAKEN'];
 const sheProposedIt: Guard = [(b) => b.changeBy === 'customer', 'FORBIDDEN'];
@@ -206,6 +211,14 @@ const movesOf: Record<BookingAction, readonly Move[]> = {
   cancel: [
     { by: 'customer', from: ['submitted', 'confirmed'], to: 'cancelled' },
     { by: 'operator', from: liveStatuses, to: 'cancelled' },
+  ],
+
+  setDeliveryDate: [
+    { by: 'operator', from: ['confirmed', 'paid', 'in_progress'], guards: [hasDeliveries] },
+  ],
+  markDelivered: [{ by: 'operator', from: ['paid', 'in_progress'], guards: [hasDeliveries] }],
+  undoDelivered: [
+    { by: 'operator', from: ['confirmed', 'paid', 'in_progress'], guards: [hasDeliveries] },
   ],
 
   // A consultant proposes one by revising the order's plan.

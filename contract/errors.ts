@@ -35,6 +35,7 @@ export const errorTable = {
   ALREADY_SENT: [409, 'This id was already used for other words or photos.'],
   ORDER_FULL: [409, 'The order has reached its limit of reports, problems or reopenings.'],
   STAFF_NUMBER: [409, 'This number belongs to a member of staff.'],
+  DELIVERY_CHANGED: [409, 'The delivery is no longer as you saw it.'],
   TOO_MANY_RECORDS: [409, 'The account has reached its limit for this kind of record.'],
 
   TOO_LARGE: [413, 'The request is too large.'],

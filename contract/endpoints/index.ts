@@ -6,6 +6,7 @@ import { bookingEndpoints } from './bookings';
 import { catalogueEndpoints } from './catalogue';
 import { commonJobEndpoints } from './commonJobs';
 import { consultationEndpoints } from './consultations';
+import { deliveryEndpoints } from './deliveries';
 import type { xlsxType } from './endpoint';
 import { firmEndpoints } from './firm';
 import { generalEndpoints } from './general';
@@ -24,6 +25,7 @@ export const endpoints = {
   ...switchingEndpoints,
   ...firmEndpoints,
   ...bookingEndpoints,
+  ...deliveryEndpoints,
   ...scheduleEndpoints,
   ...consultationEndpoints,
 };

@@ -5,6 +5,7 @@ import { paymentMethods } from '../money';
 import { addressInput } from './addresses';
 import { bankAccountInput } from './business';
 import { changeInput } from './changes';
+import { deliveryId } from './deliveries';
 import {
   amount,
   calendarDate,
@@ -18,7 +19,7 @@ import {
   text,
   wholeNumber,
 } from './fields';
-import { contentInput } from './job';
+import { contentInput, materialInputs } from './job';
 
 /** Whom an operator takes an order for. The name is used only if the firm has none for the number. */
 export const phoneCustomer = z.strictObject({ phone, name });
@@ -92,6 +93,9 @@ export const bookingCommand = z.discriminatedUnion('action', [
   command('markAbsent', { jobId, workerId: id, day: calendarDate }),
   command('markPresent', { jobId, workerId: id, day: calendarDate }),
   command('explainLabour', { reason }),
+  command('setDeliveryDate', { deliveryId, date: calendarDate.nullable() }),
+  command('markDelivered', { deliveryId, lines: materialInputs }),
+  command('undoDelivered', { deliveryId }),
   command('proposeChange', {
     id,
     reason,

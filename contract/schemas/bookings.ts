@@ -13,6 +13,7 @@ import { allowedAftercareSteps, problem, report } from './aftercare';
 import { bankAccount } from './business';
 import { worker } from './catalogue';
 import { pendingChange } from './changes';
+import { delivery } from './deliveries';
 import { calendarDate, id, instant, searchQuery } from './fields';
 import { materialLine, plannedJob, pricedContent, pricedTrade } from './job';
 import { measurements } from './measurements';
@@ -153,6 +154,9 @@ const timelineEntry = z.object({
   workerNames: z.array(z.string()).optional(),
   amountIdr: z.number().optional(),
   rating: z.number().optional(),
+  deliveryDate: z.string().optional(),
+  /** Who had proposed a change that this step overtook. */
+  lapsedChangeBy: z.enum(roles).optional(),
   at: instant,
 });
 export type TimelineEntry = z.infer<typeof timelineEntry>;
@@ -193,6 +197,8 @@ export const bookingDetail = booking.extend({
   premiumPackage: packageTerms.nullable(),
   jobs: z.array(jobDetail),
   materials: z.array(materialLine),
+  /** Earliest first. */
+  deliveries: z.array(delivery),
   /** What came with its plan: the whole notes, her photos from the chat, and the sizes. */
   fromPlan: z
     .object({

@@ -22,6 +22,7 @@ export const tableKeys: { [Name in keyof Tables]: Key<Tables[Name]> } = {
   attachments: { recordId: 'text', uploadId: 'text' },
   trades: byId,
   materials: byId,
+  categories: { name: 'text' },
   packages: byId,
   commonJobs: byId,
   workers: byId,

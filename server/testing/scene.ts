@@ -32,6 +32,10 @@ export async function setScene({ server, operator, trade, cement, hire, addCusto
     body: { active: false },
   });
 
+  await operator.call('createMaterial', {
+    body: { name: 'Kran', unit: 'buah', priceIdr: 1, category: 'Pipa' },
+  });
+
   const address = { label: secret, line: secret, city: 'Jakarta', lat: -6, lng: 107 };
   const addressId = (await owner.call('createAddress', { body: address })).id;
   const photoUrl = await owner.uploadPhoto();
@@ -146,6 +150,9 @@ export async function setScene({ server, operator, trade, cement, hire, addCusto
     createCity: { body: newCity },
     updateCity: { params: { id: city.id }, body: { lat: 2 } },
     listCategories: {},
+    listCategoryDetails: {},
+    updateCategory: { body: { name: 'Pipa', nameEn: name, drawing: 'tap', tradeIds: [trade.id] } },
+    arrangeTrades: { body: { ids: [trade.id] } },
     importPriceList: { query: { apply: true }, body: { priceColumn: 2 }, file: priceList },
     getSettings: {},
     updateSettings: { body: { supportPhone: nextPhone() } },
@@ -163,6 +170,7 @@ export async function setScene({ server, operator, trade, cement, hire, addCusto
     actOnBooking: { params: { id: unpaid.id }, body: { action: 'cancel', reason: name } },
     listCrewOptions: { params: { id: unpaid.id }, query: { limit: 5, startDate: '2027-04-01' } },
     suggestCrews: { params: { id: unpaid.id } },
+    listDeliveries: {},
     findBookingsOnDates: { query: { from: '2027-01-01', to: '2027-12-31' } },
     previewChange: { params: { id: unpaid.id }, body: { startDate: '2027-04-01' } },
     addPayment: { params: { id: unpaid.id }, body: { proofUrl: await owner.uploadPhoto() } },

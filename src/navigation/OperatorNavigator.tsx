@@ -9,6 +9,7 @@ import { CustomersScreen } from '../screens/operator/business/customers/Customer
 import { StaffScreen } from '../screens/operator/business/StaffScreen';
 import { CatalogueScreen } from '../screens/operator/catalogue/CatalogueScreen';
 import { PriceListScreen } from '../screens/operator/catalogue/priceList/PriceListScreen';
+import { DeliveriesScreen } from '../screens/operator/deliveries/DeliveriesScreen';
 import { useBookingCounts } from '../store/queries/board';
 import type { RolePaths } from './links';
 import { Stack } from './navigators';
@@ -19,6 +20,7 @@ const paths: RolePaths = {
   tabs: { Board: '', Catalogue: 'catalogue', Business: 'business' },
   screens: {
     Order: 'orders/:id',
+    Deliveries: 'schedule/deliveries',
     PriceList: 'catalogue/import',
     Cities: 'business/cities',
     Staff: 'business/staff',
@@ -51,6 +53,7 @@ export function OperatorNavigator(): ReactElement {
   return (
     <RoleStack paths={paths} tabs={tabs}>
       <Stack.Screen name="Order" component={OrderScreen} />
+      <Stack.Screen name="Deliveries" component={DeliveriesScreen} />
       <Stack.Screen name="PriceList" component={PriceListScreen} />
       <Stack.Screen name="Cities" component={CitiesScreen} />
       <Stack.Screen name="Staff" component={StaffScreen} />

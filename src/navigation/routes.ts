@@ -56,6 +56,7 @@ export type StackRoutes = {
 
   PlanEditor: { consultationId: string };
 
+  Deliveries: undefined;
   PriceList: undefined;
   Cities: undefined;
   Staff: undefined;

@@ -7,6 +7,7 @@ import type {
   BookingReference,
   BookingStatus,
   CalendarDate,
+  DeliveryNotes,
   DepositTerms,
   EntryKind,
   Job,
@@ -86,6 +87,9 @@ interface BookingsTable extends Price, DepositTerms, Sums, Warranty {
   description: string;
   photoIds: JSONColumnType<string[]>;
   materials: JSONColumnType<MaterialLine[]>;
+  deliveryNotes: OptionalJson<DeliveryNotes>;
+  /** The date of its earliest delivery, while it is paid or in progress. The list of deliveries reads its index. */
+  firstDeliveryOn: CalendarDate | null;
   premiumPackageId: string | null;
   premiumPackage: OptionalJson<PackageTerms>;
   consultationId: string | null;
@@ -192,6 +196,8 @@ export interface BookingTables {
     orderStartDate: CalendarDate | null;
     tradeName: string | null;
     tradeNameEn: string | null;
+    deliveryDate: CalendarDate | null;
+    lapsedChangeBy: Role | null;
     crewSize: number | null;
     /** One to a line. */
     workerNames: string | null;

@@ -15,6 +15,7 @@ import type { Tx } from '../../services/transact';
 import { changeStillWaiting } from './changes/waiting';
 import { bookingFor } from './conditions';
 import { saveCrews } from './crew';
+import { deliveryColumnsOf } from './deliveries/columns';
 import { bankAccountFor } from './detail';
 import { erasePaymentTraces } from './erasure';
 import { everyoneOn, jobOf } from './jobs';
@@ -57,6 +58,11 @@ export async function changeBooking(
   if (after.status === 'draft') return;
   await saveCrews(tx, booking, after);
 
+  const isAnswered = outcome.changes?.changeBy === null;
+  const entry = {
+    ...outcome.entry,
+    lapsedChangeBy: isAnswered || after.changeBy ? null : booking.changeBy,
+  };
   const made = {
     bookingId: id,
     version: after.version,
@@ -67,7 +73,7 @@ export async function changeBooking(
   await tx.db
     .insertInto('timelineEntries')
     .values({
-      ...outcome.entry,
+      ...entry,
       ...made,
       commandId: step.retry?.id,
       status: after.status,
@@ -78,7 +84,7 @@ export async function changeBooking(
   await post(tx, made, outcome.postings);
   await followBalance(tx, booking, after);
   await saveTasks(tx, booking, after);
-  await announce(acting, { ...outcome.entry, action: step.action, after });
+  await announce(acting, { ...entry, action: step.action, after });
   tx.emit({ userIds: [after.customerId], roles: ['operator'] }, 'booking:changed', { id });
 
   tellThePlansChat(tx, booking, after);
@@ -129,9 +135,11 @@ async function save(
     finishedOn: isFinished ? (booking.finishedOn ?? dateIn(booking.timeZone, tx.now)) : null,
   };
   const account = { ...booking, ...moved };
+  const status = settledStatus(account);
   const all = {
     ...moved,
-    status: settledStatus(account),
+    status,
+    ...deliveryColumnsOf({ ...account, status }, tx.now),
     changeBy: await changeStillWaiting(tx, booking, account),
     askedIdr: nextTransferIdr(moneyOf(account)),
     version: booking.version + 1,

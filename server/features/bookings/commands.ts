@@ -12,8 +12,10 @@ import { edit, editIfDraft, OutdatedDraft, submit } from './actions/ordering';
 import { assignWorkers, confirm } from './actions/staffing';
 import { markAbsent, markPresent } from './actions/staffingDays';
 import { explainLabour, extendJob, finishJob, reschedule, start } from './actions/work';
+import { lockWithMendedOrder } from './aftercare/cancelledRevisit';
 import { changeBooking } from './change';
 import { acceptChange, dropChange, proposeChange } from './changes/steps';
+import { markDelivered, setDeliveryDate, undoDelivered } from './deliveries/steps';
 import { readBooking } from './detail';
 import { recordPayment } from './payments';
 import { transactToSubmit } from './phoneOrders';
@@ -41,8 +43,9 @@ export async function actOnBooking(
   }
 }
 
-function runCommand(tx: Tx, target: Target, command: BookingCommand): Promise<void> {
+async function runCommand(tx: Tx, target: Target, command: BookingCommand): Promise<void> {
   const { action, version } = command;
+  if (action === 'cancel') await lockWithMendedOrder(tx, target.id);
   return changeBooking(tx, target, ({ booking }) => {
     const isRepeatedSubmit = action === 'submit' && booking.status !== 'draft';
     if (isRepeatedSubmit) return null;
@@ -109,6 +112,12 @@ function perform(acting: Acting, command: BookingCommand): ReturnType<Step['perf
       return dropChange(acting, 'declined', command);
     case 'withdrawChange':
       return dropChange(acting, 'withdrawn', command);
+    case 'setDeliveryDate':
+      return setDeliveryDate(acting, command);
+    case 'markDelivered':
+      return markDelivered(acting, command);
+    case 'undoDelivered':
+      return undoDelivered(acting, command);
     case 'complete':
       return complete(acting, command);
     case 'rate':

@@ -35,6 +35,8 @@ const detailColumns = [
   'address',
   'premiumPackage',
   'materials',
+  'deliveryNotes',
+  'firstDeliveryOn',
   'cancelledFrom',
   'depositPercent',
   'askedIdr',
@@ -83,6 +85,7 @@ const related = [
       .select(['entry.version', 'action', 'entry.status', 'actorRole', 'staffName', 'note', 'at'])
       .select(['entry.startDate', 'crewSize', 'amountIdr', 'entry.rating'])
       .select(['entry.endDate', 'tradeName', 'tradeNameEn', 'workerNames'])
+      .select(['deliveryDate', 'lapsedChangeBy'])
       .whereRef('bookingId', '=', 'bookings.id')
       .orderBy('entry.version'),
   ).as('timeline'),

@@ -8,6 +8,7 @@ import { previewChange } from './changes/revisions';
 import { actOnBooking } from './commands';
 import { countBookings } from './counts';
 import { listCrewOptions, suggestCrews } from './crewOptions';
+import { listDeliveries } from './deliveries/reading';
 import { readBooking } from './detail';
 import { saveDraft } from './drafts';
 import { exportCsv, exportWorkbook } from './export/files';
@@ -38,6 +39,7 @@ export function bookingHandlers(
   | 'listCrewOptions'
   | 'suggestCrews'
   | 'findBookingsOnDates'
+  | 'listDeliveries'
   | 'previewChange'
   | 'addPayment'
   | 'decidePayment'
@@ -58,6 +60,7 @@ export function bookingHandlers(
     listCrewOptions: (call) => listCrewOptions(services, call),
     suggestCrews: (call) => suggestCrews(services, call),
     findBookingsOnDates: ({ query }) => findBookingsOnDates(services, query),
+    listDeliveries: () => listDeliveries(services),
     previewChange: (call) => previewChange(services, call),
     addPayment: (call) => addPayment(services, call),
     decidePayment: (call) => decidePayment(services, call),

@@ -30,6 +30,7 @@ import type { Row } from '../../database';
 import type { Services } from '../../services';
 import { flatFieldsOf } from '../catalogue';
 import { photoLink } from '../uploads';
+import { presentDeliveries } from './deliveries/reading';
 import { firstJobOf } from './jobs';
 import {
   presentLedger,
@@ -133,6 +134,7 @@ export function presentDetail(
       allowedActions: allowedOnJob(role, facts, job),
     })),
     materials: row.materials,
+    deliveries: presentDeliveries(row, role, facts),
     fromPlan: row.fromPlan && {
       notes: row.fromPlan.notes,
       measurements: row.fromPlan.measurements,
@@ -184,6 +186,8 @@ function presentEntry(entry: EntryRow, customerName: string | null): TimelineEnt
     workerNames: entry.workerNames?.split('\n'),
     amountIdr: entry.amountIdr ?? undefined,
     rating: entry.rating ?? undefined,
+    deliveryDate: entry.deliveryDate ?? undefined,
+    lapsedChangeBy: entry.lapsedChangeBy ?? undefined,
     at: toInstant(entry.at),
   };
 }

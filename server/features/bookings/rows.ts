@@ -1,5 +1,6 @@
 import {
   dateIn,
+  deliveriesOf,
   shortfallOf,
   moneyOf,
   type BookingFacts,
@@ -105,5 +106,7 @@ export function progressOf(booking: ListRow, now: number): BookingProgress {
 
 export function factsOf(booking: BookingRow, now: number, hasBankAccount: boolean): BookingFacts {
   const { cancelledFrom } = booking;
-  return Object.assign(progressOf(booking, now), { cancelledFrom, hasBankAccount });
+  const progress = progressOf(booking, now);
+  const hasDeliveries = deliveriesOf(booking, progress.today).length > 0;
+  return Object.assign(progress, { cancelledFrom, hasBankAccount, hasDeliveries });
 }

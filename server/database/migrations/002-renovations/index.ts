@@ -6,6 +6,7 @@ import { upgradeCatalogue } from './catalogue';
 import { addCommonJobs } from './commonJobs';
 import { upgradeConsultations } from './consultations';
 import { addDaysOff } from './daysOff';
+import { addDeliveries } from './deliveries';
 import { addJobs } from './jobs';
 import { addLedger } from './ledger';
 import { upgradeNotifications } from './notifications';
@@ -28,6 +29,7 @@ export async function upgradeToRenovations(trx: Untyped): Promise<void> {
   await addJobs(trx);
   await addDaysOff(trx);
   await addAftercare(trx);
+  await addDeliveries(trx);
   await addPhoneOrders(trx);
   await addCommonJobs(trx);
 }

@@ -46,6 +46,7 @@ export const errors = defineMessages({
     ALREADY_SENT: 'This was already sent, before your last edit. Close this to see it.',
     ORDER_FULL: 'This order can take no more of these. Please contact support.',
     STAFF_NUMBER: 'This number belongs to a member of staff. Use the customer’s own number.',
+    DELIVERY_CHANGED: 'This delivery has just changed. Check it and try again.',
     TOO_MANY_RECORDS: 'You have reached the limit for these. Remove or close one first.',
     TOO_LARGE: 'This is too large to send.',
     EXPORT_TOO_LONG: 'This range is too long for an Excel file. Choose a shorter one, or CSV.',
@@ -122,6 +123,7 @@ export const errors = defineMessages({
     ALREADY_SENT: 'Ini sudah terkirim sebelum perubahan terakhir Anda. Tutup untuk melihatnya.',
     ORDER_FULL: 'Pesanan ini sudah mencapai batasnya. Silakan hubungi tim kami.',
     STAFF_NUMBER: 'Nomor ini milik staf. Gunakan nomor pelanggan sendiri.',
+    DELIVERY_CHANGED: 'Pengiriman ini baru saja berubah. Periksa dulu, lalu coba lagi.',
     TOO_MANY_RECORDS: 'Jumlahnya sudah mencapai batas. Hapus atau tutup salah satu dulu.',
     TOO_LARGE: 'Ukurannya terlalu besar untuk dikirim.',
     EXPORT_TOO_LONG:

@@ -9,6 +9,7 @@ export { catalogue } from './catalogue';
 export { chat } from './chat';
 export { common } from './common';
 export { customers } from './customers';
+export { deliveries } from './deliveries';
 export { draft } from './draft';
 export { errors } from './errors';
 export { home } from './home';
