@@ -1,10 +1,18 @@
 import type { PackageTerms } from './schemas/bookings';
+import type { Material } from './schemas/catalogue';
 import type { MaterialLine, PricedTrade } from './schemas/job';
+
+/** A material that can be given a quantity. */
+export type MaterialOffer = Omit<MaterialLine, 'quantity'>;
+
+export function materialOffer({ id, name, nameEn, unit, priceIdr }: Material): MaterialOffer {
+  return { materialId: id, name, nameEn, unit, unitPriceIdr: priceIdr };
+}
 
 /** What an order takes from the catalogue, at the prices and terms of one moment. */
 export interface Offer {
   jobs: readonly { tradeId: string; trade: PricedTrade }[];
-  materials: readonly Omit<MaterialLine, 'quantity'>[];
+  materials: readonly MaterialOffer[];
   premiumPackageId: string | null;
   premiumPackage: PackageTerms | null;
   premiumIdr: number;

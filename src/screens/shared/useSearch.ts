@@ -10,15 +10,20 @@ interface Search {
   isTyping: boolean;
 }
 
+/** The text as it was when typing last paused. Clearing it needs no pause. */
+export function useSettled(text: string): string {
+  const [settled, setSettled] = useState(text);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(text), text ? pauseMs : 0);
+    return () => clearTimeout(timer);
+  }, [text]);
+  return settled;
+}
+
 export function useSearch(): Search {
   const [text, setText] = useState('');
-  const [settled, setSettled] = useState('');
   const wanted = text.trim();
-
-  useEffect(() => {
-    const timer = setTimeout(() => setSettled(wanted), wanted ? pauseMs : 0);
-    return () => clearTimeout(timer);
-  }, [wanted]);
+  const settled = useSettled(wanted);
 
   return { text, setText, q: (wanted && settled) || undefined, isTyping: wanted !== settled };
 }

@@ -1,7 +1,14 @@
-import { priceOrder, type BookingInput, type JobInput, type Price } from '#contract';
+import {
+  limits,
+  phoneCustomer,
+  priceOrder,
+  type BookingInput,
+  type JobInput,
+  type Price,
+} from '#contract';
 
 import { newId } from '../../utils/device/ids';
-import type { Draft, DraftJob } from './draftFormat';
+import type { Draft, DraftJob, PhoneIn } from './draftFormat';
 import { emptyJob, hasEveryTrade, plannedJobsOf, withJobChanged } from './draftJobs';
 
 export type { Draft };
@@ -19,6 +26,8 @@ export function emptyDraft(): Draft {
     premiumPackage: null,
     plan: null,
     origin: null,
+    earlierCrew: null,
+    phoneIn: null,
     leftOut: [],
     priceChanges: [],
   };
@@ -28,7 +37,7 @@ export function emptyDraft(): Draft {
 export function isStarted(draft: Draft): boolean {
   return (
     draft.jobs.some(({ workerCount, days }) => workerCount > 1 || days > 1) ||
-    Boolean(draft.startDate ?? draft.premiumPackage) ||
+    Boolean(draft.startDate ?? draft.premiumPackage ?? draft.phoneIn?.address) ||
     hasDetails(draft)
   );
 }
@@ -76,18 +85,53 @@ export function jobInputsOf(jobs: readonly JobInput[]): JobInput[] {
   }));
 }
 
+/** Those of the earlier crew whose trade is still in the order. */
+export function earlierWorkersOf({
+  earlierCrew,
+  jobs,
+}: Pick<Draft, 'earlierCrew' | 'jobs'>): { id: string; name: string }[] {
+  const isNeeded = (tradeId: string): boolean => jobs.some(({ trade }) => trade?.id === tradeId);
+  const workers = earlierCrew?.workers.filter(({ tradeId }) => isNeeded(tradeId)) ?? [];
+  return workers.slice(0, limits.workers);
+}
+
+export function requestedWorkerIdsOf(draft: Draft): string[] {
+  return draft.earlierCrew?.isAskedFor ? earlierWorkersOf(draft).map(({ id }) => id) : [];
+}
+
+export const blankPhoneIn: PhoneIn = { phone: '', name: '', address: null };
+
+export function withPhoneIn(draft: Draft, changes: Partial<PhoneIn>): Draft {
+  return { ...draft, phoneIn: { ...(draft.phoneIn ?? blankPhoneIn), ...changes } };
+}
+
+/** Whom an operator's order is for, once the number and the name can be sent. */
+export function phoneCustomerOf({ phoneIn }: Draft): BookingInput['customer'] {
+  return phoneCustomer.safeParse({ phone: phoneIn?.phone, name: phoneIn?.name }).data;
+}
+
+function siteInputOf(
+  draft: Draft,
+): Pick<BookingInput, 'addressId' | 'customer' | 'address'> | null {
+  const { addressId, phoneIn } = draft;
+  if (!phoneIn) return addressId ? { addressId } : null;
+  const customer = phoneCustomerOf(draft);
+  return customer && phoneIn.address ? { customer, address: phoneIn.address } : null;
+}
+
 /** What the server is sent, or null while something that it needs is missing. */
 export function bookingInputOf(draft: Draft): BookingInput | null {
-  const { id, startDate, description, photos, addressId } = draft;
+  const { id, startDate, description, photos } = draft;
+  const site = siteInputOf(draft);
   const photoUrls = photoUrlsOf(draft);
-  if (!hasEveryTrade(draft) || !startDate || !addressId || photoUrls.length < photos.length)
-    return null;
+  if (!hasEveryTrade(draft) || !startDate || !site || photoUrls.length < photos.length) return null;
   return {
     id,
     startDate,
     description,
     photoUrls,
-    addressId,
+    ...site,
+    requestedWorkerIds: requestedWorkerIdsOf(draft),
     title: titleOf(draft),
     planId: draft.plan?.id ?? null,
     jobs: jobInputsOf(plannedJobsOf(draft)),

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { limits, materialLine, packageTerms, photoPath, pricedTrade } from '#contract';
+import { limits, materialLine, packageTerms, photoPath, place, pricedTrade } from '#contract';
 
 import type { StoredFormat } from '../session/storedValue';
 
@@ -55,6 +55,16 @@ const leftOut = z.object({
 });
 export type LeftOut = z.infer<typeof leftOut>;
 
+/** Those who did the order that this one repeats. */
+const earlierCrew = z.object({
+  workers: z.array(z.object({ id: z.string(), name: z.string(), tradeId: z.string() })),
+  isAskedFor: z.boolean(),
+});
+
+/** What an operator takes down in place of an account and its saved address. */
+const phoneIn = z.object({ phone: z.string(), name: z.string(), address: place.nullable() });
+export type PhoneIn = z.infer<typeof phoneIn>;
+
 const draft = z.object({
   /** Becomes the booking's id, which is what makes retrying safe. */
   id: z.string(),
@@ -68,6 +78,8 @@ const draft = z.object({
   premiumPackage: packageTerms.extend({ id: z.string(), priceIdr: z.number() }).nullable(),
   plan: plan.nullable(),
   origin: origin.nullable().default(null),
+  earlierCrew: earlierCrew.nullable().default(null),
+  phoneIn: phoneIn.nullable().default(null),
   /** What she would expect in it and is not there, until she has taken note. */
   leftOut: z.array(leftOut).default([]),
   /** What has changed since she chose it, until she has taken note. */

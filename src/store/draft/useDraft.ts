@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 
 import { photoLink } from '../../utils/device/photoLink';
 import type { LocalFile } from '../../utils/device/types';
-import { useSession } from '../session/useSession';
+import { useSession, useUser } from '../session/useSession';
 import type { DraftStore } from './createDraft';
 import type { Draft, DraftPhoto } from './draftFormat';
 import { statusOf, type PhotoStatus } from './draftPhotos';
@@ -16,6 +16,11 @@ export function useDraftStore(): DraftStore {
 /** Redraws its component only when what it selects has changed. */
 export function useDraft<Part>(select: (draft: Draft) => Part): Part {
   return useStore(useDraftStore().state, select);
+}
+
+/** One form serves a customer, and an operator who has her on the phone. */
+export function useOrderKind(): 'own' | 'phoneIn' {
+  return useUser().role === 'operator' ? 'phoneIn' : 'own';
 }
 
 export interface ShownPhoto extends DraftPhoto {

@@ -9,8 +9,8 @@ import { useCommand, useWholeList, wholeListKey, type Command, type Query } from
 
 export type AddressInput = Omit<InputOf<'createAddress', 'body'>, 'id'>;
 
-export function useAddresses(): Query<Address[]> {
-  return useWholeList('listAddresses', {});
+export function useAddresses(options?: { enabled: boolean }): Query<Address[]> {
+  return useWholeList('listAddresses', {}, options);
 }
 
 /** Shows a change at once, so that a new address is never chosen before the list knows it. */

@@ -1,33 +1,9 @@
-import { useState, type ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
+import type { ReactElement } from 'react';
 
-import {
-  addressInput,
-  citiesMeantBy,
-  findCity,
-  otherNamesOf,
-  type Address,
-  type City,
-} from '#contract';
+import type { Address, Place } from '#contract';
 
-import {
-  Dialog,
-  FormDialog,
-  FormField,
-  QueryState,
-  SelectField,
-  useRecordForm,
-} from '../../../components/ui';
 import { useSaveAddress } from '../../../store/queries/addresses';
-import { useServedCities } from '../../../store/queries/catalogue';
-import { useIssueText, useT } from '../../../utils/i18n';
-import { CitySuggestions } from './CitySuggestions';
-import { PinField } from './PinField';
-import { UnservedCityNotice } from './UnservedCityNotice';
-import { usePin } from './usePin';
-
-const typedFields = addressInput.omit({ lat: true, lng: true, pinPlaced: true });
-const anotherCity = 'another';
+import { PlaceForm } from './PlaceForm';
 
 /** What a consultation is filed under: the address that she saved, or only the city that she typed. */
 export type ConsultationSite = { addressId: string } | { city: string };
@@ -42,144 +18,25 @@ interface Props {
   onConsult?: (site: ConsultationSite) => void;
 }
 
-/** The Address Picker: a city, text fields and a map pin. */
-export function AddressForm(props: Props): ReactElement {
-  const t = useT();
-  const cities = useServedCities();
-  const title = t(props.address ? 'address.edit' : 'address.add');
-  if (cities.data) return <Form {...props} title={title} cities={cities.data} />;
-  return (
-    <Dialog visible title={title} onDismiss={props.onDismiss}>
-      <QueryState query={cities} />
-    </Dialog>
-  );
-}
+/** Adds or changes one of her saved addresses. */
+export function AddressForm({ onSaved, onConsult, ...form }: Props): ReactElement {
+  const saving = useSaveAddress(form.address?.id);
 
-function Form({
-  address,
-  cities,
-  title,
-  submitLabel,
-  onSaved,
-  onDismiss,
-  onConsult,
-}: Props & { title: string; cities: City[] }): ReactElement {
-  const t = useT();
-  const issueText = useIssueText();
-  const save = useSaveAddress(address?.id);
-  const form = useRecordForm(typedFields, {
-    label: address?.label ?? t('address.defaultLabel'),
-    line: address?.line ?? '',
-    city: address?.city ?? '',
-    directions: address?.directions ?? '',
-  });
-  const { control, handleSubmit, setValue, getValues, formState } = form;
-  const cityName = useWatch({ control, name: 'city' });
-  const servedCity = findCity(cities, cityName);
-  const [isTypingCity, setIsTypingCity] = useState(address !== undefined && !servedCity);
-  const isAnotherCity = isTypingCity || (cityName !== '' && !servedCity);
-  const suggested = citiesMeantBy(cities, cityName);
-  const pin = usePin(cities, cityName, address);
-
-  function chooseCity(id: string): void {
-    const name = cities.find((served) => served.id === id)?.name ?? '';
-    setIsTypingCity(name === '');
-    setValue('city', name, { shouldDirty: true, shouldValidate: name !== '' });
-    pin.adopt(name);
-  }
-
-  function submit(afterwards?: (saved: Address) => void): void {
-    void handleSubmit((typed) =>
-      save.mutate(
-        {
-          ...typed,
-          city: servedCity?.name ?? typed.city,
-          ...pin.position,
-          pinPlaced: pin.isPlaced,
-        },
-        {
-          onSuccess(saved) {
-            onSaved(saved);
-            afterwards?.(saved);
-          },
-        },
-      ),
-    )();
+  function save(place: Place, afterwards?: (saved: Address) => void): void {
+    saving.mutate(place, {
+      onSuccess(saved) {
+        onSaved(saved);
+        afterwards?.(saved);
+      },
+    });
   }
 
   /** What she has typed goes with her into the consultation. */
-  function consult(): void {
-    if (getValues('line').trim() !== '') return submit(({ id }) => onConsult?.({ addressId: id }));
-    onDismiss();
-    onConsult?.({ city: cityName });
+  function consult(site: Place | { city: string }): void {
+    if ('line' in site) return save(site, ({ id }) => onConsult?.({ addressId: id }));
+    form.onDismiss();
+    onConsult?.(site);
   }
 
-  return (
-    <FormDialog
-      visible
-      needsConnection
-      title={title}
-      submitLabel={submitLabel}
-      dirty={form.isEdited || pin.isEdited}
-      loading={save.isPending}
-      error={save.error}
-      onSubmit={() => submit()}
-      onDismiss={onDismiss}
-    >
-      <SelectField
-        label={t('address.city')}
-        icon="city-variant-outline"
-        options={[
-          ...cities.map(({ id, name }) => ({
-            value: id,
-            label: name,
-            keywords: otherNamesOf(name),
-          })),
-          { value: anotherCity, label: t('address.anotherCity'), isCatchAll: true },
-        ]}
-        value={isAnotherCity ? anotherCity : (servedCity?.id ?? '')}
-        error={isAnotherCity ? undefined : issueText(formState.errors.city?.message)}
-        onChange={chooseCity}
-      />
-      {isAnotherCity && (
-        <FormField
-          control={control}
-          name="city"
-          label={t('address.cityName')}
-          autoCapitalize="words"
-          onTyped={() => setIsTypingCity(true)}
-        />
-      )}
-      {isAnotherCity &&
-        !servedCity &&
-        (suggested.length > 0 ? (
-          <CitySuggestions cities={suggested} onPick={chooseCity} />
-        ) : (
-          <UnservedCityNotice onConsult={onConsult && consult} />
-        ))}
-      <FormField
-        control={control}
-        name="line"
-        label={t('address.line')}
-        placeholder={t('address.lineExample')}
-        autoComplete="street-address"
-        autoCapitalize="words"
-      />
-      <FormField
-        optional
-        control={control}
-        name="directions"
-        label={t('address.directions')}
-        placeholder={t('address.directionsExample')}
-      />
-      <PinField pin={pin} cityName={servedCity?.name ?? cityName} />
-      <FormField
-        control={control}
-        name="label"
-        label={t('address.label')}
-        hint={t('address.labelHint')}
-        autoCapitalize="words"
-      />
-    </FormDialog>
-  );
+  return <PlaceForm {...form} saving={saving} onSubmit={save} onConsult={onConsult && consult} />;
 }

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { isMapAvailable, PinMap } from '../../../components/platform/PinMap';
 import { Button, Field, Notice, Stack } from '../../../components/ui';
+import { useOrderKind } from '../../../store/draft/useDraft';
 import { currentPosition } from '../../../utils/device/location';
 import { useT } from '../../../utils/i18n';
 import type { Pin } from './usePin';
@@ -13,6 +14,8 @@ interface Props {
 
 export function PinField({ pin, cityName }: Props): ReactElement {
   const t = useT();
+  // Where an operator is says nothing about where her caller lives.
+  const canLocate = useOrderKind() === 'own';
   const [lookup, setLookup] = useState<'searching' | 'found' | 'denied' | 'unavailable'>();
 
   async function locate(): Promise<void> {
@@ -24,13 +27,15 @@ export function PinField({ pin, cityName }: Props): ReactElement {
 
   return (
     <Stack gap="sm">
-      <Button
-        variant="tonal"
-        icon="crosshairs-gps"
-        label={t('address.locate')}
-        loading={lookup === 'searching'}
-        onPress={() => void locate()}
-      />
+      {canLocate && (
+        <Button
+          variant="tonal"
+          icon="crosshairs-gps"
+          label={t('address.locate')}
+          loading={lookup === 'searching'}
+          onPress={() => void locate()}
+        />
+      )}
       {lookup === 'found' && pin.isPlaced && !isMapAvailable && (
         <Notice tone="success" message={t('address.located')} />
       )}

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { Button, Card, Screen, ScrollHere, Text } from '../../../components/ui';
 import { hasEveryTrade } from '../../../store/draft/draftJobs';
-import { useDraft, useUnsentPhotos } from '../../../store/draft/useDraft';
+import { useDraft, useOrderKind, useUnsentPhotos } from '../../../store/draft/useDraft';
 import { useT } from '../../../utils/i18n';
 import { useAppNavigation, type ScreenProps } from '../../shared/useAppNavigation';
 import { useRefusedFields } from '../../shared/useRefusedFields';
@@ -13,6 +13,7 @@ import { DraftSummary } from './DraftSummary';
 import { JobsFields, titleIssue } from './JobsFields';
 import { LeftOutNotice } from './LeftOutNotice';
 import { PremiumRow } from './PremiumRow';
+import { SameWorkersRow } from './SameWorkersRow';
 import { JobAddressField, StartDateField } from './SiteFields';
 import { SubtotalBar } from './SubtotalBar';
 import { useJobSite, useUsualAddress } from './useJobSite';
@@ -20,6 +21,7 @@ import { useJobSite, useUsualAddress } from './useJobSite';
 export function BookJobScreen({ route }: ScreenProps<'BookJob'>): ReactElement {
   const t = useT();
   const navigation = useAppNavigation();
+  const kind = useOrderKind();
   const site = useJobSite();
   const notices = useCatalogueNotices();
   const counts = useRefusedFields();
@@ -67,7 +69,7 @@ export function BookJobScreen({ route }: ScreenProps<'BookJob'>): ReactElement {
 
   return (
     <Screen
-      title={t('draft.bookJob')}
+      title={t(kind === 'own' ? 'draft.bookJob' : 'draft.phoneIn.title')}
       onBack={navigation.goBack}
       header={<BookingSteps current="job" />}
       footer={
@@ -111,6 +113,7 @@ export function BookJobScreen({ route }: ScreenProps<'BookJob'>): ReactElement {
         dates={site.dates}
         error={site.dateProblem ? t(`errors.${site.dateProblem}`) : errorFor('startDate')}
       />
+      <SameWorkersRow />
       {!asksOnlySite && (
         <>
           {stopAt('description')}

@@ -7,7 +7,12 @@ import { Notice, Stack, Text, type ButtonProps } from '../../../components/ui';
 import { withoutItems } from '../../../store/draft/draft';
 import type { PriceChange } from '../../../store/draft/draftFormat';
 import { itemsOf, priceChangesOf, type Prices } from '../../../store/draft/prices';
-import { useDraft, useDraftStore, useFollowPrices } from '../../../store/draft/useDraft';
+import {
+  useDraft,
+  useDraftStore,
+  useFollowPrices,
+  useOrderKind,
+} from '../../../store/draft/useDraft';
 import { usePackages, useTrades } from '../../../store/queries/catalogue';
 import type { Query } from '../../../store/queries/useApi';
 import { useFormat } from '../../../utils/format';
@@ -95,6 +100,7 @@ export function WithdrawnNotice({ items }: UnavailableItems): ReactElement {
   const t = useT();
   const format = useFormat();
   const navigation = useAppNavigation();
+  const orderKind = useOrderKind();
   const store = useDraftStore();
   const draft = useDraft((current) => current);
   const ids = items.map(({ id }) => id);
@@ -114,7 +120,7 @@ export function WithdrawnNotice({ items }: UnavailableItems): ReactElement {
         .map(format.name)
         .join('\n')}
       action={{
-        label: t(isTradeGone ? 'draft.review.chooseTrade' : 'draft.review.removeWithdrawn'),
+        label: t(isTradeGone ? 'draft.review.chooseTrade' : `draft.${orderKind}.removeWithdrawn`),
         onPress: remove,
       }}
     />

@@ -20,7 +20,7 @@ import {
 import { priceOf } from '../../../store/draft/draft';
 import type { DraftJob } from '../../../store/draft/draftFormat';
 import { canAddJob } from '../../../store/draft/draftJobs';
-import { useDraft, useDraftStore } from '../../../store/draft/useDraft';
+import { useDraft, useDraftStore, useOrderKind } from '../../../store/draft/useDraft';
 import { useTrades } from '../../../store/queries/catalogue';
 import { useFormat } from '../../../utils/format';
 import { useIssueText, useT } from '../../../utils/i18n';
@@ -40,6 +40,7 @@ export function JobsFields({ tradeError, tradeStop, onValidChange }: Props): Rea
   const format = useFormat();
   const navigation = useAppNavigation();
   const draft = useDraftStore();
+  const isOwn = useOrderKind() === 'own';
   const trades = useTrades();
   const jobs = useDraft((current) => current.jobs);
   const hasRoom = useDraft(canAddJob);
@@ -105,14 +106,16 @@ export function JobsFields({ tradeError, tradeStop, onValidChange }: Props): Rea
               onPress={() => draft.addJob()}
             />
           )}
-          <Button
-            compact
-            variant="text"
-            tone="trust"
-            icon="forum-outline"
-            label={t('draft.notSure')}
-            onPress={() => navigation.navigate('NewConsultation', { fromDraft: true })}
-          />
+          {isOwn && (
+            <Button
+              compact
+              variant="text"
+              tone="trust"
+              icon="forum-outline"
+              label={t('draft.notSure')}
+              onPress={() => navigation.navigate('NewConsultation', { fromDraft: true })}
+            />
+          )}
         </Row>
         {!hasRoom && (
           <Text variant="small" quiet>

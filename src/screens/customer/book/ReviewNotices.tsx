@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import type { BookingDetail, Place } from '#contract';
 
 import { Notice, Text, type ButtonProps } from '../../../components/ui';
-import type { ApiError, ApiErrorCode } from '../../../store/api/ApiError';
+import type { ApiError } from '../../../store/api/ApiError';
+import { useOrderKind } from '../../../store/draft/useDraft';
 import { useSettings } from '../../../store/queries/catalogue';
 import { useFormat } from '../../../utils/format';
 import { useErrorText, useT } from '../../../utils/i18n';
@@ -18,9 +19,10 @@ export function PaymentTermsNotice({
 }): ReactElement {
   const t = useT();
   const format = useFormat();
+  const kind = useOrderKind();
   const depositIdr = priced?.money.depositIdr ?? null;
   return (
-    <Notice tone="trust" message={t('draft.review.payLater')}>
+    <Notice tone="trust" message={t(`draft.${kind}.payLater`)}>
       {priced?.deposit && depositIdr !== null && (
         <Text variant="small" bold testID="deposit">
           {t('draft.review.deposit', {
@@ -62,11 +64,17 @@ export function DaysChangedNotice({
   );
 }
 
-const accountCodes: ApiErrorCode[] = ['TOO_MANY_UNCONFIRMED', 'DAILY_LIMIT', 'CUSTOMER_BLOCKED'];
+const accountCodes = [
+  'TOO_MANY_UNCONFIRMED',
+  'DAILY_LIMIT',
+  'CUSTOMER_BLOCKED',
+  'STAFF_NUMBER',
+] as const;
+export type AccountCode = (typeof accountCodes)[number];
 
-/** Nothing in the order is wrong, so no edit would help. */
-export function isAccountRefusal(refusal: ApiError | null): boolean {
-  return refusal !== null && accountCodes.includes(refusal.code);
+/** A refusal of whom the order is for. Nothing in the work is wrong, so no edit of it would help. */
+export function accountCodeOf(refusal: ApiError | null): AccountCode | undefined {
+  return accountCodes.find((code) => code === refusal?.code);
 }
 
 export function AccountRefusalNotice({ refusal }: { refusal: ApiError | null }): ReactElement {

@@ -14,10 +14,16 @@ import {
   Section,
 } from '../../../components/ui';
 import type { ApiErrorCode } from '../../../store/api/ApiError';
-import { photoUrlsOf, priceOf, titleOf, type Draft } from '../../../store/draft/draft';
+import {
+  phoneCustomerOf,
+  photoUrlsOf,
+  priceOf,
+  titleOf,
+  type Draft,
+} from '../../../store/draft/draft';
 import { hasEveryTrade, plannedJobsOf } from '../../../store/draft/draftJobs';
 import { priceChangesOf } from '../../../store/draft/prices';
-import { useDraft, useUnsentPhotos } from '../../../store/draft/useDraft';
+import { useDraft, useOrderKind, useUnsentPhotos } from '../../../store/draft/useDraft';
 import { useIsOffline } from '../../../store/session/useSession';
 import { useFormat } from '../../../utils/format';
 import { useT } from '../../../utils/i18n';
@@ -29,14 +35,16 @@ import { LaterEditsNotice } from './LaterEditsNotice';
 import { LeftOutNotice } from './LeftOutNotice';
 import { PlanBookedNotice, PlanReplacedNotice, PlanWithdrawnNotice } from './PlanNotices';
 import { PremiumRow } from './PremiumRow';
+import { ReviewedCustomer } from './ReviewedCustomer';
 import { ReviewedWork } from './ReviewedWork';
 import {
+  accountCodeOf,
   AccountRefusalNotice,
   AddressChangedNotice,
   DaysChangedNotice,
-  isAccountRefusal,
   PaymentTermsNotice,
 } from './ReviewNotices';
+import { SameWorkersRow } from './SameWorkersRow';
 import { JobAddressField, StartDateField } from './SiteFields';
 import { useCalendar } from './useCalendar';
 import { useJobSite } from './useJobSite';
@@ -77,6 +85,7 @@ function Review({ draft }: { draft: Draft & { startDate: string } }): ReactEleme
   const t = useT();
   const format = useFormat();
   const navigation = useAppNavigation();
+  const kind = useOrderKind();
   const site = useJobSite();
   const calendar = useCalendar();
   const isOffline = useIsOffline();
@@ -122,11 +131,13 @@ function Review({ draft }: { draft: Draft & { startDate: string } }): ReactEleme
   const replaced = code === 'PLAN_REPLACED' ? (refusal?.details as ReplacedPlan) : undefined;
   const isFixable = code !== undefined && fixableCodes.includes(code);
   const isOutdated = code === 'PRICE_CHANGED' || code === 'BOOKING_CHANGED';
-  const isExplained = isFixable || isOutdated || isAccountRefusal(refusal);
+  const accountCode = accountCodeOf(refusal);
+  const isExplained = isFixable || isOutdated || accountCode !== undefined;
   const isBlocked =
     isFixable ||
     isUnserved ||
     needsAddress ||
+    (kind === 'phoneIn' && !phoneCustomerOf(draft)) ||
     dateProblem !== undefined ||
     unsentPhotos !== undefined;
 
@@ -154,6 +165,9 @@ function Review({ draft }: { draft: Draft & { startDate: string } }): ReactEleme
       {!priced && !isExplained && !isOffline && (
         <ErrorNotice error={refusal} onRetry={priceAgain} />
       )}
+      {kind === 'phoneIn' && (
+        <ReviewedCustomer draft={draft} priced={priced} refusal={accountCode} />
+      )}
       {openPlansOrder && <PlanBookedNotice onOpenOrder={openPlansOrder} />}
       {replaced &&
         (replaced.planId ? (
@@ -164,7 +178,11 @@ function Review({ draft }: { draft: Draft & { startDate: string } }): ReactEleme
       {(isUnserved || needsAddress) && (
         <JobAddressField
           isUnserved={isUnserved}
-          error={needsAddress ? t('errors.ADDRESS_MISSING') : undefined}
+          error={
+            needsAddress
+              ? t(kind === 'own' ? 'errors.ADDRESS_MISSING' : 'issues.REQUIRED')
+              : undefined
+          }
         />
       )}
       {dateProblem && <StartDateField dates={site.dates} error={t(`errors.${dateProblem}`)} />}
@@ -172,8 +190,10 @@ function Review({ draft }: { draft: Draft & { startDate: string } }): ReactEleme
         <WithdrawnNotice {...(refusal?.details as UnavailableItems)} />
       )}
       {unsentPhotos && <PhotosField />}
-      {isAccountRefusal(refusal) && <AccountRefusalNotice refusal={refusal} />}
-      {isOutdated && !hasNews && <Notice tone="warning" message={t('draft.review.orderChanged')} />}
+      {kind === 'own' && accountCode && <AccountRefusalNotice refusal={refusal} />}
+      {isOutdated && !hasNews && (
+        <Notice tone="warning" message={t(`draft.${kind}.orderChanged`)} />
+      )}
       {changedAddress && <AddressChangedNotice address={changedAddress} />}
       {hasNewDays && <DaysChangedNotice {...job} />}
       {changes.length > 0 && <PriceChangeNotice changes={changes} />}
@@ -189,6 +209,7 @@ function Review({ draft }: { draft: Draft & { startDate: string } }): ReactEleme
         }}
       >
         <ReviewedWork order={job} />
+        <SameWorkersRow />
       </Section>
       <Section
         title={t('orders.price')}

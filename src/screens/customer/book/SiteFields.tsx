@@ -12,12 +12,14 @@ import {
 
 import { DateField } from '../../../components/platform/DateField';
 import { FilterChips, Stack } from '../../../components/ui';
-import { useDraft, useDraftStore } from '../../../store/draft/useDraft';
+import { withPhoneIn } from '../../../store/draft/draft';
+import { useDraft, useDraftStore, useOrderKind } from '../../../store/draft/useDraft';
 import { useFormat } from '../../../utils/format';
 import { useT } from '../../../utils/i18n';
 import { useAppNavigation } from '../../shared/useAppNavigation';
 import { AddressField } from '../address/AddressField';
 import type { ConsultationSite } from '../address/AddressForm';
+import { TypedAddressField } from '../address/TypedAddressField';
 import { UnservedCityNotice } from '../address/UnservedCityNotice';
 import { useCalendar } from './useCalendar';
 
@@ -32,13 +34,31 @@ function firstOpenDays({ min, max }: DateRange, calendar: WorkCalendar): Calenda
   return days;
 }
 
-export function JobAddressField({
-  isUnserved,
-  error,
-}: {
+interface AddressProps {
   isUnserved: boolean;
   error?: string;
-}): ReactElement {
+}
+
+export function JobAddressField(props: AddressProps): ReactElement {
+  return useOrderKind() === 'own' ? <OwnAddress {...props} /> : <CallersAddress {...props} />;
+}
+
+function CallersAddress({ isUnserved, error }: AddressProps): ReactElement {
+  const store = useDraftStore();
+  const value = useDraft(({ phoneIn }) => phoneIn?.address ?? null);
+  return (
+    <Stack gap="sm">
+      <TypedAddressField
+        value={value}
+        error={error}
+        onChange={(address) => store.change((draft) => withPhoneIn(draft, { address }))}
+      />
+      {isUnserved && <UnservedCityNotice />}
+    </Stack>
+  );
+}
+
+function OwnAddress({ isUnserved, error }: AddressProps): ReactElement {
   const navigation = useAppNavigation();
   const draft = useDraftStore();
   const value = useDraft(({ addressId }) => addressId);

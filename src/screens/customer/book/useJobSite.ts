@@ -8,19 +8,21 @@ import {
   findCity,
   startDateRefusal,
   type Address,
+  type Place,
   type CalendarDate,
   type City,
   type DateRange,
 } from '#contract';
 
-import { useDraft, useDraftStore } from '../../../store/draft/useDraft';
+import { useDraft, useDraftStore, useOrderKind } from '../../../store/draft/useDraft';
 import { useAddresses } from '../../../store/queries/addresses';
 import { useBookings } from '../../../store/queries/bookings';
 import { useServedCities } from '../../../store/queries/catalogue';
+import type { Query } from '../../../store/queries/useApi';
 import { useCalendar } from './useCalendar';
 
 export interface JobSite {
-  address: Address | undefined;
+  address: Place | undefined;
   /** None is chosen, or the chosen one has been removed. False while the list is still loading. */
   needsAddress: boolean;
   isUnserved: boolean;
@@ -33,9 +35,10 @@ export interface JobSite {
 export function useJobSite(): JobSite {
   const addressId = useDraft((draft) => draft.addressId);
   const startDate = useDraft((draft) => draft.startDate);
-  const addresses = useAddresses().data;
+  const typed = useDraft((draft) => draft.phoneIn?.address);
+  const addresses = useOwnAddresses().data;
   const cities = useServedCities().data;
-  const address = addresses?.find(({ id }) => id === addressId);
+  const address = typed ?? addresses?.find(({ id }) => id === addressId);
   const city = address && cities && findCity(cities, address.city);
   const dates = datesBookableNow(city);
   const calendar = useCalendar();
@@ -43,11 +46,16 @@ export function useJobSite(): JobSite {
     startDateRefusal(day, dates) ?? (closureOn(day, calendar) ? 'START_DATE_CLOSED' : null);
   return {
     address,
-    needsAddress: addressId === null || (addresses !== undefined && !address),
+    needsAddress: !address && (addressId === null || addresses !== undefined),
     isUnserved: address !== undefined && cities !== undefined && !city,
     dates,
     dateProblem: startDate === null ? null : problemOf(startDate),
   };
+}
+
+/** An operator has none, and types the caller's. */
+function useOwnAddresses(): Query<Address[]> {
+  return useAddresses({ enabled: useOrderKind() === 'own' });
 }
 
 function datesBookableNow(city: City | undefined): DateRange {
@@ -58,7 +66,7 @@ function datesBookableNow(city: City | undefined): DateRange {
 export function useUsualAddress(): { isOnItsWay: boolean } {
   const draft = useDraftStore();
   const hasAddress = useDraft(({ addressId }) => addressId !== null);
-  const { data: addresses, isLoading } = useAddresses();
+  const { data: addresses, isLoading } = useOwnAddresses();
   const orders = useBookings();
   const usual =
     addresses?.find(({ id }) => id === orders.data?.[0]?.addressId) ??

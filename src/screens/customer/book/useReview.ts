@@ -9,7 +9,7 @@ import { bookingInputOf, type Draft } from '../../../store/draft/draft';
 import { hasOwnParts } from '../../../store/draft/draftPlan';
 import { laterEdits, type DraftPart } from '../../../store/draft/laterEdits';
 import { pricesIn } from '../../../store/draft/prices';
-import { useDraftStore, useFollowPrices } from '../../../store/draft/useDraft';
+import { useDraftStore, useFollowPrices, useOrderKind } from '../../../store/draft/useDraft';
 import { usePricedDraft, useSubmitDraft } from '../../../store/queries/orders';
 import type { Query } from '../../../store/queries/useApi';
 import { useT } from '../../../utils/i18n';
@@ -39,6 +39,7 @@ export function useReview(draft: Draft): Review {
   const toast = useToast();
   const navigation = useAppNavigation();
   const store = useDraftStore();
+  const kind = useOrderKind();
   const input = bookingInputOf(draft);
   const pricing = usePricedDraft(useIsFocused() ? input : null);
   const submission = useSubmitDraft();
@@ -52,7 +53,11 @@ export function useReview(draft: Draft): Review {
   useEffect(() => reset, [asked, reset]);
   useFollowPrices(pricing, pricesIn);
   useFollowPhotos(pricing);
-  const hasNewAddress = useHasChanged(priced, input?.addressId, ({ address }) => address);
+  const hasNewAddress = useHasChanged(
+    priced,
+    [input?.addressId, input?.address],
+    ({ address }) => address,
+  );
   const hasNewDays = useHasChanged(priced, [input?.startDate, input?.jobs], ({ jobs }) =>
     jobs.map(({ workDays }) => workDays),
   );
@@ -66,7 +71,7 @@ export function useReview(draft: Draft): Review {
     navigation.reset({
       index: 1,
       routes: [
-        { name: 'Tabs', params: { screen: 'Orders' } },
+        { name: 'Tabs', params: { screen: kind === 'own' ? 'Orders' : 'Board' } },
         { name: 'Order', params: { id } },
       ],
     });
@@ -79,7 +84,7 @@ export function useReview(draft: Draft): Review {
   const finish = useEffectEvent((id: string) => {
     openOrder(id);
     if (bookedId) toast(t('errors.PLAN_BOOKED'));
-    else toast(t(submission.data ? 'draft.review.submitted' : 'draft.review.alreadySubmitted'));
+    else toast(t(`draft.${kind}.${submission.data ? 'submitted' : 'alreadySubmitted'}`));
   });
   useEffect(() => {
     if (finishedId) finish(finishedId);

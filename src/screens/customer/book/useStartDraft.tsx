@@ -24,7 +24,8 @@ export function useStartDraft(): Starter<Draft> {
 
   function open(draft: Draft): void {
     close();
-    store.replace(draft);
+    // An operator has taken down the caller before she picks the work.
+    store.replace({ ...draft, phoneIn: store.state.getState().phoneIn });
     navigation.navigate('BookJob');
   }
 

@@ -13,7 +13,7 @@ import { DraftSummary } from '../book/DraftSummary';
 import { LaterEditsNotice } from '../book/LaterEditsNotice';
 
 /** Offers to continue or discard an order that was never submitted. */
-export function DraftCard(): ReactElement | null {
+export function DraftCard({ onContinue }: { onContinue?: () => void }): ReactElement | null {
   const t = useT();
   const navigation = useAppNavigation();
   const draft = useDraftStore();
@@ -46,7 +46,7 @@ export function DraftCard(): ReactElement | null {
         <Button
           compact
           label={t('home.draft.continue')}
-          onPress={() => navigation.navigate('BookJob')}
+          onPress={onContinue ?? (() => navigation.navigate('BookJob'))}
           style={styles.button}
         />
       </Row>

@@ -1,0 +1,80 @@
+import { useState, type ReactElement } from 'react';
+
+import { CommonJobRow } from '../../../components/commonJobs/CommonJobRow';
+import { ActionBar, Card, Screen, ScrollHere, Section, TextField } from '../../../components/ui';
+import { useCommonJobs } from '../../../store/queries/commonJobs';
+import { useIssueText, useT } from '../../../utils/i18n';
+import { useStartCommonJob } from '../../customer/book/useStartDraft';
+import { DraftCard } from '../../customer/home/DraftCard';
+import { useAppNavigation } from '../../shared/useAppNavigation';
+import { useCaller } from './useCaller';
+
+/** Who is on the phone. From here on, the order is taken on the customer's own form. */
+export function NewOrderScreen(): ReactElement {
+  const t = useT();
+  const issueText = useIssueText();
+  const navigation = useAppNavigation();
+  const { phone, name, isKnown, issues, refusal, change } = useCaller();
+  const commonJobs = useCommonJobs().data ?? [];
+  const { start, question } = useStartCommonJob();
+  const [stops, setStops] = useState(0);
+  const shown = stops > 0 ? issues : {};
+
+  function withCaller(goOn: () => void): void {
+    const isStopped = Boolean(refusal ?? issues.phone ?? issues.name);
+    setStops(isStopped ? stops + 1 : 0);
+    if (isStopped) return;
+    change({ name });
+    goOn();
+  }
+
+  const proceed = (): void => withCaller(() => navigation.navigate('BookJob'));
+
+  return (
+    <Screen
+      title={t('draft.phoneIn.title')}
+      onBack={navigation.goBack}
+      footer={<ActionBar label={t('common.continue')} onPress={proceed} />}
+    >
+      <DraftCard onContinue={proceed} />
+      {stops > 0 && <ScrollHere key={stops} />}
+      <TextField
+        label={t('draft.phoneIn.phone')}
+        icon="phone-outline"
+        inputMode="tel"
+        autoComplete="off"
+        hint={t('draft.phoneIn.phoneHint')}
+        error={refusal ? t(`draft.phoneIn.refused.${refusal}`) : issueText(shown.phone)}
+        value={phone}
+        onChangeText={(typed) => change({ phone: typed })}
+        onSubmit={proceed}
+      />
+      <TextField
+        label={t('draft.phoneIn.name')}
+        icon="account-outline"
+        autoCapitalize="words"
+        autoComplete="off"
+        disabled={isKnown}
+        hint={isKnown ? t('draft.phoneIn.known', { name }) : undefined}
+        error={issueText(shown.name)}
+        value={name}
+        onChangeText={(typed) => change({ name: typed })}
+        onSubmit={proceed}
+      />
+      {commonJobs.length > 0 && (
+        <Section title={t('draft.phoneIn.commonJobs')} description={t('draft.phoneIn.otherWork')}>
+          <Card list>
+            {commonJobs.map((job) => (
+              <CommonJobRow
+                key={job.id}
+                job={job}
+                onPress={() => withCaller(() => start({ ...job, title: job.name }))}
+              />
+            ))}
+          </Card>
+        </Section>
+      )}
+      {question}
+    </Screen>
+  );
+}
