@@ -1,4 +1,4 @@
-/** What is typed on the board may be a code, an amount, a name or a phone, and is tried as each. */
+/** What is typed on the board may be a code, an amount, anyone's name or a phone, and is tried as each. */
 import { sql } from 'kysely';
 
 import { parseRupiah } from '#contract';
@@ -7,6 +7,7 @@ import { isOneOf, startsWith, type Database, type Slots } from '../../database';
 import { unindexed, type Condition } from './conditions';
 import { matchCustomers, type Newest } from './customerSearch';
 import { codeLength, readCodePart, readOrderCodes, shortestCodePart } from './orderCode';
+import { latestOrdersOf, workersNamed } from './workers/search';
 
 /** The values that a way of matching reads. Each way reads only some. */
 export interface Sought {
@@ -61,6 +62,21 @@ const ways = {
     ({ text }) =>
     (eb) =>
       eb.parens(isOneOf('customerId', text)),
+  orders:
+    ({ text }) =>
+    (eb) =>
+      eb.parens(isOneOf('bookings.id', text)),
+  /** Checked on each booking of a status or a queue in turn. */
+  workers: ({ text }) =>
+    unindexed((eb) =>
+      eb.exists(
+        eb
+          .selectFrom('workerOrders')
+          .select('workerId')
+          .whereRef('workerOrders.bookingId', '=', 'bookings.id')
+          .where(isOneOf('workerId', text)),
+      ),
+    ),
   /** Common enough to check on each booking in turn. */
   commonWords: ({ piece0, piece1, piece2, piece3 }) =>
     unindexed((eb) =>
@@ -88,6 +104,11 @@ export const nothingSought: Sought = {
   piece3: '',
 };
 
+/** Whether the way has an index of its own to lead by. */
+export function leads(way: Way | null): boolean {
+  return way !== null && way !== 'commonWords' && way !== 'workers';
+}
+
 export function matching(way: Way, sought: Slots<Sought>): Condition {
   return ways[way](sought);
 }
@@ -112,4 +133,15 @@ export async function matchesFor(db: Database, typed: string, newest?: Newest): 
     }
   }
   return matches;
+}
+
+export async function workerMatchesFor(
+  db: Database,
+  typed: string,
+  newest?: Newest & { beforeId: string },
+): Promise<Match[]> {
+  const workerIds = await workersNamed(db, typed);
+  if (workerIds.length === 0) return [];
+  if (!newest) return [{ way: 'workers', text: JSON.stringify(workerIds) }];
+  return [{ way: 'orders', text: JSON.stringify(await latestOrdersOf(db, workerIds, newest)) }];
 }

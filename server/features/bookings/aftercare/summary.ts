@@ -5,6 +5,7 @@ import type { Tx } from '../../../services/transact';
 import type { BookingRow } from '../rows';
 import type { Acting } from '../step';
 import { saveTasks } from '../tasks';
+import { saveWorkerOrders } from '../workers/mirror';
 
 export type Summary = Pick<
   BookingRow,
@@ -33,6 +34,7 @@ export async function saveSummary(
     .where('id', '=', id)
     .execute();
   await saveTasks(tx, booking, { ...booking, ...changes });
+  await saveWorkerOrders(tx, booking, { ...booking, ...changes });
   tx.emit({ userIds: [customerId], roles: ['operator'] }, 'booking:changed', { id });
 }
 
@@ -44,6 +46,11 @@ export async function eraseAftercare(
   for (const table of ['reports', 'problems'] as const) {
     await db.deleteFrom(table).where('bookingId', 'in', bookingIds).execute();
   }
+  await db
+    .updateTable('workerOrders')
+    .set({ problemCount: 0 })
+    .where('bookingId', 'in', bookingIds)
+    .execute();
   await db
     .deleteFrom('tasks')
     .where('bookingId', 'in', bookingIds)

@@ -15,6 +15,7 @@ import { jsonArrayFrom, readPages, type Database } from '../../../database';
 import { firstJobOf } from '../jobs';
 import { reasonFor } from '../presentMoney';
 import { listColumns, type BookingRow, type ListRow } from '../rows';
+import { phoneAsText } from './sheet';
 import { words, type headers } from './texts';
 
 export type Line = Partial<Record<keyof typeof headers, string | number | null>> & { date: string };
@@ -199,7 +200,6 @@ function aboutBooking(
     date: dateIn(booking.timeZone, at),
     code: booking.code,
     customer: booking.customerName,
-    // `0812-3456-7890` stays text in a spreadsheet, where `+62812…` becomes a number.
-    phone: booking.customerPhone?.replace(/^\+62(\d{3})(\d{4})/, '0$1-$2-'),
+    phone: booking.customerPhone && phoneAsText(booking.customerPhone),
   };
 }

@@ -4,6 +4,8 @@ export const jobs = defineMessages({
   en: {
     count_one: '{{count}}\u00a0job',
     count_other: '{{count}}\u00a0jobs',
+    heading_one: 'Job',
+    heading_other: 'Jobs',
     state: { planned: 'Not started', started: 'Under way', finished: 'Finished' },
     alongside: 'At the same time as the job above',
     wait_one: 'After a wait of {{count}} day',
@@ -21,6 +23,8 @@ export const jobs = defineMessages({
   id: {
     count_one: '{{count}}\u00a0pekerjaan',
     count_other: '{{count}}\u00a0pekerjaan',
+    heading_one: 'Pekerjaan',
+    heading_other: 'Pekerjaan',
     state: { planned: 'Belum dimulai', started: 'Sedang dikerjakan', finished: 'Selesai' },
     alongside: 'Bersamaan dengan pekerjaan di atas',
     wait_one: 'Setelah jeda {{count}} hari',
