@@ -20,6 +20,7 @@ const trade = pricedTrade.pick({ name: true, nameEn: true });
 
 /** The name is null once the customer has deleted her account. */
 const order = bookingReference.extend({ customerName: z.string().nullable() });
+export type WorkedOrder = z.infer<typeof order>;
 
 export const workerRecord = worker.extend({
   trade,
