@@ -77,6 +77,8 @@ const daysOnJob = z.object({
   days: z.array(z.string()),
   /** The days on which he did not come. They are not in `days`. */
   struckDays: z.array(z.string()),
+  /** The struck days that were given to a stand-in, who loses one that is put back. */
+  coveredDays: z.array(z.string()),
 });
 export type DaysOnJob = z.infer<typeof daysOnJob>;
 

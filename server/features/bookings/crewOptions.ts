@@ -30,13 +30,14 @@ import { readCalendar } from '../firm';
 import { visibleTo } from './conditions';
 import { jobOf, movedTo } from './jobs';
 import type { BookingRow } from './rows';
+import { ratingOf } from './workers/rating';
 
-type Staffing = Pick<BookingRow, 'city' | 'jobs'> & { today: CalendarDate };
+type Staffing = Pick<BookingRow, 'city' | 'jobs' | 'requestedWorkers'> & { today: CalendarDate };
 
 async function findStaffing({ db, clock }: Services, user: Caller, id: string): Promise<Staffing> {
   const { timeZone, ...booking } = await db
     .selectFrom('bookings')
-    .select(['jobs', 'city', 'timeZone'])
+    .select(['jobs', 'city', 'timeZone', 'requestedWorkers'])
     .where('id', '=', id)
     .where(visibleTo(user))
     .executeTakeFirstOrThrow(notFound);
@@ -82,35 +83,51 @@ function daysOffOn(
 
 type RankedWorker = Worker & { key: string; rank: number };
 
-const ranks = { onTheCrew: 0, local: 1, fromElsewhere: 2, busy: 3 };
+const ranks = {
+  onTheCrew: 0,
+  askedFor: 1,
+  askedForButBusy: 2,
+  local: 3,
+  fromElsewhere: 4,
+  busy: 5,
+};
 
 /** The trade's workers, each with a rank. It is 64-bit, like every number that a cursor can hold. */
 function ranked(
   db: Database,
-  { city, today }: Staffing,
+  { city, today, requestedWorkers }: Staffing,
   job: Job,
 ): SelectQueryBuilder<Tables & { worker: Tables['workers'] }, 'worker', RankedWorker> {
   return db
     .selectFrom('workers as worker')
     .select(['id', 'name', 'tradeId', 'phone', 'city', 'active', 'key'])
-    .select((eb) =>
-      eb
+    .select((eb) => {
+      const isAskedFor = eb.or(requestedWorkers.map(({ id }) => eb('id', '=', id)));
+      const isBusy = eb.or([
+        eb.exists(clashesWith(db, job, today)),
+        eb.exists(daysOffOn(db, job, today)),
+      ]);
+      return eb
         .case()
         .when(eb.or(crewOf(job).map((id) => eb('id', '=', id))))
         .then(sql<number>`cast(${sql.lit(ranks.onTheCrew)} as bigint)`)
-        .when(eb.or([eb.exists(clashesWith(db, job, today)), eb.exists(daysOffOn(db, job, today))]))
+        .when(eb.and([isAskedFor, isBusy]))
+        .then(sql.lit(ranks.askedForButBusy))
+        .when(isAskedFor)
+        .then(sql.lit(ranks.askedFor))
+        .when(isBusy)
         .then(sql.lit(ranks.busy))
         .when('city', '=', city ?? '')
         .then(sql.lit(ranks.local))
         .else(sql.lit(ranks.fromElsewhere))
         .end()
-        .as('rank'),
-    )
+        .as('rank');
+    })
     .where('tradeId', '=', job.tradeId)
     .where('active', '=', true);
 }
 
-/** The trade's workers: the crew first, then those who are free, locals ahead, then the busy and those who are off. */
+/** The trade's workers: the crew, those whom she asked for, the free with locals ahead, then the busy or off. */
 export async function listCrewOptions(
   services: Services,
   { user, params, query }: Call<'listCrewOptions'>,
@@ -123,7 +140,9 @@ export async function listCrewOptions(
   const page = await readPage(
     db
       .selectFrom(ranked(db, booking, job).where(matchesSearch(query.q)).as('worker'))
-      .selectAll()
+      .leftJoin('workerRatings', 'workerRatings.workerId', 'worker.id')
+      .selectAll('worker')
+      .select(['ratingSum', 'ratingCount'])
       .select(jsonArrayFrom(clashesWith(db, job, booking.today)).as('clashes'))
       .select(jsonArrayFrom(daysOffOn(db, job, booking.today).orderBy('day')).as('off')),
     { ...query, by: { rank: 'integer', key: 'text' }, direction: 'asc' },
@@ -136,23 +155,28 @@ export async function listCrewOptions(
     .orderBy('startDate')
     .execute();
 
-  return mapPage(page, ({ key: _key, rank: _rank, clashes, off, ...worker }) => ({
-    ...worker,
-    // A day that the job has already let him off is no obstacle.
-    daysOff: off
-      .map(({ day }) => day)
-      .filter((day) => !daysOf(job.absences ?? [], worker.id).includes(day)),
-    busyWith: others.flatMap(({ id, code, jobs }) =>
-      jobs
-        .filter((other) => clashes.some(({ jobId }) => jobId === other.id))
-        .map((other) => {
-          const span = spanOf([other]);
-          const isRunningOver = other.state === 'started' && span.endDate < booking.today;
-          return { id, code, ...span, days: other.days, isRunningOver };
-        }),
-    ),
-    isFromAnotherCity: cityKey(worker.city) !== cityKey(booking.city ?? ''),
-  }));
+  return mapPage(
+    page,
+    ({ key: _key, rank: _rank, clashes, off, ratingSum, ratingCount, ...worker }) => ({
+      ...worker,
+      rating: ratingOf({ ratingSum, ratingCount }),
+      isAskedFor: booking.requestedWorkers.some(({ id }) => id === worker.id),
+      // A day that the job has already let him off is no obstacle.
+      daysOff: off
+        .map(({ day }) => day)
+        .filter((day) => !daysOf(job.absences ?? [], worker.id).includes(day)),
+      busyWith: others.flatMap(({ id, code, jobs }) =>
+        jobs
+          .filter((other) => clashes.some(({ jobId }) => jobId === other.id))
+          .map((other) => {
+            const span = spanOf([other]);
+            const isRunningOver = other.state === 'started' && span.endDate < booking.today;
+            return { id, code, ...span, days: other.days, isRunningOver };
+          }),
+      ),
+      isFromAnotherCity: cityKey(worker.city) !== cityKey(booking.city ?? ''),
+    }),
+  );
 }
 
 export async function suggestCrews(
@@ -171,7 +195,7 @@ export async function suggestCrews(
     const workers = await services.db
       .selectFrom(ranked(services.db, booking, job).as('worker'))
       .select(['id', 'name'])
-      .where('rank', '<', ranks.busy)
+      .where('rank', 'not in', [ranks.askedForButBusy, ranks.busy])
       .where((eb) => eb.not(isOneOf('id', sql.val(JSON.stringify(spokenFor)))))
       .orderBy('rank')
       .orderBy('key')

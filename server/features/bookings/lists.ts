@@ -23,7 +23,16 @@ import { hasStatus, unindexed, type Condition } from './conditions';
 import { presentBooking } from './present';
 import { kindsIn, waitingTasks } from './queue';
 import { listColumns, type ListRow } from './rows';
-import { leads, matchesFor, matching, nothingSought, workerMatchesFor, type Match, type Sought, type Way } from './search';
+import {
+  leads,
+  matchesFor,
+  matching,
+  nothingSought,
+  workerMatchesFor,
+  type Match,
+  type Sought,
+  type Way,
+} from './search';
 
 /** A list's rows are in the order of `at`: when each was submitted or, in a queue, began to wait. */
 type Listed = ListRow & { at: number };
@@ -80,8 +89,14 @@ export async function listBookings(
   };
 
   const isWholeBoard = !isOwn && !isQueue && !statuses;
-  const newest = isWholeBoard ? { count: values.count, before: values.lastAt, beforeId: values.lastId } : undefined;
-  const matches: Partial<Match>[] = q ? (await Promise.all([matchesFor(db, q, newest), isOwn ? [] : workerMatchesFor(db, q, newest)])).flat() : [{}];
+  const newest = isWholeBoard
+    ? { count: values.count, before: values.lastAt, beforeId: values.lastId }
+    : undefined;
+  const matches: Partial<Match>[] = q
+    ? (
+        await Promise.all([matchesFor(db, q, newest), isOwn ? [] : workerMatchesFor(db, q, newest)])
+      ).flat()
+    : [{}];
   const runs = matches.flatMap(({ way = null, ...sought }) => {
     const isLed = isOwn || isQueue || leads(way);
     const byStatus = statuses && (isLed ? 'checked' : 'leads');

@@ -32,6 +32,11 @@ export async function addWorkerRecords(trx: Untyped): Promise<void> {
     select "workerId", sum(rating), count(*) from "workerOrders"
     where rating is not null group by "workerId"`.execute(trx);
 
+  await trx.schema
+    .createIndex('workerDaysByDay')
+    .on('workerDays')
+    .columns(['day', 'bookingId'])
+    .execute();
   const inOrder = sql`on "workerOrders" ("workerId", "submittedAt", "bookingId")`;
   await sql`create index "ordersByWorker" ${inOrder}`.execute(trx);
   await sql`create index "ratingsByWorker" ${inOrder} where rating > 0`.execute(trx);

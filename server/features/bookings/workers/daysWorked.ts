@@ -2,10 +2,11 @@ import { sql } from 'kysely';
 
 import {
   dateIn,
+  daysOf,
   firstOf,
   lastOf,
   personDaysOf,
-  struckDaysOf,
+  type PersonDay,
   type CalendarDate,
   type CheckedOf,
   type DaysOnJob,
@@ -85,22 +86,22 @@ async function findOrders(db: Database, { from, to, workerId }: Asked): Promise<
     .execute();
 }
 
-type Days = Pick<DaysOnJob, 'days' | 'struckDays'>;
+type Days = Pick<DaysOnJob, 'days' | 'struckDays' | 'coveredDays'>;
 
-function daysOn(job: Job, asked: Asked, today: CalendarDate): Map<string, Days> {
-  const byWorker = new Map<string, Days>();
-  if (job.state === 'planned') return byWorker;
-  const all = { days: personDaysOf(job), struckDays: struckDaysOf(job) };
-  for (const kind of ['days', 'struckDays'] as const) {
-    for (const { workerId, day } of all[kind]) {
-      if (day < asked.from || day > asked.to || day > today) continue;
-      if (asked.workerId && workerId !== asked.workerId) continue;
-      const his = byWorker.get(workerId) ?? { days: [], struckDays: [] };
-      his[kind] = [...his[kind], day].sort();
-      byWorker.set(workerId, his);
-    }
-  }
-  return byWorker;
+function daysOn(job: Job, asked: Asked, today: CalendarDate): [workerId: string, days: Days][] {
+  if (job.state === 'planned') return [];
+  const isAsked = ({ workerId, day }: PersonDay): boolean =>
+    asked.from <= day &&
+    day <= asked.to &&
+    day <= today &&
+    workerId === (asked.workerId ?? workerId);
+  const worked = personDaysOf(job).filter(isAsked);
+  const struck = job.absences?.filter(isAsked) ?? [];
+  const covered = struck.filter(({ standInId }) => standInId);
+  return [...new Set([...worked, ...struck].map(({ workerId }) => workerId))].map((id) => [
+    id,
+    { days: daysOf(worked, id), struckDays: daysOf(struck, id), coveredDays: daysOf(covered, id) },
+  ]);
 }
 
 function startOf({ days, struckDays }: Days): number {

@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 
 import { sql } from 'kysely';
 
-import { lastOf, personDaysOf, struckDaysOf } from '#contract';
+import { daysOf, personDaysOf } from '#contract';
 
 import type { Row } from '../../../database';
 import type { Tx } from '../../../services/transact';
@@ -18,20 +18,17 @@ export function workerOrdersOf(booking: Mirrored): WorkerOrder[] {
   if (submittedAt === null) return [];
   const begun = jobs.filter(({ state }) => state !== 'planned');
   const worked = new Set(begun.flatMap(personDaysOf).map(({ workerId }) => workerId));
-  const struck = begun.flatMap(struckDaysOf);
+  const struck = begun.flatMap(({ absences = [] }) => absences);
   const everyone = [...everyoneOn(jobs), ...worked, ...struck.map(({ workerId }) => workerId)];
 
-  return [...new Set(everyone)].sort().map((workerId) => {
-    const struckDays = struck.filter((each) => each.workerId === workerId).map(({ day }) => day);
-    return {
-      bookingId,
-      workerId,
-      submittedAt,
-      rating: worked.has(workerId) ? booking.rating : null,
-      problemCount: worked.has(workerId) ? booking.problemCount : 0,
-      lastStruckDay: struckDays.length > 0 ? lastOf(struckDays) : null,
-    };
-  });
+  return [...new Set(everyone)].sort().map((workerId) => ({
+    bookingId,
+    workerId,
+    submittedAt,
+    rating: worked.has(workerId) ? booking.rating : null,
+    problemCount: worked.has(workerId) ? booking.problemCount : 0,
+    lastStruckDay: daysOf(struck, workerId).at(-1) ?? null,
+  }));
 }
 
 /** Comes after `saveCrews`, which has locked the workers who join. */

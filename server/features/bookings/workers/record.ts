@@ -1,6 +1,6 @@
 import { sql, type SelectQueryBuilder } from 'kysely';
 
-import { limits, personDaysOf, spanOf, type WorkerRecord } from '#contract';
+import { daysOf, limits, personDaysOf, spanOf, type WorkerRecord } from '#contract';
 
 import { notFound } from '../../../basics/refusal';
 import { toInstant } from '../../../basics/time';
@@ -41,8 +41,8 @@ async function readComingJobs(db: Database, workerId: string): Promise<WorkerRec
       jobs
         .filter(({ id }) => id === jobId)
         .map((job) => {
-          const his = personDaysOf(job).filter((each) => each.workerId === workerId);
-          const span = spanOf([his.length > 0 ? { workDays: his.map(({ day }) => day) } : job]);
+          const his = daysOf(personDaysOf(job), workerId);
+          const span = spanOf([his.length > 0 ? { workDays: his } : job]);
           return { order, status, city, jobId, state: job.state, ...span };
         }),
     )

@@ -5,13 +5,9 @@ import { addDays, type CalendarDate } from '#contract';
 
 import { DateField } from '../../../components/platform/DateField';
 import { Chip, FormDialog, Row, SegmentedControl, useToast } from '../../../components/ui';
-import {
-  exportFormats,
-  useExportBookings,
-  type ExportFormat,
-} from '../../../store/queries/business';
+import { exportFormats, useExport, type ExportFormat } from '../../../store/queries/exports';
 import { localDay } from '../../../utils/format';
-import { useLanguage, useT } from '../../../utils/i18n';
+import { useT } from '../../../utils/i18n';
 
 interface Range {
   from: CalendarDate;
@@ -25,9 +21,7 @@ function monthUpTo(to: CalendarDate): Range {
 export function ExportDialog({ onClose }: { onClose: () => void }): ReactElement {
   const t = useT();
   const toast = useToast();
-  const command = useExportBookings();
-  // Excel splits on semicolons where the decimal mark is a comma.
-  const separator = useLanguage() === 'id' ? 'semicolon' : 'comma';
+  const command = useExport('bookings');
   const [thisMonth] = useState(() => monthUpTo(localDay(Date.now())));
   const presets = { thisMonth, lastMonth: monthUpTo(addDays(thisMonth.from, -1)) };
   const [{ from, to }, setRange] = useState(thisMonth);
@@ -48,7 +42,7 @@ export function ExportDialog({ onClose }: { onClose: () => void }): ReactElement
       submitLabel={t('business.export.submit')}
       loading={command.isPending}
       error={command.error}
-      onSubmit={() => command.mutate({ format, from, to, separator }, { onSuccess })}
+      onSubmit={() => command.mutate({ format, from, to }, { onSuccess })}
       onDismiss={onClose}
     >
       <Row wrap role="radiogroup" aria-label={t('business.export.period')}>

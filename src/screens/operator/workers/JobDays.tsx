@@ -10,10 +10,7 @@ import { useAppNavigation } from '../../shared/useAppNavigation';
 import type { Named } from '../board/jobs';
 import type { ChosenDay } from './StrikeDialog';
 
-export function customerOf(
-  { customerName }: WorkedOrder,
-  t: Translate,
-): string {
+export function customerOf({ customerName }: WorkedOrder, t: Translate): string {
   return customerName ?? t('board.deletedCustomer');
 }
 

@@ -53,7 +53,11 @@ function latestEnd(from: CalendarDate): CalendarDate {
   return addDays(from, limits.daysWorkedRange - 1);
 }
 
-function PeriodDialog({ period, onChange, onClose }: Props & { onClose: () => void }): ReactElement {
+function PeriodDialog({
+  period,
+  onChange,
+  onClose,
+}: Props & { onClose: () => void }): ReactElement {
   const t = useT();
   const [{ from, to }, setPeriod] = useState(period);
 

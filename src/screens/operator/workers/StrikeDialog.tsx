@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import type { CalendarDate, DaysOnJob } from '#contract';
 
-import { ConfirmDialog, useToast } from '../../../components/ui';
+import { ConfirmDialog, Notice, useToast } from '../../../components/ui';
 import { useBookingCommand } from '../../../store/queries/bookings';
 import { useFormat } from '../../../utils/format';
 import { useT } from '../../../utils/i18n';
@@ -21,7 +21,7 @@ interface Props {
   onClose: () => void;
 }
 
-/** It names the state that the day is to have, so a second try or a colleague's changes nothing more. */
+/** It sends no version: a second try, or a colleague who did the same, changes nothing more. */
 export function StrikeDialog({ chosen, onClose }: Props): ReactElement {
   const t = useT();
   const format = useFormat();
@@ -37,7 +37,7 @@ export function StrikeDialog({ chosen, onClose }: Props): ReactElement {
 
   function send(): void {
     const subject = { jobId: job.jobId, workerId: worker.id, day };
-    command.mutate({ action: 'strikeDay', ...subject, isStruck: !isStruck }, { onSuccess });
+    command.mutate({ action: isStruck ? 'markPresent' : 'markAbsent', ...subject }, { onSuccess });
   }
 
   return (
@@ -48,6 +48,11 @@ export function StrikeDialog({ chosen, onClose }: Props): ReactElement {
       title={t(`workers.${step}.title`, { date: format.nearDate(day) })}
       message={t(`workers.${step}.message`, { name: worker.name, code: job.order.code })}
       confirmLabel={t(`workers.${step}.confirm`)}
+      notice={
+        job.coveredDays.includes(day) && (
+          <Notice tone="warning" message={t('workers.putBack.covered')} />
+        )
+      }
       loading={command.isPending}
       error={command.error}
       onConfirm={send}

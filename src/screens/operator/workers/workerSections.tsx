@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import type { WorkedOrder, WorkerRecord } from '#contract';
 
-import { ProblemPill } from '../../../components/aftercare/ProblemCard';
+import { ProblemPill } from '../../../components/aftercare/ProblemPill';
 import { StatusPill } from '../../../components/booking/StatusPill';
 import { spacing } from '../../../components/theme';
 import { Card, ListRow, Pill, RatingStars, Section, Stack, Text } from '../../../components/ui';

@@ -26,7 +26,7 @@ export const board = defineMessages({
       search: {
         title: 'No booking matches',
         message:
-          'Try part of the order code, the start of a name or phone number, or an exact amount.',
+          'Try part of the order code, the start of a customer’s or worker’s name or a phone number, or an exact amount.',
       },
       needsAction: {
         title: 'All caught up',
@@ -165,9 +165,10 @@ export const board = defineMessages({
         'That is fewer workers than were ordered. Days that are not worked must be credited or explained.',
       keepsDays: 'A worker who leaves keeps the days already worked.',
       runningOver: 'Still on {{code}}, which was to end on {{end}} and is not finished',
-      taken: 'Someone chosen for {{job}} is on another job on those days. Choose someone else.',
+      taken:
+        'Someone chosen for {{job}} is off or on another job on those days. Choose someone else.',
       clash:
-        '{{names}} cannot work the new days of {{job}}, being on another job. Change that crew first, then try again.',
+        '{{names}} cannot work the new days of {{job}}, being off or on another job. Change that crew first, then try again.',
       extra: {
         title: 'More workers than ordered?',
         job: '{{job}}: {{chosen}} chosen, {{wanted}} ordered.',
@@ -184,6 +185,9 @@ export const board = defineMessages({
       search: 'Search workers',
       free: 'Available · {{city}}',
       freeElsewhere: 'Available, but based in another city: {{city}}',
+      askedFor: 'Asked for by the customer',
+      asksFor: 'The customer asked for {{names}}.',
+      off: 'Off {{dates}}',
       busy: 'Busy with {{code}}, {{dates}}',
       noneFree:
         'Nobody of this trade is available on these days. Try other dates, or add a worker.',
@@ -344,7 +348,8 @@ export const board = defineMessages({
     empty: {
       search: {
         title: 'Tidak ada pesanan yang cocok',
-        message: 'Coba sebagian kode pesanan, awal nama atau nomor HP, atau nominal persisnya.',
+        message:
+          'Coba sebagian kode pesanan, awal nama pelanggan atau tukang, nomor HP, atau nominal persisnya.',
       },
       needsAction: {
         title: 'Semua sudah beres',
@@ -488,9 +493,10 @@ export const board = defineMessages({
         'Tukangnya kurang dari yang dipesan. Hari yang tidak dikerjakan harus diberi potongan atau dijelaskan.',
       keepsDays: 'Hari yang sudah dikerjakan tetap tercatat atas nama tukang yang diganti.',
       runningOver: 'Masih di {{code}}, yang seharusnya berakhir {{end}} dan belum rampung',
-      taken: 'Ada tukang untuk {{job}} yang sudah bertugas di tanggal itu. Pilih tukang lain.',
+      taken:
+        'Ada tukang untuk {{job}} yang izin atau sudah bertugas di tanggal itu. Pilih tukang lain.',
       clash:
-        '{{names}} sudah punya tugas lain di tanggal baru {{job}}. Ganti dulu tukangnya, lalu coba lagi.',
+        '{{names}} izin atau sudah punya tugas lain di tanggal baru {{job}}. Ganti dulu tukangnya, lalu coba lagi.',
       extra: {
         title: 'Tukang lebih dari yang dipesan?',
         job: '{{job}}: {{chosen}} dipilih, {{wanted}} dipesan.',
@@ -507,6 +513,9 @@ export const board = defineMessages({
       search: 'Cari tukang',
       free: 'Tersedia · {{city}}',
       freeElsewhere: 'Tersedia, tetapi dari kota lain: {{city}}',
+      askedFor: 'Diminta pelanggan',
+      asksFor: 'Pelanggan meminta {{names}}.',
+      off: 'Izin {{dates}}',
       busy: 'Bertugas di {{code}}, {{dates}}',
       noneFree:
         'Semua tukang dengan keahlian ini sudah bertugas di tanggal itu. Coba tanggal lain, atau tambah tukang.',

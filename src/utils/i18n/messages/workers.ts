@@ -47,6 +47,7 @@ export const workers = defineMessages({
     putBack: {
       title: 'Put back {{date}}?',
       message: '{{name}} did work on {{code}} that day. It then counts again.',
+      covered: 'Someone stood in for him that day, and would lose it.',
       confirm: 'Put back',
       done: 'The day counts again',
     },
@@ -97,6 +98,7 @@ export const workers = defineMessages({
     putBack: {
       title: 'Hitung lagi {{date}}?',
       message: '{{name}} memang bekerja di {{code}} pada hari itu. Harinya dihitung kembali.',
+      covered: 'Hari itu ia digantikan tukang lain. Hari kerja penggantinya akan terhapus.',
       confirm: 'Hitung lagi',
       done: 'Hari kerja dihitung kembali',
     },

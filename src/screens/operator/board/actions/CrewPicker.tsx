@@ -1,11 +1,12 @@
 import { useState, type ReactElement } from 'react';
 
-import { foldText, type CrewOption, type JobDetail } from '#contract';
+import { firstOf, foldText, lastOf, type CrewOption, type JobDetail } from '#contract';
 
 import {
   Card,
   ChoiceRow,
   Notice,
+  Pill,
   QueryState,
   Row,
   SearchField,
@@ -15,6 +16,7 @@ import {
 import { useFormat } from '../../../../utils/format';
 import { useT } from '../../../../utils/i18n';
 import { useAppNavigation } from '../../../shared/useAppNavigation';
+import { AverageRating } from '../../workers/AverageRating';
 import { isFree, type CrewChoice } from './useCrewChoice';
 
 const searchableFrom = 9;
@@ -66,8 +68,9 @@ function Roster({ job, crew, options }: Props & { options: CrewOption[] }): Reac
 
   function rank(option: CrewOption): number {
     if (job.assignedWorkerIds.includes(option.id)) return 0;
-    if (!isFree(option)) return 3;
-    return option.isFromAnotherCity ? 2 : 1;
+    if (option.isAskedFor) return 1;
+    if (!isFree(option)) return 4;
+    return option.isFromAnotherCity ? 3 : 2;
   }
 
   const matches = options
@@ -105,7 +108,7 @@ function WorkerRow({ option, job, crew }: Props & { option: CrewOption }): React
   const t = useT();
   const format = useFormat();
   const checked = crew.idsOf(job).includes(option.id);
-  const { city, isFromAnotherCity } = option;
+  const { city, isFromAnotherCity, daysOff, rating } = option;
   return (
     <ChoiceRow
       kind="checkbox"
@@ -114,9 +117,18 @@ function WorkerRow({ option, job, crew }: Props & { option: CrewOption }): React
       disabled={!checked && !isFree(option)}
       onPress={() => crew.toggle(job, option)}
     >
+      {option.isAskedFor && (
+        <Pill icon="account-heart-outline" tone="trust" label={t('board.crew.askedFor')} />
+      )}
+      {rating && <AverageRating rating={rating} />}
       {isFree(option) && (
         <Text variant="small" tone={isFromAnotherCity ? 'warning' : 'success'}>
           {t(isFromAnotherCity ? 'board.crew.freeElsewhere' : 'board.crew.free', { city })}
+        </Text>
+      )}
+      {daysOff.length > 0 && (
+        <Text variant="small" tone={checked ? 'error' : undefined}>
+          {t('board.crew.off', { dates: format.dateRange(firstOf(daysOff), lastOf(daysOff)) })}
         </Text>
       )}
       {option.busyWith.map(({ code, startDate, endDate, isRunningOver }) => (

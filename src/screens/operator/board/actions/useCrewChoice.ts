@@ -21,14 +21,14 @@ export interface CrewChoice {
   suggestions: Query<CrewSuggestions>;
   crewOf: (job: JobDetail) => Named[];
   idsOf: (job: JobDetail) => string[];
-  /** Someone chosen for the open job is on another on those days. */
+  /** Someone chosen for the open job is off, or on another, on those days. */
   hasClash: boolean;
   isSuggested: boolean;
   toggle: (job: JobDetail, worker: Named) => void;
 }
 
 export function isFree(option: CrewOption): boolean {
-  return option.busyWith.length === 0;
+  return option.busyWith.length === 0 && option.daysOff.length === 0;
 }
 
 /** Starts from these jobs' crews. With `suggest`, short ones are filled up with free workers. */

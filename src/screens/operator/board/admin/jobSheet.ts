@@ -41,7 +41,9 @@ export function jobSheet(booking: BookingDetail, job: JobDetail): string {
     ['Ukuran', sizes ? [sizes.room, ...sizesOf(job, booking, sizes.jobs)] : []],
     ['Catatan konsultan', [notes]],
     [
-      'Material',
+      booking.jobs.length > 1
+        ? 'Material (untuk seluruh pesanan, bukan pekerjaan ini saja)'
+        : 'Material',
       summed(booking.materials).map(
         (line) => `- ${format.name(line)}: ${format.quantity(line.quantity)} ${line.unit}`,
       ),
