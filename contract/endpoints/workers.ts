@@ -11,7 +11,7 @@ export const workerEndpoints = {
   getWorker: {
     summary: 'Read a worker with his coming jobs, ratings and problems',
     method: 'GET',
-    path: '/catalogue/workers/:id',
+    path: '/workers/:id',
     access: operators,
     response: workerRecord,
   },

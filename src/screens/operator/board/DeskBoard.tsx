@@ -15,6 +15,7 @@ import {
 } from '../../../components/ui';
 import { useT } from '../../../utils/i18n';
 import { NotificationsButton } from '../../shared/NotificationsButton';
+import { NewOrderButton } from '../newOrder/NewOrderButton';
 import { BookingAdmin } from './admin/BookingAdmin';
 import { FilterRow, ViewSwitch } from './BoardFilters';
 import { BoardList } from './BoardList';
@@ -71,6 +72,7 @@ export function DeskBoard({ board, onAction }: BoardLayoutProps): ReactElement {
               onChangeText={board.setSearchText}
             />
           </View>
+          <NewOrderButton />
           <NotificationsButton />
         </Row>
       }

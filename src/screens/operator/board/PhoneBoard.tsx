@@ -5,6 +5,7 @@ import { Screen, SearchField, Stack } from '../../../components/ui';
 import { useT } from '../../../utils/i18n';
 import { NotificationsButton } from '../../shared/NotificationsButton';
 import { useAppNavigation } from '../../shared/useAppNavigation';
+import { NewOrderButton } from '../newOrder/NewOrderButton';
 import { BookingAdmin } from './admin/BookingAdmin';
 import { FilterRow, ViewSwitch } from './BoardFilters';
 import { BoardList } from './BoardList';
@@ -44,7 +45,12 @@ export function PhoneBoard({ board, onAction }: BoardLayoutProps): ReactElement 
     <Screen
       title={t('navigation.Board')}
       scroll={false}
-      actions={<NotificationsButton />}
+      actions={
+        <>
+          <NewOrderButton />
+          <NotificationsButton />
+        </>
+      }
       header={
         <>
           <SearchField

@@ -25,6 +25,7 @@ import {
   RevisitNotice,
 } from '../../../shared/aftercare';
 import { DocumentButton } from '../../../shared/DocumentButton';
+import { DeliveriesSection } from '../../deliveries/DeliveriesSection';
 import type { BookingPartProps, OpenAction } from '../actions/actionContext';
 import { actionOf, tasksInTurn } from '../tasks';
 import { ChangeSection } from './ChangeSection';
@@ -102,6 +103,7 @@ function Loaded({
       <RefundSection {...parts} />
       <PaymentSection {...parts} />
       <CrewSection booking={booking} />
+      <DeliveriesSection booking={booking} />
       <PlanSection booking={booking} />
     </>
   );
