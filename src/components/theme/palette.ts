@@ -71,7 +71,7 @@ export const brand = {
   glaze: darkPalette.tones.trust.main,
 };
 
-/** The picture on the sign-in screen. In the dark it is evening, and the lamps are lit. */
+/** The pictures on Sign in and Home. In the dark it is evening, and the lamps are lit. */
 export const sceneColors = {
   day: {
     sun: '#F5A65B',
@@ -86,6 +86,9 @@ export const sceneColors = {
     deepLeaf: '#33785A',
     wood: '#7A4B31',
     soil: '#DFAE92',
+    steel: '#9DB0B8',
+    deepSteel: '#5B727D',
+    water: '#3F93CF',
   },
   night: {
     sun: '#FFE0BF',
@@ -100,5 +103,8 @@ export const sceneColors = {
     deepLeaf: '#2A5A44',
     wood: '#8A5A3E',
     soil: '#2F1A11',
+    steel: '#93A3AA',
+    deepSteel: '#62757E',
+    water: '#6DB4E6',
   },
 };

@@ -114,7 +114,10 @@ export function revisionOf(replacesId: string): Pick<PlanDraft, 'planId' | 'repl
   return { planId: newId(), replacesId };
 }
 
-export function withMaterial({ materials }: PlanDraft, line: MaterialLine): MaterialLine[] {
+export function withMaterial(
+  { materials }: Pick<PlanDraft, 'materials'>,
+  line: MaterialLine,
+): MaterialLine[] {
   return materials.some(({ materialId }) => materialId === line.materialId)
     ? materials.map((one) => (one.materialId === line.materialId ? line : one))
     : [...materials, line];
