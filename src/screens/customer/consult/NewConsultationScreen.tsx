@@ -32,7 +32,9 @@ export function NewConsultationScreen({ route }: ScreenProps<'NewConsultation'>)
   const trade = draft && firstTradeOf(draft);
   const [savedTopic, saveTopic] = useTypedText('newConsultation');
   const [topic, setTopic] = useState(
-    trade ? t('chat.new.topicOfTrade', { trade: format.name(trade) }) : savedTopic,
+    trade
+      ? t('chat.new.topicOfTrade', { trade: format.name(trade) })
+      : (route.params?.topic ?? savedTopic),
   );
   const [room, saveRoom] = useTypedRoom();
   const [issues, setIssues] = useState<Partial<Record<PropertyKey, string>>>({});

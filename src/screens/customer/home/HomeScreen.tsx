@@ -1,13 +1,17 @@
-import type { ReactElement } from 'react';
+import { memo, useDeferredValue, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useHasLargeText } from '../../../components/theme';
-import { Screen, Section } from '../../../components/ui';
+import { Screen, SearchField, Section, Stack } from '../../../components/ui';
 import { useUser } from '../../../store/session/useSession';
 import { useT } from '../../../utils/i18n';
 import { NotificationsButton } from '../../shared/NotificationsButton';
 import { ActiveOrders } from './ActiveOrders';
+import { Assurances } from './Assurances';
+import { CommonJobs } from './CommonJobs';
 import { DraftCard } from './DraftCard';
-import { Offers } from './Offers';
+import { FreePlanOffer, PremiumBanner } from './Offers';
+import { SearchResults } from './SearchResults';
 import { TradeGrid } from './TradeGrid';
 
 export function HomeScreen(): ReactElement {
@@ -15,18 +19,43 @@ export function HomeScreen(): ReactElement {
   const hasLargeText = useHasLargeText();
   // Two words greet her, and leave a long name to Profile.
   const name = useUser().name?.split(/\s+/, 2).join(' ') ?? '';
+  const [typed, setTyped] = useState('');
+  // A letter shows at once, and its results follow.
+  const words = useDeferredValue(typed.trim());
   return (
     <Screen
       title={t('home.greeting', { name })}
       subtitle={hasLargeText ? undefined : t('home.tagline')}
       actions={<NotificationsButton />}
+      header={<SearchField label={t('home.search.label')} value={typed} onChangeText={setTyped} />}
+      resetKey={words}
     >
-      <DraftCard />
-      <ActiveOrders />
-      <Offers />
-      <Section title={t('home.trades')} description={t('home.ratesHint')}>
-        <TradeGrid />
-      </Section>
+      {words !== '' && <SearchResults words={words} />}
+      {/* Hidden rather than removed, so that clearing the search need not draw it all again. */}
+      <Stack gap="lg" style={words !== '' && styles.hidden}>
+        <Overview />
+      </Stack>
     </Screen>
   );
 }
+
+function OverviewView(): ReactElement {
+  const t = useT();
+  return (
+    <>
+      <DraftCard />
+      <ActiveOrders />
+      <CommonJobs />
+      <FreePlanOffer />
+      <Section title={t('home.trades')} description={t('home.ratesHint')}>
+        <TradeGrid />
+      </Section>
+      <PremiumBanner />
+      <Assurances />
+    </>
+  );
+}
+
+const Overview = memo(OverviewView);
+
+const styles = StyleSheet.create({ hidden: { display: 'none' } });

@@ -1,80 +1,81 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import {
-  spacing,
-  typography,
-  useHasLargeText,
-  useTheme,
-  type Tone,
-} from '../../../components/theme';
-import { Card, IconTile, Row, Text, type IconName } from '../../../components/ui';
+import { PlanDrawing } from '../../../components/commonJobs/PlanDrawing';
+import { spacing, useHasLargeText, useTheme } from '../../../components/theme';
+import { Button, Card, Icon, IconTile, Row, Stack, Text } from '../../../components/ui';
 import { usePackages } from '../../../store/queries/catalogue';
 import { useFormat } from '../../../utils/format';
 import { useT } from '../../../utils/i18n';
 import { useAppNavigation } from '../../shared/useAppNavigation';
 
-/** The free consultation and the premium services, side by side so that both are seen at once. */
-export function Offers(): ReactElement {
+export function FreePlanOffer(): ReactElement {
   const t = useT();
-  const format = useFormat();
   const navigation = useAppNavigation();
-  const prices = usePackages().data?.map(({ priceIdr }) => priceIdr);
   return (
-    <Row wrap align="stretch">
-      <Offer
-        tone="trust"
-        icon="forum-outline"
-        title={t('chat.freeConsultation')}
-        message={t('home.consult')}
-        onPress={() => navigation.navigate('NewConsultation')}
-      />
-      {prices?.length !== 0 && (
-        <Offer
-          tone="premium"
-          icon="crown-outline"
-          title={t('draft.premium.title')}
-          message={
-            prices
-              ? t('home.premium', { price: format.rupiah(Math.min(...prices)) })
-              : t('draft.premium.addHint')
-          }
-          onPress={() => navigation.navigate('PremiumServices')}
-        />
-      )}
-    </Row>
+    <ConsultationOffer
+      title={t('home.plan.title')}
+      message={t('home.plan.message')}
+      onPress={() => navigation.navigate('NewConsultation')}
+    />
   );
 }
 
 interface Props {
-  tone: Tone;
-  icon: IconName;
   title: string;
   message: string;
   onPress: () => void;
 }
 
-function Offer({ tone, icon, title, message, onPress }: Props): ReactElement {
-  const ink = { color: useTheme().tones[tone].onSoft };
+export function ConsultationOffer({ title, message, onPress }: Props): ReactElement {
+  const t = useT();
+  const ink = { color: useTheme().tones.trust.onSoft };
   const hasLargeText = useHasLargeText();
-  const hasRoomForIcon = useWindowDimensions().width >= 360;
+  const isNarrow = useWindowDimensions().width < 360;
   return (
-    <Card tone={tone} gap="xs" onPress={onPress} style={hasLargeText ? styles.whole : styles.half}>
-      <Row style={hasRoomForIcon && styles.head}>
-        {hasRoomForIcon && <IconTile solid icon={icon} tone={tone} size={32} />}
-        <Text grow variant="label" bold style={ink}>
-          {title}
-        </Text>
+    <Card tone="trust" style={styles.offer}>
+      <Row gap="md">
+        <Stack gap="xs" grow>
+          <Text variant="title" role="heading" aria-level={2} style={ink}>
+            {title}
+          </Text>
+          <Text variant="small" style={ink}>
+            {message}
+          </Text>
+        </Stack>
+        {!hasLargeText && <PlanDrawing scale={isNarrow ? 0.75 : 0.9} />}
       </Row>
-      <Text variant="caption" style={ink}>
-        {message}
-      </Text>
+      <Button tone="trust" icon="forum-outline" label={t('home.plan.ask')} onPress={onPress} />
     </Card>
   );
 }
 
-const styles = StyleSheet.create({
-  half: { flexGrow: 1, flexBasis: '40%', padding: spacing.md },
-  head: { minHeight: 2 * typography.label.lineHeight },
-  whole: { width: '100%' },
-});
+export function PremiumBanner(): ReactElement | null {
+  const t = useT();
+  const format = useFormat();
+  const navigation = useAppNavigation();
+  const ink = { color: useTheme().tones.premium.onSoft };
+  const hasLargeText = useHasLargeText();
+  const prices = usePackages().data?.map(({ priceIdr }) => priceIdr);
+  if (prices?.length === 0) return null;
+  return (
+    <Card tone="premium" onPress={() => navigation.navigate('PremiumServices')}>
+      <Row gap="md">
+        {!hasLargeText && <IconTile solid icon="crown-outline" tone="premium" />}
+        <Stack gap="none" grow>
+          <Text variant="subtitle" style={ink}>
+            {t('draft.premium.title')}
+          </Text>
+          <Text variant="small" style={ink}>
+            {prices
+              ? t('home.premium', { price: format.rupiah(Math.min(...prices)) })
+              : t('draft.premium.addHint')}
+          </Text>
+        </Stack>
+        <Icon name="chevron-right" tone="premium" />
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ offer: { marginTop: spacing.sm } });
