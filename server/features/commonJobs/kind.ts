@@ -1,5 +1,7 @@
+import { searchTextOf } from '#contract';
+
 import type { Row } from '../../database';
-import { keyOf, lookUp, ownFields, searchTextOf, type Kind } from '../catalogue';
+import { keyOf, lookUp, ownFields, type Kind } from '../catalogue';
 
 /** A common job as the operator wrote it, without prices. */
 export type Preset = Omit<Row<'commonJobs'>, 'key' | 'searchText'>;

@@ -28,11 +28,10 @@ export function CommonJobs(): ReactElement | null {
   }
   if (jobs?.length === 0) return null;
 
+  const total = jobs?.length ?? 0;
   const shown = showsAll ? jobs : jobs?.slice(0, few);
   const toggle = {
-    label: showsAll
-      ? t('home.commonJobs.fewer')
-      : t('home.commonJobs.all', { total: jobs?.length }),
+    label: showsAll ? t('home.commonJobs.fewer') : t('home.commonJobs.all', { total }),
     onPress: () => setShowsAll(!showsAll),
   };
 
@@ -69,7 +68,7 @@ export function CommonJobs(): ReactElement | null {
     <Section
       title={t('home.commonJobs.title')}
       description={t('home.commonJobs.hint')}
-      action={jobs && jobs.length > few ? toggle : undefined}
+      action={total > few ? toggle : undefined}
     >
       {list()}
       {question}

@@ -6,6 +6,7 @@ import { Screen, SearchField, Section, Stack } from '../../../components/ui';
 import { useUser } from '../../../store/session/useSession';
 import { useT } from '../../../utils/i18n';
 import { NotificationsButton } from '../../shared/NotificationsButton';
+import { OrderAgainCard } from '../again/OrderAgainCard';
 import { ActiveOrders } from './ActiveOrders';
 import { Assurances } from './Assurances';
 import { CommonJobs } from './CommonJobs';
@@ -45,6 +46,7 @@ function OverviewView(): ReactElement {
     <>
       <DraftCard />
       <ActiveOrders />
+      <OrderAgainCard />
       <CommonJobs />
       <FreePlanOffer />
       <Section title={t('home.trades')} description={t('home.ratesHint')}>
