@@ -46,6 +46,7 @@ export * from './schemas/room';
 export * from './schemas/schedule';
 export * from './schemas/switching';
 export * from './schemas/uploads';
+export * from './schemas/workers';
 export * from './search';
 export * from './tasks';
 export * from './units';

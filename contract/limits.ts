@@ -35,6 +35,10 @@ export const limits = {
   /** A workbook is built in memory. A CSV export streams, and has no limit. */
   workbookLines: 30_000,
   pageSize: 200,
+  /** Days worked are read whole, for up to so many days. */
+  daysWorkedRange: 62,
+  /** A worker's page shows so many of his latest ratings, and of his latest problems. */
+  workerRecordRows: 20,
   switchedEntries: 500,
   priceListBytes: 5_000_000,
   /** An XLSX file is a zip archive, which can unpack to far more than it weighs. */

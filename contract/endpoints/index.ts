@@ -12,6 +12,7 @@ import { firmEndpoints } from './firm';
 import { generalEndpoints } from './general';
 import { scheduleEndpoints } from './schedule';
 import { switchingEndpoints } from './switching';
+import { workerEndpoints } from './workers';
 
 export { xlsxType, type Endpoint } from './endpoint';
 
@@ -27,6 +28,7 @@ export const endpoints = {
   ...bookingEndpoints,
   ...deliveryEndpoints,
   ...scheduleEndpoints,
+  ...workerEndpoints,
   ...consultationEndpoints,
 };
 

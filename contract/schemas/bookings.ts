@@ -17,6 +17,7 @@ import { delivery } from './deliveries';
 import { calendarDate, id, instant, searchQuery } from './fields';
 import { materialLine, plannedJob, pricedContent, pricedTrade } from './job';
 import { measurements } from './measurements';
+import { workerRating } from './workers';
 
 const status = z.enum(bookingStatuses);
 const action = z.enum(bookingActions);
@@ -288,10 +289,13 @@ export const crewOption = worker.extend({
     }),
   ),
   isFromAnotherCity: z.boolean(),
+  /** By the customer, for this order. */
+  isAskedFor: z.boolean(),
+  rating: workerRating.nullable(),
 });
 export type CrewOption = z.infer<typeof crewOption>;
 
-/** Each job's crew as it is, filled up with free workers, locals first. */
+/** Each job's crew as it is, filled up with free workers: those whom she asked for, then locals. */
 export const crewSuggestions = z.object({
   crews: z.array(
     z.object({

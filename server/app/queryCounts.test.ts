@@ -73,6 +73,7 @@ beforeAll(async () => {
     { view: 'active' },
     { view: 'needsAction' },
     { q: 'siti' },
+    { q: 'tukang' },
     { task: 'toConfirm' },
   ];
   forms = {

@@ -43,6 +43,8 @@ export const tableKeys: { [Name in keyof Tables]: Key<Tables[Name]> } = {
   crews: { jobId: 'text', workerId: 'text' },
   workerDays: { workerId: 'text', day: 'text' },
   daysOff: { workerId: 'text', day: 'text' },
+  workerOrders: { bookingId: 'text', workerId: 'text' },
+  workerRatings: { workerId: 'text' },
   customerTerms: { customerId: 'text', term: 'text' },
 };
 

@@ -18,6 +18,7 @@ import {
   scheduleHandlers,
   tellOfNewBankAccount,
   withdrawRevision,
+  workerHandlers,
 } from './bookings';
 import { catalogueHandlers } from './catalogue';
 import { commonJobHandlers } from './commonJobs';
@@ -61,6 +62,7 @@ export function featureHandlers(services: Services): FeatureHandlers {
     ...commonJobHandlers(services),
     ...firmHandlers(services, { onBankAccountChanged: tellOfNewBankAccount }),
     ...records,
+    ...workerHandlers(services),
     ...documentHandlers(services, records),
     ...scheduleHandlers(services),
     ...deletionHandlers(services),

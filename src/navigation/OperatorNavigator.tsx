@@ -10,6 +10,8 @@ import { StaffScreen } from '../screens/operator/business/StaffScreen';
 import { CatalogueScreen } from '../screens/operator/catalogue/CatalogueScreen';
 import { PriceListScreen } from '../screens/operator/catalogue/priceList/PriceListScreen';
 import { DeliveriesScreen } from '../screens/operator/deliveries/DeliveriesScreen';
+import { DaysWorkedScreen } from '../screens/operator/workers/DaysWorkedScreen';
+import { WorkerScreen } from '../screens/operator/workers/WorkerScreen';
 import { useBookingCounts } from '../store/queries/board';
 import type { RolePaths } from './links';
 import { Stack } from './navigators';
@@ -22,6 +24,8 @@ const paths: RolePaths = {
     Order: 'orders/:id',
     Deliveries: 'schedule/deliveries',
     PriceList: 'catalogue/import',
+    Worker: 'workers/:id',
+    DaysWorked: 'days-worked',
     Cities: 'business/cities',
     Staff: 'business/staff',
     Customers: 'business/customers',
@@ -55,6 +59,8 @@ export function OperatorNavigator(): ReactElement {
       <Stack.Screen name="Order" component={OrderScreen} />
       <Stack.Screen name="Deliveries" component={DeliveriesScreen} />
       <Stack.Screen name="PriceList" component={PriceListScreen} />
+      <Stack.Screen name="Worker" component={WorkerScreen} />
+      <Stack.Screen name="DaysWorked" component={DaysWorkedScreen} />
       <Stack.Screen name="Cities" component={CitiesScreen} />
       <Stack.Screen name="Staff" component={StaffScreen} />
       <Stack.Screen name="Customers" component={CustomersScreen} />

@@ -61,6 +61,9 @@ export type StackRoutes = {
   Cities: undefined;
   Staff: undefined;
   Customers: undefined;
+  Worker: { id: string };
+  /** Left out, this week. */
+  DaysWorked: { from?: string; to?: string } | undefined;
 };
 
 // Screens may not import from here, so they learn the routes through React Navigation's own type.

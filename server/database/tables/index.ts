@@ -12,6 +12,7 @@ import type { FirmTables } from './firm';
 import type { InstallationTables } from './installation';
 import type { NotificationTables } from './notifications';
 import type { UploadTables } from './uploads';
+import type { WorkerTables } from './workers';
 
 export interface Tables
   extends
@@ -25,6 +26,7 @@ export interface Tables
     NotificationTables,
     ConsultationTables,
     BookingTables,
+    WorkerTables,
     DaysOffTables,
     AftercareTables {}
 

@@ -25,6 +25,7 @@ import { tellThePlansChat } from './plan';
 import { factsOf, hasUnsettledMoney, stored, type BookingRow } from './rows';
 import type { Acting, Outcome, Step, Target } from './step';
 import { saveTasks } from './tasks';
+import { saveWorkerOrders } from './workers/mirror';
 
 /**
  * The one way that a booking changes: lock it, ask the process, then write the change, its ledger and
@@ -57,6 +58,7 @@ export async function changeBooking(
   const after = await save(acting, outcome, decision.to);
   if (after.status === 'draft') return;
   await saveCrews(tx, booking, after);
+  await saveWorkerOrders(tx, booking, after);
 
   const isAnswered = outcome.changes?.changeBy === null;
   const entry = {

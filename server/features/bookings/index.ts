@@ -25,6 +25,7 @@ export { hasBookings, leaveBookings, previewLeaving } from './leaving';
 export { remindUnpaid, tellOfNewBankAccount } from './notices/reminders';
 export { scheduleHandlers } from './schedule';
 export { cancelOrdersOfBlocked } from './wholesale';
+export { workerHandlers } from './workers/handlers';
 
 export function bookingHandlers(
   services: Services,

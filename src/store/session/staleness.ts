@@ -19,6 +19,8 @@ const booking = one(
   all(
     'listBookings',
     'countBookings',
+    'getWorker',
+    'getDaysWorked',
     'listCrewOptions',
     'suggestCrews',
     'getSchedule',
@@ -43,6 +45,8 @@ const catalogue = all(
   'listPackages',
   'listCommonJobs',
   'listWorkers',
+  'getWorker',
+  'getDaysWorked',
   'getSchedule',
   'previewTimeOff',
   'listCities',

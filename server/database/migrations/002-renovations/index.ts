@@ -13,6 +13,7 @@ import { upgradeNotifications } from './notifications';
 import { addPhoneOrders } from './phoneOrders';
 import { addTasks } from './tasks';
 import { upgradeUploads } from './uploads';
+import { addWorkerRecords } from './workers';
 
 /** Tables are added to and never rebuilt: on SQLite, dropping one empties those that refer to it. */
 export async function upgradeToRenovations(trx: Untyped): Promise<void> {
@@ -29,6 +30,7 @@ export async function upgradeToRenovations(trx: Untyped): Promise<void> {
   await addJobs(trx);
   await addDaysOff(trx);
   await addAftercare(trx);
+  await addWorkerRecords(trx);
   await addDeliveries(trx);
   await addPhoneOrders(trx);
   await addCommonJobs(trx);

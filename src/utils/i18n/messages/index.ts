@@ -22,4 +22,5 @@ export { pickers } from './pickers';
 export { plan } from './plan';
 export { profile } from './profile';
 export { room } from './room';
+export { workers } from './workers';
 export { table } from './table';
