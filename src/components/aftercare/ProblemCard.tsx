@@ -25,7 +25,10 @@ interface Props {
 export function ProblemCard({ problem, hasWarranty, onOpenOrder, children }: Props): ReactElement {
   const t = useT();
   const format = useFormat();
-  const { status, isUnderWarranty, rating, text, createdAt } = problem;
+  const { status, isUnderWarranty, rating, text, createdAt, recordedBy } = problem;
+  const origin = recordedBy
+    ? ` · ${t('phoneOrders.problem.recordedBy', { name: recordedBy })}`
+    : '';
   return (
     <Card gap="md" testID="problem">
       <Row wrap>
@@ -38,7 +41,7 @@ export function ProblemCard({ problem, hasWarranty, onOpenOrder, children }: Pro
       </Row>
       <Stack gap="sm">
         <Text variant="small" quiet>
-          {format.dateTime(createdAt)}
+          {`${format.dateTime(createdAt)}${origin}`}
         </Text>
         {rating !== null && <RatingStars value={rating} />}
         <Text selectable quiet={!text}>

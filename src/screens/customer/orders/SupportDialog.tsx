@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { isLandline } from '#contract';
+
 import { Dialog, ListRow, QueryState } from '../../../components/ui';
 import { useSettings } from '../../../store/queries/catalogue';
 import { useFormat } from '../../../utils/format';
@@ -40,15 +42,17 @@ export function SupportDialog({ visible, orderCode, onClose }: Props): ReactElem
             />
           ) : (
             <>
-              <ListRow
-                icon="whatsapp"
-                tone="trust"
-                title={t('orders.support.whatsApp')}
-                subtitle={t('orders.support.mentionCode', { code: orderCode })}
-                onPress={() =>
-                  apps.whatsApp(supportPhone, t('orders.support.opening', { code: orderCode }))
-                }
-              />
+              {!isLandline(supportPhone) && (
+                <ListRow
+                  icon="whatsapp"
+                  tone="trust"
+                  title={t('orders.support.whatsApp')}
+                  subtitle={t('orders.support.mentionCode', { code: orderCode })}
+                  onPress={() =>
+                    apps.whatsApp(supportPhone, t('orders.support.opening', { code: orderCode }))
+                  }
+                />
+              )}
               <ListRow
                 icon="phone-outline"
                 tone="trust"
