@@ -1,17 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import type { Problem, ProblemStatus, ProblemStep } from '#contract';
+import type { Problem, ProblemStep } from '#contract';
 
 import { useFormat } from '../../utils/format';
 import { useT } from '../../utils/i18n';
-import type { Tone } from '../theme';
-import { Button, Card, Divider, Pill, RatingStars, Row, Stack, Text, type IconName } from '../ui';
+import { Button, Card, Divider, Pill, RatingStars, Row, Stack, Text } from '../ui';
 import { NotePhotos } from './NotePhotos';
-
-const looks: Record<ProblemStatus, { icon: IconName; tone: Tone }> = {
-  open: { icon: 'clock-outline', tone: 'warning' },
-  resolved: { icon: 'check-circle-outline', tone: 'success' },
-};
+import { ProblemPill } from './ProblemPill';
 
 interface Props {
   problem: Problem;
@@ -32,7 +27,7 @@ export function ProblemCard({ problem, hasWarranty, onOpenOrder, children }: Pro
   return (
     <Card gap="md" testID="problem">
       <Row wrap>
-        <Pill label={t(`aftercare.problem.status.${status}`)} {...looks[status]} />
+        <ProblemPill status={status} />
         {isUnderWarranty ? (
           <Pill label={t('aftercare.warranty.within')} icon="shield-check-outline" tone="trust" />
         ) : (

@@ -13,7 +13,9 @@ import {
   RevisitNotice,
 } from '../../shared/aftercare';
 import { useAppNavigation, type ScreenProps } from '../../shared/useAppNavigation';
+import { OrderAgain } from '../again/OrderAgain';
 import { ChangeCard } from './changes/ChangeCard';
+import { DeliveriesSection } from './DeliveriesSection';
 import { DueSection } from './DueSection';
 import { HistorySection } from './HistorySection';
 import { NextStepCard } from './NextStepCard';
@@ -106,6 +108,8 @@ function OrderDetail({
       <RefundSection order={order} onChangeAccount={() => setDialog('setRefundAccount')} />
       <RatingSection booking={order} />
       <ProblemsSection booking={order} />
+      <OrderAgain order={order} />
+      <DeliveriesSection order={order} />
       <WorkSection order={order} today={today} />
       <ChangeActions order={order} onOpen={setDialog} />
       {!isFree(order) && <PriceSection order={order} />}

@@ -35,7 +35,7 @@ export function WorkSection({ order, today }: Props): ReactElement {
   }
 
   return (
-    <Section title={t('orders.job')}>
+    <Section title={t('jobs.heading', { count: order.jobs.length })}>
       <Card>
         <JobSummary job={order}>
           {only ? (
