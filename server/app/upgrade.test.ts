@@ -3,6 +3,8 @@ import { join } from 'node:path';
 import { parse } from 'csv-parse/sync';
 import { describe, expect, it, onTestFinished } from 'vitest';
 
+import { addDays } from '#contract';
+
 import { restore } from '../backup';
 import { createLog } from '../basics/log';
 import { openDatabase } from '../database';
@@ -108,6 +110,25 @@ describe.each(Object.keys(sources))("0.1.0's %s", (source) => {
     const links = new Set(JSON.stringify(answers).match(/\/photos\/[^"]+/g));
     expect(links.size).toBeGreaterThan(15);
     for (const link of links) expect((await fetch(server.url + link)).status).toBe(200);
+  });
+
+  it('has deliveries due for paid orders, and none for work that had begun', async () => {
+    const { operator } = await open();
+    const paid = (await operator.call('listBookings', { query: { status: 'paid' } })).items;
+    const { id } = answers.orders.paid;
+    const { deliveries } = await operator.call('listDeliveries');
+    const dueSoon = paid.filter(
+      ({ startDate }) => startDate < addDays(answers.now.slice(0, 10), 7),
+    );
+    expect(deliveries.map(({ order }) => order.id).sort()).toEqual(
+      dueSoon.map((it) => it.id).sort(),
+    );
+    expect(dueSoon.map((it) => it.id)).toContain(id);
+
+    for (const { id, materials } of [answers.orders.inProgress, answers.orders.completed]) {
+      expect(materials).not.toEqual([]);
+      expect((await operator.call('getBooking', { params: { id } })).deliveries).toEqual([]);
+    }
   });
 
   it('exports the same money on the same days, under the names of the time', async () => {

@@ -33,6 +33,13 @@ it.each([
     expect(Object.entries(tasks).filter(([, count]) => count === 0)).toEqual([]);
     expect(tasks.labourShort).toBe(1);
 
+    const { deliveries } = await operator.call('listDeliveries');
+    expect(deliveries.map(({ state, daysAhead }) => `${state} ${daysAhead}`)).toEqual([
+      'overdue -1',
+      'due 0',
+      'due 1',
+    ]);
+
     for (const person of [customer, operator]) {
       const notices = (await person.call('listNotifications', { query: { limit: 200 } })).items;
       expect(notices[0]?.isRead).toBe(false);
