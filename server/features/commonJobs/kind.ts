@@ -19,10 +19,11 @@ export const presets: Kind<'commonJobs', Preset> = {
   toEntry: ownFields,
   /** What it gains must be on offer. What it had may stay, for the day that it is offered again. */
   async beforeSave({ db }, preset, previous) {
-    const had = new Set(previous && [...tradeIdsOf(previous), ...materialIdsOf(previous)]);
+    const hadTrades = new Set(previous && tradeIdsOf(previous));
+    const hadMaterials = new Set(previous && materialIdsOf(previous));
     await lookUp(db, {
-      tradeIds: tradeIdsOf(preset).filter((id) => !had.has(id)),
-      materials: preset.materials.filter(({ materialId }) => !had.has(materialId)),
+      tradeIds: tradeIdsOf(preset).filter((id) => !hadTrades.has(id)),
+      materials: preset.materials.filter(({ materialId }) => !hadMaterials.has(materialId)),
     });
   },
 };
