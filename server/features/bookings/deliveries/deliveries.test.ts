@@ -35,10 +35,10 @@ async function openOn(day: string) {
   const firm = await openFirm();
   const { operator, customer, cement } = firm;
   await firm.travelTo(`${day}T03:00:00Z`);
-  async function change(order: Ref, materials: WantedLine[]) {
+  async function change(order: Ref, materials: WantedLine[], she = customer) {
     const id = randomUUID();
     await operator.act(order, { action: 'proposeChange', id, reason: 'Ukur ulang', materials });
-    await customer.act(order, { action: 'acceptChange', changeId: id });
+    await she.act(order, { action: 'acceptChange', changeId: id });
     return operator.read(order);
   }
   const list = async () => (await operator.call('listDeliveries')).deliveries;
@@ -151,11 +151,12 @@ it("sums exactly, takes staff's lines by name and unit, and counts days in the j
     { materialId: cement.id, quantity: 0.1 },
     own('Lem Kayu', 'kg'),
   ]);
-  await change(await (await addCustomer({ city: 'Makassar' })).book('paid'), [
-    { materialId: cement.id, quantity: 0.2 },
-    own('lem  kayu', 'Kg'),
-    own('Lem kayu', 'botol'),
-  ]);
+  const inMakassar = await addCustomer({ city: 'Makassar' });
+  await change(
+    await inMakassar.book('paid'),
+    [{ materialId: cement.id, quantity: 0.2 }, own('lem  kayu', 'Kg'), own('Lem kayu', 'botol')],
+    inMakassar,
+  );
 
   await travelTo('2027-03-09T16:30:00Z');
   const deliveries = await list();
