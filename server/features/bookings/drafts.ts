@@ -11,6 +11,7 @@ import { holdsSession, sessionToCheck, transactAs } from '../../services/transac
 import { jobsIn } from '../catalogue';
 import { editIfDraft } from './actions/ordering';
 import { noAftercare } from './aftercare/summary';
+import { noDeliveries } from './deliveries/columns';
 import { readBooking } from './detail';
 import { lookAround, priceDraft, type PricedOrder } from './draftContent';
 import type { Party } from './draftParty';
@@ -129,6 +130,7 @@ export function emptyDraft(
     warrantyUntil: null,
     revisitOf: null,
     ...noAftercare,
+    ...noDeliveries,
     rating: null,
     cancelReason: null,
     cancelledFrom: null,

@@ -78,6 +78,8 @@ const rules: Record<BookingStatus, Partial<Record<Role, Allowed>>> = {
         verifyPayment: 'paid',
         reschedule: 'confirmed',
         extendJob: 'confirmed',
+        setDeliveryDate: 'confirmed',
+        undoDelivered: 'confirmed',
         cancel: 'cancelled',
       },
     }),
@@ -90,6 +92,9 @@ const rules: Record<BookingStatus, Partial<Record<Role, Allowed>>> = {
         reschedule: 'paid',
         start: 'in_progress',
         extendJob: 'paid',
+        setDeliveryDate: 'paid',
+        markDelivered: 'paid',
+        undoDelivered: 'paid',
         cancel: 'cancelled',
       },
     }),
@@ -102,6 +107,9 @@ const rules: Record<BookingStatus, Partial<Record<Role, Allowed>>> = {
         assignWorkers: 'in_progress',
         finishJob: 'in_progress',
         extendJob: 'in_progress',
+        setDeliveryDate: 'in_progress',
+        markDelivered: 'in_progress',
+        undoDelivered: 'in_progress',
         explainLabour: 'in_progress',
         complete: 'completed',
         cancel: 'cancelled',
@@ -120,7 +128,18 @@ const rules: Record<BookingStatus, Partial<Record<Role, Allowed>>> = {
 async function prepare(firm: Firm, status: BookingStatus, action: BookingAction, role?: Role) {
   const { customer, operator } = firm;
   await firm.travelTo(openingTime);
-  const booking = await customer.book(status === 'cancelled' ? 'confirmed' : status);
+  const wasPaid = status === 'confirmed' && action === 'undoDelivered';
+  const booking = await customer.book(
+    wasPaid ? 'paid' : status === 'cancelled' ? 'confirmed' : status,
+  );
+
+  if (action === 'undoDelivered') await operator.act(booking, allDelivered(firm));
+  if (wasPaid)
+    await operator.review(booking.payments[0]!, {
+      status: 'verified',
+      receivedIdr: 1,
+      note: 'Salah',
+    });
 
   if (status === 'submitted') {
     await operator.act(booking, { action: 'assignWorkers', workerIds: [(await firm.hire()).id] });
@@ -154,6 +173,11 @@ async function prepare(firm: Firm, status: BookingStatus, action: BookingAction,
     await (isHers ? customer : operator).act(booking, aLittleMoreCement(firm));
   }
   return customer.read(booking);
+}
+
+function allDelivered({ cement }: Firm): BookingCommand {
+  const lines = [{ materialId: cement.id, quantity: 10 }];
+  return { action: 'markDelivered', deliveryId: 'first', lines };
 }
 
 function aLittleMoreCement({ cement }: Firm): BookingCommand {
@@ -211,6 +235,12 @@ async function attempt(
       return act({ action, id: randomUUID(), days: 1 });
     case 'explainLabour':
       return act({ action, reason: 'Selesai lebih cepat' });
+    case 'setDeliveryDate':
+      return act({ action, deliveryId: 'first', date: '2027-04-01' });
+    case 'markDelivered':
+      return act(allDelivered(firm));
+    case 'undoDelivered':
+      return act({ action, deliveryId: 'first' });
     case 'proposeChange':
       return act(aLittleMoreCement(firm));
     case 'acceptChange':
@@ -231,7 +261,7 @@ async function attempt(
 }
 
 const operatorOnly =
-  /assignWorkers|confirm|Payment|noteReceived|credit|correctEntry|start|Job|explainLabour|recordRefund/;
+  /assignWorkers|confirm|Payment|noteReceived|credit|correctEntry|start|Job|explainLabour|Deliver|recordRefund/;
 const answersAChange = /^(accept|decline|withdraw)Change/;
 const onAPayment = /verifyPayment|rejectPayment|noteReceived/;
 

@@ -89,6 +89,7 @@ export function TimelineEntryText({
             : `“${entry.note}”`}
         </Text>
       )}
+      {entry.lapsedChangeBy && <Text variant="small">{t('booking.timeline.changeLapsed')}</Text>}
       <Text variant="caption" quiet>{`${format.dateTime(entry.at)} · ${actor}`}</Text>
     </Stack>
   );
@@ -126,6 +127,7 @@ function figuresOf(entry: TimelineEntry, t: Translate, format: Format): string {
   return [
     startDate !== undefined && t('booking.timeline.startsOn', { date: format.date(startDate) }),
     endDate !== undefined && t('booking.timeline.endsOn', { date: format.date(endDate) }),
+    entry.deliveryDate !== undefined && format.date(entry.deliveryDate),
     crewSize !== undefined &&
       [t('common.workers', { count: crewSize }), workerNames?.join(', ')]
         .filter(Boolean)

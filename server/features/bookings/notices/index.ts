@@ -10,6 +10,7 @@ import {
 
 import type { Tx } from '../../../services/transact';
 import { notify } from '../../notifications';
+import { deliveryTexts } from '../deliveries/texts';
 import { aftercareTexts } from './aftercareTexts';
 import { changeTexts } from './changeTexts';
 import { moneyTexts } from './moneyTexts';
@@ -18,7 +19,13 @@ import { orderTexts } from './orderTexts';
 import { progressOf, type ListRow } from '../rows';
 import type { Acting, EntryDetails } from '../step';
 
-const noticeTexts = { ...orderTexts, ...moneyTexts, ...changeTexts, ...aftercareTexts };
+const noticeTexts = {
+  ...orderTexts,
+  ...moneyTexts,
+  ...changeTexts,
+  ...aftercareTexts,
+  ...deliveryTexts,
+};
 export type NoticeName = keyof typeof noticeTexts;
 
 interface Change extends EntryDetails {
@@ -37,6 +44,9 @@ const toCustomer: Partial<Record<BookingAction, NoticeName>> = {
   finishJob: 'jobFinished',
   extendJob: 'jobExtended',
   explainLabour: 'labourExplained',
+  setDeliveryDate: 'deliveryDated',
+  markDelivered: 'delivered',
+  undoDelivered: 'deliveryUndone',
   start: 'started',
   complete: 'completed',
   cancel: 'cancelled',
@@ -126,9 +136,7 @@ function customerNotices(acting: Acting, change: Change): NoticeName[] {
     (acting.user.role === 'customer' ? undefined : fromStaff[action]) ??
     moneyNotice(acting, change);
   const names = name ? [name] : [];
-  const hasLapsed =
-    acting.booking.changeBy && !after.changeBy && !action.endsWith('Change') && action !== 'cancel';
-  if (hasLapsed) names.push('changeOvertaken');
+  if (change.lapsedChangeBy && action !== 'cancel') names.push('changeOvertaken');
   const isMoreDueBack = moneyOf(change.after).refundDueIdr > moneyOf(acting.booking).refundDueIdr;
   return isMoreDueBack ? [...names, 'refundDue'] : names;
 }
@@ -157,7 +165,16 @@ function formatsOf(locale: string): {
 
 function figuresOf(
   booking: ListRow,
-  { amountIdr, note, startDate, endDate, tradeName, tradeNameEn, workerNames }: EntryDetails,
+  {
+    amountIdr,
+    note,
+    startDate,
+    endDate,
+    tradeName,
+    tradeNameEn,
+    workerNames,
+    deliveryDate,
+  }: EntryDetails,
   language: Language,
   now: number,
 ): Figures {
@@ -175,6 +192,7 @@ function figuresOf(
     crew: workerNames?.replaceAll('\n', ', ') ?? '',
     start: date(startDate ?? booking.startDate),
     end: date(endDate ?? booking.endDate),
+    delivery: deliveryDate ? date(deliveryDate) : '',
     total: rupiah(booking.totalIdr),
     amount: rupiah(amountIdr ?? 0),
     dueNow: unlessZero(progress.money.dueNowIdr),

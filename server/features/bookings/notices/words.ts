@@ -11,6 +11,7 @@ export interface Figures {
   crew: string;
   start: string;
   end: string;
+  delivery: string;
   total: string;
   amount: string;
   /** This and the next two are empty when they are zero. */
