@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { SegmentedControl } from '../../../components/ui';
 import { useT } from '../../../utils/i18n';
 import { useAppNavigation } from '../../shared/useAppNavigation';
+import { commonJobs } from '../commonJobs/commonJobs';
 import { EntryListScreen, type EntryView } from '../entries/EntryListScreen';
 import { useTab } from '../../shared/useTab';
 import { materials } from './materials';
@@ -10,12 +11,13 @@ import { packages } from './packages';
 import { trades } from './trades';
 import { workers } from './workers';
 
-const kinds = ['trades', 'materials', 'packages', 'workers'] as const;
+const kinds = ['trades', 'materials', 'commonJobs', 'packages', 'workers'] as const;
 type CatalogueKind = (typeof kinds)[number];
 
 const views: { [Kind in CatalogueKind]: EntryView<Kind> } = {
   trades,
   materials,
+  commonJobs,
   packages,
   workers,
 };

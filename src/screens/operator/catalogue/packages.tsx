@@ -7,7 +7,12 @@ import { Card, FormField, MoneyField, SwitchRow, useRecordForm } from '../../../
 import { useFormat } from '../../../utils/format';
 import { useT } from '../../../utils/i18n';
 import { EntryDialog } from '../entries/EntryDialog';
-import type { EntryFormProps, EntryRowProps, EntryView } from '../entries/EntryListScreen';
+import type {
+  EntryColumn,
+  EntryFormProps,
+  EntryRowProps,
+  EntryView,
+} from '../entries/EntryListScreen';
 import { EntryRow } from '../entries/EntryRow';
 import { typedRupiah, typedWarrantyDays } from '../../shared/typedValues';
 
@@ -21,7 +26,35 @@ export const packages: EntryView<'packages'> = {
   icon: 'crown-outline',
   Row: PackageRow,
   Form: PackageForm,
+  useColumns: usePackageColumns,
 };
+
+function usePackageColumns(): EntryColumn<'packages'>[] {
+  const t = useT();
+  const format = useFormat();
+  return [
+    { title: t('catalogue.name'), share: 2, text: format.name },
+    {
+      title: t('catalogue.packages.description'),
+      share: 4,
+      text: ({ description, descriptionEn }) => format.text(description, descriptionEn),
+    },
+    {
+      title: t('table.warranty'),
+      text: ({ warrantyDays: count }) => (count > 0 ? t('common.days', { count }) : null),
+    },
+    {
+      title: t('catalogue.packages.dailyReports'),
+      text: ({ dailyReports }) => (dailyReports ? t('table.yes') : null),
+    },
+    {
+      title: t('catalogue.packages.price'),
+      share: 1.5,
+      isFigure: true,
+      text: ({ priceIdr }) => format.rupiah(priceIdr),
+    },
+  ];
+}
 
 function PackageRow({ entry, onPress }: EntryRowProps<'packages'>): ReactElement {
   const format = useFormat();

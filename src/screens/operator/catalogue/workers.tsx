@@ -1,40 +1,89 @@
 import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 
-import { workerInput } from '#contract';
+import { workerInput, type Worker } from '#contract';
 
 import { tradeTone } from '../../../components/booking/tradeTone';
 import { useIsWide } from '../../../components/theme';
-import { ErrorNotice, FormField, SelectField, useRecordForm } from '../../../components/ui';
+import {
+  Button,
+  ErrorNotice,
+  FormField,
+  IconButton,
+  SelectField,
+  useRecordForm,
+} from '../../../components/ui';
 import { useServedCities } from '../../../store/queries/catalogue';
 import { useAllTrades } from '../../../store/queries/catalogueAdmin';
 import { useFormat } from '../../../utils/format';
 import { useIssueText, useT } from '../../../utils/i18n';
 import { EntryDialog } from '../entries/EntryDialog';
-import type { EntryFormProps, EntryRowProps, EntryView } from '../entries/EntryListScreen';
+import type {
+  EntryColumn,
+  EntryFormProps,
+  EntryRowProps,
+  EntryView,
+} from '../entries/EntryListScreen';
 import { EntryRow } from '../entries/EntryRow';
 import { Suggestions } from '../entries/Suggestions';
 import { asTyped } from '../../shared/typedValues';
+import { useAppNavigation } from '../../shared/useAppNavigation';
 
 export const workers: EntryView<'workers'> = {
   kind: 'workers',
   icon: 'account-hard-hat-outline',
   Row: WorkerRow,
   Form: WorkerForm,
+  Action: WorkerPageButton,
+  useColumns: useWorkerColumns,
 };
+
+function useWorkerColumns(): EntryColumn<'workers'>[] {
+  const t = useT();
+  const format = useFormat();
+  const trades = useAllTrades().data;
+  function tradeOf({ tradeId }: Worker): string | undefined {
+    const trade = trades?.find(({ id }) => id === tradeId);
+    return trade && format.name(trade);
+  }
+  return [
+    { title: t('catalogue.name'), text: ({ name }) => name },
+    { title: t('catalogue.workers.trade'), text: tradeOf },
+    { title: t('catalogue.workers.city'), text: ({ city }) => city },
+    { title: t('catalogue.phone'), text: ({ phone }) => format.phone(phone) },
+  ];
+}
+
+function WorkerPageButton({ entry: { id, name } }: { entry: Worker }): ReactElement {
+  const t = useT();
+  const navigation = useAppNavigation();
+  const label = t('table.profileOf', { name });
+  const open = (): void => navigation.navigate('Worker', { id });
+  return useIsWide() ? (
+    <Button
+      compact
+      variant="text"
+      label={t('table.profile')}
+      accessibilityLabel={label}
+      onPress={open}
+    />
+  ) : (
+    <IconButton icon="card-account-details-outline" tone="primary" label={label} onPress={open} />
+  );
+}
 
 function WorkerRow({ entry, onPress }: EntryRowProps<'workers'>): ReactElement {
   const format = useFormat();
   const trade = useAllTrades().data?.find(({ id }) => id === entry.tradeId);
-  const separator = useIsWide() ? ' · ' : '\n';
   const work = [trade && format.name(trade), entry.city].filter(Boolean).join(' · ');
   return (
     <EntryRow
       icon={trade?.icon ?? workers.icon}
       tone={trade && tradeTone[trade.icon]}
       title={entry.name}
-      subtitle={`${work}${separator}${format.phone(entry.phone)}`}
+      subtitle={`${work}\n${format.phone(entry.phone)}`}
       active={entry.active}
+      actions={<WorkerPageButton entry={entry} />}
       onPress={onPress}
     />
   );

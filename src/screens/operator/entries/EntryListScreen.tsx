@@ -1,17 +1,24 @@
 import { useState, type ComponentType, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { switchableKinds } from '#contract';
+
+import { columnWidth, useIsWide } from '../../../components/theme';
 import {
   ActionBar,
   EmptyState,
   PagedList,
+  Row,
   Screen,
   SearchField,
+  Stack,
   type ButtonProps,
   type IconName,
 } from '../../../components/ui';
 import { useEntries, type EntryKind, type EntryOf } from '../../../store/queries/catalogueAdmin';
 import { useT } from '../../../utils/i18n';
 import { useSearch } from '../../shared/useSearch';
+import { EntryTable } from './EntryTable';
 
 export interface EntryRowProps<Kind extends EntryKind> {
   entry: EntryOf<Kind>;
@@ -38,6 +45,10 @@ export interface EntryView<Kind extends EntryKind> {
   icon: IconName;
   Row: ComponentType<EntryRowProps<Kind>>;
   Form: ComponentType<EntryFormProps<Kind>>;
+  /** A button beside the search field. */
+  Tools?: ComponentType;
+  /** A button at the end of a table's row. */
+  Action?: ComponentType<{ entry: EntryOf<Kind> }>;
   /** Makes the list a table at a desk. The first column names the entry. */
   useColumns?: () => EntryColumn<Kind>[];
 }
@@ -61,6 +72,7 @@ export function EntryListScreen<Kind extends EntryKind>({
   const search = useSearch();
   const [editing, setEditing] = useState<{ entry?: EntryOf<Kind> } | null>(null);
   const kind: EntryKind = view.kind;
+  const isTable = useIsWide() && view.useColumns !== undefined;
 
   // The screen stays mounted when the kind changes, so that the switch keeps the keyboard's focus.
   const [shownKind, setShownKind] = useState(kind);
@@ -74,27 +86,43 @@ export function EntryListScreen<Kind extends EntryKind>({
     <Screen
       {...appBar}
       scroll={false}
+      fullWidth={isTable}
       header={
         <>
           {header}
-          <SearchField
-            label={t(`catalogue.${kind}.search`)}
-            value={search.text}
-            onChangeText={search.setText}
-          />
+          <Row>
+            <Stack grow>
+              {' '}
+              <SearchField
+                label={t(`catalogue.${kind}.search`)}
+                value={search.text}
+                onChangeText={search.setText}
+              />
+            </Stack>
+            {view.Tools && <view.Tools />}
+          </Row>
         </>
       }
       footer={
-        <ActionBar
-          needsConnection
-          icon={secondary ? undefined : 'plus'}
-          label={t(`catalogue.${kind}.add`)}
-          secondary={secondary}
-          onPress={() => setEditing({})}
-        />
+        <Stack style={styles.actions}>
+          {' '}
+          <ActionBar
+            needsConnection
+            icon={secondary ? undefined : 'plus'}
+            label={t(`catalogue.${kind}.add`)}
+            secondary={secondary}
+            onPress={() => setEditing({})}
+          />
+        </Stack>
       }
     >
-      <Entries key={kind} view={view} q={search.q} onEdit={(entry) => setEditing({ entry })} />
+      <Entries
+        key={kind}
+        isTable={isTable}
+        view={view}
+        q={search.q}
+        onEdit={(entry) => setEditing({ entry })}
+      />
       {editing && (
         <LiveForm view={view} q={search.q} entry={editing.entry} onClose={() => setEditing(null)} />
       )}
@@ -123,10 +151,17 @@ function LiveForm<Kind extends EntryKind>({
 interface EntriesProps<Kind extends EntryKind> {
   view: EntryView<Kind>;
   q: string | undefined;
+  isTable: boolean;
   onEdit: (entry: EntryOf<Kind>) => void;
 }
 
-function Entries<Kind extends EntryKind>({ view, q, onEdit }: EntriesProps<Kind>): ReactElement {
+function Entries<Kind extends EntryKind>({
+  view,
+  q,
+  isTable,
+  onEdit,
+}: EntriesProps<Kind>): ReactElement {
+  const query = useEntries(view.kind, q);
   const t = useT();
   const kind: EntryKind = view.kind;
   const empty = q ? (
@@ -138,13 +173,21 @@ function Entries<Kind extends EntryKind>({ view, q, onEdit }: EntriesProps<Kind>
       message={t(`catalogue.${kind}.purpose`)}
     />
   );
+  const switchable = switchableKinds.find((each) => each === kind);
+  if (isTable && switchable) {
+    return <EntryTable {...{ view, q, query, empty, onEdit }} kind={switchable} />;
+  }
   return (
     <PagedList<EntryOf<Kind>>
       divided
       search={q}
-      query={useEntries(view.kind, q)}
+      query={query}
       renderItem={({ item }) => <view.Row entry={item} onPress={() => onEdit(item)} />}
       empty={empty}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { width: '100%', maxWidth: columnWidth, alignSelf: 'flex-end' },
+});
