@@ -5,6 +5,7 @@ import { dateIn, isUnderWarranty, type BookingDetail, type Problem } from '#cont
 import { ProblemCard } from '../../../components/aftercare/ProblemCard';
 import { Button, Card, ListRow, Section } from '../../../components/ui';
 import { useProblemCommand, useReportProblem } from '../../../store/queries/aftercare';
+import { useUser } from '../../../store/session/useSession';
 import { useFormat } from '../../../utils/format';
 import { useT } from '../../../utils/i18n';
 import { useAppNavigation } from '../useAppNavigation';
@@ -24,6 +25,7 @@ export function ProblemsSection({ booking }: Props): ReactElement {
   const t = useT();
   const [isReporting, setIsReporting] = useState(false);
   const warranty = useWarrantyLine(booking);
+  const words = useReportingWords();
   const mayReport = booking.allowedAftercare.includes('reportProblem');
   return (
     <>
@@ -42,7 +44,7 @@ export function ProblemsSection({ booking }: Props): ReactElement {
           {mayReport && (
             <ListRow
               icon="alert-circle-outline"
-              title={t('aftercare.problem.report')}
+              title={words.title}
               onPress={() => setIsReporting(true)}
             />
           )}
@@ -51,6 +53,13 @@ export function ProblemsSection({ booking }: Props): ReactElement {
       {isReporting && <ProblemDialog booking={booking} onClose={() => setIsReporting(false)} />}
     </>
   );
+}
+
+/** She reports a problem herself, or an operator takes it down for her. */
+function useReportingWords(): Record<'title' | 'message' | 'sent', string> {
+  const t = useT();
+  const texts = useUser().role === 'customer' ? 'aftercare.problem' : 'phoneOrders.problem';
+  return { title: t(`${texts}.report`), message: t(`${texts}.message`), sent: t(`${texts}.sent`) };
 }
 
 function useWarrantyLine(booking: BookingDetail): string | null {
@@ -100,13 +109,12 @@ function OneProblem({ booking, problem }: Props & { problem: Problem }): ReactEl
 
 function ProblemDialog({ booking, onClose }: DialogProps): ReactElement {
   const t = useT();
+  const words = useReportingWords();
   const command = useReportProblem(booking.id);
   return (
     <NoteDialog
-      title={t('aftercare.problem.report')}
-      message={t('aftercare.problem.message')}
+      {...words}
       label={t('aftercare.problem.text')}
-      sent={t('aftercare.problem.sent')}
       command={command}
       onSend={command.mutate}
       onClose={onClose}

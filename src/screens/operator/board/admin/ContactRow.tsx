@@ -1,7 +1,9 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+
+import { isLandline } from '#contract';
 
 import { useHasLargeText } from '../../../../components/theme';
-import { IconButton, ListRow, Row } from '../../../../components/ui';
+import { IconButton, ListRow, Row, Stack } from '../../../../components/ui';
 import { useFormat } from '../../../../utils/format';
 import { useT } from '../../../../utils/i18n';
 import { useOtherApps } from '../../../shared/useOtherApps';
@@ -9,9 +11,12 @@ import { useOtherApps } from '../../../shared/useOtherApps';
 interface Props {
   name: string;
   phone: string | null;
+  onPress?: () => void;
+  /** More lines under the number. */
+  children?: ReactNode;
 }
 
-export function ContactRow({ name, phone }: Props): ReactElement {
+export function ContactRow({ name, phone, onPress, children }: Props): ReactElement {
   const t = useT();
   const format = useFormat();
   const apps = useOtherApps();
@@ -20,12 +25,14 @@ export function ContactRow({ name, phone }: Props): ReactElement {
 
   const buttons = (
     <Row gap="none">
-      <IconButton
-        icon="whatsapp"
-        tone="trust"
-        label={t('board.contact.whatsApp', { name })}
-        onPress={() => apps.whatsApp(phone)}
-      />
+      {!isLandline(phone) && (
+        <IconButton
+          icon="whatsapp"
+          tone="trust"
+          label={t('board.contact.whatsApp', { name })}
+          onPress={() => apps.whatsApp(phone)}
+        />
+      )}
       <IconButton
         icon="phone-outline"
         tone="trust"
@@ -36,8 +43,16 @@ export function ContactRow({ name, phone }: Props): ReactElement {
   );
 
   return (
-    <ListRow title={name} subtitle={format.phone(phone)} actions={!isStacked && buttons}>
-      {isStacked && buttons}
-    </ListRow>
+    <Stack gap="none">
+      <ListRow
+        title={name}
+        subtitle={format.phone(phone)}
+        onPress={onPress}
+        actions={!isStacked && buttons}
+      >
+        {children}
+      </ListRow>
+      {isStacked && <Stack padding="sm">{buttons}</Stack>}
+    </Stack>
   );
 }

@@ -25,7 +25,7 @@ export function ChangedMaterials({ draft, onValidChange }: DraftPartProps): Reac
               <Stack gap="none" style={styles.words}>
                 <Text>{format.name(line)}</Text>
                 <Text variant="small" quiet>
-                  {line.unit}
+                  {format.unit(line.unit)}
                 </Text>
               </Stack>
               <Stepper

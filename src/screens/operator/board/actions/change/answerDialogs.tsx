@@ -1,5 +1,7 @@
 import { useState, type ComponentProps, type ReactElement } from 'react';
 
+import { isAnsweredByPhone } from '#contract';
+
 import { ChangeSummary } from '../../../../../components/booking/ChangeSummary';
 import { Card } from '../../../../../components/ui';
 import { useT } from '../../../../../utils/i18n';
@@ -57,16 +59,32 @@ type Props = Pick<
 
 /** It answers the change that was on screen, and never one that has come in its place. */
 function AnswerDialog({ action, reason, children, ...dialog }: Props): ReactElement {
+  const t = useT();
   const { seen, booking } = dialog.context;
   const change = seen.pendingChange;
   const { command, send } = useAction(dialog.context);
+  const byPhone = action !== 'withdrawChange' && isAnsweredByPhone('operator', change?.proposedBy);
+  const recording = byPhone && {
+    title: t(`phoneOrders.answer.title.${action}`),
+    message: t('phoneOrders.answer.message'),
+    submitLabel: t('phoneOrders.answer.submit'),
+  };
   return (
     <ActionDialog
       {...dialog}
+      {...recording}
       command={command}
       dirty={Boolean(reason)}
       isSubjectGone={booking.pendingChange?.id !== change?.id}
-      onSubmit={() => change && send({ action, changeId: change.id, ...(reason && { reason }) })}
+      onSubmit={() =>
+        change &&
+        send({
+          action,
+          changeId: change.id,
+          ...(reason && { reason }),
+          ...(byPhone && { byPhone }),
+        })
+      }
     >
       {change && (
         <Card>
