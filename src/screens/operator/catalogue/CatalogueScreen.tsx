@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { SegmentedControl } from '../../../components/ui';
+import { FilterChips } from '../../../components/ui';
 import { useT } from '../../../utils/i18n';
 import { useAppNavigation } from '../../shared/useAppNavigation';
 import { commonJobs } from '../commonJobs/commonJobs';
@@ -42,7 +42,7 @@ export function CatalogueScreen(): ReactElement {
       view={viewOf(kind)}
       secondary={kind === 'materials' ? importPriceList : undefined}
       header={
-        <SegmentedControl
+        <FilterChips
           label={t('navigation.Catalogue')}
           options={kinds.map((value) => ({ value, label: t(`catalogue.${value}.title`) }))}
           value={kind}

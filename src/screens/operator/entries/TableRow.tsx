@@ -37,7 +37,7 @@ export function TableRow<Kind extends EntryKind>({
   return (
     <Row gap="none" testID="entry" style={[styles.line, isSelected && styles.selected]}>
       <TickBox
-        label={t('table.select', { name: texts[0] })}
+        label={t('table.select', { name: texts[0] ?? '' })}
         checked={isSelected}
         onPress={() => onToggle(entry.id)}
       />
