@@ -210,6 +210,19 @@ describe('the server', () => {
     ]);
   });
 
+  it('compresses a long answer for a client that can read it, and for no other', async () => {
+    const server = await serverForTest();
+    const { call, token } = await server.signIn();
+    for (let count = 0; count < 10; count++) await call('createAddress', { body: sampleAddress });
+
+    for (const encoding of ['br', 'gzip', 'identity']) {
+      const headers = { authorization: `Bearer ${token}`, 'accept-encoding': encoding };
+      const response = await fetch(`${server.url}/addresses`, { headers });
+      expect(response.headers.get('content-encoding') ?? 'identity').toBe(encoding);
+      expect(await response.json()).toEqual(await call('listAddresses'));
+    }
+  });
+
   it('finishes a request in progress before it shuts down', async () => {
     let closed: Promise<void> | undefined;
     const server: TestServer = await serverForTest({

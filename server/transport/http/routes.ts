@@ -1,3 +1,6 @@
+import { constants } from 'node:zlib';
+
+import compress, { type FastifyCompressOptions } from '@fastify/compress';
 import multipart from '@fastify/multipart';
 import type { FastifyInstance, FastifyReply, FastifyRequest, RouteOptions } from 'fastify';
 import * as z from 'zod';
@@ -30,6 +33,17 @@ declare module 'fastify' {
 const nothing = z.strictObject({});
 const pathIds = z.compile(z.record(z.string(), fields.id));
 
+const compression: FastifyCompressOptions = {
+  encodings: ['br', 'gzip'],
+  brotliOptions: {
+    params: { [constants.BROTLI_PARAM_QUALITY]: 4, [constants.BROTLI_PARAM_LGWIN]: 17 },
+  },
+  // In one call, so that a slow reader of a page holds no compressor.
+  syncThreshold: 256_000,
+  // A small request must never unpack into a large one.
+  globalDecompression: false,
+};
+
 /** Makes a route of each row of the endpoint table. */
 export function addRoutes(
   app: FastifyInstance,
@@ -42,10 +56,13 @@ export function addRoutes(
   const route = (name: EndpointName): RouteOptions =>
     routeFor(endpoints[name], handlers[name] as Handler, authenticate, clock);
 
-  for (const name of endpointNames) if (!takesFile(name)) app.route(route(name));
-  void app.register(async (forms) => {
-    await forms.register(multipart);
-    for (const name of endpointNames.filter(takesFile)) forms.route(route(name));
+  void app.register(async (api) => {
+    await api.register(compress, compression);
+    for (const name of endpointNames) if (!takesFile(name)) api.route(route(name));
+    await api.register(async (forms) => {
+      await forms.register(multipart);
+      for (const name of endpointNames.filter(takesFile)) forms.route(route(name));
+    });
   });
 }
 
