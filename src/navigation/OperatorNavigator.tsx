@@ -1,6 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { Badge } from '../components/ui';
+import { AddMaterialsScreen } from '../screens/customer/book/AddMaterialsScreen';
+import { BookJobScreen } from '../screens/customer/book/BookJobScreen';
+import { PremiumServicesScreen } from '../screens/customer/book/PremiumServicesScreen';
+import { ReviewScreen } from '../screens/customer/book/ReviewScreen';
 import { BoardScreen } from '../screens/operator/board/BoardScreen';
 import { OrderScreen } from '../screens/operator/board/OrderScreen';
 import { BusinessScreen } from '../screens/operator/business/BusinessScreen';
@@ -12,6 +16,7 @@ import { PriceListScreen } from '../screens/operator/catalogue/priceList/PriceLi
 import { DeliveriesScreen } from '../screens/operator/deliveries/DeliveriesScreen';
 import { DaysWorkedScreen } from '../screens/operator/workers/DaysWorkedScreen';
 import { WorkerScreen } from '../screens/operator/workers/WorkerScreen';
+import { NewOrderScreen } from '../screens/operator/newOrder/NewOrderScreen';
 import { useBookingCounts } from '../store/queries/board';
 import type { RolePaths } from './links';
 import { Stack } from './navigators';
@@ -22,6 +27,11 @@ const paths: RolePaths = {
   tabs: { Board: '', Catalogue: 'catalogue', Business: 'business' },
   screens: {
     Order: 'orders/:id',
+    NewOrder: 'new-order',
+    BookJob: 'new-order/job',
+    AddMaterials: 'new-order/materials',
+    PremiumServices: 'new-order/premium',
+    Review: 'new-order/review',
     Deliveries: 'schedule/deliveries',
     PriceList: 'catalogue/import',
     Worker: 'workers/:id',
@@ -37,7 +47,13 @@ function TaskCount(): ReactElement {
 }
 
 const tabs: TabItem[] = [
-  { name: 'Board', icon: 'clipboard-list-outline', component: BoardScreen, Count: TaskCount },
+  {
+    name: 'Board',
+    icon: 'clipboard-list-outline',
+    component: BoardScreen,
+    opens: ['NewOrder', 'BookJob', 'AddMaterials', 'PremiumServices', 'Review'],
+    Count: TaskCount,
+  },
   {
     name: 'Catalogue',
     icon: 'package-variant-closed',
@@ -58,6 +74,11 @@ export function OperatorNavigator(): ReactElement {
     <RoleStack paths={paths} tabs={tabs}>
       <Stack.Screen name="Order" component={OrderScreen} />
       <Stack.Screen name="Deliveries" component={DeliveriesScreen} />
+      <Stack.Screen name="NewOrder" component={NewOrderScreen} />
+      <Stack.Screen name="BookJob" component={BookJobScreen} />
+      <Stack.Screen name="AddMaterials" component={AddMaterialsScreen} />
+      <Stack.Screen name="PremiumServices" component={PremiumServicesScreen} />
+      <Stack.Screen name="Review" component={ReviewScreen} />
       <Stack.Screen name="PriceList" component={PriceListScreen} />
       <Stack.Screen name="Worker" component={WorkerScreen} />
       <Stack.Screen name="DaysWorked" component={DaysWorkedScreen} />

@@ -40,7 +40,7 @@ export type StackRoutes = {
   Order: { id: string; filter?: string };
   Chat: { id: string };
 
-  /** A draft made from a plan shows only what is missing, unless `details` is set. */
+  /** A draft made from ready content shows only what is missing, unless `details` is set. */
   BookJob: { details?: true } | undefined;
   AddMaterials: undefined;
   PremiumServices: { from?: 'BookJob' | 'Review' } | undefined;
@@ -57,6 +57,8 @@ export type StackRoutes = {
   PlanEditor: { consultationId: string };
 
   Deliveries: undefined;
+  /** Whom a phone-in order is for. It goes on through the customer's own form. */
+  NewOrder: undefined;
   PriceList: undefined;
   Cities: undefined;
   Staff: undefined;

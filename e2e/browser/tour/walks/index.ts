@@ -6,6 +6,7 @@ import { bookingWalks } from './booking';
 import { businessWalks } from './business';
 import { consultWalks } from './consult';
 import { consultantWalks } from './consultant';
+import { deliveryWalks } from './deliveries';
 import { fieldWalks } from './fields';
 import { homeWalks } from './home';
 import { orderWalks } from './orders';
@@ -20,5 +21,6 @@ export const walks: Walk[] = [
   ...consultantWalks,
   ...boardWalks,
   ...aftercareWalks,
+  ...deliveryWalks,
   ...businessWalks,
 ];
