@@ -1,0 +1,62 @@
+import { daysFromNow } from '../../../support/orders';
+import { act } from '../../steps/bookings';
+import { daysWorkedPath, startedYesterday } from '../../steps/workers';
+import { catchUp } from '../../support/test';
+import type { Walk } from '../walk';
+
+export const workerWalks: Walk[] = [
+  {
+    name: 'workers',
+    hasDeskLayout: true,
+    startsYesterday: true,
+    async run({ server, open, apiUser }) {
+      const [operator, customer] = [await apiUser('operator'), await apiUser('newCustomer')];
+      await customer.call('updateMe', { body: { name: 'Ratna Dewi Kusumaningrum' } });
+      const order = await startedYesterday(operator, customer, 'Abdurrahman Wiryoatmodjo');
+      await catchUp(server);
+      const workerId = order.workers[0]!.id;
+
+      const path = daysWorkedPath(daysFromNow(-6), daysFromNow(0));
+      const { page, go, tap, see, stop } = await open(operator, path);
+      await see('workers.days.hint');
+      await stop('days worked');
+      await page.getByTestId('job-days').first().getByRole('button').nth(1).click();
+      await stop('strike out');
+      await tap('workers.strike.confirm');
+      await see('workers.strike.done');
+      await stop('struck day');
+      await tap('workers.days.period');
+      await stop('period');
+      await tap('common.close');
+      await tap('workers.days.later');
+      await see('workers.days.empty.title');
+      await stop('no days');
+
+      await go(`workers/${workerId}`);
+      await see('workers.unrated');
+      await stop('worker');
+      const comment = 'Plesterannya bergelombang, dan sisa semen tidak dibersihkan.';
+      await act(customer, order, { action: 'complete', rating: 2, comment });
+      await page.getByTestId('ratings').scrollIntoViewIfNeeded();
+      await stop('ratings and problems');
+
+      const { id, totalIdr } = await customer.call('createBooking', {
+        body: {
+          tradeId: order.tradeId,
+          workerCount: 2,
+          days: 2,
+          startDate: daysFromNow(40),
+          description: '',
+          addressId: order.addressId!,
+          requestedWorkerIds: [workerId],
+        },
+      });
+      await act(customer, { id }, { action: 'submit', expectedTotalIdr: totalIdr });
+      await go(`orders/${id}`);
+      await see('board.crew.asksFor');
+      await tap('board.main.confirm');
+      await see('board.crew.askedFor');
+      await stop('asked for');
+    },
+  },
+];
