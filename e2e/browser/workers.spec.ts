@@ -38,9 +38,15 @@ test('a day struck out on a phone leaves the total and the export at a desk', as
   await admin(page).getByTestId('crew').getByText(name).click();
   await strikeOut(page.getByTestId('worker'), yesterday);
   await expect(total).toHaveText('1 day');
-  expect((await exportDaysWorked(desk.page)).filter(({ Worker }) => Worker === name)).toMatchObject([
-    { 'Order code': order.code, 'Total days': '1', 'Struck out': expect.stringMatching(/\d{4}$/) },
-  ]);
+  expect((await exportDaysWorked(desk.page)).filter(({ Worker }) => Worker === name)).toMatchObject(
+    [
+      {
+        'Order code': order.code,
+        'Total days': '1',
+        'Struck out': expect.stringMatching(/\d{4}$/),
+      },
+    ],
+  );
 
   await putBack(daysOfWorker(desk.page, name), yesterday);
   await expect(total).toHaveText('2 days');

@@ -54,7 +54,7 @@ export const workerWalks: Walk[] = [
       await act(customer, { id }, { action: 'submit', expectedTotalIdr: totalIdr });
       await go(`orders/${id}`);
       await see('board.crew.asksFor');
-      await tap('board.main.confirm');
+      await tap('board.action.confirm');
       await see('board.crew.askedFor');
       await stop('asked for');
     },

@@ -26,6 +26,7 @@ import {
 } from '../../../shared/aftercare';
 import { DocumentButton } from '../../../shared/DocumentButton';
 import { DeliveriesSection } from '../../deliveries/DeliveriesSection';
+import { WhatsAppRows } from '../../whatsApp/WhatsAppRows';
 import type { BookingPartProps, OpenAction } from '../actions/actionContext';
 import { actionOf, tasksInTurn } from '../tasks';
 import { ChangeSection } from './ChangeSection';
@@ -112,6 +113,7 @@ function Loaded({
       <Card>
         <PriceLines job={booking} totalIdr={booking.totalIdr} />
       </Card>
+      <WhatsAppRows booking={booking} />
       <DocumentButton booking={booking} />
     </Section>
   );
