@@ -66,3 +66,20 @@ export function startDateRefusal(
   if (startDate < min) return 'START_DATE_TOO_EARLY';
   return startDate > max ? 'START_DATE_TOO_LATE' : null;
 }
+
+/** Days in order, with those that follow each other joined. */
+export function spellsOf(days: readonly CalendarDate[]): Record<'from' | 'to', CalendarDate>[] {
+  const spells: ReturnType<typeof spellsOf> = [];
+  for (const day of days) {
+    const last = spells.at(-1);
+    if (last && addDays(last.to, 1) === day) last.to = day;
+    else spells.push({ from: day, to: day });
+  }
+  return spells;
+}
+
+/** Weeks run from Monday. */
+export function weekOf(date: CalendarDate): CalendarDate[] {
+  const monday = addDays(date, -((new Date(date).getUTCDay() + 6) % 7));
+  return Array.from({ length: 7 }, (_, index) => addDays(monday, index));
+}

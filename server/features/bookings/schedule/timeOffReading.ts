@@ -7,6 +7,7 @@ import {
   daysOf,
   defaultTimeZone,
   limits,
+  spellsOf,
   type CalendarDate,
   type TimeOff,
   type TimeOffList,
@@ -40,12 +41,7 @@ export async function listTimeOff({ db, clock }: Services, workerId: string): Pr
     .orderBy('day')
     .execute();
 
-  const spells: TimeOff[] = [];
-  for (const { day } of days) {
-    const last = spells.at(-1);
-    if (last && addDays(last.to, 1) === day) last.to = day;
-    else spells.push({ from: day, to: day });
-  }
+  const spells = spellsOf(days.map(({ day }) => day));
   return { timeOff: spells.filter(({ to }) => to >= today) };
 }
 

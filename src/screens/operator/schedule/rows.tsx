@@ -1,0 +1,236 @@
+import { memo, type ReactElement, type ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+
+import type { ScheduledJob, ScheduledWorker, TimeOff, Trade } from '#contract';
+
+import { tradeTone } from '../../../components/booking/tradeTone';
+import { makeStyles, spacing, touchTarget, useHasLargeText } from '../../../components/theme';
+import { Icon, IconButton, Text, Touchable } from '../../../components/ui';
+import { useFormat } from '../../../utils/format';
+import { useT } from '../../../utils/i18n';
+import { Bar } from './Bar';
+import { useGrid, useGridStyles } from './grid';
+import { runsOf, type Column, type Run } from './lines';
+
+function datesOf({ first, last }: Run<unknown>): TimeOff {
+  return { from: first.day, to: last.day };
+}
+
+/** Names the trade of the workers below it or, without one, the jobs that lack workers. */
+export const HeadingRow = memo(function HeadingRow({
+  trade,
+  count,
+}: {
+  trade: Trade | undefined;
+  count: number;
+}): ReactElement {
+  const t = useT();
+  const format = useFormat();
+  const styles = useStyles();
+  const tone = trade ? tradeTone[trade.icon] : 'error';
+  return (
+    <View style={styles.heading}>
+      <Icon name={trade?.icon ?? 'account-alert-outline'} size={18} tone={tone} />
+      <Text variant="label" tone={tone} role="heading" aria-level={2}>
+        {trade ? format.name(trade) : t('schedule.needsWorkers')}
+      </Text>
+      <Text variant="small" quiet tabular style={styles.count}>
+        {count}
+      </Text>
+    </View>
+  );
+});
+
+export const ShortRow = memo(function ShortRow({
+  job,
+  trade,
+}: {
+  job: ScheduledJob;
+  trade: Trade | undefined;
+}): ReactElement {
+  const t = useT();
+  const format = useFormat();
+  const { columns, openOrder, staff } = useGrid();
+  const { booking, customerName, city, missing, status } = job;
+  return (
+    <GridRow
+      testID="short-job"
+      title={customerName ?? booking.code}
+      detail={[trade && format.name(trade), city].filter(Boolean).join(' · ')}
+      onPress={() => openOrder(job)}
+    >
+      {runsOf(columns, ({ index }) => missing?.[index] || null).map((run) =>
+        run.value === null ? (
+          <View key={run.first.index} style={{ width: `${100 / columns.length}%` }} />
+        ) : (
+          <Bar
+            key={run.first.index}
+            isOpen
+            run={run}
+            owner={customerName ?? booking.code}
+            tone={status === 'submitted' ? 'neutral' : 'error'}
+            title={t('schedule.missing', { number: run.value })}
+            detail={status === 'submitted' ? t('schedule.unconfirmed') : booking.code}
+            onPress={() => staff(job, datesOf(run))}
+          />
+        ),
+      )}
+    </GridRow>
+  );
+});
+
+export const WorkerRow = memo(function WorkerRow({
+  worker,
+  trade,
+}: {
+  worker: ScheduledWorker;
+  trade: Trade;
+}): ReactElement {
+  const t = useT();
+  const { columns, jobs, openOrder, openWorker, markOff, endTimeOff } = useGrid();
+  const { name, city, days } = worker;
+
+  function cellOf(run: Run<ScheduledWorker['days'][number]>): ReactElement {
+    const { value, first } = run;
+    const job = typeof value === 'number' ? jobs[value] : undefined;
+    if (job) {
+      const { booking, customerName, status, overdueAfter } = job;
+      const isOverdue = overdueAfter !== undefined;
+      const note = status === 'submitted' ? t('schedule.unconfirmed') : booking.code;
+      return (
+        <Bar
+          key={first.index}
+          run={run}
+          owner={name}
+          tone={isOverdue ? 'error' : tradeTone[trade.icon]}
+          isOpen={status === 'submitted'}
+          title={customerName ?? booking.code}
+          detail={isOverdue ? t('schedule.runningOver') : note}
+          onPress={() => openOrder(job)}
+        />
+      );
+    }
+    if (value !== 'off') return <FreeCell key={first.index} worker={worker} column={first} />;
+    return (
+      <Bar
+        key={first.index}
+        run={run}
+        owner={name}
+        tone="neutral"
+        icon="calendar-remove-outline"
+        title={t('schedule.off')}
+        onPress={() => endTimeOff(worker, datesOf(run))}
+      />
+    );
+  }
+
+  return (
+    <GridRow
+      testID="worker-row"
+      title={name}
+      detail={city}
+      onPress={() => openWorker(worker)}
+      action={
+        <IconButton
+          icon="calendar-remove-outline"
+          tone="neutral"
+          label={t('schedule.timeOff.titleFor', { name })}
+          onPress={() => markOff(worker)}
+        />
+      }
+    >
+      {runsOf(columns, ({ index }) => days[index] ?? null).map(cellOf)}
+    </GridRow>
+  );
+});
+
+/** Most of the grid is these, so each is one plain element, without a ripple. */
+function FreeCell({ worker, column }: { worker: ScheduledWorker; column: Column }): ReactElement {
+  const t = useT();
+  const format = useFormat();
+  const styles = useStyles();
+  const { columns, markOff } = useGrid();
+  const { day, closedFor } = column;
+  return (
+    <Pressable
+      role="button"
+      aria-label={t('schedule.markFree', { name: worker.name, date: format.nearDate(day) })}
+      onPress={() => markOff(worker, { from: day, to: day })}
+      style={({ pressed }) => [
+        styles.free,
+        { width: `${100 / columns.length}%` },
+        pressed && styles.pressed,
+      ]}
+    >
+      {columns.length === 1 && (
+        <Text variant="small" quiet>
+          {closedFor === undefined ? t('schedule.free') : t('schedule.restDay')}
+        </Text>
+      )}
+    </Pressable>
+  );
+}
+
+interface GridRowProps {
+  title: string;
+  detail: string;
+  onPress: () => void;
+  action?: ReactNode;
+  children: ReactNode;
+  testID: string;
+}
+
+function GridRow({ title, detail, onPress, action, children, testID }: GridRowProps): ReactElement {
+  const grid = useGridStyles();
+  const isOneDay = useGrid().columns.length === 1;
+  const isStacked = useHasLargeText() && isOneDay;
+  return (
+    <View testID={testID} style={[grid.row, isStacked && grid.stacked]}>
+      <View style={[grid.who, isOneDay && grid.whoBesideOneDay, isStacked && grid.whoAbove]}>
+        <Touchable onPress={onPress} style={grid.name}>
+          <Text variant="label" numberOfLines={2}>
+            {title}
+          </Text>
+          <Text variant="caption" quiet numberOfLines={1}>
+            {detail}
+          </Text>
+        </Touchable>
+        {action}
+      </View>
+      <View style={isStacked ? grid.daysBelow : grid.days}>
+        <Backdrop />
+        {children}
+      </View>
+    </View>
+  );
+}
+
+/** The lines between days, and the shade of those on which the firm does not work. */
+const Backdrop = memo(function Backdrop(): ReactElement {
+  const grid = useGridStyles();
+  const styles = useStyles();
+  return (
+    <View style={styles.backdrop}>
+      {useGrid().columns.map(({ index, closedFor }) => (
+        <View key={index} style={[grid.day, closedFor !== undefined && grid.closed]} />
+      ))}
+    </View>
+  );
+});
+
+const useStyles = makeStyles((theme) => ({
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    borderBottomWidth: 1,
+    borderBottomColor: theme.hairline,
+    backgroundColor: theme.ground,
+  },
+  count: { flexShrink: 0 },
+  backdrop: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, flexDirection: 'row' },
+  free: { justifyContent: 'center', minHeight: touchTarget, paddingHorizontal: spacing.md },
+  pressed: { backgroundColor: theme.tones.neutral.soft },
+}));
