@@ -4,6 +4,7 @@ import { aftercareWalks } from './aftercare';
 import { boardWalks } from './board';
 import { bookingWalks } from './booking';
 import { businessWalks } from './business';
+import { byPhoneWalks } from './byPhone';
 import { consultWalks } from './consult';
 import { consultantWalks } from './consultant';
 import { deliveryWalks } from './deliveries';
@@ -21,6 +22,7 @@ export const walks: Walk[] = [
   ...consultantWalks,
   ...boardWalks,
   ...aftercareWalks,
+  ...byPhoneWalks,
   ...deliveryWalks,
   ...businessWalks,
 ];
