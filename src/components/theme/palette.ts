@@ -89,6 +89,10 @@ export const sceneColors = {
     steel: '#9DB0B8',
     deepSteel: '#5B727D',
     water: '#3F93CF',
+    white: '#FFFFFF',
+    cream: '#EBD9C8',
+    teal: '#0B5F5B',
+    amber: '#F5A65B',
   },
   night: {
     sun: '#FFE0BF',
@@ -106,5 +110,9 @@ export const sceneColors = {
     steel: '#93A3AA',
     deepSteel: '#62757E',
     water: '#6DB4E6',
+    white: '#EADDD2',
+    cream: '#C4AC9B',
+    teal: '#2A8780',
+    amber: '#EBA766',
   },
 };

@@ -5,10 +5,18 @@ export const homeWalks: Walk[] = [
     name: 'tabs',
     hasDeskLayout: true,
     async run({ open }) {
-      const { tap, see, go, stop, loseServer } = await open('customer');
+      const { tap, fill, see, go, stop, loseServer } = await open('customer');
       await see('home.activeOrders');
       await see('home.premium');
       await stop('home');
+      await tap('home.commonJobs.all');
+      await stop('all common jobs');
+      await fill('home.search.label', 'bocor');
+      await see('home.search.other');
+      await stop('search');
+      await fill('home.search.label', 'kolam renang');
+      await see('home.search.noMatch');
+      await stop('no match');
       await tap('navigation.Orders', 'tab');
       await stop('orders');
       await tap('navigation.Consult', 'tab');
@@ -21,6 +29,29 @@ export const homeWalks: Walk[] = [
       await tap('navigation.Orders', 'tab');
       await see('common.offline');
       await stop('orders offline');
+    },
+  },
+  {
+    name: 'common-jobs',
+    hasDeskLayout: true,
+    async run({ open, apiUser }) {
+      const operator = await apiUser('operator');
+      const { items } = await operator.call('listMaterials', { query: { q: 'Kunci tanam' } });
+      const params = { id: items[0]!.id };
+      await operator.call('updateMaterial', { params, body: { active: false } });
+
+      const { page, tap, fill, see, stop } = await open(operator, 'catalogue?kind=commonJobs');
+      await stop('common jobs');
+      await fill('catalogue.commonJobs.search', 'kunci');
+      await page.getByText(/^(Ganti kunci|New door lock)$/).click();
+      await see('catalogue.commonJobs.priceHint');
+      await stop('hidden common job');
+      await tap('common.close');
+      await tap('catalogue.commonJobs.add');
+      await tap('draft.addJob');
+      await tap('common.save');
+      await see('issues.REQUIRED');
+      await stop('new common job');
     },
   },
   {

@@ -1,6 +1,8 @@
-import { memo, useDeferredValue, useState, type ReactElement } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useBackButton } from '../../../components/platform/useBackButton';
 import { useHasLargeText } from '../../../components/theme';
 import { Screen, SearchField, Section, Stack } from '../../../components/ui';
 import { useUser } from '../../../store/session/useSession';
@@ -14,13 +16,14 @@ import { DraftCard } from './DraftCard';
 import { FreePlanOffer, PremiumBanner } from './Offers';
 import { SearchResults } from './SearchResults';
 import { TradeGrid } from './TradeGrid';
+import { useTypedProblem } from './useTypedProblem';
 
 export function HomeScreen(): ReactElement {
   const t = useT();
   const hasLargeText = useHasLargeText();
   // Two words greet her, and leave a long name to Profile.
   const name = useUser().name?.split(/\s+/, 2).join(' ') ?? '';
-  const [typed, setTyped] = useState('');
+  const [typed, setTyped] = useTypedProblem();
   // A letter shows at once, and its results follow.
   const words = useDeferredValue(typed.trim());
   return (
@@ -31,6 +34,7 @@ export function HomeScreen(): ReactElement {
       header={<SearchField label={t('home.search.label')} value={typed} onChangeText={setTyped} />}
       resetKey={words}
     >
+      {typed !== '' && <ClearOnBack onClear={() => setTyped('')} />}
       {words !== '' && <SearchResults words={words} />}
       {/* Hidden rather than removed, so that clearing the search need not draw it all again. */}
       <Stack gap="lg" style={words !== '' && styles.hidden}>
@@ -38,6 +42,16 @@ export function HomeScreen(): ReactElement {
       </Stack>
     </Screen>
   );
+}
+
+/** Android's back button leaves the search before it leaves the app. */
+function ClearOnBack({ onClear }: { onClear: () => void }): ReactElement | null {
+  return useIsFocused() ? <BackButton onBack={onClear} /> : null;
+}
+
+function BackButton({ onBack }: { onBack: () => void }): null {
+  useBackButton(onBack);
+  return null;
 }
 
 function OverviewView(): ReactElement {

@@ -34,7 +34,7 @@ export function ConsultationOffer({ title, message, onPress }: Props): ReactElem
   const isNarrow = useWindowDimensions().width < 360;
   return (
     <Card tone="trust" style={styles.offer}>
-      <Row gap="md">
+      <Row>
         <Stack gap="xs" grow>
           <Text variant="title" role="heading" aria-level={2} style={ink}>
             {title}
@@ -43,7 +43,7 @@ export function ConsultationOffer({ title, message, onPress }: Props): ReactElem
             {message}
           </Text>
         </Stack>
-        {!hasLargeText && <PlanDrawing scale={isNarrow ? 0.75 : 0.9} />}
+        {!hasLargeText && <PlanDrawing scale={isNarrow ? 0.65 : 0.8} />}
       </Row>
       <Button tone="trust" icon="forum-outline" label={t('home.plan.ask')} onPress={onPress} />
     </Card>

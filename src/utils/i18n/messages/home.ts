@@ -26,8 +26,8 @@ export const home = defineMessages({
       fewer: 'Show fewer',
     },
     plan: {
-      title: 'Plan your renovation for free',
-      message: 'We work out the workers, materials and cost. You need not book.',
+      title: 'Free renovation plan',
+      message: 'We work out the workers, materials and cost. No obligation.',
       ask: 'Ask a consultant',
     },
     promises: {
@@ -67,7 +67,7 @@ export const home = defineMessages({
       trades: 'Tukang harian',
       other: 'Bukan yang Anda cari?',
       otherHint: 'Tanyakan ke konsultan, gratis.',
-      noMatch: 'Mari kita hitung bersama',
+      noMatch: 'Kami bantu hitung',
       noMatchHint:
         'Belum ada harga siap untuk “{{words}}”. Konsultan kami akan menghitungkannya, gratis.',
     },
@@ -78,7 +78,7 @@ export const home = defineMessages({
       fewer: 'Ringkas',
     },
     plan: {
-      title: 'Rencanakan renovasi, gratis',
+      title: 'Rencana renovasi gratis',
       message: 'Kami hitungkan tukang, material, dan biayanya. Tidak wajib pesan.',
       ask: 'Tanya konsultan',
     },
