@@ -51,7 +51,7 @@ test('an operator’s common job reaches an open Home, and leaves it with a with
   await fillDialog(page, { Name: 'Pasang toren', 'Other words for it': 'tandon' });
   await dialogButton(page, 'Save').click();
   await expect(dialog(page).getByRole('alert')).toHaveCount(1);
-  await choose(page, 'Trade', 'Plumber');
+  await choose(page, 'Trade:', 'Plumber');
   await dialog(page).getByRole('radio', { name: 'Water tank' }).click();
   await dialogButton(page, 'Add materials').click();
   await dialog(page).getByLabel('Search materials').fill('toren');
