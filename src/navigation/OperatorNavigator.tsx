@@ -17,6 +17,7 @@ import { DeliveriesScreen } from '../screens/operator/deliveries/DeliveriesScree
 import { DaysWorkedScreen } from '../screens/operator/workers/DaysWorkedScreen';
 import { WorkerScreen } from '../screens/operator/workers/WorkerScreen';
 import { NewOrderScreen } from '../screens/operator/newOrder/NewOrderScreen';
+import { ScheduleScreen } from '../screens/operator/schedule/ScheduleScreen';
 import { useBookingCounts } from '../store/queries/board';
 import type { RolePaths } from './links';
 import { Stack } from './navigators';
@@ -24,7 +25,7 @@ import { RoleStack } from './RoleStack';
 import { profileTab, type TabItem } from './tabs';
 
 const paths: RolePaths = {
-  tabs: { Board: '', Catalogue: 'catalogue', Business: 'business' },
+  tabs: { Board: '', Schedule: 'schedule', Catalogue: 'catalogue', Business: 'business' },
   screens: {
     Order: 'orders/:id',
     NewOrder: 'new-order',
@@ -53,6 +54,12 @@ const tabs: TabItem[] = [
     component: BoardScreen,
     opens: ['NewOrder', 'BookJob', 'AddMaterials', 'PremiumServices', 'Review'],
     Count: TaskCount,
+  },
+  {
+    name: 'Schedule',
+    icon: 'calendar-account-outline',
+    component: ScheduleScreen,
+    opens: ['Deliveries', 'Worker', 'DaysWorked'],
   },
   {
     name: 'Catalogue',

@@ -13,6 +13,8 @@ export type TabRoutes = {
 
   /** `order` is the booking that is open beside the board. */
   Board: { filter?: string; order?: string } | undefined;
+  /** `day` is any day of the week that shows, and on a phone the day itself. */
+  Schedule: { day?: string; trade?: string; city?: string } | undefined;
   Catalogue: { kind?: string } | undefined;
   Business:
     | {

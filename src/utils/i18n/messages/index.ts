@@ -22,5 +22,6 @@ export { pickers } from './pickers';
 export { plan } from './plan';
 export { profile } from './profile';
 export { room } from './room';
+export { schedule } from './schedule';
 export { workers } from './workers';
 export { table } from './table';
