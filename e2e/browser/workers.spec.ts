@@ -65,7 +65,7 @@ test('a rating reaches his page and the picker, which says when he is off', asyn
   await expect(page.getByTestId('coming-jobs')).toContainText(order.code);
 
   await act(customer, order, { action: 'complete', rating: 2, comment: 'Natnya tidak rapi' });
-  await expect(page.getByText('2.0 from 1 rating')).toBeVisible();
+  await expect(page.getByText('2 of 5 · 1 rating')).toBeVisible();
   await expect(page.getByTestId('ratings')).toContainText('Natnya tidak rapi');
   await expect(page.getByTestId('problems')).toContainText(order.code);
   await expect(page.getByTestId('coming-jobs')).not.toContainText(order.code);
@@ -81,6 +81,6 @@ test('a rating reaches his page and the picker, which says when he is off', asyn
   await page.goto(`/app/${at(next).path}`);
   await openAction(page, 'Assign and confirm');
   const him = dialog(page).getByRole('checkbox', { name });
-  await expect(him).toContainText(/2\.0 from 1 rating.*Off /);
+  await expect(him).toContainText(/2 of 5 · 1 rating.*Off /);
   await expect(him).toBeDisabled();
 });

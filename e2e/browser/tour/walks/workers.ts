@@ -27,7 +27,7 @@ export const workerWalks: Walk[] = [
       await stop('struck day');
       await tap('workers.days.period');
       await stop('period');
-      await tap('common.close');
+      await tap('workers.days.show');
       await tap('workers.days.later');
       await see('workers.days.empty.title');
       await stop('no days');

@@ -61,7 +61,7 @@ export function DeskBoard({ board, onAction }: BoardLayoutProps): ReactElement {
       scroll={false}
       fullWidth
       actions={
-        <Row gap="md">
+        <Row gap="md" style={styles.tools}>
           <View style={styles.tool}>
             <ViewSwitch board={board} />
           </View>
@@ -84,4 +84,8 @@ export function DeskBoard({ board, onAction }: BoardLayoutProps): ReactElement {
   );
 }
 
-const useStyles = makeStyles(() => ({ tool: { width: 300 } }));
+// The two tools give way in a narrow window, so that the title keeps its line.
+const useStyles = makeStyles(() => ({
+  tools: { flexBasis: 820, maxWidth: '84%' },
+  tool: { flex: 1 },
+}));

@@ -19,12 +19,12 @@ import {
 } from '../../../components/ui';
 import { useExport, type ExportFormat } from '../../../store/queries/exports';
 import { useDaysWorked } from '../../../store/queries/workers';
-import { localDay, useFormat } from '../../../utils/format';
+import { useFormat } from '../../../utils/format';
 import { useT } from '../../../utils/i18n';
 import { useAppNavigation, type ScreenProps } from '../../shared/useAppNavigation';
 import { DoubtfulJobs } from './DoubtfulJobs';
 import { JobDays } from './JobDays';
-import { readPeriod, weekOf, type Period } from './period';
+import { readPeriod, thisWeek, type Period } from './period';
 import { PeriodBar } from './PeriodBar';
 import { StrikeDialog, type ChosenDay } from './StrikeDialog';
 
@@ -33,8 +33,8 @@ export function DaysWorkedScreen({ route }: ScreenProps<'DaysWorked'>): ReactEle
   const t = useT();
   const navigation = useAppNavigation();
   const isWide = useIsWide();
-  const [thisWeek] = useState(() => weekOf(localDay(Date.now())));
-  const period = readPeriod(route.params ?? {}) ?? thisWeek;
+  const [week] = useState(thisWeek);
+  const period = readPeriod(route.params ?? {}) ?? week;
   const { data, error, refetch } = useDaysWorked(period);
   const [chosen, setChosen] = useState<ChosenDay | null>(null);
   const { workers = [], doubtfulJobs = [] } = data ?? {};

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { CalendarDate, DaysOnJob, WorkedOrder } from '#contract';
+import { firstOf, lastOf, type CalendarDate, type DaysOnJob, type WorkedOrder } from '#contract';
 
 import { makeStyles, radius, spacing, touchTarget } from '../../../components/theme';
 import { Row, Text, Touchable } from '../../../components/ui';
@@ -23,11 +23,14 @@ interface Props {
 /** One worker's days on one job: beside its order where there is room, and else below it. */
 export function JobDays({ worker, job, onChoose }: Props): ReactElement {
   const t = useT();
+  const format = useFormat();
   const styles = useStyles();
   const navigation = useAppNavigation();
   const { order, days, struckDays, isRevisit } = job;
+  const all = [...days, ...struckDays].sort();
   const about = [
     order.code,
+    format.dateRange(firstOf(all), lastOf(all)),
     t('common.days', { count: days.length }),
     isRevisit && t('workers.days.revisit'),
   ];
@@ -43,7 +46,7 @@ export function JobDays({ worker, job, onChoose }: Props): ReactElement {
         </Text>
       </Touchable>
       <Row wrap gap="xs" style={styles.days}>
-        {[...days, ...struckDays].sort().map((day) => {
+        {all.map((day) => {
           const isStruck = struckDays.includes(day);
           return (
             <Day
@@ -89,8 +92,8 @@ function Day({ day, isStruck, onPress }: DayProps): ReactElement {
 }
 
 const useStyles = makeStyles(({ tones, surface }) => ({
-  order: { width: 260, maxWidth: '100%', minHeight: touchTarget, justifyContent: 'center' },
-  days: { flexGrow: 1, flexShrink: 1, flexBasis: 260 },
+  order: { width: 280, maxWidth: '100%', minHeight: touchTarget, justifyContent: 'center' },
+  days: { flexGrow: 1, flexShrink: 1, flexBasis: 240 },
   day: {
     minWidth: touchTarget,
     minHeight: touchTarget,

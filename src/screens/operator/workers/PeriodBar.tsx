@@ -6,9 +6,9 @@ import { addDays, firstOf, lastOf, limits, type CalendarDate } from '#contract';
 
 import { DateField } from '../../../components/platform/DateField';
 import { Button, Chip, FormDialog, IconButton, Row } from '../../../components/ui';
-import { localDay, useFormat } from '../../../utils/format';
+import { useFormat } from '../../../utils/format';
 import { useT } from '../../../utils/i18n';
-import { shifted, weekOf, type Period } from './period';
+import { shifted, thisWeek, type Period } from './period';
 
 interface Props {
   period: Period;
@@ -76,10 +76,7 @@ function PeriodDialog({
       onDismiss={onClose}
     >
       <Row>
-        <Chip
-          label={t('workers.days.thisWeek')}
-          onPress={() => show(weekOf(localDay(Date.now())))}
-        />
+        <Chip label={t('workers.days.thisWeek')} onPress={() => show(thisWeek())} />
       </Row>
       <DateField
         label={t('business.export.from')}

@@ -5,11 +5,11 @@ import { addDays, type DaysWorked } from '#contract';
 import { Card, QueryState, Section, Text } from '../../../components/ui';
 import type { Query } from '../../../store/queries/useApi';
 import { useDaysWorked } from '../../../store/queries/workers';
-import { localDay, useFormat } from '../../../utils/format';
+import { useFormat } from '../../../utils/format';
 import { useT } from '../../../utils/i18n';
 import { useAppNavigation } from '../../shared/useAppNavigation';
 import { JobDays } from './JobDays';
-import { weekOf, type Period } from './period';
+import { thisWeek, type Period } from './period';
 import { StrikeDialog, type ChosenDay } from './StrikeDialog';
 
 interface Props {
@@ -19,7 +19,7 @@ interface Props {
 
 /** This week and the three before it. */
 export function useRecentDays(workerId: string): Props {
-  const [{ from, to }] = useState(() => weekOf(localDay(Date.now())));
+  const [{ from, to }] = useState(thisWeek);
   const period = { from: addDays(from, -21), to };
   return { period, query: useDaysWorked({ ...period, workerId }) };
 }

@@ -9,6 +9,7 @@ import { useFormat } from '../../../utils/format';
 import { useT } from '../../../utils/i18n';
 import { useAppNavigation, type ScreenProps } from '../../shared/useAppNavigation';
 import { ContactRow } from '../board/admin/ContactRow';
+import { TimeOffSection } from '../schedule/TimeOffSection';
 import { AverageRating } from './AverageRating';
 import { useRecentDays, RecentDays } from './RecentDays';
 import { ComingJobs, Problems, Ratings } from './workerSections';
@@ -39,6 +40,7 @@ export function WorkerScreen({ route }: ScreenProps<'Worker'>): ReactElement {
               <Stack gap="lg" grow={isWide}>
                 <Contact worker={worker} />
                 <ComingJobs worker={worker} />
+                <TimeOffSection worker={worker} />
                 <RecentDays {...recent} />
               </Stack>
               <Stack gap="lg" grow={isWide}>

@@ -1,14 +1,15 @@
-import { addDays, daysWorkedQuery, type CalendarDate } from '#contract';
+import { addDays, daysWorkedQuery, firstOf, lastOf, weekOf, type CalendarDate } from '#contract';
+
+import { localDay } from '../../../utils/format';
 
 export interface Period {
   from: CalendarDate;
   to: CalendarDate;
 }
 
-/** From Monday to Sunday. */
-export function weekOf(day: CalendarDate): Period {
-  const from = addDays(day, -((new Date(day).getUTCDay() + 6) % 7));
-  return { from, to: addDays(from, 6) };
+export function thisWeek(): Period {
+  const days = weekOf(localDay(Date.now()));
+  return { from: firstOf(days), to: lastOf(days) };
 }
 
 /** A link may hold anything. */

@@ -181,7 +181,7 @@ export const board = defineMessages({
       change: 'Change crew',
       nobody: 'Nobody yet',
       released: 'No longer assigned',
-      suggested: 'We suggested free workers, locals first.',
+      suggested: 'We suggested free workers: those the customer asked for, then locals.',
       search: 'Search workers',
       free: 'Available · {{city}}',
       freeElsewhere: 'Available, but based in another city: {{city}}',
@@ -222,6 +222,7 @@ export const board = defineMessages({
     },
     finish: {
       message: 'This frees the crew and tells the customer. It cannot be undone.',
+      late: 'It was planned until {{end}}. If the crew worked after that, add those days first, or they will not count as days worked.',
       early:
         'It was planned until {{end}}. Days that are not worked must then be credited or explained.',
     },
@@ -509,7 +510,8 @@ export const board = defineMessages({
       change: 'Ganti tukang',
       nobody: 'Belum ada',
       released: 'Penugasan dicabut',
-      suggested: 'Kami sarankan tukang yang tersedia, dari kota yang sama lebih dulu.',
+      suggested:
+        'Kami sarankan tukang yang tersedia: yang diminta pelanggan dulu, lalu yang sekota.',
       search: 'Cari tukang',
       free: 'Tersedia · {{city}}',
       freeElsewhere: 'Tersedia, tetapi dari kota lain: {{city}}',
@@ -551,6 +553,7 @@ export const board = defineMessages({
     finish: {
       message:
         'Tukangnya bisa ditugaskan lagi dan pelanggan diberi tahu. Langkah ini tidak bisa diurungkan.',
+      late: 'Jadwalnya sampai {{end}}. Jika tukang masih bekerja sesudah itu, tambahkan dulu harinya agar terhitung sebagai hari kerja.',
       early:
         'Jadwalnya sampai {{end}}. Hari yang tidak dikerjakan nanti harus diberi potongan atau dijelaskan.',
     },

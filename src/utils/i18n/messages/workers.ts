@@ -5,8 +5,8 @@ export const workers = defineMessages({
     title: 'Worker',
     inactive: 'Not active',
     unrated: 'No rating yet',
-    rating_one: '{{average}} from {{count}} rating',
-    rating_other: '{{average}} from {{count}} ratings',
+    rating_one: '{{average}} of 5 · {{count}} rating',
+    rating_other: '{{average}} of 5 · {{count}} ratings',
     coming: { title: 'Coming jobs', none: 'No job is planned for this worker.' },
     recent: { all: 'All workers', none: 'No day worked in this period.' },
     ratings: {
@@ -56,8 +56,8 @@ export const workers = defineMessages({
     title: 'Tukang',
     inactive: 'Tidak aktif',
     unrated: 'Belum ada penilaian',
-    rating_one: '{{average}} dari {{count}} penilaian',
-    rating_other: '{{average}} dari {{count}} penilaian',
+    rating_one: '{{average}} dari 5 · {{count}} penilaian',
+    rating_other: '{{average}} dari 5 · {{count}} penilaian',
     coming: { title: 'Tugas mendatang', none: 'Belum ada tugas untuk tukang ini.' },
     recent: { all: 'Semua tukang', none: 'Tidak ada hari kerja pada periode ini.' },
     ratings: {

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
-import { firstOf, foldText, lastOf, type CrewOption, type JobDetail } from '#contract';
+import { foldText, type CrewOption, type JobDetail } from '#contract';
 
 import {
   Card,
@@ -14,6 +14,7 @@ import {
   Text,
 } from '../../../../components/ui';
 import { useFormat } from '../../../../utils/format';
+import { formatDayRuns } from '../../../../utils/format/dayRuns';
 import { useT } from '../../../../utils/i18n';
 import { useAppNavigation } from '../../../shared/useAppNavigation';
 import { AverageRating } from '../../workers/AverageRating';
@@ -128,7 +129,7 @@ function WorkerRow({ option, job, crew }: Props & { option: CrewOption }): React
       )}
       {daysOff.length > 0 && (
         <Text variant="small" tone={checked ? 'error' : undefined}>
-          {t('board.crew.off', { dates: format.dateRange(firstOf(daysOff), lastOf(daysOff)) })}
+          {t('board.crew.off', { dates: formatDayRuns(daysOff, format) })}
         </Text>
       )}
       {option.busyWith.map(({ code, startDate, endDate, isRunningOver }) => (

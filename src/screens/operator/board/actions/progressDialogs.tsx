@@ -85,6 +85,9 @@ export function FinishDialog({ context }: ActionProps): ReactElement {
           message={t('board.finish.early', { end: format.date(job.endDate) })}
         />
       )}
+      {today > job.endDate && (
+        <Notice message={t('board.finish.late', { end: format.date(job.endDate) })} />
+      )}
       {booking.jobs.every((other) => other === job || other.state === 'finished') && (
         <BalanceNotice context={context} />
       )}

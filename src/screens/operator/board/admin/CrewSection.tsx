@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { BookingDetail } from '#contract';
 
+import { CoverLine } from '../../../../components/booking/CoverLine';
 import { Card, Section } from '../../../../components/ui';
 import { useT } from '../../../../utils/i18n';
 import { useAppNavigation } from '../../../shared/useAppNavigation';
@@ -33,7 +34,9 @@ export function CrewSection({ booking }: { booking: BookingDetail }): ReactEleme
               name={name}
               phone={phone}
               onPress={() => navigation.navigate('Worker', { id })}
-            />
+            >
+              <CoverLine jobs={booking.jobs} workerId={id} />
+            </ContactRow>
           ))}
         </Card>
       )}
