@@ -3,6 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 import type { Database } from '../database';
 import { holdsOf } from '../features/bookings/crew';
 import { taskRowsOf } from '../features/bookings/tasks';
+import { auditWorkers } from './workerBooks';
 
 /**
  * Works out every stored summary again from the ledger, and gives one line for each that differs.
@@ -101,5 +102,5 @@ export async function auditBooks(db: Database): Promise<string[]> {
       tasks.map(({ kind, showsFrom, showsUntil }) => `${kind} ${showsFrom} ${showsUntil}`).sort();
     compare('tasks', lines(stored), lines(expected));
   }
-  return problems;
+  return [...problems, ...(await auditWorkers(db))];
 }

@@ -36,7 +36,7 @@ export async function freeWorkers(
   { id }: Named,
 ): Promise<{ id: string; name: string }[]> {
   const { items } = await operator.call('listCrewOptions', { params: { id }, query: {} });
-  return items.filter(({ busyWith }) => busyWith.length === 0);
+  return items.filter(({ busyWith, daysOff }) => busyWith.length + daysOff.length === 0);
 }
 
 export async function confirmedOrder(

@@ -76,6 +76,11 @@ export async function rescheduleToToday(page: Page): Promise<void> {
 
 export async function pickDay(page: Page, label: string, day: string): Promise<void> {
   await dialog(page).getByRole('button', { name: label }).click();
+  await pickShownDay(page, day);
+}
+
+/** In a calendar that is open. */
+export async function pickShownDay(page: Page, day: string): Promise<void> {
   const days = page.getByTestId(/^day-/);
   const shown = async () => (await days.nth(15).getAttribute('data-testid'))!.slice(4, 11);
   for (let month = await shown(); month !== day.slice(0, 7); month = await shown()) {
