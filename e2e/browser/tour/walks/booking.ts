@@ -1,12 +1,15 @@
 import { addDays, dateIn } from '#contract';
 
+import { demoPhones } from '../../../support/apiUser';
+import { finishedOrder } from '../../../support/finishedOrder';
 import { sendBathroomPlan, submittedPlan } from '../../../support/plans';
 import { claimedChat } from '../../steps/consult';
 import { choosePhoto, saveAddress, submittedOrder } from '../../steps/customer';
-import { editStoredDraft } from '../../steps/draft';
+import { changeCement, editStoredDraft } from '../../steps/draft';
 import type { Visit, Walk } from '../walk';
 
 const mason = /^(Mason|Tukang Bangunan)/;
+const leakingTap = /^(Leaking tap|Keran bocor)/;
 const cement = /^(Cement, 40 kg|Semen 40 kg)/;
 
 const chooseFirstDay = ({ control }: Visit): Promise<void> =>
@@ -106,7 +109,7 @@ export const bookingWalks: Walk[] = [
       await stop('materials repriced');
       await tap('draft.review.noted');
       await tap('draft.toReview');
-      await see('draft.review.payLater');
+      await see('draft.own.payLater');
       await page.getByRole('button', { disabled: true }).waitFor({ state: 'hidden' });
       await her.call('updateAddress', { params: { id: home.id }, body: { line: 'Jl. Mawar 3' } });
       await see('draft.review.addressChanged');
@@ -115,7 +118,7 @@ export const bookingWalks: Walk[] = [
       await see('draft.review.withdrawn');
       await stop('material withdrawn');
       await loseServer();
-      await tap('draft.review.removeWithdrawn');
+      await tap('draft.own.removeWithdrawn');
       await see('common.offline');
       await stop('offline');
     },
@@ -170,6 +173,61 @@ export const bookingWalks: Walk[] = [
       await page.reload();
       await see('draft.plan.withdrawn');
       await stop('plan withdrawn');
+    },
+  },
+  {
+    name: 'ready-orders',
+    async run({ open, apiUser }) {
+      const [her, operator] = [await apiUser('newCustomer'), await apiUser('operator')];
+      await finishedOrder(operator, { ...her, addressId: (await saveAddress(her, 'Bekasi')).id });
+      await changeCement(operator, { active: false });
+      const visit = await open(her);
+      const { tap, fill, see, go, stop } = visit;
+      await tap(leakingTap);
+      await see('draft.readyHint');
+      await stop('common job');
+      await tap('draft.changeDetails');
+      await fill('draft.description', 'Keran dapur.');
+      await go('');
+      await tap('draft.again.action');
+      await see('draft.replace.title');
+      await stop('replace');
+      await tap('draft.ready.earlierOrder.use');
+      await tap('draft.again.sameWorkers', 'switch');
+      await chooseFirstDay(visit);
+      await stop('again');
+      await tap('draft.toReview');
+      await see('draft.own.payLater');
+      await stop('again, review');
+    },
+  },
+  {
+    name: 'new-order',
+    hasDeskLayout: true,
+    async run({ open }) {
+      const visit = await open('operator', 'new-order');
+      const { tap, fill, see, stop } = visit;
+      await tap('common.continue');
+      await see('issues.REQUIRED');
+      await stop('caller missing');
+      await fill('draft.phoneIn.phone', demoPhones.consultant);
+      await see('draft.phoneIn.refused.STAFF_NUMBER');
+      await stop('staff number');
+      await fill('draft.phoneIn.phone', demoPhones.customer);
+      await see('draft.phoneIn.known');
+      await stop('known caller');
+      await tap(leakingTap);
+      await tap('address.address');
+      await tap('address.city');
+      await tap(/^Bekasi/, 'radio');
+      await fill('address.line', 'Jl. Kenanga No. 5');
+      await stop('address');
+      await tap('address.use');
+      await chooseFirstDay(visit);
+      await stop('site');
+      await tap('draft.toReview');
+      await see('draft.phoneIn.payLater');
+      await stop('review');
     },
   },
   {
