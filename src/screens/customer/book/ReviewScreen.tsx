@@ -201,7 +201,7 @@ function Review({ draft }: { draft: Draft & { startDate: string } }): ReactEleme
       <PaymentTermsNotice priced={priced} />
 
       <Section
-        title={t('orders.job')}
+        title={t('jobs.heading', { count: jobs.length })}
         action={{
           label: t('common.edit'),
           accessibilityLabel: t('draft.review.editJob'),
