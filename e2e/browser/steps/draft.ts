@@ -1,5 +1,7 @@
 import type { Page, Route } from '@playwright/test';
 
+import { limits } from '#contract';
+
 import type { ApiUser } from '../../support/apiUser';
 import type { Device } from '../support/device';
 import { expect, test as base } from '../support/test';
@@ -30,7 +32,7 @@ export async function changeCement(
 }
 
 export async function ordersOf({ call }: ApiUser) {
-  return (await call('listBookings', { query: {} })).items;
+  return (await call('listBookings', { query: { limit: limits.pageSize } })).items;
 }
 
 async function onNextSubmit(page: Page, handle: (route: Route) => Promise<void>): Promise<void> {

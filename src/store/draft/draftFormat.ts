@@ -51,7 +51,7 @@ const origin = z.object({
 const leftOut = z.object({
   name: z.string(),
   nameEn: z.string().nullable(),
-  reason: z.enum(['withdrawn', 'custom', 'noRoom']),
+  reason: z.enum(['withdrawn', 'custom', 'noRoom', 'address']),
 });
 export type LeftOut = z.infer<typeof leftOut>;
 

@@ -65,6 +65,15 @@ test('a repeated order is at today’s prices, and names all that it cannot take
   expect(bookingInputOf({ ...draft, startDate: '2027-01-14' })).toBeNull();
 });
 
+test('an address that she has removed is named, since her usual one takes its place', () => {
+  const moved = { ...order, addressId: null, address: { line: 'Jl. Lama 1' } } as BookingDetail;
+  expect(draftRepeating(moved, offered).leftOut).toContainEqual({
+    name: 'Jl. Lama 1',
+    nameEn: null,
+    reason: 'address',
+  });
+});
+
 test('only workers whose trade is still in the order are asked for, and only if she says so', () => {
   const draft = draftRepeating(order, offered);
   expect(requestedWorkerIdsOf(draft)).toEqual([]);

@@ -74,6 +74,7 @@ export function draftRepeating(order: BookingDetail, offered: Offered): Draft {
       materials: materials.map(materialOffer),
     },
   );
+  const lostAddress = order.addressId === null && order.address;
   return readyDraft('earlierOrder', {
     ...today,
     // She expects today's prices, but not that her ten sacks have become ten kilos.
@@ -85,6 +86,7 @@ export function draftRepeating(order: BookingDetail, offered: Offered): Draft {
         order.materials.filter(({ isCustom }) => isCustom),
       ),
       ...leftOutAs('noRoom', lines.slice(limits.materialLines)),
+      ...leftOutAs('address', lostAddress ? [{ name: lostAddress.line, nameEn: null }] : []),
     ],
   });
 }

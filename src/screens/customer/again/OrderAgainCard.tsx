@@ -11,7 +11,5 @@ export function OrderAgainCard(): ReactElement | null {
   const latest = useBookings().data?.find(
     (order) => order.status === 'completed' && canOrderAgain(order),
   );
-  if (!latest) return null;
-  const subtitle = `${format.title(latest)} · ${format.shortDate(latest.endDate)}`;
-  return <OrderAgain order={latest} subtitle={subtitle} />;
+  return latest ? <OrderAgain order={latest} subtitle={format.title(latest)} /> : null;
 }

@@ -22,6 +22,7 @@ export function BookJobScreen({ route }: ScreenProps<'BookJob'>): ReactElement {
   const t = useT();
   const navigation = useAppNavigation();
   const kind = useOrderKind();
+  const callerName = useDraft(({ phoneIn }) => phoneIn?.name);
   const site = useJobSite();
   const notices = useCatalogueNotices();
   const counts = useRefusedFields();
@@ -70,6 +71,7 @@ export function BookJobScreen({ route }: ScreenProps<'BookJob'>): ReactElement {
   return (
     <Screen
       title={t(kind === 'own' ? 'draft.bookJob' : 'draft.phoneIn.title')}
+      subtitle={callerName}
       onBack={navigation.goBack}
       header={<BookingSteps current="job" />}
       footer={
@@ -90,6 +92,7 @@ export function BookJobScreen({ route }: ScreenProps<'BookJob'>): ReactElement {
           <DraftSummary caption={t(`draft.ready.${source}.caption`)} tone="trust" />
           <Text variant="small" quiet>
             {t('draft.readyHint')}
+            {source === 'earlierOrder' && ` ${t('draft.again.noPhotos')}`}
           </Text>
           <Button
             compact

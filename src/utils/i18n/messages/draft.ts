@@ -40,6 +40,7 @@ export const draft = defineMessages({
     again: {
       action: 'Order again',
       hint: 'The same work at today’s prices',
+      noPhotos: 'The earlier photos are not copied.',
       sameWorkers: 'Ask for the same workers',
       ifFree: '{{names}}, if free on those days',
     },
@@ -83,7 +84,7 @@ export const draft = defineMessages({
         use: 'Use this plan',
       },
       commonJob: {
-        caption: 'With the usual crew and materials',
+        caption: 'Ready to order',
         replaces: 'You have an unfinished order. This job takes its place.',
         use: 'Use this job',
       },
@@ -95,9 +96,10 @@ export const draft = defineMessages({
     },
     leftOut: {
       title: 'Left out of this order',
-      message: 'The total does not include these.',
+      message: 'Check these before you submit.',
       withdrawn: 'No longer offered:',
       custom: 'Written by our staff for the earlier order, and not in the catalogue:',
+      address: 'No longer among your saved addresses:',
       noRoom: 'An order has no room for these as well, so please order them separately:',
     },
     readyHint: 'Only the address and the start date are left to choose.',
@@ -224,7 +226,7 @@ export const draft = defineMessages({
     phoneIn: {
       title: 'Pesanan baru',
       payLater:
-        'Pelanggan baru membayar setelah pesanan dikonfirmasi. Ongkos kirim material sudah termasuk.',
+        'Pelanggan tidak perlu membayar sebelum pesanan dikonfirmasi. Ongkos kirim material sudah termasuk.',
       removeWithdrawn: 'Hapus dari pesanan',
       orderChanged: 'Pesanan berubah sesaat sebelum diajukan. Periksa dulu, lalu ajukan lagi.',
       submitted: 'Pesanan sudah tercatat.',
@@ -252,6 +254,7 @@ export const draft = defineMessages({
     again: {
       action: 'Pesan lagi',
       hint: 'Pekerjaan yang sama, dengan harga hari ini',
+      noPhotos: 'Foto sebelumnya tidak disalin.',
       sameWorkers: 'Minta tukang yang sama',
       ifFree: '{{names}}, jika tersedia pada hari itu',
     },
@@ -296,21 +299,22 @@ export const draft = defineMessages({
         use: 'Pakai rencana ini',
       },
       commonJob: {
-        caption: 'Tukang dan material sudah disiapkan',
+        caption: 'Siap pesan',
         replaces: 'Ada pesanan yang belum selesai Anda isi. Pekerjaan ini akan menggantikannya.',
         use: 'Pakai pekerjaan ini',
       },
       earlierOrder: {
-        caption: 'Seperti sebelumnya, dengan harga hari ini',
+        caption: 'Pesan lagi, harga hari ini',
         replaces: 'Ada pesanan yang belum selesai Anda isi. Pesanan ini akan menggantikannya.',
         use: 'Pesan ini lagi',
       },
     },
     leftOut: {
       title: 'Tidak ikut dalam pesanan ini',
-      message: 'Yang berikut tidak dihitung dalam total.',
+      message: 'Periksa dulu sebelum mengajukan pesanan.',
       withdrawn: 'Sudah tidak tersedia:',
       custom: 'Ditulis staf kami khusus untuk pesanan sebelumnya, dan tidak ada di katalog:',
+      address: 'Sudah tidak ada di alamat tersimpan Anda:',
       noRoom: 'Pesanan ini sudah penuh, jadi silakan pesan yang berikut secara terpisah:',
     },
     readyHint: 'Tinggal pilih alamat dan tanggal mulai.',
