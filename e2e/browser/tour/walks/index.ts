@@ -11,6 +11,7 @@ import { deliveryWalks } from './deliveries';
 import { fieldWalks } from './fields';
 import { homeWalks } from './home';
 import { orderWalks } from './orders';
+import { workerWalks } from './workers';
 
 export const walks: Walk[] = [
   ...accountWalks,
@@ -24,5 +25,6 @@ export const walks: Walk[] = [
   ...aftercareWalks,
   ...byPhoneWalks,
   ...deliveryWalks,
+  ...workerWalks,
   ...businessWalks,
 ];
