@@ -25,7 +25,7 @@ export const workerWalks: Walk[] = [
       await tap('workers.strike.confirm');
       await see('workers.strike.done');
       await stop('struck day');
-      await tap('workers.days.period');
+      await tap(/^Periode?:/);
       await stop('period');
       await tap('workers.days.show');
       await tap('workers.days.later');
