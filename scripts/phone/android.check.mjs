@@ -92,3 +92,14 @@ test('Android has each text in both languages', () => {
     );
   assert.deepEqual(textsIn('values-in'), textsIn('values'));
 });
+
+test("async-storage is given a KSP of our Kotlin's series, under the name that it reads", () => {
+  const library = readText(
+    'node_modules/@react-native-async-storage/async-storage/android/config.gradle',
+  );
+  assert.match(library, /getConfigValueOrDefault\("kspVersion"\)/);
+  assert.match(library, /rootProject\.hasProperty\("AsyncStorage_\$name"\)/);
+  const kotlin = readText('android/build.gradle').match(/kotlinVersion = "(\d+\.\d+)\./)[1];
+  const ksp = readText('android/gradle.properties').match(/^AsyncStorage_kspVersion=(\d+\.\d+)\./m);
+  assert.equal(ksp?.[1], kotlin);
+});
