@@ -13,6 +13,8 @@ const maxPayloadBytes = 4_096;
 
 const dataKey = z.string().refine((key) => !/^(from$|gcm|google)/.test(key), 'Reserved key');
 
+const collapseId = z.string().refine((id) => Buffer.byteLength(id) <= 64, 'BadCollapseId');
+
 const sendRequest = z.strictObject({
   message: z.strictObject({
     token: z.string().min(1),
@@ -22,7 +24,12 @@ const sendRequest = z.strictObject({
       priority: z.enum(['normal', 'high']),
       notification: z.strictObject({ channel_id: z.string(), tag: z.string() }).partial(),
     }),
-    apns: z.strictObject({ payload: z.looseObject({ aps: z.looseObject({}) }) }).optional(),
+    apns: z
+      .strictObject({
+        headers: z.strictObject({ 'apns-collapse-id': collapseId }).optional(),
+        payload: z.looseObject({ aps: z.looseObject({}) }),
+      })
+      .optional(),
   }),
 });
 export type FcmMessage = z.infer<typeof sendRequest>['message'];

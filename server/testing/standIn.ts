@@ -1,7 +1,7 @@
 import { createServer, type IncomingHttpHeaders } from 'node:http';
 import { text } from 'node:stream/consumers';
 
-import { onTestFinished } from 'vitest';
+import { onTestFinished, vi } from 'vitest';
 
 import { listenOnLoopback } from './ports';
 
@@ -12,7 +12,7 @@ export interface ReceivedRequest {
   body: string;
 }
 
-export type StandInAnswer = [status: number, body: object | string] | 'hang up';
+export type StandInAnswer = [status: number, body: object | string] | 'hang up' | 'silence';
 
 /** A loopback HTTP server for the length of one test. Gives its address. */
 export async function startStandIn(
@@ -23,6 +23,7 @@ export async function startStandIn(
       const { method, url: path, headers } = request;
       const answered = answer({ method, path, headers, body });
       if (answered === 'hang up') return response.destroy();
+      if (answered === 'silence') return undefined;
       const [status, content] = answered;
       return response
         .writeHead(status)
@@ -31,4 +32,15 @@ export async function startStandIn(
   });
   onTestFinished(() => server.close().closeAllConnections());
   return `http://127.0.0.1:${await listenOnLoopback(server)}`;
+}
+
+/** Makes the next call with this time limit give up at once, so that no test sits through it. */
+export function hurryTimeout(limitMs: number): void {
+  const timeout = AbortSignal.timeout.bind(AbortSignal);
+  const spy = vi.spyOn(AbortSignal, 'timeout').mockImplementation((ms) => {
+    if (ms !== limitMs) return timeout(ms);
+    spy.mockRestore();
+    return timeout(100);
+  });
+  onTestFinished(() => spy.mockRestore());
 }

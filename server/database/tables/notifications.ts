@@ -19,6 +19,8 @@ export interface NotificationTables {
     /** When a process may next try to push it. Null when there is nothing left to push. */
     pushDueAt: number | null;
     pushAttempts: number;
+    /** When FCM last took it for one of her phones. */
+    pushedAt: number | null;
     /** Between attempts: digests of the tokens that need no other one. */
     settledTokens: JSONColumnType<string[] | null, string | null, string | null>;
   };

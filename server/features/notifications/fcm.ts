@@ -78,6 +78,8 @@ export function fcmSender({ baseUrl, projectId, accessToken }: FcmOptions): Send
 }
 
 function messageFor(token: string, push: Push): object {
+  // A chat keeps one entry in the tray, and a push repeated after a crash replaces itself.
+  const trayEntry = push.consultationId ?? push.id;
   return {
     token,
     // A character takes at most six bytes as JSON, so these always fit FCM's 4,096.
@@ -87,12 +89,12 @@ function messageFor(token: string, push: Push): object {
       ...(push.bookingId && { bookingId: push.bookingId }),
       ...(push.consultationId && { consultationId: push.consultationId }),
     },
-    // A chat keeps one entry in the tray, and a push repeated after a crash replaces itself.
     android: {
       priority: 'high',
-      notification: { channel_id: androidChannel, tag: push.consultationId ?? push.id },
+      notification: { channel_id: androidChannel, tag: trayEntry },
     },
-    apns: { payload: { aps: { sound: 'default' } } },
+    // A UUID is well within the 64 bytes that APNs allows.
+    apns: { headers: { 'apns-collapse-id': trayEntry }, payload: { aps: { sound: 'default' } } },
   };
 }
 

@@ -13,6 +13,7 @@ import {
 import { claimedChat, say } from '../../testing/chats';
 import { fcmFailures, startFcmStandIn } from '../../testing/fcmStandIn';
 import { openFirm } from '../../testing/firm';
+import { hurryTimeout, startStandIn } from '../../testing/standIn';
 import { fcmSender } from './fcm';
 import { notify } from './notify';
 import { leaseMs, pushNextBatch } from './pushes';
@@ -109,6 +110,67 @@ describe('what is pushed', () => {
   );
 });
 
+describe('a lively chat', () => {
+  async function chatOn(on: TestServer) {
+    const { id, customer, consultant } = await claimedChat(on);
+    const phone = await registerPhone(customer);
+    const socket = await consultant.connect();
+    async function write(...texts: string[]) {
+      for (const text of texts) {
+        await say(socket, id, text);
+        await pass(0, on);
+      }
+    }
+    const pushed = () => phone.delivered().map(({ notification }) => notification.body);
+    return { id, customer, phone, write, pushed };
+  }
+  const burst = ['1', '2', '3', '4', '5'];
+
+  it('gets five pushes at once, then its latest every three minutes, in one tray entry', async () => {
+    const { id, customer, phone, write, pushed } = await chatOn(server);
+    await write(...burst, ...Array.from({ length: 20 }, () => 'More'), 'Last');
+    await tell(server, customer, 'Not the chat');
+    await pass(3 * minute - 1);
+    expect(pushed()).toEqual([...burst, 'Not the chat']);
+    await pass(1);
+    expect(pushed().slice(6)).toEqual(['Last']);
+    expect(phone.delivered().at(-1)).toMatchObject({
+      android: { notification: { tag: id } },
+      apns: { headers: { 'apns-collapse-id': id } },
+    });
+
+    await write('Read before its turn');
+    await customer.call('markNotificationsRead', { body: { consultationId: id } });
+    await pass(15 * minute);
+    await write('After a pause', 'And another');
+    expect(pushed().slice(7)).toEqual(['After a pause', 'And another']);
+  });
+
+  it('never puts a retried push over a later one, and retries the last', async () => {
+    const { phone, write, pushed } = await chatOn(server);
+    fcm.refuseNext(phone.token, fcmFailures.unavailable);
+    fcm.refuseNext(phone.token, fcmFailures.unavailable);
+    await write('First', 'Second');
+    await pass(hour);
+    expect(pushed()).toEqual(['Second']);
+  });
+
+  it('has its waiting push sent once after a restart, by one of two processes', async () => {
+    const { storage } = await serverThatNeverSends();
+    const first = await serverForTest({ storage, fcm: fcm.options });
+    const { write, pushed } = await chatOn(first);
+    await write(...burst, 'More', 'Last');
+    await first.close();
+
+    const others = [];
+    for (const _ of [1, 2]) others.push(await serverForTest({ storage, fcm: fcm.options }));
+    await Promise.all(others.map((other) => pass(3 * minute - 1, other)));
+    expect(pushed()).toEqual(burst);
+    await Promise.all(others.map((other) => pass(1, other)));
+    expect(pushed()).toEqual([...burst, 'Last']);
+  });
+});
+
 describe("FCM's refusals", () => {
   it.each([
     ['unregistered', false],
@@ -177,11 +239,18 @@ describe("FCM's refusals", () => {
     expect([phone.attempts().length, tablet.attempts().length]).toEqual([1, 2]);
   });
 
-  it('tries again when FCM cannot be reached', async () => {
+  it('tries again when FCM cannot be reached, or never answers', async () => {
     const gone = await startFcmStandIn();
     await gone.close();
     const push = { id: '1', title: 'Hello', body: '', bookingId: null, consultationId: null };
     expect(await fcmSender(gone.options)('token', push)).toMatchObject({ result: 'later' });
+
+    const silent = { ...gone.options, baseUrl: await startStandIn(() => 'silence') };
+    hurryTimeout(15 * second);
+    expect(await fcmSender(silent)('token', push)).toMatchObject({
+      result: 'later',
+      reason: expect.stringContaining('TimeoutError'),
+    });
   });
 });
 

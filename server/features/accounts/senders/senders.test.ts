@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { minute } from '../../../basics/time';
+import { minute, second } from '../../../basics/time';
 import { serveOptions } from '../../../cli/options';
 import {
   serverForTest,
@@ -8,6 +8,7 @@ import {
   type ReceivedRequest,
   type StandInAnswer,
 } from '../../../testing';
+import { hurryTimeout } from '../../../testing/standIn';
 
 const phone = '+6281234567890';
 const ask = { body: { phone } };
@@ -148,6 +149,15 @@ describe.each([
     const log = server.logLines.join();
     for (const code of codes) expect(log).toContain(`"code":${code}`);
     expect(log).not.toContain(phone.slice(3));
+  });
+
+  it('gives up on an answer that never comes', async () => {
+    const { server, failures } = await sendingThrough(provider);
+    failures.push('silence');
+    hurryTimeout(10 * second);
+    expect(await server.anonymous.refusal('requestCode', ask)).toMatchObject({
+      code: 'CODE_NOT_SENT',
+    });
   });
 
   it('leaves the earlier code working', async () => {
