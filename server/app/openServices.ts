@@ -11,7 +11,7 @@ import {
 /** What a command or a test chooses. The rest of the services follow from it. */
 export interface ServiceOptions extends Pick<
   Services,
-  'clock' | 'log' | 'photoStore' | 'codeSender' | 'allowances' | 'isDemo'
+  'clock' | 'log' | 'photoStore' | 'codeSender' | 'allowances' | 'isDemo' | 'reviewSignIn'
 > {
   database: DatabaseLocation;
   /** Left out, no pushes are sent. */

@@ -134,6 +134,12 @@ describe('settings', () => {
     expect(() => serveOptions({ ...trial, ...settings })).toThrow(message);
   });
 
+  it('tell a storage key to list the bucket, without which S3 refuses to say that a photo is missing', () => {
+    expect(() => serveOptions({ ...trial, S3_BUCKET_URL: 'https://photos.example' })).toThrow(
+      /S3_ACCESS_KEY_ID is not set.*list the bucket/,
+    );
+  });
+
   it('never repeat a value, which may hold a password', () => {
     expect(() => serveOptions({ ...trial, DATABASE_URL: 'mysql://firm:hunter2@db' })).toThrow(
       /^DATABASE_URL is not valid(?!.*hunter2)/,

@@ -47,6 +47,7 @@ program
       ),
       describeSettings('With OTP_PROVIDER=whatsapp', settings.whatsAppSettings),
       describeSettings('With OTP_PROVIDER=twilio', settings.twilioSettings),
+      describeSettings("To let an app store's reviewer sign in", settings.reviewSettings),
       describeSettings('To send push notifications', settings.fcmSettings),
       describeSettings('To keep photos in an S3-compatible store', settings.s3Settings),
       limitsHelp,

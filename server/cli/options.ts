@@ -18,6 +18,7 @@ import {
   networkSettings,
   providerSettings,
   readSettings,
+  reviewSettings,
   s3Settings,
   serverSettings,
   storageSettings,
@@ -45,6 +46,7 @@ export function serveOptions(environment: Environment): ServerOptions {
     ...serviceOptions(environment, false),
     http: { ...httpOptions(environment), host: HOST, trustedProxies: TRUST_PROXY },
     codeSender: codeSender(environment),
+    reviewSignIn: isAnySet(reviewSettings, environment) ? reviewSignIn(environment) : undefined,
     fcm: isAnySet(fcmSettings, environment) ? fcm(environment) : undefined,
   };
 }
@@ -90,9 +92,17 @@ export function dataPaths(environment: Environment, isDemo: boolean): DataPaths 
 
 function httpOptions(
   environment: Environment,
-): Pick<ServerOptions['http'], 'port' | 'webDir' | 'mapTileUrl'> {
-  const { PORT, WEB_DIR, MAP_TILE_URL } = readSettings(serverSettings, environment);
-  return { port: PORT, webDir: resolve(WEB_DIR ?? installedWebDir), mapTileUrl: MAP_TILE_URL };
+): Pick<ServerOptions['http'], 'port' | 'webDir' | 'mapTileUrl' | 'mapTileCredit'> {
+  const { PORT, WEB_DIR, MAP_TILE_URL, MAP_TILE_CREDIT } = readSettings(
+    serverSettings,
+    environment,
+  );
+  return {
+    port: PORT,
+    webDir: resolve(WEB_DIR ?? installedWebDir),
+    mapTileUrl: MAP_TILE_URL,
+    mapTileCredit: MAP_TILE_CREDIT,
+  };
 }
 
 function bucket(environment: Environment): PhotoStore {
@@ -108,6 +118,11 @@ function bucket(environment: Environment): PhotoStore {
 function fcm(environment: Environment): FcmOptions {
   const { FCM_PROJECT_ID, FCM_KEY_FILE } = readSettings(fcmSettings, environment);
   return googleFcm(FCM_PROJECT_ID, FCM_KEY_FILE);
+}
+
+function reviewSignIn(environment: Environment): ServerOptions['reviewSignIn'] {
+  const { REVIEW_PHONE, REVIEW_CODE } = readSettings(reviewSettings, environment);
+  return { phone: REVIEW_PHONE, code: REVIEW_CODE };
 }
 
 function codeSender(environment: Environment): CodeSender {

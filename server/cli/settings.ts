@@ -3,6 +3,8 @@ import { isIP } from 'node:net';
 
 import * as z from 'zod';
 
+import { codeLengths, fields } from '#contract';
+
 import { SetupError } from '../basics/setupError';
 
 export type Environment = Record<string, string | undefined>;
@@ -58,6 +60,11 @@ export const serverSettings = z.object({
     .refine((url) => ['{z}', '{x}', '{y}'].every((part) => url.includes(part)))
     .default('https://tile.openstreetmap.org/{z}/{x}/{y}.png')
     .describe("the web map's tile address, with {z}, {x} and {y} (OpenStreetMap's)"),
+  MAP_TILE_CREDIT: z
+    .string()
+    .max(200)
+    .default('© OpenStreetMap contributors')
+    .describe("the credit that the tiles' provider asks for, as plain text (OpenStreetMap's)"),
   LOG_LEVEL: z
     .enum(['debug', 'info', 'warn', 'error', 'silent'])
     .optional()
@@ -111,7 +118,9 @@ export const whatsAppSettings = z.object({
     .describe("the template's language code for English (unset: Indonesian for everyone)"),
   WHATSAPP_API_URL: webAddress
     .default('https://graph.facebook.com/v25.0')
-    .describe("the Cloud API's address (https://graph.facebook.com/v25.0)"),
+    .describe(
+      "the Graph API's address and version (https://graph.facebook.com/v25.0, which ends on 29 July 2028)",
+    ),
 });
 
 export const twilioSettings = z.object({
@@ -126,10 +135,21 @@ export const twilioSettings = z.object({
     .describe("the API's address (https://api.twilio.com/2010-04-01)"),
 });
 
+export const reviewSettings = z.object({
+  REVIEW_PHONE: fields.phone.describe('an Indonesian mobile number of your own that no staff use'),
+  REVIEW_CODE: z
+    .string()
+    .regex(/^\d+$/)
+    .length(codeLengths.sent)
+    .describe(`the ${codeLengths.sent} digits that sign it in as a customer, with no message sent`),
+});
+
 export const s3Settings = z.object({
   S3_BUCKET_URL: webAddress.describe("a private bucket's address, by host or by path"),
   S3_REGION: secret.default('us-east-1').describe("the bucket's region (us-east-1)"),
-  S3_ACCESS_KEY_ID: secret.describe('the ID of a key that can read, write and delete objects'),
+  S3_ACCESS_KEY_ID: secret.describe(
+    'the ID of a key that can list the bucket, and read, write and delete its objects',
+  ),
   S3_SECRET_ACCESS_KEY: secret.describe("that key's secret"),
 });
 

@@ -20,6 +20,8 @@ export interface Services {
   allowances: Allowances;
   /** The demo shows sign-in codes to whoever asks for them. */
   isDemo: boolean;
+  /** Lets an app store's reviewer in as a customer, with a code that never changes. */
+  reviewSignIn?: { phone: string; code: string };
 }
 
 export interface Clock {

@@ -93,6 +93,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
       trustedProxies: [],
       webDir: join(storage.dataDir, 'web'),
       mapTileUrl: 'https://tiles.example/{z}/{x}/{y}.png',
+      mapTileCredit: '© Example Tiles',
       ...http,
     },
   });

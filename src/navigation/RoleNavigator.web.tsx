@@ -2,7 +2,7 @@ import { createElement, useEffect, useState, type ReactElement } from 'react';
 
 import type { Role } from '#contract';
 
-import { TileUrlContext } from '../components/platform/tileUrl.web';
+import { TilesContext } from '../components/platform/tiles.web';
 import { ErrorState, Screen, Skeleton } from '../components/ui';
 import { useServerInfo } from '../store/queries/signIn';
 
@@ -15,7 +15,7 @@ const downloads: Record<Role, () => Promise<ReactElement>> = {
 };
 
 export function RoleNavigator({ role }: { role: Role }): ReactElement {
-  const tileUrl = useServerInfo().data?.mapTileUrl;
+  const tiles = useServerInfo().data;
 
   // Not `lazy`: Suspense holds its fallback for 300 ms, even when the screens come from the cache.
   const [navigators, setNavigators] = useState<Partial<Record<Role, ReactElement>>>({});
@@ -29,13 +29,13 @@ export function RoleNavigator({ role }: { role: Role }): ReactElement {
   useEffect(() => () => window.history.replaceState(null, '', import.meta.env.BASE_URL), []);
 
   return (
-    <TileUrlContext value={tileUrl}>
+    <TilesContext value={tiles}>
       {navigators[role] ?? (
         <Screen>
           <Skeleton />
         </Screen>
       )}
-    </TileUrlContext>
+    </TilesContext>
   );
 }
 

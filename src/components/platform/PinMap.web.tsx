@@ -3,7 +3,7 @@ import { useT } from '../../utils/i18n';
 import { Text } from '../ui/Text';
 import type { WebMap } from './leafletMap.web';
 import { PinFrame } from './PinFrame';
-import { TileUrlContext } from './tileUrl.web';
+import { TilesContext } from './tiles.web';
 import type { PinMapProps } from './types';
 import { usePinPosition } from './usePinPosition';
 
@@ -14,7 +14,7 @@ const fill = { position: 'absolute', inset: 0, zIndex: 0, background: 'none' } a
 
 export function PinMap(props: PinMapProps): ReactElement | null {
   const t = useT();
-  const tileUrl = useContext(TileUrlContext);
+  const tiles = useContext(TilesContext);
   const element = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<WebMap>();
   const [hasFailed, setFailed] = useState(false);
@@ -26,7 +26,7 @@ export function PinMap(props: PinMapProps): ReactElement | null {
   }));
 
   useEffect(() => {
-    if (!tileUrl) return undefined;
+    if (!tiles) return undefined;
     let shown: WebMap | undefined;
     let isMounted = true;
     // Most visits never see a map, so Leaflet is fetched only now.
@@ -35,7 +35,7 @@ export function PinMap(props: PinMapProps): ReactElement | null {
         if (!isMounted || !element.current) return;
         shown = showMap(element.current, {
           ...startingOptions(),
-          tileUrl,
+          tiles,
           onSettle: (to) => onSettle(to),
         });
         setMap(shown);
@@ -46,9 +46,9 @@ export function PinMap(props: PinMapProps): ReactElement | null {
       isMounted = false;
       shown?.remove();
     };
-  }, [tileUrl]);
+  }, [tiles]);
 
-  if (hasFailed || !tileUrl) return <Text quiet>{t('pickers.mapFailed')}</Text>;
+  if (hasFailed || !tiles) return <Text quiet>{t('pickers.mapFailed')}</Text>;
   return (
     <PinFrame>
       <div ref={element} role="application" aria-label={t('pickers.map')} style={fill} />

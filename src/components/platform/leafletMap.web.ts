@@ -2,9 +2,10 @@ import { control, map as createMap, tileLayer } from 'leaflet';
 import 'leaflet/dist/leaflet.css';
 import './leafletMap.web.css';
 import type { Position } from '../../utils/device/types';
+import type { Tiles } from './tiles.web';
 
-const attribution =
-  '© <a href="https://www.openstreetmap.org/copyright" target="_blank">OpenStreetMap</a> contributors';
+const osmLink =
+  '<a href="https://www.openstreetmap.org/copyright" target="_blank">OpenStreetMap</a>';
 const streetZoom = 16;
 
 export interface WebMap {
@@ -14,15 +15,21 @@ export interface WebMap {
 
 interface Options {
   centre: Position;
-  tileUrl: string;
+  tiles: Tiles;
   zoomInTitle: string;
   zoomOutTitle: string;
   onSettle: (position: Position) => void;
 }
 
+/** Leaflet takes HTML. OpenStreetMap asks for a link wherever it is named. */
+function creditAsHtml(credit: string): string {
+  const text = Object.assign(document.createElement('span'), { textContent: credit });
+  return text.innerHTML.replace('OpenStreetMap', osmLink);
+}
+
 export function showMap(
   element: HTMLElement,
-  { centre, tileUrl, onSettle, ...titles }: Options,
+  { centre, tiles, onSettle, ...titles }: Options,
 ): WebMap {
   const map = createMap(element, {
     center: centre,
@@ -37,8 +44,8 @@ export function showMap(
   });
   map.attributionControl.setPrefix(false);
   control.zoom(titles).addTo(map);
-  tileLayer(tileUrl, {
-    attribution,
+  tileLayer(tiles.mapTileUrl, {
+    attribution: creditAsHtml(tiles.mapTileCredit),
     maxZoom: 19,
     // OpenStreetMap refuses requests that do not say which site they come from.
     referrerPolicy: 'origin',
