@@ -91,3 +91,23 @@ test('the settings phase needs HTTPS for a release, and bundles Firebase if it i
   await build('Release', 'https://renovasi.example');
   assert.ok(existsSync(`${root}/App/GoogleService-Info.plist`));
 });
+
+test('the privacy manifest names all that is kept, the refund account included', () => {
+  const kinds = readPlist('Renovasi/PrivacyInfo.xcprivacy').NSPrivacyCollectedDataTypes.map(
+    (entry) => entry.NSPrivacyCollectedDataType.replace('NSPrivacyCollectedDataType', ''),
+  );
+  assert.deepEqual(kinds.sort(), [
+    'CustomerSupport',
+    'DeviceID',
+    'EmailsOrTextMessages',
+    'Name',
+    'OtherUserContent',
+    'PaymentInfo',
+    'PhoneNumber',
+    'PhotosorVideos',
+    'PhysicalAddress',
+    'PreciseLocation',
+    'PurchaseHistory',
+    'UserID',
+  ]);
+});

@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react';
 
+import { useBackButton } from '../../components/platform/useBackButton';
+import { usePublicPage } from '../../components/platform/usePublicPage';
 import { ActionBar, Button, FormField, Notice, Screen } from '../../components/ui';
 import { useSignOutReason } from '../../store/queries/signIn';
 import { useT } from '../../utils/i18n';
 import type { CodeRequests } from '../shared/account/useCodeRequests';
 import { usePhoneForm } from '../shared/account/usePhoneForm';
 import { LanguageSwitch } from '../shared/LanguageSwitch';
+import { PrivacyPage } from '../shared/PrivacyPage';
 import { DemoAccounts } from './DemoAccounts';
 import { Heading } from './Heading';
 import { Welcome } from './Welcome';
@@ -24,7 +27,9 @@ export function PhoneStep({ initialPhone, codes, onContinue }: Props): ReactElem
     codes,
     onContinue,
   );
+  const privacy = usePublicPage('privacy');
 
+  if (privacy.isOpen) return <Privacy onBack={privacy.close} />;
   return (
     <Screen
       footer={
@@ -60,6 +65,17 @@ export function PhoneStep({ initialPhone, codes, onContinue }: Props): ReactElem
         }}
       />
       <LanguageSwitch />
+      <Button
+        variant="text"
+        tone="neutral"
+        label={t('profile.privacy.title')}
+        onPress={privacy.open}
+      />
     </Screen>
   );
+}
+
+function Privacy({ onBack }: { onBack: () => void }): ReactElement {
+  useBackButton(onBack);
+  return <PrivacyPage onBack={onBack} />;
 }

@@ -8,6 +8,10 @@ export const accountWalks: Walk[] = [
       const { tap, fill, see, stop, loseServer, regainServer } = await open('visitor');
       await see('auth.demoTitle');
       await stop('phone number');
+      await tap('profile.privacy.title');
+      await see('profile.privacy.kept.title');
+      await stop('privacy, signed out');
+      await tap('common.back');
       await fill('auth.phone', '+1 415 555 0100');
       await tap('auth.sendCode');
       await see('issues.PHONE_COUNTRY');

@@ -58,11 +58,11 @@ export const profile = defineMessages({
       title: 'Privacy',
       kept: {
         title: 'What we keep',
-        body: 'Your name, phone number, addresses, orders, payment proofs, chats and photos. Photos are stored without their location data. Your location is read only when you ask for it, to place the map pin.',
+        body: 'Your name, phone number, addresses, orders, payments and their proofs, problem reports, ratings, chats and photos. If you are owed a refund, we keep the bank, account number and holder that you give for it. When you order by phone, an operator records the same details under your number. Photos are stored without their location data. Your location is read only when you ask for it, to place the map pin.',
       },
       seen: {
         title: 'Who sees it',
-        body: 'Our operators see your orders and payments, and give the crew the address and the job. Only you and your consultant can open a chat. Other customers see nothing of yours.',
+        body: 'Our operators see your orders, payments and refund account, and give the crew the address and the job. Only you and your consultant can open a chat. Other customers see nothing of yours.',
       },
       services: {
         title: 'Outside services',
@@ -136,11 +136,11 @@ export const profile = defineMessages({
       title: 'Privasi',
       kept: {
         title: 'Yang kami simpan',
-        body: 'Nama, nomor HP, alamat, pesanan, bukti pembayaran, chat, dan foto Anda. Foto disimpan tanpa data lokasi yang disisipkan kamera. Posisi Anda hanya dibaca saat Anda memintanya, untuk menaruh pin di peta.',
+        body: 'Nama, nomor HP, alamat, pesanan, pembayaran beserta buktinya, laporan masalah, penilaian, chat, dan foto Anda. Jika ada dana yang harus dikembalikan, kami menyimpan nama bank, nomor rekening, dan nama pemilik rekening yang Anda berikan. Jika Anda memesan lewat telepon, operator mencatat data yang sama atas nomor Anda. Foto disimpan tanpa data lokasi yang disisipkan kamera. Posisi Anda hanya dibaca saat Anda memintanya, untuk menaruh pin di peta.',
       },
       seen: {
         title: 'Siapa yang melihat',
-        body: 'Operator kami melihat pesanan dan pembayaran Anda, lalu memberi tahu alamat dan pekerjaannya kepada tukang. Chat hanya bisa dibuka oleh Anda dan konsultan Anda. Pelanggan lain tidak melihat data Anda.',
+        body: 'Operator kami melihat pesanan, pembayaran, dan rekening pengembalian dana Anda, lalu memberi tahu alamat dan pekerjaannya kepada tukang. Chat hanya bisa dibuka oleh Anda dan konsultan Anda. Pelanggan lain tidak melihat data Anda.',
       },
       services: {
         title: 'Layanan pihak lain',
