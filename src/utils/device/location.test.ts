@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { phone } from '../../../e2e/native/support/phone';
 import { currentPosition } from './location';
 
@@ -17,4 +18,21 @@ test.each([
 ] as const)('%s is reported as %s', async (state, status) => {
   phone.location.state = state;
   expect(await currentPosition()).toEqual({ status });
+});
+
+test('an approximate position is called so, and Android asks for it once', async () => {
+  phone.location.state = 'approximate';
+  const { position } = phone.location;
+  expect(await currentPosition()).toEqual({ status: 'approximate', position });
+  expect(phone.location.timesAsked).toBe(Platform.OS === 'android' ? 1 : 0);
+});
+
+test('a phone that finds no signal is given up on in 16 seconds', async () => {
+  jest.useFakeTimers();
+  phone.location.state = 'silent';
+  const onResult = jest.fn();
+  void currentPosition().then(onResult);
+  await jest.advanceTimersByTimeAsync(16_000);
+  jest.useRealTimers();
+  expect(onResult).toHaveBeenCalledWith({ status: 'unavailable' });
 });

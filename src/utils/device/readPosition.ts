@@ -3,11 +3,19 @@ import type { PositionResult } from './types';
 // Left alone, a phone waits ten minutes and accepts a position of any age.
 const patience = { timeout: 8_000, maximumAge: 60_000 };
 const permissionDenied = 1;
+/** Wi-Fi knows the street. A mast, or a phone set to "approximate", is off by a kilometre or more. */
+const roughestMetres = 200;
+
+interface Coordinates {
+  latitude: number;
+  longitude: number;
+  accuracy: number;
+}
 
 /** The part of the W3C geolocation API that browsers and the phone library share. */
 interface Geolocation {
   getCurrentPosition(
-    onPosition: (position: { coords: { latitude: number; longitude: number } }) => void,
+    onPosition: (position: { coords: Coordinates }) => void,
     onError: (error: { code: number }) => void,
     options: typeof patience & { enableHighAccuracy: boolean },
   ): void;
@@ -23,7 +31,10 @@ function attempt(geolocation: Geolocation, enableHighAccuracy: boolean): Promise
   return new Promise((resolve) => {
     geolocation.getCurrentPosition(
       ({ coords }) =>
-        resolve({ status: 'found', position: { lat: coords.latitude, lng: coords.longitude } }),
+        resolve({
+          status: coords.accuracy > roughestMetres ? 'approximate' : 'found',
+          position: { lat: coords.latitude, lng: coords.longitude },
+        }),
       ({ code }) => resolve({ status: code === permissionDenied ? 'denied' : 'unavailable' }),
       { ...patience, enableHighAccuracy },
     );

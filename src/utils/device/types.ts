@@ -9,7 +9,11 @@ export interface Position {
 }
 
 export type PositionResult =
-  { status: 'found'; position: Position } | { status: 'denied' } | { status: 'unavailable' };
+  | { status: 'found'; position: Position }
+  /** Near, but not good enough to find a house by. */
+  | { status: 'approximate'; position: Position }
+  | { status: 'denied' }
+  | { status: 'unavailable' };
 
 export type CurrentPosition = () => Promise<PositionResult>;
 

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { cityKey, defaultCentre, findCity, knownCities, type Address, type City } from '#contract';
+import { cityKey, defaultCentre, findCity, knownCities, type City, type Place } from '#contract';
 
 import type { Position } from '../../../utils/device/types';
 
@@ -14,6 +14,8 @@ export interface Pin {
   isFarFromCity: boolean;
   isEdited: boolean;
   place: (position: Position) => void;
+  /** Moves the map to a place that is only roughly hers. A placed pin stays. */
+  lookNear: (position: Position) => void;
   clear: () => void;
   /** Gives a pin that was placed before any city was named to this one. */
   adopt: (cityName: string) => void;
@@ -24,14 +26,16 @@ interface Placing extends Position {
 }
 
 /** A pin belongs to the city under which it was placed, so naming another one drops it. */
-export function usePin(cities: City[], cityName: string, address: Address | undefined): Pin {
+export function usePin(cities: City[], cityName: string, address: Place | undefined): Pin {
   const [edit, setEdit] = useState<Placing | null>();
+  const [nearby, setNearby] = useState<Placing | null>(null);
   const saved = address?.pinPlaced ? address : null;
   const placing = edit === undefined ? saved : edit;
-  const placed =
-    placing && ['', cityKey(cityName)].includes(cityKey(placing.city)) ? placing : null;
+  const ifInCity = (spot: Placing | null): Placing | null =>
+    spot && ['', cityKey(cityName)].includes(cityKey(spot.city)) ? spot : null;
+  const placed = ifInCity(placing);
   const centre = findCity(cities, cityName) ?? findCity(knownCities, cityName);
-  const { lat, lng } = placed ?? centre ?? cities[0] ?? defaultCentre;
+  const { lat, lng } = placed ?? ifInCity(nearby) ?? centre ?? cities[0] ?? defaultCentre;
 
   return {
     position: { lat, lng },
@@ -40,9 +44,14 @@ export function usePin(cities: City[], cityName: string, address: Address | unde
       centre !== undefined && Math.hypot(lat - centre.lat, lng - centre.lng) > cityReachDegrees,
     isEdited: edit !== undefined,
     place: (position) => setEdit({ ...position, city: cityName }),
-    clear: () => setEdit(null),
+    lookNear: (position) => setNearby({ ...position, city: cityName }),
+    clear() {
+      setEdit(null);
+      setNearby(null);
+    },
     adopt(city) {
       if (placing?.city === '') setEdit({ ...placing, city });
+      if (nearby?.city === '') setNearby({ ...nearby, city });
     },
   };
 }
