@@ -41,6 +41,14 @@ export default defineConfig(
     rules: {
       'no-console': 'error',
       'no-restricted-globals': ['error', { name: 'Intl', message: 'It varies by phone.' }],
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'react-native',
+          importNames: ['Modal'],
+          message: 'Use Dialog or DialogHost, which wait until iOS can present it.',
+        },
+      ],
       'no-restricted-syntax': [
         'error',
         {

@@ -49,3 +49,12 @@ body {
 textarea {
   field-sizing: content;
 }
+
+/* A pinch zooms the photo, not the page behind it. */
+#photo-still {
+  touch-action: none;
+}
+
+#photo-scrolling {
+  touch-action: pan-y;
+}

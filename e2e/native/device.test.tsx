@@ -102,6 +102,16 @@ describe('the map pin', () => {
     expect(await saved()).toMatchObject(house);
   });
 
+  test('with approximate location the map moves near, and the pin counts as not placed', async () => {
+    phone.location.state = 'approximate';
+    phone.location.position = { lat: -6.93, lng: 107.63 };
+    const { saved } = await newAddressIn('Bandung');
+    await press('Use my current location');
+    await see('Your location is only approximate');
+    await until(() => expect(pinPosition()).toEqual(phone.location.position));
+    expect(await saved()).toMatchObject({ pinPlaced: false });
+  });
+
   test('with location allowed it moves to where the phone is', async () => {
     phone.location.position = { lat: -6.93, lng: 107.63 };
     const { saved } = await newAddressIn('Bandung');
@@ -109,6 +119,15 @@ describe('the map pin', () => {
     await until(() => expect(pinPosition()).toEqual(phone.location.position));
     expect(await saved()).toMatchObject(phone.location.position);
   });
+});
+
+test('the privacy page opens from sign-in, and keeps the number that was typed', async () => {
+  await openApp();
+  await type('Phone number', '0812');
+  await press('Privacy');
+  await see(/If you are owed a refund, we keep the bank/);
+  await (Platform.OS === 'android' ? pressBackButton() : press('Back'));
+  expect(await seeSignIn()).toHaveDisplayValue('0812');
 });
 
 describe('photos', () => {

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler, DeviceEventEmitter } from 'react-native';
 import type { Position } from '../../../src/utils/device/types';
-import { topDialog } from './user';
+import { topDialog, until } from './user';
 
 /** Where the map's pin points. */
 export function pinPosition(): Position {
@@ -15,6 +15,7 @@ export async function dragMapTo({ lat, lng }: Position): Promise<void> {
 
 /** Picks `YYYY-MM-DD`, today or later, in an open date picker. */
 export async function pickDay(day: string): Promise<void> {
+  await until(() => screen.getByTestId('next-month'));
   for (let month = 0; month < 24 && !screen.queryByTestId(`day-${day}`); month++) {
     await fireEvent.press(screen.getByTestId('next-month'));
   }

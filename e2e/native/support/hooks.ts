@@ -1,9 +1,12 @@
 import { format } from 'node:util';
+import { transitionsEnd } from '../../../src/utils/device/transitions';
 import { phone } from './phone';
 import { removeFiles } from './standIns/disk';
 import { relay } from './standIns/network';
 
-beforeEach(() => {
+beforeEach(async () => {
+  // The last test's dialogs are still leaving.
+  await transitionsEnd();
   for (const part of Object.values(phone)) part.reset();
 });
 

@@ -2,6 +2,7 @@ import { documentModules } from './standIns/documents';
 import { locationModules } from './standIns/location';
 import { networkModules, relay } from './standIns/network';
 import { photoModules } from './standIns/photos';
+import { presenterModules } from './standIns/presenter';
 import { pushModules } from './standIns/push';
 import { systemModules } from './standIns/system';
 import { PhoneFormData } from './standIns/uploads';
@@ -12,6 +13,7 @@ const nativeModules = {
   ...locationModules,
   ...networkModules,
   ...photoModules,
+  ...presenterModules,
   ...pushModules,
   ...systemModules,
   ...viewModules,

@@ -1,5 +1,6 @@
 /** What a user does and sees. Each step waits until it is possible. */
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { isInTransition } from '../../../src/utils/device/transitions';
 
 type Name = string | RegExp;
 export type Element = ReturnType<typeof screen.getByText>;
@@ -24,8 +25,13 @@ function withScreenText(error: Error): Error {
   return error;
 }
 
+/** Between two dialogs the screen behind them shows, and is not yet what the user acts on. */
 export function until<Result>(check: () => Result): Promise<Result> {
-  return waitFor(check, { onTimeout: withScreenText });
+  const checkWhenStill = (): Result => {
+    if (isInTransition()) throw new Error('A dialog is still arriving or leaving');
+    return check();
+  };
+  return waitFor(checkWhenStill, { onTimeout: withScreenText });
 }
 
 export function button(name: Name, role = 'button'): Element {

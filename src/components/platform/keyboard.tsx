@@ -1,34 +1,44 @@
 import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import {
   KeyboardAvoidingView,
-  KeyboardAwareScrollView,
   KeyboardProvider as ControllerProvider,
+  useKeyboardState,
 } from 'react-native-keyboard-controller';
 import type { KeyboardAvoiderProps, KeyboardProviderProps, KeyboardScrollViewProps } from './types';
-
-// Room under the focused field for its error and for a bottom bar that rides on the keyboard.
-const roomBelowField = 120;
+import { useFieldInView } from './useFieldInView';
 
 export function KeyboardProvider({ children }: KeyboardProviderProps): ReactElement {
   return <ControllerProvider>{children}</ControllerProvider>;
 }
 
-/** Fills its parent and shrinks as the keyboard opens, so that its last child stays in view. */
-export function KeyboardAvoider({ children, style }: KeyboardAvoiderProps): ReactElement {
+/** Fills its parent and shrinks as the keyboard opens. Nothing else makes room for the keyboard. */
+export function KeyboardAvoider({ children, homeBar }: KeyboardAvoiderProps): ReactElement {
   return (
-    <KeyboardAvoidingView behavior="padding" automaticOffset style={[{ flex: 1 }, style]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      automaticOffset
+      keyboardVerticalOffset={-homeBar}
+      style={styles.fill}
+      // Focus in a dialog must not scroll the screen that it is written in.
+      onFocus={(event) => event.stopPropagation()}
+    >
       {children}
     </KeyboardAvoidingView>
   );
 }
 
-/** Scrolls the focused field into view, and lets a button be pressed with the keyboard open. */
+/**
+ * For use inside a `KeyboardAvoider`. It keeps the focused field in view, and lets a button be
+ * pressed with the keyboard open. The library's own would add the keyboard's height a second time.
+ */
 export function KeyboardScrollView(props: KeyboardScrollViewProps): ReactElement {
-  return (
-    <KeyboardAwareScrollView
-      bottomOffset={roomBelowField}
-      keyboardShouldPersistTaps="handled"
-      {...props}
-    />
-  );
+  return <ScrollView keyboardShouldPersistTaps="handled" {...useFieldInView(props)} />;
 }
+
+/** How much of the window's bottom the keyboard covers. */
+export function useKeyboardHeight(): number {
+  return useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

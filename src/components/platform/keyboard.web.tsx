@@ -8,10 +8,12 @@ export function KeyboardProvider({ children }: KeyboardProviderProps): ReactElem
   return <>{children}</>;
 }
 
-export function KeyboardAvoider({ children, style }: KeyboardAvoiderProps): ReactElement {
-  return <View style={[{ flex: 1 }, style]}>{children}</View>;
+export function KeyboardAvoider({ children }: KeyboardAvoiderProps): ReactElement {
+  return <View style={{ flex: 1 }}>{children}</View>;
 }
 
 export function KeyboardScrollView(props: KeyboardScrollViewProps): ReactElement {
   return <ScrollView keyboardShouldPersistTaps="handled" {...props} />;
 }
+
+export const useKeyboardHeight = (): number => 0;

@@ -1,5 +1,5 @@
 import type { ReactNode, RefCallback } from 'react';
-import type { ScrollViewInstance, ScrollViewProps, StyleProp, ViewStyle } from 'react-native';
+import type { ScrollViewInstance, ScrollViewProps } from 'react-native';
 import type { CalendarDate } from '#contract';
 import type { Position } from '../../utils/device/types';
 
@@ -11,7 +11,8 @@ export interface KeyboardProviderProps {
 
 export interface KeyboardAvoiderProps {
   children: ReactNode;
-  style?: StyleProp<ViewStyle>;
+  /** The room that the last child already leaves for the home bar, which the keyboard covers. */
+  homeBar: number;
 }
 
 export interface PinMapProps {
@@ -35,3 +36,13 @@ export type Scroller = Pick<ScrollViewInstance, 'scrollTo'>;
 export interface KeyboardScrollViewProps extends ScrollViewProps {
   ref?: RefCallback<Scroller>;
 }
+
+/** A page shown in place of sign-in, where there is no navigator yet. */
+export interface PublicPage {
+  isOpen: boolean;
+  open: () => void;
+  close: () => void;
+}
+
+/** In a browser it has an address, which is its path under the app's. */
+export type UsePublicPage = (path: string) => PublicPage;

@@ -1,7 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import {
-  Modal,
-  ScrollView,
   StyleSheet,
   useWindowDimensions,
   View,
@@ -10,7 +8,8 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useT } from '../../utils/i18n';
-import { KeyboardAvoider } from '../platform/keyboard';
+import { DialogHost } from '../platform/DialogHost';
+import { KeyboardAvoider, KeyboardScrollView } from '../platform/keyboard';
 import { columnWidth, makeStyles, radius, spacing } from '../theme';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
@@ -56,15 +55,9 @@ export function Dialog({
   if (!visible) return null;
   const content = !flush && styles.content;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onDismiss}
-    >
+    <DialogHost label={title} onRequestClose={onDismiss}>
       <View style={styles.scrim}>
-        <KeyboardAvoider>
+        <KeyboardAvoider homeBar={centred ? 0 : insets.bottom}>
           <View
             style={[
               styles.stage,
@@ -104,7 +97,7 @@ export function Dialog({
           </View>
         </KeyboardAvoider>
       </View>
-    </Modal>
+    </DialogHost>
   );
 }
 
@@ -119,15 +112,14 @@ function Scroller({ contentStyle, children }: ScrollerProps): ReactElement {
   const [room, setRoom] = useState(Infinity);
   const [needed, setNeeded] = useState(0);
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
+    <KeyboardScrollView
       style={[styles.scroller, styles.edges, needed <= room + 1 && styles.unmarked]}
       contentContainerStyle={contentStyle}
       onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}
       onContentSizeChange={(_width, height) => setNeeded(height)}
     >
       {children}
-    </ScrollView>
+    </KeyboardScrollView>
   );
 }
 

@@ -41,7 +41,7 @@ export function FormDialog({
       onDismiss={dirty ? () => setAsking(true) : onDismiss}
     >
       <SubmitContext value={blocked ? undefined : onSubmit}>{children}</SubmitContext>
-      {/* Inside the first dialog, because iOS cannot present two siblings at once. */}
+      {/* Inside the first dialog, which iOS would otherwise take down to show it. */}
       <ConfirmDialog
         visible={asking}
         destructive

@@ -63,7 +63,7 @@ export function Screen({
       testID={testID}
       style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
     >
-      <KeyboardAvoider>
+      <KeyboardAvoider homeBar={paddingBottom}>
         <View style={column}>{title !== undefined && <AppBar title={title} {...appBar} />}</View>
         {!isDetailPane && <OfflineBanner />}
         {header ? <Stack style={[column, styles.header]}>{header}</Stack> : null}

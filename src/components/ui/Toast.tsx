@@ -9,6 +9,7 @@ import {
 } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useKeyboardHeight } from '../platform/keyboard';
 import { columnWidth, makeStyles, radius, spacing, useTheme } from '../theme';
 import { Icon } from './Icon';
 import { Row } from './Row';
@@ -20,6 +21,8 @@ const kinds = {
 } as const;
 /** Leaves the tab bar and the main action in view. */
 const bottomClearance = 152;
+/** The main action rides on the keyboard, and the tab bar does not. */
+const keyboardClearance = 96;
 
 type Kind = keyof typeof kinds;
 type ShowToast = (message: string, kind?: Kind) => void;
@@ -36,6 +39,8 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
   const styles = useStyles();
   const { ground } = useTheme();
   const { bottom } = useSafeAreaInsets();
+  const keyboard = useKeyboardHeight();
+  const lift = Math.max(bottom + bottomClearance, keyboard + keyboardClearance);
   const [toast, setToast] = useState<{ message: string; kind: Kind }>();
   const show = useCallback<ShowToast>(
     (message, kind = 'success') => setToast({ message, kind }),
@@ -52,7 +57,7 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
   return (
     <ToastContext value={show}>
       {children}
-      <View role="status" style={[styles.stage, { bottom: bottom + bottomClearance }]}>
+      <View role="status" style={[styles.stage, { bottom: lift }]}>
         {toast && (
           <Row style={styles.toast}>
             <Icon name={kinds[toast.kind].icon} size={20} color={ground} />

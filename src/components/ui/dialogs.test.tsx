@@ -1,13 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import * as z from 'zod';
 import { fields } from '#contract';
-import { FormDialog, FormField, OfflineContext, PhotoSourceDialog, SelectField } from '.';
+import { Dialog, FormDialog, FormField, OfflineContext, PhotoSourceDialog, SelectField } from '.';
 import { images } from '../../../e2e/native/support/images';
 import { phone } from '../../../e2e/native/support/phone';
-
-const press = (name: string) => fireEvent.press(screen.getByRole('button', { name }));
+import { press, see, topDialog, until } from '../../../e2e/native/support/user';
 
 describe('a form dialog', () => {
   const schema = z.object({ phone: fields.phone });
@@ -76,6 +76,36 @@ describe('a form dialog', () => {
     await press('Discard');
     expect(onDismiss).toHaveBeenCalledTimes(1);
   });
+});
+
+test('dialogs that open together, inside or beside each other, end with the newest on top', async () => {
+  const dialog = (title: string, children?: ReactElement) => (
+    <Dialog visible title={title} onDismiss={jest.fn()}>
+      {children}
+    </Dialog>
+  );
+  const both = (beside: boolean) => (
+    <>
+      {dialog('Outer', dialog('Inner'))}
+      {beside && dialog('Beside')}
+    </>
+  );
+  const isOnTop = (title: string) =>
+    until(() => expect(topDialog()).toHaveProp('aria-label', title));
+  await render(both(false));
+  await isOnTop('Inner');
+  await screen.rerender(both(true));
+  await isOnTop('Beside');
+  await screen.rerender(both(false));
+  await isOnTop('Inner');
+});
+
+test('a picker that never answers blocks no later dialog', async () => {
+  phone.photos.picker = 'hangs';
+  await render(<PhotoSourceDialog visible limit={1} onPicked={jest.fn()} onDismiss={jest.fn()} />);
+  await press('Choose from library');
+  await screen.rerender(<Dialog visible title="Next" onDismiss={jest.fn()} />);
+  await see('Next');
 });
 
 test('a long select can be searched', async () => {

@@ -7,6 +7,7 @@ import {
 } from '@react-native-documents/picker';
 import { Dirs, FileSystem } from 'react-native-file-access';
 import Share from 'react-native-share';
+import { showSheet } from './transitions';
 import type { AppendFile, PickSpreadsheet, SaveFile, ShareFile } from './types';
 
 export type { LocalFile } from './types';
@@ -18,7 +19,8 @@ export const appendFile: AppendFile = (form, { uri, name, type }) => {
 export const pickSpreadsheet: PickSpreadsheet = async () => {
   try {
     // Android's file managers often label a CSV as plain text or as an old Excel file.
-    const [file] = await pick({ type: [types.csv, types.xlsx, types.xls, types.plainText].flat() });
+    const type = [types.csv, types.xlsx, types.xls, types.plainText].flat();
+    const [file] = await showSheet(() => pick({ type }));
     return {
       uri: file.uri,
       name: file.name ?? 'price-list',
@@ -35,12 +37,14 @@ export const saveFile: SaveFile = async (name, mimeType, content) => {
   if (typeof content === 'string') await FileSystem.writeFile(path, content);
   else await FileSystem.writeFile(path, toBase64(content), 'base64');
   try {
-    const [saved] = await saveDocuments({
-      sourceUris: [encodeURI(`file://${path}`)],
-      fileName: name,
-      mimeType,
-      copy: true,
-    });
+    const [saved] = await showSheet(() =>
+      saveDocuments({
+        sourceUris: [encodeURI(`file://${path}`)],
+        fileName: name,
+        mimeType,
+        copy: true,
+      }),
+    );
     if (saved.error) throw new Error(saved.error);
     return 'saved';
   } catch (error) {
@@ -60,7 +64,7 @@ export const shareFile: ShareFile = async (name, type, content) => {
   await FileSystem.mkdir(folder);
   await FileSystem.writeFile(`${folder}/${name}`, toBase64(content), 'base64');
   const url = encodeURI(`file://${folder}/${name}`);
-  const { success } = await Share.open({ url, type, failOnCancel: false });
+  const { success } = await showSheet(() => Share.open({ url, type, failOnCancel: false }));
   return success ? 'shared' : 'cancelled';
 };
 

@@ -75,3 +75,9 @@ test('a photo is tried smaller and smaller, then refused', async () => {
   expect(widths).toEqual([1847, 1280, 800]);
   expect(result).toEqual({ status: 'tooLarge' });
 });
+
+test('a picker that fails is reported', async () => {
+  phone.photos.picker = 'fails';
+  expect(await pickPhotos('library', 1)).toEqual({ status: 'unreadable' });
+  expect(await pickPhotos('camera', 1)).toEqual({ status: 'cameraUnavailable' });
+});

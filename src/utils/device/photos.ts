@@ -5,21 +5,25 @@ import type { Asset, OptionsCommon } from 'react-native-image-picker';
 import { request } from 'react-native-permissions';
 import { shrinkPhotos } from './shrinkPhotos';
 import type { SourcePhoto } from './shrinkPhotos';
+import { showSheet } from './transitions';
 import type { PickPhotos } from './types';
 
 export type { PhotoSource, PhotosResult } from './types';
 
-// The picker's own resizing stays off: it bounds each side, and would ruin a long receipt.
+// The editor does all the shrinking. To resize a photo or convert a HEIC, Android's picker decodes
+// it whole, which takes 200 MB at 50 megapixels.
 const pickerOptions: OptionsCommon = {
   mediaType: 'photo',
-  assetRepresentationMode: 'compatible',
+  assetRepresentationMode: Platform.OS === 'android' ? 'current' : 'compatible',
 };
 
 export const pickPhotos: PickPhotos = async (source, limit) => {
   if (source === 'camera' && !(await mayUseCamera())) return { status: 'cameraUnavailable' };
-  const { errorCode, assets = [] } = await (source === 'camera'
-    ? launchCamera(pickerOptions)
-    : launchImageLibrary({ ...pickerOptions, selectionLimit: limit }));
+  const { errorCode, assets = [] } = await showSheet(() =>
+    source === 'camera'
+      ? launchCamera(pickerOptions)
+      : launchImageLibrary({ ...pickerOptions, selectionLimit: limit }),
+  );
   if (errorCode) return { status: source === 'camera' ? 'cameraUnavailable' : 'unreadable' };
   // Android's older pickers ignore the limit.
   const picked = assets.slice(0, limit).map((asset) => ({ ...asset, name: asset.fileName }));

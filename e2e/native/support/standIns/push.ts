@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { PermissionsAndroid, Platform } from 'react-native';
 import { Listeners } from './listeners';
+import { silence } from './silence';
 
 interface RemoteMessage {
   data?: Record<string, string>;
@@ -17,8 +18,8 @@ const newPhone = () => ({
   hasFirebaseFiles: true,
   permission: 'granted' as 'granted' | 'denied',
   timesAsked: 0,
-  /** False as on a phone with no Play services: token calls reject. */
-  reachesFirebase: true,
+  /** False as on a phone with no Play services: token calls reject. They can also hang. */
+  reachesFirebase: true as boolean | 'hangs',
   token: `token-${randomUUID()}`,
   handlesBackground: false,
 });
@@ -53,7 +54,8 @@ function ask(): 'granted' | 'denied' {
   return push.permission;
 }
 
-function callFirebase(): void {
+async function callFirebase(): Promise<void> {
+  if (push.reachesFirebase === 'hangs') await silence();
   if (!push.reachesFirebase) throw new Error('[messaging/unknown] SERVICE_NOT_AVAILABLE');
 }
 
@@ -76,11 +78,11 @@ export const pushModules = {
         ? AuthorizationStatus.AUTHORIZED
         : AuthorizationStatus.DENIED,
     async getToken() {
-      callFirebase();
+      await callFirebase();
       return push.token;
     },
     async deleteToken() {
-      callFirebase();
+      await callFirebase();
       push.token = newPhone().token;
     },
     async getInitialNotification() {

@@ -1,6 +1,8 @@
 import { AppState, Dimensions, I18nManager, Linking, Platform, Share } from 'react-native';
 import type { AppStateStatus } from 'react-native';
 import { Listeners } from './listeners';
+import { presenter } from './presenter';
+import { silence } from './silence';
 
 const links = new Listeners<{ url: string }>();
 const appStates = new Listeners<AppStateStatus>();
@@ -20,12 +22,14 @@ const newPhone = () => ({
   colorScheme: 'light' as 'light' | 'dark',
   /** The notch and the home bar. */
   insets: { top: 47, bottom: 34, left: 0, right: 0 },
+  /** False as with no Play services, or a key that Google refuses. */
+  loadsMap: true,
   clipboard: '',
   shared: [] as string[],
-  shareSheet: 'shares' as 'shares' | 'dismissed' | 'fails',
+  shareSheet: 'shares' as 'shares' | 'dismissed' | 'fails' | 'hangs',
   openedUrls: [] as string[],
-  /** False as on a tablet asked to dial. */
-  opensUrls: true,
+  /** False as on a tablet asked to dial. iOS answers only once she has answered its own prompt. */
+  opensUrls: true as boolean | 'hangs',
   /** The deep link that starts the app. */
   launchUrl: null as string | null,
 });
@@ -59,19 +63,22 @@ Object.assign(Linking, {
     remove: links.add(listener),
   }),
   async openURL(url: string) {
+    if (system.opensUrls === 'hangs') await silence();
     if (!system.opensUrls) throw new Error(`Could not open URL '${url}'`);
     system.openedUrls.push(url);
   },
 });
 
 Object.assign(Share, {
-  async share({ message }: { message: string }) {
-    if (system.shareSheet === 'fails') throw new Error('Failed to open the share dialog');
-    if (system.shareSheet === 'shares') system.shared.push(message);
-    // Android never tells whether the user went through with it.
-    const dismissed = system.shareSheet === 'dismissed' && Platform.OS === 'ios';
-    return { action: dismissed ? Share.dismissedAction : Share.sharedAction };
-  },
+  share: ({ message }: { message: string }) =>
+    presenter.showSheet(async () => {
+      if (system.shareSheet === 'hangs') return silence();
+      if (system.shareSheet === 'fails') throw new Error('Failed to open the share dialog');
+      if (system.shareSheet === 'shares') system.shared.push(message);
+      // Android never tells whether the user went through with it.
+      const dismissed = system.shareSheet === 'dismissed' && Platform.OS === 'ios';
+      return { action: dismissed ? Share.dismissedAction : Share.sharedAction };
+    }),
 });
 
 if (Platform.OS === 'android') {

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useImperativeHandle, useState } from 'react';
 import type { PropsWithChildren, ReactElement, Ref } from 'react';
-import { Platform, UIManager, View } from 'react-native';
+import { Platform, ScrollView, UIManager, View, type ViewProps } from 'react-native';
 import type { DatePickerProps } from 'react-native-date-picker';
 import type { MapViewProps, Region } from 'react-native-maps';
 import type * as SafeArea from 'react-native-safe-area-context';
@@ -18,7 +18,9 @@ function MapView({ ref, ...props }: MapViewProps & { ref?: Ref<MapHandle> }): Re
     props.onRegionChangeComplete?.(next, Platform.OS === 'android' ? { isGesture } : {});
   };
   useImperativeHandle(ref, () => ({ animateToRegion: (next) => settle(next, false) }));
-  const becomeReady = useEffectEvent(() => props.onMapReady?.());
+  const becomeReady = useEffectEvent(() => {
+    if (system.loadsMap) props.onMapReady?.();
+  });
   useEffect(() => becomeReady(), []);
   const controls = { region, onDrag: (next: Region) => settle(next, true) };
   return <View testID="native-map" {...controls} />;
@@ -41,6 +43,13 @@ function safeAreaModule(): object {
   };
 }
 
+/** Each of these two adds the keyboard's height to what it holds. */
+const keyboardModule = (): object => ({
+  ...libraryMock('react-native-keyboard-controller/jest'),
+  KeyboardAvoidingView: (props: ViewProps) => <View {...props} testID="keyboard-room" />,
+  KeyboardAwareScrollView: (props: ViewProps) => <ScrollView {...props} testID="keyboard-room" />,
+});
+
 /** The gesture handler tries to load these, and works without them. */
 function needsSecondThread(): never {
   throw new Error('Worklets do not run under Jest');
@@ -58,7 +67,7 @@ export const viewModules = {
     if (Platform.OS === 'ios') throw new Error('The date picker is not linked on iOS');
     return { default: DatePicker };
   },
-  'react-native-keyboard-controller': () => libraryMock('react-native-keyboard-controller/jest'),
+  'react-native-keyboard-controller': keyboardModule,
   'react-native-safe-area-context': safeAreaModule,
   'react-native-reanimated': needsSecondThread,
   'react-native-worklets': needsSecondThread,
