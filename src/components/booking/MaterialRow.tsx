@@ -1,12 +1,13 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { lineTotalIdr, type Material, type MaterialLine } from '#contract';
 
 import { useFormat } from '../../utils/format';
 import { useT } from '../../utils/i18n';
-import { spacing } from '../theme';
-import { Row, Stack, Stepper, Text } from '../ui';
+import { spacing, touchTarget, useHasLargeText } from '../theme';
+import { Button, Row, Stack, Stepper, Text } from '../ui';
+import { MaterialPicture, pictureSide, type Picture } from './MaterialPicture';
 
 /** A material that can be given a quantity. */
 export type MaterialOffer = Omit<MaterialLine, 'quantity'>;
@@ -17,6 +18,8 @@ export function offerOf({ id, name, nameEn, unit, priceIdr }: Material): Materia
 
 interface Props {
   material: MaterialOffer;
+  /** For a list that she browses. A plan's own lines do without. */
+  picture?: Picture;
   /** Zero for none. */
   quantity: number;
   /** Gets the whole line, whose quantity is zero when the material is removed. */
@@ -24,28 +27,68 @@ interface Props {
   onValidChange?: (valid: boolean, materialId: string) => void;
 }
 
-function MaterialRowView({ material, quantity, onChange, onValidChange }: Props): ReactElement {
+function MaterialRowView({ picture, ...props }: Props): ReactElement {
   const t = useT();
   const format = useFormat();
+  const hasLargeText = useHasLargeText();
+  const { material } = props;
   const name = format.name(material);
-  const { materialId, unit, unitPriceIdr } = material;
   return (
-    <Row wrap align="flex-start" justify="flex-end" style={styles.row} testID="material-row">
-      <Stack gap="none" style={styles.words}>
-        <Text variant="subtitle">{name}</Text>
-        <Text variant="small" quiet tabular>
-          {t('booking.pricePerUnit', { price: format.rupiah(unitPriceIdr), unit })}
-        </Text>
-        {quantity > 0 && (
-          <Text variant="small" tone="primary" bold tabular>
-            {format.rupiah(lineTotalIdr({ quantity, unitPriceIdr }))}
+    <Row gap="md" align="flex-start" style={styles.row} testID="material-row">
+      {picture && !hasLargeText && (
+        <MaterialPicture {...picture} name={t('catalogue.materials.photoOf', { name })} />
+      )}
+      <Row wrap justify="flex-end" style={styles.body}>
+        <Stack gap="none" justify="center" style={styles.words}>
+          <Text variant="subtitle">{name}</Text>
+          <Text variant="small" quiet tabular>
+            {t('booking.pricePerUnit', {
+              price: format.rupiah(material.unitPriceIdr),
+              unit: format.unit(material.unit),
+            })}
           </Text>
-        )}
+        </Stack>
+        <Quantity key={material.materialId} {...props} />
+      </Row>
+    </Row>
+  );
+}
+
+/** "Add" until it has a quantity, which is then stepped or typed in an input named after it. */
+export const MaterialRow = memo(MaterialRowView);
+
+function Quantity({ material, quantity, onChange, onValidChange }: Props): ReactElement {
+  const t = useT();
+  const format = useFormat();
+  const [wasAddedHere, setWasAddedHere] = useState(false);
+  const name = format.name(material);
+  const { materialId, unitPriceIdr } = material;
+  if (quantity === 0) {
+    return (
+      <Button
+        compact
+        variant="tonal"
+        label={t('common.add')}
+        accessibilityLabel={t('catalogue.materials.addNamed', { name })}
+        onPress={() => {
+          setWasAddedHere(true);
+          onChange({ ...material, quantity: 1 });
+        }}
+        style={styles.add}
+      />
+    );
+  }
+  return (
+    <Row wrap align="flex-start" justify="flex-end" style={styles.quantity}>
+      <Stack justify="center" style={styles.total}>
+        <Text variant="label" tone="primary" tabular>
+          {format.rupiah(lineTotalIdr({ quantity, unitPriceIdr }))}
+        </Text>
       </Stack>
       <Stepper
-        key={materialId}
         quantity
         hideLabel
+        focusesPlus={wasAddedHere}
         label={name}
         value={quantity}
         onChange={(next) => onChange({ ...material, quantity: next })}
@@ -55,15 +98,12 @@ function MaterialRowView({ material, quantity, onChange, onValidChange }: Props)
   );
 }
 
-/** A material with its price and a quantity to step or type. Its input is named after the material. */
-export const MaterialRow = memo(MaterialRowView);
-
 const styles = StyleSheet.create({
-  row: {
-    minHeight: 88,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-    alignContent: 'center',
-  },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 112 },
+  row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  body: { flex: 1 },
+  // It takes nearly all spare width while the quantity fits beside it.
+  words: { flexGrow: 100, flexShrink: 1, flexBasis: 132, minHeight: pictureSide },
+  add: { minWidth: 72 },
+  quantity: { flexGrow: 1, maxWidth: '100%' },
+  total: { flexGrow: 1, minHeight: touchTarget },
 });

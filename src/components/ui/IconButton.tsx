@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ComponentRef, ReactElement, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { fullRadius, touchTarget, useTheme, type Tone } from '../theme';
 import { Badge } from './Badge';
@@ -16,6 +16,7 @@ interface Props {
   /** A count in the corner. Say it in `label` too. */
   badge?: number;
   testID?: string;
+  ref?: Ref<ComponentRef<typeof View>>;
 }
 
 export function IconButton({ icon, label, tone, filled, badge = 0, ...rest }: Props): ReactElement {

@@ -1,4 +1,11 @@
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type ComponentRef,
+  type ReactElement,
+} from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import {
   issueMessage,
@@ -25,6 +32,8 @@ interface Props extends FieldProps {
   /** A material's quantity: up to two decimals, and zero for none. */
   quantity?: boolean;
   max?: number;
+  /** For a stepper that takes the place of the button that had the keyboard's focus. */
+  focusesPlus?: boolean;
 }
 
 /** A number that can be stepped or typed. In a recycled row, give it the item's id as its key. */
@@ -34,6 +43,7 @@ export function Stepper({
   onValidChange,
   quantity,
   max = limits.quantity,
+  focusesPlus,
   ...frame
 }: Props): ReactElement {
   const t = useT();
@@ -61,6 +71,11 @@ export function Stepper({
     reportValid(false);
     return () => reportValid(true);
   }, [unsettled]);
+
+  const plus = useRef<ComponentRef<typeof View>>(null);
+  useEffect(() => {
+    if (focusesPlus) plus.current?.focus();
+  }, [focusesPlus]);
 
   function type(text: string): void {
     setTyped(text);
@@ -119,6 +134,7 @@ export function Stepper({
           style={[field.input, styles.input, { width: inputWidth }]}
         />
         <IconButton
+          ref={plus}
           icon="plus"
           tone="primary"
           label={t('common.increase', { label })}

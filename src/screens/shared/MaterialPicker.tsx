@@ -6,6 +6,7 @@ import { MaterialRow, offerOf } from '../../components/booking/MaterialRow';
 import { Button, Dialog, EmptyState, PagedList, SearchField } from '../../components/ui';
 import { useMaterials } from '../../store/queries/catalogue';
 import { useT } from '../../utils/i18n';
+import { useMaterialPictures } from './useMaterialPictures';
 import { useSearch } from './useSearch';
 
 interface Props {
@@ -18,6 +19,7 @@ export function MaterialPicker({ lines, onChange, onDismiss }: Props): ReactElem
   const t = useT();
   const search = useSearch();
   const materials = useMaterials({ q: search.q });
+  const pictureOf = useMaterialPictures();
   return (
     <Dialog
       visible
@@ -41,6 +43,7 @@ export function MaterialPicker({ lines, onChange, onDismiss }: Props): ReactElem
         renderItem={({ item }) => (
           <MaterialRow
             material={offerOf(item)}
+            picture={pictureOf(item)}
             quantity={lines.find(({ materialId }) => materialId === item.id)?.quantity ?? 0}
             onChange={onChange}
           />

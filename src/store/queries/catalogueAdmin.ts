@@ -14,7 +14,9 @@ import {
 } from '#contract';
 
 import type { LocalFile } from '../../utils/device/files';
+import { useLanguage } from '../../utils/i18n';
 import type { Api } from '../api/client';
+import { useShownOrder } from './catalogue';
 import {
   useCommand,
   usePagedQuery,
@@ -69,19 +71,38 @@ const writes: { [Kind in EntryKind]: (api: Api) => Writes<Kind> } = {
   staff: (api) => ({ create: api.addStaff, update: api.updateStaff }),
 };
 
+const sortedByShownName: EntryKind[] = ['trades', 'materials', 'packages'];
+
 /** Active and inactive entries alike. */
 export function useEntries<Kind extends EntryKind>(
   kind: Kind,
   q: string | undefined,
   options?: { enabled: boolean },
 ): PagedQuery<EntryOf<Kind>> {
-  const query = kind === 'staff' ? { q } : { q, includeInactive: true };
+  const language = useLanguage();
+  const query = {
+    q,
+    ...(kind !== 'staff' && { includeInactive: true }),
+    ...(sortedByShownName.includes(kind) && { language }),
+  };
   return usePagedQuery<(typeof lists)[EntryKind]>(lists[kind], { query }, options);
 }
 
 /** With the inactive ones, to which workers may still belong. */
 export function useAllTrades(): Query<Trade[]> {
-  return useWholeList('listTrades', { query: { includeInactive: true } });
+  return useWholeList(
+    'listTrades',
+    { query: { includeInactive: true } },
+    { select: useShownOrder() },
+  );
+}
+
+export function useArrangeTrades(): Command<string[]> {
+  return useCommand(({ api }, ids) => api.arrangeTrades({ body: { ids } }));
+}
+
+export function useUpdateCategory(): Command<InputOf<'updateCategory', 'body'>> {
+  return useCommand(({ api }, body) => api.updateCategory({ body }));
 }
 
 export function useSaveEntry<Kind extends EntryKind>(kind: Kind): Command<EntrySave<Kind>> {

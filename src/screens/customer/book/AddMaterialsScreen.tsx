@@ -1,8 +1,11 @@
 import { useCallback, useState, type ReactElement } from 'react';
 
+import { suits } from '#contract';
+
 import { FilterChips, Screen } from '../../../components/ui';
 import { useDraft, useDraftStore } from '../../../store/draft/useDraft';
 import { useCategories } from '../../../store/queries/catalogue';
+import { useFormat } from '../../../utils/format';
 import { useT } from '../../../utils/i18n';
 import { useAppNavigation } from '../../shared/useAppNavigation';
 import { useRefusedFields } from '../../shared/useRefusedFields';
@@ -12,6 +15,7 @@ import { MaterialSearch } from './MaterialSearch';
 import { SubtotalBar } from './SubtotalBar';
 
 // A category's name is trimmed, so none can be the same as these.
+const suited = ' suited';
 const all = ' all';
 const chosen = ' chosen';
 
@@ -22,7 +26,10 @@ export function AddMaterialsScreen(): ReactElement {
   const quantities = useRefusedFields();
   const [search, setSearch] = useState<string>();
   const [shelf, setShelf] = useState<string>(() =>
-    draft.state.getState().materials.length > 0 ? chosen : all,
+    draft.state.getState().materials.length > 0 ? chosen : suited,
+  );
+  const tradeIds = useDraft(({ jobs }) =>
+    [...new Set(jobs.flatMap(({ tradeId }) => tradeId ?? []))].join(),
   );
 
   const searchEverything = useCallback((q: string | undefined) => {
@@ -39,7 +46,7 @@ export function AddMaterialsScreen(): ReactElement {
         <>
           <BookingSteps current="materials" />
           <MaterialSearch onSearch={searchEverything} />
-          <Shelves value={shelf} onChange={setShelf} />
+          <Shelves tradeIds={tradeIds} value={shelf} onChange={setShelf} />
         </>
       }
       footer={<ReviewBar disabled={quantities.hasAny} />}
@@ -50,7 +57,8 @@ export function AddMaterialsScreen(): ReactElement {
         <CatalogueMaterials
           key={shelf}
           search={search}
-          category={shelf === all ? undefined : shelf}
+          category={shelf === all || shelf === suited ? undefined : shelf}
+          suits={(shelf === suited && tradeIds) || undefined}
           onValidChange={quantities.report}
         />
       )}
@@ -58,18 +66,34 @@ export function AddMaterialsScreen(): ReactElement {
   );
 }
 
-function Shelves(choice: { value: string; onChange: (shelf: string) => void }): ReactElement {
+interface ShelvesProps {
+  /** Of the order's trades, joined. */
+  tradeIds: string;
+  value: string;
+  onChange: (shelf: string) => void;
+}
+
+function Shelves({ tradeIds, value, onChange }: ShelvesProps): ReactElement {
   const t = useT();
-  const categories = useCategories().data ?? [];
+  const format = useFormat();
+  const { data: categories = [], isPending } = useCategories();
   const count = useDraft(({ materials }) => materials.length);
+  const suiting = categories.filter((category) => suits(category, tradeIds.split(',')));
+  const hasSuited = suiting.length > 0;
   return (
     <FilterChips
-      {...choice}
+      // With no category linked to these trades, the server's answer for them is everything.
+      value={value === suited && !hasSuited && !isPending ? all : value}
+      onChange={onChange}
       label={t('draft.materials.categories')}
       options={[
+        ...(hasSuited ? [{ value: suited, label: t('catalogue.categories.suited') }] : []),
         { value: all, label: t('draft.materials.all') },
         { value: chosen, label: t('draft.materials.chosen'), icon: 'basket-outline', count },
-        ...categories.map((category) => ({ value: category, label: category })),
+        ...[...new Set([...suiting, ...categories])].map((category) => ({
+          value: category.name,
+          label: format.name(category),
+        })),
       ]}
     />
   );

@@ -3,14 +3,16 @@ import { memo, useCallback, useDeferredValue, useMemo, useState, type ReactEleme
 
 import { limits, type Material, type MaterialLine } from '#contract';
 
+import type { Picture } from '../../../components/booking/MaterialPicture';
 import { MaterialRow, offerOf, type MaterialOffer } from '../../../components/booking/MaterialRow';
 import { EmptyState, PagedList, useToast } from '../../../components/ui';
 import { bookingInputOf } from '../../../store/draft/draft';
 import { pricesIn, type Prices } from '../../../store/draft/prices';
 import { useDraft, useDraftStore, useFollowPrices } from '../../../store/draft/useDraft';
-import { useMaterials } from '../../../store/queries/catalogue';
+import { useMaterials, useMaterialsByIds } from '../../../store/queries/catalogue';
 import { usePricedDraft } from '../../../store/queries/orders';
 import { useT } from '../../../utils/i18n';
+import { useMaterialPictures } from '../../shared/useMaterialPictures';
 import { useCatalogueNotices } from './CatalogueNotices';
 
 interface ListProps {
@@ -21,10 +23,7 @@ interface ListProps {
  * Each row follows its own line, so a change redraws neither the list nor another row. It shows the
  * line's price, which is the one in the subtotal.
  */
-function DraftMaterialRow({
-  material,
-  onValidChange,
-}: ListProps & { material: MaterialOffer }): ReactElement {
+function DraftMaterialRow({ material, picture, onValidChange }: ListProps & Offer): ReactElement {
   const t = useT();
   const toast = useToast();
   const draft = useDraftStore();
@@ -40,6 +39,7 @@ function DraftMaterialRow({
   return (
     <MaterialRow
       material={chosen ?? material}
+      picture={picture}
       quantity={chosen?.quantity ?? 0}
       onChange={change}
       onValidChange={onValidChange}
@@ -52,14 +52,12 @@ interface OfferListProps extends ListProps {
   empty: ReactElement;
   search?: string;
 }
-type Offer = { id: string; material: MaterialOffer };
+type Offer = { id: string; material: MaterialOffer; picture: Picture };
 
 function OfferList({ onValidChange, ...list }: OfferListProps): ReactElement {
   const notices = useCatalogueNotices();
   const renderItem = useCallback(
-    ({ item }: { item: Offer }) => (
-      <DraftMaterialRow material={item.material} onValidChange={onValidChange} />
-    ),
+    ({ item }: { item: Offer }) => <DraftMaterialRow {...item} onValidChange={onValidChange} />,
     [onValidChange],
   );
   return <PagedList {...list} divided header={notices} renderItem={renderItem} />;
@@ -68,13 +66,16 @@ function OfferList({ onValidChange, ...list }: OfferListProps): ReactElement {
 interface CatalogueProps extends ListProps {
   search: string | undefined;
   category: string | undefined;
+  /** The ids of trades, joined. */
+  suits: string | undefined;
 }
 
 const materialPrices = (materials: Material[]): Prices => ({ materials: materials.map(offerOf) });
 
-function CatalogueMaterialsView({ search, category, onValidChange }: CatalogueProps): ReactElement {
+function CatalogueMaterialsView({ search, onValidChange, ...shelf }: CatalogueProps): ReactElement {
   const t = useT();
-  const materials = useMaterials({ q: search, category });
+  const materials = useMaterials({ q: search, ...shelf });
+  const pictureOf = useMaterialPictures();
   const { data, error, refetch, hasNextPage, isFetching, fetchNextPage } = materials;
   useFollowPrices(materials, materialPrices);
   // Results are drawn in the background, so that they do not hold up the next keystroke.
@@ -82,8 +83,13 @@ function CatalogueMaterialsView({ search, category, onValidChange }: CataloguePr
   // Until a page has been drawn, the list is still at its old end and would ask for yet another.
   const isBehind = isFetching || results !== data;
   const offers = useMemo(
-    () => results?.map((material) => ({ id: material.id, material: offerOf(material) })),
-    [results],
+    () =>
+      results?.map((material) => ({
+        id: material.id,
+        material: offerOf(material),
+        picture: pictureOf(material),
+      })),
+    [results, pictureOf],
   );
   return (
     <OfferList
@@ -107,15 +113,21 @@ export const CatalogueMaterials = memo(CatalogueMaterialsView);
 export function ChosenMaterials({ onValidChange }: ListProps): ReactElement {
   const t = useT();
   const draft = useDraftStore();
-  const readOffers = (): Offer[] =>
-    draft.state.getState().materials.map((material) => ({ id: material.materialId, material }));
-  const [offers, setOffers] = useState(readOffers);
+  const readLines = (): readonly MaterialLine[] => draft.state.getState().materials;
+  const [lines, setLines] = useState(readLines);
+  const known = useMaterialsByIds([...new Set(lines.map(({ materialId }) => materialId))]).data;
+  const pictureOf = useMaterialPictures();
+  const offers = lines.map((material) => ({
+    id: material.materialId,
+    material,
+    picture: pictureOf(known?.find(({ id }) => id === material.materialId)),
+  }));
   // No list of the catalogue holds just these, so the server prices the draft as it was then.
   const [opened] = useState(() => bookingInputOf(draft.state.getState()));
   useFollowPrices(usePricedDraft(useIsFocused() ? opened : null), pricesIn);
   return (
     <OfferList
-      query={{ data: offers, error: null, refetch: () => setOffers(readOffers) }}
+      query={{ data: offers, error: null, refetch: () => setLines(readLines) }}
       onValidChange={onValidChange}
       empty={
         <EmptyState

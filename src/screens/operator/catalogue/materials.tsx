@@ -9,6 +9,7 @@ import {
   normMaterials,
   parseMeasurement,
   unitName,
+  type Material,
   type Parsed,
 } from '#contract';
 
@@ -17,10 +18,17 @@ import { useCategories } from '../../../store/queries/catalogue';
 import { useFormat } from '../../../utils/format';
 import { useLanguage, useT } from '../../../utils/i18n';
 import { EntryDialog } from '../entries/EntryDialog';
-import type { EntryFormProps, EntryRowProps, EntryView } from '../entries/EntryListScreen';
+import type {
+  EntryColumn,
+  EntryFormProps,
+  EntryRowProps,
+  EntryView,
+} from '../entries/EntryListScreen';
 import { EntryRow } from '../entries/EntryRow';
 import { Suggestions } from '../entries/Suggestions';
 import { asTyped, typedNumber, typedRupiah } from '../../shared/typedValues';
+import { Categories } from './Categories';
+import { MaterialPhotoField } from './MaterialPhotoField';
 
 /** A small sack of sand holds 0.0125 m³, which is finer than any measurement. */
 function parseContents(typed: string): Parsed<number> {
@@ -48,14 +56,46 @@ export const materials: EntryView<'materials'> = {
   icon: 'wall',
   Row: MaterialRow,
   Form: MaterialForm,
+  Tools: Categories,
+  useColumns,
 };
+
+function useCategoryName(): (material: Material) => string | null {
+  const format = useFormat();
+  const categories = useCategories().data;
+  return ({ category }) =>
+    category &&
+    format.name(categories?.find(({ name }) => name === category) ?? { name: category });
+}
+
+function useColumns(): EntryColumn<'materials'>[] {
+  const t = useT();
+  const format = useFormat();
+  return [
+    { title: t('catalogue.name'), share: 3, text: format.name },
+    { title: t('catalogue.materials.category'), share: 2, text: useCategoryName() },
+    { title: t('catalogue.materials.unit'), text: ({ unit }) => format.unit(unit) },
+    {
+      title: t('catalogue.materials.price'),
+      share: 1.5,
+      isFigure: true,
+      text: ({ priceIdr }) => format.rupiah(priceIdr),
+    },
+    {
+      title: t('catalogue.materials.inEstimator'),
+      share: 2,
+      text: ({ normLink }) => normLink && format.name(normMaterials[normLink.normMaterial]),
+    },
+  ];
+}
 
 function MaterialRow({ entry, onPress }: EntryRowProps<'materials'>): ReactElement {
   const t = useT();
   const format = useFormat();
+  const categoryOf = useCategoryName();
   const facts = [
-    t('catalogue.materials.per', { unit: entry.unit }),
-    entry.category,
+    t('catalogue.materials.per', { unit: format.unit(entry.unit) }),
+    categoryOf(entry),
     entry.normLink && t('catalogue.materials.linked'),
   ];
   return (
@@ -82,6 +122,7 @@ function MaterialForm({ entry, onClose }: EntryFormProps<'materials'>): ReactEle
     unit: entry?.unit ?? '',
     priceIdr: entry ? format.quantity(entry.priceIdr) : '',
     category: entry?.category ?? '',
+    photoUrl: entry?.photoUrl ?? null,
     normLink: entry?.normLink
       ? { ...entry.normLink, unitHolds: format.typed(entry.normLink.unitHolds) }
       : { normMaterial: 'none' as const, unitHolds: '' },
@@ -89,6 +130,7 @@ function MaterialForm({ entry, onClose }: EntryFormProps<'materials'>): ReactEle
   const form = useRecordForm(materialForm, values);
   const { control } = form;
   const norm = useController({ control, name: 'normLink.normMaterial' }).field;
+  const photo = useController({ control, name: 'photoUrl' });
   const [unit, category] = useWatch({ control, name: ['unit', 'category'] });
   const link = entry?.normLink;
   const facts = {
@@ -119,9 +161,14 @@ function MaterialForm({ entry, onClose }: EntryFormProps<'materials'>): ReactEle
         optional
       />
       <Suggestions
-        names={useCategories().data}
+        names={useCategories().data?.map(({ name }) => name)}
         typed={category}
         onPick={(name) => form.setValue('category', name, asTyped)}
+      />
+      <MaterialPhotoField
+        value={photo.field.value}
+        onChange={photo.field.onChange}
+        isRefused={photo.fieldState.invalid}
       />
       <SelectField
         label={t('catalogue.materials.norm')}
@@ -134,7 +181,7 @@ function MaterialForm({ entry, onClose }: EntryFormProps<'materials'>): ReactEle
         <FormField
           control={control}
           name="normLink.unitHolds"
-          label={t('catalogue.materials.holds', { unit: unit.trim() || 'unit' })}
+          label={t('catalogue.materials.holds', { unit: format.unit(unit.trim() || 'unit') })}
           suffix={unitName(normMaterials[norm.value].unit, language)}
           measurement
         />

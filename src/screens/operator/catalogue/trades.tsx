@@ -15,11 +15,17 @@ import {
 } from '../../../components/ui';
 import { useAllTrades } from '../../../store/queries/catalogueAdmin';
 import { useFormat } from '../../../utils/format';
-import { useT } from '../../../utils/i18n';
+import { useT, type Translate } from '../../../utils/i18n';
 import { EntryDialog } from '../entries/EntryDialog';
-import type { EntryFormProps, EntryRowProps, EntryView } from '../entries/EntryListScreen';
+import type {
+  EntryColumn,
+  EntryFormProps,
+  EntryRowProps,
+  EntryView,
+} from '../entries/EntryListScreen';
 import { EntryRow } from '../entries/EntryRow';
 import { typedRupiah } from '../../shared/typedValues';
+import { ArrangeTrades } from './ArrangeTrades';
 
 const tradeForm = tradeInput.extend({ dayRateIdr: typedRupiah(limits.unitPriceIdr) });
 
@@ -28,7 +34,31 @@ export const trades: EntryView<'trades'> = {
   icon: 'hammer-wrench',
   Row: TradeRow,
   Form: TradeForm,
+  Tools: ArrangeTrades,
+  useColumns,
 };
+
+function normsInWords(norms: NormTrade[], t: Translate): string {
+  return norms.map((norm) => t(`plan.normTrades.${norm}`)).join(', ');
+}
+
+function useColumns(): EntryColumn<'trades'>[] {
+  const t = useT();
+  const format = useFormat();
+  return [
+    { title: t('catalogue.name'), text: format.name },
+    {
+      title: t('catalogue.trades.norms'),
+      share: 2,
+      text: (trade) => normsInWords(trade.normTrades, t),
+    },
+    {
+      title: t('catalogue.trades.dayRate'),
+      isFigure: true,
+      text: ({ dayRateIdr }) => format.rupiah(dayRateIdr),
+    },
+  ];
+}
 
 function TradeRow({ entry, onPress }: EntryRowProps<'trades'>): ReactElement {
   const t = useT();
@@ -63,9 +93,7 @@ function TradeForm({ entry, onClose }: EntryFormProps<'trades'>): ReactElement {
     [t('catalogue.trades.dayRate')]: entry && format.rupiah(entry.dayRateIdr),
     [t('catalogue.nameEn')]: values.nameEn,
     [t('catalogue.trades.icon')]: t(`catalogue.icons.${values.icon}`),
-    [t('catalogue.trades.norms')]: values.normTrades
-      .map((norm) => t(`plan.normTrades.${norm}`))
-      .join(', '),
+    [t('catalogue.trades.norms')]: normsInWords(values.normTrades, t),
   };
 
   return (
