@@ -23,7 +23,7 @@ test('a material is added with its norm link, edited, deactivated and brought ba
   await button(page, 'Add material').click();
   await fillDialog(page, { ...sand, Price: 'murah', Category: 'Pasir' });
   await choose(page, 'Matching material in the work norms', 'Masonry sand');
-  await fillDialog(page, { 'One karung holds': '0,025' });
+  await fillDialog(page, { 'One sack holds': '0,025' });
   await dialogButton(page, 'Save').click();
   await expect(dialog(page).getByText('Enter a number.')).toBeVisible();
   await expectAccessible(page);

@@ -68,7 +68,7 @@ test('acceptance 9 and 10: a free consultation ends in a plan that Review shows,
   await expect(shown(page, 'price-labour')).toContainText('2 workers × 10 days');
   await expect(shown(page, 'price-material')).toContainText([
     /Red brick.*1,439/,
-    /Cement, 40 kg.*12 sak/,
+    /Cement, 40 kg.*12 bags/,
     /Masonry sand.*2 m³/,
   ]);
   await expect(shown(page, 'price-total')).toContainText('Rp5,703,200');

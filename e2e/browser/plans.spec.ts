@@ -72,7 +72,7 @@ test('a revision starts from the measurements, keeps figures set by hand, and re
   await figure(page, 'Notes for the customer').fill('Bricks from the yard');
   await page.getByRole('button', { name: 'Add materials' }).click();
   await page.getByLabel('Search materials').fill('pasir urug');
-  await page.getByRole('button', { name: 'Increase Fill sand' }).click();
+  await page.getByRole('button', { name: 'Add Fill sand' }).click();
   await page.getByRole('button', { name: 'Done' }).click();
   await sendButton(page).click();
 
@@ -86,7 +86,7 @@ test('a revision starts from the measurements, keeps figures set by hand, and re
   await expect(revised).toContainText('2 workers · 11 work days');
   await inDetails(revised, async (details) => {
     await expect(details.getByTestId('price-material')).toContainText([
-      '2,158 buah',
+      '2,158 pcs',
       'Cement',
       'Fill sand',
     ]);
@@ -166,7 +166,7 @@ test('the working adds up, and a result past the limits is explained, not clippe
   await expect(
     page.getByText('This takes 157 days, and a job can last at most 90 days.'),
   ).toBeVisible();
-  await expect(page.getByText(/71,910 buah is more than the 10,000/)).toBeVisible();
+  await expect(page.getByText(/71,910 pcs is more than the 10,000/)).toBeVisible();
   await expect(figure(page, 'Red brick')).toHaveValue('71,910');
   await page.getByRole('button', { name: 'Use 4 workers' }).click();
   await expect(figure(page, 'Days')).toHaveValue('79');
@@ -225,7 +225,7 @@ test('the customer gets the total that the editor showed, or nothing', async ({
   await measureWall(page);
   await button(page, 'Add materials').click();
   await page.getByLabel('Search materials').fill('pasir urug');
-  await button(page, 'Increase Fill sand').click();
+  await button(page, 'Add Fill sand').click();
   await button(page, 'Done').click();
   const was = await page.getByTestId('running-total').innerText();
 
@@ -264,7 +264,7 @@ test('a plan is shared as readable text', async ({ apiUser, signedIn }) => {
       '',
       'Mason: 2 workers × 3 days × Rp150,000 = Rp900,000',
       'Materials: Rp650,000',
-      '- Cement, 40 kg: 10 sak × Rp65,000 = Rp650,000',
+      '- Cement, 40 kg: 10 bags × Rp65,000 = Rp650,000',
       'Service fee: Rp78,000',
       'Estimated total: Rp1,628,000',
     ].join('\n'),

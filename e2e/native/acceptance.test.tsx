@@ -38,6 +38,7 @@ test('2 and 3: labour is 900,000, and with 10 sacks the fee is 78,000 and the to
 
   await press('Continue');
   await type('Search materials', 'semen 40');
+  await press(`Add ${cement}`);
   await type(cement, '10');
   await press('Review order');
   await until(() => expect(button('Submit order')).toBeEnabled());

@@ -2,6 +2,7 @@
 import { expect, type Page } from '@playwright/test';
 
 import { button, field, shown, uploadProof } from './customer';
+import { addMaterial } from './materials';
 import { dialog, dialogButton, pickDay, submitDialog } from './operator';
 
 export async function acceptChange(page: Page): Promise<void> {
@@ -14,7 +15,7 @@ export async function acceptChange(page: Page): Promise<void> {
 export async function pickMoreMaterials(page: Page, name: string, more: string): Promise<void> {
   await button(page, 'Ask for more materials').click();
   await dialog(page).getByRole('searchbox').fill(name);
-  await field(page, name).fill(more);
+  await addMaterial(page, name, more);
   await dialogButton(page, 'Done').click();
 }
 

@@ -12,6 +12,7 @@ export async function acceptChange(): Promise<void> {
 export async function pickMoreMaterials(name: string, more: string): Promise<void> {
   await press('Ask for more materials');
   await type('Search materials', name);
+  await press(`Add ${name}`);
   await type(name, more);
   await press('Done');
 }

@@ -6,4 +6,3 @@ export { ownFields } from './kinds';
 export { lookUp, type Offers } from './lookups';
 export { flatFieldsOf, jobsIn, linked, quote } from './quote';
 export { matchesSearch } from './search';
-export { searchTextOf } from '#contract';

@@ -5,6 +5,7 @@ import type { CalendarDate, ChangeEffect } from '#contract';
 import { useFormat, type Format } from '../../utils/format';
 import { useT } from '../../utils/i18n';
 import { ReceiptLine, Stack, Text } from '../ui';
+import { changedJobName, fromTo } from './changeWords';
 
 /** What a change would do, the same for both sides. For the inside of a card or a dialog. */
 export function ChangeSummary({ effect }: { effect: ChangeEffect }): ReactElement {
@@ -72,19 +73,15 @@ export function ChangeSummary({ effect }: { effect: ChangeEffect }): ReactElemen
   );
 }
 
-function JobLine({ before, after }: ChangeEffect['jobs'][number]): ReactElement | null {
+function JobLine({ before, after }: ChangeEffect['jobs'][number]): ReactElement {
   const t = useT();
   const format = useFormat();
-  const job = after ?? before;
-  if (!job) return null;
-
-  const name = format.name(job.trade);
   const sides = [before, after].filter((side) => side !== null);
   const labour = fromTo(...sides.map(format.labour));
   const days = fromTo(...sides.map((side) => format.dateRange(side.startDate, side.endDate)));
   return (
     <ReceiptLine
-      label={before && after ? name : t(`booking.change.${after ? 'added' : 'dropped'}`, { name })}
+      label={changedJobName({ before, after }, t, format)}
       detail={`${labour}\n${days}`}
       value={signed((after?.laborIdr ?? 0) - (before?.laborIdr ?? 0), format)}
       testID="change-job"
@@ -94,11 +91,6 @@ function JobLine({ before, after }: ChangeEffect['jobs'][number]): ReactElement 
 
 function hasOtherLabour({ before, after }: ChangeEffect['jobs'][number]): boolean {
   return before?.days !== after?.days || before?.workerCount !== after?.workerCount;
-}
-
-/** What is the same before and after is said once. */
-function fromTo(...states: string[]): string {
-  return [...new Set(states)].join(' → ');
 }
 
 function signed(amountIdr: number, format: Format): string {

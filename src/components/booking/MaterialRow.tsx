@@ -1,20 +1,13 @@
 import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { lineTotalIdr, type Material, type MaterialLine } from '#contract';
+import { lineTotalIdr, type MaterialLine, type MaterialOffer } from '#contract';
 
 import { useFormat } from '../../utils/format';
 import { useT } from '../../utils/i18n';
 import { spacing, touchTarget, useHasLargeText } from '../theme';
 import { Button, Row, Stack, Stepper, Text } from '../ui';
 import { MaterialPicture, pictureSide, type Picture } from './MaterialPicture';
-
-/** A material that can be given a quantity. */
-export type MaterialOffer = Omit<MaterialLine, 'quantity'>;
-
-export function offerOf({ id, name, nameEn, unit, priceIdr }: Material): MaterialOffer {
-  return { materialId: id, name, nameEn, unit, unitPriceIdr: priceIdr };
-}
 
 interface Props {
   material: MaterialOffer;

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import type { MaterialLine } from '#contract';
+import { materialOffer, type MaterialLine } from '#contract';
 
-import { MaterialRow, offerOf } from '../../components/booking/MaterialRow';
+import { MaterialRow } from '../../components/booking/MaterialRow';
 import { Button, Dialog, EmptyState, PagedList, SearchField } from '../../components/ui';
 import { useMaterials } from '../../store/queries/catalogue';
 import { useT } from '../../utils/i18n';
@@ -42,7 +42,7 @@ export function MaterialPicker({ lines, onChange, onDismiss }: Props): ReactElem
         query={materials}
         renderItem={({ item }) => (
           <MaterialRow
-            material={offerOf(item)}
+            material={materialOffer(item)}
             picture={pictureOf(item)}
             quantity={lines.find(({ materialId }) => materialId === item.id)?.quantity ?? 0}
             onChange={onChange}

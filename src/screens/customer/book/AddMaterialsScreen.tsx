@@ -29,7 +29,7 @@ export function AddMaterialsScreen(): ReactElement {
     draft.state.getState().materials.length > 0 ? chosen : suited,
   );
   const tradeIds = useDraft(({ jobs }) =>
-    [...new Set(jobs.flatMap(({ tradeId }) => tradeId ?? []))].join(),
+    [...new Set(jobs.flatMap(({ trade }) => trade?.id ?? []))].join(),
   );
 
   const searchEverything = useCallback((q: string | undefined) => {

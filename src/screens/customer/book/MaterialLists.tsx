@@ -1,10 +1,16 @@
 import { useIsFocused } from '@react-navigation/native';
 import { memo, useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 
-import { limits, type Material, type MaterialLine } from '#contract';
+import {
+  limits,
+  materialOffer,
+  type Material,
+  type MaterialLine,
+  type MaterialOffer,
+} from '#contract';
 
 import type { Picture } from '../../../components/booking/MaterialPicture';
-import { MaterialRow, offerOf, type MaterialOffer } from '../../../components/booking/MaterialRow';
+import { MaterialRow } from '../../../components/booking/MaterialRow';
 import { EmptyState, PagedList, useToast } from '../../../components/ui';
 import { bookingInputOf } from '../../../store/draft/draft';
 import { pricesIn, type Prices } from '../../../store/draft/prices';
@@ -70,7 +76,9 @@ interface CatalogueProps extends ListProps {
   suits: string | undefined;
 }
 
-const materialPrices = (materials: Material[]): Prices => ({ materials: materials.map(offerOf) });
+const materialPrices = (materials: Material[]): Prices => ({
+  materials: materials.map(materialOffer),
+});
 
 function CatalogueMaterialsView({ search, onValidChange, ...shelf }: CatalogueProps): ReactElement {
   const t = useT();
@@ -86,7 +94,7 @@ function CatalogueMaterialsView({ search, onValidChange, ...shelf }: CataloguePr
     () =>
       results?.map((material) => ({
         id: material.id,
-        material: offerOf(material),
+        material: materialOffer(material),
         picture: pictureOf(material),
       })),
     [results, pictureOf],

@@ -312,7 +312,7 @@ export const catalogue = defineMessages({
         'Kalkulator akan memakai material ini dalam rencana, menggantikan padanan sebelumnya.',
       noNorm: 'Tidak ada',
       holds: 'Isi per {{unit}}',
-      inEstimator: 'Di estimator',
+      inEstimator: 'Di kalkulator',
       addNamed: 'Tambahkan {{name}}',
       photo: 'Foto',
       photoOf: 'Foto {{name}}',
