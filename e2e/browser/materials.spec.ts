@@ -38,11 +38,12 @@ test('a plumbing order opens on plumbing, and follows what the operator links an
   await expect(desk.getByTestId('category').filter({ hasText: 'Plumber, Painter' })).toBeVisible();
   await expect(rows.first()).toContainText('Acrylic waterproofing');
 
+  await expect(desk.getByRole('dialog')).toHaveCount(1);
   await dialogButton(desk, 'Close').click();
   await desk.getByLabel('Search materials').fill('sakelar');
   await entry(desk, 'Single switch').click();
   await button(desk, 'Add photo').click();
-  const uploaded = desk.waitForResponse(/\/uploads|\/photos$/);
+  const uploaded = desk.waitForResponse(/\/uploads$/);
   await choosePhoto(desk);
   await uploaded;
   await expect(desk.getByRole('progressbar')).toHaveCount(0);

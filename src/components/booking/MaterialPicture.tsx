@@ -8,7 +8,7 @@ import { radius, useTheme } from '../theme';
 import { Drawing, PhotoThumb } from '../ui';
 import { categoryShapes, drawingSide, type Ink } from './categoryShapes';
 
-export const pictureSide = 56;
+const side = 56;
 
 export interface Picture {
   drawing: CategoryDrawing;
@@ -23,7 +23,7 @@ export function MaterialPicture({
 }: Picture & { name: string }): ReactElement {
   if (!photoUrl) return <CategoryTile drawing={drawing} />;
   // Keyed, so that a recycled row never shows the photo before.
-  return <PhotoThumb key={photoUrl} {...photoLink(photoUrl)} label={name} size={pictureSide} />;
+  return <PhotoThumb key={photoUrl} {...photoLink(photoUrl)} label={name} size={side} />;
 }
 
 function CategoryTileView({ drawing }: { drawing: CategoryDrawing }): ReactElement {
@@ -37,7 +37,7 @@ function CategoryTileView({ drawing }: { drawing: CategoryDrawing }): ReactEleme
         shapes={parts.map(([ink, box, corner, turn]) => ({ color: inks[ink], box, corner, turn }))}
         width={drawingSide}
         height={drawingSide}
-        scale={pictureSide / drawingSide}
+        scale={side / drawingSide}
       />
     </View>
   );

@@ -5,9 +5,12 @@ import { lineTotalIdr, type MaterialLine, type MaterialOffer } from '#contract';
 
 import { useFormat } from '../../utils/format';
 import { useT } from '../../utils/i18n';
-import { spacing, touchTarget, useHasLargeText } from '../theme';
+import { spacing, touchTarget, useHasLargeText, useTextScale } from '../theme';
 import { Button, Row, Stack, Stepper, Text } from '../ui';
-import { MaterialPicture, pictureSide, type Picture } from './MaterialPicture';
+import { MaterialPicture, type Picture } from './MaterialPicture';
+
+/** On a phone this leaves room for "Add", and sends the stepper to a line of its own. */
+const narrowestAbout = 188;
 
 interface Props {
   material: MaterialOffer;
@@ -24,15 +27,16 @@ function MaterialRowView({ picture, ...props }: Props): ReactElement {
   const t = useT();
   const format = useFormat();
   const hasLargeText = useHasLargeText();
+  const textScale = useTextScale();
   const { material } = props;
   const name = format.name(material);
   return (
-    <Row gap="md" align="flex-start" style={styles.row} testID="material-row">
-      {picture && !hasLargeText && (
-        <MaterialPicture {...picture} name={t('catalogue.materials.photoOf', { name })} />
-      )}
-      <Row wrap justify="flex-end" style={styles.body}>
-        <Stack gap="none" justify="center" style={styles.words}>
+    <Row wrap justify="flex-end" style={styles.row} testID="material-row">
+      <Row gap="md" style={[styles.about, { flexBasis: narrowestAbout * textScale }]}>
+        {picture && !hasLargeText && (
+          <MaterialPicture {...picture} name={t('catalogue.materials.photoOf', { name })} />
+        )}
+        <Stack gap="none" grow>
           <Text variant="subtitle">{name}</Text>
           <Text variant="small" quiet tabular>
             {t('booking.pricePerUnit', {
@@ -41,8 +45,8 @@ function MaterialRowView({ picture, ...props }: Props): ReactElement {
             })}
           </Text>
         </Stack>
-        <Quantity key={material.materialId} {...props} />
       </Row>
+      <Quantity key={material.materialId} {...props} />
     </Row>
   );
 }
@@ -93,9 +97,8 @@ function Quantity({ material, quantity, onChange, onValidChange }: Props): React
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  body: { flex: 1 },
   // It takes nearly all spare width while the quantity fits beside it.
-  words: { flexGrow: 100, flexShrink: 1, flexBasis: 132, minHeight: pictureSide },
+  about: { flexGrow: 100, flexShrink: 1 },
   add: { minWidth: 72 },
   quantity: { flexGrow: 1, maxWidth: '100%' },
   total: { flexGrow: 1, minHeight: touchTarget },

@@ -24,11 +24,11 @@ export const categoryShapes: Record<CategoryDrawing, { tone: Tone; parts: Part[]
   sack: {
     tone: 'neutral',
     parts: [
-      ['half', [12, 11, 24, 27], 6],
-      ['full', [11, 9, 26, 4], 2],
-      ['full', [11, 36, 26, 4], 2],
-      ['cut', [17, 18, 14, 13], 2],
-      ['full', [21, 21.5, 6, 6], 1, 45],
+      ['half', [25, 30, 14, 14], 2.5, 45],
+      ['cut', [22, 38, 20, 8]],
+      ['full', [8, 13, 21, 25], 5],
+      ['full', [9, 9, 19, 3], 1.5],
+      ['cut', [13, 20, 11, 10], 2],
     ],
   },
   bricks: {

@@ -8,7 +8,10 @@ export const materialWalks: Walk[] = [
     name: 'shelves',
     hasDeskLayout: true,
     async run({ open }) {
-      const { page, tap, fill, see, stop } = await open('operator', 'catalogue?kind=trades');
+      const { page, control, tap, fill, see, stop } = await open(
+        'operator',
+        'catalogue?kind=trades',
+      );
       await tap('catalogue.arrange.open');
       await tap('catalogue.arrange.down');
       await stop('arrange trades');
@@ -24,7 +27,7 @@ export const materialWalks: Walk[] = [
       await fill('catalogue.materials.search', 'keran');
       await tap(waterTap);
       await tap('common.addPhoto');
-      await choosePhoto(page);
+      await choosePhoto(page, control('common.chooseFromLibrary'));
       await stop('material with a photo');
     },
   },

@@ -101,7 +101,7 @@ function CategoryRow({ category, trades, onPress }: RowProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  purpose: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  purpose: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   row: {
     flexDirection: 'row',
     alignItems: 'center',
