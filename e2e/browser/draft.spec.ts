@@ -202,11 +202,12 @@ test('before Review, a new price shows in the line, the subtotal and a notice al
   const [notice, subtotal] = [shown(page, 'price-changes'), shown(page, 'running-total')];
   await button(page, 'Continue').click();
   await page.getByLabel('Search materials').fill('semen 40');
+  await button(page, `Add ${cement}`).click();
   await field(page, cement).fill('10');
   await changeCement(operator, { priceIdr: 70_000 });
   await expect(notice).toContainText('Cement, 40 kgWas Rp65,000, now Rp70,000');
   await expect(shown(page, 'material-row').filter({ hasText: /^Cement, 40/ })).toContainText(
-    'Rp70,000 / sakRp700,000',
+    'Rp70,000 / bagRp700,000',
   );
   await expect(subtotal).toHaveText('Rp1,600,000');
   await button(page, `Increase ${cement}`).click();
@@ -218,7 +219,7 @@ test('before Review, a new price shows in the line, the subtotal and a notice al
   await expect(page.getByRole('radio', { name: /^Chosen/ })).toBeChecked();
   await changeCement(operator, { priceIdr: 60_000 });
   await expect(notice).toContainText('Was Rp70,000, now Rp60,000');
-  await expect(shown(page, 'material-row')).toContainText('Rp60,000 / sakRp660,000');
+  await expect(shown(page, 'material-row')).toContainText('Rp60,000 / bagRp660,000');
   await expect(subtotal).toHaveText('Rp1,560,000');
 
   await page.goto('/app/book/premium');

@@ -4,6 +4,7 @@ import sharp from 'sharp';
 import { addDays, dateIn, type Address, type BookingDetail } from '#contract';
 
 import type { ApiUser } from '../../support/apiUser';
+import { addMaterial } from './materials';
 
 export const cement = 'Cement, 40 kg';
 
@@ -83,7 +84,7 @@ export async function enterAddress(page: Page, city = 'Jakarta Selatan'): Promis
 export async function reviewWithCement(page: Page, quantity = '10'): Promise<void> {
   await button(page, 'Continue').click();
   await page.getByLabel('Search materials').fill('semen 40');
-  await field(page, cement).fill(quantity);
+  await addMaterial(page, cement, quantity);
   await button(page, 'Review order').click();
 }
 

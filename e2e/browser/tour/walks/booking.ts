@@ -85,6 +85,7 @@ export const bookingWalks: Walk[] = [
       await see('draft.materials.noneFound');
       await stop('no materials found');
       await fill('draft.materials.search', language === 'id' ? 'semen' : 'cement');
+      await tap(/^(Add Cement, 40 kg|Tambahkan Semen 40 kg)/);
       await fill(cement, '0,125');
       await see('issues.TOO_MANY_DECIMALS');
       await stop('bad quantity');

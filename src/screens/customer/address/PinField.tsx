@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { isMapAvailable, PinMap } from '../../../components/platform/PinMap';
 import { Button, Field, Notice, Stack } from '../../../components/ui';
 import { useOrderKind } from '../../../store/draft/useDraft';
-import { currentPosition } from '../../../utils/device/location';
+import { currentPosition, type PositionResult } from '../../../utils/device/location';
 import { useT } from '../../../utils/i18n';
 import type { Pin } from './usePin';
 
@@ -16,13 +16,14 @@ export function PinField({ pin, cityName }: Props): ReactElement {
   const t = useT();
   // Where an operator is says nothing about where her caller lives.
   const canLocate = useOrderKind() === 'own';
-  const [lookup, setLookup] = useState<'searching' | 'found' | 'denied' | 'unavailable'>();
+  const [lookup, setLookup] = useState<'searching' | PositionResult['status']>();
 
   async function locate(): Promise<void> {
     setLookup('searching');
     const result = await currentPosition();
     setLookup(result.status);
     if (result.status === 'found') pin.place(result.position);
+    if (result.status === 'approximate') pin.lookNear(result.position);
   }
 
   return (
@@ -39,7 +40,7 @@ export function PinField({ pin, cityName }: Props): ReactElement {
       {lookup === 'found' && pin.isPlaced && !isMapAvailable && (
         <Notice tone="success" message={t('address.located')} />
       )}
-      {(lookup === 'denied' || lookup === 'unavailable') && (
+      {(lookup === 'denied' || lookup === 'unavailable' || lookup === 'approximate') && (
         <Notice
           title={t(`address.location.${lookup}`)}
           message={t(isMapAvailable ? 'address.placeByHand' : 'address.describeInstead')}

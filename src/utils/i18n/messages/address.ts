@@ -34,7 +34,11 @@ export const address = defineMessages({
     didYouMean: 'Did you mean',
     locate: 'Use my current location',
     located: 'Your current location will be saved with this address.',
-    location: { denied: 'Location access is off', unavailable: 'Your location could not be found' },
+    location: {
+      denied: 'Location access is off',
+      unavailable: 'Your location could not be found',
+      approximate: 'Your location is only approximate',
+    },
     placeByHand: 'Move the map to place the pin yourself.',
     describeInstead: 'Add directions to help the workers find you.',
     unserved:
@@ -75,7 +79,11 @@ export const address = defineMessages({
     didYouMean: 'Mungkin maksud Anda',
     locate: 'Pakai lokasi saya',
     located: 'Lokasi Anda saat ini akan disimpan bersama alamat ini.',
-    location: { denied: 'Izin lokasi tidak aktif', unavailable: 'Lokasi Anda tidak ditemukan' },
+    location: {
+      denied: 'Izin lokasi tidak aktif',
+      unavailable: 'Lokasi Anda tidak ditemukan',
+      approximate: 'Lokasi Anda hanya perkiraan',
+    },
     placeByHand: 'Geser peta untuk menentukan titiknya sendiri.',
     describeInstead: 'Isi patokan agar tukang mudah menemukan alamat Anda.',
     unserved:
