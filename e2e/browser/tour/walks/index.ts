@@ -10,18 +10,22 @@ import { consultantWalks } from './consultant';
 import { deliveryWalks } from './deliveries';
 import { fieldWalks } from './fields';
 import { homeWalks } from './home';
+import { materialWalks } from './materials';
 import { orderWalks } from './orders';
+import { scheduleWalks } from './schedule';
 import { workerWalks } from './workers';
 
 export const walks: Walk[] = [
   ...accountWalks,
   ...homeWalks,
   ...bookingWalks,
+  ...materialWalks,
   ...orderWalks,
   ...fieldWalks,
   ...consultWalks,
   ...consultantWalks,
   ...boardWalks,
+  ...scheduleWalks,
   ...aftercareWalks,
   ...byPhoneWalks,
   ...deliveryWalks,
