@@ -5,6 +5,7 @@ import {
   button,
   cement,
   countTaps,
+  describeJob,
   field,
   firstOpenDay,
   saveAddress,
@@ -95,6 +96,24 @@ test('she repeats an order from Home in 4 taps at today’s prices, and from the
     materials: [],
     requestedWorkerIds: [earlier.workers[0]!.id],
   });
+});
+
+test('from Home to Review, no screen waits for a read', async ({ apiUser, signedIn }) => {
+  const her = await apiUser('newCustomer');
+  await saveAddress(her);
+  const { page } = await signedIn(her);
+  const holdBack = async (path: string): Promise<void> => {
+    const fetched = (wanted: string) =>
+      performance.getEntriesByType('resource').some(({ name }) => name.includes(wanted));
+    await page.waitForFunction(fetched, path);
+    await page.route(`**${path}*`, () => undefined);
+  };
+  await holdBack('/addresses');
+  await describeJob(page);
+  await expect(button(page, /^Address: Home/)).toBeVisible();
+  await holdBack('/catalogue/materials');
+  await button(page, 'Continue').click();
+  await expect(shown(page, 'material-row').first()).toBeVisible();
 });
 
 test('every premium package is held against the standard warranty', async ({

@@ -15,6 +15,11 @@ export function plannedJobsOf({ jobs }: Pick<Draft, 'jobs'>): PlannedJob[] {
   );
 }
 
+/** As the catalogue's `suits` takes them. */
+export function joinedTradeIdsOf({ jobs }: Draft): string {
+  return [...new Set(jobs.flatMap(({ trade }) => trade?.id ?? []))].join();
+}
+
 export function hasEveryTrade({ jobs }: Draft): boolean {
   return jobs.every(({ trade }) => trade !== null);
 }

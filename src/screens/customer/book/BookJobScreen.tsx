@@ -10,6 +10,7 @@ import { BookingSteps } from './BookingSteps';
 import { useCatalogueNotices } from './CatalogueNotices';
 import { DescriptionField, descriptionIssue, PhotosField } from './DescriptionFields';
 import { DraftSummary } from './DraftSummary';
+import { MaterialsAhead } from './FetchAhead';
 import { JobsFields, titleIssue } from './JobsFields';
 import { LeftOutNotice } from './LeftOutNotice';
 import { PremiumRow } from './PremiumRow';
@@ -126,6 +127,7 @@ export function BookJobScreen({ route }: ScreenProps<'BookJob'>): ReactElement {
         </>
       )}
       {premiumPackage && <PremiumRow chosen={premiumPackage} from="BookJob" />}
+      {!asksOnlySite && hasTrades && <MaterialsAhead />}
     </Screen>
   );
 }

@@ -1,12 +1,13 @@
-import { useState, type ReactElement } from 'react';
+import { useCallback, useLayoutEffect, useRef, useState, type ReactElement } from 'react';
 
-import { CommonJobRow } from '../../../components/commonJobs/CommonJobRow';
-import { ActionBar, Card, Screen, ScrollHere, Section, TextField } from '../../../components/ui';
-import { useCommonJobs } from '../../../store/queries/commonJobs';
+import type { CommonJob } from '#contract';
+
+import { ActionBar, Screen, ScrollHere, TextField } from '../../../components/ui';
 import { useIssueText, useT } from '../../../utils/i18n';
 import { useStartCommonJob } from '../../customer/book/useStartDraft';
 import { DraftCard } from '../../customer/home/DraftCard';
 import { useAppNavigation } from '../../shared/useAppNavigation';
+import { CommonJobList } from './CommonJobList';
 import { useCaller } from './useCaller';
 
 /** Who is on the phone. From here on, the order is taken on the customer's own form. */
@@ -15,7 +16,6 @@ export function NewOrderScreen(): ReactElement {
   const issueText = useIssueText();
   const navigation = useAppNavigation();
   const { phone, name, isKnown, issues, refusal, change } = useCaller();
-  const commonJobs = useCommonJobs().data ?? [];
   const { start, question } = useStartCommonJob();
   const [stops, setStops] = useState(0);
   const shown = stops > 0 ? issues : {};
@@ -29,6 +29,12 @@ export function NewOrderScreen(): ReactElement {
   }
 
   const proceed = (): void => withCaller(() => navigation.navigate('BookJob'));
+  // The list gets one function for good, so that a keystroke does not redraw its pictures.
+  const latestPick = useRef<(job: CommonJob) => void>(null);
+  useLayoutEffect(() => {
+    latestPick.current = (job) => withCaller(() => start({ ...job, title: job.name }));
+  });
+  const pick = useCallback((job: CommonJob) => latestPick.current?.(job), []);
 
   return (
     <Screen
@@ -61,19 +67,7 @@ export function NewOrderScreen(): ReactElement {
         onChangeText={(typed) => change({ name: typed })}
         onSubmit={proceed}
       />
-      {commonJobs.length > 0 && (
-        <Section title={t('draft.phoneIn.commonJobs')} description={t('draft.phoneIn.otherWork')}>
-          <Card list>
-            {commonJobs.map((job) => (
-              <CommonJobRow
-                key={job.id}
-                job={job}
-                onPress={() => withCaller(() => start({ ...job, title: job.name }))}
-              />
-            ))}
-          </Card>
-        </Section>
-      )}
+      <CommonJobList onPick={pick} />
       {question}
     </Screen>
   );
