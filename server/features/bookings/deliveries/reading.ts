@@ -39,6 +39,8 @@ export async function listDeliveries({
   const bookings = await db
     .selectFrom('bookings')
     .selectAll()
+    // With both bounds, PostgreSQL takes the index even before it has statistics on the column.
+    .where('firstDeliveryOn', '>', '')
     .where('firstDeliveryOn', '<', horizon)
     .execute();
   bookings.sort((one, other) => one.code.localeCompare(other.code));
