@@ -105,11 +105,11 @@ function When({ job, today }: { job: JobDetail; today: CalendarDate }): ReactEle
 function Crew({ job, order }: { job: JobDetail; order: BookingDetail }): ReactElement {
   const t = useT();
   const workers = workersOn(job, order);
-  const [assigned, wanted] = [workers.length, job.workerCount];
+  const [assigned, wanted] = [job.assignedWorkerIds.length, job.workerCount];
   return (
     <Stack gap="sm">
       {workers.map((worker) => (
-        <WorkerRow key={worker.id} worker={worker} />
+        <WorkerRow key={worker.id} worker={worker} job={job} />
       ))}
       {assigned < wanted && (
         <Text variant="small" quiet>

@@ -31,7 +31,9 @@ export function WorkSection({ order, today }: Props): ReactElement {
   /** The workers who come now are named at the top of the screen. */
   function crewOf(job: JobDetail): ReactElement[] {
     if (status === 'cancelled' || current.includes(job)) return [];
-    return workersOn(job, order).map((worker) => <WorkerRow key={worker.id} worker={worker} />);
+    return workersOn(job, order).map((worker) => (
+      <WorkerRow key={worker.id} worker={worker} job={job} />
+    ));
   }
 
   return (

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 
-import type { AssignedWorker } from '#contract';
+import type { AssignedWorker, JobDetail } from '#contract';
 
+import { CoverLine } from '../../../components/booking/CoverLine';
 import { Avatar } from '../../../components/chat/Avatar';
 import { useHasLargeText } from '../../../components/theme';
 import { IconButton, Row, Stack, Text } from '../../../components/ui';
@@ -9,7 +10,12 @@ import { useFormat } from '../../../utils/format';
 import { useT } from '../../../utils/i18n';
 import { useOtherApps } from '../../shared/useOtherApps';
 
-export function WorkerRow({ worker: { name, phone } }: { worker: AssignedWorker }): ReactElement {
+interface Props {
+  worker: AssignedWorker;
+  job: JobDetail;
+}
+
+export function WorkerRow({ worker: { id, name, phone }, job }: Props): ReactElement {
   const t = useT();
   const format = useFormat();
   const apps = useOtherApps();
@@ -19,6 +25,7 @@ export function WorkerRow({ worker: { name, phone } }: { worker: AssignedWorker 
       {!hasLargeText && <Avatar name={name} size={36} />}
       <Stack gap="none" grow>
         <Text>{name}</Text>
+        <CoverLine jobs={[job]} workerId={id} />
         <Text variant="small" quiet selectable>
           {phone === null ? t('orders.workers.phoneHidden') : format.phone(phone)}
         </Text>

@@ -17,6 +17,10 @@ export function visitsOf({ status, jobs }: BookingDetail): {
   return { current, next: planned.find((job) => !current.includes(job)) };
 }
 
+/** The crew, and then those who stand in on some days. */
 export function workersOn(job: JobDetail, { workers }: BookingDetail): AssignedWorker[] {
-  return workers.filter(({ id }) => job.assignedWorkerIds.includes(id));
+  const standInIds = job.standIns.map(({ workerId }) => workerId);
+  return [job.assignedWorkerIds, standInIds].flatMap((ids) =>
+    workers.filter(({ id }) => ids.includes(id)),
+  );
 }
