@@ -20,7 +20,7 @@ test('both lists go to the share sheet, without what has been delivered', async 
   expect(forDriver).toEqual([
     '',
     `1. ${today!.customerName}`,
-    expect.stringMatching(/^08[\d-]+$/),
+    expect.stringMatching(/^\+62\s8/),
     `${today!.address!.line}, ${today!.address!.city}`,
     expect.stringContaining('https://www.google.com/maps/'),
     expect.stringContaining(today!.code),

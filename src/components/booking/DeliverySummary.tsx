@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 
-import { firstDeliveryId, type Delivery, type DeliveryLine } from '#contract';
+import { firstDeliveryId, type Delivery } from '#contract';
 
-import { useFormat, type Format } from '../../utils/format';
+import { useFormat } from '../../utils/format';
 import { useT, type Translate } from '../../utils/i18n';
 import type { Tone } from '../theme';
 import { Button, Pill, ReceiptLine, Row, Stack, Text, type IconName } from '../ui';
@@ -18,10 +18,6 @@ const linesAtFirst = 4;
 
 export function deliveryName({ id }: Delivery, t: Translate): string {
   return t(id === firstDeliveryId ? 'deliveries.first' : 'deliveries.further');
-}
-
-export function amountOf({ quantity, unit }: DeliveryLine, format: Format): string {
-  return `${format.quantity(quantity)} ${unit}`;
 }
 
 /** What one delivery brings, and when. For the inside of a card. */
@@ -44,12 +40,12 @@ export function DeliverySummary({ delivery }: { delivery: Delivery }): ReactElem
         <ReceiptLine
           key={line.materialId}
           label={format.name(line)}
-          value={amountOf(line, format)}
+          value={format.amount(line.quantity, line.unit)}
           detail={
             line.surplus === undefined
               ? undefined
               : t('deliveries.surplus', {
-                  amount: amountOf({ ...line, quantity: line.surplus }, format),
+                  amount: format.amount(line.surplus, line.unit),
                 })
           }
         />

@@ -2,6 +2,7 @@ import { skipToken, useQuery } from '@tanstack/react-query';
 
 import type { Booking, BookingDetail, ChangeEffect, ChangeInput, InputOf } from '#contract';
 
+import type { Session } from '../session/openSession';
 import type { QueryKey } from '../session/queryCache';
 import { useSession } from '../session/useSession';
 import {
@@ -29,12 +30,18 @@ export function useBooking(id: string): Query<BookingDetail> {
 }
 
 /** Takes a step in the booking process, and shows the booking that the server answers with. */
+export async function takeBookingStep(
+  { api, queries }: Session,
+  id: string,
+  command: BookingCommandInput,
+): Promise<BookingDetail> {
+  const booking = await api.actOnBooking({ params: { id }, body: command });
+  queries.show(bookingKey(id), () => booking);
+  return booking;
+}
+
 export function useBookingCommand(id: string): Command<BookingCommandInput, BookingDetail> {
-  return useCommand(async ({ api, queries }, command) => {
-    const booking = await api.actOnBooking({ params: { id }, body: command });
-    queries.show(bookingKey(id), () => booking);
-    return booking;
-  });
+  return useCommand((session, command) => takeBookingStep(session, id, command));
 }
 
 /** What a change would do at today's prices. It is never the answer to an earlier input. */

@@ -5,7 +5,7 @@ import type { Delivery, ListedDelivery } from '#contract';
 import { deliveryName } from '../../../components/booking/DeliverySummary';
 import { makeStyles, radius, spacing, touchTarget } from '../../../components/theme';
 import { Button, ErrorNotice, Icon, Row, Text, Touchable } from '../../../components/ui';
-import { useBookingCommand } from '../../../store/queries/bookings';
+import { useDeliveryCommand } from '../../../store/queries/deliveries';
 import { useIsOffline } from '../../../store/session/useSession';
 import { useT } from '../../../utils/i18n';
 
@@ -24,12 +24,13 @@ export function DeliveryControls({ delivery, onChangeDate }: Props): ReactElemen
   const styles = useStyles();
   const isOffline = useIsOffline();
   const { id: deliveryId, order, state, allowedActions } = delivery;
-  const command = useBookingCommand(order.id);
+  const command = useDeliveryCommand(order.id);
   if (allowedActions.length === 0) return null;
 
   const what = `${deliveryName(delivery, t)}, ${order.code}`;
   const isDelivered = state === 'delivered';
-  const isChecked = command.isPending ? command.variables.action === 'markDelivered' : isDelivered;
+  const isWanted = command.variables?.action === 'markDelivered';
+  const isChecked = command.isPending ? isWanted : isDelivered;
 
   function toggle(): void {
     if (command.isPending) return;
@@ -43,7 +44,8 @@ export function DeliveryControls({ delivery, onChangeDate }: Props): ReactElemen
 
   return (
     <>
-      <ErrorNotice error={command.error} />
+      {/* An answer can be lost after the tick was saved. */}
+      <ErrorNotice error={isWanted === isDelivered ? null : command.error} />
       <Row wrap justify="space-between">
         {allowedActions.includes(isDelivered ? 'undoDelivered' : 'markDelivered') && (
           <Touchable

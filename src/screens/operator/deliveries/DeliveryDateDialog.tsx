@@ -4,7 +4,7 @@ import { reschedulableDates, type CalendarDate } from '#contract';
 
 import { DateField } from '../../../components/platform/DateField';
 import { Button, ConfirmDialog, useToast } from '../../../components/ui';
-import { useBookingCommand } from '../../../store/queries/bookings';
+import { useDeliveryCommand } from '../../../store/queries/deliveries';
 import { useT } from '../../../utils/i18n';
 import { useToday } from '../board/actions/useToday';
 import type { OrdersDelivery } from './DeliveryControls';
@@ -18,7 +18,7 @@ export function DeliveryDateDialog({ delivery, onClose }: Props): ReactElement {
   const t = useT();
   const toast = useToast();
   const { id, code, timeZone } = delivery.order;
-  const command = useBookingCommand(id);
+  const command = useDeliveryCommand(id);
   const today = useToday(timeZone);
   const [chosen, setChosen] = useState(delivery.date < today ? today : delivery.date);
 

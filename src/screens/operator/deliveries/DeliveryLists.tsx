@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 
 import type { ListedDelivery } from '#contract';
 
-import { amountOf } from '../../../components/booking/DeliverySummary';
 import { EmptyState, PagedList, ReceiptLine, Section, Stack } from '../../../components/ui';
 import type { Query } from '../../../store/queries/useApi';
 import { useFormat } from '../../../utils/format';
@@ -79,7 +78,7 @@ export function ShoppingList({ span, query }: Props): ReactElement {
       }
       renderItem={({ item }) => (
         <Stack padding="lg" testID="to-buy">
-          <ReceiptLine label={format.name(item)} value={amountOf(item, format)} />
+          <ReceiptLine label={format.name(item)} value={format.amount(item.quantity, item.unit)} />
         </Stack>
       )}
       empty={

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { DeliverySummary } from '../../../components/booking/DeliverySummary';
+import { spacing } from '../../../components/theme';
 import { Button, Card, IconButton, Row, Stack, Text } from '../../../components/ui';
 import { mapLink, useFormat } from '../../../utils/format';
 import { useT } from '../../../utils/i18n';
@@ -60,31 +62,40 @@ function Whereabouts({ stop }: Pick<Props, 'stop'>): ReactElement {
     phone && format.phone(phone),
   ];
   return (
-    <Row padding="lg" gap="none" align="flex-start">
-      <Stack gap="none" grow>
-        <Text variant="subtitle" role="heading" aria-level={3}>
+    <Stack gap="none" style={styles.whereabouts}>
+      <Row gap="none">
+        <Text grow variant="subtitle" role="heading" aria-level={3}>
           {name}
         </Text>
-        <Text variant="small" quiet selectable>
-          {details.filter(Boolean).join('\n')}
-        </Text>
-      </Stack>
-      {address && (
-        <IconButton
-          icon="map-outline"
-          tone="trust"
-          label={t('deliveries.mapOf', { address: address.line })}
-          onPress={() => apps.open(mapLink(address))}
-        />
-      )}
-      {phone && (
-        <IconButton
-          icon="phone-outline"
-          tone="trust"
-          label={t('deliveries.call', { name })}
-          onPress={() => apps.call(phone)}
-        />
-      )}
-    </Row>
+        {address && (
+          <IconButton
+            icon="map-outline"
+            tone="trust"
+            label={t('deliveries.mapOf', { address: address.line })}
+            onPress={() => apps.open(mapLink(address))}
+          />
+        )}
+        {phone && (
+          <IconButton
+            icon="phone-outline"
+            tone="trust"
+            label={t('deliveries.call', { name })}
+            onPress={() => apps.call(phone)}
+          />
+        )}
+      </Row>
+      <Text variant="small" quiet selectable>
+        {details.filter(Boolean).join('\n')}
+      </Text>
+    </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  whereabouts: {
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.xs,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.md,
+  },
+});

@@ -1,7 +1,6 @@
 /** The two lists as text for a messenger. They are Indonesian whatever the operator's language, and hold no prices. */
 import { addDays, linesToBuy, type DeliveryLine, type ListedDelivery } from '#contract';
 
-import { amountOf } from '../../../components/booking/DeliverySummary';
 import { createFormat, mapLink, type Format } from '../../../utils/format';
 import { translatorFor } from '../../../utils/i18n';
 import { spans, stillToCome, stopsOf, type Span } from './lists';
@@ -43,7 +42,7 @@ export function driversSheet(span: Span, deliveries: ListedDelivery[]): string {
 }
 
 function listed(lines: DeliveryLine[], format: Format): string[] {
-  return lines.map((line) => `- ${format.name(line)}: ${amountOf(line, format)}`);
+  return lines.map((line) => `- ${format.name(line)}: ${format.amount(line.quantity, line.unit)}`);
 }
 
 /** Real dates, since a message outlives "tomorrow". Today is the server's, read off any delivery. */
