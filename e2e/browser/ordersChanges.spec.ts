@@ -55,8 +55,8 @@ test('three more sacks cost today’s price, and are asked for once though the a
   expect(timeline.filter(({ action }) => action === 'proposeChange')).toHaveLength(1);
   await act(operator, order, { action: 'acceptChange', changeId: pendingChange!.id });
   await expect(shown(page, 'price-material')).toHaveText([
-    /10 sak × Rp65,000.*Rp650,000/,
-    /3 sak × Rp70,000.*Rp210,000/,
+    /10 bags × Rp65,000.*Rp650,000/,
+    /3 bags × Rp70,000.*Rp210,000/,
   ]);
   await expect(shown(page, 'price-materials')).toContainText('Rp860,000');
   await expect(shown(page, 'price-fee')).toContainText('Rp88,000');
