@@ -1,4 +1,4 @@
-import { useContext, useState, type ReactElement } from 'react';
+import { useContext, useDeferredValue, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CommonJobCard, CommonJobOutline } from '../../../components/commonJobs/CommonJobCard';
@@ -18,6 +18,8 @@ export function CommonJobs(): ReactElement | null {
   const { start, question } = usePickCommonJob();
   const isOffline = useContext(OfflineContext);
   const [showsAll, setShowsAll] = useState(false);
+  // The button answers at once, and the further drawings follow.
+  const drawsAll = useDeferredValue(showsAll);
   const columns = useColumns(narrowestCard);
   // More would push the free plan and the trades out of sight.
   const few = Math.max(4, 2 * columns);
@@ -29,7 +31,7 @@ export function CommonJobs(): ReactElement | null {
   if (jobs?.length === 0) return null;
 
   const total = jobs?.length ?? 0;
-  const shown = showsAll ? jobs : jobs?.slice(0, few);
+  const shown = drawsAll ? jobs : jobs?.slice(0, few);
   const toggle = {
     label: showsAll ? t('home.commonJobs.fewer') : t('home.commonJobs.all', { total }),
     onPress: () => setShowsAll(!showsAll),

@@ -45,7 +45,12 @@ export function ConsultationOffer({ title, message, onPress }: Props): ReactElem
         </Stack>
         {!hasLargeText && <PlanDrawing scale={isNarrow ? 0.65 : 0.8} />}
       </Row>
-      <Button tone="trust" icon="forum-outline" label={t('home.plan.ask')} onPress={onPress} />
+      <Button
+        tone="trust"
+        icon={hasLargeText ? undefined : 'forum-outline'}
+        label={t('home.plan.ask')}
+        onPress={onPress}
+      />
     </Card>
   );
 }
