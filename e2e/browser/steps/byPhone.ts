@@ -18,7 +18,13 @@ export async function phonedOrder(
   const draft = await operator.call('createBooking', {
     body: {
       customer,
-      address: { label: 'Rumah', line: 'Jl. Kenanga 7', city: 'Jakarta', lat: -6.3, lng: 106.9 },
+      address: {
+        label: 'Rumah',
+        line: 'Jl. Kenanga 7',
+        city: 'Jakarta Selatan',
+        lat: -6.3,
+        lng: 106.9,
+      },
       jobs: [{ tradeId: await idOf('listTrades', 'Tukang Bangunan'), workerCount: 2, days: 3 }],
       materials: [{ materialId: await idOf('listMaterials', 'Cement, 40 kg'), quantity: 10 }],
       startDate: daysFromNow(40),
