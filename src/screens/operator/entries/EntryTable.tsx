@@ -46,6 +46,7 @@ function Table<Kind extends EntryKind>({
   const select = (ids: string[]): void => setTicked(new Set(ids));
   const toggle = (id: string): void => setTicked((ids) => toggled(ids, id));
   const hasSelection = selected.length > 0;
+  const isAllSelected = selected.length === entries.length && !query.hasNextPage;
 
   return (
     <>
@@ -53,7 +54,7 @@ function Table<Kind extends EntryKind>({
         <TableHead
           columns={columns}
           hasAction={view.Action !== undefined}
-          isSelected={selected.length === entries.length || (hasSelection && 'mixed')}
+          isSelected={isAllSelected || (hasSelection && 'mixed')}
           onToggle={() => select(hasSelection ? [] : entries.map(({ id }) => id))}
         />
       )}

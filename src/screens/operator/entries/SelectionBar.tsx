@@ -23,20 +23,24 @@ export function SelectionBar({ kind, selected, onSelect }: Props): ReactElement 
   const command = useSwitchEntries();
   const ids = selected.map(({ id }) => id);
   const isTooMany = ids.length > limits.switchedEntries;
-  const reasons = selected.flatMap(({ id, name }) => {
-    const refusal = command.data?.refused.find((refused) => refused.id === id);
-    return refusal ? [`${name}: ${errorText(refusal)}`] : [];
+  const refused = selected.flatMap(({ id, name }) => {
+    const refusal = command.data?.refused.find((each) => each.id === id);
+    return refusal ? [{ name, reason: errorText(refusal) }] : [];
+  });
+  const reasons = [...new Set(refused.map(({ reason }) => reason))].map((reason) => {
+    const names = refused.filter((each) => each.reason === reason).map(({ name }) => name);
+    return `${names.join(', ')}: ${reason}`;
   });
 
   function switchTo(active: boolean): void {
     command.mutate(
       { kind, ids, active },
       {
-        onSuccess({ refused }) {
-          const count = ids.length - refused.length;
-          if (refused.length === 0)
+        onSuccess(outcome) {
+          const count = ids.length;
+          if (outcome.refused.length === 0)
             toast(t(active ? 'table.switchedOn' : 'table.switchedOff', { count }));
-          onSelect(refused.map(({ id }) => id));
+          onSelect(outcome.refused.map(({ id }) => id));
         },
       },
     );
@@ -49,7 +53,7 @@ export function SelectionBar({ kind, selected, onSelect }: Props): ReactElement 
         <ScrollView tabIndex={0} style={styles.reasons}>
           <Notice
             tone="error"
-            title={t('table.refused', { count: reasons.length })}
+            title={t('table.refused', { count: refused.length })}
             message={reasons.join('\n')}
           />
         </ScrollView>
