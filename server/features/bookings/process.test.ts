@@ -110,6 +110,8 @@ const rules: Record<BookingStatus, Partial<Record<Role, Allowed>>> = {
         setDeliveryDate: 'in_progress',
         markDelivered: 'in_progress',
         undoDelivered: 'in_progress',
+        markAbsent: 'in_progress',
+        markPresent: 'in_progress',
         explainLabour: 'in_progress',
         complete: 'completed',
         cancel: 'cancelled',
@@ -118,7 +120,7 @@ const rules: Record<BookingStatus, Partial<Record<Role, Allowed>>> = {
   ),
   completed: withMoney('completed', {
     customer: { rate: 'completed' },
-    operator: { explainLabour: 'completed' },
+    operator: { markAbsent: 'completed', markPresent: 'completed', explainLabour: 'completed' },
   }),
   // All that was charged has been credited.
   cancelled: withMoney('cancelled', { operator: { credit: undefined } }),
@@ -168,6 +170,7 @@ async function prepare(firm: Firm, status: BookingStatus, action: BookingAction,
   if (action === 'explainLabour' && status === 'in_progress') {
     await operator.act(booking, { action: 'finishJob' });
   }
+  if (action === 'markPresent') await operator.act(booking, firstDay('markAbsent', booking));
   if (answersAChange.test(action)) {
     const isHers = (role === 'customer') === (action === 'withdrawChange');
     await (isHers ? customer : operator).act(booking, aLittleMoreCement(firm));
@@ -180,6 +183,10 @@ function allDelivered({ cement }: Firm): BookingCommand {
   return { action: 'markDelivered', deliveryId: 'first', lines };
 }
 
+function firstDay(action: 'markAbsent' | 'markPresent', booking: BookingDetail): BookingCommand {
+  return { action, workerId: booking.workers[0]?.id ?? randomUUID(), day: booking.startDate };
+}
+
 function aLittleMoreCement({ cement }: Firm): BookingCommand {
   const materials = [{ materialId: cement.id, quantity: 10.01 }];
   return { action: 'proposeChange', id: randomUUID(), reason: 'Kurang', materials };
@@ -189,7 +196,7 @@ async function attempt(
   firm: Firm,
   client: SignedInClient,
   booking: BookingDetail,
-  action: BookingAction,
+  action: (typeof asked)[number],
 ) {
   const { id, payments, ledger } = booking;
   const act = (body: BookingCommand) => client.attempt('actOnBooking', { params: { id }, body });
@@ -233,6 +240,9 @@ async function attempt(
       return act({ action, startDate: '2027-04-01' });
     case 'extendJob':
       return act({ action, id: randomUUID(), days: 1 });
+    case 'markAbsent':
+    case 'markPresent':
+      return act(firstDay(action, booking));
     case 'explainLabour':
       return act({ action, reason: 'Selesai lebih cepat' });
     case 'setDeliveryDate':
@@ -260,8 +270,10 @@ async function attempt(
   }
 }
 
+/** The other is taken by a worker's time off, and is tested with that. */
+const asked = bookingActions.filter((action) => action !== 'restaffDays');
 const operatorOnly =
-  /assignWorkers|confirm|Payment|noteReceived|credit|correctEntry|start|Job|explainLabour|Deliver|recordRefund/;
+  /assignWorkers|confirm|Payment|noteReceived|credit|correctEntry|start|Job|explainLabour|mark|Deliver|recordRefund/;
 const answersAChange = /^(accept|decline|withdraw)Change/;
 const onAPayment = /verifyPayment|rejectPayment|noteReceived/;
 
@@ -285,7 +297,7 @@ describe.each(bookingStatuses)('a booking that is %s', (status) => {
     const untouched = await prepare(firm, status, 'cancel');
     const client = role === 'consultant' ? await firm.server.signIn(role) : firm[role];
 
-    for (const action of bookingActions) {
+    for (const action of asked) {
       const leadsTo = rules[status][role]?.[action];
       if (leadsTo) {
         const booking = await prepare(firm, status, action, role);
@@ -318,7 +330,7 @@ describe.each(bookingStatuses)('a booking that is %s', (status) => {
       body: { ...stranger.input, id: booking.id },
     });
     expect([read.status, replace.status]).toEqual([404, 404]);
-    for (const action of bookingActions.filter((each) => !onAPayment.test(each))) {
+    for (const action of asked.filter((each) => !onAPayment.test(each))) {
       expect((await attempt(firm, stranger, booking, action)).status, action).toBe(404);
     }
     expect((await stranger.call('listBookings', { query: { q: booking.code } })).items).toEqual([]);
