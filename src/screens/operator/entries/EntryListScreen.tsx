@@ -92,7 +92,6 @@ export function EntryListScreen<Kind extends EntryKind>({
           {header}
           <Row>
             <Stack grow>
-              {' '}
               <SearchField
                 label={t(`catalogue.${kind}.search`)}
                 value={search.text}
@@ -105,7 +104,6 @@ export function EntryListScreen<Kind extends EntryKind>({
       }
       footer={
         <Stack style={styles.actions}>
-          {' '}
           <ActionBar
             needsConnection
             icon={secondary ? undefined : 'plus'}
