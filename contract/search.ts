@@ -54,8 +54,8 @@ type Piece = [within: keyof SearchIndex, text: string];
 /** Met by an entry that holds some piece of every group. */
 export type SearchTest = Piece[][];
 
-/** A shorter sound begins too many words, so it counts only as a whole one. */
-const shortestBeginning = 4;
+/** A shorter sound begins too many words (`kran` begins "crane"), so it counts only whole. */
+const shortestBeginning = 5;
 
 /**
  * An entry is found if it meets `found`: it holds every typed word in some spelling, in any order.

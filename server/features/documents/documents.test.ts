@@ -36,7 +36,7 @@ it('follows an order from quote to invoice to receipt, under one number', async 
     'CV Karya Mandiri Jl. Mawar 7, Depok',
     'Jl. Melati 1 Jakarta',
     'Mason 10–12 Mar 2027 2 workers × 3 days Rp150,000 Rp900,000',
-    'Semen 10 sak Rp65,000 Rp650,000',
+    'Semen 10 bags Rp65,000 Rp650,000',
     'Service fee Rp78,000 Total Rp1,628,000',
     '50% deposit of Rp814,000',
     'Warranty 30 days from when',
@@ -161,7 +161,7 @@ it('counts an accepted change once, and a waiting one not at all', async () => {
   expectAll(await paperOf(order), 'Balance to pay Rp1,628,000', 'is not included here');
 
   await customer.act(order, { action: 'acceptChange', changeId });
-  expectAll(await paperOf(order), 'Semen 4 sak', 'Total Rp1,218,000 Balance to pay Rp1,218,000');
+  expectAll(await paperOf(order), 'Semen 4 bags', 'Total Rp1,218,000 Balance to pay Rp1,218,000');
 });
 
 it('bills nothing for a revisit, and calls it no receipt', async () => {

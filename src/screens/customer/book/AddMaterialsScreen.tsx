@@ -3,6 +3,7 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { suits } from '#contract';
 
 import { FilterChips, Screen } from '../../../components/ui';
+import { joinedTradeIdsOf } from '../../../store/draft/draftJobs';
 import { useDraft, useDraftStore } from '../../../store/draft/useDraft';
 import { useCategories } from '../../../store/queries/catalogue';
 import { useFormat } from '../../../utils/format';
@@ -28,9 +29,7 @@ export function AddMaterialsScreen(): ReactElement {
   const [shelf, setShelf] = useState<string>(() =>
     draft.state.getState().materials.length > 0 ? chosen : suited,
   );
-  const tradeIds = useDraft(({ jobs }) =>
-    [...new Set(jobs.flatMap(({ trade }) => trade?.id ?? []))].join(),
-  );
+  const tradeIds = useDraft(joinedTradeIdsOf);
 
   const searchEverything = useCallback((q: string | undefined) => {
     setSearch(q);
