@@ -5,11 +5,14 @@ import { createLog } from '../basics/log';
 import { createStorage, serverForTest } from '../testing';
 import {
   emptyJournal,
+  isOneOf,
   isUniqueViolation,
   jsonArrayFrom,
   migrate,
   openDatabase,
   ping,
+  precompiled,
+  type Slots,
   schemaVersion,
   startsWith,
 } from '.';
@@ -57,6 +60,33 @@ describe('either database', () => {
     expect(await totals.execute()).toEqual([
       { count: 2, sum: 5_000_000_000, all: [{ id: 'b' }, { id: 'a' }], none: [] },
     ]);
+  });
+
+  it('gives each of many prepared reads its own answer or failure, and a transaction its own writes', async () => {
+    const ids = Array.from({ length: 50 }, (_, index) => `row${index}`);
+    const { db: samples } = await withSamples(...ids);
+    const db = samples as never;
+    const find = precompiled((within, { id, json }: Slots<{ id: string; json: string }>) =>
+      within
+        .withTables<Samples>()
+        .selectFrom('samples')
+        .select(['id', 'amount', 'isOn', 'extra'])
+        .where('id', '=', id)
+        .where(isOneOf('id', json)),
+    );
+    const row = (id: string) => ({ id, amount: 2_500_000_000, isOn: true, extra: { list: [1] } });
+
+    const answers = await Promise.all(
+      ids.map((id, index) =>
+        find(db, { id, json: index % 7 ? JSON.stringify([id]) : '[' }).catch(() => 'failed'),
+      ),
+    );
+    expect(answers).toEqual(ids.map((id, index) => (index % 7 ? [row(id)] : 'failed')));
+
+    await samples.transaction().execute(async (trx) => {
+      await trx.deleteFrom('samples').execute();
+      expect(await find(trx as never, { id: 'row1', json: '["row1"]' })).toEqual([]);
+    });
   });
 
   it('sorts text and matches prefixes byte by byte', async () => {

@@ -49,6 +49,7 @@ function openPool(url: string, size: number, log: Logger): pg.Pool {
     connectionTimeoutMillis: 10_000,
     idleTimeoutMillis: connectionIdleMs,
     keepAlive: true,
+    pipeline: true,
   });
   // Without listeners, a database restart would end the process. The pool drops the connection,
   // and a query that was using it fails by itself.

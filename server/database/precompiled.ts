@@ -26,7 +26,7 @@ export function precompiled<Args extends object, Row>(
   function compile(db: Database, args: Args): CompiledQuery<Row> {
     const slots = Object.keys(args).map((name) => [name, sql.val(new Slot(name))]);
     const query = build(db, Object.fromEntries(slots) as Slots<Args>).compile();
-    keepPrepared(query.sql);
+    keepPrepared(query);
     return query;
   }
 
