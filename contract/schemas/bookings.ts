@@ -146,6 +146,8 @@ const timelineEntry = z.object({
   actorRole: z.enum(roles),
   actorName: z.string().nullable(),
   note: z.string().nullable(),
+  /** The customer's own order or answer, which the operator named here took down for her. */
+  byPhone: z.literal(true).optional(),
   /** Whichever figures the action changed. */
   startDate: z.string().optional(),
   endDate: z.string().optional(),

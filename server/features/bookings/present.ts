@@ -30,6 +30,7 @@ import type { Row } from '../../database';
 import type { Services } from '../../services';
 import { flatFieldsOf } from '../catalogue';
 import { photoLink } from '../uploads';
+import { wasByPhone } from './byPhone';
 import { presentDeliveries } from './deliveries/reading';
 import { firstJobOf } from './jobs';
 import {
@@ -160,7 +161,7 @@ export function presentDetail(
     ledger: presentLedger(row),
     keepableIdr: keepableIdr(row),
     completableFrom: completableFrom(facts.endDate),
-    timeline: row.timeline.map((entry) => presentEntry(entry, row.customerName)),
+    timeline: row.timeline.map((entry) => presentEntry(entry, row)),
     refund: presentRefund(row.ledger, facts.money),
     refundAccount: row.refundAccount,
     paymentInstructions:
@@ -171,8 +172,9 @@ export function presentDetail(
   });
 }
 
-function presentEntry(entry: EntryRow, customerName: string | null): TimelineEntry {
+function presentEntry(entry: EntryRow, { customerName, timeline }: DetailRow): TimelineEntry {
   return {
+    byPhone: wasByPhone(entry, timeline) || undefined,
     action: entry.action,
     status: entry.status,
     actorRole: entry.actorRole,
