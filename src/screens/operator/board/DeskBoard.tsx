@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import { makeStyles } from '../../../components/theme';
@@ -21,6 +21,9 @@ import { FilterRow, ViewSwitch } from './BoardFilters';
 import { BoardList } from './BoardList';
 import type { BoardLayoutProps } from './useBoard';
 
+/** From this width, "New order" fits in the bar beside the switch and the search. */
+const roomyFrom = 1080;
+
 // The outer screen has already cleared the edges of a tablet.
 const noInsets = { top: 0, right: 0, bottom: 0, left: 0 };
 
@@ -28,6 +31,7 @@ const noInsets = { top: 0, right: 0, bottom: 0, left: 0 };
 export function DeskBoard({ board, onAction }: BoardLayoutProps): ReactElement {
   const t = useT();
   const styles = useStyles();
+  const hasRoomInBar = useWindowDimensions().width >= roomyFrom;
   const { selectedId, select, replaceSelection, bookings } = board;
 
   const isFocused = useIsFocused();
@@ -61,7 +65,7 @@ export function DeskBoard({ board, onAction }: BoardLayoutProps): ReactElement {
       scroll={false}
       fullWidth
       actions={
-        <Row gap="md" style={styles.tools}>
+        <Row gap="md">
           <View style={styles.tool}>
             <ViewSwitch board={board} />
           </View>
@@ -72,11 +76,18 @@ export function DeskBoard({ board, onAction }: BoardLayoutProps): ReactElement {
               onChangeText={board.setSearchText}
             />
           </View>
-          <NewOrderButton />
+          {hasRoomInBar && <NewOrderButton />}
           <NotificationsButton />
         </Row>
       }
-      header={<FilterRow board={board} />}
+      header={
+        <Row align="flex-start">
+          <Stack grow>
+            <FilterRow board={board} />
+          </Stack>
+          {!hasRoomInBar && <NewOrderButton />}
+        </Row>
+      }
     >
       <Divider />
       <SplitView primary={<BoardList board={board} onOpen={select} />} detail={detail} />
@@ -84,8 +95,4 @@ export function DeskBoard({ board, onAction }: BoardLayoutProps): ReactElement {
   );
 }
 
-// The two tools give way in a narrow window, so that the title keeps its line.
-const useStyles = makeStyles(() => ({
-  tools: { flexBasis: 820, maxWidth: '84%' },
-  tool: { flex: 1 },
-}));
+const useStyles = makeStyles(() => ({ tool: { width: 300 } }));

@@ -37,6 +37,7 @@ export function PhoneBoard({ board, onAction }: BoardLayoutProps): ReactElement 
   // Pinned in large text, they would leave the list room for one booking.
   const filters = board.isSearching ? undefined : (
     <Stack>
+      {hasLargeText && <NewOrderButton />}
       <ViewSwitch board={board} />
       <FilterRow board={board} />
     </Stack>
@@ -47,7 +48,7 @@ export function PhoneBoard({ board, onAction }: BoardLayoutProps): ReactElement 
       scroll={false}
       actions={
         <>
-          <NewOrderButton />
+          {!hasLargeText && <NewOrderButton />}
           <NotificationsButton />
         </>
       }

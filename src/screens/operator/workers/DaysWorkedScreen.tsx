@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import type { WorkerDays } from '#contract';
 
-import { spacing, useIsWide } from '../../../components/theme';
+import { spacing, useHasLargeText, useIsWide } from '../../../components/theme';
 import {
   ActionBar,
   Card,
@@ -102,17 +102,21 @@ const WorkerCard = memo(function WorkerCard({ worker, onChoose }: CardProps): Re
   const format = useFormat();
   const navigation = useAppNavigation();
   const isWide = useIsWide();
+  const isStacked = useHasLargeText();
+  const total = (
+    <Text variant="title" tabular testID="total-days">
+      {t('common.days', { count: worker.total })}
+    </Text>
+  );
   const heading = (
     <ListRow
       title={worker.name}
       subtitle={format.name(worker.trade)}
-      trailing={
-        <Text variant="title" tabular testID="total-days">
-          {t('common.days', { count: worker.total })}
-        </Text>
-      }
+      trailing={!isStacked && total}
       onPress={() => navigation.navigate('Worker', { id: worker.id })}
-    />
+    >
+      {isStacked && total}
+    </ListRow>
   );
   const jobs = (
     <Stack gap="sm" grow={isWide} style={styles.jobs}>

@@ -92,7 +92,13 @@ function Day({ day, isStruck, onPress }: DayProps): ReactElement {
 }
 
 const useStyles = makeStyles(({ tones, surface }) => ({
-  order: { width: 280, maxWidth: '100%', minHeight: touchTarget, justifyContent: 'center' },
+  order: {
+    width: 280,
+    maxWidth: '100%',
+    minHeight: touchTarget,
+    paddingRight: spacing.sm,
+    justifyContent: 'center',
+  },
   days: { flexGrow: 1, flexShrink: 1, flexBasis: 240 },
   day: {
     minWidth: touchTarget,

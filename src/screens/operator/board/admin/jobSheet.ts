@@ -45,7 +45,7 @@ export function jobSheet(booking: BookingDetail, job: JobDetail): string {
         ? 'Material (untuk seluruh pesanan, bukan pekerjaan ini saja)'
         : 'Material',
       summed(booking.materials).map(
-        (line) => `- ${format.name(line)}: ${format.quantity(line.quantity)} ${line.unit}`,
+        (line) => `- ${format.name(line)}: ${format.amount(line.quantity, line.unit)}`,
       ),
     ],
     ['Tukang', crewOn(booking, job).map(({ name }) => `- ${name}`)],
