@@ -1,5 +1,6 @@
-import type { CalendarDate } from './calendar';
+import { addDays, dateIn, midnightOf, type CalendarDate, type TimeZone } from './calendar';
 import type { PlannedJob } from './schemas/job';
+import type { WorkingHours } from './workCalendar';
 
 export const jobStates = ['planned', 'started', 'finished'] as const;
 export type JobState = (typeof jobStates)[number];
@@ -150,6 +151,13 @@ export function coverOf(job: Job): Record<'away' | 'standIns', WorkerDates[]> {
     away: datesOf(crewOf(job), absences),
     standIns: datesOf(standInsOf(job), absences.length > 0 ? personDaysOf(job) : []),
   };
+}
+
+/** Today belongs to the new crew until working hours are over, and then to the one that worked it. */
+export function firstDayLeft(timeZone: TimeZone, now: number, hours: WorkingHours): CalendarDate {
+  const today = dateIn(timeZone, now);
+  const closesAt = midnightOf(today, timeZone) + Date.parse(`1970-01-01T${hours.to}Z`);
+  return now < closesAt ? today : addDays(today, 1);
 }
 
 /** With these workers from that day on. Before the job starts, nobody has a day to keep. */

@@ -1,15 +1,4 @@
-import {
-  addDays,
-  crewOf,
-  dateIn,
-  isSameCrew,
-  midnightOf,
-  withCrew,
-  type CalendarDate,
-  type Job,
-  type TimeZone,
-  type WorkingHours,
-} from '#contract';
+import { crewOf, firstDayLeft, isSameCrew, withCrew, type Job } from '#contract';
 
 import { invalidInput, Refusal } from '../../../basics/refusal';
 import { readCalendar } from '../../firm';
@@ -71,13 +60,6 @@ export async function staffed({ tx, booking }: Acting, jobs: Job[], crews: Crew[
     jobs = replacing(jobs, withCrew(job, workerIds, from));
   }
   return jobs;
-}
-
-/** Today belongs to the new crew until working hours are over, and then to the one that worked it. */
-export function firstDayLeft(timeZone: TimeZone, now: number, hours: WorkingHours): CalendarDate {
-  const today = dateIn(timeZone, now);
-  const closesAt = midnightOf(today, timeZone) + Date.parse(`1970-01-01T${hours.to}Z`);
-  return now < closesAt ? today : addDays(today, 1);
 }
 
 export function naming(acting: Acting, jobs: Job[]): Promise<EntryDetails> {

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import {
   crewOf,
   daysOf,
+  firstDayLeft,
   firstOf,
   personDaysOf,
   withAbsence,
@@ -21,7 +22,7 @@ import type { Call } from '../../../services/handlers';
 import type { Tx } from '../../../services/transact';
 import { transactAs } from '../../../services/transactAs';
 import { readCalendar } from '../../firm';
-import { firstDayLeft, naming } from '../actions/staffing';
+import { naming } from '../actions/staffing';
 import { onDays } from '../actions/staffingDays';
 import { changeBooking } from '../change';
 import { bookingsHolding, everyoneEverOn, lockWorkers } from '../crew';

@@ -6,6 +6,7 @@ import {
   dateIn,
   daysOf,
   defaultTimeZone,
+  firstDayLeft,
   limits,
   spellsOf,
   type CalendarDate,
@@ -18,7 +19,6 @@ import { notFound } from '../../../basics/refusal';
 import { isOneOf, jsonArrayFrom, type Database } from '../../../database';
 import type { Services } from '../../../services';
 import { readCalendar } from '../../firm';
-import { firstDayLeft } from '../actions/staffing';
 import { holdsOf } from '../crew';
 import { datesIn, lostDaysOf } from './lostDays';
 

@@ -5,9 +5,10 @@ import { lastOf } from '#contract';
 import { DateField } from '../../../components/platform/DateField';
 import { FormDialog, useToast } from '../../../components/ui';
 import { useRemoveTimeOff, useTimeOff } from '../../../store/queries/schedule';
-import { localDay, useFormat } from '../../../utils/format';
+import { useFormat } from '../../../utils/format';
 import { useT } from '../../../utils/i18n';
 import type { TimeOffProps } from './TimeOffDialog';
+import { useFirstDayLeft } from './useFirstDayLeft';
 
 /** Takes time off back, whole or from the day on which he returns early. */
 export function EndTimeOffDialog({ worker, dates: seen, onClose }: TimeOffProps): ReactElement {
@@ -19,9 +20,9 @@ export function EndTimeOffDialog({ worker, dates: seen, onClose }: TimeOffProps)
   // The schedule shows only the part of a spell that falls in its week or day.
   const { from, to } =
     spells.data?.timeOff.find((spell) => spell.from <= seen.from && seen.from <= spell.to) ?? seen;
-  const [today] = useState(() => localDay(Date.now()));
+  const [firstDayLeft] = useState(useFirstDayLeft());
   const [chosen, setChosen] = useState<string>();
-  const backOn = chosen ?? (to < today ? from : lastOf([from, today]));
+  const backOn = chosen ?? (to < firstDayLeft ? from : lastOf([from, firstDayLeft]));
   const { name } = worker;
 
   function onSuccess(): void {

@@ -2,13 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { FlashList, type ListRenderItem } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement } from 'react';
 
-import type { CalendarDate, Schedule } from '#contract';
+import { lastOf, type CalendarDate, type Schedule } from '#contract';
 
 import { EndTimeOffDialog } from './EndTimeOffDialog';
 import { GridContext, type Grid } from './grid';
 import type { Column, Line } from './lines';
 import { HeadingRow, ShortRow, WorkerRow } from './rows';
 import { TimeOffDialog, type TimeOffProps } from './TimeOffDialog';
+import { useFirstDayLeft } from './useFirstDayLeft';
 
 interface Props {
   schedule: Schedule;
@@ -17,7 +18,7 @@ interface Props {
   /** The day that the screen is on. */
   day: CalendarDate;
   /** Scrolls away with the rows. */
-  header?: ReactElement;
+  header: ReactElement;
   empty: ReactElement;
 }
 
@@ -33,13 +34,16 @@ export function ScheduleGrid({
   empty,
 }: Props): ReactElement {
   const navigation = useNavigation();
+  const firstDayLeft = useFirstDayLeft();
   const [opened, setOpened] = useState<Opened | null>(null);
 
   const grid = useMemo((): Grid => {
     const openOrder: Grid['openOrder'] = ({ booking }) =>
       navigation.navigate('Order', { id: booking.id });
-    const markOff: Grid['markOff'] = (worker, dates = { from: day, to: day }) =>
-      setOpened({ Dialog: TimeOffDialog, worker, dates });
+    const markOff: Grid['markOff'] = (worker, dates) => {
+      const from = lastOf([day, firstDayLeft()]);
+      setOpened({ Dialog: TimeOffDialog, worker, dates: dates ?? { from, to: from } });
+    };
     return {
       columns,
       jobs: schedule.jobs,
@@ -56,7 +60,7 @@ export function ScheduleGrid({
         else openOrder(job);
       },
     };
-  }, [schedule, columns, day, navigation]);
+  }, [schedule, columns, day, firstDayLeft, navigation]);
 
   return (
     <GridContext value={grid}>

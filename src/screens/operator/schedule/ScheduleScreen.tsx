@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { makeStyles, radius, spacing, useIsWide } from '../../../components/theme';
@@ -21,6 +21,7 @@ export function ScheduleScreen(): ReactElement {
   const styles = useStyles();
   const isWide = useIsWide();
   const { today, day, week, filters, go, query, isBehind } = useWeek();
+  const [rowWidth, setRowWidth] = useState<number>();
   const schedule = query.data;
   const tradesQuery = useAllTrades();
   const trades = tradesQuery.data;
@@ -53,6 +54,7 @@ export function ScheduleScreen(): ReactElement {
       onToday={columns.some(({ isToday }) => isToday) ? undefined : () => goTo(today)}
     />
   );
+  const ruler = <View onLayout={({ nativeEvent }) => setRowWidth(nativeEvent.layout.width)} />;
   const phoneHeader = (
     <Stack style={styles.phoneHeader}>
       {filterControls}
@@ -86,7 +88,7 @@ export function ScheduleScreen(): ReactElement {
       }
     >
       <View style={isWide ? styles.sheet : styles.underStrip}>
-        {isWide && <WeekHeading week={week} noteOf={noteOf} />}
+        {isWide && <WeekHeading week={week} noteOf={noteOf} width={rowWidth} />}
         {schedule && lines ? (
           <View aria-busy={isBehind} style={[styles.fill, isBehind && styles.behind]}>
             <ScheduleGrid
@@ -94,7 +96,7 @@ export function ScheduleScreen(): ReactElement {
               lines={lines}
               columns={columns}
               day={day}
-              header={isWide ? undefined : phoneHeader}
+              header={isWide ? ruler : phoneHeader}
               empty={
                 <Nobody
                   hasWorkers={schedule.workers.length > 0}

@@ -131,7 +131,7 @@ function JobCover({ job, choice, onChoose }: JobCoverProps): ReactElement {
           </Text>
         )}
         {goneBy.length > 0 && (
-          <Text variant="small" quiet>
+          <Text variant="small" tone="warning">
             {t('schedule.timeOff.struck', { days: formatDayRuns(goneBy, format) })}
           </Text>
         )}

@@ -4,22 +4,24 @@ import type { TimeOff } from '#contract';
 
 import { Card, ListRow, QueryState, Section, Spinner, Text } from '../../../components/ui';
 import { useTimeOff } from '../../../store/queries/schedule';
-import { localDay, useFormat } from '../../../utils/format';
+import { useFormat } from '../../../utils/format';
 import { useT } from '../../../utils/i18n';
 import { EndTimeOffDialog } from './EndTimeOffDialog';
 import { TimeOffDialog, type TimeOffProps } from './TimeOffDialog';
+import { useFirstDayLeft } from './useFirstDayLeft';
 
 /** For a worker's page: his time off that is not yet over, to add to or end. */
 export function TimeOffSection({ worker }: Pick<TimeOffProps, 'worker'>): ReactElement {
   const t = useT();
   const format = useFormat();
   const spells = useTimeOff(worker.id);
+  const firstDayLeft = useFirstDayLeft();
   const [adding, setAdding] = useState<TimeOff | null>(null);
   const [ending, setEnding] = useState<TimeOff | null>(null);
 
   function add(): void {
-    const today = localDay(Date.now());
-    setAdding({ from: today, to: today });
+    const day = firstDayLeft();
+    setAdding({ from: day, to: day });
   }
 
   return (

@@ -23,7 +23,10 @@ export function useDayNote(workers: ScheduledWorker[] | undefined): (column: Col
 export function WeekHeading({
   week,
   noteOf,
+  width,
 }: {
+  /** That of the rows, which a scroll bar can make narrower. */
+  width: number | undefined;
   week: Column[];
   noteOf: (column: Column) => string;
 }): ReactElement {
@@ -32,7 +35,7 @@ export function WeekHeading({
   const grid = useGridStyles();
   const styles = useStyles();
   return (
-    <View style={grid.row} testID="week-heading">
+    <View style={[grid.row, { maxWidth: width }]}>
       <View style={grid.who} />
       <View style={grid.days}>
         {week.map((column) => {
@@ -49,7 +52,7 @@ export function WeekHeading({
               ]}
             >
               <Text variant="label" tone={isToday ? 'primary' : undefined} align="center">
-                {isToday ? t('common.today') : `${parts.weekday} ${parts.day}`}
+                {`${parts.weekday} ${parts.day}${isToday ? ` · ${t('common.today')}` : ''}`}
               </Text>
               <Text variant="caption" quiet align="center" numberOfLines={2}>
                 {noteOf(column)}

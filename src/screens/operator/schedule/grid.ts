@@ -12,7 +12,7 @@ export interface Grid {
   jobs: ScheduledJob[];
   openOrder: (job: ScheduledJob) => void;
   openWorker: (worker: ScheduledWorker) => void;
-  /** Without dates, for the day that the screen is on. */
+  /** Without dates, for the day that the screen is on, or the first that is not yet worked. */
   markOff: (worker: ScheduledWorker, dates?: TimeOff) => void;
   endTimeOff: (worker: ScheduledWorker, dates: TimeOff) => void;
   /** Finds a stand-in where time off left the job short, and otherwise opens the order. */

@@ -1,11 +1,18 @@
-import { memo, type ReactElement, type ReactNode } from 'react';
+import { memo, useState, type ReactElement, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
 import type { ScheduledJob, ScheduledWorker, TimeOff, Trade } from '#contract';
 
 import { tradeTone } from '../../../components/booking/tradeTone';
-import { makeStyles, spacing, touchTarget, useHasLargeText } from '../../../components/theme';
-import { Icon, IconButton, Text, Touchable } from '../../../components/ui';
+import {
+  fullRadius,
+  makeStyles,
+  spacing,
+  touchTarget,
+  useHasLargeText,
+  useTheme,
+} from '../../../components/theme';
+import { Icon, Text, Touchable } from '../../../components/ui';
 import { useFormat } from '../../../utils/format';
 import { useT } from '../../../utils/i18n';
 import { Bar } from './Bar';
@@ -88,6 +95,8 @@ export const WorkerRow = memo(function WorkerRow({
 }): ReactElement {
   const t = useT();
   const { columns, jobs, openOrder, openWorker, markOff, endTimeOff } = useGrid();
+  const styles = useStyles();
+  const { outline } = useTheme();
   const { name, city, days } = worker;
 
   function cellOf(run: Run<ScheduledWorker['days'][number]>): ReactElement {
@@ -131,12 +140,13 @@ export const WorkerRow = memo(function WorkerRow({
       detail={city}
       onPress={() => openWorker(worker)}
       action={
-        <IconButton
-          icon="calendar-remove-outline"
-          tone="neutral"
-          label={t('schedule.timeOff.titleFor', { name })}
+        <Touchable
+          aria-label={t('schedule.timeOff.titleFor', { name })}
           onPress={() => markOff(worker)}
-        />
+          style={styles.action}
+        >
+          <Icon name="calendar-remove-outline" size={20} color={outline} />
+        </Touchable>
       }
     >
       {runsOf(columns, ({ index }) => days[index] ?? null).map(cellOf)}
@@ -150,21 +160,25 @@ function FreeCell({ worker, column }: { worker: ScheduledWorker; column: Column 
   const format = useFormat();
   const styles = useStyles();
   const { columns, markOff } = useGrid();
+  const [isHovered, setIsHovered] = useState(false);
   const { day, closedFor } = column;
+  const state = closedFor === undefined ? t('schedule.free') : t('schedule.restDay');
   return (
     <Pressable
       role="button"
       aria-label={t('schedule.markFree', { name: worker.name, date: format.nearDate(day) })}
       onPress={() => markOff(worker, { from: day, to: day })}
+      onHoverIn={() => setIsHovered(true)}
+      onHoverOut={() => setIsHovered(false)}
       style={({ pressed }) => [
         styles.free,
         { width: `${100 / columns.length}%` },
-        pressed && styles.pressed,
+        (pressed || isHovered) && styles.pressed,
       ]}
     >
-      {columns.length === 1 && (
+      {(isHovered || columns.length === 1) && (
         <Text variant="small" quiet>
-          {closedFor === undefined ? t('schedule.free') : t('schedule.restDay')}
+          {isHovered ? t('schedule.timeOff.add') : state}
         </Text>
       )}
     </Pressable>
@@ -228,6 +242,13 @@ const useStyles = makeStyles((theme) => ({
     borderBottomWidth: 1,
     borderBottomColor: theme.hairline,
     backgroundColor: theme.ground,
+  },
+  action: {
+    width: touchTarget,
+    height: touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: fullRadius,
   },
   count: { flexShrink: 0 },
   backdrop: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, flexDirection: 'row' },
