@@ -17,10 +17,10 @@ export interface Column {
   closedFor: string | undefined;
 }
 
-export interface Filters {
+export type Filters = {
   trade?: string;
   city?: string;
-}
+};
 
 export type Line =
   | { kind: 'heading'; id: string; trade: Trade | undefined; count: number }
