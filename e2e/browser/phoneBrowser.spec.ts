@@ -73,7 +73,7 @@ withOtherTiles(
   async ({ signedIn }) => {
     const { page } = await signedIn('newCustomer', { path: 'addresses' });
     await page.route(/tile\.openstreetmap\.org/, () => undefined);
-    await button(page, /Add (an |a new )?address/).click();
+    await button(page, 'Add an address').click();
     const map = page.getByRole('application');
     await expect(map).toContainText('© <b>Peta</b> © OpenStreetMap');
     await expect(map.getByRole('link', { name: 'OpenStreetMap' })).toHaveAttribute(

@@ -200,10 +200,11 @@ test('a quantity change redraws only its row and the total', async () => {
   await type('Search materials', 'semen');
   await see('White cement, 40 kg');
   await until(() => expect(screen.queryAllByTestId('material-row').length).toBe(4));
+  await press(`Add ${cement}`);
   await type(cement, '10');
   await seeIn('running-total', 'Rp1,550,000');
 
-  const row = [cement, 'Rp65,000 / sak', 'Rp715,000'];
+  const row = [cement, 'Rp65,000 / bag', 'Rp715,000'];
   const totalBar = (action: string) => ['Subtotal', 'Rp1,615,000', action];
   expect(await redrawnTexts(() => fireEvent.press(button(`Increase ${cement}`)))).toEqual([
     // Book Job lies underneath, and its total stays true.

@@ -65,12 +65,7 @@ export function PhoneStep({ initialPhone, codes, onContinue }: Props): ReactElem
         }}
       />
       <LanguageSwitch />
-      <Button
-        variant="text"
-        tone="neutral"
-        label={t('profile.privacy.title')}
-        onPress={privacy.open}
-      />
+      <Button variant="text" label={t('profile.privacy.title')} onPress={privacy.open} />
     </Screen>
   );
 }
