@@ -55,7 +55,7 @@ describe('an order taken by phone', () => {
     expect(await submit(corrected)).toEqual(order);
     expect(await draft({ id })).toEqual(order);
     expect(order.timeline).toMatchObject([
-      { action: 'submit', actorRole: 'operator', actorName: 'Olivia' },
+      { action: 'submit', actorRole: 'operator', actorName: 'Olivia', byPhone: true },
     ]);
     expect(await customers('9999')).toMatchObject([{ id: order.customerId, phone }]);
     const found = await firm.operator.call('listBookings', { query: { q: 'ratna' } });
@@ -229,7 +229,11 @@ it("records her answer by phone once, only to the firm's proposal, and tells her
   const after = await operator.act(order, agreed);
   expect(await operator.act(order, agreed)).toEqual(after);
   expect((await customer.read(order)).materialsIdr).toBe(12 * firm.cement.priceIdr);
-  expect(after.timeline.at(-1)).toMatchObject({ action: 'acceptChange', actorName: 'Olivia' });
+  expect(after.timeline.at(-1)).toMatchObject({
+    action: 'acceptChange',
+    actorName: 'Olivia',
+    byPhone: true,
+  });
   expect((await customer.notices(order)).slice(-3).map(({ title }) => title)).toEqual([
     'Your answer is recorded',
     'A change is proposed',
@@ -238,6 +242,8 @@ it("records her answer by phone once, only to the firm's proposal, and tells her
 
   await customer.act(order, hers);
   expect(await operator.tries(order, { ...agreed, changeId: hers.id })).toBe('FORBIDDEN');
+  const { timeline } = await operator.act(order, { action: 'acceptChange', changeId: hers.id });
+  expect(timeline.at(-1)?.byPhone).toBeUndefined();
 });
 
 it('lets an order ask for workers from her own earlier orders, and for no others', async () => {

@@ -1,12 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import {
-  bookingStatuses,
-  isAnsweredByPhone,
-  type BookingStatus,
-  type TimelineEntry,
-} from '#contract';
+import { bookingStatuses, type BookingStatus, type TimelineEntry } from '#contract';
 
 import { useFormat, type Format } from '../../utils/format';
 import { useT, type Translate } from '../../utils/i18n';
@@ -16,6 +11,7 @@ import { Row, Stack, Text } from '../ui';
 const milestones = ['confirmed', 'paid', 'in_progress', 'completed'] as const;
 /** Their dates are the days that they are about, and not a new start and end. */
 const aboutDays: TimelineEntry['action'][] = ['markAbsent', 'markPresent', 'restaffDays'];
+const stepsByPhone = ['submit', 'acceptChange', 'declineChange'] as const;
 const dotSize = 12;
 
 interface Props {
@@ -40,11 +36,7 @@ export function Timeline({ entries, status }: Props): ReactElement {
             state={isLatest ? 'latest' : 'past'}
             isLast={isLatest && ahead.length === 0}
           >
-            <TimelineEntryText
-              entry={entry}
-              before={entries.slice(0, index)}
-              variant={isLatest ? 'subtitle' : 'body'}
-            />
+            <TimelineEntryText entry={entry} variant={isLatest ? 'subtitle' : 'body'} />
           </Step>
         );
       })}
@@ -59,12 +51,9 @@ export function Timeline({ entries, status }: Props): ReactElement {
 
 export function TimelineEntryText({
   entry,
-  before = [],
   variant,
 }: {
   entry: TimelineEntry;
-  /** The entries that led up to it. */
-  before?: TimelineEntry[];
   /** Of its first line. */
   variant: TextVariant;
 }): ReactElement {
@@ -72,7 +61,7 @@ export function TimelineEntryText({
   const format = useFormat();
   const figures = figuresOf(entry, t, format);
   const name = entry.actorName ?? t(`booking.timeline.role.${entry.actorRole}`);
-  const byPhone = stepByPhone(entry, before);
+  const byPhone = entry.byPhone && stepsByPhone.find((action) => action === entry.action);
   const actor = byPhone ? t('booking.timeline.recordedBy', { name }) : name;
   const title = t(
     byPhone ? `booking.timeline.byPhone.${byPhone}` : `booking.timeline.action.${nameOf(entry)}`,
@@ -93,19 +82,6 @@ export function TimelineEntryText({
       <Text variant="caption" quiet>{`${format.dateTime(entry.at)} · ${actor}`}</Text>
     </Stack>
   );
-}
-
-/** The customer's own step, where an operator took it down for her. */
-function stepByPhone(
-  { action, actorRole, amountIdr }: TimelineEntry,
-  before: TimelineEntry[],
-): 'submit' | 'acceptChange' | 'declineChange' | null {
-  // An operator also submits a free revisit, which has no amount.
-  if (action === 'submit')
-    return actorRole === 'operator' && amountIdr !== undefined ? action : null;
-  if (action !== 'acceptChange' && action !== 'declineChange') return null;
-  const proposal = before.filter((earlier) => earlier.action === 'proposeChange').pop();
-  return isAnsweredByPhone(actorRole, proposal?.actorRole) ? action : null;
 }
 
 /** Money that arrived was received, whatever the proof was marked as. */
