@@ -7,7 +7,7 @@ import type { EntryKind, EntryOf } from '../../../store/queries/catalogueAdmin';
 import type { PagedQuery } from '../../../store/queries/useApi';
 import type { EntryColumn, EntryView } from './EntryListScreen';
 import { SelectionBar } from './SelectionBar';
-import { TableHead, TableRow } from './TableRow';
+import { TableHead, TableRow, TickedContext } from './TableRow';
 
 interface Props<Kind extends EntryKind> {
   view: EntryView<Kind>;
@@ -18,8 +18,6 @@ interface Props<Kind extends EntryKind> {
   empty: ReactElement;
   onEdit: (entry: EntryOf<Kind>) => void;
 }
-
-const none: ReadonlySet<string> = new Set();
 
 /** A list at a desk: columns across the width, and rows that can be switched together. */
 export function EntryTable<Kind extends EntryKind>(
@@ -39,7 +37,7 @@ function Table<Kind extends EntryKind>({
   onEdit,
 }: Props<Kind>): ReactElement {
   const entries = query.data ?? [];
-  const [ticked, setTicked] = useState(none);
+  const [ticked, setTicked] = useState<ReadonlySet<string>>(new Set());
 
   // A row that a search hides is never switched unseen.
   const selected = entries.filter(({ id }) => ticked.has(id));
@@ -49,7 +47,7 @@ function Table<Kind extends EntryKind>({
   const isAllSelected = selected.length === entries.length && !query.hasNextPage;
 
   return (
-    <>
+    <TickedContext value={ticked}>
       {entries.length > 0 && (
         <TableHead
           columns={columns}
@@ -67,7 +65,6 @@ function Table<Kind extends EntryKind>({
           <TableRow
             entry={item}
             columns={columns}
-            isSelected={ticked.has(item.id)}
             action={view.Action && <view.Action entry={item} />}
             onToggle={toggle}
             onPress={onEdit}
@@ -84,7 +81,7 @@ function Table<Kind extends EntryKind>({
           onSelect={select}
         />
       )}
-    </>
+    </TickedContext>
   );
 }
 

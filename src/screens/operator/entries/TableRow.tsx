@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { makeStyles, spacing, touchTarget, useTextScale } from '../../../components/theme';
@@ -9,13 +9,11 @@ import type { EntryColumn } from './EntryListScreen';
 
 const lastColumnsWidth = 112;
 
-interface LineProps<Kind extends EntryKind> {
-  columns: EntryColumn<Kind>[];
-  /** Mixed where only some rows are. */
-  isSelected: boolean | 'mixed';
-}
+/** The ids that are ticked. As a prop of the list, each tick would have it measure every row again. */
+export const TickedContext = createContext<ReadonlySet<string>>(new Set());
 
-interface RowProps<Kind extends EntryKind> extends LineProps<Kind> {
+interface RowProps<Kind extends EntryKind> {
+  columns: EntryColumn<Kind>[];
   entry: EntryOf<Kind>;
   /** A button after the last column. */
   action?: ReactNode;
@@ -26,13 +24,13 @@ interface RowProps<Kind extends EntryKind> extends LineProps<Kind> {
 export function TableRow<Kind extends EntryKind>({
   entry,
   columns,
-  isSelected,
   action,
   onToggle,
   onPress,
 }: RowProps<Kind>): ReactElement {
   const t = useT();
   const styles = useStyles();
+  const isSelected = useContext(TickedContext).has(entry.id);
   const texts = columns.map(({ text }) => text(entry) ?? '');
   return (
     <Row gap="none" testID="entry" style={[styles.line, isSelected && styles.selected]}>
@@ -69,12 +67,20 @@ export function TableRow<Kind extends EntryKind>({
   );
 }
 
+interface HeadProps<Kind extends EntryKind> {
+  columns: EntryColumn<Kind>[];
+  /** Mixed where only some rows are. */
+  isSelected: boolean | 'mixed';
+  hasAction: boolean;
+  onToggle: () => void;
+}
+
 export function TableHead<Kind extends EntryKind>({
   columns,
   isSelected,
   hasAction,
   onToggle,
-}: LineProps<Kind> & { hasAction: boolean; onToggle: () => void }): ReactElement {
+}: HeadProps<Kind>): ReactElement {
   const t = useT();
   const styles = useStyles();
   return (
