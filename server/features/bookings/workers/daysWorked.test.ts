@@ -136,3 +136,24 @@ it('exports the same days, a free revisit among them, with names as text', async
   }
   await operator.call('getDaysWorked', { query: { ...week, to: '2027-05-08' } });
 });
+
+it('gives a sick worker’s day to his stand-in, who is found and rated with the crew', async () => {
+  const firm = await openFirm();
+  const { operator, customer, travelTo, hire } = firm;
+  const order = await customer.book('in_progress', { workerCount: 1 });
+  const [sick, standIn] = [order.workers[0]!, await hire({ name: 'Dedi' })];
+  const jobs = [{ bookingId: order.id, jobId: order.jobs[0]!.id, standInId: standIn.id }];
+  const thursday = { from: '2027-03-11', to: '2027-03-11' };
+  await operator.call('addTimeOff', { params: { id: sick.id }, body: { ...thursday, jobs } });
+  expect(await worked(firm)).toEqual({ [sick.name]: [10] });
+
+  await travelTo(morningOf(12));
+  await customer.act(order, { action: 'complete', rating: 5 });
+  expect(await worked(firm)).toEqual({ Dedi: [11], [sick.name]: [10, 12, -11] });
+  const his = await operator.call('getDaysWorked', { query: { ...week, workerId: sick.id } });
+  expect(his.workers[0]!.jobs[0]!.coveredDays).toEqual([thursday.from]);
+  const found = await operator.call('listBookings', { query: { q: 'dedi' } });
+  expect(found.items).toMatchObject([{ id: order.id }]);
+  const { rating } = await operator.call('getWorker', { params: { id: standIn.id } });
+  expect(rating).toEqual({ average: 5, count: 1 });
+});
