@@ -22,6 +22,7 @@ test('both lists go to the share sheet, without what has been delivered', async 
     `1. ${today!.customerName}`,
     expect.stringMatching(/^\+62\s8/),
     `${today!.address!.line}, ${today!.address!.city}`,
+    today!.address!.directions,
     expect.stringContaining('https://www.google.com/maps/'),
     expect.stringContaining(today!.code),
     '- Semen 40 kg: 10 sak',

@@ -63,3 +63,21 @@ it('leaves a problem that has had another answer since', async () => {
   await operator.act(earlier, { action: 'cancel', reason: 'Diganti' });
   expect((await operator.read(order)).problems).toMatchObject([{ status: 'resolved', version: 3 }]);
 });
+
+it('reopens it once when cancelling the revisit races blocking her', async () => {
+  const { operator, order, bookRevisit, addOperators } = await withProblem();
+  const [colleague] = await addOperators(1);
+  const block = (isBlocked: boolean) =>
+    colleague!.call('blockCustomer', { params: { id: order.customerId! }, body: { isBlocked } });
+  for (let round = 1; round <= 12; round++) {
+    const revisit = await bookRevisit();
+    await Promise.all([
+      block(true),
+      operator.tries(revisit, { action: 'cancel', reason: 'Batal' }),
+    ]);
+    expect((await operator.read(order)).problems).toMatchObject([
+      { status: 'open', version: 2 * round },
+    ]);
+    await block(false);
+  }
+});
