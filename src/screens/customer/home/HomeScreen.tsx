@@ -9,6 +9,7 @@ import { useUser } from '../../../store/session/useSession';
 import { useT } from '../../../utils/i18n';
 import { NotificationsButton } from '../../shared/NotificationsButton';
 import { OrderAgainCard } from '../again/OrderAgainCard';
+import { BookJobAhead } from '../book/FetchAhead';
 import { ActiveOrders } from './ActiveOrders';
 import { Assurances } from './Assurances';
 import { CommonJobs } from './CommonJobs';
@@ -58,6 +59,7 @@ function OverviewView(): ReactElement {
   const t = useT();
   return (
     <>
+      <BookJobAhead />
       <DraftCard />
       <ActiveOrders />
       <OrderAgainCard />
