@@ -17,7 +17,7 @@ type CatalogueEndpoint = {
 export function catalogueHandlers(
   services: Services,
   { liveBookingsOf }: { liveBookingsOf: LiveBookingsOf },
-): Handlers<Exclude<CatalogueEndpoint, `${string}CommonJob${string}`>> {
+): Handlers<Exclude<CatalogueEndpoint, `${string}${'CommonJob' | 'TimeOff'}${string}`>> {
   const workers = workersWith(liveBookingsOf);
   const materials = materialsWith(services);
   return {

@@ -1,8 +1,8 @@
 export { findServedCity } from './cities';
 export { createEntry, listEntries, updateEntry, type Kind } from './entries';
 export { catalogueHandlers } from './handlers';
-export { keyOf } from './keys';
-export { ownFields } from './kinds';
+export { englishKey, keyOf } from './keys';
+export { byShownName, ownFields } from './kinds';
 export { lookUp, type Offers } from './lookups';
 export { flatFieldsOf, jobsIn, linked, quote } from './quote';
 export { matchesSearch } from './search';
