@@ -30,6 +30,7 @@ export function AddMaterialsScreen(): ReactElement {
     draft.state.getState().materials.length > 0 ? chosen : suited,
   );
   const tradeIds = useDraft(joinedTradeIdsOf);
+  const category = shelf === all || shelf === suited ? undefined : shelf;
 
   const searchEverything = useCallback((q: string | undefined) => {
     setSearch(q);
@@ -54,9 +55,10 @@ export function AddMaterialsScreen(): ReactElement {
         <ChosenMaterials onValidChange={quantities.report} />
       ) : (
         <CatalogueMaterials
-          key={shelf}
+          // The suggestions share a list with "All", so a search keeps their rows until it is answered.
+          key={category}
           search={search}
-          category={shelf === all || shelf === suited ? undefined : shelf}
+          category={category}
           suits={(shelf === suited && tradeIds) || undefined}
           onValidChange={quantities.report}
         />

@@ -101,7 +101,7 @@ function CatalogueMaterialsView({ search, onValidChange, ...shelf }: CataloguePr
   );
   return (
     <OfferList
-      search={search}
+      search={search ?? shelf.suits}
       query={{ data: offers, error, refetch, hasNextPage, isFetching: isBehind, fetchNextPage }}
       onValidChange={onValidChange}
       empty={
