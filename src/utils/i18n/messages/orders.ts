@@ -4,7 +4,6 @@ export const orders = defineMessages({
   en: {
     order: 'Order',
     orderWithCode: 'Order {{code}}',
-    job: 'Job',
     price: 'Price',
     timeline: 'Timeline',
     showAll: 'Show all',
@@ -195,7 +194,6 @@ export const orders = defineMessages({
   id: {
     order: 'Pesanan',
     orderWithCode: 'Pesanan {{code}}',
-    job: 'Pekerjaan',
     price: 'Rincian biaya',
     timeline: 'Riwayat',
     showAll: 'Lihat semua',
