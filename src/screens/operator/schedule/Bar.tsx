@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { radius, spacing, touchTarget, useTheme, type Tone } from '../../../components/theme';
-import { Icon, Text, Touchable, type IconName } from '../../../components/ui';
+import { Icon, Text, type IconName } from '../../../components/ui';
 import { useFormat } from '../../../utils/format';
+import { Cell } from './Cell';
 import { useGrid } from './grid';
 import type { Run } from './lines';
 
@@ -46,7 +47,7 @@ export function Bar({
         { width: `${(100 * (last.index - first.index + 1)) / columns.length}%` },
       ]}
     >
-      <Touchable
+      <Cell
         aria-label={[title, detail, owner, format.dateRange(first.day, last.day)]
           .filter(Boolean)
           .join(', ')}
@@ -64,7 +65,7 @@ export function Bar({
             </Text>
           )}
         </View>
-      </Touchable>
+      </Cell>
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import { memo, useState, type ReactElement, type ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { ScheduledJob, ScheduledWorker, TimeOff, Trade } from '#contract';
 
@@ -12,10 +12,11 @@ import {
   useHasLargeText,
   useTheme,
 } from '../../../components/theme';
-import { Icon, Text, Touchable } from '../../../components/ui';
+import { Icon, Text } from '../../../components/ui';
 import { useFormat } from '../../../utils/format';
 import { useT } from '../../../utils/i18n';
 import { Bar } from './Bar';
+import { Cell } from './Cell';
 import { useGrid, useGridStyles } from './grid';
 import { runsOf, type Column, type Run } from './lines';
 
@@ -66,12 +67,12 @@ export const ShortRow = memo(function ShortRow({
       detail={[trade && format.name(trade), city].filter(Boolean).join(' · ')}
       onPress={() => openOrder(job)}
     >
-      {runsOf(columns, ({ index }) => missing?.[index] || null).map((run) =>
+      {runsOf(columns, ({ index }) => missing?.[index] || null).map((run, place) =>
         run.value === null ? (
-          <View key={run.first.index} style={{ width: `${100 / columns.length}%` }} />
+          <View key={place} style={{ width: `${100 / columns.length}%` }} />
         ) : (
           <Bar
-            key={run.first.index}
+            key={place}
             isOpen
             run={run}
             owner={customerName ?? booking.code}
@@ -99,7 +100,7 @@ export const WorkerRow = memo(function WorkerRow({
   const { outline } = useTheme();
   const { name, city, days } = worker;
 
-  function cellOf(run: Run<ScheduledWorker['days'][number]>): ReactElement {
+  function cellOf(run: Run<ScheduledWorker['days'][number]>, place: number): ReactElement {
     const { value, first } = run;
     const job = typeof value === 'number' ? jobs[value] : undefined;
     if (job) {
@@ -108,7 +109,7 @@ export const WorkerRow = memo(function WorkerRow({
       const note = status === 'submitted' ? t('schedule.unconfirmed') : booking.code;
       return (
         <Bar
-          key={first.index}
+          key={place}
           run={run}
           owner={name}
           tone={isOverdue ? 'error' : tradeTone[trade.icon]}
@@ -119,10 +120,10 @@ export const WorkerRow = memo(function WorkerRow({
         />
       );
     }
-    if (value !== 'off') return <FreeCell key={first.index} worker={worker} column={first} />;
+    if (value !== 'off') return <FreeCell key={place} worker={worker} column={first} />;
     return (
       <Bar
-        key={first.index}
+        key={place}
         run={run}
         owner={name}
         tone="neutral"
@@ -140,13 +141,13 @@ export const WorkerRow = memo(function WorkerRow({
       detail={city}
       onPress={() => openWorker(worker)}
       action={
-        <Touchable
+        <Cell
           aria-label={t('schedule.timeOff.titleFor', { name })}
           onPress={() => markOff(worker)}
           style={styles.action}
         >
           <Icon name="calendar-remove-outline" size={20} color={outline} />
-        </Touchable>
+        </Cell>
       }
     >
       {runsOf(columns, ({ index }) => days[index] ?? null).map(cellOf)}
@@ -154,7 +155,6 @@ export const WorkerRow = memo(function WorkerRow({
   );
 });
 
-/** Most of the grid is these, so each is one plain element, without a ripple. */
 function FreeCell({ worker, column }: { worker: ScheduledWorker; column: Column }): ReactElement {
   const t = useT();
   const format = useFormat();
@@ -164,24 +164,19 @@ function FreeCell({ worker, column }: { worker: ScheduledWorker; column: Column 
   const { day, closedFor } = column;
   const state = closedFor === undefined ? t('schedule.free') : t('schedule.restDay');
   return (
-    <Pressable
-      role="button"
+    <Cell
       aria-label={t('schedule.markFree', { name: worker.name, date: format.nearDate(day) })}
       onPress={() => markOff(worker, { from: day, to: day })}
       onHoverIn={() => setIsHovered(true)}
       onHoverOut={() => setIsHovered(false)}
-      style={({ pressed }) => [
-        styles.free,
-        { width: `${100 / columns.length}%` },
-        (pressed || isHovered) && styles.pressed,
-      ]}
+      style={[styles.free, { width: `${100 / columns.length}%` }, isHovered && styles.hovered]}
     >
       {(isHovered || columns.length === 1) && (
         <Text variant="small" quiet>
           {isHovered ? t('schedule.timeOff.add') : state}
         </Text>
       )}
-    </Pressable>
+    </Cell>
   );
 }
 
@@ -201,14 +196,14 @@ function GridRow({ title, detail, onPress, action, children, testID }: GridRowPr
   return (
     <View testID={testID} style={[grid.row, isStacked && grid.stacked]}>
       <View style={[grid.who, isOneDay && grid.whoBesideOneDay, isStacked && grid.whoAbove]}>
-        <Touchable onPress={onPress} style={grid.name}>
+        <Cell onPress={onPress} style={grid.name}>
           <Text variant="label" numberOfLines={2}>
             {title}
           </Text>
           <Text variant="caption" quiet numberOfLines={1}>
             {detail}
           </Text>
-        </Touchable>
+        </Cell>
         {action}
       </View>
       <View style={isStacked ? grid.daysBelow : grid.days}>
@@ -253,5 +248,5 @@ const useStyles = makeStyles((theme) => ({
   count: { flexShrink: 0 },
   backdrop: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, flexDirection: 'row' },
   free: { justifyContent: 'center', minHeight: touchTarget, paddingHorizontal: spacing.md },
-  pressed: { backgroundColor: theme.tones.neutral.soft },
+  hovered: { backgroundColor: theme.tones.neutral.soft },
 }));
