@@ -169,6 +169,16 @@ describe('time off', () => {
     expect(await auditBooks(firm.server.services.db)).toEqual([]);
   });
 
+  it('on days gone by strikes them out, and troubles the customer with no notice', async () => {
+    const { firm, order, agus } = await underWay();
+    const told = await firm.customer.notices(order);
+    expect(await markOff(firm, agus, { ...spell(8, 8), jobs: covering(order) })).toBe('ok');
+    expect(await daysHeld(firm, agus)).toEqual([[9, 10, 11, 12]]);
+    expect(await firm.customer.notices(order)).toEqual(told);
+    const putBack = { action: 'markPresent', workerId: agus.id, day: march(8) } as const;
+    expect(await firm.operator.tries(order, putBack)).toBe('WORKER_UNAVAILABLE');
+  });
+
   it('restaffs several jobs at once or none, and a move takes the cover along or ends it', async () => {
     const firm = await openFirm();
     const { operator, customer } = firm;

@@ -137,19 +137,21 @@ function leaveStep(
   if (standInId) refuseIfOnTheJob(job, standInId, covered);
 
   const without = withAbsence(job, workerId, held);
-  if (job.state === 'finished') {
+  if (job.state !== 'planned' && toCover.length === 0) {
     return { action: 'markAbsent', perform: (acting) => onDays(acting, without, days, [workerId]) };
   }
   const crew = crewOf(job);
   // Nobody stays on the crew of a job that he would not see one day of.
-  if (job.state === 'planned' && crew.includes(workerId) && days.length === job.workDays.length) {
+  if (
+    job.state === 'planned' &&
+    crew.includes(workerId) &&
+    toCover.length === job.workDays.length
+  ) {
     const others = crew.filter((id) => id !== workerId);
     return replaceStep(withCrew(job, standInId ? [...others, standInId] : others, firstOf(days)));
   }
-  return restaffStep(
-    withAbsence(without, workerId, covered, standInId),
-    toCover[0] ? toCover : days,
-  );
+  const restaffed = withAbsence(without, workerId, covered, standInId);
+  return restaffStep(restaffed, toCover.length > 0 ? toCover : days);
 }
 
 /** The key of `workerDays` would not notice one who has that day, or is let off it, on this same job. */
