@@ -157,13 +157,13 @@ describe('a lively chat', () => {
 
   it('has its waiting push sent once after a restart, by one of two processes', async () => {
     const { storage } = await serverThatNeverSends();
-    const first = await serverForTest({ storage, fcm: fcm.options });
+    const start = () => serverForTest({ storage, fcm: fcm.options });
+    const first = await start();
     const { write, pushed } = await chatOn(first);
     await write(...burst, 'More', 'Last');
     await first.close();
 
-    const others = [];
-    for (const _ of [1, 2]) others.push(await serverForTest({ storage, fcm: fcm.options }));
+    const others = [await start(), await start()];
     await Promise.all(others.map((other) => pass(3 * minute - 1, other)));
     expect(pushed()).toEqual(burst);
     await Promise.all(others.map((other) => pass(1, other)));

@@ -24,7 +24,7 @@ export function useFieldInView({
 }: KeyboardScrollViewProps): ScrollViewProps & { ref: Ref<ScrollViewInstance> } {
   const scroller = useRef<ScrollViewInstance>(null);
   const measures = useRef<Measures>({ offset: 0, viewHeight: Infinity });
-  useImperativeHandle(ref, () => scroller.current!, []);
+  useImperativeHandle(ref, () => ({ scrollTo: (to) => scroller.current?.scrollTo(to) }), []);
 
   function showField(when: 'always' | 'ifResized'): void {
     const known = measures.current;
