@@ -98,7 +98,7 @@ test('she repeats an order from Home in 4 taps at today’s prices, and from the
   });
 });
 
-test('from Home to Review, no screen waits for a read', async ({ apiUser, signedIn }) => {
+test('Book Job and Add Materials open on what was fetched ahead', async ({ apiUser, signedIn }) => {
   const her = await apiUser('newCustomer');
   await saveAddress(her);
   const { page } = await signedIn(her);
