@@ -22,13 +22,16 @@ export function ReviewedCustomer({ draft, priced, refusal }: Props): ReactElemen
   const navigation = useAppNavigation();
   const customer = phoneCustomerOf(draft);
   const name = priced?.customerName ?? customer?.name ?? '';
+  const hints = customer
+    ? [format.phone(customer.phone), name !== customer.name && t('draft.phoneIn.known', { name })]
+    : [];
   const missing = customer ? undefined : t('issues.REQUIRED');
   return (
     <FieldButton
       label={t('draft.phoneIn.customer')}
       icon="account-outline"
-      text={customer && `${name} · ${format.phone(customer.phone)}`}
-      hint={customer && name !== customer.name ? t('draft.phoneIn.known', { name }) : undefined}
+      text={customer && name}
+      hint={hints.filter(Boolean).join('\n') || undefined}
       error={refusal ? t(`draft.phoneIn.refused.${refusal}`) : missing}
       onPress={() => navigation.popTo('NewOrder')}
     />

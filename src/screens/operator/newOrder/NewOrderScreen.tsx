@@ -2,7 +2,7 @@ import { useCallback, useLayoutEffect, useRef, useState, type ReactElement } fro
 
 import type { CommonJob } from '#contract';
 
-import { ActionBar, Screen, ScrollHere, TextField } from '../../../components/ui';
+import { ActionBar, Notice, Screen, ScrollHere, TextField } from '../../../components/ui';
 import { useIssueText, useT } from '../../../utils/i18n';
 import { useStartCommonJob } from '../../customer/book/useStartDraft';
 import { DraftCard } from '../../customer/home/DraftCard';
@@ -55,18 +55,24 @@ export function NewOrderScreen(): ReactElement {
         onChangeText={(typed) => change({ phone: typed })}
         onSubmit={proceed}
       />
-      <TextField
-        label={t('draft.phoneIn.name')}
-        icon="account-outline"
-        autoCapitalize="words"
-        autoComplete="off"
-        disabled={isKnown}
-        hint={isKnown ? t('draft.phoneIn.known', { name }) : undefined}
-        error={issueText(shown.name)}
-        value={name}
-        onChangeText={(typed) => change({ name: typed })}
-        onSubmit={proceed}
-      />
+      {isKnown ? (
+        <Notice
+          tone="trust"
+          icon="account-check-outline"
+          message={t('draft.phoneIn.known', { name })}
+        />
+      ) : (
+        <TextField
+          label={t('draft.phoneIn.name')}
+          icon="account-outline"
+          autoCapitalize="words"
+          autoComplete="off"
+          error={issueText(shown.name)}
+          value={name}
+          onChangeText={(typed) => change({ name: typed })}
+          onSubmit={proceed}
+        />
+      )}
       <CommonJobList onPick={pick} />
       {question}
     </Screen>
