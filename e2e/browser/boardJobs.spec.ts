@@ -89,6 +89,7 @@ test('each job is staffed, moved, started, extended and finished by itself', asy
   await expect(page.getByText('Job sheet copied')).toBeVisible();
   const sheet = await page.evaluate(() => navigator.clipboard.readText());
   expect(sheet).toContain('Kamar mandi\n2. Tukang Cat');
+  expect(sheet).toContain('Material (untuk seluruh pesanan, bukan pekerjaan ini saja)\n- ');
   expect(sheet).toMatch(/Tukang\n- Pak 1$/);
 
   // One of the six person-days was worked.
