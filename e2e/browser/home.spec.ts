@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { button, field } from './steps/customer';
+import { button, field, saveAddress, submittedOrder } from './steps/customer';
 import { choose, dialog, dialogButton, entry, fillDialog, submitDialog } from './steps/operator';
 import { expect, test } from './support/test';
 
@@ -94,7 +94,8 @@ test('a firm with no common jobs leads with the free plan, and its search finds 
   for (const { id } of (await call('listCommonJobs', { query: {} })).items) {
     await call('updateCommonJob', { params: { id }, body: { active: false } });
   }
-  const { page } = await signedIn('newCustomer');
+  const customer = await signedIn('newCustomer');
+  const { page } = customer;
   await expect(page.getByRole('heading', { level: 2 })).toHaveText([
     'Free renovation plan',
     'Who do you need?',
@@ -104,4 +105,10 @@ test('a firm with no common jobs leads with the free plan, and its search finds 
   await expect(page.getByRole('button', { name: /Rp\d/ })).toHaveText([/Plumber/]);
   await button(page, /^Plumber/).click();
   await expect(button(page, /^Trade.*Plumber/)).toBeVisible();
+
+  // Once she has ordered, the search no longer stands in front of her order.
+  await button(page, 'Back').click();
+  await submittedOrder(customer, (await saveAddress(customer)).id);
+  await expect(page.getByRole('heading', { name: 'Active orders' })).toBeVisible();
+  await expect(search(page)).toHaveValue('');
 });
