@@ -1,4 +1,5 @@
-import { catalogueQuery, newEntryId } from '../schemas/catalogue';
+import { newEntryId } from '../schemas/catalogue';
+import { translatedQuery } from '../schemas/catalogueQueries';
 import { commonJob, commonJobInput } from '../schemas/commonJobs';
 import { pageOf } from '../schemas/fields';
 import { everyone, operators, type EndpointTable } from './endpoint';
@@ -9,7 +10,7 @@ export const commonJobEndpoints = {
     method: 'GET',
     path: '/catalogue/common-jobs',
     access: everyone,
-    query: catalogueQuery,
+    query: translatedQuery,
     response: pageOf(commonJob),
   },
   createCommonJob: {

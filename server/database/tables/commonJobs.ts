@@ -8,6 +8,7 @@ export interface CommonJobTables {
   /** It holds no price. Trades and materials are never deleted, so its ids always find them. */
   commonJobs: EntryColumns & {
     nameEn: string | null;
+    keyEn: string;
     otherWords: string | null;
     picture: JobPicture;
     jobs: JSONColumnType<JobInput[]>;

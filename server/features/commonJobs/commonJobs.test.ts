@@ -99,3 +99,14 @@ it('is added once, has a name of its own, and gains only what is on offer', asyn
   expect(mixedUp.body).toMatchObject({ code: 'ITEM_UNAVAILABLE' });
   expect(await listedFor(operator, { includeInactive: true })).toHaveLength(1);
 });
+
+it('is listed by the name that the reader sees', async () => {
+  const { operator, body, listedFor } = await firmWithCommonJob();
+  await operator.call('createCommonJob', {
+    body: { name: 'WC mampet', nameEn: 'Blocked toilet', jobs: body.jobs },
+  });
+  const namesIn = async (language: string) =>
+    (await listedFor(operator, { language })).map(({ name }) => name);
+  expect(await namesIn('id')).toEqual(['Tembok retak', 'WC mampet']);
+  expect(await namesIn('en')).toEqual(['WC mampet', 'Tembok retak']);
+});

@@ -1,19 +1,21 @@
 import { searchTextOf } from '#contract';
 
 import type { Row } from '../../database';
-import { keyOf, lookUp, ownFields, type Kind } from '../catalogue';
+import { byShownName, englishKey, keyOf, lookUp, ownFields, type Kind } from '../catalogue';
 
 /** A common job as the operator wrote it, without prices. */
-export type Preset = Omit<Row<'commonJobs'>, 'key' | 'searchText'>;
+export type Preset = Omit<Row<'commonJobs'>, 'key' | 'keyEn' | 'searchText'>;
 
 export const presets: Kind<'commonJobs', Preset> = {
   table: 'commonJobs',
   defaults: { nameEn: null, otherWords: null, picture: 'toolbox', materials: [] },
+  order: byShownName,
   toRow: (preset) => ({
     ...preset,
     jobs: JSON.stringify(preset.jobs),
     materials: JSON.stringify(preset.materials),
     key: keyOf(preset.name),
+    keyEn: englishKey(preset),
     searchText: searchTextOf(preset.name, preset.nameEn, preset.otherWords),
   }),
   toEntry: ownFields,

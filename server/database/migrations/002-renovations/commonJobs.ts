@@ -10,6 +10,7 @@ export async function addCommonJobs(trx: Untyped): Promise<void> {
     .addColumn('key', column.text, unique)
     .addColumn('searchText', column.text, required)
     .addColumn('nameEn', column.text)
+    .addColumn('keyEn', column.text, required)
     .addColumn('otherWords', column.text)
     .addColumn('picture', column.text, required)
     .addColumn('jobs', column.json, required)
