@@ -212,7 +212,7 @@ test('work across two trades gives one plan of two jobs, and names a material th
     await expect(planCards(page)).toContainText(words);
   await inDetails(planCards(page), async (details) => {
     await expect(details.getByTestId('job')).toContainText(['Painter', 'Mason']);
-    await expect(details).toContainText(/Scaffold hire\s*2 set × Rp75,000/);
+    await expect(details).toContainText(/Scaffold hire\s*2 sets × Rp75,000/);
   });
 });
 
