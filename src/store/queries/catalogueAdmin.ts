@@ -71,7 +71,7 @@ const writes: { [Kind in EntryKind]: (api: Api) => Writes<Kind> } = {
   staff: (api) => ({ create: api.addStaff, update: api.updateStaff }),
 };
 
-const sortedByShownName: EntryKind[] = ['trades', 'materials', 'packages'];
+const sortedByShownName: EntryKind[] = ['trades', 'materials', 'commonJobs', 'packages'];
 
 /** Active and inactive entries alike. */
 export function useEntries<Kind extends EntryKind>(
