@@ -4,7 +4,6 @@ import { suits } from '#contract';
 
 import { FilterChips, Screen } from '../../../components/ui';
 import { joinedTradeIdsOf } from '../../../store/draft/draftJobs';
-import { joinedTradeIdsOf } from '../../../store/draft/draftJobs';
 import { useDraft, useDraftStore } from '../../../store/draft/useDraft';
 import { useCategories } from '../../../store/queries/catalogue';
 import { useFormat } from '../../../utils/format';
