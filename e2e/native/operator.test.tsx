@@ -108,7 +108,8 @@ test('an order of several jobs is staffed, changed and worked job by job', async
   const [plumber, ...later] = (await firm.read(order)).jobs;
   const query = { jobId: plumber!.id, startDate: daysFromNow(0) };
   const { items } = await firm.operator.call('listCrewOptions', { params, query });
-  const workerIds = [items.filter(({ busyWith }) => busyWith.length === 0).at(-1)!.id];
+  const free = items.filter(({ busyWith, daysOff }) => busyWith.length + daysOff.length === 0);
+  const workerIds = [free.at(-1)!.id];
   const move = { action: 'reschedule', ...query, workerIds, moveLater: false } as const;
   await firm.operator.call('actOnBooking', { params, body: move });
   await startJob('1. Plumber');

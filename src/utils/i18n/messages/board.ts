@@ -80,6 +80,8 @@ export const board = defineMessages({
         'The work days are over and the customer has not marked the job complete. Check with them, then complete it.',
       balanceDue: 'The customer owes {{due}}. Remind them, or record money that has arrived.',
       changeToAnswer: 'The customer asks for a change. Accept or decline it.',
+      workerAway:
+        'A worker is absent, and this job is short. Choose a stand-in on the schedule, or change the crew.',
       crewShort: 'This job starts on {{start}}, and has fewer workers than were ordered.',
       labourShort:
         'Person-days billed and not worked: {{personDays}}, worth {{short}}. Give a credit, or tell the customer why not.',
@@ -408,6 +410,8 @@ export const board = defineMessages({
       canComplete:
         'Hari kerja sudah lewat dan pelanggan belum menandainya selesai. Pastikan ke pelanggan, lalu tandai selesai.',
       changeToAnswer: 'Pelanggan meminta perubahan. Setujui atau tolak.',
+      workerAway:
+        'Ada tukang yang tidak hadir, jadi tukangnya kurang. Pilih pengganti di Jadwal, atau ganti tukangnya.',
       crewShort: 'Pekerjaan ini mulai {{start}}, dan tukangnya masih kurang dari yang dipesan.',
       labourShort:
         'Ada {{personDays}} hari-orang senilai {{short}} yang ditagih tetapi tidak dikerjakan. Beri potongan, atau jelaskan alasannya ke pelanggan.',

@@ -111,10 +111,11 @@ function MissingBankAccount(): ReactElement | null {
 }
 
 function stageOfTask(
-  { kind, action }: Task,
+  { kind, action, jobId }: Task,
   booking: BookingDetail,
-): OperatorTask | 'startPassedUnpaid' | 'proofAfterCancel' | 'proofNotOwed' {
+): OperatorTask | 'startPassedUnpaid' | 'workerAway' | 'proofAfterCancel' | 'proofNotOwed' {
   if (kind === 'startPassed' && action === 'reschedule') return 'startPassedUnpaid';
+  if (kind === 'crewShort' && jobIn(booking, jobId)?.away.length) return 'workerAway';
   if (kind !== 'proofToCheck') return kind;
   if (booking.status === 'cancelled') return 'proofAfterCancel';
   return pendingProofOf(booking)?.amountIdr === 0 ? 'proofNotOwed' : kind;
