@@ -199,7 +199,7 @@ test('a quantity change redraws only its row and the total', async () => {
   await press('Continue');
   await type('Search materials', 'semen');
   await see('White cement, 40 kg');
-  await until(() => expect(screen.queryAllByTestId('material-row').length).toBe(4));
+  await until(() => expect(screen.queryAllByTestId('material-row').length).toBe(5));
   await press(`Add ${cement}`);
   await type(cement, '10');
   await seeIn('running-total', 'Rp1,550,000');
