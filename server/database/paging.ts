@@ -41,15 +41,21 @@ export async function readPage<Db, Table extends keyof Db, Row extends object>(
   return cutPage(rows, keyset);
 }
 
-/** Every row of a query, a page at a time, so that memory stays level however many there are. */
+/**
+ * Every row of a query, a page at a time, so that memory stays level however many there are.
+ * `from` is the least first key. As part of the query, SQLite would seek to it for every page.
+ */
 export async function* readPages<Db, Table extends keyof Db, Row extends object>(
   query: SelectQueryBuilder<Db, Table, Row>,
   by: KeyOrder<StringReference<Db, Table>>['by'],
   limit: number,
+  from?: KeyValue,
 ): AsyncGenerator<Row[]> {
+  const [firstKey = ''] = Object.keys(by);
+  const first = from === undefined ? query : query.where(sql.ref(firstKey), '>=', from);
   let cursor: string | undefined;
   do {
-    const page = await readPage(query, { by, direction: 'asc', limit, cursor });
+    const page = await readPage(cursor ? query : first, { by, direction: 'asc', limit, cursor });
     if (page.items.length > 0) yield page.items;
     cursor = page.nextCursor ?? undefined;
     // SQLite answers without yielding, so a long read would otherwise hold up other requests.

@@ -14,7 +14,7 @@ import { invalidInput } from '../../../basics/refusal';
 import { jsonArrayFrom, readPages, type Database } from '../../../database';
 import { firstJobOf } from '../jobs';
 import { reasonFor } from '../presentMoney';
-import { listColumns, type BookingRow, type ListRow } from '../rows';
+import type { BookingRow } from '../rows';
 import { phoneAsText } from './sheet';
 import { words, type headers } from './texts';
 
@@ -36,6 +36,14 @@ interface Scope {
 
 const rowsPerRead = 500;
 const bookingColumns = ['code', 'customerName', 'customerPhone', 'timeZone'] as const;
+const orderColumns = [
+  ...bookingColumns,
+  ...(['id', 'status', 'city', 'jobs', 'startDate', 'finishedOn', 'cancelReason'] as const),
+  ...(['laborIdr', 'materialsIdr', 'premiumIdr', 'serviceFeeIdr', 'totalIdr'] as const),
+  ...(['depositIdr', 'chargedIdr', 'creditedIdr', 'receivedIdr', 'refundedIdr'] as const),
+  ...(['createdAt', 'submittedAt', 'updatedAt'] as const),
+] as const;
+type Order = Pick<BookingRow, (typeof orderColumns)[number]>;
 
 /** One line for each booking submitted and each ledger entry made on these days. */
 export function readLines(
@@ -61,38 +69,35 @@ export function readLines(
 
 async function* bookingLines(scope: Scope): AsyncGenerator<Line[]> {
   const { db, language, from, before } = scope;
-  const bookings = db
-    .selectFrom('bookings')
-    .select([...listColumns, 'customerPhone'])
-    .where('submittedAt', '>=', from)
-    .where('submittedAt', '<', before);
+  const bookings = db.selectFrom('bookings').select(orderColumns).where('submittedAt', '<', before);
   const by = { submittedAt: 'integer', id: 'text' } as const;
-  for await (const rows of readPages(bookings, by, rowsPerRead)) {
-    yield (await asTheyStood(scope, rows)).map((row) => ({
-      ...aboutBooking(row, row.submittedAt ?? row.createdAt),
-      workerCount: firstJobOf(row).workerCount,
-      days: firstJobOf(row).days,
-      laborIdr: row.laborIdr,
-      materialsIdr: row.materialsIdr,
-      premiumIdr: row.premiumIdr,
-      serviceFeeIdr: row.serviceFeeIdr,
-      totalIdr: row.totalIdr,
-      record: words.booking[language],
-      status: words[row.status][language],
-      city: row.city,
-      trade: row.jobs
-        .map(({ trade }) => inLanguage(trade.name, trade.nameEn, language))
-        .join(' + '),
-      startDate: row.startDate,
-      refundDueIdr: moneyOf(row).refundDueIdr || null,
-      note: row.status === 'cancelled' ? row.cancelReason : null,
-    }));
+  for await (const rows of readPages(bookings, by, rowsPerRead, from)) {
+    yield (await asTheyStood(scope, rows)).map((row) =>
+      lineAbout(row, row.submittedAt ?? row.createdAt, {
+        workerCount: firstJobOf(row).workerCount,
+        days: firstJobOf(row).days,
+        laborIdr: row.laborIdr,
+        materialsIdr: row.materialsIdr,
+        premiumIdr: row.premiumIdr,
+        serviceFeeIdr: row.serviceFeeIdr,
+        totalIdr: row.totalIdr,
+        record: words.booking[language],
+        status: words[row.status][language],
+        city: row.city,
+        trade: row.jobs
+          .map(({ trade }) => inLanguage(trade.name, trade.nameEn, language))
+          .join(' + '),
+        startDate: row.startDate,
+        refundDueIdr: moneyOf(row).refundDueIdr || null,
+        note: row.status === 'cancelled' ? row.cancelReason : null,
+      }),
+    );
   }
 }
 
 /** Takes back what happened after the range, so that a past export is the same whenever it is made. */
-async function asTheyStood<Row extends ListRow>({ db, to }: Scope, rows: Row[]): Promise<Row[]> {
-  const endOf = ({ timeZone }: Row): number => midnightOf(addDays(to, 1), timeZone);
+async function asTheyStood({ db, to }: Scope, rows: Order[]): Promise<Order[]> {
+  const endOf = ({ timeZone }: Order): number => midnightOf(addDays(to, 1), timeZone);
   const changed = rows.filter((row) => row.updatedAt >= endOf(row)).map(({ id }) => id);
   if (changed.length === 0) return rows;
 
@@ -168,7 +173,6 @@ async function* ledgerLines({ db, language, from, before }: Scope): AsyncGenerat
       'entry.amountIdr',
       'entry.staffName',
     ])
-    .where('entry.at', '>=', from)
     .where('entry.at', '<', before);
   const by = {
     'entry.at': 'integer',
@@ -176,30 +180,32 @@ async function* ledgerLines({ db, language, from, before }: Scope): AsyncGenerat
     'entry.version': 'integer',
     position: 'integer',
   } as const;
-  for await (const rows of readPages(entries, by, rowsPerRead)) {
-    yield rows.map((row) => ({
-      ...aboutBooking(row, row.at),
-      [columnOf[row.kind]]: row.amountIdr,
-      record: words[row.kind][language],
-      status: (row.reversesId ? words.reversal : statusOf[row.kind])?.[language],
-      method: row.method && words[row.method][language],
-      staff: row.staffName,
-      // A bare reference would be read as a number, and lose its leading zeros.
-      note: [row.reference && `Ref. ${row.reference}`, reasonFor(row, row.note)]
-        .filter(Boolean)
-        .join('. '),
-    }));
+  for await (const rows of readPages(entries, by, rowsPerRead, from)) {
+    yield rows.map((row) =>
+      lineAbout(row, row.at, {
+        [columnOf[row.kind]]: row.amountIdr,
+        record: words[row.kind][language],
+        status: (row.reversesId ? words.reversal : statusOf[row.kind])?.[language],
+        method: row.method && words[row.method][language],
+        staff: row.staffName,
+        // A bare reference would be read as a number, and lose its leading zeros.
+        note: [row.reference && `Ref. ${row.reference}`, reasonFor(row, row.note)]
+          .filter(Boolean)
+          .join('. '),
+      }),
+    );
   }
 }
 
-function aboutBooking(
+function lineAbout(
   booking: Pick<BookingRow, (typeof bookingColumns)[number]>,
   at: number,
+  rest: Omit<Line, 'date'>,
 ): Line {
-  return {
+  return Object.assign(rest, {
     date: dateIn(booking.timeZone, at),
     code: booking.code,
     customer: booking.customerName,
     phone: booking.customerPhone && phoneAsText(booking.customerPhone),
-  };
+  });
 }

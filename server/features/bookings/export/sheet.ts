@@ -37,15 +37,21 @@ export function csvOf<Column extends string>(
   const csv = stringify({
     bom: true,
     header: true,
-    columns: columns.map((key) => ({ key, header: headers[key][language] })),
+    columns: columns.map((key) => headers[key][language]),
     delimiter: separator === 'comma' ? ',' : ';',
     record_delimiter: 'windows',
     quoted_match: /[\r\n,;]/,
     escape_formulas: true,
     // A reversal's minus sign is no formula, and must stay a number that can be summed.
-    cast: { number: (value) => ({ value: String(value), escape_formulas: false }) },
+    cast: {
+      number: (value) =>
+        value < 0 ? { value: String(value), escape_formulas: false } : String(value),
+    },
   });
-  const content = pipeline(Readable.from(lines), csv, (err) => {
+  async function* rows(): AsyncGenerator<Value[]> {
+    for await (const line of lines) yield columns.map((key) => line[key]);
+  }
+  const content = pipeline(Readable.from(rows()), csv, (err) => {
     if (err) log.warn({ err }, 'An export was cut short');
   });
   return { fileName: `${name}.csv`, content };
