@@ -52,11 +52,14 @@ export function isSameCrew(crew: readonly string[], workerIds: readonly string[]
 
 /** The crew's days, had nobody been absent. */
 function rotaOf({ stints, workDays, finishedOn }: Job): PersonDay[] {
-  return stints.flatMap(({ workerId, from = '', until }) =>
-    workDays
-      .filter((day) => day >= from && (!until || day < until) && (!finishedOn || day <= finishedOn))
-      .map((day) => ({ workerId, day })),
-  );
+  const rota: PersonDay[] = [];
+  for (const { workerId, from = '', until } of stints) {
+    for (const day of workDays) {
+      const isHis = day >= from && (!until || day < until) && (!finishedOn || day <= finishedOn);
+      if (isHis) rota.push({ workerId, day });
+    }
+  }
+  return rota;
 }
 
 /** Follows a day of the rota from hand to hand, since a stand-in can be absent too. */
@@ -69,7 +72,8 @@ function handOvers(absences: readonly Absence[], { workerId, day }: PersonDay): 
 
 /** Who works on which day: as it was for days gone by, and as planned for the rest. */
 export function personDaysOf(job: Job): PersonDay[] {
-  const { absences = [] } = job;
+  const { absences } = job;
+  if (!absences) return rotaOf(job);
   const worked = new Map<string, PersonDay>();
   for (const planned of rotaOf(job)) {
     const last = handOvers(absences, planned).at(-1);

@@ -104,7 +104,8 @@ export function scheduleJobs<Job extends Link & { days: number }>(
 }
 
 export function spanOf(jobs: readonly Dated[]): { startDate: CalendarDate; endDate: CalendarDate } {
-  const days = jobs.flatMap(({ workDays }) => workDays);
+  // Every row of a list comes through here, and `flatMap` would take most of the time.
+  const days = ([] as CalendarDate[]).concat(...jobs.map(({ workDays }) => workDays));
   return { startDate: firstOf(days), endDate: lastOf(days) };
 }
 

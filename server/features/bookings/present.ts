@@ -5,7 +5,8 @@ import {
   coverOf,
   crewOf,
   shortfallOf,
-  spanOf,
+  firstOf,
+  lastOf,
   type BookingJob,
   type CalendarDate,
   type Job,
@@ -91,8 +92,22 @@ export function presentBooking(services: Services, row: ListRow): Booking {
 }
 
 function presentJob(job: Job): BookingJob {
-  const { stints: _stints, absences: _absences, ...shown } = job;
-  return Object.assign(shown, spanOf([job]), { assignedWorkerIds: crewOf(job) });
+  return {
+    id: job.id,
+    tradeId: job.tradeId,
+    trade: job.trade,
+    workerCount: job.workerCount,
+    days: job.days,
+    alongside: job.alongside,
+    waitDays: job.waitDays,
+    laborIdr: job.laborIdr,
+    state: job.state,
+    startDate: firstOf(job.workDays),
+    endDate: lastOf(job.workDays),
+    workDays: job.workDays,
+    finishedOn: job.finishedOn,
+    assignedWorkerIds: crewOf(job),
+  };
 }
 
 /** What is not yet credited or explained, with the days that it stands for. */
@@ -128,12 +143,12 @@ export function presentDetail(
     address: row.address,
     timeZone: row.timeZone,
     premiumPackage: row.premiumPackage,
-    jobs: row.jobs.map((job) => ({
-      ...presentJob(job),
-      ...coverOf(job),
-      dayNumber: dayNumberOf(job, facts.today),
-      allowedActions: allowedOnJob(role, facts, job),
-    })),
+    jobs: row.jobs.map((job) =>
+      Object.assign(presentJob(job), coverOf(job), {
+        dayNumber: dayNumberOf(job, facts.today),
+        allowedActions: allowedOnJob(role, facts, job),
+      }),
+    ),
     materials: row.materials,
     deliveries: presentDeliveries(row, role, facts),
     fromPlan: row.fromPlan && {

@@ -64,11 +64,12 @@ export type StoredRow<Fields> = { [Key in keyof Fields]: Stored<Fields[Key]> };
 
 /** The same fields as they are written, with JSON as text. */
 export function stored<Fields extends BookingChanges>(fields: Fields): StoredRow<Fields> {
-  const entries = Object.entries(fields).map(([key, value]) => [
-    key,
-    typeof value === 'object' && value !== null ? JSON.stringify(value) : value,
-  ]);
-  return Object.fromEntries(entries) as StoredRow<Fields>;
+  const row: Record<string, unknown> = { ...fields };
+  for (const key in row) {
+    const value = row[key];
+    if (typeof value === 'object' && value !== null) row[key] = JSON.stringify(value);
+  }
+  return row as StoredRow<Fields>;
 }
 
 export function hasUnsettledMoney(booking: ListRow): boolean {
