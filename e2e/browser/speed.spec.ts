@@ -171,7 +171,7 @@ test('a list scrolled through four pages is brought up to date with two requests
 }) => {
   const operator = await signedIn('operator', { path: 'catalogue?kind=materials' });
   const { page } = operator;
-  const { items } = await operator.call('listMaterials', { query: { limit: 200 } });
+  const { items } = await operator.call('listMaterials', { query: { limit: 200, language: 'en' } });
   const entry = (name: string) => page.getByTestId('entry').filter({ hasText: name });
   const material = items[65]!;
   await page.getByTestId('entry').first().hover();
@@ -181,7 +181,7 @@ test('a list scrolled through four pages is brought up to date with two requests
   }).toPass({ intervals: [0] });
 
   await page.waitForLoadState('networkidle');
-  const body = { nameEn: 'Renamed elsewhere' };
+  const body = { nameEn: `${material.nameEn}, renamed elsewhere` };
   await operator.call('updateMaterial', { params: { id: material.id }, body });
   const requests: string[] = [];
   page.on('request', (request) => requests.push(request.url()));
