@@ -64,8 +64,12 @@ export function jsonArrayFrom<Db, Table extends keyof Db, Row>(
   return byDialect(postgresJsonArray(rows), sql`cast(${sqliteJsonArray(rows)} as blob)`);
 }
 
-/** The column holds one of the strings in a JSON array, which its index then finds one by one. */
-export function isOneOf(column: string, jsonArray: Expression<unknown>): Expression<SqlBool> {
+/** The column holds one of these strings, or of those in a JSON array, which its index then finds one by one. */
+export function isOneOf(
+  column: string,
+  strings: string[] | Expression<unknown>,
+): Expression<SqlBool> {
+  const jsonArray = Array.isArray(strings) ? JSON.stringify(strings) : strings;
   // With `in`, PostgreSQL would expect a hundred strings and read the whole table instead.
   return byDialect(
     sql`${sql.ref(column)} = any(array(select json_array_elements_text(${jsonArray})))`,

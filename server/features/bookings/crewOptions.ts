@@ -65,7 +65,7 @@ function clashesWith(
       .where('workerId', '=', sql.ref<string>('worker.id'))
       .where('jobId', '!=', job.id);
   return heldBy('workerDays')
-    .where(isOneOf('day', sql.val(JSON.stringify(daysNeeded(job, today)))))
+    .where(isOneOf('day', daysNeeded(job, today)))
     .union(heldBy('crews').where(sql.ref('lastDay'), '<', today));
 }
 
@@ -78,7 +78,7 @@ function daysOffOn(
     .selectFrom('daysOff')
     .select('day')
     .where('workerId', '=', sql.ref<string>('worker.id'))
-    .where(isOneOf('day', sql.val(JSON.stringify(daysNeeded(job, today)))));
+    .where(isOneOf('day', daysNeeded(job, today)));
 }
 
 type RankedWorker = Worker & { key: string; rank: number };
@@ -151,7 +151,7 @@ export async function listCrewOptions(
   const others = await db
     .selectFrom('bookings')
     .select(['id', 'code', 'jobs'])
-    .where(isOneOf('id', sql.val(JSON.stringify(bookingIds))))
+    .where(isOneOf('id', bookingIds))
     .orderBy('startDate')
     .execute();
 
@@ -196,7 +196,7 @@ export async function suggestCrews(
       .selectFrom(ranked(services.db, booking, job).as('worker'))
       .select(['id', 'name'])
       .where('rank', 'not in', [ranks.askedForButBusy, ranks.busy])
-      .where((eb) => eb.not(isOneOf('id', sql.val(JSON.stringify(spokenFor)))))
+      .where((eb) => eb.not(isOneOf('id', spokenFor)))
       .orderBy('rank')
       .orderBy('key')
       .limit(Math.max(job.workerCount, crewOf(job).length))

@@ -47,7 +47,7 @@ async function inCity(
 ): Promise<Expression<SqlBool>> {
   const rows = await db.selectFrom(table).select('city').distinct().execute();
   const spellings = rows.map(({ city }) => city).filter((city) => cityKey(city) === cityKey(name));
-  return isOneOf('city', sql.val(JSON.stringify(spellings)));
+  return isOneOf('city', spellings);
 }
 
 async function moveAddresses(tx: Tx, from: string, to: string): Promise<void> {

@@ -39,16 +39,7 @@ export async function quote(
     materials,
     tradeIds: wanted.map(({ tradeId }) => tradeId),
   });
-  const jobs = wanted.map(({ tradeId, workerCount, days, ...link }, index) => {
-    const job = {
-      tradeId,
-      trade: offers.tradeOf(tradeId),
-      workerCount,
-      days,
-      ...linked(link, index),
-    };
-    return { ...job, laborIdr: laborOf(job) };
-  });
+  const jobs = pricedJobs(wanted, offers.tradeOf);
   return {
     jobs,
     materials: offers.materials,
@@ -56,6 +47,14 @@ export async function quote(
     promises: offers.promises,
     price: priceOrder({ jobs, materials: offers.materials, premiumIdr: offers.premium?.priceIdr }),
   };
+}
+
+export function pricedJobs(wanted: readonly JobInput[], tradeOf: Offers['tradeOf']): PlannedJob[] {
+  return wanted.map(({ tradeId, workerCount, days, ...link }, index) => {
+    const { name, nameEn, icon, dayRateIdr } = tradeOf(tradeId);
+    const job = { tradeId, trade: { name, nameEn, icon, dayRateIdr }, workerCount, days };
+    return Object.assign(job, linked(link, index), { laborIdr: laborOf(job) });
+  });
 }
 
 /** The first job follows nothing, and one that runs alongside waits for nothing. */

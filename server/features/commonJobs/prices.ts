@@ -1,9 +1,7 @@
-import { sql } from 'kysely';
-
-import { laborOf, priceOrder, type CommonJob } from '#contract';
+import { priceOrder, type CommonJob } from '#contract';
 
 import { isOneOf, type Database } from '../../database';
-import { linked } from '../catalogue';
+import { pricedJobs } from '../catalogue';
 import { materialIdsOf, tradeIdsOf, type Preset } from './kind';
 
 /** Reads what these presets need in two queries, and gives the function that prices any of them. */
@@ -12,7 +10,7 @@ export async function readPrices(
   presets: readonly Preset[],
 ): Promise<(preset: Preset) => CommonJob> {
   const neededBy = (idsOf: (preset: Preset) => string[]): ReturnType<typeof isOneOf> =>
-    isOneOf('id', sql.val(JSON.stringify(presets.flatMap(idsOf))));
+    isOneOf('id', presets.flatMap(idsOf));
   const tradeOf = finder(
     await db
       .selectFrom('trades')
@@ -29,11 +27,7 @@ export async function readPrices(
   );
 
   return (preset) => {
-    const jobs = preset.jobs.map(({ tradeId, workerCount, days, ...link }, index) => {
-      const { name, nameEn, icon, dayRateIdr } = tradeOf(tradeId);
-      const job = { tradeId, trade: { name, nameEn, icon, dayRateIdr }, workerCount, days };
-      return { ...job, ...linked(link, index), laborIdr: laborOf(job) };
-    });
+    const jobs = pricedJobs(preset.jobs, tradeOf);
     const materials = preset.materials.map((line) => {
       const { name, nameEn, unit, priceIdr } = materialOf(line.materialId);
       return { ...line, name, nameEn, unit, unitPriceIdr: priceIdr };

@@ -1,5 +1,3 @@
-import { sql } from 'kysely';
-
 import {
   crewOf,
   daysOf,
@@ -16,10 +14,10 @@ import {
 } from '#contract';
 
 import { notFound, Refusal } from '../../../basics/refusal';
-import { isOneOf, namedLock } from '../../../database';
+import { isOneOf } from '../../../database';
 import type { Services } from '../../../services';
 import type { Call } from '../../../services/handlers';
-import type { Tx } from '../../../services/transact';
+import { lock, type Tx } from '../../../services/transact';
 import { transactAs } from '../../../services/transactAs';
 import { readCalendar } from '../../firm';
 import { naming } from '../actions/staffing';
@@ -97,8 +95,8 @@ export function removeTimeOff(
 }
 
 /** So that taking time off back sees every job that marking it has touched. */
-async function takeTurnOnTimeOff({ db }: Tx, workerId: string): Promise<void> {
-  await sql`select ${namedLock(`timeOff:${workerId}`)}`.execute(db);
+function takeTurnOnTimeOff(tx: Tx, workerId: string): Promise<void> {
+  return lock(tx, `timeOff:${workerId}`);
 }
 
 /** Several bookings change in one step, so all of them and then all their workers are locked first. */
@@ -111,7 +109,7 @@ async function lockAround(
   const orders = await tx.db
     .selectFrom('bookings')
     .select(['id', 'jobs'])
-    .where(isOneOf('id', sql.val(JSON.stringify(bookingIds))))
+    .where(isOneOf('id', bookingIds))
     .orderBy('id')
     .forUpdate()
     .execute();

@@ -114,7 +114,7 @@ function readColleagues(
   days: CalendarDate[],
 ): Promise<Colleague[]> {
   const him = sql.ref<string>('workers.id');
-  const onThoseDays = isOneOf('day', sql.val(JSON.stringify(days)));
+  const onThoseDays = isOneOf('day', days);
   const held = db.selectFrom('workerDays').select('day').where('workerId', '=', him);
   const off = db.selectFrom('daysOff').select('day').where('workerId', '=', him);
   const started = db.selectFrom('crews').select('lastDay').where('workerId', '=', him);

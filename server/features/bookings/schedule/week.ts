@@ -58,12 +58,7 @@ export async function readSchedule({ db, clock }: Services, from: CalendarDate):
     .where(
       'id',
       'in',
-      live.unionAll(
-        db
-          .selectFrom('bookings')
-          .select('id')
-          .where(isOneOf('id', sql.val(JSON.stringify(bookingIds)))),
-      ),
+      live.unionAll(db.selectFrom('bookings').select('id').where(isOneOf('id', bookingIds))),
     )
     .orderBy('startDate')
     .orderBy('id')

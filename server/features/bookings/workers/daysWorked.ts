@@ -47,7 +47,7 @@ export async function readDaysWorked({ db, clock }: Services, asked: Asked): Pro
     .selectFrom('workers')
     .innerJoin('trades', 'trades.id', 'workers.tradeId')
     .select(['workers.id', 'workers.name', 'phone', 'trades.name as tradeName', 'trades.nameEn'])
-    .where(isOneOf('workers.id', sql.val(JSON.stringify([...jobsOf.keys()]))))
+    .where(isOneOf('workers.id', [...jobsOf.keys()]))
     .orderBy('workers.key')
     .execute();
   return {
@@ -81,7 +81,12 @@ async function findOrders(db: Database, { from, to, workerId }: Asked): Promise<
   return db
     .selectFrom('bookings')
     .select(columns)
-    .where(isOneOf('id', sql.val(JSON.stringify(found.map(({ bookingId }) => bookingId)))))
+    .where(
+      isOneOf(
+        'id',
+        found.map(({ bookingId }) => bookingId),
+      ),
+    )
     .orderBy('code')
     .execute();
 }

@@ -39,7 +39,7 @@ export async function latestOrdersOf(
           .limit(count),
       ).as('orders'),
     )
-    .where(isOneOf('id', sql.val(JSON.stringify(workerIds))))
+    .where(isOneOf('id', workerIds))
     .execute();
   const newestFirst = heads
     .flatMap(({ orders }) => orders)
