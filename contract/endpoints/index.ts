@@ -10,6 +10,7 @@ import { deliveryEndpoints } from './deliveries';
 import type { xlsxType } from './endpoint';
 import { firmEndpoints } from './firm';
 import { generalEndpoints } from './general';
+import { fillPath } from './path';
 import { scheduleEndpoints } from './schedule';
 import { switchingEndpoints } from './switching';
 import { workerEndpoints } from './workers';
@@ -80,8 +81,6 @@ type Needed<Key extends string, Value> = undefined extends Value
     ? Partial<Record<Key, Value>>
     : Record<Key, Value>;
 
-export function pathOf(name: EndpointName, params: Record<string, string> = {}): string {
-  return endpoints[name].path.replace(/:(\w+)/g, (_, key: string) =>
-    encodeURIComponent(params[key] ?? ''),
-  );
+export function pathOf(name: EndpointName, params?: Record<string, string>): string {
+  return fillPath(endpoints[name].path, params);
 }
