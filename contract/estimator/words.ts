@@ -3,6 +3,7 @@ import { formatNumber } from '../numbers';
 import type { Language } from '../schemas/accounts';
 import type { Measurements } from '../schemas/measurements';
 import type { AskedRoom } from '../schemas/room';
+import { unitInLanguage } from '../units';
 import type { NormMaterial } from './normLinks';
 import { ownWorks } from './ownWorks';
 import { isRoomTemplate, roomTemplates } from './rooms';
@@ -11,18 +12,6 @@ import { workNorms, type WorkNorm } from './workNorms';
 
 type Unit = WorkNorm['unit'] | NormMaterial['unit'];
 
-const unitNames: Record<Unit, Record<Language, string>> = {
-  m: { id: 'm', en: 'm' },
-  m2: { id: 'm²', en: 'm²' },
-  m3: { id: 'm³', en: 'm³' },
-  kg: { id: 'kg', en: 'kg' },
-  liter: { id: 'liter', en: 'L' },
-  titik: { id: 'titik', en: 'pts' },
-  buah: { id: 'buah', en: 'pcs' },
-  lembar: { id: 'lembar', en: 'sheets' },
-  unit: { id: 'unit', en: 'pcs' },
-};
-
 const ownFigureMark = { id: 'perkiraan konsultan', en: 'consultant’s own figure' };
 const sideNames = {
   length: { id: 'panjang', en: 'length' },
@@ -30,15 +19,12 @@ const sideNames = {
   height: { id: 'tinggi', en: 'height' },
 };
 
-export function unitName(unit: Unit, language: Language): string {
-  return unitNames[unit][language];
+export function unitName(unit: Unit, language: Language, quantity = 0): string {
+  return unitInLanguage(unit.replace('2', '²').replace('3', '³'), language, quantity);
 }
 
 export function inUnits(value: number, unit: Unit, language: Language): string {
-  const name = unitName(unit, language);
-  // Only the English names have a plural.
-  const agreeing = value === 1 ? name.replace(/s$/, '') : name;
-  return `${formatNumber(value, language, workingDecimals)} ${agreeing}`;
+  return `${formatNumber(value, language, workingDecimals)} ${unitName(unit, language, value)}`;
 }
 
 /** `Kamar mandi, 2 × 2,5 m, tinggi 3 m`, with as much of the size as is known. */
