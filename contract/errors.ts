@@ -53,7 +53,10 @@ export const errorTable = {
   START_DATE_TOO_EARLY: [422, 'The start date is too early.'],
   START_DATE_TOO_LATE: [422, 'The start date is more than a year ahead.'],
   WORKER_UNSUITABLE: [422, "A worker is inactive or not of the booking's trade."],
-  REFUND_NOT_ADJUSTABLE: [422, 'A refund can be lowered only after work has started.'],
+  REFUND_NOT_ADJUSTABLE: [
+    422,
+    'A refund can be lowered only after work has started or materials were delivered.',
+  ],
   UPLOAD_MISSING: [422, 'A photo is missing. Upload it again.'],
   IMAGE_UNREADABLE: [422, 'The file is not a JPEG, PNG or WebP photo.'],
   MESSAGE_EMPTY: [422, 'A message needs text or a photo.'],

@@ -62,7 +62,8 @@ export const errors = defineMessages({
     START_DATE_TOO_EARLY: 'The start date is too early. Choose a later day.',
     START_DATE_TOO_LATE: 'Choose a start date within a year from now.',
     WORKER_UNSUITABLE: 'A worker is inactive or of another trade. Choose someone else.',
-    REFUND_NOT_ADJUSTABLE: 'A refund can be lowered only after work has started.',
+    REFUND_NOT_ADJUSTABLE:
+      'A refund can be lowered only after work has started or materials were delivered.',
     UPLOAD_MISSING: 'A photo has expired. Please add it again.',
     IMAGE_UNREADABLE: 'This file is not a JPEG, PNG or WebP photo.',
     MESSAGE_EMPTY: 'Write a message or add a photo.',
@@ -140,7 +141,8 @@ export const errors = defineMessages({
     START_DATE_TOO_EARLY: 'Tanggal mulai terlalu awal. Pilih tanggal setelahnya.',
     START_DATE_TOO_LATE: 'Pilih tanggal mulai paling lama setahun dari sekarang.',
     WORKER_UNSUITABLE: 'Ada tukang yang nonaktif atau berbeda keahlian. Pilih tukang lain.',
-    REFUND_NOT_ADJUSTABLE: 'Pengembalian dana hanya bisa dikurangi setelah pekerjaan dimulai.',
+    REFUND_NOT_ADJUSTABLE:
+      'Pengembalian dana hanya bisa dikurangi setelah pekerjaan dimulai atau material dikirim.',
     UPLOAD_MISSING: 'Ada foto yang sudah kedaluwarsa. Silakan tambahkan lagi.',
     IMAGE_UNREADABLE: 'Berkas ini bukan foto JPEG, PNG, atau WebP.',
     MESSAGE_EMPTY: 'Tulis pesan atau tambahkan foto.',
