@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { addDays, firstOf, lastOf, type CalendarDate, type ClosedDates } from '#contract';
+import { firstOf, lastOf, spellsOf, type CalendarDate, type ClosedDates } from '#contract';
 
 import { useFormat } from '../../utils/format';
+import { formatDayRuns } from '../../utils/format/dayRuns';
 import { useT } from '../../utils/i18n';
 import { makeStyles, radius, spacing, useTheme, type Tone } from '../theme';
 import { Row, Stack, Text } from '../ui';
@@ -17,25 +18,19 @@ interface Props {
   tone?: Tone;
 }
 
-interface Run {
-  first: CalendarDate;
-  last: CalendarDate;
-}
+type Spell = ReturnType<typeof spellsOf>[number];
 
 /** A longer job gets a tile for each unbroken run of days. */
 const mostSingleDays = 12;
 
-/** Consecutive days, apart from those that are to stand alone. */
-function runsOf(days: readonly CalendarDate[], alone: readonly unknown[] = []): Run[] {
-  const runs: Run[] = [];
-  for (const day of days) {
-    const run = runs[runs.length - 1];
-    const joins =
-      run && addDays(run.last, 1) === day && !alone.includes(day) && !alone.includes(run.last);
-    if (joins) run.last = day;
-    else runs.push({ first: day, last: day });
-  }
-  return runs;
+function tilesOf(workDays: readonly CalendarDate[], today = ''): Spell[] {
+  if (workDays.length <= mostSingleDays) return workDays.map((day) => ({ from: day, to: day }));
+  // Today stands alone.
+  return [
+    workDays.filter((day) => day < today),
+    workDays.filter((day) => day === today),
+    workDays.filter((day) => day > today),
+  ].flatMap(spellsOf);
 }
 
 /** A job's work days as tiles, with a gap wherever nobody comes. */
@@ -48,8 +43,8 @@ export function DayStrip({
   const t = useT();
   const format = useFormat();
   const styles = useStyles();
-  const runs = runsOf(workDays);
-  const tiles = runsOf(workDays, workDays.length > mostSingleDays ? [today] : workDays);
+  const runs = spellsOf(workDays);
+  const tiles = tilesOf(workDays, today);
   const [start, end] = [firstOf(workDays), lastOf(workDays)];
   const isOn = today !== undefined && start <= today && today <= end;
   const isOffToday = isOn && !workDays.includes(today);
@@ -57,18 +52,16 @@ export function DayStrip({
   const skipped = closedDates.filter(
     ({ from, to }) => start < from && to < end && !workDays.some((day) => from <= day && day <= to),
   );
-  const days = runs.map(({ first, last }) => format.dateRange(first, last)).join('; ');
+  const days = formatDayRuns(workDays, format);
   const spoken = [t('jobs.workDays', { days }), isOn && !isOffToday && t('jobs.worksToday')];
 
   return (
     <Stack gap="xs" testID="day-strip">
       <Row accessible role="img" aria-label={spoken.filter(Boolean).join('. ')} wrap gap="xs">
         {tiles.map((tile) => (
-          <Row key={tile.first} gap="xs" style={styles.holder}>
+          <Row key={tile.from} gap="xs" style={styles.holder}>
             <Tile {...tile} today={today} tone={tone} />
-            {tile.last < end && runs.some(({ last }) => last === tile.last) && (
-              <View style={styles.gap} />
-            )}
+            {tile.to < end && runs.some(({ to }) => to === tile.to) && <View style={styles.gap} />}
           </Row>
         ))}
       </Row>
@@ -82,7 +75,12 @@ export function DayStrip({
   );
 }
 
-function Tile({ first, last, today, tone }: Run & { today?: string; tone: Tone }): ReactElement {
+function Tile({
+  from: first,
+  to: last,
+  today,
+  tone,
+}: Spell & { today?: string; tone: Tone }): ReactElement {
   const t = useT();
   const format = useFormat();
   const styles = useStyles();

@@ -8,6 +8,7 @@ import {
 } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import {
+  inHundredths,
   issueMessage,
   limits,
   parseDecimal,
@@ -61,7 +62,7 @@ export function Stepper({
   const parsed = typed === undefined ? undefined : read(typed);
   const error =
     parsed?.ok === false ? issueText(issueMessage(parsed.issue, parsed.limit)) : frame.error;
-  const readings = quantity ? readingsOf(typed ?? '').map(toHundredths) : [];
+  const readings = quantity ? readingsOf(typed ?? '').map(inHundredths) : [];
   const { label } = frame;
 
   const unsettled = parsed !== undefined && !isUsable(parsed);
@@ -101,7 +102,7 @@ export function Stepper({
   }
 
   function step(by: number): void {
-    settle(Math.min(max, Math.max(min, toHundredths(value + by))));
+    settle(Math.min(max, Math.max(min, inHundredths(value + by))));
   }
 
   function leave(): void {
@@ -155,10 +156,6 @@ export function Stepper({
 /** Zero waits until the field is left: it may be the start of `0,5`, and would remove its row. */
 function isUsable(parsed: Parsed<number>): boolean {
   return parsed.ok && parsed.value > 0;
-}
-
-function toHundredths(value: number): number {
-  return Math.round(value * 100) / 100;
 }
 
 function parseQuantityOrNone(text: string): Parsed<number> {

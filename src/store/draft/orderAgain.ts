@@ -1,6 +1,7 @@
 import {
   limits,
   materialOffer,
+  summed,
   type Booking,
   type BookingDetail,
   type Material,
@@ -33,13 +34,12 @@ export function canOrderAgain({
 
 /** The order's materials from the catalogue, with what its changes added counted in. */
 export function catalogueLinesOf({ materials }: Pick<BookingDetail, 'materials'>): MaterialLine[] {
-  const lines = new Map<string, MaterialLine>();
-  for (const { changeId: _changeId, ...line } of materials.filter(({ isCustom }) => !isCustom)) {
-    const sum = (lines.get(line.materialId)?.quantity ?? 0) + line.quantity;
-    const quantity = Math.min(limits.quantity, Math.round(sum * 100) / 100);
-    lines.set(line.materialId, { ...line, quantity });
-  }
-  return [...lines.values()];
+  return summed(materials.filter(({ isCustom }) => !isCustom)).map(
+    ({ changeId: _changeId, ...line }) => ({
+      ...line,
+      quantity: Math.min(limits.quantity, line.quantity),
+    }),
+  );
 }
 
 /** The same work at today's prices. It names whatever it cannot take along. */

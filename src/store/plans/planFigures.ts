@@ -2,8 +2,10 @@ import {
   estimatePlan,
   laborOf,
   limits,
+  materialOffer,
   overrunOf,
   priceOrder,
+  summed,
   type EstimatorCatalogue,
   type JobEstimate,
   type Material,
@@ -104,22 +106,21 @@ function priced({ job, trade, workerCount, days }: JobFigures, index: number): P
 
 export const isTooMuch = ({ quantity }: MaterialLine): boolean => quantity > limits.quantity;
 
-function lineOf({ id, name, nameEn, unit, priceIdr }: Material, quantity: number): MaterialLine {
-  return { materialId: id, name, nameEn, unit, unitPriceIdr: priceIdr, quantity };
-}
-
 function linesOf(
   { materials: byHand, earlierMaterials }: PlanDraft,
   estimate: PlanEstimate,
   catalogue: readonly Material[],
 ): PlanLine[] {
-  const lines = new Map<string, PlanLine>();
-  const byNorms = estimate.materials.map(({ material, quantity }) => lineOf(material, quantity));
-  for (const line of [...earlierMaterials, ...byNorms]) {
-    const sum = line.quantity + (lines.get(line.materialId)?.quantity ?? 0);
-    const quantity = Math.round(sum * 100) / 100;
-    lines.set(line.materialId, { ...line, quantity, estimated: quantity });
-  }
+  const byNorms = estimate.materials.map(({ material, quantity }) => ({
+    ...materialOffer(material),
+    quantity,
+  }));
+  const lines = new Map<string, PlanLine>(
+    summed([...earlierMaterials, ...byNorms]).map((line) => [
+      line.materialId,
+      { ...line, estimated: line.quantity },
+    ]),
+  );
   for (const line of byHand) {
     const estimated = lines.get(line.materialId)?.estimated;
     if (line.quantity > 0 || estimated) lines.set(line.materialId, { ...line, estimated });
@@ -127,6 +128,6 @@ function linesOf(
   // The draft remembers a line as it was when it was added, and prices move.
   return [...lines.values()].map((line) => {
     const today = catalogue.find(({ id }) => id === line.materialId);
-    return today ? { ...line, ...lineOf(today, line.quantity) } : line;
+    return today ? { ...line, ...materialOffer(today) } : line;
   });
 }

@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import type { EstimatorCatalogue, Plan } from '#contract';
 
 import { hasCode } from '../api/ApiError';
-import { useTrades } from '../queries/catalogue';
+import { useMaterialsByIds, useTrades } from '../queries/catalogue';
 import { useApiQuery, useCommand, useWholeList, type Command } from '../queries/useApi';
 import { useSession } from '../session/useSession';
 import type { PlanEdits } from './createPlanDrafts';
@@ -52,11 +52,7 @@ export function useEstimatorCatalogue(draft?: PlanDraft): CatalogueQuery {
   const ids = [...(draft?.materials ?? []), ...(draft?.earlierMaterials ?? [])]
     .filter(({ isCustom, quantity }) => !isCustom && quantity > 0)
     .map(({ materialId }) => materialId);
-  const others = useWholeList(
-    'listMaterials',
-    { query: { ids: [...new Set(ids)].sort().join(',') } },
-    { enabled: ids.length > 0 },
-  );
+  const others = useMaterialsByIds([...new Set(ids)].sort());
   const data = useMemo(
     () =>
       trades.data &&
