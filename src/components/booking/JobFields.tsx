@@ -1,23 +1,19 @@
 import type { ReactElement } from 'react';
 
-import { limits, type PlannedJob, type PricedTrade } from '#contract';
+import { limits, type PlannedJob } from '#contract';
 
 import { useT } from '../../utils/i18n';
+import type { EditedJob } from '../../utils/orderParts';
 import { useTextScale } from '../theme';
 import { Row, SegmentedControl, Stack, Stepper, Text } from '../ui';
 import { TradeField } from './TradeField';
 
 type Link = Pick<PlannedJob, 'alongside' | 'waitDays'>;
-type Offer = PricedTrade & { id: string };
-
-export interface EditedJob extends Link, Pick<PlannedJob, 'workerCount' | 'days'> {
-  trade: Offer | null;
-}
 
 interface Props {
   job: EditedJob;
   /** Left out, the trade is settled and is not asked for. */
-  trades?: readonly Offer[];
+  trades?: readonly NonNullable<EditedJob['trade']>[];
   tradeError?: string;
   /** The first job follows no other. */
   isFirst: boolean;

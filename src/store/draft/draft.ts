@@ -8,6 +8,7 @@ import {
 } from '#contract';
 
 import { newId } from '../../utils/device/ids';
+import { jobInputOf, quantityOf } from '../../utils/orderParts';
 import type { Draft, DraftJob, PhoneIn } from './draftFormat';
 import { emptyJob, hasEveryTrade, plannedJobsOf, withJobChanged } from './draftJobs';
 
@@ -76,13 +77,7 @@ export function photoUrlsOf({ photos }: Draft): string[] {
 }
 
 export function jobInputsOf(jobs: readonly JobInput[]): JobInput[] {
-  return jobs.map(({ tradeId, workerCount, days, alongside, waitDays }) => ({
-    tradeId,
-    workerCount,
-    days,
-    alongside,
-    waitDays,
-  }));
+  return jobs.map(jobInputOf);
 }
 
 /** Those of the earlier crew whose trade is still in the order. */
@@ -135,7 +130,7 @@ export function bookingInputOf(draft: Draft): BookingInput | null {
     title: titleOf(draft),
     planId: draft.plan?.id ?? null,
     jobs: jobInputsOf(plannedJobsOf(draft)),
-    materials: draft.materials.map(({ materialId, quantity }) => ({ materialId, quantity })),
+    materials: draft.materials.map(quantityOf),
     premiumPackageId: draft.premiumPackage?.id ?? null,
   };
 }

@@ -1,11 +1,12 @@
 import { laborOf, limits, type PlannedJob } from '#contract';
 
 import { newId } from '../../utils/device/ids';
+import { blankEditedJob } from '../../utils/orderParts';
 import type { Draft, DraftJob } from './draftFormat';
 import { withoutPlan } from './draftPlan';
 
 export function emptyJob(trade: DraftJob['trade'] = null): DraftJob {
-  return { key: newId(), trade, workerCount: 1, days: 1, alongside: false, waitDays: 0 };
+  return { key: newId(), ...blankEditedJob, trade };
 }
 
 /** The jobs whose trade has been chosen, with their price. */

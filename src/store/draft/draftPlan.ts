@@ -1,5 +1,6 @@
 import { limits, type Plan, type PlannedJob } from '#contract';
 
+import { editedJobOf } from '../../utils/orderParts';
 import type { Draft, DraftJob, LeftOut } from './draftFormat';
 
 /** What she put into the draft herself, beyond what its plan brought. */
@@ -24,8 +25,7 @@ export function hasOwnParts(draft: Draft): boolean {
 }
 
 export function draftJobOf(job: PlannedJob, key: string): DraftJob {
-  const { tradeId, trade, workerCount, days, alongside, waitDays } = job;
-  return { key, trade: { ...trade, id: tradeId }, workerCount, days, alongside, waitDays };
+  return { key, ...editedJobOf(job) };
 }
 
 export function leftOutAs(

@@ -1,13 +1,6 @@
-import {
-  readRoom,
-  roomTemplates,
-  type InputOf,
-  type MaterialLine,
-  type Measurements,
-  type Plan,
-  type WantedLine,
-} from '#contract';
+import { readRoom, roomTemplates, type InputOf, type Measurements, type Plan } from '#contract';
 
+import { jobInputOf, quantityOf, wantedLineOf } from '../../utils/orderParts';
 import { hasWork, isFromRoom } from './draftJobs';
 import type { PlanDraft } from './planDraft';
 import type { PlanFigures } from './planFigures';
@@ -30,10 +23,7 @@ export function measurementsOf(draft: PlanDraft, { jobs }: PlanFigures): Measure
       ...measured,
       earlierPersonDays: job.earlierPersonDays || undefined,
     })),
-    earlierMaterials: draft.earlierMaterials.map(({ materialId, quantity }) => ({
-      materialId,
-      quantity,
-    })),
+    earlierMaterials: draft.earlierMaterials.map(quantityOf),
   };
 }
 
@@ -42,26 +32,13 @@ export function contentOf(
   plan: Pick<Plan, 'consultationId' | 'title' | 'jobs' | 'materials' | 'measurements' | 'notes'>,
 ): PlanContent {
   const { consultationId, title, measurements, notes } = plan;
-  const jobs = plan.jobs.map(({ tradeId, workerCount, days, alongside, waitDays }) => ({
-    tradeId,
-    workerCount,
-    days,
-    alongside,
-    waitDays,
-  }));
+  const jobs = plan.jobs.map(jobInputOf);
   return {
     consultationId,
     title,
     jobs,
-    materials: plan.materials.map(wanted),
+    materials: plan.materials.map(wantedLineOf),
     measurements,
     notes,
   };
-}
-
-function wanted(line: MaterialLine): WantedLine {
-  const { materialId, quantity, name, unit, unitPriceIdr } = line;
-  return line.isCustom
-    ? { materialId, quantity, name, unit, unitPriceIdr }
-    : { materialId, quantity };
 }

@@ -2,7 +2,7 @@ import * as z from 'zod';
 
 import { commonJobInput, issueMessage, type CommonJob, type MaterialLine } from '#contract';
 
-import type { EditedJob } from '../../../components/booking/JobFields';
+import { blankEditedJob, editedJobOf, quantityOf, type EditedJob } from '../../../utils/orderParts';
 
 export interface TypedJob extends EditedJob {
   /** Keeps a job's fields its own when one above it is removed. */
@@ -10,19 +10,12 @@ export interface TypedJob extends EditedJob {
 }
 
 export function newJob(key: number): TypedJob {
-  return { key, trade: null, workerCount: 1, days: 1, alongside: false, waitDays: 0 };
+  return { key, ...blankEditedJob };
 }
 
 export function typedJobsOf(entry: CommonJob | undefined): TypedJob[] {
   if (!entry) return [newJob(0)];
-  return entry.jobs.map(({ tradeId, trade, workerCount, days, alongside, waitDays }, key) => ({
-    key,
-    trade: { ...trade, id: tradeId },
-    workerCount,
-    days,
-    alongside,
-    waitDays,
-  }));
+  return entry.jobs.map((job, key) => ({ key, ...editedJobOf(job) }));
 }
 
 /** The form holds whole trades and priced lines, to show them. The server is sent their ids. */
@@ -40,7 +33,5 @@ export const typedCommonJob = commonJobInput.extend({
   // A line stepped down to nothing stays in view until the form is saved.
   materials: z
     .custom<MaterialLine[]>()
-    .transform((lines) =>
-      lines.flatMap(({ materialId, quantity }) => (quantity > 0 ? { materialId, quantity } : [])),
-    ),
+    .transform((lines) => lines.filter(({ quantity }) => quantity > 0).map(quantityOf)),
 });

@@ -8,6 +8,7 @@ import { Button, ErrorNotice, Icon, Row, Text, Touchable } from '../../../compon
 import { useDeliveryCommand } from '../../../store/queries/deliveries';
 import { useIsOffline } from '../../../store/session/useSession';
 import { useT } from '../../../utils/i18n';
+import { quantityOf } from '../../../utils/orderParts';
 
 export interface OrdersDelivery extends Delivery {
   order: Pick<ListedDelivery['order'], 'id' | 'code' | 'timeZone'>;
@@ -34,7 +35,7 @@ export function DeliveryControls({ delivery, onChangeDate }: Props): ReactElemen
 
   function toggle(): void {
     if (command.isPending) return;
-    const lines = delivery.lines.map(({ materialId, quantity }) => ({ materialId, quantity }));
+    const lines = delivery.lines.map(quantityOf);
     command.mutate(
       isDelivered
         ? { action: 'undoDelivered', deliveryId }

@@ -4,6 +4,7 @@ import { summed, type MaterialLine } from '#contract';
 
 import { Button } from '../../../../components/ui';
 import { useT } from '../../../../utils/i18n';
+import { quantityOf } from '../../../../utils/orderParts';
 import { MaterialPicker } from '../../../shared/MaterialPicker';
 import type { OrderDialogProps } from '../useCommandDialog';
 import { RequestDialog } from './RequestDialog';
@@ -13,9 +14,7 @@ export function MoreMaterialsDialog(props: OrderDialogProps): ReactElement {
   const t = useT();
   const [added, setAdded] = useState<MaterialLine[]>([]);
   const [isPicking, setIsPicking] = useState(true);
-  const materials = summed([...props.order.materials, ...added]).map(
-    ({ materialId, quantity }) => ({ materialId, quantity }),
-  );
+  const materials = summed([...props.order.materials, ...added]).map(quantityOf);
 
   function setLine(line: MaterialLine): void {
     setAdded((lines) => {

@@ -7,21 +7,23 @@ import {
   type ChangeInput,
   type JobState,
   type MaterialLine,
-  type PricedTrade,
-  type WantedLine,
 } from '#contract';
 
 import { newId } from '../../../../../utils/device/ids';
+import {
+  blankEditedJob,
+  editedJobOf,
+  jobInputOf,
+  quantityOf,
+  wantedLineOf,
+  type EditedJob,
+} from '../../../../../utils/orderParts';
 
-export interface DraftJob {
+export interface DraftJob extends EditedJob {
   id: string;
   /** `new` for one that the order does not have. */
   state: JobState | 'new';
-  trade: (PricedTrade & { id: string }) | null;
-  workerCount: number;
-  days: number;
-  alongside: boolean;
-  waitDays: number;
+
   isDropped?: boolean;
 }
 
@@ -40,8 +42,6 @@ export interface ChangeDraft {
   input: ChangeInput | null;
 }
 
-const blankJob = { trade: null, workerCount: 1, days: 1, alongside: false, waitDays: 0 };
-
 /** Holds only the operator's edits, so that whatever she has not touched follows the live order. */
 export function useChangeDraft(booking: BookingDetail): ChangeDraft {
   const [startDate, setStartDate] = useState<CalendarDate>();
@@ -53,8 +53,8 @@ export function useChangeDraft(booking: BookingDetail): ChangeDraft {
   const placeOf = ({ id }: DraftJob): number =>
     sequence.includes(id) ? sequence.indexOf(id) : sequence.length;
   const jobs = [
-    ...booking.jobs.map((job): DraftJob => ({ ...job, trade: { ...job.trade, id: job.tradeId } })),
-    ...addedIds.map((id): DraftJob => ({ ...blankJob, id, state: 'new' })),
+    ...booking.jobs.map((job): DraftJob => ({ id: job.id, state: job.state, ...editedJobOf(job) })),
+    ...addedIds.map((id): DraftJob => ({ ...blankEditedJob, id, state: 'new' })),
   ]
     .map((job) => ({ ...job, ...jobEdits[job.id] }))
     .filter(({ state, isDropped }) => !(state === 'new' && isDropped))
@@ -66,25 +66,12 @@ export function useChangeDraft(booking: BookingDetail): ChangeDraft {
   );
 
   const kept = jobs.filter(({ isDropped }) => !isDropped);
-  const wantedJobs = kept.flatMap(({ id, state, trade, workerCount, days, alongside, waitDays }) =>
-    trade
-      ? {
-          ...(state !== 'new' && { id }),
-          tradeId: trade.id,
-          workerCount,
-          days,
-          alongside,
-          waitDays,
-        }
-      : [],
+  const wantedJobs = kept.flatMap(({ id, state, trade, ...job }) =>
+    trade ? { ...(state !== 'new' && { id }), ...jobInputOf({ ...job, tradeId: trade.id }) } : [],
   );
   const materials = lines
     .filter(({ quantity }) => quantity > 0)
-    .map(({ materialId, quantity, isCustom, name, unit, unitPriceIdr }): WantedLine =>
-      isCustom && !ordered.has(materialId)
-        ? { materialId, quantity, name, unit, unitPriceIdr }
-        : { materialId, quantity },
-    );
+    .map((line) => (ordered.has(line.materialId) ? quantityOf(line) : wantedLineOf(line)));
 
   return {
     startDate: startDate ?? booking.startDate,
