@@ -13,6 +13,7 @@ import {
   type WorkNormId,
 } from '#contract';
 
+import { moved } from '../../utils/lists';
 import {
   blankJob,
   blankOwnFigure,
@@ -68,10 +69,11 @@ export function withWork(
 }
 
 export function withJobMoved(jobs: readonly DraftJob[], key: string, by: -1 | 1): DraftJob[] {
-  const next = [...jobs];
-  const index = jobs.findIndex((job) => job.key === key);
-  next.splice(Math.max(0, index + by), 0, ...next.splice(index, 1));
-  return next;
+  return moved(
+    jobs,
+    jobs.findIndex((job) => job.key === key),
+    by,
+  );
 }
 
 export const isFromRoom = ({ roomJob }: DraftJob): boolean => roomJob !== null;

@@ -8,6 +8,7 @@ import { Button, ChoiceRow, Dialog, SearchField, Text } from '../../../component
 import { normOf, type Work } from '../../../store/plans/draftJobs';
 import { useFormat } from '../../../utils/format';
 import { useT } from '../../../utils/i18n';
+import { toggled } from '../../../utils/lists';
 
 const allWork: Work[] = [
   ...workNormIds.map((normId) => ({ normId })),
@@ -37,10 +38,6 @@ export function WorkItemPicker({ onAdd, onDismiss }: Props): ReactElement {
       return { title, found };
     })
     .filter(({ found }) => found.length > 0);
-
-  function toggle(work: Work): void {
-    setPicked(picked.includes(work) ? picked.filter((one) => one !== work) : [...picked, work]);
-  }
 
   function add(): void {
     onDismiss();
@@ -80,7 +77,7 @@ export function WorkItemPicker({ onAdd, onDismiss }: Props): ReactElement {
               title={format.name(normOf(work))}
               subtitle={'ownWorkId' in work ? t('plan.ownFigure.mark') : undefined}
               checked={picked.includes(work)}
-              onPress={() => toggle(work)}
+              onPress={() => setPicked(toggled(picked, work))}
             />
           ))}
         </View>

@@ -13,6 +13,7 @@ import {
 import { useAllTrades, useArrangeTrades } from '../../../store/queries/catalogueAdmin';
 import { useFormat } from '../../../utils/format';
 import { useT } from '../../../utils/i18n';
+import { moved } from '../../../utils/lists';
 
 export function ArrangeTrades(): ReactElement {
   const t = useT();
@@ -36,14 +37,9 @@ function ArrangeDialog({ onClose }: { onClose: () => void }): ReactElement {
   const toast = useToast();
   const query = useAllTrades();
   const command = useArrangeTrades();
-  const [moved, setMoved] = useState<string[]>([]);
+  const [arranged, setArranged] = useState<string[]>([]);
   // A trade that a colleague adds meanwhile joins the end.
-  const ids = [...new Set([...moved, ...(query.data ?? []).map(({ id }) => id)])];
-
-  function move(id: string, to: number): void {
-    const others = ids.filter((other) => other !== id);
-    setMoved([...others.slice(0, to), id, ...others.slice(to)]);
-  }
+  const ids = [...new Set([...arranged, ...(query.data ?? []).map(({ id }) => id)])];
 
   function onSuccess(): void {
     onClose();
@@ -56,8 +52,8 @@ function ArrangeDialog({ onClose }: { onClose: () => void }): ReactElement {
       needsConnection
       title={t('catalogue.arrange.title')}
       message={t('catalogue.arrange.purpose')}
-      dirty={moved.length > 0}
-      disabled={moved.length === 0}
+      dirty={arranged.length > 0}
+      disabled={arranged.length === 0}
       loading={command.isPending}
       error={command.error}
       onSubmit={() => command.mutate(ids, { onSuccess })}
@@ -84,13 +80,13 @@ function ArrangeDialog({ onClose }: { onClose: () => void }): ReactElement {
                           icon="arrow-up"
                           label={t('catalogue.arrange.up', { name })}
                           disabled={index === 0}
-                          onPress={() => move(trade.id, index - 1)}
+                          onPress={() => setArranged(moved(ids, index, -1))}
                         />
                         <IconButton
                           icon="arrow-down"
                           label={t('catalogue.arrange.down', { name })}
                           disabled={index === ids.length - 1}
-                          onPress={() => move(trade.id, index + 1)}
+                          onPress={() => setArranged(moved(ids, index, 1))}
                         />
                       </>
                     }

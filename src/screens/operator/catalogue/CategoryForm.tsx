@@ -26,6 +26,7 @@ import {
 import { useUpdateCategory } from '../../../store/queries/catalogueAdmin';
 import { useFormat, type Format } from '../../../utils/format';
 import { useT } from '../../../utils/i18n';
+import { toggled } from '../../../utils/lists';
 
 export function tradesOf({ tradeIds }: Category, trades: Trade[], format: Format): string {
   return trades
@@ -91,9 +92,7 @@ export function CategoryForm({ category, trades, onClose }: Props): ReactElement
                 title={format.name(trade)}
                 subtitle={trade.active ? undefined : t('catalogue.inactive')}
                 checked={checked}
-                onPress={() =>
-                  setLinked(checked ? linked.filter((other) => other !== id) : [...linked, id])
-                }
+                onPress={() => setLinked(toggled(linked, id))}
               />
             );
           })}

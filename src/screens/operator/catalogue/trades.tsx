@@ -16,6 +16,8 @@ import {
 import { useAllTrades } from '../../../store/queries/catalogueAdmin';
 import { useFormat } from '../../../utils/format';
 import { useT, type Translate } from '../../../utils/i18n';
+import { toggled } from '../../../utils/lists';
+import { typedRupiah } from '../../shared/typedValues';
 import { EntryDialog } from '../entries/EntryDialog';
 import type {
   EntryColumn,
@@ -24,7 +26,6 @@ import type {
   EntryView,
 } from '../entries/EntryListScreen';
 import { EntryRow } from '../entries/EntryRow';
-import { typedRupiah } from '../../shared/typedValues';
 import { ArrangeTrades } from './ArrangeTrades';
 
 const tradeForm = tradeInput.extend({ dayRateIdr: typedRupiah(limits.unitPriceIdr) });
@@ -144,9 +145,7 @@ function NormTrades({ tradeId, value, onChange }: NormTradesProps): ReactElement
                 })
               }
               checked={checked}
-              onPress={() =>
-                onChange(checked ? value.filter((other) => other !== norm) : [...value, norm])
-              }
+              onPress={() => onChange(toggled(value, norm))}
             />
           );
         })}

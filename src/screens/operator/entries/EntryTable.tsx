@@ -5,6 +5,7 @@ import type { SwitchableKind } from '#contract';
 import { PagedList } from '../../../components/ui';
 import type { EntryKind, EntryOf } from '../../../store/queries/catalogueAdmin';
 import type { PagedQuery } from '../../../store/queries/useApi';
+import { toggled } from '../../../utils/lists';
 import type { EntryColumn, EntryView } from './EntryListScreen';
 import { SelectionBar } from './SelectionBar';
 import { TableHead, TableRow, TickedContext } from './TableRow';
@@ -42,7 +43,7 @@ function Table<Kind extends EntryKind>({
   // A row that a search hides is never switched unseen.
   const selected = entries.filter(({ id }) => ticked.has(id));
   const select = (ids: string[]): void => setTicked(new Set(ids));
-  const toggle = (id: string): void => setTicked((ids) => toggled(ids, id));
+  const toggle = (id: string): void => setTicked((ids) => new Set(toggled([...ids], id)));
   const hasSelection = selected.length > 0;
   const isAllSelected = selected.length === entries.length && !query.hasNextPage;
 
@@ -83,10 +84,4 @@ function Table<Kind extends EntryKind>({
       )}
     </TickedContext>
   );
-}
-
-function toggled(ids: ReadonlySet<string>, id: string): ReadonlySet<string> {
-  const next = new Set(ids);
-  if (!next.delete(id)) next.add(id);
-  return next;
 }

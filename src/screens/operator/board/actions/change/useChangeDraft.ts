@@ -10,6 +10,7 @@ import {
 } from '#contract';
 
 import { newId } from '../../../../../utils/device/ids';
+import { moved } from '../../../../../utils/lists';
 import {
   blankEditedJob,
   editedJobOf,
@@ -80,9 +81,8 @@ export function useChangeDraft(booking: BookingDetail): ChangeDraft {
     addJob: () => setAddedIds([...addedIds, newId()]),
     editJob: (id, edit) => setJobEdits((all) => ({ ...all, [id]: { ...all[id], ...edit } })),
     moveUp(id) {
-      const others = jobs.map((job) => job.id).filter((other) => other !== id);
-      others.splice(jobs.findIndex((job) => job.id === id) - 1, 0, id);
-      setSequence(others);
+      const ids = jobs.map((job) => job.id);
+      setSequence(moved(ids, ids.indexOf(id), -1));
     },
     lines,
     setLine: (line) => setLineEdits((all) => ({ ...all, [line.materialId]: line })),
