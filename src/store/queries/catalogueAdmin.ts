@@ -3,12 +3,14 @@ import {
   type City,
   type CommonJob,
   type EndpointName,
+  type EntrySwitch,
   type InputOf,
   type Material,
   type PremiumPackage,
   type PriceListImport,
   type SheetChoice,
   type StaffMember,
+  type SwitchOutcome,
   type Trade,
   type Worker,
 } from '#contract';
@@ -99,6 +101,10 @@ export function useAllTrades(): Query<Trade[]> {
 
 export function useArrangeTrades(): Command<string[]> {
   return useCommand(({ api }, ids) => api.arrangeTrades({ body: { ids } }));
+}
+
+export function useSwitchEntries(): Command<EntrySwitch, SwitchOutcome> {
+  return useCommand(({ api }, body) => api.switchEntries({ body }));
 }
 
 export function useUpdateCategory(): Command<InputOf<'updateCategory', 'body'>> {

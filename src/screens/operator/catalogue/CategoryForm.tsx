@@ -1,24 +1,15 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 
-import {
-  categoryDrawings,
-  categoryInput,
-  type Category,
-  type CategoryDrawing,
-  type Trade,
-} from '#contract';
+import { categoryDrawings, categoryInput, type Category, type Trade } from '#contract';
 
 import { CategoryTile } from '../../../components/booking/MaterialPicture';
-import { makeStyles, radius, spacing } from '../../../components/theme';
 import {
   Card,
   ChoiceRow,
   Field,
   FormDialog,
   FormField,
-  Row,
-  Touchable,
   useRecordForm,
   useReview,
   useToast,
@@ -27,6 +18,7 @@ import { useUpdateCategory } from '../../../store/queries/catalogueAdmin';
 import { useFormat, type Format } from '../../../utils/format';
 import { useT } from '../../../utils/i18n';
 import { toggled } from '../../../utils/lists';
+import { PictureField } from '../entries/PictureField';
 
 export function tradesOf({ tradeIds }: Category, trades: Trade[], format: Format): string {
   return trades
@@ -80,7 +72,17 @@ export function CategoryForm({ category, trades, onClose }: Props): ReactElement
       onDismiss={onClose}
     >
       <FormField control={control} name="nameEn" label={t('catalogue.nameEn')} optional />
-      <DrawingField value={drawing.value} onChange={drawing.onChange} />
+      <PictureField
+        label={t('catalogue.categories.drawing')}
+        hint={t('catalogue.categories.drawingHint')}
+        options={categoryDrawings.map((value) => ({
+          value,
+          label: t(`catalogue.categories.drawings.${value}`),
+          picture: <CategoryTile drawing={value} />,
+        }))}
+        value={drawing.value}
+        onChange={drawing.onChange}
+      />
       <Field label={t('catalogue.categories.trades')} optional>
         <Card list>
           {trades.map(({ id, ...trade }) => {
@@ -101,42 +103,3 @@ export function CategoryForm({ category, trades, onClose }: Props): ReactElement
     </FormDialog>
   );
 }
-
-interface DrawingFieldProps {
-  value: CategoryDrawing | undefined;
-  onChange: (drawing: CategoryDrawing) => void;
-}
-
-function DrawingField({ value, onChange }: DrawingFieldProps): ReactElement {
-  const t = useT();
-  const styles = useStyles();
-  const label = t('catalogue.categories.drawing');
-  return (
-    <Field label={label} hint={t('catalogue.categories.drawingHint')}>
-      <Row wrap gap="xs" role="radiogroup" aria-label={label}>
-        {categoryDrawings.map((drawing) => (
-          <Touchable
-            key={drawing}
-            role="radio"
-            aria-checked={drawing === value}
-            aria-label={t(`catalogue.categories.drawings.${drawing}`)}
-            onPress={() => onChange(drawing)}
-            style={[styles.choice, drawing === value && styles.chosen]}
-          >
-            <CategoryTile drawing={drawing} />
-          </Touchable>
-        ))}
-      </Row>
-    </Field>
-  );
-}
-
-const useStyles = makeStyles(({ tones }) => ({
-  choice: {
-    padding: 2,
-    borderWidth: 2,
-    borderRadius: radius + spacing.xs,
-    borderColor: 'transparent',
-  },
-  chosen: { borderColor: tones.primary.main },
-}));

@@ -17,6 +17,7 @@ import { FormField, MoneyField, SelectField, useRecordForm } from '../../../comp
 import { useCategories } from '../../../store/queries/catalogue';
 import { useFormat } from '../../../utils/format';
 import { useLanguage, useT } from '../../../utils/i18n';
+import { asTyped, typedNumber, typedRupiah } from '../../shared/typedValues';
 import { EntryDialog } from '../entries/EntryDialog';
 import type {
   EntryColumn,
@@ -26,8 +27,7 @@ import type {
 } from '../entries/EntryListScreen';
 import { EntryRow } from '../entries/EntryRow';
 import { Suggestions } from '../entries/Suggestions';
-import { asTyped, typedNumber, typedRupiah } from '../../shared/typedValues';
-import { Categories } from './Categories';
+import { CategoriesDialog } from './CategoriesDialog';
 import { MaterialPhotoField } from './MaterialPhotoField';
 
 /** A small sack of sand holds 0.0125 m³, which is finer than any measurement. */
@@ -56,7 +56,7 @@ export const materials: EntryView<'materials'> = {
   icon: 'wall',
   Row: MaterialRow,
   Form: MaterialForm,
-  Tools: Categories,
+  tool: { label: 'catalogue.categories.title', Dialog: CategoriesDialog },
   useColumns,
 };
 

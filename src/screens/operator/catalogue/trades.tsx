@@ -26,7 +26,7 @@ import type {
   EntryView,
 } from '../entries/EntryListScreen';
 import { EntryRow } from '../entries/EntryRow';
-import { ArrangeTrades } from './ArrangeTrades';
+import { ArrangeDialog } from './ArrangeDialog';
 
 const tradeForm = tradeInput.extend({ dayRateIdr: typedRupiah(limits.unitPriceIdr) });
 
@@ -35,7 +35,7 @@ export const trades: EntryView<'trades'> = {
   icon: 'hammer-wrench',
   Row: TradeRow,
   Form: TradeForm,
-  Tools: ArrangeTrades,
+  tool: { label: 'catalogue.arrange.open', Dialog: ArrangeDialog },
   useColumns,
 };
 

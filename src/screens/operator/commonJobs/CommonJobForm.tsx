@@ -1,15 +1,16 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 
-import { issueMessage, laborOf, priceOrder } from '#contract';
+import { issueMessage, jobPictures, laborOf, priceOrder } from '#contract';
 
+import { JobDrawing } from '../../../components/commonJobs/JobDrawing';
 import { Card, FormField, Notice, ReceiptLine, useRecordForm } from '../../../components/ui';
 import { useFormat } from '../../../utils/format';
 import { useIssueText, useT } from '../../../utils/i18n';
 import { useRefusedFields } from '../../shared/useRefusedFields';
 import { EntryDialog } from '../entries/EntryDialog';
 import type { EntryFormProps } from '../entries/EntryListScreen';
-import { PictureField } from './PictureField';
+import { PictureField } from '../entries/PictureField';
 import { typedCommonJob, typedJobsOf } from './typedCommonJob';
 import { UsualJobs, UsualMaterials } from './workFields';
 
@@ -96,7 +97,17 @@ export function CommonJobForm({ entry, onClose }: EntryFormProps<'commonJobs'>):
         multiline
         optional
       />
-      <PictureField value={picture.value} onChange={picture.onChange} />
+      <PictureField
+        label={t('catalogue.commonJobs.picture')}
+        width="33.33%"
+        options={jobPictures.map((value) => ({
+          value,
+          label: t(`catalogue.commonJobs.pictures.${value}`),
+          picture: <JobDrawing picture={value} height={64} />,
+        }))}
+        value={picture.value}
+        onChange={picture.onChange}
+      />
     </EntryDialog>
   );
 }

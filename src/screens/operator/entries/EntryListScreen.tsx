@@ -19,6 +19,7 @@ import { useEntries, type EntryKind, type EntryOf } from '../../../store/queries
 import { useT } from '../../../utils/i18n';
 import { useSearch } from '../../shared/useSearch';
 import { EntryTable } from './EntryTable';
+import { ToolButton, type Tool } from './ToolButton';
 
 export interface EntryRowProps<Kind extends EntryKind> {
   entry: EntryOf<Kind>;
@@ -45,8 +46,8 @@ export interface EntryView<Kind extends EntryKind> {
   icon: IconName;
   Row: ComponentType<EntryRowProps<Kind>>;
   Form: ComponentType<EntryFormProps<Kind>>;
-  /** A button beside the search field. */
-  Tools?: ComponentType;
+  /** Opened by a button beside the search field. */
+  tool?: Tool;
   /** A button at the end of a table's row. */
   Action?: ComponentType<{ entry: EntryOf<Kind> }>;
   /** Makes the list a table at a desk. The first column names the entry. */
@@ -98,7 +99,7 @@ export function EntryListScreen<Kind extends EntryKind>({
                 onChangeText={search.setText}
               />
             </Stack>
-            {view.Tools && <view.Tools />}
+            {view.tool && <ToolButton key={kind} {...view.tool} />}
           </Row>
         </>
       }

@@ -5,7 +5,7 @@ import { limits, type SwitchableKind } from '#contract';
 
 import { makeStyles, spacing } from '../../../components/theme';
 import { Button, ErrorNotice, Notice, Row, Stack, Text, useToast } from '../../../components/ui';
-import { useSwitchEntries } from '../../../store/queries/switching';
+import { useSwitchEntries } from '../../../store/queries/catalogueAdmin';
 import { useErrorText, useT } from '../../../utils/i18n';
 
 interface Props {

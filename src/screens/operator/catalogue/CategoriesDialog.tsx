@@ -6,7 +6,6 @@ import type { Category, Trade } from '#contract';
 import { CategoryTile } from '../../../components/booking/MaterialPicture';
 import { spacing, useHasLargeText } from '../../../components/theme';
 import {
-  Button,
   Dialog,
   EmptyState,
   Icon,
@@ -21,23 +20,7 @@ import { useFormat } from '../../../utils/format';
 import { useT } from '../../../utils/i18n';
 import { CategoryForm, tradesOf } from './CategoryForm';
 
-export function Categories(): ReactElement {
-  const t = useT();
-  const [isOpen, setIsOpen] = useState(false);
-  return (
-    <>
-      <Button
-        compact
-        variant="outlined"
-        label={t('catalogue.categories.title')}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && <CategoriesDialog onClose={() => setIsOpen(false)} />}
-    </>
-  );
-}
-
-function CategoriesDialog({ onClose }: { onClose: () => void }): ReactElement {
+export function CategoriesDialog({ onClose }: { onClose: () => void }): ReactElement {
   const t = useT();
   const query = useCategories();
   const trades = useAllTrades().data ?? [];

@@ -2,7 +2,6 @@ import { useState, type ReactElement } from 'react';
 
 import { tradeTone } from '../../../components/booking/tradeTone';
 import {
-  Button,
   Card,
   FormDialog,
   IconButton,
@@ -15,23 +14,7 @@ import { useFormat } from '../../../utils/format';
 import { useT } from '../../../utils/i18n';
 import { moved } from '../../../utils/lists';
 
-export function ArrangeTrades(): ReactElement {
-  const t = useT();
-  const [isOpen, setIsOpen] = useState(false);
-  return (
-    <>
-      <Button
-        compact
-        variant="outlined"
-        label={t('catalogue.arrange.open')}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && <ArrangeDialog onClose={() => setIsOpen(false)} />}
-    </>
-  );
-}
-
-function ArrangeDialog({ onClose }: { onClose: () => void }): ReactElement {
+export function ArrangeDialog({ onClose }: { onClose: () => void }): ReactElement {
   const t = useT();
   const format = useFormat();
   const toast = useToast();
