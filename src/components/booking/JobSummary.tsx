@@ -50,7 +50,7 @@ export function JobSummary({ job, workingHours, children }: Props): ReactElement
       {address && (
         <Fact
           icon="map-marker-outline"
-          text={`${address.line}, ${address.city}`}
+          text={format.address(address)}
           detail={[address.label, address.directions].filter(Boolean).join(' · ')}
         />
       )}

@@ -1,3 +1,3 @@
 export { localDay } from './dates';
-export { createFormat, useFormat, type Format } from './useFormat';
+export { useFormat, wordsIn, type Format } from './useFormat';
 export { mapLink } from './mapLink';

@@ -14,7 +14,7 @@ import {
   type Language,
   type WorkingHours,
 } from '#contract';
-import { useLanguage, useT, type Translate } from '../i18n';
+import { translatorFor, useLanguage, useT, type Translate } from '../i18n';
 import * as dates from './dates';
 import type { Instant } from './dates';
 import { formatNumber, formatRupiah, formatTyped, formatUngrouped } from './numbers';
@@ -53,11 +53,12 @@ export interface Format {
   /** What an order or a plan is called: its own title, or else its trades. */
   title: (work: { title: string | null; jobs: readonly { trade: Named }[] }) => string;
   phone: (phone: string) => string;
+  address: (place: { line: string; city: string }) => string;
   name: (entry: Named) => string;
   text: (indonesian: string, english: string | null | undefined) => string;
 }
 
-export function createFormat(language: Language, t: Translate): Format {
+function createFormat(language: Language, t: Translate): Format {
   const nameOf = ({ name, nameEn }: Named): string => inLanguage(name, nameEn, language);
   const counts = ({ workerCount, days }: { workerCount: number; days: number }): string[] => [
     t('common.workers', { count: workerCount }),
@@ -88,9 +89,16 @@ export function createFormat(language: Language, t: Translate): Format {
     title: ({ title, jobs }) =>
       title ?? [...new Set(jobs.map(({ trade }) => nameOf(trade)))].join(', '),
     phone: formatPhone,
+    address: ({ line, city }) => `${line}, ${city}`,
     name: nameOf,
     text: (indonesian, english) => inLanguage(indonesian, english, language),
   };
+}
+
+/** For a text that is sent to someone who may read another language than the user. */
+export function wordsIn(language: Language): { t: Translate; format: Format } {
+  const t = translatorFor(language);
+  return { t, format: createFormat(language, t) };
 }
 
 /** Formats in the current language. None of it needs `Intl`, which varies from phone to phone. */

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Button, ChoiceRow, Dialog, FieldButton, QueryState } from '../../../components/ui';
 import { useAddresses } from '../../../store/queries/addresses';
+import { useFormat } from '../../../utils/format';
 import { useT } from '../../../utils/i18n';
 import { AddressForm, type ConsultationSite } from './AddressForm';
 import { AddressLines } from './AddressLines';
@@ -22,6 +23,7 @@ interface Props {
 /** Chooses one of the saved addresses, or a new one. */
 export function AddressField({ value, onChange, onConsult, ...field }: Props): ReactElement {
   const t = useT();
+  const format = useFormat();
   const addresses = useAddresses();
   const [isChoosing, setIsChoosing] = useState(false);
   const [isAdding, setIsAdding] = useState(false);
@@ -63,7 +65,7 @@ export function AddressField({ value, onChange, onConsult, ...field }: Props): R
         {...field}
         label={t('address.address')}
         icon="map-marker-outline"
-        text={chosen && `${chosen.label} · ${chosen.line}, ${chosen.city}`}
+        text={chosen && `${chosen.label} · ${format.address(chosen)}`}
         placeholder={t('address.choose')}
         onPress={() => setIsChoosing(true)}
       />

@@ -17,6 +17,7 @@ import {
   Text,
 } from '../../../components/ui';
 import { useAddresses, useRemoveAddress } from '../../../store/queries/addresses';
+import { useFormat } from '../../../utils/format';
 import { useT } from '../../../utils/i18n';
 import { useAppNavigation } from '../../shared/useAppNavigation';
 import { AddressForm } from './AddressForm';
@@ -99,6 +100,7 @@ function RemoveDialog({
   onClose: () => void;
 }): ReactElement {
   const t = useT();
+  const format = useFormat();
   const removal = useRemoveAddress();
   return (
     <ConfirmDialog
@@ -113,7 +115,7 @@ function RemoveDialog({
       onConfirm={() => removal.mutate(address.id, { onSuccess: onClose })}
       onDismiss={onClose}
     >
-      <Text>{`${address.line}, ${address.city}`}</Text>
+      <Text>{format.address(address)}</Text>
     </ConfirmDialog>
   );
 }

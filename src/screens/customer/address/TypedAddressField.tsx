@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { Place } from '#contract';
 
 import { FieldButton } from '../../../components/ui';
+import { useFormat } from '../../../utils/format';
 import { useT } from '../../../utils/i18n';
 import { PlaceForm } from './PlaceForm';
 
@@ -16,13 +17,14 @@ interface Props {
 /** An address that is only typed, and saved to nobody's list. */
 export function TypedAddressField({ value, onChange, error }: Props): ReactElement {
   const t = useT();
+  const format = useFormat();
   const [isOpen, setIsOpen] = useState(false);
   return (
     <View>
       <FieldButton
         label={t('address.address')}
         icon="map-marker-outline"
-        text={value ? `${value.line}, ${value.city}` : undefined}
+        text={value ? format.address(value) : undefined}
         placeholder={t('draft.phoneIn.typeAddress')}
         error={error}
         onPress={() => setIsOpen(true)}

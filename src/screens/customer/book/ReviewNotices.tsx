@@ -38,11 +38,12 @@ export function PaymentTermsNotice({
 
 export function AddressChangedNotice({ address }: { address: Place }): ReactElement {
   const t = useT();
+  const format = useFormat();
   return (
     <Notice
       tone="warning"
       title={t('draft.review.addressChanged')}
-      message={[`${address.line}, ${address.city}`, address.directions].filter(Boolean).join('\n')}
+      message={[format.address(address), address.directions].filter(Boolean).join('\n')}
       testID="address-changed"
     />
   );

@@ -57,7 +57,7 @@ function Whereabouts({ stop }: Pick<Props, 'stop'>): ReactElement {
   const { customerPhone: phone, address } = stop;
   const name = stop.customerName ?? t('board.deletedCustomer');
   const details = [
-    address && `${address.line}, ${address.city}`,
+    address && format.address(address),
     address?.directions,
     phone && format.phone(phone),
   ];

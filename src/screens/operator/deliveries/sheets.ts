@@ -1,8 +1,8 @@
 /** The two lists as text for a messenger. They are Indonesian whatever the operator's language, and hold no prices. */
 import { addDays, linesToBuy, type DeliveryLine, type ListedDelivery } from '#contract';
 
-import { createFormat, mapLink, type Format } from '../../../utils/format';
-import { translatorFor } from '../../../utils/i18n';
+import { wordsIn, type Format } from '../../../utils/format';
+import { listed, wayTo } from '../whatsApp/sheetLines';
 import { spans, stillToCome, stopsOf, type Span } from './lists';
 
 export function shoppingLines(deliveries: ListedDelivery[], format: Format): DeliveryLine[] {
@@ -11,8 +11,7 @@ export function shoppingLines(deliveries: ListedDelivery[], format: Format): Del
 }
 
 export function shoppingSheet(span: Span, deliveries: ListedDelivery[]): string {
-  const t = translatorFor('id');
-  const format = createFormat('id', t);
+  const { t, format } = wordsIn('id');
   return [
     t('deliveries.sheet.shopping', { days: daysOf(span, deliveries, format) }),
     ...listed(shoppingLines(deliveries, format), format),
@@ -20,16 +19,13 @@ export function shoppingSheet(span: Span, deliveries: ListedDelivery[]): string 
 }
 
 export function driversSheet(span: Span, deliveries: ListedDelivery[]): string {
-  const t = translatorFor('id');
-  const format = createFormat('id', t);
+  const { t, format } = wordsIn('id');
   const stops = stopsOf(stillToCome(deliveries)).map((stop, index) => {
     const { customerName, customerPhone, address } = stop;
     const lines = [
       `${index + 1}. ${customerName ?? ''}`,
       customerPhone && format.phone(customerPhone),
-      ...(address
-        ? [`${address.line}, ${address.city}`, address.directions, mapLink(address)]
-        : []),
+      ...wayTo(address, format),
       ...stop.deliveries.flatMap(({ order, date, state, lines: load }) => [
         `${order.code}, ${format.nearDate(date)}${state === 'overdue' ? ` (${t('deliveries.sheet.overdue')})` : ''}`,
         ...listed(load, format),
@@ -39,10 +35,6 @@ export function driversSheet(span: Span, deliveries: ListedDelivery[]): string {
   });
   const title = t('deliveries.sheet.stops', { days: daysOf(span, deliveries, format) });
   return [title, ...stops].join('\n\n');
-}
-
-function listed(lines: DeliveryLine[], format: Format): string[] {
-  return lines.map((line) => `- ${format.name(line)}: ${format.amount(line.quantity, line.unit)}`);
 }
 
 /** Real dates, since a message outlives "tomorrow". Today is the server's, read off any delivery. */

@@ -2,8 +2,8 @@
 import { lineTotalIdr, type BookingDetail, type ChangeEffect, type PendingChange } from '#contract';
 
 import { changedJobName, fromTo } from '../../../components/booking/changeWords';
-import { createFormat, type Format } from '../../../utils/format';
-import { translatorFor, type Translate } from '../../../utils/i18n';
+import { wordsIn, type Format } from '../../../utils/format';
+import type { Translate } from '../../../utils/i18n';
 
 type Paragraph = (string | false | null | undefined)[];
 
@@ -11,10 +11,9 @@ function letter(
   { customerLanguage, customerName }: BookingDetail,
   write: (t: Translate, format: Format) => Paragraph[],
 ): string {
-  const language = customerLanguage ?? 'id';
-  const t = translatorFor(language);
+  const { t, format } = wordsIn(customerLanguage ?? 'id');
   const greeting = customerName && t('phoneOrders.text.greeting', { name: customerName });
-  return [[greeting], ...write(t, createFormat(language, t))]
+  return [[greeting], ...write(t, format)]
     .map((lines) => lines.filter(Boolean).join('\n'))
     .filter(Boolean)
     .join('\n\n');
@@ -25,7 +24,7 @@ export function quoteText(booking: BookingDetail): string {
   return letter(booking, (t, format) => [
     [
       t('phoneOrders.text.quote', { code }),
-      address && `${t('phoneOrders.text.address')}: ${address.line}, ${address.city}`,
+      address && `${t('phoneOrders.text.address')}: ${format.address(address)}`,
     ],
     [
       t('phoneOrders.text.jobs'),

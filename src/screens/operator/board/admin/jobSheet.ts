@@ -1,7 +1,7 @@
 import { measurementsInWords, summed, type BookingDetail, type JobDetail } from '#contract';
 
-import { createFormat, mapLink } from '../../../../utils/format';
-import { translatorFor } from '../../../../utils/i18n';
+import { wordsIn } from '../../../../utils/format';
+import { listed, wayTo } from '../../whatsApp/sheetLines';
 import { crewOn, jobName } from '../jobs';
 
 /**
@@ -9,8 +9,7 @@ import { crewOn, jobName } from '../jobs';
  * and leaves out prices and the customer's phone.
  */
 export function jobSheet(booking: BookingDetail, job: JobDetail): string {
-  const t = translatorFor('id');
-  const format = createFormat('id', t);
+  const { t, format } = wordsIn('id');
   const { address, premiumPackage } = booking;
   const dates = format.dateRange(job.startDate, job.endDate);
   const days = t('common.days', { count: job.workDays.length });
@@ -26,17 +25,7 @@ export function jobSheet(booking: BookingDetail, job: JobDetail): string {
         t('jobs.workDays', { days: job.workDays.map(format.shortDate).join('; ') }),
       ],
     ],
-    [
-      'Alamat',
-      address
-        ? [
-            booking.customerName,
-            `${address.line}, ${address.city}`,
-            address.directions,
-            mapLink(address),
-          ]
-        : [],
-    ],
+    ['Alamat', address ? [booking.customerName, ...wayTo(address, format)] : []],
     ['Pekerjaan', [booking.description, premiumPackage && format.name(premiumPackage)]],
     ['Ukuran', sizes ? [sizes.room, ...sizesOf(job, booking, sizes.jobs)] : []],
     ['Catatan konsultan', [notes]],
@@ -44,9 +33,7 @@ export function jobSheet(booking: BookingDetail, job: JobDetail): string {
       booking.jobs.length > 1
         ? 'Material (untuk seluruh pesanan, bukan pekerjaan ini saja)'
         : 'Material',
-      summed(booking.materials).map(
-        (line) => `- ${format.name(line)}: ${format.amount(line.quantity, line.unit)}`,
-      ),
+      listed(summed(booking.materials), format),
     ],
     ['Tukang', crewOn(booking, job).map(({ name }) => `- ${name}`)],
   ];
