@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { BookingReference, DeletionPreview } from '#contract';
 
-import { tradeTone } from '../../components/booking/tradeTone';
+import { workLook } from '../../components/booking/WorkTile';
 import { Card, EmptyState, ListRow, Notice, Stack } from '../../components/ui';
 import { useBookings } from '../../store/queries/bookings';
 import { useFormat } from '../../utils/format';
@@ -91,9 +91,9 @@ function OrderLinks({ orders }: { orders: BookingReference[] }): ReactElement {
         return (
           <ListRow
             key={id}
-            icon={order?.trade.icon ?? 'clipboard-text-outline'}
-            tone={order && tradeTone[order.trade.icon]}
-            title={order ? format.name(order.trade) : code}
+            icon="clipboard-text-outline"
+            {...(order && workLook(order.jobs))}
+            title={order ? format.title(order) : code}
             subtitle={order && `${code} · ${t(`booking.status.${order.status}`)}`}
             onPress={() => navigation.navigate('Order', { id })}
           />
