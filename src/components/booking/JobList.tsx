@@ -9,7 +9,7 @@ import {
 } from '#contract';
 
 import { useFormat } from '../../utils/format';
-import { useT } from '../../utils/i18n';
+import { useT, type Translate } from '../../utils/i18n';
 import { makeStyles, spacing, useHasLargeText, type Tone } from '../theme';
 import { IconTile, Pill, Row, Stack, Text, type IconName } from '../ui';
 import { DayStrip } from './DayStrip';
@@ -34,6 +34,19 @@ const stateLooks: Record<JobState, { icon: IconName; tone: Tone }> = {
   started: { icon: 'hammer', tone: 'primary' },
   finished: { icon: 'check-circle-outline', tone: 'success' },
 };
+
+export function JobStatePill({ state }: { state: JobState }): ReactElement {
+  const t = useT();
+  return <Pill label={t(`jobs.state.${state}`)} {...stateLooks[state]} />;
+}
+
+/** How a job follows the one before it, unless it simply comes next. */
+export function linkInWords(
+  { alongside, waitDays }: Pick<PlannedJob, 'alongside' | 'waitDays'>,
+  t: Translate,
+): string | false {
+  return alongside ? t('jobs.alongside') : waitDays > 0 && t('jobs.wait', { count: waitDays });
+}
 
 /** The jobs of an order or a plan in their sequence, for the inside of a card. */
 export function JobList<Job extends ListedJob>({
@@ -77,7 +90,7 @@ function JobHeading({
   const t = useT();
   const format = useFormat();
   const hasLargeText = useHasLargeText();
-  const { trade, workDays, alongside, waitDays } = job;
+  const { trade, workDays } = job;
 
   // A job that has days may have been moved since, so only they say when it is.
   function when(): string | false {
@@ -85,8 +98,7 @@ function JobHeading({
       const { startDate, endDate } = spanOf([{ workDays }]);
       return format.dateRange(startDate, endDate);
     }
-    if (isFirst) return false;
-    return alongside ? t('jobs.alongside') : waitDays > 0 && t('jobs.wait', { count: waitDays });
+    return !isFirst && linkInWords(job, t);
   }
 
   const timing = when();
@@ -96,7 +108,7 @@ function JobHeading({
       <Stack gap="none" grow>
         <Row wrap justify="space-between" gap="xs">
           <Text variant="subtitle">{format.name(trade)}</Text>
-          {state && <Pill label={t(`jobs.state.${state}`)} {...stateLooks[state]} />}
+          {state && <JobStatePill state={state} />}
         </Row>
         <Text variant="small" quiet>
           {format.crew(job)}

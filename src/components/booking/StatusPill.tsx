@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { BookingStatus } from '#contract';
+import { type Booking, type BookingStatus } from '#contract';
 
 import { useT } from '../../utils/i18n';
 import type { Tone } from '../theme';
@@ -17,16 +17,14 @@ const looks: Record<BookingStatus, { icon: IconName; tone: Tone }> = {
 };
 
 interface Props {
-  status: BookingStatus;
-  balanceIdr?: number;
-  /** It is cleared to start once confirmed, with nothing paid. */
-  isFree?: boolean;
+  order: Pick<Booking, 'status'> & Partial<Pick<Booking, 'balanceIdr' | 'totalIdr'>>;
 }
 
-export function StatusPill({ status, balanceIdr = 0, isFree }: Props): ReactElement {
+export function StatusPill({ order: { status, balanceIdr = 0, totalIdr } }: Props): ReactElement {
   const t = useT();
   const paid = balanceIdr > 0 ? 'depositPaid' : 'paid';
-  const cleared = isFree ? 'confirmed' : paid;
+  // A free order is cleared to start once confirmed, with nothing paid.
+  const cleared = totalIdr === 0 ? 'confirmed' : paid;
   const name = status === 'paid' ? cleared : status;
   return <Pill label={t(`booking.status.${name}`)} {...looks[status]} />;
 }

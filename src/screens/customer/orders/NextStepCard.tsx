@@ -32,7 +32,7 @@ export function NextStepCard({ order }: { order: BookingDetail }): ReactElement 
   return (
     <Card selected={isHerTurn} testID="next-step">
       <Row wrap justify="space-between">
-        <StatusPill status={order.status} balanceIdr={order.balanceIdr} isFree={isFree(order)} />
+        <StatusPill order={order} />
         {order.nextStep !== 'none' && nextSteps.includes(order.nextStep) && (
           <Text variant="caption" bold quiet tone={isHerTurn ? 'primary' : undefined}>
             {t(isHerTurn ? 'orders.yourTurn' : 'orders.ourTurn')}

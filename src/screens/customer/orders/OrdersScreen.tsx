@@ -21,7 +21,7 @@ import { useOrdersKeptReady } from '../../../store/queries/orders';
 import { useFormat } from '../../../utils/format';
 import { useT } from '../../../utils/i18n';
 import { useAppNavigation } from '../../shared/useAppNavigation';
-import { isCustomersTurn, isFree } from './turn';
+import { isCustomersTurn } from './turn';
 
 export function OrdersScreen(): ReactElement {
   const t = useT();
@@ -64,7 +64,7 @@ function OrderCardView({ order }: { order: Booking }): ReactElement {
       </Row>
       <Row wrap justify="space-between">
         <Row wrap>
-          <StatusPill status={order.status} balanceIdr={order.balanceIdr} isFree={isFree(order)} />
+          <StatusPill order={order} />
           <Text variant="caption" quiet>
             {order.code}
           </Text>

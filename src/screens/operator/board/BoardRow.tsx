@@ -8,6 +8,7 @@ import { spacing } from '../../../components/theme';
 import { Row, Text, Touchable, useSelectionStyles } from '../../../components/ui';
 import { useFormat } from '../../../utils/format';
 import { useT } from '../../../utils/i18n';
+import { customerOf } from '../customerOf';
 import { TaskPill } from './TaskPill';
 
 interface Props {
@@ -20,7 +21,7 @@ export const BoardRow = memo(function BoardRow({ booking, selected, onOpen }: Pr
   const t = useT();
   const format = useFormat();
   const selection = useSelectionStyles();
-  const { jobs, tasks, status, startDate } = booking;
+  const { jobs, tasks, startDate } = booking;
   const assigned = jobs.reduce(
     (sum, job) => sum + Math.min(job.assignedWorkerIds.length, job.workerCount),
     0,
@@ -43,7 +44,7 @@ export const BoardRow = memo(function BoardRow({ booking, selected, onOpen }: Pr
     >
       <Row wrap align="flex-start" justify="space-between" gap="none" style={styles.line}>
         <Text variant="subtitle" numberOfLines={2} style={styles.name}>
-          {booking.customerName ?? t('board.deletedCustomer')}
+          {customerOf(booking, t)}
         </Text>
         <Text variant="subtitle" tabular>
           {format.rupiah(booking.totalIdr)}
@@ -62,13 +63,7 @@ export const BoardRow = memo(function BoardRow({ booking, selected, onOpen }: Pr
           {[...new Set(tasks.map(({ kind }) => kind))].map((kind) => (
             <TaskPill key={kind} task={kind} />
           ))}
-          {tasks.length === 0 && (
-            <StatusPill
-              status={status}
-              balanceIdr={booking.balanceIdr}
-              isFree={booking.totalIdr === 0}
-            />
-          )}
+          {tasks.length === 0 && <StatusPill order={booking} />}
         </Row>
         <Text variant="small" tabular>
           {format.dateRange(startDate, booking.endDate)}

@@ -8,6 +8,7 @@ import { mapLink, useFormat } from '../../../utils/format';
 import { useT } from '../../../utils/i18n';
 import { useAppNavigation } from '../../shared/useAppNavigation';
 import { useOtherApps } from '../../shared/useOtherApps';
+import { customerOf } from '../customerOf';
 import { DeliveryControls, type OrdersDelivery } from './DeliveryControls';
 import type { Stop } from './lists';
 
@@ -55,7 +56,7 @@ function Whereabouts({ stop }: Pick<Props, 'stop'>): ReactElement {
   const format = useFormat();
   const apps = useOtherApps();
   const { customerPhone: phone, address } = stop;
-  const name = stop.customerName ?? t('board.deletedCustomer');
+  const name = customerOf(stop, t);
   const details = [
     address && format.address(address),
     address?.directions,

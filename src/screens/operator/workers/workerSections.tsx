@@ -4,13 +4,14 @@ import { StyleSheet } from 'react-native';
 import type { WorkedOrder, WorkerRecord } from '#contract';
 
 import { ProblemPill } from '../../../components/aftercare/ProblemPill';
+import { JobStatePill } from '../../../components/booking/JobList';
 import { StatusPill } from '../../../components/booking/StatusPill';
 import { spacing } from '../../../components/theme';
-import { Card, ListRow, Pill, RatingStars, Section, Stack, Text } from '../../../components/ui';
+import { Card, ListRow, RatingStars, Section, Stack, Text } from '../../../components/ui';
 import { useFormat } from '../../../utils/format';
 import { useT } from '../../../utils/i18n';
 import { useAppNavigation } from '../../shared/useAppNavigation';
-import { customerOf } from './JobDays';
+import { customerOf } from '../customerOf';
 
 interface Props {
   worker: WorkerRecord;
@@ -25,13 +26,9 @@ export function ComingJobs({ worker }: Props): ReactElement {
         {worker.comingJobs.map(({ order, jobId, status, state, city, startDate, endDate }) => (
           <OrderRow key={jobId} order={order} about={[format.dateRange(startDate, endDate), city]}>
             {status === 'submitted' || status === 'confirmed' ? (
-              <StatusPill status={status} />
+              <StatusPill order={{ status }} />
             ) : (
-              <Pill
-                label={t(`jobs.state.${state}`)}
-                icon={state === 'started' ? 'hammer' : 'calendar-clock-outline'}
-                tone={state === 'started' ? 'primary' : 'neutral'}
-              />
+              <JobStatePill state={state} />
             )}
           </OrderRow>
         ))}

@@ -8,6 +8,7 @@ import { PhotoThumb, Row, Stack, Text } from '../../../../components/ui';
 import { photoLink } from '../../../../utils/device/photoLink';
 import { useFormat } from '../../../../utils/format';
 import { useT } from '../../../../utils/i18n';
+import { customerOf } from '../../customerOf';
 
 interface Props {
   booking: BookingDetail;
@@ -26,7 +27,7 @@ export function ProofBesideAmount({ booking, payment, children }: Props): ReactE
   const earlierIdr = booking.money.receivedIdr;
   const facts = [
     earlierIdr > 0 && { label: t('board.proof.earlier'), value: format.rupiah(earlierIdr) },
-    { label: t('board.proof.from'), value: booking.customerName ?? t('board.deletedCustomer') },
+    { label: t('board.proof.from'), value: customerOf(booking, t) },
     { label: t('board.proof.sent'), value: sentAt },
   ].filter((fact) => fact !== false);
 

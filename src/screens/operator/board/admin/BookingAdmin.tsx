@@ -85,11 +85,7 @@ function Loaded({
 
   const status = (
     <Stack testID="booking-status">
-      <StatusPill
-        status={booking.status}
-        balanceIdr={booking.balanceIdr}
-        isFree={booking.totalIdr === 0}
-      />
+      <StatusPill order={booking} />
     </Stack>
   );
   const job = (
