@@ -6,7 +6,7 @@ import { DateField } from '../../../components/platform/DateField';
 import { Button, ConfirmDialog, useToast } from '../../../components/ui';
 import { useDeliveryCommand } from '../../../store/queries/deliveries';
 import { useT } from '../../../utils/i18n';
-import { useToday } from '../board/actions/useToday';
+import { useToday } from '../../shared/useToday';
 import type { OrdersDelivery } from './DeliveryControls';
 
 interface Props {

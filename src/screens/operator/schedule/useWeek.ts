@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo } from 'react';
 
 import {
   closureOn,
@@ -13,10 +13,9 @@ import {
 
 import { useSettings } from '../../../store/queries/catalogue';
 import { useSchedule } from '../../../store/queries/schedule';
-import { watchMidnight } from '../../../store/session/midnight';
-import { localDay } from '../../../utils/format';
 import { useT } from '../../../utils/i18n';
 import { useTab } from '../../shared/useTab';
+import { useToday } from '../../shared/useToday';
 import type { Column, Filters } from './lines';
 
 type Params = Filters & { day?: string };
@@ -36,8 +35,7 @@ export interface Week {
 export function useWeek(): Week {
   const t = useT();
   const { params, setParams } = useTab<Params>();
-  const [today, setToday] = useState(() => localDay(Date.now()));
-  useEffect(() => watchMidnight(() => setToday(localDay(Date.now()))), []);
+  const today = useToday();
   const day = fields.calendarDate.safeParse(params.day).data ?? today;
   const monday = firstOf(weekOf(day));
 

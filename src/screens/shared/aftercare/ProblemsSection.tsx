@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
-import { dateIn, isUnderWarranty, type BookingDetail, type Problem } from '#contract';
+import { isUnderWarranty, type BookingDetail, type Problem } from '#contract';
 
 import { ProblemCard } from '../../../components/aftercare/ProblemCard';
 import { Button, Card, ListRow, Section } from '../../../components/ui';
@@ -9,6 +9,7 @@ import { useUser } from '../../../store/session/useSession';
 import { useFormat } from '../../../utils/format';
 import { useT } from '../../../utils/i18n';
 import { useAppNavigation } from '../useAppNavigation';
+import { useToday } from '../useToday';
 import { NoteDialog } from './NoteDialog';
 import { ResolveDialog } from './ResolveDialog';
 
@@ -65,9 +66,9 @@ function useReportingWords(): Record<'title' | 'message' | 'sent', string> {
 function useWarrantyLine(booking: BookingDetail): string | null {
   const t = useT();
   const format = useFormat();
-  const [openedAt] = useState(Date.now);
+  const today = useToday(booking.timeZone);
   const { warrantyDays, warrantyUntil } = booking;
-  const holds = isUnderWarranty(booking, dateIn(booking.timeZone, openedAt));
+  const holds = isUnderWarranty(booking, today);
   if (warrantyUntil) {
     return t(`aftercare.warranty.${holds ? 'until' : 'ended'}`, {
       date: format.date(warrantyUntil),

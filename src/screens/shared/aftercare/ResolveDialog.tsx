@@ -3,7 +3,6 @@ import { useController } from 'react-hook-form';
 import * as z from 'zod';
 
 import {
-  dateIn,
   fields,
   limits,
   netChargeIdr,
@@ -33,6 +32,7 @@ import { useFormat } from '../../../utils/format';
 import { useIssueText, useT } from '../../../utils/i18n';
 import { typedMovement } from '../../operator/board/actions/moneyFields';
 import { useRefusedFields } from '../useRefusedFields';
+import { useToday } from '../useToday';
 import { begunJobs, JobField } from './JobField';
 
 const remedies = ['reply', 'credit', 'revisit'] as const;
@@ -151,7 +151,7 @@ interface RevisitProps {
 function RevisitFields({ booking, control, report }: RevisitProps): ReactElement {
   const t = useT();
   const issueText = useIssueText();
-  const [openedAt] = useState(Date.now);
+  const today = useToday(booking.timeZone);
   const calendar = useSettings().data;
   const job = useController({ control, name: 'revisit.jobId' }).field;
   const date = useController({ control, name: 'revisit.startDate' });
@@ -161,7 +161,7 @@ function RevisitFields({ booking, control, report }: RevisitProps): ReactElement
     <>
       <JobField booking={booking} value={job.value} onChange={job.onChange} />
       <DateField
-        {...reschedulableDates(dateIn(booking.timeZone, openedAt))}
+        {...reschedulableDates(today)}
         calendar={calendar}
         label={t('aftercare.resolve.date')}
         hint={t('aftercare.resolve.revisitHint')}

@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { Card, Notice, ReceiptLine } from '../../../../components/ui';
 import { useFormat } from '../../../../utils/format';
 import { useT } from '../../../../utils/i18n';
+import { useToday } from '../../../shared/useToday';
 import { staffableJobs } from '../jobs';
 import type { ActionProps } from './actionContext';
 import { StaffingDialog } from './StaffingDialog';
 import { useAction } from './useAction';
 import { useCrewChoice, type CrewChoice } from './useCrewChoice';
-import { useToday } from './useToday';
 
 function crewsOf({ jobs, idsOf }: CrewChoice): { jobId: string; workerIds: string[] }[] {
   return jobs.map((job) => ({ jobId: job.id, workerIds: idsOf(job) }));

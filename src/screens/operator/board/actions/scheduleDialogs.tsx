@@ -14,14 +14,14 @@ import { Notice, Stepper, TextField } from '../../../../components/ui';
 import { useSettings } from '../../../../store/queries/catalogue';
 import { useFormat } from '../../../../utils/format';
 import { useT } from '../../../../utils/i18n';
-import { ActionDialog } from './ActionDialog';
+import { useToday } from '../../../shared/useToday';
 import { jobInHand, type ActionProps } from './actionContext';
+import { ActionDialog } from './ActionDialog';
 import { useCustomerHint } from './moneyFields';
 import { StaffingDialog } from './StaffingDialog';
 import { useAction } from './useAction';
 import { useCrewChoice } from './useCrewChoice';
 import { useLaterJobs } from './useLaterJobs';
-import { useToday } from './useToday';
 
 export function RescheduleDialog({ context }: ActionProps): ReactElement {
   const t = useT();
