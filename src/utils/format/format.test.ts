@@ -1,9 +1,8 @@
 import { parseDecimal } from '#contract';
-import { i18n } from '../i18n/setup';
-import { createFormat } from './useFormat';
+import { wordsIn } from './useFormat';
 
-const id = createFormat('id', i18n.getFixedT('id'));
-const en = createFormat('en', i18n.getFixedT('en'));
+const id = wordsIn('id').format;
+const en = wordsIn('en').format;
 
 function setPhoneZone(hoursFromUtc: number) {
   jest.spyOn(Date.prototype, 'getTimezoneOffset').mockReturnValue(-hoursFromUtc * 60);
