@@ -3,18 +3,13 @@ import { useState, type ReactElement } from 'react';
 
 import { addDays, type CalendarDate } from '#contract';
 
-import { DateField } from '../../../components/platform/DateField';
 import { Chip, FormDialog, Row, SegmentedControl, useToast } from '../../../components/ui';
 import { exportFormats, useExport, type ExportFormat } from '../../../store/queries/exports';
 import { localDay } from '../../../utils/format';
 import { useT } from '../../../utils/i18n';
+import { PeriodFields, type Period } from '../PeriodFields';
 
-interface Range {
-  from: CalendarDate;
-  to: CalendarDate;
-}
-
-function monthUpTo(to: CalendarDate): Range {
+function monthUpTo(to: CalendarDate): Period {
   return { from: `${to.slice(0, 7)}-01`, to };
 }
 
@@ -55,17 +50,7 @@ export function ExportDialog({ onClose }: { onClose: () => void }): ReactElement
           />
         ))}
       </Row>
-      <DateField
-        label={t('business.export.from')}
-        value={from}
-        onChange={(day) => setRange({ from: day, to: day > to ? day : to })}
-      />
-      <DateField
-        label={t('business.export.to')}
-        value={to}
-        min={from}
-        onChange={(day) => setRange({ from, to: day })}
-      />
+      <PeriodFields value={{ from, to }} onChange={setRange} />
       <SegmentedControl
         label={t('business.export.format')}
         options={exportFormats.map((value) => ({ value, label: t(`business.export.as.${value}`) }))}

@@ -1,8 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
-import { addDays, limits, type AffectedJob, type TimeOff } from '#contract';
+import { limits, type AffectedJob, type TimeOff } from '#contract';
 
-import { DateField } from '../../../components/platform/DateField';
 import {
   Card,
   FormDialog,
@@ -17,6 +16,7 @@ import { useAddTimeOff, useTimeOffPreview } from '../../../store/queries/schedul
 import { useFormat } from '../../../utils/format';
 import { formatDayRuns } from '../../../utils/format/dayRuns';
 import { useT } from '../../../utils/i18n';
+import { PeriodFields } from '../PeriodFields';
 
 export interface TimeOffProps {
   worker: { id: string; name: string };
@@ -44,9 +44,8 @@ export function TimeOffDialog({ worker, dates: proposed, onClose }: TimeOffProps
     return standIns.some(({ id }) => id === choice) ? choice : null;
   }
 
-  function change(from: string, to: string): void {
-    const latest = addDays(from, limits.timeOffDays - 1);
-    setDates({ from, to: to < from || to > latest ? from : to });
+  function change(next: TimeOff): void {
+    setDates(next);
     add.reset();
   }
 
@@ -79,17 +78,11 @@ export function TimeOffDialog({ worker, dates: proposed, onClose }: TimeOffProps
       onSubmit={save}
       onDismiss={onClose}
     >
-      <DateField
-        label={t('schedule.timeOff.from')}
-        value={dates.from}
-        onChange={(from) => change(from, dates.to)}
-      />
-      <DateField
-        label={t('schedule.timeOff.to')}
-        value={dates.to}
-        min={dates.from}
-        max={addDays(dates.from, limits.timeOffDays - 1)}
-        onChange={(to) => change(dates.from, to)}
+      <PeriodFields
+        labels="schedule.timeOff"
+        mostDays={limits.timeOffDays}
+        value={dates}
+        onChange={change}
       />
       <QueryState query={preview} skeleton={<Spinner />} />
       {jobs?.length === 0 && <Text quiet>{t('schedule.timeOff.noJobs')}</Text>}

@@ -2,12 +2,12 @@ import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { addDays, firstOf, lastOf, limits, type CalendarDate } from '#contract';
+import { limits } from '#contract';
 
-import { DateField } from '../../../components/platform/DateField';
 import { Button, Chip, FormDialog, IconButton, Row } from '../../../components/ui';
 import { useFormat } from '../../../utils/format';
 import { useT } from '../../../utils/i18n';
+import { PeriodFields } from '../PeriodFields';
 import { shifted, thisWeek, type Period } from './period';
 
 interface Props {
@@ -49,21 +49,17 @@ export function PeriodBar({ period, onChange }: Props): ReactElement {
   );
 }
 
-function latestEnd(from: CalendarDate): CalendarDate {
-  return addDays(from, limits.daysWorkedRange - 1);
-}
-
 function PeriodDialog({
   period,
   onChange,
   onClose,
 }: Props & { onClose: () => void }): ReactElement {
   const t = useT();
-  const [{ from, to }, setPeriod] = useState(period);
+  const [chosen, setChosen] = useState(period);
 
-  function show(chosen: Period): void {
+  function show(next: Period): void {
     onClose();
-    onChange(chosen);
+    onChange(next);
   }
 
   return (
@@ -72,26 +68,13 @@ function PeriodDialog({
       title={t('workers.days.period')}
       message={t('workers.days.limit', { days: limits.daysWorkedRange })}
       submitLabel={t('workers.days.show')}
-      onSubmit={() => show({ from, to })}
+      onSubmit={() => show(chosen)}
       onDismiss={onClose}
     >
       <Row>
         <Chip label={t('workers.days.thisWeek')} onPress={() => show(thisWeek())} />
       </Row>
-      <DateField
-        label={t('business.export.from')}
-        value={from}
-        onChange={(day) =>
-          setPeriod({ from: day, to: firstOf([lastOf([day, to]), latestEnd(day)]) })
-        }
-      />
-      <DateField
-        label={t('business.export.to')}
-        value={to}
-        min={from}
-        max={latestEnd(from)}
-        onChange={(day) => setPeriod({ from, to: day })}
-      />
+      <PeriodFields mostDays={limits.daysWorkedRange} value={chosen} onChange={setChosen} />
     </FormDialog>
   );
 }

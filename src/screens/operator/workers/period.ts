@@ -1,11 +1,9 @@
-import { addDays, daysWorkedQuery, firstOf, lastOf, weekOf, type CalendarDate } from '#contract';
+import { addDays, daysWorkedQuery, firstOf, lastOf, weekOf } from '#contract';
 
 import { localDay } from '../../../utils/format';
+import type { Period } from '../PeriodFields';
 
-export interface Period {
-  from: CalendarDate;
-  to: CalendarDate;
-}
+export type { Period };
 
 export function thisWeek(): Period {
   const days = weekOf(localDay(Date.now()));
