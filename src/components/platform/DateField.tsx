@@ -15,16 +15,7 @@ interface Props extends FieldProps {
   onChange: (day: CalendarDate) => void;
 }
 
-const alwaysOpen: WorkCalendar = { restDays: [], closedDates: [] };
-
-export function DateField({
-  value,
-  min,
-  max,
-  calendar = alwaysOpen,
-  onChange,
-  ...field
-}: Props): ReactElement {
+export function DateField({ value, min, max, calendar, onChange, ...field }: Props): ReactElement {
   const t = useT();
   const format = useFormat();
   const [openOn, setOpenOn] = useState<CalendarDate | null>(null);

@@ -15,9 +15,11 @@ import type { DateWheelProps } from './types';
 
 interface Props extends DateWheelProps {
   value: CalendarDate | null;
-  calendar: WorkCalendar;
+  calendar?: WorkCalendar;
   onDismiss: () => void;
 }
+
+const alwaysOpen: WorkCalendar = { restDays: [], closedDates: [] };
 
 /** One calendar for every platform, since their own pickers cannot mark days. */
 export function DatePicker({
@@ -26,7 +28,7 @@ export function DatePicker({
   initial,
   min,
   max,
-  calendar,
+  calendar = alwaysOpen,
   onPick,
   onDismiss,
 }: Props): ReactElement {

@@ -29,9 +29,6 @@ import { useFormat } from '../../../utils/format';
 import { useT } from '../../../utils/i18n';
 import type { Filters } from './lines';
 
-// A closed day can be looked at like any other.
-const everyDay = { restDays: [], closedDates: [] };
-
 interface WeekProps {
   day: CalendarDate;
   onChange: (day: CalendarDate) => void;
@@ -69,7 +66,7 @@ export function WeekControl({ day, onChange }: WeekProps): ReactElement {
           title={t('schedule.goToDate')}
           value={day}
           initial={day}
-          calendar={everyDay}
+
           onPick={(picked) => {
             setIsPicking(false);
             onChange(picked);
