@@ -1,23 +1,17 @@
-import { memo, useState, type ReactElement, type ReactNode } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { ScheduledJob, ScheduledWorker, TimeOff, Trade } from '#contract';
 
 import { tradeTone } from '../../../components/booking/tradeTone';
-import {
-  fullRadius,
-  makeStyles,
-  spacing,
-  touchTarget,
-  useHasLargeText,
-  useTheme,
-} from '../../../components/theme';
+import { fullRadius, makeStyles, spacing, touchTarget, useTheme } from '../../../components/theme';
 import { Icon, Text } from '../../../components/ui';
 import { useFormat } from '../../../utils/format';
 import { useT } from '../../../utils/i18n';
 import { Bar } from './Bar';
 import { Cell } from './Cell';
-import { useGrid, useGridStyles } from './grid';
+import { useGrid } from './grid';
+import { GridRow } from './GridRow';
 import { runsOf, type Column, type Run } from './lines';
 
 function datesOf({ first, last }: Run<unknown>): TimeOff {
@@ -180,53 +174,6 @@ function FreeCell({ worker, column }: { worker: ScheduledWorker; column: Column 
   );
 }
 
-interface GridRowProps {
-  title: string;
-  detail: string;
-  onPress: () => void;
-  action?: ReactNode;
-  children: ReactNode;
-  testID: string;
-}
-
-function GridRow({ title, detail, onPress, action, children, testID }: GridRowProps): ReactElement {
-  const grid = useGridStyles();
-  const isOneDay = useGrid().columns.length === 1;
-  const isStacked = useHasLargeText() && isOneDay;
-  return (
-    <View testID={testID} style={[grid.row, isStacked && grid.stacked]}>
-      <View style={[grid.who, isOneDay && grid.whoBesideOneDay, isStacked && grid.whoAbove]}>
-        <Cell onPress={onPress} style={grid.name}>
-          <Text variant="label" numberOfLines={2}>
-            {title}
-          </Text>
-          <Text variant="caption" quiet numberOfLines={1}>
-            {detail}
-          </Text>
-        </Cell>
-        {action}
-      </View>
-      <View style={isStacked ? grid.daysBelow : grid.days}>
-        <Backdrop />
-        {children}
-      </View>
-    </View>
-  );
-}
-
-/** The lines between days, and the shade of those on which the firm does not work. */
-const Backdrop = memo(function Backdrop(): ReactElement {
-  const grid = useGridStyles();
-  const styles = useStyles();
-  return (
-    <View style={styles.backdrop}>
-      {useGrid().columns.map(({ index, closedFor }) => (
-        <View key={index} style={[grid.day, closedFor !== undefined && grid.closed]} />
-      ))}
-    </View>
-  );
-});
-
 const useStyles = makeStyles((theme) => ({
   heading: {
     flexDirection: 'row',
@@ -246,7 +193,7 @@ const useStyles = makeStyles((theme) => ({
     borderRadius: fullRadius,
   },
   count: { flexShrink: 0 },
-  backdrop: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, flexDirection: 'row' },
+
   free: { justifyContent: 'center', minHeight: touchTarget, paddingHorizontal: spacing.md },
   hovered: { backgroundColor: theme.tones.neutral.soft },
 }));
