@@ -6,11 +6,9 @@ import type { BookingReference } from '#contract';
 
 import {
   Card,
-  Chip,
   ConfirmDialog,
   FormDialog,
   Notice,
-  Row,
   SwitchRow,
   useReview,
   useToast,
@@ -28,7 +26,7 @@ import {
 } from '../../../store/queries/catalogueAdmin';
 import { newId } from '../../../utils/device/ids';
 import { useT } from '../../../utils/i18n';
-import { useAppNavigation } from '../../shared/useAppNavigation';
+import { OrderChips } from '../OrderChips';
 import type { EntryFormProps } from './EntryListScreen';
 
 interface Props<
@@ -96,8 +94,11 @@ export function EntryDialog<
     const { error } = command;
     if (hasArrived) return <Notice tone="success" message={t('catalogue.arrived')} />;
     if (hasCode(error, 'WORKER_ASSIGNED')) {
+      const { bookings } = error.details as { bookings: BookingReference[] };
       return (
-        <Restaff {...(error.details as { bookings: BookingReference[] })} onLeave={command.reset} />
+        <Notice tone="error" message={t('catalogue.workers.restaff')}>
+          <OrderChips orders={bookings} onLeave={command.reset} />
+        </Notice>
       );
     }
     if (command.error?.code !== 'NAME_IN_USE' || entry) return undefined;
@@ -152,32 +153,5 @@ export function EntryDialog<
         onDismiss={() => setFreeOfCharge(undefined)}
       />
     </FormDialog>
-  );
-}
-
-interface RestaffProps {
-  bookings: BookingReference[];
-  onLeave: () => void;
-}
-
-function Restaff({ bookings, onLeave }: RestaffProps): ReactElement {
-  const t = useT();
-  const navigation = useAppNavigation();
-  return (
-    <Notice tone="error" message={t('catalogue.workers.restaff')}>
-      <Row wrap>
-        {bookings.map(({ id, code }) => (
-          <Chip
-            key={id}
-            icon="open-in-new"
-            label={code}
-            onPress={() => {
-              onLeave();
-              navigation.navigate('Order', { id });
-            }}
-          />
-        ))}
-      </Row>
-    </Notice>
   );
 }
