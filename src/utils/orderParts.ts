@@ -1,7 +1,7 @@
 /** Jobs and material lines as a form holds them, and as a call names them. */
 import type { JobInput, MaterialLine, PlannedJob, PricedTrade, WantedLine } from '#contract';
 
-type JobShape = Omit<JobInput, 'tradeId'>;
+type JobShape = Pick<PlannedJob, 'workerCount' | 'days' | 'alongside' | 'waitDays'>;
 
 export interface EditedJob extends JobShape {
   trade: (PricedTrade & { id: string }) | null;
@@ -23,7 +23,7 @@ export function editedJobOf(job: PlannedJob): EditedJob {
   return { trade: { ...job.trade, id: job.tradeId }, ...shapeOf(job) };
 }
 
-export function jobInputOf(job: JobInput): JobInput {
+export function jobInputOf(job: JobShape & Pick<PlannedJob, 'tradeId'>): JobInput {
   return { tradeId: job.tradeId, ...shapeOf(job) };
 }
 

@@ -4,6 +4,7 @@ import {
   priceOrder,
   type BookingInput,
   type JobInput,
+  type PlannedJob,
   type Price,
 } from '#contract';
 
@@ -76,7 +77,7 @@ export function photoUrlsOf({ photos }: Draft): string[] {
   return photos.flatMap(({ url }) => url ?? []);
 }
 
-export function jobInputsOf(jobs: readonly JobInput[]): JobInput[] {
+export function jobInputsOf(jobs: readonly PlannedJob[]): JobInput[] {
   return jobs.map(jobInputOf);
 }
 
