@@ -106,13 +106,13 @@ function JobHeading({
     <Row gap="md" align="flex-start">
       {!hasLargeText && <IconTile icon={trade.icon} tone={tradeTone[trade.icon]} size={36} />}
       <Stack gap="none" grow>
+        <Text variant="subtitle">{format.name(trade)}</Text>
         <Row wrap justify="space-between" gap="xs">
-          <Text variant="subtitle">{format.name(trade)}</Text>
+          <Text variant="small" quiet>
+            {format.crew(job)}
+          </Text>
           {state && <JobStatePill state={state} />}
         </Row>
-        <Text variant="small" quiet>
-          {format.crew(job)}
-        </Text>
         {timing && <Text variant="small">{timing}</Text>}
       </Stack>
     </Row>
