@@ -71,7 +71,7 @@ export function useSendPlan(consultationId: string): Command<PlanToSend, SendOut
   return useCommand(({ api, queries }, plan) =>
     sendPlan(api, edits, plan).catch((error: unknown) => {
       if (hasCode(error, 'PRICE_CHANGED') || hasCode(error, 'ITEM_UNAVAILABLE')) {
-        queries.refreshNow('listTrades', 'listMaterials');
+        queries.refresh('listTrades', 'listMaterials');
       }
       throw error;
     }),
