@@ -106,6 +106,7 @@ function presentJob(job: Job): BookingJob {
     endDate: lastOf(job.workDays),
     workDays: job.workDays,
     finishedOn: job.finishedOn,
+    unsettledDays: job.unsettledDays,
     assignedWorkerIds: crewOf(job),
   };
 }
