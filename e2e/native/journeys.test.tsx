@@ -12,16 +12,10 @@ import * as board from './support/operatorSteps';
 import * as order from './support/orderSteps';
 import { phone } from './support/phone';
 import { planBathroom } from './support/planning';
-import { bookPlan, dialogsClose } from './support/steps';
-import { press, seeIn } from './support/user';
+import { bookPlan } from './support/steps';
+import { seeIn } from './support/user';
 
 const saveReceipt = async () => (await saveDocument('receipt')).text;
-
-async function fillCrews(): Promise<void> {
-  await press('Suggest crews');
-  await press('Save');
-  await dialogsClose();
-}
 
 describe.each([
   ['a bathroom goes from plan to completion', aBathroomFromPlanToCompletion],
@@ -42,7 +36,7 @@ describe.each([
       sees: seeIn,
       planBathroom,
       she: { ...order, bookPlan, reportProblem, saveReceipt },
-      he: { ...board, fillCrews, postReport, resolveWithRevisit },
+      he: { ...board, postReport, resolveWithRevisit },
     };
     await journey(stage);
   }, 540_000);

@@ -22,6 +22,11 @@ export async function confirmWithSuggestedCrews(): Promise<void> {
   await submit('Confirm booking');
 }
 
+export async function fillCrews(): Promise<void> {
+  await press('Suggest crews');
+  await submit('Save');
+}
+
 export const verifyPayment = () => takeStep('Verify payment');
 export const startJob = (job?: string) => takeStep('Start job', job);
 export const finishJob = (job?: string) => takeStep('Finish job', job);
