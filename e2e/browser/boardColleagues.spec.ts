@@ -7,6 +7,7 @@ import {
   confirmedOrder,
   freeWorkers,
   newOrder,
+  orderWithProof,
   read,
   receiveCash,
   sendProof,
@@ -121,8 +122,7 @@ test('a proof that has come in place of the one on screen is not verified unseen
   signedIn,
 }) => {
   const [operator, customer] = [await apiUser('operator'), await apiUser('newCustomer')];
-  const order = await confirmedOrder(operator, customer);
-  await sendProof(customer, order);
+  const order = await orderWithProof(operator, customer);
   const { page } = await signedIn(operator, at(order));
   await openAction(page, 'Verify payment');
 
@@ -161,8 +161,7 @@ test('a held or drummed Enter stops at the next booking, and a double click at t
   const operator = await apiUser('operator');
   const query = { task: 'proofToCheck' } as const;
   const waiting = async () => (await operator.call('listBookings', { query })).items;
-  const customer = await apiUser('newCustomer');
-  await sendProof(customer, await confirmedOrder(operator, customer));
+  await orderWithProof(operator, await apiUser('newCustomer'));
   const [first, second, third] = await waiting();
   const { page } = await signedIn(operator, { viewport: deskSize, path: '?filter=proofToCheck' });
   const heading = (code: string) => admin(page).getByRole('heading', { name: code });

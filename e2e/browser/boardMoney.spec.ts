@@ -1,7 +1,16 @@
 import type { Page } from '@playwright/test';
 
 import { signInToDemo } from '../support/apiUser';
-import { act, at, confirmedOrder, read, receiveCash, sample, sendProof } from './steps/bookings';
+import {
+  act,
+  at,
+  confirmedOrder,
+  orderWithProof,
+  read,
+  receiveCash,
+  sample,
+  sendProof,
+} from './steps/bookings';
 import { button } from './steps/customer';
 import {
   admin,
@@ -35,8 +44,7 @@ test('a short payment is received, the rest stays due, and only a credit lets he
   signedIn,
 }) => {
   const [operator, customer] = [await apiUser('operator'), await apiUser('newCustomer')];
-  const order = await confirmedOrder(operator, customer);
-  await sendProof(customer, order);
+  const order = await orderWithProof(operator, customer);
   const { page } = await signedIn(operator, at(order));
 
   await openAction(page, 'Verify payment');
@@ -107,8 +115,7 @@ test('too much is returned once, each refund by itself, to an account that the o
   signedIn,
 }) => {
   const [operator, customer] = [await apiUser('operator'), await apiUser('newCustomer')];
-  const order = await confirmedOrder(operator, customer);
-  await sendProof(customer, order);
+  const order = await orderWithProof(operator, customer);
   const { page } = await signedIn(operator, at(order));
   await openAction(page, 'Verify payment');
   await fillDialog(page, { 'Amount received': '1.273.000' });

@@ -54,6 +54,12 @@ export async function sendProof(customer: ApiUser, { id }: Named): Promise<void>
   await customer.call('addPayment', { params: { id }, body });
 }
 
+export async function orderWithProof(operator: ApiUser, customer: ApiUser): Promise<BookingDetail> {
+  const order = await confirmedOrder(operator, customer);
+  await sendProof(customer, order);
+  return order;
+}
+
 export function receiveCash(
   operator: ApiUser,
   order: Named,
