@@ -6,6 +6,9 @@ import { io } from 'socket.io-client';
 import type { AskedRoom, Plan } from '#contract';
 
 import type { ApiUser } from '../../support/apiUser';
+import { button, field as figure } from './customer';
+
+export { button, figure };
 
 export const wall = 'Half-brick red-brick wall';
 export const plaster = 'Plaster 1:4, 15 mm (one face)';
@@ -79,12 +82,6 @@ export async function measureWall(page: Page): Promise<void> {
   await measurement(page, wall).fill('20');
   await measurement(page, plaster).fill('40');
 }
-
-export const figure = (scope: Page | Locator, name: string): Locator =>
-  scope.getByRole('textbox', { name, exact: true });
-
-export const button = (scope: Page | Locator, name: string): Locator =>
-  scope.getByRole('button', { name, exact: true });
 
 export const planCards = (page: Page): Locator =>
   page.getByTestId('plan-card').filter({ visible: true });

@@ -8,11 +8,11 @@ import { addMaterial } from './materials';
 
 export const cement = 'Cement, 40 kg';
 
-export const button = (page: Page, name: string | RegExp): Locator =>
-  page.getByRole('button', { name, exact: true });
+export const button = (scope: Page | Locator, name: string | RegExp): Locator =>
+  scope.getByRole('button', { name, exact: true });
 
-export const field = (page: Page, name: string): Locator =>
-  page.getByRole('textbox', { name, exact: true });
+export const field = (scope: Page | Locator, name: string): Locator =>
+  scope.getByRole('textbox', { name, exact: true });
 
 /** Screens further back in the stack stay in the page, hidden. */
 export const shown = (page: Page, testId: string): Locator =>
