@@ -11,7 +11,7 @@ import {
 import { useFormat } from '../../utils/format';
 import { useT, type Translate } from '../../utils/i18n';
 import { makeStyles, spacing, useHasLargeText, type Tone } from '../theme';
-import { IconTile, Pill, Row, Stack, Text, type IconName } from '../ui';
+import { Divider, IconTile, Pill, Row, Stack, Text, type IconName } from '../ui';
 import { DayStrip } from './DayStrip';
 import { tradeTone } from './tradeTone';
 
@@ -63,19 +63,46 @@ export function JobList<Job extends ListedJob>({
       {jobs.map((job, index) => (
         <Stack key={index} gap="sm" role="listitem" testID="job" style={index > 0 && styles.later}>
           <JobHeading job={job} isFirst={index === 0} state={hasBegun ? job.state : undefined} />
-          {job.workDays && job.workDays.length > 1 && job.state !== 'finished' && (
-            <DayStrip
-              workDays={job.workDays}
-              today={today}
-              closedDates={closedDates}
-              tone={tradeTone[job.trade.icon]}
-            />
+          {job.state !== 'finished' && (
+            <JobDays job={job} today={today} closedDates={closedDates} />
           )}
           {children?.(job, index)}
         </Stack>
       ))}
     </Stack>
   );
+}
+
+/** For a `JobSummary`: the days of an order's only job, or else its list between two lines. */
+export function JobsInSummary<Job extends ListedJob>({
+  hidesDays,
+  ...list
+}: Props<Job> & { hidesDays?: boolean }): ReactElement {
+  const { jobs, children, ...days } = list;
+  const [only, second] = jobs;
+  if (!only || second) {
+    return (
+      <>
+        <Divider />
+        <JobList {...list} />
+        <Divider />
+      </>
+    );
+  }
+  return (
+    <>
+      {!hidesDays && <JobDays job={only} {...days} />}
+      {children?.(only, 0)}
+    </>
+  );
+}
+
+function JobDays({
+  job: { workDays, trade },
+  ...days
+}: Omit<Props<ListedJob>, 'jobs' | 'children'> & { job: ListedJob }): ReactElement | null {
+  if (!workDays || workDays.length === 1) return null;
+  return <DayStrip workDays={workDays} tone={tradeTone[trade.icon]} {...days} />;
 }
 
 function JobHeading({

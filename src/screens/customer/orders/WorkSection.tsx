@@ -2,11 +2,9 @@ import type { ReactElement } from 'react';
 
 import type { BookingDetail, CalendarDate, JobDetail } from '#contract';
 
-import { DayStrip } from '../../../components/booking/DayStrip';
-import { JobList } from '../../../components/booking/JobList';
+import { JobsInSummary } from '../../../components/booking/JobList';
 import { JobSummary } from '../../../components/booking/JobSummary';
-import { tradeTone } from '../../../components/booking/tradeTone';
-import { Card, Divider, Section } from '../../../components/ui';
+import { Card, Section } from '../../../components/ui';
 import { useSettings } from '../../../store/queries/catalogue';
 import { useT } from '../../../utils/i18n';
 import { visitsOf, workersOn } from './visits';
@@ -22,7 +20,7 @@ export function WorkSection({ order, today }: Props): ReactElement {
   const t = useT();
   const settings = useSettings().data;
   const { jobs, status } = order;
-  const only = jobs.length === 1 ? jobs[0] : undefined;
+
   const { current } = visitsOf(order);
   const isOver = status === 'completed' || status === 'cancelled';
   const isOn = status === 'paid' || status === 'in_progress';
@@ -40,22 +38,9 @@ export function WorkSection({ order, today }: Props): ReactElement {
     <Section title={t('jobs.heading', { count: order.jobs.length })}>
       <Card>
         <JobSummary job={order}>
-          {only ? (
-            <>
-              {!isOver && only.workDays.length > 1 && (
-                <DayStrip workDays={only.workDays} tone={tradeTone[only.trade.icon]} {...days} />
-              )}
-              {crewOf(only)}
-            </>
-          ) : (
-            <>
-              <Divider />
-              <JobList jobs={jobs} {...days}>
-                {crewOf}
-              </JobList>
-              <Divider />
-            </>
-          )}
+          <JobsInSummary jobs={jobs} hidesDays={isOver} {...days}>
+            {crewOf}
+          </JobsInSummary>
         </JobSummary>
       </Card>
     </Section>
