@@ -35,6 +35,11 @@ test('Android asks for what the libraries need, and not for the camera', () => {
   ]);
 });
 
+test("Android has the package's version", () => {
+  const { version } = JSON.parse(readText('package.json'));
+  assert.equal(/versionName "(.+)"/.exec(readText('android/app/build.gradle'))[1], version);
+});
+
 test('Android keeps app data out of backups and transfers', () => {
   assert.equal(application.allowBackup, 'false');
   const rules = readXml(`res/${application.dataExtractionRules.slice(1)}.xml`);

@@ -46,13 +46,14 @@ test('iOS has the entries that the libraries need', () => {
   assert.match(readText('ios/Podfile'), /^setup_permissions\(\['Camera'\]\)$/m);
 });
 
-test('both iOS configurations have our identifier and the push entitlement', () => {
+test('both iOS configurations have our identifier, version and push entitlement', () => {
   const configurations = objectsOf('XCBuildConfiguration')
     .map(({ buildSettings }) => buildSettings)
     .filter((settings) => settings.INFOPLIST_FILE);
   assert.equal(configurations.length, 2);
   for (const settings of configurations) {
     assert.equal(settings.PRODUCT_BUNDLE_IDENTIFIER.replaceAll('"', ''), 'id.renovasi.app');
+    assert.equal(settings.MARKETING_VERSION, JSON.parse(readText('package.json')).version);
     assert.ok(readPlist(settings.CODE_SIGN_ENTITLEMENTS)['aps-environment']);
   }
 });
