@@ -20,6 +20,7 @@ const mason: Trade = {
   nameEn: null,
   active: true,
   dayRateIdr: 150_000,
+  position: 0,
   icon: 'wall',
   normTrades: ['mason', 'tiler'],
 };
@@ -31,6 +32,7 @@ const cement: Material = {
   unit: 'sak',
   priceIdr: 65_000,
   category: null,
+  photoUrl: null,
   normLink: { normMaterial: 'cement', unitHolds: 40 },
 };
 const catalogue = { trades: [mason], materials: [cement] };
