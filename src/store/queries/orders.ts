@@ -6,7 +6,7 @@ import type { Booking, BookingDetail, BookingInput } from '#contract';
 import type { LocalFile } from '../../utils/device/files';
 import type { Session } from '../session/openSession';
 import { useIsOffline, useSession } from '../session/useSession';
-import { bookingKey } from './bookings';
+import { bookingKey, takeBookingStep } from './bookings';
 import { useApiQuery, useCommand, type Command, type PagedQuery, type Query } from './useApi';
 
 const ordersKeptReady = 20;
@@ -26,12 +26,9 @@ export function usePricedDraft(body: BookingInput | null): Query<BookingDetail> 
 
 /** Submits the very draft that is on screen. After a refusal the draft is priced again. */
 export function useSubmitDraft(): Command<BookingDetail, BookingDetail> {
-  return useCommand(async ({ api, queries }, { id, version, totalIdr }) => {
-    const body = { action: 'submit', version, expectedTotalIdr: totalIdr } as const;
-    const booking = await api.actOnBooking({ params: { id }, body });
-    queries.show(bookingKey(id), () => booking);
-    return booking;
-  });
+  return useCommand((session, { id, version, totalIdr }) =>
+    takeBookingStep(session, id, { action: 'submit', version, expectedTotalIdr: totalIdr }),
+  );
 }
 
 /** A retry sends the link of the first upload again, so a lost reply never makes a second proof. */
