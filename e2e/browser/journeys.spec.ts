@@ -66,10 +66,7 @@ const test = base.extend<{ stage: Stage }>({
       },
       he: {
         confirmWithSuggestedCrews: onScreen(board.confirmWithSuggestedCrews),
-        async fillCrews() {
-          await board.openAction(page, 'Suggest crews');
-          await board.submitDialog(page, 'Save');
-        },
+        fillCrews: onScreen(board.fillCrews),
         verifyPayment: onScreen(board.verifyPayment),
         startJob: onScreen(board.startJob),
         finishJob: onScreen(board.finishJob),
