@@ -1,4 +1,5 @@
 import { completableFrom, type CalendarDate } from './calendar';
+import { deliveredIdr, type OrderWithMaterials } from './deliveries';
 import type { ErrorCode } from './errors';
 import type { Job, JobState } from './jobs';
 import { moneyOf, netChargeIdr, type Account, type Money } from './money';
@@ -41,6 +42,7 @@ export const bookingActions = [
   'start',
   'finishJob',
   'extendJob',
+  'settleDays',
   'markAbsent',
   'markPresent',
   'restaffDays',
@@ -141,6 +143,7 @@ const refundHasSomewhereToGo: Guard = [canBeRefunded, 'REFUND_ACCOUNT_MISSING'];
 
 const isNoRevisit: Guard = [(b) => !b.isRevisit, 'INVALID_STATE'];
 const labourIsShort: Guard = [(b) => b.labourShortIdr > 0, 'INVALID_STATE'];
+const hasUnsettledDays: Guard = [(_, job) => job?.unsettledDays !== undefined, 'INVALID_STATE'];
 const hasDeliveries: Guard = [(b) => b.hasDeliveries === true, 'DELIVERY_CHANGED'];
 const noChangeWaits: Guard = [(b) => b.changeBy === null, 'CHANGE_PENDING'];
 const aChangeWaits: Guard = [(b) => b.changeBy !== null, 'CHANGE_OVERTAKEN'];
@@ -198,6 +201,7 @@ const movesOf: Record<BookingAction, readonly Move[]> = {
   extendJob: [
     { by: 'operator', from: ['confirmed', 'paid', 'in_progress'], job: ['planned', 'started'] },
   ],
+  settleDays: [{ ...attendanceMove, guards: [hasUnsettledDays] }],
   markAbsent: [attendanceMove],
   markPresent: [attendanceMove],
   // Taken by marking a worker's time off, or taking it back.
@@ -292,7 +296,9 @@ export function revealsWorkerPhones(status: BookingStatus): boolean {
   return status === 'paid' || status === 'in_progress' || status === 'completed';
 }
 
-/** The most that the firm may keep for work done, if it cancels now. */
-export function keepableIdr(account: Account): number {
-  return account.status === 'in_progress' ? netChargeIdr(account) : 0;
+/** The most that the firm may keep if it cancels now: before the start, only for what was delivered. */
+export function keepableIdr(order: Account & OrderWithMaterials): number {
+  if (order.status === 'in_progress') return netChargeIdr(order);
+  const isAhead = order.status === 'confirmed' || order.status === 'paid';
+  return isAhead ? Math.min(deliveredIdr(order), netChargeIdr(order)) : 0;
 }

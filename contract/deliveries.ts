@@ -1,7 +1,7 @@
 /** When an order's materials come. What was ordered at first is one delivery, and each change adds another. */
 import type { BookingStatus } from './bookingProcess';
 import type { CalendarDate } from './calendar';
-import { inHundredths, summed } from './pricing';
+import { inHundredths, lineTotalIdr, summed } from './pricing';
 import { firstDeliveryId, type Delivery, type DeliveryLine } from './schemas/deliveries';
 import type { MaterialLine } from './schemas/job';
 
@@ -63,6 +63,16 @@ export function deliveriesOf(order: OrderWithMaterials, today: CalendarDate): Pl
     return [{ ...planned, state, deliveredOn: null, lines }];
   });
   return deliveries.sort(byDate);
+}
+
+/** What she is charged for the materials that have come. */
+export function deliveredIdr({
+  materials,
+  deliveryNotes,
+}: Pick<OrderWithMaterials, 'materials' | 'deliveryNotes'>): number {
+  return materials
+    .filter((line) => deliveryNotes?.[deliveryIdOf(line)]?.delivered)
+    .reduce((sum, line) => sum + lineTotalIdr(line), 0);
 }
 
 export function byDate(one: { date: CalendarDate }, other: { date: CalendarDate }): number {

@@ -1,6 +1,7 @@
 import { addDays, dateIn, midnightOf, type CalendarDate, type TimeZone } from './calendar';
+import { limits } from './limits';
 import type { PlannedJob } from './schemas/job';
-import type { WorkingHours } from './workCalendar';
+import { resized, type WorkCalendar, type WorkingHours } from './workCalendar';
 
 export const jobStates = ['planned', 'started', 'finished'] as const;
 export type JobState = (typeof jobStates)[number];
@@ -39,6 +40,8 @@ export interface Job extends PlannedJob {
   stints: Stint[];
   absences?: Absence[];
   finishedOn: CalendarDate | null;
+  /** It was ended after its last day, and nobody has said yet whether the crew worked on these. */
+  unsettledDays?: CalendarDate[];
 }
 
 export function crewOf({ stints }: Pick<Job, 'stints'>): string[] {
@@ -155,6 +158,22 @@ export function coverOf(job: Job): Record<'away' | 'standIns', WorkerDates[]> {
     away: datesOf(crewOf(job), absences),
     standIns: datesOf(standInsOf(job), absences.length > 0 ? personDaysOf(job) : []),
   };
+}
+
+/** The work days after its last, up to today, as far as it may be extended. */
+export function daysPastEnd(
+  { days, workDays }: Pick<Job, 'days' | 'workDays'>,
+  today: CalendarDate,
+  calendar: WorkCalendar,
+): CalendarDate[] {
+  return resized(workDays, days + limits.extraDays, calendar)
+    .slice(workDays.length)
+    .filter((day) => day <= today);
+}
+
+/** Who may have worked on which of its unsettled days. */
+export function unsettledOf(job: Job): PersonDay[] {
+  return rotaOf({ ...job, workDays: job.unsettledDays ?? [] });
 }
 
 /** Today belongs to the new crew until working hours are over, and then to the one that worked it. */

@@ -81,8 +81,14 @@ export const bookingCommand = z.discriminatedUnion('action', [
     workerIds: workerIds.optional(),
     reason: note,
   }),
-  command('start', { jobId, moveLater }),
-  command('finishJob', { jobId }),
+  command('start', {
+    jobId,
+    moveLater,
+    /** The crew began on the planned day and nobody said so, so the job keeps its days. */
+    asPlanned: z.boolean().optional(),
+  }),
+  command('finishJob', { jobId, workedUntil: calendarDate.optional() }),
+  command('settleDays', { jobId, workedUntil: calendarDate }),
   command('extendJob', {
     id,
     jobId,

@@ -30,6 +30,8 @@ const job = plannedJob.extend({
   /** The days that are billed, then any that were added at no charge. */
   workDays: z.array(z.string()),
   finishedOn: z.string().nullable(),
+  /** Days between its last and its ending, until an operator says which were worked. */
+  unsettledDays: z.array(z.string()).optional(),
   assignedWorkerIds: z.array(z.string()),
 });
 export type BookingJob = z.infer<typeof job>;
@@ -236,7 +238,7 @@ export const bookingDetail = booking.extend({
   money,
   deposit: z.object({ percent: z.number() }).nullable(),
   ledger: z.array(ledgerEntry),
-  /** The most that the firm may keep for work done, if it cancels now. */
+  /** The most that the firm may keep for work done and materials delivered, if it cancels now. */
   keepableIdr: z.number(),
   /** From this day an operator may complete it. */
   completableFrom: z.string(),

@@ -96,9 +96,11 @@ export type WorkerDays = z.infer<typeof workerDays>;
 const doubtfulJob = z.object({
   order,
   jobId: z.string(),
-  /** `notStarted`: it was to start on `date`. `runningOver`: it was to end on `date`. */
-  kind: z.enum(['notStarted', 'runningOver']),
+  /** `notStarted`: it was to start on `date`. The others were to end on `date`. */
+  kind: z.enum(['notStarted', 'runningOver', 'endedLate']),
   date: z.string(),
+  /** Its crew. */
+  workerNames: z.array(z.string()),
 });
 export type DoubtfulJob = z.infer<typeof doubtfulJob>;
 

@@ -9,6 +9,7 @@ export interface WorkerTables {
     /** The order's rating and problems are his only if he worked on it. */
     rating: number | null;
     problemCount: number;
+    /** His last day on it that is not counted: struck out, or not yet settled. */
     lastStruckDay: CalendarDate | null;
   };
   /** The ratings of `workerOrders` summed up, so that an average costs one row however long he has worked. */

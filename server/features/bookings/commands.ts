@@ -9,9 +9,10 @@ import { cancel } from './actions/cancelling';
 import { complete, rate } from './actions/completing';
 import { correctEntry, credit, recordRefund, setRefundAccount } from './actions/money';
 import { edit, editIfDraft, OutdatedDraft, submit } from './actions/ordering';
+import { finishJob, settleDays } from './actions/finishing';
 import { assignWorkers, confirm } from './actions/staffing';
 import { markAbsent, markPresent } from './actions/staffingDays';
-import { explainLabour, extendJob, finishJob, reschedule, start } from './actions/work';
+import { explainLabour, extendJob, reschedule, start } from './actions/work';
 import { lockWithMendedOrder } from './aftercare/cancelledRevisit';
 import { changeBooking } from './change';
 import { acceptChange, dropChange, proposeChange } from './changes/steps';
@@ -96,6 +97,8 @@ function perform(acting: Acting, command: BookingCommand): ReturnType<Step['perf
       return start(acting, command);
     case 'finishJob':
       return finishJob(acting, command);
+    case 'settleDays':
+      return settleDays(acting, command);
     case 'extendJob':
       return extendJob(acting, command);
     case 'markAbsent':

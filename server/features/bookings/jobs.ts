@@ -58,15 +58,6 @@ export function withLaterJobsMoved(
   return placed;
 }
 
-/** Every job that is under way ends today. */
-export function allStopped(jobs: Job[], today: CalendarDate): Job[] {
-  return jobs.map((job) => (job.state === 'started' ? finished(job, today) : job));
-}
-
-export function finished(job: Job, today: CalendarDate): Job {
-  return { ...job, state: 'finished', finishedOn: today };
-}
-
 /** Names the job in the timeline, where the booking has several. */
 export function about(job: Job, { jobs }: { jobs: Job[] }): EntryDetails {
   return jobs.length > 1 ? { tradeName: job.trade.name, tradeNameEn: job.trade.nameEn } : {};

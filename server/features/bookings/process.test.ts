@@ -110,6 +110,7 @@ const rules: Record<BookingStatus, Partial<Record<Role, Allowed>>> = {
         setDeliveryDate: 'in_progress',
         markDelivered: 'in_progress',
         undoDelivered: 'in_progress',
+        settleDays: 'in_progress',
         markAbsent: 'in_progress',
         markPresent: 'in_progress',
         explainLabour: 'in_progress',
@@ -170,6 +171,7 @@ async function prepare(firm: Firm, status: BookingStatus, action: BookingAction,
   if (action === 'explainLabour' && status === 'in_progress') {
     await operator.act(booking, { action: 'finishJob' });
   }
+  if (action === 'settleDays') await operator.act(booking, { action: 'finishJob' });
   if (action === 'markPresent') await operator.act(booking, firstDay('markAbsent', booking));
   if (answersAChange.test(action)) {
     const isHers = (role === 'customer') === (action === 'withdrawChange');
@@ -240,6 +242,8 @@ async function attempt(
       return act({ action, startDate: '2027-04-01' });
     case 'extendJob':
       return act({ action, id: randomUUID(), days: 1 });
+    case 'settleDays':
+      return act({ action, workedUntil: booking.endDate });
     case 'markAbsent':
     case 'markPresent':
       return act(firstDay(action, booking));
@@ -273,7 +277,7 @@ async function attempt(
 /** The other is taken by a worker's time off, and is tested with that. */
 const asked = bookingActions.filter((action) => action !== 'restaffDays');
 const operatorOnly =
-  /assignWorkers|confirm|Payment|noteReceived|credit|correctEntry|start|Job|explainLabour|mark|Deliver|recordRefund/;
+  /assignWorkers|confirm|Payment|noteReceived|credit|correctEntry|start|Job|settleDays|explainLabour|mark|Deliver|recordRefund/;
 const answersAChange = /^(accept|decline|withdraw)Change/;
 const onAPayment = /verifyPayment|rejectPayment|noteReceived/;
 

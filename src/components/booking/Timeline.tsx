@@ -10,7 +10,12 @@ import { Row, Stack, Text } from '../ui';
 
 const milestones = ['confirmed', 'paid', 'in_progress', 'completed'] as const;
 /** Their dates are the days that they are about, and not a new start and end. */
-const aboutDays: TimelineEntry['action'][] = ['markAbsent', 'markPresent', 'restaffDays'];
+const aboutDays: TimelineEntry['action'][] = [
+  'markAbsent',
+  'markPresent',
+  'restaffDays',
+  'settleDays',
+];
 const stepsByPhone = ['submit', 'acceptChange', 'declineChange'] as const;
 const dotSize = 12;
 

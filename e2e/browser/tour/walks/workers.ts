@@ -1,5 +1,5 @@
 import { daysFromNow } from '../../../support/orders';
-import { act } from '../../steps/bookings';
+import { act, confirmedOrder, receiveCash } from '../../steps/bookings';
 import { daysWorkedPath, startedYesterday } from '../../steps/workers';
 import { catchUp } from '../../support/test';
 import type { Walk } from '../walk';
@@ -57,6 +57,37 @@ export const workerWalks: Walk[] = [
       await tap('board.action.confirm');
       await see('board.crew.askedFor');
       await stop('asked for');
+    },
+  },
+  {
+    name: 'days recorded late',
+    startsYesterday: true,
+    async run({ server, open, apiUser }) {
+      const operator = await apiUser('operator');
+      const order = await confirmedOrder(operator, await apiUser('newCustomer'), 20);
+      await receiveCash(operator, order, order.totalIdr);
+      const { page, go, tap, see, stop } = await open(operator);
+      const aWeekLater = `${daysFromNow(27)}T03:00:00Z`;
+      await server.setClock(aWeekLater);
+      await page.clock.setSystemTime(aWeekLater);
+
+      await go(`orders/${order.id}`);
+      await tap('board.action.start');
+      await stop('late start');
+      await tap('board.start.asPlanned', 'switch');
+      await tap('board.action.start');
+      await see('board.done.start');
+      await tap('board.action.finishJob');
+      await stop('late finish');
+      await tap('board.action.finishJob');
+      await see('board.lastDay.open');
+      await stop('days left open');
+      await tap('board.action.settleDays');
+      await tap('board.lastDay.label');
+      await stop('last day worked');
+      await page.getByRole('dialog').last().getByRole('radio').nth(1).click();
+      await tap('board.action.settleDays');
+      await see('board.done.settleDays');
     },
   },
 ];

@@ -2,15 +2,14 @@ import { afterCancelling, keepableIdr, netChargeIdr } from '#contract';
 
 import { invalidInput, Refusal } from '../../../basics/refusal';
 import { reopenMendedProblem } from '../aftercare/cancelledRevisit';
-import { allStopped } from '../jobs';
 import type { BookingRow } from '../rows';
 import type { Acting, Outcome } from '../step';
+import { allStopped } from './finishing';
 import { refuseAbove } from './money';
-import { todayOf } from './work';
 
 interface Cancellation {
   reason?: string | null;
-  /** What the firm keeps for work done, said outright or as the refund that is left. */
+  /** What the firm keeps for work and materials, said outright or as the refund that is left. */
   keptIdr?: number;
   refundIdr?: number;
 }
@@ -27,7 +26,7 @@ export async function cancel(acting: Acting, command: Cancellation): Promise<Out
     changes: {
       cancelReason: reason,
       cancelledFrom: booking.status,
-      jobs: allStopped(booking.jobs, todayOf(acting)),
+      jobs: await allStopped(acting),
     },
     postings: [{ kind: 'credit', amountIdr: netChargeIdr(booking) - keptIdr }],
     entry: { note: reason, amountIdr: booking.receivedIdr > 0 ? refundDueIdr : undefined },
@@ -44,7 +43,7 @@ function keptBy({ keptIdr, refundIdr }: Cancellation, booking: BookingRow): numb
 
   const limit = keepableIdr(booking);
   if (kept <= limit) return kept;
-  if (booking.status !== 'in_progress') throw new Refusal('REFUND_NOT_ADJUSTABLE');
+  if (limit === 0 && booking.status !== 'in_progress') throw new Refusal('REFUND_NOT_ADJUSTABLE');
   throw keptIdr === undefined
     ? invalidInput({ path: 'refundIdr', issue: 'TOO_SMALL', limit: heldIdr - limit })
     : invalidInput({ path: 'keptIdr', issue: 'TOO_LARGE', limit });

@@ -4,8 +4,8 @@ import { isLowRating, warrantyEnd } from '#contract';
 
 import { invalidInput, Refusal } from '../../../basics/refusal';
 import { openProblem } from '../aftercare/problems';
-import { allStopped } from '../jobs';
 import type { Acting, Outcome } from '../step';
+import { allStopped } from './finishing';
 import { todayOf } from './work';
 
 interface Rating {
@@ -23,7 +23,7 @@ export async function complete(
 
   const today = todayOf(acting);
   const { changes, entry } = rating === undefined ? {} : await rate(acting, { rating, comment });
-  const jobs = allStopped(booking.jobs, today);
+  const jobs = await allStopped(acting);
   return { changes: { ...changes, jobs, warrantyUntil: warrantyEnd(booking, today) }, entry };
 }
 

@@ -17,15 +17,7 @@ import {
 
 import { invalidInput, Refusal } from '../../../basics/refusal';
 import { readCalendar } from '../../firm';
-import {
-  about,
-  finished,
-  firstJobOf,
-  jobOf,
-  movedTo,
-  replacing,
-  withLaterJobsMoved,
-} from '../jobs';
+import { about, firstJobOf, jobOf, movedTo, replacing, withLaterJobsMoved } from '../jobs';
 import type { Acting, Outcome } from '../step';
 import { naming, staffed } from './staffing';
 
@@ -88,14 +80,17 @@ export async function reschedule(
 }
 
 /** A late start moves the job to today, which needs the crew on days that it did not hold. */
-export async function start(acting: Acting, { jobId, moveLater }: OnAJob): Promise<Outcome> {
+export async function start(
+  acting: Acting,
+  { jobId, moveLater, asPlanned }: OnAJob & { asPlanned?: boolean },
+): Promise<Outcome> {
   const { tx, booking } = acting;
   const [planned, today] = [jobOf(booking, jobId), todayOf(acting)];
   if (crewOf(planned).length === 0) throw new Refusal('NO_WORKER_ASSIGNED');
 
   const calendar = await readCalendar(tx.db);
-  const job: Job = { ...movedTo(planned, today, calendar), state: 'started' };
-  const isLate = firstOf(planned.workDays) !== today;
+  const isLate = !asPlanned && firstOf(planned.workDays) !== today;
+  const job: Job = { ...(isLate ? movedTo(planned, today, calendar) : planned), state: 'started' };
   return {
     changes: { jobs: pushingLater(booking.jobs, job, calendar, isLate && moveLater) },
     entry: {
@@ -130,12 +125,6 @@ export async function extendJob(
 function pushingLater(jobs: Job[], changed: Job, calendar: WorkCalendar, moveLater = true): Job[] {
   const all = replacing(jobs, changed);
   return moveLater ? withLaterJobsMoved(all, changed, calendar, { onlyLater: true }) : all;
-}
-
-export function finishJob(acting: Acting, { jobId }: OnAJob): Outcome {
-  const { booking } = acting;
-  const job = finished(jobOf(booking, jobId), todayOf(acting));
-  return { changes: { jobs: replacing(booking.jobs, job) }, entry: about(job, booking) };
 }
 
 /** Closes the matter of labour that never came, with a reason in place of a credit. */

@@ -144,6 +144,24 @@ it('lists only orders that are paid and not over', async () => {
   expect(await listed()).toEqual([]);
 });
 
+it('lets the firm keep what it delivered, and no more, when it cancels before the start', async () => {
+  const { operator, customer, changeCement } = await openOn('2027-03-05');
+  const order = await customer.book('paid');
+  const keeping = (keptIdr: number) => ({ action: 'cancel', reason: 'Batal', keptIdr }) as const;
+  expect(await operator.tries(order, keeping(1))).toBe('REFUND_NOT_ADJUSTABLE');
+
+  await operator.act(order, tick(order.deliveries[0]!));
+  const tenSacksIdr = order.materialsIdr;
+  expect((await changeCement(order, 12)).keepableIdr).toBe(tenSacksIdr);
+  // The two sacks that she gave back have been credited already.
+  const eightSacksIdr = tenSacksIdr * 0.8;
+  expect((await changeCement(order, 8)).keepableIdr).toBe(eightSacksIdr);
+
+  expect(await operator.tries(order, keeping(eightSacksIdr + 1))).toBe('INVALID_INPUT');
+  const { money, keepableIdr } = await operator.act(order, keeping(eightSacksIdr));
+  expect([money.refundDueIdr, keepableIdr]).toEqual([order.totalIdr - eightSacksIdr, 0]);
+});
+
 it("sums exactly, takes staff's lines by name and unit, and counts days in the job's city", async () => {
   const { customer, cement, change, list, addCustomer, travelTo } = await openOn('2027-03-05');
   const own = (name: string, unit: string) => ({ name, unit, quantity: 1.1, unitPriceIdr: 5_000 });

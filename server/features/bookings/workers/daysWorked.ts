@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 
 import {
+  crewOf,
   dateIn,
   daysOf,
   firstOf,
@@ -27,7 +28,7 @@ type Order = Pick<BookingRow, (typeof columns)[number]>;
 /** A day counts once it has come, on a job that was started, unless it is struck out. */
 export async function readDaysWorked({ db, clock }: Services, asked: Asked): Promise<DaysWorked> {
   const jobsOf = new Map<string, DaysOnJob[]>();
-  const doubtfulJobs: DoubtfulJob[] = [];
+  const doubts: (Omit<DoubtfulJob, 'workerNames'> & { crew: string[] })[] = [];
 
   for (const booking of await findOrders(db, asked)) {
     const { id, code, customerName, revisitOf } = booking;
@@ -35,7 +36,7 @@ export async function readDaysWorked({ db, clock }: Services, asked: Asked): Pro
     for (const job of booking.jobs) {
       const about = { order: { id, code, customerName }, jobId: job.id };
       const doubt = doubtAbout(booking, job, asked, today);
-      if (doubt) doubtfulJobs.push({ ...about, ...doubt });
+      if (doubt) doubts.push({ ...about, ...doubt, crew: crewOf(job) });
       for (const [workerId, days] of daysOn(job, asked, today)) {
         const earlier = jobsOf.get(workerId) ?? [];
         jobsOf.set(workerId, [...earlier, { ...about, isRevisit: revisitOf !== null, ...days }]);
@@ -43,25 +44,30 @@ export async function readDaysWorked({ db, clock }: Services, asked: Asked): Pro
     }
   }
 
+  const named = [...jobsOf.keys(), ...doubts.flatMap(({ crew }) => crew)];
   const workers = await db
     .selectFrom('workers')
     .innerJoin('trades', 'trades.id', 'workers.tradeId')
     .select(['workers.id', 'workers.name', 'phone', 'trades.name as tradeName', 'trades.nameEn'])
-    .where(isOneOf('workers.id', [...jobsOf.keys()]))
+    .where(isOneOf('workers.id', named))
     .orderBy('workers.key')
     .execute();
   return {
-    workers: workers.map(({ tradeName, nameEn, ...worker }) => {
-      const jobs = (jobsOf.get(worker.id) ?? []).sort((a, b) => startOf(a) - startOf(b));
+    workers: workers.flatMap(({ tradeName, nameEn, ...worker }) => {
+      const jobs = jobsOf.get(worker.id)?.sort((a, b) => startOf(a) - startOf(b));
+      if (!jobs) return [];
       // Orders of 0.1.0 could give a worker's day to two jobs.
       const total = new Set(jobs.flatMap(({ days }) => days)).size;
       return { ...worker, trade: { name: tradeName, nameEn }, total, jobs };
     }),
-    doubtfulJobs,
+    doubtfulJobs: doubts.map(({ crew, ...doubt }) => ({
+      ...doubt,
+      workerNames: workers.filter(({ id }) => crew.includes(id)).map(({ name }) => name),
+    })),
   };
 }
 
-/** The orders that hold a day of the range, may have one struck out, or have run over into it. */
+/** The orders that hold a day of the range, may have one struck out or unsettled, or have run over into it. */
 async function findOrders(db: Database, { from, to, workerId }: Asked): Promise<Order[]> {
   const isHis = workerId ? sql<boolean>`"workerId" = ${workerId}` : sql<boolean>`true`;
   const found = await db
@@ -116,7 +122,7 @@ function startOf({ days, struckDays }: Days): number {
 /** Only the operator knows whether the crew came, so such days are pointed out and not counted. */
 function doubtAbout(
   { status }: Order,
-  { state, workDays }: Job,
+  { state, workDays, unsettledDays }: Job,
   { from, to }: Asked,
   today: CalendarDate,
 ): Pick<DoubtfulJob, 'kind' | 'date'> | null {
@@ -125,8 +131,10 @@ function doubtAbout(
   if (state === 'started' && lastOf(workDays) < until) {
     return { kind: 'runningOver', date: lastOf(workDays) };
   }
+  const isAsked = (day: CalendarDate): boolean => from <= day && day <= until;
+  if (unsettledDays?.some(isAsked)) return { kind: 'endedLate', date: lastOf(workDays) };
   const isCleared = status === 'paid' || status === 'in_progress';
-  if (state === 'planned' && isCleared && workDays.some((day) => from <= day && day <= until)) {
+  if (state === 'planned' && isCleared && workDays.some(isAsked)) {
     return { kind: 'notStarted', date: firstOf(workDays) };
   }
   return null;

@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 
 import { sql } from 'kysely';
 
-import { daysOf, personDaysOf } from '#contract';
+import { daysOf, personDaysOf, unsettledOf } from '#contract';
 
 import type { Row } from '../../../database';
 import type { Tx } from '../../../services/transact';
@@ -18,7 +18,7 @@ export function workerOrdersOf(booking: Mirrored): WorkerOrder[] {
   if (submittedAt === null) return [];
   const begun = jobs.filter(({ state }) => state !== 'planned');
   const worked = new Set(begun.flatMap(personDaysOf).map(({ workerId }) => workerId));
-  const struck = begun.flatMap(({ absences = [] }) => absences);
+  const struck = begun.flatMap((job) => [...(job.absences ?? []), ...unsettledOf(job)]);
   const everyone = [...everyoneOn(jobs), ...worked, ...struck.map(({ workerId }) => workerId)];
 
   return [...new Set(everyone)].sort().map((workerId) => ({

@@ -26,13 +26,18 @@ export function DoubtfulJobs({ jobs }: { jobs: DoubtfulJob[] }): ReactElement | 
   return (
     <Section title={t('workers.days.doubts')} action={more > 0 ? showAll : undefined}>
       <Card list testID="doubtful-jobs">
-        {jobs.slice(0, shown).map(({ order, jobId, kind, date }) => (
+        {jobs.slice(0, shown).map(({ order, jobId, kind, date, workerNames }) => (
           <ListRow
             key={jobId}
             icon="alert-outline"
             tone="warning"
             title={`${customerOf(order, t)} · ${order.code}`}
-            subtitle={t(`workers.days.${kind}`, { date: format.nearDate(date) })}
+            subtitle={[
+              workerNames.join(', '),
+              t(`workers.days.${kind}`, { date: format.nearDate(date) }),
+            ]
+              .filter(Boolean)
+              .join('\n')}
             onPress={() => navigation.navigate('Order', { id: order.id })}
           />
         ))}

@@ -101,6 +101,7 @@ export const board = defineMessages({
     },
     action: {
       finishJob: 'Finish job',
+      settleDays: 'Confirm days worked',
       extendJob: 'Add days',
       explainLabour: 'Explain instead',
       proposeChange: 'Propose a change',
@@ -124,6 +125,7 @@ export const board = defineMessages({
     },
     done: {
       finishJob: '{{code}}: job finished',
+      settleDays: '{{code}}: days worked confirmed',
       extendJob: '{{code}}: days added',
       explainLabour: '{{code}}: reason sent',
       proposeChange: '{{code}}: change proposed',
@@ -211,6 +213,8 @@ export const board = defineMessages({
     },
     start: {
       message: 'The customer is told that work has begun. Crew: {{crew}}.',
+      asPlanned: 'The crew began on {{start}}, as planned',
+      asPlannedHint: 'The job keeps its days, and they count for pay.',
       lateTitle: 'This is a late start',
       late: 'The start moves from {{start}} to today, so the work days become {{dates}}. The crew must be available on those days.',
       changeCrew: 'Change date or crew',
@@ -222,9 +226,20 @@ export const board = defineMessages({
         'Now set to end on {{end}}. These days are at no charge, and the customer is told. To charge for them, propose a change.',
       days: 'Extra days',
     },
+    lastDay: {
+      label: 'Last day worked',
+      hint: 'It was planned until {{end}}. Later days count for the crew’s pay, and cost the customer nothing.',
+      asPlanned: 'As planned',
+      more_one: '{{count}} day more',
+      more_other: '{{count}} days more',
+      later: 'Decide later',
+      laterHint: 'Days worked and its export warn you until then',
+      open: 'Did the crew work on?',
+      clash:
+        'Another job that has not started still holds {{names}} on those days. Move or start that job, then confirm these days.',
+    },
     finish: {
       message: 'This frees the crew and tells the customer. It cannot be undone.',
-      late: 'It was planned until {{end}}. If the crew worked after that, add those days first, or they will not count as days worked.',
       early:
         'It was planned until {{end}}. Days that are not worked must then be credited or explained.',
     },
@@ -257,11 +272,16 @@ export const board = defineMessages({
     completeUnstarted:
       'A job was never started. It ends too, and its days must be credited or explained.',
     completeMessage: 'This closes the job and frees its crew. The customer can still rate it.',
+    completeRunning:
+      'A job that was to end on {{end}} is still open. Finish it first to say which days its crew worked, or confirm them afterwards.',
+    completeUndelivered:
+      'Some materials are not ticked as delivered, and they leave Deliveries once the order is completed. Tick them if they came, or credit them if not.',
     completeBalance: 'The customer is then asked for the remaining {{later}}.',
     cancel: {
       message: 'This frees the crew and tells the customer. It cannot be undone.',
       keep: 'Keep booking',
       kept: 'Keep for work done',
+      keptForMaterials: 'Keep for materials delivered',
       keptHint: '{{received}} was received. You can keep up to {{most}}; explain it under Reason.',
       proofStays: 'The pending proof stays in your queue.',
     },
@@ -432,6 +452,7 @@ export const board = defineMessages({
     },
     action: {
       finishJob: 'Tandai rampung',
+      settleDays: 'Pastikan hari kerja',
       extendJob: 'Tambah hari',
       explainLabour: 'Beri penjelasan',
       proposeChange: 'Usulkan perubahan',
@@ -455,6 +476,7 @@ export const board = defineMessages({
     },
     done: {
       finishJob: '{{code}}: pekerjaan rampung',
+      settleDays: '{{code}}: hari kerja dipastikan',
       extendJob: '{{code}}: hari kerja ditambah',
       explainLabour: '{{code}}: penjelasan dikirim',
       proposeChange: '{{code}}: usulan dikirim',
@@ -543,6 +565,8 @@ export const board = defineMessages({
     },
     start: {
       message: 'Pelanggan diberi tahu bahwa pekerjaan dimulai. Tukang: {{crew}}.',
+      asPlanned: 'Tukang sudah mulai {{start}}, sesuai jadwal',
+      asPlannedHint: 'Jadwalnya tidak bergeser, dan harinya masuk hitungan upah.',
       lateTitle: 'Terlambat dimulai',
       late: 'Tanggal mulai bergeser dari {{start}} ke hari ini, jadi hari kerjanya menjadi {{dates}}. Tukang harus tersedia di tanggal itu.',
       changeCrew: 'Ubah tanggal atau tukang',
@@ -554,10 +578,21 @@ export const board = defineMessages({
         'Saat ini dijadwalkan sampai {{end}}. Hari tambahan ini gratis, dan pelanggan diberi tahu. Untuk menagihnya, usulkan perubahan.',
       days: 'Hari tambahan',
     },
+    lastDay: {
+      label: 'Hari kerja terakhir',
+      hint: 'Jadwalnya sampai {{end}}. Hari sesudahnya masuk hitungan upah tukang, tanpa biaya bagi pelanggan.',
+      asPlanned: 'Sesuai jadwal',
+      more_one: 'Lebih {{count}} hari',
+      more_other: 'Lebih {{count}} hari',
+      later: 'Tentukan nanti',
+      laterHint: 'Sampai saat itu, Hari kerja dan ekspornya memberi peringatan',
+      open: 'Apakah tukang lanjut bekerja?',
+      clash:
+        '{{names}} masih dijadwalkan di pekerjaan lain yang belum dimulai pada hari itu. Pindahkan atau mulai pekerjaan itu, lalu pastikan hari kerjanya.',
+    },
     finish: {
       message:
         'Tukangnya bisa ditugaskan lagi dan pelanggan diberi tahu. Langkah ini tidak bisa diurungkan.',
-      late: 'Jadwalnya sampai {{end}}. Jika tukang masih bekerja sesudah itu, tambahkan dulu harinya agar terhitung sebagai hari kerja.',
       early:
         'Jadwalnya sampai {{end}}. Hari yang tidak dikerjakan nanti harus diberi potongan atau dijelaskan.',
     },
@@ -591,12 +626,17 @@ export const board = defineMessages({
       'Ada pekerjaan yang belum dimulai. Pekerjaan itu ikut ditutup, dan harinya harus diberi potongan atau dijelaskan.',
     completeMessage:
       'Pekerjaan ditutup dan tukangnya bisa ditugaskan lagi. Pelanggan tetap bisa memberi nilai.',
+    completeRunning:
+      'Pekerjaan yang seharusnya berakhir {{end}} belum ditandai rampung. Tandai dulu untuk mencatat hari kerja tukangnya, atau pastikan sesudahnya.',
+    completeUndelivered:
+      'Ada material yang belum ditandai terkirim. Material itu hilang dari Pengiriman begitu pesanan selesai. Tandai jika sudah sampai, atau beri potongan jika tidak.',
     completeBalance: 'Setelah itu pelanggan ditagih pelunasan {{later}}.',
     cancel: {
       message:
         'Penugasan tukang dicabut dan pelanggan diberi tahu. Pembatalan tidak bisa diurungkan.',
       keep: 'Jangan batalkan',
       kept: 'Biaya pekerjaan yang sudah berjalan',
+      keptForMaterials: 'Biaya material yang sudah dikirim',
       keptHint: '{{received}} sudah diterima. Paling banyak {{most}}; jelaskan di kolom Alasan.',
       proofStays: 'Bukti yang belum diperiksa tetap ada di antrean Anda.',
     },

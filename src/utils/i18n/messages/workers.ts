@@ -32,9 +32,12 @@ export const workers = defineMessages({
         message: 'A day counts once it has come, on a job that was started.',
       },
       doubts: 'Check before you pay',
-      notStarted: 'Was to start on {{date}} and has not been started. Its days are not counted.',
+      notStarted:
+        'Was to start on {{date}} and has not been started. Its days count once you start it.',
       runningOver:
-        'Was to end on {{date}} and is not finished. If the crew worked on, add those days to the job.',
+        'Was to end on {{date}} and is not finished. If the crew worked on, finish the job or add those days.',
+      endedLate:
+        'Was to end on {{date}} and was closed later. Later days count once you confirm the last day worked.',
       moreDoubts: 'Show {{more}} more',
     },
     strike: {
@@ -83,9 +86,12 @@ export const workers = defineMessages({
         message: 'Hari kerja dihitung setelah harinya tiba dan pekerjaannya sudah dimulai.',
       },
       doubts: 'Periksa sebelum membayar',
-      notStarted: 'Dijadwalkan mulai {{date}}, tetapi belum dimulai. Harinya tidak dihitung.',
+      notStarted:
+        'Dijadwalkan mulai {{date}}, tetapi belum dimulai. Harinya dihitung setelah Anda memulainya.',
       runningOver:
-        'Seharusnya berakhir {{date}} dan belum rampung. Jika tukang masih bekerja, tambahkan harinya pada pekerjaan itu.',
+        'Seharusnya berakhir {{date}} dan belum rampung. Jika tukang masih bekerja, tandai rampung atau tambahkan harinya.',
+      endedLate:
+        'Seharusnya berakhir {{date}}, tetapi ditutup lebih lambat. Hari sesudahnya dihitung setelah Anda memastikan hari kerja terakhirnya.',
       moreDoubts: 'Lihat {{more}} lagi',
     },
     strike: {

@@ -20,7 +20,7 @@ import {
   ExplainLabourDialog,
 } from './correctionDialogs';
 import { ConfirmBookingDialog, CrewDialog } from './crewDialogs';
-import { CompleteDialog, FinishDialog, StartDialog } from './progressDialogs';
+import { CompleteDialog, FinishDialog, SettleDaysDialog, StartDialog } from './progressDialogs';
 import { RejectDialog, VerifyDialog } from './proofDialogs';
 import { RecordPaymentDialog } from './RecordPaymentDialog';
 import { RefundAccountDialog, RefundDialog } from './refundDialogs';
@@ -38,6 +38,7 @@ const dialogs: Record<OperatorAction, ComponentType<ActionProps>> = {
   reschedule: RescheduleDialog,
   start: StartDialog,
   finishJob: FinishDialog,
+  settleDays: SettleDaysDialog,
   extendJob: ExtendDialog,
   explainLabour: ExplainLabourDialog,
   proposeChange: ProposeChangeDialog,

@@ -18,7 +18,7 @@ export function CancelDialog({ context }: ActionProps): ReactElement {
   const t = useT();
   const format = useFormat();
   const isWide = useIsWide();
-  const { money, keepableIdr } = context.booking;
+  const { status, money, keepableIdr } = context.booking;
   const { command, send } = useAction(context);
   const { control, handleSubmit, isEdited } = useRecordForm(
     z.object({ keptIdr: typedRupiah(keepableIdr), reason: fields.text(limits.noteLength) }),
@@ -40,7 +40,9 @@ export function CancelDialog({ context }: ActionProps): ReactElement {
         <AmountField
           control={control}
           name="keptIdr"
-          label={t('board.cancel.kept')}
+          label={t(
+            status === 'in_progress' ? 'board.cancel.kept' : 'board.cancel.keptForMaterials',
+          )}
           hint={t('board.cancel.keptHint', {
             received: format.rupiah(money.receivedIdr),
             most: format.rupiah(keepableIdr),

@@ -44,6 +44,9 @@ export function Remedy({ context, error, staffedJobs = [] }: Props): ReactElemen
     return <Notice tone="error" message={t('board.crew.taken', { job: name })} />;
   }
   const names = namesOf(booking.workers.filter(({ id }) => clash.workerIds.includes(id)));
+  if (action === 'finishJob' || action === 'settleDays') {
+    return <Notice tone="error" message={t('board.lastDay.clash', { names })} />;
+  }
   // Only Reschedule shows who is free on the days of a late start.
   const isLateStart = action === 'start' && job === context.job;
   return (

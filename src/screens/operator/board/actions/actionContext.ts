@@ -15,6 +15,7 @@ export const operatorActions = [
   'start',
   'finishJob',
   'extendJob',
+  'settleDays',
   'explainLabour',
   'proposeChange',
   'acceptChange',

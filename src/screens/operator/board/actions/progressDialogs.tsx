@@ -1,14 +1,15 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
-import { lastOf, workDaysOf } from '#contract';
+import { lastOf, daysPastEnd, workDaysOf, type CalendarDate } from '#contract';
 
-import { Notice } from '../../../../components/ui';
+import { Card, Notice, SwitchRow } from '../../../../components/ui';
 import { useSettings } from '../../../../store/queries/catalogue';
 import { useFormat } from '../../../../utils/format';
 import { useT } from '../../../../utils/i18n';
-import { crewOn, namesOf } from '../jobs';
+import { aboutJob, crewOn, namesOf } from '../jobs';
 import { ActionDialog } from './ActionDialog';
 import { jobInHand, type ActionProps } from './actionContext';
+import { LastDayField } from './LastDayField';
 import { useAction } from './useAction';
 import { useLaterJobs } from './useLaterJobs';
 import { useToday } from './useToday';
@@ -22,6 +23,7 @@ export function StartDialog({ context }: ActionProps): ReactElement {
   const today = useToday(booking.timeZone);
   const calendar = useSettings().data;
   const { moveLater, laterSwitch } = useLaterJobs(booking, job);
+  const [asPlanned, setAsPlanned] = useState(false);
   const crew = crewOn(booking, job);
   const lateDays =
     calendar && job.startDate < today && workDaysOf(today, job.workDays.length, calendar);
@@ -33,7 +35,7 @@ export function StartDialog({ context }: ActionProps): ReactElement {
       autoFocus
       message={t('board.start.message', { crew: namesOf(crew) || t('board.crew.nobody') })}
       disabled={crew.length === 0}
-      onSubmit={() => send({ action: 'start', jobId: job.id, moveLater })}
+      onSubmit={() => send({ action: 'start', jobId: job.id, moveLater, asPlanned })}
     >
       {crew.length < job.workerCount && (
         <Notice
@@ -47,6 +49,16 @@ export function StartDialog({ context }: ActionProps): ReactElement {
         />
       )}
       {lateDays && (
+        <Card list>
+          <SwitchRow
+            title={t('board.start.asPlanned', { start: format.date(job.startDate) })}
+            subtitle={t('board.start.asPlannedHint')}
+            value={asPlanned}
+            onChange={setAsPlanned}
+          />
+        </Card>
+      )}
+      {lateDays && !asPlanned && (
         <>
           <Notice
             tone="warning"
@@ -70,6 +82,11 @@ export function FinishDialog({ context }: ActionProps): ReactElement {
   const job = jobInHand(context);
   const { command, send } = useAction(context);
   const today = useToday(booking.timeZone);
+  const calendar = useSettings().data;
+  const overrun = calendar ? daysPastEnd(job, today, calendar) : [];
+  const [chosen, setChosen] = useState<CalendarDate>();
+  // A colleague may have added days since she chose.
+  const workedUntil = [job.endDate, ...overrun].find((day) => day === chosen);
 
   return (
     <ActionDialog
@@ -77,7 +94,7 @@ export function FinishDialog({ context }: ActionProps): ReactElement {
       command={command}
       autoFocus
       message={t('board.finish.message')}
-      onSubmit={() => send({ action: 'finishJob', jobId: job.id })}
+      onSubmit={() => send({ action: 'finishJob', jobId: job.id, workedUntil })}
     >
       {today < job.endDate && (
         <Notice
@@ -85,11 +102,40 @@ export function FinishDialog({ context }: ActionProps): ReactElement {
           message={t('board.finish.early', { end: format.date(job.endDate) })}
         />
       )}
-      {today > job.endDate && (
-        <Notice message={t('board.finish.late', { end: format.date(job.endDate) })} />
+      {overrun.length > 0 && (
+        <LastDayField
+          canWait
+          job={job}
+          overrun={overrun}
+          value={workedUntil}
+          onChange={setChosen}
+        />
       )}
       {booking.jobs.every((other) => other === job || other.state === 'finished') && (
-        <BalanceNotice context={context} />
+        <LooseEnds context={context} />
+      )}
+    </ActionDialog>
+  );
+}
+
+export function SettleDaysDialog({ context }: ActionProps): ReactElement {
+  const job = jobInHand(context);
+  const { command, send } = useAction(context);
+  const [workedUntil, setWorkedUntil] = useState<CalendarDate>();
+  return (
+    <ActionDialog
+      context={context}
+      command={command}
+      disabled={!workedUntil}
+      onSubmit={() => workedUntil && send({ action: 'settleDays', jobId: job.id, workedUntil })}
+    >
+      {job.unsettledDays && (
+        <LastDayField
+          job={job}
+          overrun={job.unsettledDays}
+          value={workedUntil}
+          onChange={setWorkedUntil}
+        />
       )}
     </ActionDialog>
   );
@@ -97,6 +143,8 @@ export function FinishDialog({ context }: ActionProps): ReactElement {
 
 export function CompleteDialog({ context }: ActionProps): ReactElement {
   const t = useT();
+  const format = useFormat();
+  const { booking, open } = context;
   const { command, send } = useAction(context);
   return (
     <ActionDialog
@@ -106,18 +154,39 @@ export function CompleteDialog({ context }: ActionProps): ReactElement {
       message={t('board.completeMessage')}
       onSubmit={() => send({ action: 'complete' })}
     >
-      {context.booking.jobs.some(({ state }) => state === 'planned') && (
+      {booking.jobs
+        .filter(({ state }) => state === 'started')
+        .map((job) => (
+          <Notice
+            key={job.id}
+            message={t('board.completeRunning', { end: format.date(job.endDate) })}
+            action={{
+              label: aboutJob(t('board.action.finishJob'), booking, job, format),
+              onPress: () => open('finishJob', job.id),
+            }}
+          />
+        ))}
+      {booking.jobs.some(({ state }) => state === 'planned') && (
         <Notice tone="warning" message={t('board.completeUnstarted')} />
       )}
-      <BalanceNotice context={context} />
+      <LooseEnds context={context} />
     </ActionDialog>
   );
 }
 
-function BalanceNotice({ context }: ActionProps): ReactElement | null {
+/** What is still open when the work ends. */
+function LooseEnds({ context }: ActionProps): ReactElement {
   const t = useT();
   const format = useFormat();
-  const { dueLaterIdr } = context.booking.money;
-  if (dueLaterIdr === 0) return null;
-  return <Notice message={t('board.completeBalance', { later: format.rupiah(dueLaterIdr) })} />;
+  const { money, deliveries } = context.booking;
+  return (
+    <>
+      {deliveries.some(({ state }) => state !== 'delivered') && (
+        <Notice tone="warning" message={t('board.completeUndelivered')} />
+      )}
+      {money.dueLaterIdr > 0 && (
+        <Notice message={t('board.completeBalance', { later: format.rupiah(money.dueLaterIdr) })} />
+      )}
+    </>
+  );
 }

@@ -81,6 +81,17 @@ export function StageNotice({ booking, open, tasks, mainTask }: Props): ReactEle
           message={t(`board.stage.${stage}`, figures)}
         />
       )}
+      {booking.jobs
+        .filter(({ allowedActions }) => allowedActions.includes('settleDays'))
+        .map((job) => (
+          <Notice
+            key={job.id}
+            tone="warning"
+            title={aboutJob(t('board.lastDay.open'), booking, job, format)}
+            message={t('workers.days.endedLate', { date: format.date(job.endDate) })}
+            action={buttonFor('settleDays', job.id)}
+          />
+        ))}
       {money.refundDueIdr > 0 && !tasks.some(({ kind }) => kind === 'refundDue') && (
         <Notice
           {...taskLooks.refundDue}
