@@ -1,4 +1,4 @@
-import type { BookingAction, EntryKind, JobState, Role } from '#contract';
+import type { BookingAction, CalendarDate, EntryKind, JobState, Role } from '#contract';
 
 /** What the server has acknowledged, as its users noted it. */
 export interface Acknowledged {
@@ -15,10 +15,15 @@ export interface Movement {
 
 export interface BookingRecord {
   customerId: string;
+  customerPhone: string;
   totalIdr: number;
+  depositIdr: number | null;
   /** `days` includes those added at no charge. */
   jobs: { id: string; days: number; state: JobState; workerId: string | null }[];
   changes: { id: string; status: 'pending' | 'accepted' | 'declined' | 'withdrawn' }[];
+  /** The sacks of cement that each one brings. */
+  deliveries: { id: string; sacks: number; isTicked: boolean }[];
+  timeOff: { workerId: string; day: CalendarDate; standInId: string }[];
   steps: { action: BookingAction; by: Role; moved: Movement[] }[];
   /** Cash has no upload. */
   payments: { id: string; uploadId: string | null }[];

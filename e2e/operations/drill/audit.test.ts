@@ -42,6 +42,12 @@ const harms = {
   [`insert into workerDays (workerId, day, bookingId, jobId)
     select workers.id, '2000-01-01', bookings.id, 'job' from workers, bookings limit 1`]:
     "worker's days",
+  [`update bookings set depositIdr = null`]: 'state',
+  [`update bookings set addedWhenPaidIdr = 0`]: 'status',
+  [`update users set phone = phone || '0' where name = 'Sample Caller'`]: 'account and address',
+  [`update bookings set deliveryNotes = null`]: 'deliveries',
+  [`delete from daysOff where ${one('daysOff')}`]: 'time off',
+  [`delete from workerDays where day in (select day from daysOff)`]: "stand-in's days",
   [`delete from notifications where ${one('notifications', 'bookingId is not null')}`]:
     'notifications',
   [`delete from notifications where ${one('notifications', "kind = 'message'")}`]: 'notifications',
@@ -76,6 +82,8 @@ it('passes a real drill, and fails each kind of harm', async () => {
       'withdrawChange',
       'extendJob',
       'finishJob',
+      'markDelivered',
+      'restaffDays',
     ]),
   );
   expect(await audit(db, photos, acknowledged)).toEqual([]);

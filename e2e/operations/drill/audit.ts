@@ -44,6 +44,7 @@ export async function audit(
     const compare = compareFor(`booking ${id}`);
     await auditBooking(db, id, record, compare);
     await auditWork(db, id, record, compare);
+    await auditTimeOff(db, record, compare);
     await auditLedger(db, id, record, compare);
     compare('export', exported.get(codes.get(id)), expectedOf(record).sums);
     const notices = notifications
@@ -103,10 +104,18 @@ async function auditBooking(db: Database, id: string, record: BookingRecord, com
   const expected = expectedOf(record);
   const booking = await db
     .selectFrom('bookings')
-    .select(['status', 'totalIdr', 'latestProof', ...sumColumns])
+    .select(['status', 'customerId', 'totalIdr', 'depositIdr', 'latestProof', ...sumColumns])
     .where('id', '=', id)
     .executeTakeFirst();
   compare('state', booking, expected.booking);
+
+  const accounts = await db
+    .selectFrom('users')
+    .leftJoin('addresses', 'addresses.userId', 'users.id')
+    .select(['users.id', 'addresses.city'])
+    .where('phone', '=', record.customerPhone)
+    .execute();
+  compare('account and address', accounts, [{ id: record.customerId, city: 'Jakarta' }]);
 
   const timeline = db.selectFrom('timelineEntries').select(['action', 'status']).orderBy('version');
   compare('timeline', await timeline.where('bookingId', '=', id).execute(), expected.timeline);
@@ -133,8 +142,12 @@ async function auditBooking(db: Database, id: string, record: BookingRecord, com
 }
 
 async function auditWork(db: Database, id: string, record: BookingRecord, compare: Compare) {
-  const booking = db.selectFrom('bookings').select('jobs').where('id', '=', id);
-  const jobs = (await booking.executeTakeFirst())?.jobs.map(({ id, workDays, state, stints }) => ({
+  const booking = await db
+    .selectFrom('bookings')
+    .select(['jobs', 'deliveryNotes'])
+    .where('id', '=', id)
+    .executeTakeFirst();
+  const jobs = booking?.jobs.map(({ id, workDays, state, stints }) => ({
     id,
     days: workDays.length,
     state,
@@ -142,8 +155,23 @@ async function auditWork(db: Database, id: string, record: BookingRecord, compar
   }));
   compare('jobs', jobs, record.jobs);
 
+  const ticks = Object.entries(booking?.deliveryNotes ?? {}).flatMap(([deliveryId, note]) =>
+    (note?.delivered?.lines ?? []).map(({ quantity }) => `${deliveryId} ${quantity}`),
+  );
+  const ticked = record.deliveries.filter(({ isTicked }) => isTicked);
+  compare('deliveries', ticks.sort(), ticked.map((one) => `${one.id} ${one.sacks}`).sort());
+
   const changes = db.selectFrom('changes').select(['id', 'status']).where('bookingId', '=', id);
   compare('changes', await changes.orderBy('createdAt').execute(), record.changes);
+}
+
+async function auditTimeOff(db: Database, record: BookingRecord, compare: Compare) {
+  for (const { workerId, day, standInId } of record.timeOff) {
+    const off = db.selectFrom('daysOff').select('day').where('workerId', '=', workerId);
+    compare('time off', await off.execute(), [{ day }]);
+    const held = db.selectFrom('workerDays').select('day').where('workerId', '=', standInId);
+    compare("stand-in's days", await held.execute(), [{ day }]);
+  }
 }
 
 async function auditChat(db: Database, id: string, messages: MessageRecord[], compare: Compare) {

@@ -1,5 +1,6 @@
 import { limits } from '#contract';
 
+import { newPhone } from '../support/business';
 import type { Acknowledged } from './acknowledged';
 import { startBooking, type Booking, type Cast } from './bookingSteps';
 import type { Target } from './target';
@@ -8,6 +9,7 @@ import { workOn } from './workSteps';
 type Way = (booking: Booking) => Promise<void>;
 
 const partIdr = 100_000;
+const sackIdr = 65_000;
 
 /** Each starts with a proof that waits, and ends with nothing owed by the customer. */
 const waysToPay: Way[] = [
@@ -92,21 +94,30 @@ export function bookingLoad(
     },
     async function cancelWhenPaid(booking) {
       await pay(booking);
-      await booking.cancel(operator);
+      const sacks = random(2) * (await workOn(booking, cast).deliver());
+      await booking.cancel(operator, sacks * sackIdr);
       await refundWhatIsDue(booking);
     },
-    async function complete(booking) {
+    async function changeWhenPaid(booking) {
       await pay(booking);
+      const { changeCement, deliver } = workOn(booking, cast);
+      await changeCement(operator, 6, 'accepted');
+      await refundWhatIsDue(booking);
+      await changeCement(customer, 14, 'accepted');
+      await deliver();
+      if (random(2) === 0) await booking.takeCash(booking.balanceIdr());
+    },
+    async function complete(booking) {
+      const { depositIdr } = booking.record;
+      await (depositIdr === null ? pay(booking) : booking.verify(depositIdr));
       const { startToday, extend, changeCement, finish, complete } = workOn(booking, cast);
       for (const job of booking.record.jobs.filter(({ workerId }) => workerId)) {
         await startToday(job);
         if (random(2) === 0) await extend(job);
         if (random(4) > 0) await finish(job);
       }
-      if (random(2) === 0) {
-        await changeCement(operator, 15, 'accepted');
-        await booking.takeCash(booking.balanceIdr());
-      }
+      if (random(2) === 0) await changeCement(operator, 15, 'accepted');
+      if (booking.balanceIdr() > 0) await booking.takeCash(booking.balanceIdr());
       await complete();
     },
     pay,
@@ -114,12 +125,32 @@ export function bookingLoad(
 
   return async () => {
     const booking = await startBooking(target, acknowledged, cast, 1 + random(3));
-    await booking.act(customer, { action: 'submit', expectedTotalIdr: booking.record.totalIdr });
     // One place stays free, for her next order.
     if (random(8) === 0 && ++unconfirmed < limits.unconfirmedOrders) return;
     await workOn(booking, cast).confirm();
     await change(booking);
     await booking.sendProof();
     await endings[random(endings.length)]!(booking);
+  };
+}
+
+/** Gives a function that takes one order by phone, on which the operator then does everything. */
+export function phoneLoad(
+  target: Target,
+  acknowledged: Acknowledged,
+  cast: Cast,
+): () => Promise<void> {
+  let taken = 0;
+  return async () => {
+    const booking = await startBooking(target, acknowledged, cast, 1 + (taken++ % 3), newPhone());
+    const { record, takeCash } = booking;
+    const { confirm, changeCement, deliver, extend, replaceSickWorker } = workOn(booking, cast);
+    await confirm();
+    await takeCash(record.depositIdr ?? record.totalIdr);
+    await deliver();
+    await changeCement(cast.operator, 12, 'accepted');
+    await deliver();
+    const job = record.jobs.at(-1)!;
+    await replaceSickWorker(job, await extend(job));
   };
 }

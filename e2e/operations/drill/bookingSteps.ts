@@ -20,6 +20,7 @@ import {
   type BookingRecord,
   type Movement,
 } from './acknowledged';
+import { depositOn } from './expected';
 import { WrongAnswer, type Target } from './target';
 
 export interface Cast {
@@ -32,13 +33,24 @@ export type Booking = Awaited<ReturnType<typeof startBooking>>;
 /** How a step is refused when it has been taken already. The audit then shows if it was. */
 const alreadyDone = ['INVALID_STATE', 'PROOF_DECIDED', 'CHANGE_OVERTAKEN'];
 export const reason = 'Agreed by phone';
+const callersAddress = {
+  label: 'Rumah',
+  line: 'Jl. Kenanga 7',
+  city: 'Jakarta',
+  lat: -6.2,
+  lng: 106.8,
+};
 
-/** Creates a draft, and gives its money steps. Each notes what was acknowledged. */
+/**
+ * Submits an order, and gives its money steps. Each notes what was acknowledged. With `callerPhone`,
+ * the operator takes it for someone who has no account.
+ */
 export async function startBooking(
   target: Target,
   acknowledged: Acknowledged,
   { customer, operator }: Cast,
   jobCount: number,
+  callerPhone?: string,
 ) {
   function write<Answer>(by: ApiUser, name: EndpointName, request: LooseRequest) {
     return target.write(async ({ url }, isRetry) => {
@@ -50,16 +62,24 @@ export async function startBooking(
   }
 
   const id = randomUUID();
-  const { tradeId, workerCount, days, ...order } = customer.order;
+  const { tradeId, workerCount, days, addressId, ...order } = customer.order;
   const job = { tradeId: tradeId!, workerCount: workerCount!, days: days! };
-  const draft = await write<BookingDetail>(customer, 'createBooking', {
-    body: { ...order, id, jobs: Array.from({ length: jobCount }, () => job) },
+  const author = callerPhone ? operator : customer;
+  const party = callerPhone
+    ? { customer: { phone: callerPhone, name: 'Sample Caller' }, address: callersAddress }
+    : { addressId };
+  const draft = await write<BookingDetail>(author, 'createBooking', {
+    body: { ...order, ...party, id, jobs: Array.from({ length: jobCount }, () => job) },
   });
   const record: BookingRecord = {
     customerId: customer.user.id,
+    customerPhone: callerPhone ?? customer.user.phone,
     totalIdr: draft.totalIdr,
+    depositIdr: depositOn(draft.totalIdr),
     jobs: draft.jobs.map(({ id }) => ({ id, days: job.days, state: 'planned', workerId: null })),
     changes: [],
+    deliveries: [{ id: 'first', sacks: order.materials![0]!.quantity, isTicked: false }],
+    timeOff: [],
     steps: [],
     payments: [],
     seenEntries: new Map(),
@@ -96,17 +116,22 @@ export async function startBooking(
     ];
   }
 
+  const submitted = await act(author, { action: 'submit', expectedTotalIdr: record.totalIdr });
+  if (callerPhone) record.customerId = submitted.customerId!;
+
   return {
+    id,
     record,
     job,
+    note,
     write,
     act,
     balanceIdr: () => balanceOf(movements()),
     hasTaken: (wanted: BookingAction) => record.steps.some(({ action }) => action === wanted),
 
-    cancel(by: ApiUser) {
-      const amountIdr = sumOf(movements(), 'charge') - sumOf(movements(), 'credit');
-      return act(by, { action: 'cancel', reason }, { kind: 'credit', amountIdr });
+    cancel(by: ApiUser, keptIdr = 0) {
+      const amountIdr = sumOf(movements(), 'charge') - sumOf(movements(), 'credit') - keptIdr;
+      return act(by, { action: 'cancel', reason, keptIdr }, { kind: 'credit', amountIdr });
     },
 
     async sendProof() {

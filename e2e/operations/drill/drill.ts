@@ -2,9 +2,10 @@ import { setTimeout as pause } from 'node:timers/promises';
 
 import type { ServerProcess, Settings } from '../../support/serverProcess';
 import { openBusiness, serve } from '../support/business';
-import { bookingLoad } from './bookingLoad';
+import { bookingLoad, phoneLoad } from './bookingLoad';
 import { chatLoad } from './chatLoad';
 import type { Acknowledged, MessageRecord } from './acknowledged';
+import { depositRule } from './expected';
 import { randomFor } from './random';
 import { targetOf, type Target } from './target';
 
@@ -70,7 +71,8 @@ async function gatherUsers(
   seed: number,
 ) {
   const { operator, addCustomer, openChat } = await openBusiness(server, settings);
-  const users: (() => Promise<void>)[] = [];
+  await operator.call('updateSettings', { body: { deposit: depositRule } });
+  const users = [phoneLoad(target, acknowledged, { operator, customer: await addCustomer() })];
   for (let index = 0; index < customers; index++) {
     const cast = { operator, customer: await addCustomer() };
     users.push(bookingLoad(target, acknowledged, cast, randomFor(seed, `customer ${index}`)));
