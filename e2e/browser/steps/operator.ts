@@ -109,6 +109,11 @@ export async function confirmWithSuggestedCrews(page: Page): Promise<void> {
   await submitDialog(page, 'Confirm booking');
 }
 
+export async function fillCrews(page: Page): Promise<void> {
+  await openAction(page, 'Suggest crews');
+  await submitDialog(page, 'Save');
+}
+
 export async function extendJob(page: Page, days: number, job?: string): Promise<void> {
   await openAction(page, on('Add days', job));
   await fillDialog(page, { 'Extra days': `${days}` });

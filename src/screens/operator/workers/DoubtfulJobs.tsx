@@ -6,7 +6,7 @@ import { Card, ListRow, Section } from '../../../components/ui';
 import { useFormat } from '../../../utils/format';
 import { useT } from '../../../utils/i18n';
 import { useAppNavigation } from '../../shared/useAppNavigation';
-import { customerOf } from './JobDays';
+import { customerOf } from '../customerOf';
 
 const shownAtFirst = 2;
 

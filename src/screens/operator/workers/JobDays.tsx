@@ -1,18 +1,15 @@
 import type { ReactElement } from 'react';
 
-import { firstOf, lastOf, type CalendarDate, type DaysOnJob, type WorkedOrder } from '#contract';
+import { firstOf, lastOf, type CalendarDate, type DaysOnJob } from '#contract';
 
 import { makeStyles, radius, spacing, touchTarget } from '../../../components/theme';
 import { Row, Text, Touchable } from '../../../components/ui';
 import { useFormat } from '../../../utils/format';
-import { useT, type Translate } from '../../../utils/i18n';
+import { useT } from '../../../utils/i18n';
 import { useAppNavigation } from '../../shared/useAppNavigation';
 import type { Named } from '../board/jobs';
+import { customerOf } from '../customerOf';
 import type { ChosenDay } from './StrikeDialog';
-
-export function customerOf({ customerName }: WorkedOrder, t: Translate): string {
-  return customerName ?? t('board.deletedCustomer');
-}
 
 interface Props {
   worker: Named;

@@ -12,7 +12,7 @@ import { jobInHand, type ActionProps } from './actionContext';
 import { LastDayField } from './LastDayField';
 import { useAction } from './useAction';
 import { useLaterJobs } from './useLaterJobs';
-import { useToday } from './useToday';
+import { useToday } from '../../../shared/useToday';
 
 export function StartDialog({ context }: ActionProps): ReactElement {
   const t = useT();

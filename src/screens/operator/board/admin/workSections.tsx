@@ -10,7 +10,8 @@ import { Card, Section, Stack, Text } from '../../../../components/ui';
 import { useSettings } from '../../../../store/queries/catalogue';
 import { useLanguage, useT } from '../../../../utils/i18n';
 import type { BookingPartProps } from '../actions/actionContext';
-import { useToday } from '../actions/useToday';
+import { useToday } from '../../../shared/useToday';
+import { customerOf } from '../../customerOf';
 import { staffableJobs } from '../jobs';
 import { ContactRow } from './ContactRow';
 import { JobActions } from './JobActions';
@@ -36,10 +37,7 @@ export function SummaryCard(parts: BookingPartProps): ReactElement {
         </JobSummary>
         {onlyJob && <JobActions {...parts} job={onlyJob} />}
       </Stack>
-      <ContactRow
-        name={booking.customerName ?? t('board.deletedCustomer')}
-        phone={booking.customerPhone}
-      />
+      <ContactRow name={customerOf(booking, t)} phone={booking.customerPhone} />
     </Card>
   );
 }
