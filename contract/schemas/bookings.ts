@@ -180,6 +180,8 @@ const assignedWorker = z.object({
   tradeId: z.string(),
   /** Hidden from the customer until the booking is paid. */
   phone: z.string().nullable(),
+  /** False once he no longer works for the firm. */
+  active: z.boolean(),
 });
 export type AssignedWorker = z.infer<typeof assignedWorker>;
 
@@ -231,7 +233,7 @@ export const bookingDetail = booking.extend({
   workers: z.array(assignedWorker),
   /** Workers from her earlier orders whom she asked for. It is a wish, and holds nobody. */
   requestedWorkerIds: z.array(z.string()),
-  requestedWorkers: z.array(assignedWorker.omit({ phone: true })),
+  requestedWorkers: z.array(assignedWorker.omit({ phone: true, active: true })),
   payments: z.array(payment),
   /** All the money that has arrived, short payments included. */
   receivedIdr: z.number(),

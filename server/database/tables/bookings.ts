@@ -77,7 +77,7 @@ interface BookingsTable extends Price, DepositTerms, Sums, Warranty {
   /** Everyone on any of its crews. */
   workerIds: JSONColumnType<string[]>;
   /** Those from her earlier orders whom she asked for. */
-  requestedWorkers: JSONColumnType<Omit<AssignedWorker, 'phone'>[]>;
+  requestedWorkers: JSONColumnType<Omit<AssignedWorker, 'phone' | 'active'>[]>;
   /** The day on which the last job was finished, or the order completed. */
   finishedOn: CalendarDate | null;
   /** How much of the labour that never came has been credited or explained. */

@@ -57,7 +57,7 @@ const related = [
   jsonArrayFrom(
     booking
       .selectFrom('workers')
-      .select(['workers.id', 'name', 'workers.tradeId', 'phone'])
+      .select(['workers.id', 'name', 'workers.tradeId', 'phone', 'active'])
       .where(isOneOf('workers.id', booking.ref('bookings.workerIds')))
       .orderBy('name'),
   ).as('workers'),

@@ -46,7 +46,8 @@ import { factsOf, progressOf, type BookingRow, type ListRow } from './rows';
 type EntryRow = Omit<Row<'timelineEntries'>, 'bookingId' | 'commandId' | 'orderStartDate'>;
 
 export interface DetailRow extends BookingRow {
-  workers: AssignedWorker[];
+  /** Inside JSON, SQLite gives a boolean as a number. */
+  workers: (Omit<AssignedWorker, 'active'> & { active: boolean | number })[];
   payments: PaymentRow[];
   ledger: LedgerRow[];
   timeline: EntryRow[];
@@ -167,7 +168,13 @@ export function presentDetail(
     problems,
     ratingComment: row.timeline.find(({ rating }) => rating !== null)?.note ?? null,
     allowedAftercare: allowedAftercare(role, facts),
-    workers: showsPhones ? row.workers : row.workers.map((worker) => ({ ...worker, phone: null })),
+    workers: row.workers.map(({ id, name, tradeId, phone, active }) => ({
+      id,
+      name,
+      tradeId,
+      phone: showsPhones ? phone : null,
+      active: Boolean(active),
+    })),
     requestedWorkerIds: row.requestedWorkers.map(({ id }) => id),
     requestedWorkers: row.requestedWorkers,
     payments: row.payments.map((payment) => presentPayment(services, payment)),
