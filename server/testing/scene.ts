@@ -33,7 +33,7 @@ export async function setScene({ server, operator, trade, cement, hire, addCusto
   });
 
   await operator.call('createMaterial', {
-    body: { name, unit: 'buah', priceIdr: 1, category: 'Pipa' },
+    body: { name: `Kran ${randomUUID()}`, unit: 'buah', priceIdr: 1, category: 'Pipa' },
   });
 
   const address = { label: secret, line: secret, city: 'Jakarta', lat: -6, lng: 107 };
