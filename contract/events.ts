@@ -40,4 +40,10 @@ export type ClientToServerEvents = {
 
 export type ServerToClientEvents = {
   [Name in keyof LiveEvents]: (payload: LiveEvents[Name]) => void;
+} & {
+  /**
+   * Sent on connecting to a socket whose `auth` has `reportQuiet: true`. It would have heard no event
+   * for this long, so whatever it has read since then is still current.
+   */
+  quiet: (report: { forMs: number }) => void;
 };

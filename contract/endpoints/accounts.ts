@@ -1,3 +1,5 @@
+import * as z from 'zod';
+
 import {
   codeAccepted,
   codeCheck,
@@ -17,6 +19,7 @@ import {
   user,
 } from '../schemas/accounts';
 import { pageOf, searchQuery } from '../schemas/fields';
+import { homeLists } from '../schemas/home';
 import { customers, everyone, operators, type EndpointTable } from './endpoint';
 
 export const accountEndpoints = {
@@ -33,8 +36,8 @@ export const accountEndpoints = {
     method: 'POST',
     path: '/auth/verify',
     access: 'public',
-    body: codeCheck,
-    response: codeAccepted,
+    body: codeCheck.extend({ withHome: z.boolean().optional() }),
+    response: codeAccepted.extend({ home: homeLists.optional() }),
   },
   signOut: {
     summary: 'End this session',

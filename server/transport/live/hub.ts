@@ -6,6 +6,7 @@ import type { Role } from '#contract';
 
 import type { Live, Signals } from '../../services';
 import { maxPayloadBytes } from '../validation';
+import { createQuiet } from './quiet';
 
 export interface SocketData {
   token: string;
@@ -47,6 +48,15 @@ export function createHub(): Hub {
   });
   const emitter = new EventEmitter();
 
+  const quiet = createQuiet();
+  emitter.on('changesMissed', quiet.heardEverywhere);
+  // A socket joins its rooms in this same turn, so no event falls between the two.
+  io.on('connection', (socket) => {
+    if (socket.handshake.auth.reportQuiet !== true) return;
+    const { userId, role } = socket.data;
+    socket.emit('quiet', { forMs: quiet.forMs([rooms.user(userId), rooms.role(role)]) });
+  });
+
   return {
     io,
     live: {
@@ -55,6 +65,7 @@ export function createHub(): Hub {
           ...userIds.filter((id) => id !== null).map(rooms.user),
           ...roles.map(rooms.role),
         ];
+        quiet.heardIn(audience);
         // To Socket.IO, no rooms at all means everyone.
         if (audience.length > 0) io.local.to(audience).emit<string>(event, payload);
       },

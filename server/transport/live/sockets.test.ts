@@ -1,8 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
 
+import { io } from 'socket.io-client';
 import { describe, expect, it } from 'vitest';
 
 import { day, minute } from '../../basics/time';
+import type { Audience } from '../../services';
 import { connectSocket, serverForTest, type TestServerOptions } from '../../testing';
 
 async function chat(options?: TestServerOptions) {
@@ -31,6 +34,32 @@ describe('connecting', () => {
 });
 
 describe('an event', () => {
+  it('that a socket came too late for shortens the quiet that it is told of', async () => {
+    const server = await serverForTest();
+    const [{ token, user }, stranger] = [await server.signIn(), await server.signIn()];
+    const { live, signals } = server.services;
+
+    /** Whether a socket that connects after this is told that it missed nothing. */
+    async function goesUnheard(happen: () => void): Promise<boolean> {
+      await sleep(500);
+      const before = performance.now();
+      happen();
+      const auth = { token, reportQuiet: true };
+      const socket = io(server.url, { auth, transports: ['websocket'], forceNew: true });
+      const { forMs } = await new Promise<{ forMs: number }>((told) => socket.once('quiet', told));
+      socket.close();
+      return forMs >= performance.now() - before;
+    }
+    const sendTo = (audience: Audience) => () => live.emit(audience, 'catalogue:changed', {});
+
+    expect(await goesUnheard(sendTo({ userIds: [stranger.user.id], roles: ['operator'] }))).toBe(
+      true,
+    );
+    expect(await goesUnheard(sendTo({ userIds: [user.id] }))).toBe(false);
+    expect(await goesUnheard(sendTo({ roles: ['customer'] }))).toBe(false);
+    expect(await goesUnheard(() => signals.send('changesMissed', {}))).toBe(false);
+  });
+
   it('reaches each socket of its audience once, and nobody when the audience is empty', async () => {
     const server = await serverForTest();
     const clients = [await server.signIn(), await server.signIn('operator'), await server.signIn()];

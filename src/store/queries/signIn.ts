@@ -6,8 +6,10 @@ import type { CodeChannel, Language, ResponseOf, ServerInfo } from '#contract';
 import { getLanguage } from '../../utils/i18n';
 import { createApi } from '../api/client';
 import type { SignOutReason } from '../session/account';
+import { uptimeMs } from '../session/uptime';
 import { useAccount } from '../session/useSession';
 import { deviceToken } from './deviceToken';
+import { showHome } from './home';
 import type { Command, Query } from './useApi';
 
 const visitorApi = createApi();
@@ -40,9 +42,13 @@ export function useSignIn(): Command<{ phone: string; code: string }> {
   const account = useAccount();
   return useMutation({
     async mutationFn(attempt) {
-      const answer = await visitorApi.verifyCode({ body: { ...attempt, ...(await thisDevice()) } });
+      const body = { ...attempt, ...(await thisDevice()), withHome: true };
+      const askedAt = uptimeMs();
+      const { token, user, home, ...answer } = await visitorApi.verifyCode({ body });
       await deviceToken.keep(answer.deviceToken);
-      await account.signIn({ token: answer.token, user: answer.user });
+      await account.signIn({ token, user }, ({ queries }) => {
+        if (home) showHome(queries, home, askedAt);
+      });
     },
   });
 }

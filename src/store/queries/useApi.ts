@@ -67,6 +67,15 @@ function fetchPage<Name extends ListName>(
 
 const firstPage: { cursor?: string; index: number } = { index: 0 };
 
+export function pagedKey<Name extends ListName>(name: Name, request: ApiRequest<Name>): QueryKey {
+  return [name, request, 'paged'];
+}
+
+/** A list as it is once its first page has come. */
+export function onePage<Item>(page: Page<Item>): Pages<Item> {
+  return { pages: [page], pageParams: [firstPage] };
+}
+
 function allItems<Item>({ pages }: Pages<Item>): Item[] {
   return pages.flatMap(({ items }) => items);
 }
@@ -79,7 +88,7 @@ export function usePagedQuery<Name extends ListName>(
 ): PagedQuery<ItemOf<Name>> {
   const { api } = useSession();
   return useInfiniteQuery({
-    queryKey: [name, request, 'paged'],
+    queryKey: pagedKey(name, request),
     queryFn({ client, queryKey, pageParam: { cursor, index }, signal }) {
       const limit = joinedLength(client.getQueryData(queryKey), index);
       return fetchPage(api, name, request, { cursor, limit }, signal);

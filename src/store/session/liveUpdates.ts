@@ -25,10 +25,10 @@ export function followLiveUpdates({ socket, queries, connection, closed }: Parts
   const stopWatchingMidnight = watchMidnight(() => refresh(...staleAfter('midnight')));
 
   // The server buffers nothing, so whatever happened while the socket was away must be fetched.
-  socket.once('connect', () => {
+  socket.once('connect', () => socket.on('connect', refreshAll));
+  socket.once('quiet', ({ forMs }) => {
     // The session has only just begun, so nothing else has had time to go out of date.
-    queries.refreshNow(...staleAfterSilence());
-    socket.on('connect', refreshAll);
+    if (forMs < queries.oldestReadMs()) refresh(...staleAfterSilence());
   });
   socket.on('resync', refreshAll);
 

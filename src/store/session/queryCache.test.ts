@@ -1,3 +1,5 @@
+import { QueryObserver } from '@tanstack/react-query';
+
 import { createQueryCache } from './queryCache';
 import { createUserStorage } from './userStorage';
 
@@ -16,4 +18,33 @@ test('a read that set off before a write never takes the place of its answer', a
 
   expect(queries.client.getQueryData(queryKey)).toEqual({ version: 2 });
   session.abort();
+});
+
+test('a burst of changes costs one read, and none that began after it is repeated', async () => {
+  jest.useFakeTimers();
+  const session = new AbortController();
+  const queries = createQueryCache(createUserStorage('sari', session.signal), session.signal);
+  const queryKey = ['getBooking', { params: { id: 'order' } }] as const;
+  const queryFn = jest.fn(() => new Promise((resolve) => setTimeout(resolve, 500, {})));
+  const open = () => new QueryObserver(queries.client, { queryKey, queryFn }).subscribe(() => {});
+  async function readsAfter(act: () => unknown): Promise<number> {
+    queryFn.mockClear();
+    act();
+    await jest.advanceTimersByTimeAsync(1_000);
+    return queryFn.mock.calls.length;
+  }
+  const change = () => queries.refresh('getBooking', queryKey);
+
+  let close = () => {};
+  expect(await readsAfter(() => [change(), (close = open())])).toBe(1);
+  expect(await readsAfter(change)).toBe(1);
+  close();
+  // A read that began before the last change may not show it.
+  expect(await readsAfter(() => [change(), (close = open()), change()])).toBe(2);
+  close();
+  // Nor may a write's answer, which drops the read.
+  const show = () => queries.show(queryKey, () => ({}));
+  expect(await readsAfter(() => [change(), open(), show()])).toBe(2);
+  session.abort();
+  jest.useRealTimers();
 });

@@ -1,9 +1,10 @@
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, type Query } from '@tanstack/react-query';
 
 import type { EndpointName } from '#contract';
 
 import { joinLaterPages, type Pages } from './pages';
 import { keepQueriesOnPhone } from './savedQueries';
+import { uptimeMs } from './uptime';
 import type { UserStorage } from './userStorage';
 
 /** A query's key is its endpoint's name and its request, so a name reaches all its queries. */
@@ -16,9 +17,17 @@ export interface QueryCache {
   show<Data>(key: QueryKey, update: (shown: Data | undefined) => Data): void;
   /** Fetches the matching queries again if they are on screen, and otherwise when next shown. */
   refresh(...keys: (QueryKey | EndpointName)[]): void;
-  /** Does not wait for a burst to end, and so spares the queries that start a moment later. */
-  refreshNow(...names: EndpointName[]): void;
   refreshAll(): void;
+  /** Takes an answer that was asked for before the session began, at this `uptimeMs()`. */
+  adopt(key: QueryKey, data: unknown, askedAt: number): void;
+  /** Whatever counts as current was asked for at most this long ago. */
+  oldestReadMs(): number;
+}
+
+interface Staleness {
+  queryKey: readonly unknown[];
+  /** Those that have begun to fetch afresh since, as a screen does when it opens. */
+  spared: Set<Query>;
 }
 
 /** A burst of live events costs one fetch. */
@@ -32,29 +41,43 @@ export function createQueryCache(storage: UserStorage, closed: AbortSignal): Que
       mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
-  const stale = new Map<string, readonly unknown[]>();
+  const stale = new Map<string, Staleness>();
+  let firstAskedAt = uptimeMs();
   let refreshTimer: ReturnType<typeof setTimeout> | undefined;
+
+  client.getQueryCache().subscribe((event) => {
+    if (event.type !== 'updated' || event.action.type !== 'fetch' || event.action.meta?.fetchMore)
+      return;
+    for (const { spared } of stale.values()) spared.add(event.query);
+  });
 
   function markStale(queryKey: readonly unknown[]): void {
     if (closed.aborted) return;
-    stale.set(JSON.stringify(queryKey), queryKey);
+    // At once, so that a spared fetch which is then dropped leaves its query stale.
+    void client.invalidateQueries({ queryKey, refetchType: 'none' });
+    stale.set(JSON.stringify(queryKey), { queryKey, spared: new Set() });
     refreshTimer ??= setTimeout(fetchStale, refreshGapMs);
   }
 
   function fetchStale(): void {
     refreshTimer = undefined;
-    for (const queryKey of stale.values()) void fetchAgain(queryKey);
+    // Several keys can reach one query, which is still fetched only once.
+    const outdated = [...stale.values()].flatMap(({ queryKey, spared }) =>
+      client.getQueryCache().findAll({ queryKey, predicate: (query) => !spared.has(query) }),
+    );
     stale.clear();
+    void fetchAgain(new Set(outdated));
   }
 
-  async function fetchAgain(queryKey: readonly unknown[]): Promise<void> {
+  async function fetchAgain(queries: Set<Query>): Promise<void> {
+    const predicate = (query: Query): boolean => queries.has(query);
     // A first fetch that is still under way may predate the change, and invalidating keeps it.
-    await client.cancelQueries({ queryKey });
+    await client.cancelQueries({ predicate });
     client.setQueriesData<Pages<unknown>>(
-      { queryKey, predicate: (query) => query.queryKey[2] === 'paged' },
+      { predicate: (query) => predicate(query) && query.queryKey[2] === 'paged' },
       (list) => (list && list.pages.length > 2 ? joinLaterPages(list) : undefined),
     );
-    await client.invalidateQueries({ queryKey });
+    await client.invalidateQueries({ predicate });
   }
 
   closed.addEventListener('abort', () => {
@@ -68,9 +91,16 @@ export function createQueryCache(storage: UserStorage, closed: AbortSignal): Que
     show(queryKey, update) {
       void client.cancelQueries({ queryKey, exact: true });
       client.setQueryData(queryKey, update);
+      // The write's answer may be older than a change that the dropped read would have shown.
+      const query = client.getQueryCache().find({ queryKey });
+      if (query) for (const { spared } of stale.values()) spared.delete(query);
     },
     refresh: (...keys) => keys.forEach((key) => markStale(typeof key === 'string' ? [key] : key)),
-    refreshNow: (...names) => names.forEach((name) => void fetchAgain([name])),
     refreshAll: () => markStale([]),
+    adopt(queryKey, data, askedAt) {
+      client.setQueryData(queryKey, data);
+      firstAskedAt = Math.min(firstAskedAt, askedAt);
+    },
+    oldestReadMs: () => uptimeMs() - firstAskedAt,
   };
 }

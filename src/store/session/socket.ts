@@ -25,7 +25,7 @@ export function createSocket({
   onRefused,
 }: SocketOptions): AppSocket {
   const socket: AppSocket = io(serverUrl, {
-    auth: { token },
+    auth: { token, reportQuiet: true },
     transports: ['websocket'],
     autoConnect: false,
     forceNew: true,

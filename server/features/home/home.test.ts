@@ -1,0 +1,31 @@
+import { expect, it } from 'vitest';
+
+import { minute } from '../../basics/time';
+import { openFirm } from '../../testing/firm';
+
+it("brings a customer's own Home with her sign-in, only if she asks, and never costs her the session", async () => {
+  const { server, customer, operator, addCustomer } = await openFirm();
+  const hers = await customer.book('submitted');
+  await (await addCustomer()).book('submitted');
+  async function signIn(phone: string, withHome?: boolean) {
+    server.clock.advance(30 * minute);
+    await server.anonymous.call('requestCode', { body: { phone } });
+    const code = server.codes.get(phone)!;
+    return server.anonymous.call('verifyCode', { body: { phone, code, withHome } });
+  }
+
+  const { home } = await signIn(customer.user.phone, true);
+  expect(home?.orders.items.map(({ id }) => id)).toEqual([hers.id]);
+  expect(home).toEqual({
+    trades: await customer.call('listTrades', {}),
+    commonJobs: await customer.call('listCommonJobs', {}),
+    activeOrders: await customer.call('listBookings', { query: { view: 'active' } }),
+    orders: await customer.call('listBookings', {}),
+  });
+  expect(await signIn(customer.user.phone)).not.toHaveProperty('home');
+  expect(await signIn(operator.user.phone, true)).not.toHaveProperty('home');
+
+  await server.services.db.schema.alterTable('commonJobs').renameTo('unreadable').execute();
+  const withoutHome = await signIn(customer.user.phone, true);
+  expect(Object.keys(withoutHome).sort()).toEqual(['deviceToken', 'token', 'user']);
+});
