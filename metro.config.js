@@ -1,5 +1,6 @@
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 const buildSettings = require('./scripts/phone/build-settings');
+const { precomputed, precomputedFiles } = require('./scripts/precomputed');
 
 // Metro does no tree shaking, so what a library re-exports and the app never calls is cut here.
 const UNUSED = [
@@ -30,6 +31,11 @@ function resolveRequest(context, moduleName, platform) {
 
 module.exports = mergeConfig(getDefaultConfig(__dirname), {
   // Babel writes the settings into the code, so code cached under other values must not be used.
-  cacheVersion: JSON.stringify(buildSettings.map((name) => process.env[name])),
+  // Nor must a precomputed file, once what it was worked out from has changed.
+  cacheVersion: JSON.stringify([
+    buildSettings.map((name) => process.env[name]),
+    precomputedFiles.map((file) => precomputed(file)),
+  ]),
+  transformer: { babelTransformerPath: require.resolve('./scripts/phone-transformer') },
   resolver: { resolveRequest },
 });

@@ -1,23 +1,31 @@
 import type { Plugin, Rolldown } from 'vite';
 
 /**
- * Puts prefetch links to a chunk, and to the chunks that it needs, in the page's `#prefetches`
+ * Puts prefetch links to some chunks, and to those that they need, in the page's `#prefetches`
  * template. A template is inert, so they take nothing from the first screen until they are used.
  */
-export function listPrefetches(chunkName: string): Plugin {
+export function listPrefetches(chunkNames: string[]): Plugin {
   let base = '';
   return {
     name: 'list-prefetches',
     apply: 'build',
     configResolved: (config) => void (base = config.base),
     transformIndexHtml(_html, { bundle = {}, chunk: entry }) {
-      const chunk = Object.values(bundle).find(
-        (file): file is Rolldown.OutputChunk => file.type === 'chunk' && file.name === chunkName,
-      );
-      if (!chunk || !entry) throw new Error(`The build has no chunk named ${chunkName}`);
-      const loaded = [entry.fileName, ...entry.imports];
-      const children = [chunk.fileName, ...chunk.imports]
-        .filter((file) => !loaded.includes(file))
+      const chunks = Object.values(bundle).filter((file) => file.type === 'chunk');
+      const wanted = chunks.filter(({ name }) => chunkNames.includes(name));
+      if (wanted.length < chunkNames.length || !entry)
+        throw new Error(`The build lacks a chunk of ${chunkNames.join(', ')}`);
+
+      function filesOf(starts: Rolldown.OutputChunk[]): Set<string> {
+        const files = new Set(starts.map(({ fileName }) => fileName));
+        for (const file of files)
+          chunks.find(({ fileName }) => fileName === file)?.imports.forEach((it) => files.add(it));
+        return files;
+      }
+
+      const loaded = filesOf([entry]);
+      const children = [...filesOf(wanted)]
+        .filter((file) => !loaded.has(file))
         .map((file) => ({
           tag: 'link',
           attrs: { rel: 'prefetch', href: base + file, crossorigin: true },

@@ -1,18 +1,24 @@
+import { createRequire } from 'node:module';
 import { resolve } from 'node:path';
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
 import { compression } from 'vite-plugin-compression2';
 import { listPrefetches } from './listPrefetches.mts';
+import { splitMessages } from './splitMessages.mts';
 import { subsetIcons } from './subsetIcons.mts';
+
+const { precomputed } = createRequire(import.meta.url)('../scripts/precomputed.js') as {
+  precomputed(file: string): string | undefined;
+};
 
 const fromProject = (path: string): string => resolve(import.meta.dirname, '..', path);
 
 const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
 const iconFolders = ['src', 'contract', 'node_modules/react-native-paper/src/components'];
 
-// Unless they are known to be free of side effects, importing one part of the kit through its
-// index would put all of it, and the list library, on the first screen.
-const pureModules = /[\\/](src[\\/]components|@shopify[\\/]flash-list)[\\/].*\.(tsx?|js)$/;
+// Unless they are known to be free of side effects, importing one part of the kit or the contract
+// through its index would put all of it, and the list library, on the first screen.
+const pureModules = /[\\/](contract|src[\\/]components|@shopify[\\/]flash-list)[\\/].*\.(tsx?|js)$/;
 
 const unusedModules = [
   // Every list here is a FlashList.
@@ -29,7 +35,9 @@ export default defineConfig(({ mode }) => ({
   plugins: [
     react(),
     subsetIcons(iconFolders.map(fromProject)),
-    listPrefetches('CustomerNavigator'),
+    splitMessages(fromProject('src/utils/i18n'), ['src', 'contract'].map(fromProject)),
+    { name: 'precompute', apply: 'build', enforce: 'pre', load: precomputed },
+    listPrefetches(['openSession', 'CustomerNavigator']),
     compression({ algorithms: ['gzip', 'brotliCompress'] }),
   ],
   define: { __DEV__: JSON.stringify(mode === 'development'), global: 'globalThis' },

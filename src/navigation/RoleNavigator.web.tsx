@@ -5,6 +5,7 @@ import type { Role } from '#contract';
 import { TilesContext } from '../components/platform/tiles.web';
 import { ErrorState, Screen, Skeleton } from '../components/ui';
 import { useServerInfo } from '../store/queries/signIn';
+import type { LoadSession } from '../store/session/account';
 
 // One download a role, so nobody pays for another's screens and none is missing once offline.
 const downloads: Record<Role, () => Promise<ReactElement>> = {
@@ -14,36 +15,46 @@ const downloads: Record<Role, () => Promise<ReactElement>> = {
   operator: async () => createElement((await import('./OperatorNavigator')).OperatorNavigator),
 };
 
+const navigators: Partial<Record<Role, ReactElement>> = {};
+
+async function download(role: Role): Promise<void> {
+  navigators[role] ??= await downloads[role]().catch(() => <Loading hasFailed />);
+}
+
+/** Sign-in needs neither the session nor the role's screens. They come side by side. */
+export const loadSession: LoadSession = async (role) => {
+  const [{ openSession }] = await Promise.all([
+    import('../store/session/openSession'),
+    download(role),
+  ]);
+  return openSession;
+};
+
 export function RoleNavigator({ role }: { role: Role }): ReactElement {
   const tiles = useServerInfo().data;
 
-  // Not `lazy`: Suspense holds its fallback for 300 ms, even when the screens come from the cache.
-  const [navigators, setNavigators] = useState<Partial<Record<Role, ReactElement>>>({});
+  // A role can change within a session. Not `lazy`: Suspense holds its fallback for 300 ms.
+  const [downloaded, setDownloaded] = useState({ ...navigators });
+  const navigator = downloaded[role];
   useEffect(() => {
-    void downloads[role]()
-      .catch(() => <DownloadFailed />)
-      .then((navigator) => setNavigators((known) => ({ ...known, [role]: navigator })));
-  }, [role]);
+    if (!navigator) void download(role).then(() => setDownloaded({ ...navigators }));
+  }, [navigator, role]);
 
   // The next user starts at home, not at the address where this one left off.
   useEffect(() => () => window.history.replaceState(null, '', import.meta.env.BASE_URL), []);
 
-  return (
-    <TilesContext value={tiles}>
-      {navigators[role] ?? (
-        <Screen>
-          <Skeleton />
-        </Screen>
-      )}
-    </TilesContext>
-  );
+  return <TilesContext value={tiles}>{navigator ?? <Loading hasFailed={false} />}</TilesContext>;
 }
 
 /** A browser remembers a failed import, so only a reload tries it again. */
-function DownloadFailed(): ReactElement {
+export function Loading({ hasFailed }: { hasFailed: boolean }): ReactElement {
   return (
     <Screen>
-      <ErrorState error={{ code: 'NETWORK' }} onRetry={() => window.location.reload()} />
+      {hasFailed ? (
+        <ErrorState error={{ code: 'NETWORK' }} onRetry={() => window.location.reload()} />
+      ) : (
+        <Skeleton />
+      )}
     </Screen>
   );
 }

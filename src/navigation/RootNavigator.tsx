@@ -7,7 +7,7 @@ import { AccountProvider } from '../store/session/AccountProvider';
 import { useIsOffline, useUser } from '../store/session/useSession';
 import { Guarded } from './Guarded';
 import { IncomingLinksContext, useIncomingLinks } from './incomingLinks';
-import { RoleNavigator } from './RoleNavigator';
+import { Loading, loadSession, RoleNavigator } from './RoleNavigator';
 
 /** Sign-in stands outside the navigators, so a link opened while signed out is followed after it. */
 export function RootNavigator(): ReactElement {
@@ -15,6 +15,8 @@ export function RootNavigator(): ReactElement {
   return (
     <IncomingLinksContext value={links}>
       <AccountProvider
+        loadSession={loadSession}
+        loading={(hasFailed) => <Loading hasFailed={hasFailed} />}
         signedOut={
           <Guarded>
             <SignInScreen />

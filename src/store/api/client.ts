@@ -1,12 +1,8 @@
 import axios, { type AxiosError, type AxiosRequestConfig } from 'axios';
 
 import {
-  endpointNames,
-  endpoints,
   errorTable,
-  pathOf,
-  xlsxType,
-  type Endpoint,
+  fillPath,
   type EndpointName,
   type ErrorBody,
   type RequestOf,
@@ -16,6 +12,7 @@ import {
 import { appendFile, type LocalFile } from '../../utils/device/files';
 import { serverUrl } from '../../utils/device/serverUrl';
 import { ApiError } from './ApiError';
+import { routes } from './routes';
 
 export type ApiRequest<Name extends EndpointName> = RequestOf<Name, LocalFile>;
 
@@ -82,7 +79,7 @@ export function createApi({ token, closed, onError, onSettled }: ApiOptions = {}
   }
 
   const api: unknown = Object.fromEntries(
-    endpointNames.map((name) => [name, call.bind(null, name)]),
+    (Object.keys(routes) as EndpointName[]).map((name) => [name, call.bind(null, name)]),
   );
   return api as Api;
 }
@@ -92,15 +89,14 @@ function describeCall(
   { params, query, body, file }: AnyRequest,
   { signal, onProgress }: CallOptions = {},
 ): AxiosRequestConfig {
-  const { method, response }: Endpoint = endpoints[name];
+  const { method, path, download } = routes[name];
   return {
     method,
-    url: pathOf(name, params),
+    url: fillPath(path, params),
     params: query,
     data: file ? toForm(file, body) : body,
-    responseType:
-      response === xlsxType || response === 'application/pdf' ? 'arraybuffer' : undefined,
-    timeout: file || typeof response === 'string' ? fileTimeoutMs : callTimeoutMs,
+    responseType: download === 'bytes' ? 'arraybuffer' : undefined,
+    timeout: file || download ? fileTimeoutMs : callTimeoutMs,
     signal,
     onUploadProgress: onProgress && (({ progress }) => onProgress(progress ?? 0)),
   };

@@ -1,37 +1,43 @@
 import * as z from 'zod';
 import { createStore, type StoreApi } from 'zustand';
 
-import { languages, type SignedIn } from '#contract';
+import { languages, type Role, type SignedIn } from '#contract';
 
 import { watchConnection } from '../../utils/device/network';
 import { push } from '../../utils/device/push';
 import { deviceStorage } from '../../utils/device/storage';
 import { onLanguageChange, setLanguage } from '../../utils/i18n';
-import { openSession, type Session } from './openSession';
+import type { openSession, Session } from './openSession';
 import { createSavedSession } from './savedSession';
 import { createSignOuts } from './signOuts';
 import { storedValue } from './storedValue';
 
 export type AccountState =
   | { status: 'starting' }
+  /** The saved user's code is being loaded, or could not be. */
+  | { status: 'loading'; hasFailed: boolean }
   | { status: 'signedOut'; reason?: SignOutReason }
   | { status: 'signedIn'; session: Session };
 
 export type SignOutReason = 'asked' | 'expired' | 'deleted';
+
+/** Gets the code that a signed-in user needs, which a browser has to download. */
+export type LoadSession = (role: Role) => Promise<typeof openSession>;
 
 /** Who is using this phone. It holds one session at a time. */
 export interface Account {
   state: StoreApi<AccountState>;
   /** Restores the saved session. The function it returns stops the app, erasing nothing. */
   start(): () => void;
-  signIn(signedIn: SignedIn): Promise<void>;
+  /** `prepare` is given the session before any screen is. */
+  signIn(signedIn: SignedIn, prepare: (session: Session) => void): Promise<void>;
   /** With a token, it ends only that session: a late answer must not sign out the next user. */
   signOut(reason: SignOutReason, token?: string): void;
 }
 
 const languageFormat = { schema: z.enum(languages).nullable(), upgrades: [] };
 
-export function createAccount(): Account {
+export function createAccount(load: LoadSession): Account {
   const state = createStore<AccountState>(() => ({ status: 'starting' }));
   const savedLanguage = storedValue(deviceStorage, 'language', null, languageFormat);
   const savedSession = createSavedSession();
@@ -43,8 +49,11 @@ export function createAccount(): Account {
     return current.status === 'signedIn' ? current.session : undefined;
   }
 
-  async function open(signedIn: SignedIn): Promise<void> {
-    const session = await openSession(signedIn, () => expire(signedIn.token));
+  async function open(signedIn: SignedIn, prepare?: (session: Session) => void): Promise<void> {
+    const openLoaded = await load(signedIn.user.role).catch(() => undefined);
+    if (!openLoaded) return state.setState({ status: 'loading', hasFailed: true }, true);
+    const session = await openLoaded(signedIn, () => expire(signedIn.token));
+    prepare?.(session);
     if (isStopped) session.close();
     else state.setState({ status: 'signedIn', session }, true);
   }
@@ -54,7 +63,10 @@ export function createAccount(): Account {
     if (language) setLanguage(language);
 
     const signedIn = await savedSession.read();
-    if (signedIn) return open(signedIn);
+    if (signedIn) {
+      state.setState({ status: 'loading', hasFailed: false }, true);
+      return open(signedIn);
+    }
     await savedSession.tidy();
     state.setState({ status: 'signedOut' }, true);
     if (!isStopped) finishSigningOut();
@@ -81,12 +93,12 @@ export function createAccount(): Account {
     };
   }
 
-  async function signIn(signedIn: SignedIn): Promise<void> {
+  async function signIn(signedIn: SignedIn, prepare: (session: Session) => void): Promise<void> {
     // There is a signal now, and the next user may never claim the phone's push token.
     finishSigningOut();
     // On a full phone the session still works, until the app is closed.
     await savedSession.save(signedIn).catch(() => undefined);
-    await open(signedIn);
+    await open(signedIn, prepare);
   }
 
   function signOut(reason: SignOutReason, token?: string): void {

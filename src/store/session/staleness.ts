@@ -1,5 +1,6 @@
-import { endpoints, type EndpointName, type Endpoints, type LiveEvents } from '#contract';
+import type { EndpointName, Endpoints, LiveEvents } from '#contract';
 
+import { routes } from '../api/routes';
 import type { QueryKey } from './queryCache';
 
 /** The queries that show one kind of record. `id` names the record, where the change does. */
@@ -159,6 +160,6 @@ export function staleAfter(change: Change | EndpointName, id?: string): QueryKey
 
 /** Whatever an event would have refreshed, had the socket been there to hear it. */
 export function staleAfterSilence(): EndpointName[] {
-  const events = (Object.keys(madeStale) as Change[]).filter((change) => !(change in endpoints));
+  const events = (Object.keys(madeStale) as Change[]).filter((change) => !(change in routes));
   return [...new Set(events.flatMap((event) => staleAfter(event)).map(([name]) => name))];
 }

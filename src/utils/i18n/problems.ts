@@ -2,7 +2,7 @@ import { useCallback } from 'react';
 import { readIssue } from '#contract';
 import { formatNumber } from '../format/numbers';
 import { useLanguage, useT } from './language';
-import { errors } from './messages';
+import { errors } from './messages/errors';
 
 function isKnownCode(code: unknown): code is keyof typeof errors.en {
   return typeof code === 'string' && Object.hasOwn(errors.en, code);
