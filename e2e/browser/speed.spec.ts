@@ -1,13 +1,15 @@
 import type { BrowserContext, Page, Request, Response } from '@playwright/test';
 
 import { button, describeJob, saveAddress, shown, submittedOrder } from './steps/customer';
-import { signIn } from './steps/signIn';
+import { askForCode, signIn } from './steps/signIn';
+import { waitsByCommonJob, waitsByTrade, waitsToHome } from './steps/waits';
 import { demoPhones } from '../support/apiUser';
 import { deskSize, phoneSize } from './support/device';
 import { startMeter } from './support/meter';
 import { expect, test } from './support/test';
+import { watchWaits } from './support/waits';
 
-const firstVisitBytes = 500_000;
+const firstVisitBytes = 320_000;
 const laterVisitBytes = 5_000;
 
 async function openSignIn(context: BrowserContext, url: string): Promise<Response[]> {
@@ -24,7 +26,7 @@ async function openSignIn(context: BrowserContext, url: string): Promise<Respons
 
 // Over plain HTTP, browsers accept Brotli only from localhost.
 for (const encoding of ['br', 'gzip']) {
-  test(`sign-in takes at most 500 kB as ${encoding}, and next to nothing the second time`, async ({
+  test(`sign-in takes at most 320 kB as ${encoding}, and next to nothing the second time`, async ({
     browser,
     server,
   }) => {
@@ -164,6 +166,54 @@ test('a change made before the socket first connects is shown, and costs one mor
   await expect
     .poll(async () => (await downloads(page)).match(/catalogue\/trades/g))
     .toHaveLength(2);
+});
+
+function recordCalls(page: Page): string[] {
+  const calls: string[] = [];
+  page.on('request', (request) => {
+    const { pathname, search } = new URL(request.url());
+    if (request.resourceType() === 'xhr') calls.push(pathname + search);
+  });
+  return calls;
+}
+
+test('Home is one round trip from the code, and an order two waits from Home', async ({
+  visitor,
+}) => {
+  test.slow();
+  const { page } = await visitor();
+  const count = await watchWaits(page);
+  const commonJob = /^Leaking tap, /;
+  await askForCode(page, demoPhones.customer);
+  const calls = recordCalls(page);
+  expect(await waitsToHome(page, count, () => button(page, 'Sign in').click(), commonJob)).toBe(1);
+  // The socket has connected since, and was told that it had missed nothing.
+  await expect.poll(() => calls).toContain('/me');
+  expect(await waitsByTrade(page, count)).toBe(2);
+  expect(calls.filter((call) => call.startsWith('/catalogue/common-jobs'))).toEqual([]);
+
+  await page.goto('/app/');
+  expect(await waitsByCommonJob(page, count, commonJob)).toBe(2);
+});
+
+test('the Orders list crosses the wire in 4 kB', async ({ apiUser, signedIn }) => {
+  const customer = await apiUser('customer');
+  const { page } = await signedIn(customer, { path: 'icon.svg' });
+  const listed = page.waitForResponse(/\/bookings$/);
+  await page.goto('/app/orders');
+  const response = await listed;
+  expect((await response.body()).length).toBeGreaterThan(10_000);
+  expect((await response.request().sizes()).responseBodySize).toBeLessThanOrEqual(4_000);
+});
+
+test('a session whose code cannot be downloaded is kept, and opens on another try', async ({
+  signedIn,
+}) => {
+  const { page } = await signedIn('customer', { path: 'icon.svg' });
+  await page.route(/openSession/, (route) => route.abort(), { times: 1 });
+  await page.goto('/app/');
+  await button(page, 'Try again').click();
+  await expect(button(page, /^Mason/)).toBeVisible();
 });
 
 test('a list scrolled through four pages is brought up to date with two requests', async ({
