@@ -3,4 +3,5 @@ function leftOut(): never {
   throw new Error('This part of a library is left out of the web build.');
 }
 
-export { leftOut as default, leftOut as getAssetByID };
+export { leftOut as default, leftOut as getAssetByID, leftOut as getFetch };
+export const isFetchAdapter = (): boolean => false;

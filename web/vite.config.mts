@@ -26,6 +26,8 @@ const unusedModules = [
   './components/AnimatedSectionList.js',
   // The icon library's way to load fonts under Expo, which requires the whole of React Native.
   './asset-registry.js',
+  // axios takes XMLHttpRequest wherever there is one.
+  './fetch.js',
 ];
 
 export default defineConfig(({ mode }) => ({

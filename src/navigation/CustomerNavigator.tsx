@@ -42,15 +42,15 @@ const tabs: TabItem[] = [
 export function CustomerNavigator(): ReactElement {
   return (
     <RoleStack paths={paths} tabs={tabs}>
-      <Stack.Screen name="BookJob" component={BookJobScreen} />
-      <Stack.Screen name="AddMaterials" component={AddMaterialsScreen} />
-      <Stack.Screen name="PremiumServices" component={PremiumServicesScreen} />
-      <Stack.Screen name="Review" component={ReviewScreen} />
-      <Stack.Screen name="Order" component={OrderScreen} />
-      <Stack.Screen name="Addresses" component={AddressesScreen} />
-      <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
-      <Stack.Screen name="NewConsultation" component={NewConsultationScreen} />
-      <Stack.Screen name="Chat" component={CustomerChatScreen} />
+      <Stack.Screen name="BookJob" getComponent={() => BookJobScreen} />
+      <Stack.Screen name="AddMaterials" getComponent={() => AddMaterialsScreen} />
+      <Stack.Screen name="PremiumServices" getComponent={() => PremiumServicesScreen} />
+      <Stack.Screen name="Review" getComponent={() => ReviewScreen} />
+      <Stack.Screen name="Order" getComponent={() => OrderScreen} />
+      <Stack.Screen name="Addresses" getComponent={() => AddressesScreen} />
+      <Stack.Screen name="DeleteAccount" getComponent={() => DeleteAccountScreen} />
+      <Stack.Screen name="NewConsultation" getComponent={() => NewConsultationScreen} />
+      <Stack.Screen name="Chat" getComponent={() => CustomerChatScreen} />
     </RoleStack>
   );
 }

@@ -18,7 +18,7 @@ import type { TabItem } from './tabs';
 interface Props {
   paths: RolePaths;
   tabs: TabItem[];
-  /** The role's own `Stack.Screen`s. */
+  /** The role's own `Stack.Screen`s. By `getComponent`, a phone loads each when it is opened. */
   children: ReactNode;
 }
 
@@ -51,8 +51,8 @@ export function RoleStack({ paths, tabs, children }: Props): ReactElement {
             </BesideRail>
           )}
         >
-          <Stack.Screen name="Notifications" component={NotificationsScreen} />
-          <Stack.Screen name="Privacy" component={PrivacyScreen} />
+          <Stack.Screen name="Notifications" getComponent={() => NotificationsScreen} />
+          <Stack.Screen name="Privacy" getComponent={() => PrivacyScreen} />
           {children}
         </Stack.Group>
       </Stack.Navigator>

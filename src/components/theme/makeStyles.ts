@@ -1,14 +1,14 @@
 import { StyleSheet, type ImageStyle, type TextStyle, type ViewStyle } from 'react-native';
 import { useTheme } from './ThemeProvider';
-import { darkTheme, lightTheme, type Theme } from './themes';
+import type { Theme } from './themes';
 
-/** Makes a hook for styles that depend on the theme. Both sheets are built once, never per render. */
+/** Makes a hook for styles that depend on the theme. Each sheet is built when first drawn. */
 export function makeStyles<Styles extends Record<string, ViewStyle | TextStyle | ImageStyle>>(
   describe: (theme: Theme) => Styles,
 ): () => Readonly<Styles> {
-  const light = StyleSheet.create(describe(lightTheme));
-  const dark = StyleSheet.create(describe(darkTheme));
+  const sheets: { light?: Readonly<Styles>; dark?: Readonly<Styles> } = {};
   return function useStyles() {
-    return useTheme().dark ? dark : light;
+    const theme = useTheme();
+    return (sheets[theme.dark ? 'dark' : 'light'] ??= StyleSheet.create(describe(theme)));
   };
 }
