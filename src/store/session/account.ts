@@ -118,7 +118,8 @@ export function createAccount(load: LoadSession): Account {
 
   /** A late 401 ends only its own session, and says nothing once that has ended. */
   function expire(token: string): void {
-    if (currentSession()?.token === token) signOut('expired');
+    const session = currentSession();
+    if (session?.token === token) signOut(session.deletion.isUnanswered() ? 'deleted' : 'expired');
   }
 
   return { state, start, signIn, signOut };

@@ -9,6 +9,7 @@ import { eraseLostChats } from '../chat/lostChats';
 import { createDraft, type DraftStore } from '../draft/createDraft';
 import { createPlanDrafts, type PlanDrafts } from '../plans/createPlanDrafts';
 import { createConnection, type Connection } from './connection';
+import { createDeletion, type Deletion } from './deletion';
 import { followErasures } from './erasedCustomers';
 import { followLiveUpdates } from './liveUpdates';
 import { createProfile, type Profile } from './profile';
@@ -31,6 +32,7 @@ export interface Session {
   /** Unsent text, by the chat or form that it was typed in. */
   typedTexts: StoredState<Record<string, string | undefined>>;
   plans: PlanDrafts;
+  deletion: Deletion;
   close(): void;
 }
 
@@ -69,6 +71,7 @@ export async function openSession(
   const chats = createChats({ userId: user.id, api, socket, storage, keptPhotos });
   const typedTexts = createStoredState(storage, 'typed', {}, typedFormat);
   const plans = createPlanDrafts(storage);
+  const deletion = createDeletion({ api, socket, storage, closed });
 
   await Promise.all([
     profile.state.restored,
@@ -77,6 +80,7 @@ export async function openSession(
     chats.restored,
     typedTexts.restored,
     plans.state.restored,
+    deletion.restored,
   ]);
   followLiveUpdates({ socket, queries, connection, closed });
   if (user.role === 'consultant')
@@ -101,6 +105,7 @@ export async function openSession(
     chats,
     typedTexts,
     plans,
+    deletion,
     close,
   };
 }
