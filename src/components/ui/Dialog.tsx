@@ -15,6 +15,7 @@ import { IconButton } from './IconButton';
 import { Row } from './Row';
 import { Stack } from './Stack';
 import { Text } from './Text';
+import { DialogToasts } from './Toast';
 
 const widths = { narrow: 420, usual: 520, wide: 820 };
 
@@ -97,6 +98,7 @@ export function Dialog({
           </View>
         </KeyboardAvoider>
       </View>
+      <DialogToasts />
     </DialogHost>
   );
 }

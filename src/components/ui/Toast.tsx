@@ -3,9 +3,13 @@ import {
   useCallback,
   useContext,
   useEffect,
+  useId,
+  useMemo,
   useState,
+  type Dispatch,
   type PropsWithChildren,
   type ReactElement,
+  type SetStateAction,
 } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -27,6 +31,19 @@ const keyboardClearance = 96;
 type Kind = keyof typeof kinds;
 type ShowToast = (message: string, kind?: Kind) => void;
 
+interface Toast {
+  message: string;
+  kind: Kind;
+}
+
+interface Staging {
+  toast?: Toast;
+  /** The open dialog that shows it. */
+  front?: string;
+  setStages: Dispatch<SetStateAction<string[]>>;
+}
+
+const StagingContext = createContext<Staging>({ setStages: () => {} });
 const ToastContext = createContext<ShowToast>(() => {
   throw new Error('useToast needs a ToastProvider above it');
 });
@@ -36,16 +53,14 @@ export function useToast(): ShowToast {
 }
 
 export function ToastProvider({ children }: PropsWithChildren): ReactElement {
-  const styles = useStyles();
-  const { ground } = useTheme();
-  const { bottom } = useSafeAreaInsets();
-  const keyboard = useKeyboardHeight();
-  const lift = Math.max(bottom + bottomClearance, keyboard + keyboardClearance);
-  const [toast, setToast] = useState<{ message: string; kind: Kind }>();
+  const [toast, setToast] = useState<Toast>();
+  const [stages, setStages] = useState<string[]>([]);
   const show = useCallback<ShowToast>(
     (message, kind = 'success') => setToast({ message, kind }),
     [],
   );
+  const front = stages.at(-1);
+  const staging = useMemo(() => ({ toast, front, setStages }), [toast, front]);
 
   useEffect(() => {
     if (!toast) return undefined;
@@ -56,18 +71,42 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
 
   return (
     <ToastContext value={show}>
-      {children}
-      <View role="status" style={[styles.stage, { bottom: lift }]}>
-        {toast && (
-          <Row style={styles.toast}>
-            <Icon name={kinds[toast.kind].icon} size={20} color={ground} />
-            <Text variant="label" style={{ color: ground }}>
-              {toast.message}
-            </Text>
-          </Row>
-        )}
-      </View>
+      <StagingContext value={staging}>
+        {children}
+        <Stage toast={front ? undefined : toast} />
+      </StagingContext>
     </ToastContext>
+  );
+}
+
+/** A dialog covers everything outside it, so the newest one shows the toasts while it is open. */
+export function DialogToasts(): ReactElement {
+  const id = useId();
+  const { toast, front, setStages } = useContext(StagingContext);
+  useEffect(() => {
+    setStages((stages) => [...stages, id]);
+    return () => setStages((stages) => stages.filter((other) => other !== id));
+  }, [id, setStages]);
+  return <Stage toast={front === id ? toast : undefined} />;
+}
+
+function Stage({ toast }: { toast: Toast | undefined }): ReactElement {
+  const styles = useStyles();
+  const { ground } = useTheme();
+  const { bottom } = useSafeAreaInsets();
+  const keyboard = useKeyboardHeight();
+  const lift = Math.max(bottom + bottomClearance, keyboard + keyboardClearance);
+  return (
+    <View role="status" style={[styles.stage, { bottom: lift }]}>
+      {toast && (
+        <Row style={styles.toast}>
+          <Icon name={kinds[toast.kind].icon} size={20} color={ground} />
+          <Text variant="label" style={{ color: ground }}>
+            {toast.message}
+          </Text>
+        </Row>
+      )}
+    </View>
   );
 }
 
