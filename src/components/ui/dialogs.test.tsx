@@ -1,10 +1,20 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import * as z from 'zod';
 import { fields } from '#contract';
-import { Dialog, FormDialog, FormField, OfflineContext, PhotoSourceDialog, SelectField } from '.';
+import {
+  Button,
+  Dialog,
+  FormDialog,
+  FormField,
+  OfflineContext,
+  PhotoSourceDialog,
+  SelectField,
+  ToastProvider,
+  useToast,
+} from '.';
 import { images } from '../../../e2e/native/support/images';
 import { phone } from '../../../e2e/native/support/phone';
 import { press, see, topDialog, until } from '../../../e2e/native/support/user';
@@ -130,4 +140,24 @@ test('when the camera is denied, the library is offered', async () => {
   await waitFor(() =>
     expect(onPicked).toHaveBeenCalledWith([expect.objectContaining({ type: 'image/jpeg' })]),
   );
+});
+
+test('a toast shows once, inside the dialog in front, and outlives it', async () => {
+  function Copier() {
+    const toast = useToast();
+    return <Button label="Copy" onPress={() => toast('Copied')} />;
+  }
+  const app = (visible: boolean) => (
+    <ToastProvider>
+      <Dialog visible={visible} title="Account" onDismiss={jest.fn()}>
+        <Copier />
+      </Dialog>
+    </ToastProvider>
+  );
+  await render(app(true));
+  await press('Copy');
+  expect(within(topDialog()!).getByText('Copied')).toBeOnTheScreen();
+  expect(screen.getAllByText('Copied', { includeHiddenElements: true })).toHaveLength(1);
+  await screen.rerender(app(false));
+  expect(screen.getByText('Copied')).toBeOnTheScreen();
 });
