@@ -1,6 +1,14 @@
 import * as z from 'zod';
 
-import { limits, materialLine, packageTerms, photoPath, place, pricedTrade } from '#contract';
+import {
+  jobPictures,
+  limits,
+  materialLine,
+  packageTerms,
+  photoPath,
+  place,
+  pricedTrade,
+} from '#contract';
 
 import type { StoredFormat } from '../session/storedValue';
 
@@ -46,6 +54,8 @@ const origin = z.object({
   kind: z.enum(['commonJob', 'earlierOrder']),
   /** Tells whether she has changed that content since. */
   fingerprint: z.string(),
+  /** The common job's, as she saw it on Home. */
+  picture: z.enum(jobPictures).optional().catch(undefined),
 });
 
 const leftOut = z.object({

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
-import { Button, Card, Screen, ScrollHere, Text } from '../../../components/ui';
+import { Screen, ScrollHere } from '../../../components/ui';
 import { hasEveryTrade } from '../../../store/draft/draftJobs';
 import { useDraft, useOrderKind, useUnsentPhotos } from '../../../store/draft/useDraft';
 import { useT } from '../../../utils/i18n';
@@ -9,11 +9,11 @@ import { useRefusedFields } from '../../shared/useRefusedFields';
 import { BookingSteps } from './BookingSteps';
 import { useCatalogueNotices } from './CatalogueNotices';
 import { DescriptionField, descriptionIssue, PhotosField } from './DescriptionFields';
-import { DraftSummary } from './DraftSummary';
 import { MaterialsAhead } from './FetchAhead';
 import { JobsFields, titleIssue } from './JobsFields';
 import { LeftOutNotice } from './LeftOutNotice';
 import { PremiumRow } from './PremiumRow';
+import { ReadyCard } from './ReadyCard';
 import { SameWorkersRow } from './SameWorkersRow';
 import { JobAddressField, StartDateField } from './SiteFields';
 import { SubtotalBar } from './SubtotalBar';
@@ -89,20 +89,10 @@ export function BookJobScreen({ route }: ScreenProps<'BookJob'>): ReactElement {
       {notices}
       <LeftOutNotice />
       {asksOnlySite ? (
-        <Card>
-          <DraftSummary caption={t(`draft.ready.${source}.caption`)} tone="trust" />
-          <Text variant="small" quiet>
-            {t('draft.readyHint')}
-            {source === 'earlierOrder' && ` ${t('draft.again.noPhotos')}`}
-          </Text>
-          <Button
-            compact
-            variant="outlined"
-            tone="trust"
-            label={t('draft.changeDetails')}
-            onPress={() => navigation.setParams({ details: true })}
-          />
-        </Card>
+        <ReadyCard
+          source={source}
+          onChangeDetails={() => navigation.setParams({ details: true })}
+        />
       ) : (
         <JobsFields
           tradeError={errorFor('trade')}

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { WorkTile } from '../../../components/booking/WorkTile';
+import { JobDrawing } from '../../../components/commonJobs/JobDrawing';
 import { IconTile, Row, Stack, Text } from '../../../components/ui';
-import type { Tone } from '../../../components/theme';
+import { useHasLargeText, type Tone } from '../../../components/theme';
 import { titleOf } from '../../../store/draft/draft';
 import { plannedJobsOf } from '../../../store/draft/draftJobs';
 import { useDraft } from '../../../store/draft/useDraft';
@@ -23,6 +24,8 @@ export function DraftSummary({
   const jobs = plannedJobsOf({ jobs: useDraft((draft) => draft.jobs) });
   const premiumPackage = useDraft((draft) => draft.premiumPackage);
   const materialCount = useDraft((draft) => draft.materials.length);
+  const picture = useDraft(({ origin }) => origin?.picture);
+  const hasLargeText = useHasLargeText();
   const [first, ...later] = jobs;
   const counts = [
     first && later.length === 0 ? format.crew(first) : t('jobs.count', { count: jobs.length }),
@@ -31,9 +34,15 @@ export function DraftSummary({
   const subject = first
     ? format.title({ title, jobs })
     : premiumPackage && format.name(premiumPackage);
+
+  function tile(): ReactElement {
+    if (picture && !hasLargeText) return <JobDrawing picture={picture} width={72} height={60} />;
+    return first ? <WorkTile jobs={jobs} /> : <IconTile icon="hammer-wrench" tone={tone} />;
+  }
+
   return (
     <Row gap="md">
-      {first ? <WorkTile jobs={jobs} /> : <IconTile icon="hammer-wrench" tone={tone} />}
+      {tile()}
       <Stack gap="none" grow>
         <Text variant="caption" bold tone={tone}>
           {caption}

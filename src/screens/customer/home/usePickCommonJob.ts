@@ -8,7 +8,7 @@ export function usePickCommonJob(): Starter<CommonJob> {
   const format = useFormat();
   const { start, question } = useStartCommonJob();
   return {
-    start: (job) => start({ title: format.name(job), jobs: job.jobs, materials: job.materials }),
+    start: (job) => start({ ...job, title: format.name(job) }),
     question,
   };
 }
