@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { button, field, saveAddress, submittedOrder } from './steps/customer';
+import { button, field, saveAddress, shown, submittedOrder } from './steps/customer';
 import { choose, dialog, dialogButton, entry, fillDialog, submitDialog } from './steps/operator';
 import { expect, test } from './support/test';
 
@@ -111,4 +111,19 @@ test('a firm with no common jobs leads with the free plan, and its search finds 
   await submittedOrder(customer, (await saveAddress(customer)).id);
   await expect(page.getByRole('heading', { name: 'Active orders' })).toBeVisible();
   await expect(search(page)).toHaveValue('');
+});
+
+test('a picked job names its materials, and packages go from the cheapest up', async ({
+  signedIn,
+}) => {
+  const { page } = await signedIn('newCustomer');
+  await button(page, /^Leaking tap/).click();
+  await expect(shown(page, 'ready-materials')).toContainText(/Water tap\s*1\spc/);
+  await page.goto('/app/book/premium');
+  await expect(page.getByRole('radio')).toHaveText([
+    /Rp250,000/,
+    /Rp350,000/,
+    /Rp750,000/,
+    /No premium/,
+  ]);
 });

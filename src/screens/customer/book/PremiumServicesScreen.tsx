@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 
+import type { PremiumPackage } from '#contract';
+
 import { ActionBar, EmptyState, QueryState, Screen, Stack, Text } from '../../../components/ui';
 import { hasEveryTrade } from '../../../store/draft/draftJobs';
 import { useDraft, useDraftStore } from '../../../store/draft/useDraft';
@@ -53,7 +55,7 @@ export function PremiumServicesScreen({ route }: ScreenProps<'PremiumServices'>)
             <>
               <Text quiet>{t('draft.premium.intro')}</Text>
               <Stack role="radiogroup" aria-label={t('draft.premium.title')}>
-                {offered.map((offer) => (
+                {cheapestFirst(offered).map((offer) => (
                   <PackageCard
                     key={offer.id}
                     offer={offer}
@@ -75,4 +77,9 @@ export function PremiumServicesScreen({ route }: ScreenProps<'PremiumServices'>)
       </QueryState>
     </Screen>
   );
+}
+
+/** Read down the screen, each package then shows what more money buys. */
+function cheapestFirst(packages: readonly PremiumPackage[]): PremiumPackage[] {
+  return [...packages].sort((a, b) => a.priceIdr - b.priceIdr);
 }
