@@ -35,4 +35,6 @@ export function NotePhotos({ photoUrls, sentAt, leads }: Props): ReactElement | 
   );
 }
 
-const styles = StyleSheet.create({ lead: { width: '100%', height: 200 } });
+const styles = StyleSheet.create({
+  lead: { width: '100%', height: 'auto', maxHeight: 320, aspectRatio: 4 / 3 },
+});

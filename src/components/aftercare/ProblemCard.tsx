@@ -69,9 +69,12 @@ function Step({
     <>
       <Divider />
       <Stack gap="sm">
-        <Text variant="small" quiet>
-          {`${heading} · ${format.dateTime(step.at)}`}
-        </Text>
+        <Row wrap justify="space-between" gap="xs">
+          <Text variant="label">{heading}</Text>
+          <Text variant="small" quiet>
+            {format.dateTime(step.at)}
+          </Text>
+        </Row>
         {step.text !== '' && <Text selectable>{step.text}</Text>}
         <NotePhotos photoUrls={step.photoUrls} sentAt={step.at} />
         {creditIdr !== null && (
@@ -81,6 +84,7 @@ function Step({
         )}
         {revisit && step.action === 'resolveProblem' && (
           <Button
+            compact
             variant="outlined"
             tone="trust"
             icon="calendar-refresh-outline"

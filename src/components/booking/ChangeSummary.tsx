@@ -42,7 +42,7 @@ export function ChangeSummary({ effect }: { effect: ChangeEffect }): ReactElemen
           key={line.materialId}
           label={format.name(line)}
           detail={fromTo(
-            format.quantity(line.quantityBefore),
+            ...(line.quantityBefore > 0 ? [format.quantity(line.quantityBefore)] : []),
             format.amount(line.quantityAfter, line.unit),
           )}
           value={signed(line.differenceIdr, format)}

@@ -24,7 +24,7 @@ export function CommonJobCard({
   return (
     <Touchable aria-label={`${name}, ${price}`} onPress={onPress} style={styles.card}>
       <JobDrawing picture={job.picture} height={cardPictureHeight} />
-      <Stack gap="none" justify="space-between" style={styles.caption}>
+      <Stack gap="none">
         <Text variant="label">{name}</Text>
         <Text variant="small" quiet tabular>
           {price}
@@ -50,8 +50,6 @@ export function CommonJobOutline(): ReactElement {
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, gap: spacing.xs, padding: spacing.xs, borderRadius: radius },
-  // It takes the spare height, so that a row's prices line up.
-  caption: { flexGrow: 1 },
   words: { height: 2 * typography.label.lineHeight },
   name: { width: '85%', height: spacing.md },
   price: { width: '60%', height: spacing.md },

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { radius, useTheme, type Tone } from '../theme';
+import { radius, spacing, useTheme, type Tone } from '../theme';
 import { Button, type ButtonProps } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Row';
@@ -19,6 +19,7 @@ interface Props {
   title?: string;
   tone?: Tone;
   icon?: IconName;
+  /** Make it outlined where the screen's main action can still be taken. */
   action?: ButtonProps;
   children?: ReactNode;
   testID?: string;
@@ -64,5 +65,5 @@ export function Notice({
 
 const styles = StyleSheet.create({
   notice: { borderRadius: radius },
-  action: { alignSelf: 'flex-start' },
+  action: { alignSelf: 'flex-start', marginTop: spacing.xs, paddingHorizontal: spacing.lg },
 });

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { useBackButton } from '../../components/platform/useBackButton';
 import { usePublicPage } from '../../components/platform/usePublicPage';
-import { ActionBar, Button, FormField, Notice, Screen } from '../../components/ui';
+import { ActionBar, Button, FormField, Notice, Row, Screen } from '../../components/ui';
 import { useSignOutReason } from '../../store/queries/signIn';
 import { useT } from '../../utils/i18n';
 import type { CodeRequests } from '../shared/account/useCodeRequests';
@@ -57,7 +57,16 @@ export function PhoneStep({ initialPhone, codes, onContinue }: Props): ReactElem
         autoComplete="tel"
         onSubmit={sendCode}
       />
-      <Button variant="text" label={t('auth.haveCode')} onPress={skipSending} />
+      <Row wrap justify="space-between">
+        <Button compact variant="text" label={t('auth.haveCode')} onPress={skipSending} />
+        <Button
+          compact
+          variant="text"
+          tone="neutral"
+          label={t('profile.privacy.title')}
+          onPress={privacy.open}
+        />
+      </Row>
       <DemoAccounts
         onChoose={(demoPhone) => {
           setValue('phone', demoPhone);
@@ -65,7 +74,6 @@ export function PhoneStep({ initialPhone, codes, onContinue }: Props): ReactElem
         }}
       />
       <LanguageSwitch />
-      <Button variant="text" label={t('profile.privacy.title')} onPress={privacy.open} />
     </Screen>
   );
 }

@@ -27,7 +27,7 @@ export function PinField({ pin, cityName }: Props): ReactElement {
   }
 
   return (
-    <Stack gap="sm">
+    <Stack gap="lg">
       {canLocate && (
         <Button
           variant="tonal"
@@ -59,7 +59,7 @@ export function PinField({ pin, cityName }: Props): ReactElement {
           tone="warning"
           title={t('address.farPin', { city: cityName })}
           message={t('address.farPinAdvice')}
-          action={{ label: t('address.clearPin'), onPress: pin.clear }}
+          action={{ variant: 'outlined', label: t('address.clearPin'), onPress: pin.clear }}
         />
       )}
     </Stack>

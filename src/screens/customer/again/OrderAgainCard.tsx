@@ -11,5 +11,7 @@ export function OrderAgainCard(): ReactElement | null {
   const latest = useBookings().data?.find(
     (order) => order.status === 'completed' && canOrderAgain(order),
   );
-  return latest ? <OrderAgain order={latest} subtitle={format.title(latest)} /> : null;
+  if (!latest) return null;
+  const subtitle = `${format.title(latest)} · ${format.shortDate(latest.startDate)}`;
+  return <OrderAgain order={latest} subtitle={subtitle} />;
 }

@@ -36,7 +36,8 @@ export function useCatalogueNotices(): ReactElement | undefined {
     ...tradeIds.flatMap((id) => missingFrom(trades, 'trade', id)),
     ...missingFrom(packages, 'package', packageId),
   ];
-  const noted = {
+  const noted: ButtonProps = {
+    variant: 'outlined',
     label: t('draft.review.noted'),
     onPress: () => draft.update({ priceChanges: [] }),
   };

@@ -17,7 +17,11 @@ export function LeftOutNotice(): ReactElement | null {
       tone="warning"
       title={t('draft.leftOut.title')}
       message={t('draft.leftOut.message')}
-      action={{ label: t('draft.review.noted'), onPress: () => store.update({ leftOut: [] }) }}
+      action={{
+        variant: 'outlined',
+        label: t('draft.review.noted'),
+        onPress: () => store.update({ leftOut: [] }),
+      }}
       testID="left-out"
     >
       {[...new Set(leftOut.map(({ reason }) => reason))].map((reason) => (

@@ -88,7 +88,7 @@ function UnaskedProof({ order, onUpload }: Props): ReactElement | null {
       <Notice
         title={t('orders.payment.lateTitle')}
         message={t(`orders.payment.${message}`)}
-        action={upload}
+        action={{ ...upload, variant: 'outlined' }}
       />
     );
   }

@@ -52,8 +52,10 @@ export function StatementSection({ order, onUpload }: Props): ReactElement | nul
       )}
       {mayHavePaidTwice && (
         <Button
+          compact
           needsConnection
           variant="text"
+          tone="neutral"
           label={t('orders.payment.another')}
           onPress={onUpload}
         />

@@ -91,11 +91,11 @@ export const aftercare = defineMessages({
       hideEarlier: 'Sembunyikan laporan sebelumnya',
     },
     warranty: {
-      until: 'Garansi sampai {{date}}',
+      until: 'Garansi s.d. {{date}}',
       ended: 'Garansi berakhir pada {{date}}',
       fromCompletion_one: 'Garansi {{count}} hari sejak pesanan selesai',
       fromCompletion_other: 'Garansi {{count}} hari sejak pesanan selesai',
-      within: 'Dalam masa garansi',
+      within: 'Masih garansi',
       outside: 'Di luar masa garansi',
     },
     problem: {

@@ -102,7 +102,7 @@ export const draft = defineMessages({
       address: 'No longer among your saved addresses:',
       noRoom: 'An order has no room for these as well, so please order them separately:',
     },
-    readyHint: 'Only the address and the start date are left to choose.',
+    readyHint: 'Just choose an address and a start date.',
     changeDetails: 'Change the details',
     materialCount_one: '{{count}}\u00a0material',
     materialCount_other: '{{count}}\u00a0materials',
@@ -128,8 +128,7 @@ export const draft = defineMessages({
       noneFound: 'No materials found',
       noneOffered: 'You can still book the workers alone.',
       noneChosen: 'No materials chosen',
-      noneChosenHint:
-        'Give a material a quantity and it appears here. Skip this step if you have your own.',
+      noneChosenHint: 'What you add appears here. Skip this step if you have your own materials.',
     },
     premium: {
       title: 'Premium services',
@@ -253,10 +252,10 @@ export const draft = defineMessages({
     },
     again: {
       action: 'Pesan lagi',
-      hint: 'Pekerjaan yang sama, dengan harga hari ini',
+      hint: 'Pekerjaan sama, harga hari ini',
       noPhotos: 'Foto sebelumnya tidak disalin.',
       sameWorkers: 'Minta tukang yang sama',
-      ifFree: '{{names}}, jika tersedia pada hari itu',
+      ifFree: '{{names}}, jika sedang tersedia',
     },
     steps: { job: 'Pekerjaan', materials: 'Material', review: 'Periksa' },
     subtotal: 'Subtotal',
@@ -291,7 +290,7 @@ export const draft = defineMessages({
       'Foto {{numbers}} belum bisa ditampilkan. Kami akan mengeceknya di langkah Periksa.',
     photosBlank_other:
       'Foto {{numbers}} belum bisa ditampilkan. Kami akan mengeceknya di langkah Periksa.',
-    replace: { title: 'Ganti pesanan yang sedang diisi?', keep: 'Jangan ganti' },
+    replace: { title: 'Ganti draf pesanan Anda?', keep: 'Jangan ganti' },
     ready: {
       plan: {
         caption: 'Dari rencana konsultan Anda',

@@ -25,7 +25,7 @@ export const jobs = defineMessages({
     count_other: '{{count}}\u00a0pekerjaan',
     heading_one: 'Pekerjaan',
     heading_other: 'Pekerjaan',
-    state: { planned: 'Belum dimulai', started: 'Sedang dikerjakan', finished: 'Selesai' },
+    state: { planned: 'Belum dimulai', started: 'Dikerjakan', finished: 'Selesai' },
     alongside: 'Bersamaan dengan pekerjaan di atas',
     wait_one: 'Setelah jeda {{count}} hari',
     wait_other: 'Setelah jeda {{count}} hari',
