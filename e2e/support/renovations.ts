@@ -40,9 +40,22 @@ export async function orderWithCement(
 }
 
 /** A consultant's plan for repainting a bedroom, with its sizes, submitted as it is. */
-export async function orderFromPlan(her: Customer, consultant: ApiUser): Promise<BookingDetail> {
+export async function orderFromPlan(
+  her: Customer,
+  consultant: ApiUser,
+  photoUrls: string[] = [],
+): Promise<BookingDetail> {
   const { id } = await her.call('createConsultation', { body: { topic: 'Kamar tidur' } });
   await consultant.call('actOnConsultation', { params: { id }, body: { action: 'claim' } });
+  const socket = await her.connect();
+  for (const photoUrl of photoUrls) {
+    await socket.call('message:send', {
+      clientId: crypto.randomUUID(),
+      consultationId: id,
+      photoUrl,
+    });
+  }
+  socket.close();
   const tradeId = await idOf(her, 'listTrades', 'Tukang Cat');
   const work = { title: 'Kamar tidur', jobs: [{ tradeId, workerCount: 1, days: 3 }] };
   const plan = await consultant.call('createPlan', {

@@ -116,6 +116,9 @@ export const accountWalks: Walk[] = [
       await go('addresses');
       await see(/Melati/);
       await stop('saved');
+      await tap('address.editNamed');
+      await stop('edit');
+      await tap('common.close');
       await tap('address.removeNamed');
       await stop('remove');
       await go('delete-account');

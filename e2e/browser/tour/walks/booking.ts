@@ -65,6 +65,9 @@ export const bookingWalks: Walk[] = [
       await page.goto('/app/');
       await see('home.draft.title');
       await stop('unfinished order');
+      await tap('common.discard');
+      await stop('discard');
+      await tap('common.close');
       await tap(/^(Painter|Tukang Cat)/);
       await stop('another trade');
     },
@@ -146,8 +149,9 @@ export const bookingWalks: Walk[] = [
       await see('draft.plan.notesCome');
       await stop('review');
       await tap('draft.review.editJob');
-      await fill('draft.description', 'Lewat pintu samping.');
+      await see('draft.addJob');
       await stop('several jobs');
+      await fill('draft.description', 'Lewat pintu samping.');
       await visit.go('book/review');
       await see('draft.plan.notesCome');
       await close(3, 12);
@@ -200,6 +204,9 @@ export const bookingWalks: Walk[] = [
       await tap('draft.toReview');
       await see('draft.own.payLater');
       await stop('again, review');
+      await tap('draft.review.submit');
+      await see('orders.next.awaitConfirmation');
+      await stop('submitted');
     },
   },
   {
@@ -229,6 +236,11 @@ export const bookingWalks: Walk[] = [
       await tap('draft.toReview');
       await see('draft.phoneIn.payLater');
       await stop('review');
+      await tap('draft.premium.add');
+      await stop('premium');
+      await tap('common.continue');
+      await tap('draft.review.editMaterials');
+      await stop('materials');
     },
   },
   {

@@ -82,6 +82,28 @@ export const homeWalks: Walk[] = [
       await go('book/review');
       await see('draft.review.emptyTitle');
       await stop('nothing to review');
+      await go('');
+      await tap(/^(Leaking tap|Keran bocor)/);
+      await see('draft.readyHint');
+      await stop('first order');
+    },
+  },
+  {
+    name: 'nothing-offered',
+    async run({ open, apiUser }) {
+      const operator = await apiUser('operator');
+      const body = { active: false };
+      for (const { id } of (await operator.call('listTrades', { query: {} })).items)
+        await operator.call('updateTrade', { params: { id }, body });
+      for (const { id } of (await operator.call('listPackages', { query: {} })).items)
+        await operator.call('updatePackage', { params: { id }, body });
+
+      const { see, go, stop } = await open('newCustomer');
+      await see('home.noTrades');
+      await stop('home');
+      await go('book/premium');
+      await see('draft.premium.emptyTitle');
+      await stop('no packages');
     },
   },
 ];

@@ -25,7 +25,7 @@ export const orderWalks: Walk[] = [
   {
     name: 'paying',
     async run({ open, apiUser }) {
-      const her = await apiUser('customer');
+      const [her, operator] = [await apiUser('customer'), await apiUser('operator')];
       const visit = await open(her, `orders/${await orderAt(her, 'awaitConfirmation')}`);
       const { page, tap, control, see, go, stop } = visit;
       await stop('submitted');
@@ -34,7 +34,8 @@ export const orderWalks: Walk[] = [
       await go(`orders/${await orderAt(her, 'payRest')}`);
       await see('orders.next.payRest');
       await stop('paid too little');
-      await go(`orders/${await orderAt(her, 'pay')}`);
+      const id = await orderAt(her, 'pay');
+      await go(`orders/${id}`);
       await stop('confirmed');
       await tap('orders.proof.upload');
       await choosePhoto(page, control('common.chooseFromLibrary'));
@@ -48,6 +49,17 @@ export const orderWalks: Walk[] = [
       await tap('common.close');
       await tap('orders.support.contact');
       await stop('support');
+
+      await operator.call('updateSettings', { body: { supportPhone: '021-5550123' } });
+      await operator.call('decidePayment', {
+        params: { id, paymentId: (await read(her, { id })).payments[0]!.id },
+        body: { status: 'rejected', note: 'Fotonya buram, jumlah transfernya tidak terbaca.' },
+      });
+      await go(`orders/${id}`);
+      await see('orders.next.payAgain');
+      await stop('proof rejected');
+      await tap('orders.support.contact');
+      await stop('support on a landline');
     },
   },
   {
@@ -138,6 +150,7 @@ export const orderWalks: Walk[] = [
       await see('orders.change.by.customer');
       await stop('request waits');
       await tap('orders.change.withdraw');
+      await stop('withdrawing');
       await tap('orders.change.withdrawChange.confirm');
       await see('orders.materials.action');
 
@@ -150,6 +163,7 @@ export const orderWalks: Walk[] = [
       await tap('orders.complete.notYet');
       await tap('orders.materials.action');
       await page.getByTestId('material-row').first().getByRole('button').last().click();
+      await stop('picking materials');
       await tap('common.done');
       await see('booking.change.newTotal');
       await stop('more materials');
@@ -166,9 +180,15 @@ export const orderWalks: Walk[] = [
       await tap('orders.change.accept');
       await stop('accepting');
 
-      await go(`orders/${(await orderFromPlan(her, await apiUser('consultant'))).id}`);
+      const photos = [await her.uploadPhoto(), await her.uploadPhoto()];
+      const planned = await orderFromPlan(her, await apiUser('consultant'), photos);
+      await go(`orders/${planned.id}`);
       await tap('orders.plan.showSizes');
+      await page.getByTestId('from-plan').scrollIntoViewIfNeeded();
       await stop('from a plan');
+      await go(`chats/${planned.consultationId}`);
+      await page.getByTestId('message').first().scrollIntoViewIfNeeded();
+      await stop('photos in the chat');
     },
   },
   {
