@@ -34,6 +34,7 @@ export function readyDraft(
 
 /** Ready content that she has only looked at is one tap away again, so it needs no question. */
 export function isWorthKeeping(draft: Draft): boolean {
+  if (draft.phoneIn?.address) return true;
   return hasDetails(draft) && draft.origin?.fingerprint !== fingerprintOf(draft);
 }
 
