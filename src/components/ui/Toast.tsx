@@ -5,6 +5,7 @@ import {
   useEffect,
   useId,
   useMemo,
+  useRef,
   useState,
   type Dispatch,
   type PropsWithChildren,
@@ -34,16 +35,18 @@ type ShowToast = (message: string, kind?: Kind) => void;
 interface Toast {
   message: string;
   kind: Kind;
+  /** The dialogs that were open when it was raised. A later one covers it. */
+  over: readonly string[];
 }
 
 interface Staging {
   toast?: Toast;
   /** The open dialog that shows it. */
   front?: string;
-  setStages: Dispatch<SetStateAction<string[]>>;
+  setDialogs: Dispatch<SetStateAction<string[]>>;
 }
 
-const StagingContext = createContext<Staging>({ setStages: () => {} });
+const StagingContext = createContext<Staging>({ setDialogs: () => {} });
 const ToastContext = createContext<ShowToast>(() => {
   throw new Error('useToast needs a ToastProvider above it');
 });
@@ -54,13 +57,17 @@ export function useToast(): ShowToast {
 
 export function ToastProvider({ children }: PropsWithChildren): ReactElement {
   const [toast, setToast] = useState<Toast>();
-  const [stages, setStages] = useState<string[]>([]);
+  const [dialogs, setDialogs] = useState<string[]>([]);
+  const open = useRef(dialogs);
+  useEffect(() => {
+    open.current = dialogs;
+  }, [dialogs]);
   const show = useCallback<ShowToast>(
-    (message, kind = 'success') => setToast({ message, kind }),
+    (message, kind = 'success') => setToast({ message, kind, over: open.current }),
     [],
   );
-  const front = stages.at(-1);
-  const staging = useMemo(() => ({ toast, front, setStages }), [toast, front]);
+  const front = toast?.over.filter((id) => dialogs.includes(id)).at(-1);
+  const staging = useMemo(() => ({ toast, front, setDialogs }), [toast, front]);
 
   useEffect(() => {
     if (!toast) return undefined;
@@ -79,14 +86,14 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
   );
 }
 
-/** A dialog covers everything outside it, so the newest one shows the toasts while it is open. */
+/** A dialog covers everything outside it, so it shows the toasts that are raised while it is in front. */
 export function DialogToasts(): ReactElement {
   const id = useId();
-  const { toast, front, setStages } = useContext(StagingContext);
+  const { toast, front, setDialogs } = useContext(StagingContext);
   useEffect(() => {
-    setStages((stages) => [...stages, id]);
-    return () => setStages((stages) => stages.filter((other) => other !== id));
-  }, [id, setStages]);
+    setDialogs((dialogs) => [...dialogs, id]);
+    return () => setDialogs((dialogs) => dialogs.filter((other) => other !== id));
+  }, [id, setDialogs]);
   return <Stage toast={front === id ? toast : undefined} />;
 }
 

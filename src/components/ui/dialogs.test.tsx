@@ -142,7 +142,7 @@ test('when the camera is denied, the library is offered', async () => {
   );
 });
 
-test('a toast shows once, inside the dialog in front, and outlives it', async () => {
+test('a toast shows once, in the dialog that was in front, and stays out of a later one', async () => {
   function Copier() {
     const toast = useToast();
     return <Button label="Copy" onPress={() => toast('Copied')} />;
@@ -160,4 +160,7 @@ test('a toast shows once, inside the dialog in front, and outlives it', async ()
   expect(screen.getAllByText('Copied', { includeHiddenElements: true })).toHaveLength(1);
   await screen.rerender(app(false));
   expect(screen.getByText('Copied')).toBeOnTheScreen();
+  await screen.rerender(app(true));
+  await see('Account');
+  expect(within(topDialog()!).queryByText('Copied')).toBeNull();
 });
