@@ -1,4 +1,12 @@
-import { button, choosePhoto, field, firstOpenDay, saveAddress, shown } from './steps/customer';
+import {
+  button,
+  choosePhoto,
+  field,
+  firstOpenDay,
+  saveAddress,
+  shown,
+  submittedOrder,
+} from './steps/customer';
 import { dialog, dialogButton, entry, submitDialog } from './steps/operator';
 import { expect, test } from './support/test';
 
@@ -67,4 +75,19 @@ test('the operator moves a trade, and an open Home follows', async ({ apiUser, s
   await button(desk, 'Move Electrician up').click();
   await submitDialog(desk, 'Save');
   await expect(trades).toContainText(['Electrician', 'Plumber']);
+});
+
+test('asking for more materials opens on what suits the order, and searches everything', async ({
+  apiUser,
+  signedIn,
+}) => {
+  const her = await apiUser('newCustomer');
+  const { id } = await submittedOrder(her, (await saveAddress(her)).id);
+  const { page } = await signedIn(her, { path: `orders/${id}` });
+  const rows = shown(page, 'material-row');
+  await button(page, 'Ask for more materials').click();
+  await expect(rows.filter({ hasText: 'Cement, 40 kg' })).toBeVisible();
+  await expect(rows.filter({ hasText: 'Breaker box' })).toHaveCount(0);
+  await dialog(page).getByRole('searchbox').fill('breaker');
+  await expect(rows.filter({ hasText: 'Breaker box' })).toBeVisible();
 });

@@ -11,14 +11,18 @@ import { useSearch } from './useSearch';
 
 interface Props {
   lines: readonly MaterialLine[];
+  /** Opens on what suits these trades. A search still looks through everything. */
+  tradeIds?: readonly string[];
   onChange: (line: MaterialLine) => void;
   onDismiss: () => void;
 }
 
-export function MaterialPicker({ lines, onChange, onDismiss }: Props): ReactElement {
+export function MaterialPicker({ lines, tradeIds, onChange, onDismiss }: Props): ReactElement {
   const t = useT();
   const search = useSearch();
-  const materials = useMaterials({ q: search.q });
+  const materials = useMaterials(
+    search.q ? { q: search.q } : { suits: tradeIds && [...new Set(tradeIds)].join() },
+  );
   const pictureOf = useMaterialPictures();
   return (
     <Dialog

@@ -28,6 +28,7 @@ export function MoreMaterialsDialog(props: OrderDialogProps): ReactElement {
       {isPicking && (
         <MaterialPicker
           lines={added}
+          tradeIds={props.order.jobs.map(({ tradeId }) => tradeId)}
           onChange={setLine}
           onDismiss={added.length > 0 ? () => setIsPicking(false) : props.onClose}
         />
