@@ -3,7 +3,7 @@ import {
   type MaterialDesignIconsIconName,
 } from '@react-native-vector-icons/material-design-icons';
 import glyphs from '@react-native-vector-icons/material-design-icons/glyphmaps/MaterialDesignIcons.json';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTheme, type Tone } from '../theme';
 
 /** Write names as whole string literals: the web build keeps only the icons that it finds in the source. */
@@ -16,8 +16,7 @@ interface Props {
   color?: string;
 }
 
-/** Always decorative: the words beside it, or its button's label, carry the meaning. */
-export function Icon({ name, size = 24, tone = 'neutral', color }: Props): ReactElement {
+function IconView({ name, size = 24, tone = 'neutral', color }: Props): ReactElement {
   const { tones } = useTheme();
   return (
     <MaterialDesignIcons
@@ -32,3 +31,6 @@ export function Icon({ name, size = 24, tone = 'neutral', color }: Props): React
     />
   );
 }
+
+/** Always decorative: the words beside it, or its button's label, carry the meaning. */
+export const Icon = memo(IconView);

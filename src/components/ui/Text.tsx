@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type TextProps, type TextStyle } from 'react-native';
 import { Text as PaperText } from 'react-native-paper';
-import { confinedTextScale, typography, useTheme, type TextVariant, type Tone } from '../theme';
+import { confinedTextScale, makeStyles, typography, type TextVariant, type Tone } from '../theme';
 
 interface Props extends Pick<
   TextProps,
@@ -34,8 +34,7 @@ export function Text({
   style,
   ...rest
 }: Props): ReactElement {
-  const theme = useTheme();
-  const ink = quiet ? theme.quietInk : theme.ink;
+  const inks = useInks();
   return (
     <PaperText
       {...rest}
@@ -43,7 +42,7 @@ export function Text({
       style={[
         styles.text,
         variants[variant],
-        { color: tone ? theme.tones[tone].main : ink },
+        inks[tone ?? (quiet ? 'quiet' : 'plain')],
         bold && styles.bold,
         tabular && styles.tabular,
         grow && styles.grow,
@@ -53,6 +52,12 @@ export function Text({
     />
   );
 }
+
+const useInks = makeStyles(({ ink, quietInk, tones }): Record<string, TextStyle> => ({
+  ...Object.fromEntries(Object.entries(tones).map(([name, { main }]) => [name, { color: main }])),
+  plain: { color: ink },
+  quiet: { color: quietInk },
+}));
 
 const variants = StyleSheet.create({ ...typography });
 

@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import {
   datePartsOf,
   formatAmount,
@@ -14,7 +13,7 @@ import {
   type Language,
   type WorkingHours,
 } from '#contract';
-import { translatorFor, useLanguage, useT, type Translate } from '../i18n';
+import { translatorFor, useLanguage, type Translate } from '../i18n';
 import * as dates from './dates';
 import type { Instant } from './dates';
 import { formatNumber, formatRupiah, formatTyped, formatUngrouped } from './numbers';
@@ -58,7 +57,8 @@ export interface Format {
   text: (indonesian: string, english: string | null | undefined) => string;
 }
 
-function createFormat(language: Language, t: Translate): Format {
+function createFormat(language: Language): Format {
+  const t = translatorFor(language);
   const nameOf = ({ name, nameEn }: Named): string => inLanguage(name, nameEn, language);
   const counts = ({ workerCount, days }: { workerCount: number; days: number }): string[] => [
     t('common.workers', { count: workerCount }),
@@ -95,15 +95,14 @@ function createFormat(language: Language, t: Translate): Format {
   };
 }
 
+const formats: Record<Language, Format> = { en: createFormat('en'), id: createFormat('id') };
+
 /** For a text that is sent to someone who may read another language than the user. */
 export function wordsIn(language: Language): { t: Translate; format: Format } {
-  const t = translatorFor(language);
-  return { t, format: createFormat(language, t) };
+  return { t: translatorFor(language), format: formats[language] };
 }
 
 /** Formats in the current language. None of it needs `Intl`, which varies from phone to phone. */
 export function useFormat(): Format {
-  const language = useLanguage();
-  const t = useT();
-  return useMemo(() => createFormat(language, t), [language, t]);
+  return formats[useLanguage()];
 }

@@ -1,17 +1,21 @@
 import type { TFunction } from 'i18next';
 import { useSyncExternalStore } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Language } from '#contract';
 import { i18n } from './setup';
 
 export type Translate = TFunction;
 
+const translators: Record<Language, Translate> = {
+  en: i18n.getFixedT('en'),
+  id: i18n.getFixedT('id'),
+};
+
 export function useT(): Translate {
-  return useTranslation().t;
+  return translators[useLanguage()];
 }
 
 export function translatorFor(language: Language): Translate {
-  return i18n.getFixedT(language);
+  return translators[language];
 }
 
 export function getLanguage(): Language {

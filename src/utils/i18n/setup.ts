@@ -1,5 +1,4 @@
 import { createInstance } from 'i18next';
-import { initReactI18next } from 'react-i18next';
 import type { Language } from '#contract';
 import { deviceLanguage } from '../device/language';
 import type { MessageTree } from './defineMessages';
@@ -20,7 +19,7 @@ export function messagesIn(language: Language): MessageTree {
 export const i18n = createInstance();
 
 // With its texts at hand, i18next is ready before this call returns.
-void i18n.use(initReactI18next).init({
+void i18n.init({
   resources: { en: { translation: messagesIn('en') }, id: { translation: messagesIn('id') } },
   lng: deviceLanguage(),
   fallbackLng: false,
