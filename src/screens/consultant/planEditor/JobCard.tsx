@@ -1,8 +1,9 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { measurementsInWords } from '#contract';
 
+import { linkInWords } from '../../../components/booking/JobList';
 import { tradeTone } from '../../../components/booking/tradeTone';
 import { spacing, useHasLargeText } from '../../../components/theme';
 import {
@@ -15,8 +16,8 @@ import {
   Stack,
   Text,
 } from '../../../components/ui';
-import { hasWork } from '../../../store/plans/draftJobs';
-import { withChanged, without } from '../../../store/plans/planDraft';
+import { hasWork, orBlank, withJobMoved } from '../../../store/plans/draftJobs';
+import { withChanged, without, type DraftJob } from '../../../store/plans/planDraft';
 import { readWorkItem } from '../../../store/plans/readWork';
 import { useFormat } from '../../../utils/format';
 import { useLanguage, useT } from '../../../utils/i18n';
@@ -24,19 +25,17 @@ import { JobCrew } from './JobCrew';
 import type { JobProps } from './sectionProps';
 import { OwnFigureFields, WorkItemFields } from './workFields';
 
-interface Props extends JobProps {
+interface Props extends Omit<JobProps, 'edit'> {
   /** How many jobs the plan has. */
   count: number;
   /** Gives the keyboard to the first work item that has no size, as it appears. */
   autoFocus: boolean;
-  onAddWork: () => void;
-  onMove: (by: -1 | 1) => void;
-  onRemove: () => void;
+  editJobs: (change: (jobs: DraftJob[]) => DraftJob[]) => void;
+  onAddWork: (job: Pick<DraftJob, 'key'>) => void;
 }
 
-/** Among several, a job stays folded until it needs something. Her own figures always show. */
-export function JobCard(props: Props): ReactElement {
-  const { figures, index, count, autoFocus, edit } = props;
+function JobCardView(props: Props): ReactElement {
+  const { figures, index, count, autoFocus, editJobs } = props;
   const { job, trade, lacksSize, tooLong } = figures;
   const t = useT();
   const format = useFormat();
@@ -49,6 +48,7 @@ export function JobCard(props: Props): ReactElement {
     trade: trade ? format.name(trade) : t('plan.jobs.noTrade'),
   });
   const firstToMeasure = autoFocus && job.workItems.find((item) => !readWorkItem(item).measured);
+  const edit: JobProps['edit'] = (change) => editJobs((jobs) => withChanged(jobs, job.key, change));
 
   return (
     <View role="group" aria-label={name} testID="plan-job">
@@ -92,14 +92,17 @@ export function JobCard(props: Props): ReactElement {
               onRemove={() => edit(({ workItems: all }) => ({ workItems: without(all, item.key) }))}
             />
           ))}
-        {isOpen && <JobCrew {...props} />}
+        {isOpen && <JobCrew {...props} edit={edit} />}
         {isOpen && !isAlone && <JobButtons {...props} name={name} />}
       </Card>
     </View>
   );
 }
 
-interface HeadingProps extends JobProps {
+/** Among several, a job stays folded until it needs something. Her own figures always show. */
+export const JobCard = memo(JobCardView);
+
+interface HeadingProps extends Pick<JobProps, 'figures' | 'index'> {
   name: string;
   isOpen: boolean;
   children: ReactElement;
@@ -113,8 +116,7 @@ function Heading({ figures, index, name, isOpen, children }: HeadingProps): Reac
   const { job, trade, measured } = figures;
   const jobs = [{ tradeId: '', items: measured.items, ownFigures: [] }];
   const work = measurementsInWords({ room: null, jobs }, language).jobs[0]?.lines.join('\n');
-  const wait = job.waitDays > 0 && t('jobs.wait', { count: job.waitDays });
-  const link = index > 0 && (job.alongside ? t('jobs.alongside') : wait);
+  const link = index > 0 && linkInWords(job, t);
   return (
     <Row gap="md" align="flex-start" style={styles.heading}>
       {trade && !hasLargeText && (
@@ -142,9 +144,12 @@ function Heading({ figures, index, name, isOpen, children }: HeadingProps): Reac
 }
 
 function JobButtons(props: Props & { name: string }): ReactElement {
-  const { figures, index, count, name, onAddWork, onMove, onRemove } = props;
+  const { figures, index, count, name, editJobs, onAddWork } = props;
+  const { job } = figures;
   const t = useT();
   const [isAsking, setIsAsking] = useState(false);
+  const move = (by: -1 | 1): void => editJobs((jobs) => withJobMoved(jobs, job.key, by));
+  const remove = (): void => editJobs((jobs) => orBlank(without(jobs, job.key)));
   return (
     <Row wrap gap="none" justify="space-between" padding="xs">
       <Button
@@ -153,25 +158,25 @@ function JobButtons(props: Props & { name: string }): ReactElement {
         tone="trust"
         icon="plus"
         label={t('plan.jobs.addWork')}
-        onPress={onAddWork}
+        onPress={() => onAddWork(job)}
       />
       <Row gap="none">
         <IconButton
           icon="arrow-up"
           label={t('plan.jobs.up', { name })}
           disabled={index === 0}
-          onPress={() => onMove(-1)}
+          onPress={() => move(-1)}
         />
         <IconButton
           icon="arrow-down"
           label={t('plan.jobs.down', { name })}
           disabled={index === count - 1}
-          onPress={() => onMove(1)}
+          onPress={() => move(1)}
         />
         <IconButton
           icon="trash-can-outline"
           label={t('plan.jobs.remove', { name })}
-          onPress={() => (hasWork(figures.job) ? setIsAsking(true) : onRemove())}
+          onPress={() => (hasWork(job) ? setIsAsking(true) : remove())}
         />
       </Row>
       <ConfirmDialog
@@ -180,7 +185,7 @@ function JobButtons(props: Props & { name: string }): ReactElement {
         title={t('plan.jobs.removeTitle')}
         message={t('plan.jobs.removeMessage', { name })}
         confirmLabel={t('common.remove')}
-        onConfirm={onRemove}
+        onConfirm={remove}
         onDismiss={() => setIsAsking(false)}
       />
     </Row>

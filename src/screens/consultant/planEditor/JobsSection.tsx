@@ -1,33 +1,32 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useCallback, useState, type ReactElement } from 'react';
 
 import { limits } from '#contract';
 
 import { Button, Section } from '../../../components/ui';
-import {
-  hasWork,
-  jobWithWork,
-  orBlank,
-  withJobMoved,
-  withWork,
-  type Work,
-} from '../../../store/plans/draftJobs';
-import { blankJob, withChanged, without, type DraftJob } from '../../../store/plans/planDraft';
+import { hasWork, jobWithWork, withWork, type Work } from '../../../store/plans/draftJobs';
+import { blankJob, withChanged, type DraftJob } from '../../../store/plans/planDraft';
+import type { JobFigures } from '../../../store/plans/planFigures';
 import { useT } from '../../../utils/i18n';
 import { JobCard } from './JobCard';
 import type { SectionProps } from './sectionProps';
 import { WorkItemPicker } from './WorkItemPicker';
 
-export function JobsSection({ draft, figures, edit, ...part }: SectionProps): ReactElement {
+interface Props extends SectionProps {
+  figures: JobFigures[];
+}
+
+function JobsSectionView({ figures, edit, ...part }: Props): ReactElement {
   const t = useT();
   /** With no key, the work goes to the job of its trade. */
   const [picking, setPicking] = useState<{ key?: string } | null>(null);
   // Until work items are added, the keyboard belongs to the chat beside the editor.
   const [isMeasuring, setIsMeasuring] = useState(false);
-  const firstToMeasure = isMeasuring && figures.jobs.find(({ lacksSize }) => lacksSize);
+  const firstToMeasure = isMeasuring && figures.find(({ lacksSize }) => lacksSize);
 
-  function editJobs(change: (jobs: DraftJob[]) => DraftJob[]): void {
-    edit(({ jobs }) => ({ jobs: change(jobs) }));
-  }
+  const editJobs = useCallback(
+    (change: (jobs: DraftJob[]) => DraftJob[]) => edit(({ jobs }) => ({ jobs: change(jobs) })),
+    [edit],
+  );
 
   function add(picked: Work[]): void {
     const key = picking?.key;
@@ -42,7 +41,7 @@ export function JobsSection({ draft, figures, edit, ...part }: SectionProps): Re
   return (
     <Section
       title={t('plan.jobs.title')}
-      description={draft.jobs.some(hasWork) ? undefined : t('plan.workItems.intro')}
+      description={figures.some(({ job }) => hasWork(job)) ? undefined : t('plan.workItems.intro')}
     >
       <Button
         variant="tonal"
@@ -51,24 +50,19 @@ export function JobsSection({ draft, figures, edit, ...part }: SectionProps): Re
         label={t('plan.workItems.add')}
         onPress={() => setPicking({})}
       />
-      {figures.jobs.map((job, index) => {
-        const { key } = job.job;
-        return (
-          <JobCard
-            key={key}
-            {...part}
-            figures={job}
-            index={index}
-            count={draft.jobs.length}
-            autoFocus={job === firstToMeasure}
-            edit={(change) => editJobs((jobs) => withChanged(jobs, key, change))}
-            onAddWork={() => setPicking({ key })}
-            onMove={(by) => editJobs((jobs) => withJobMoved(jobs, key, by))}
-            onRemove={() => editJobs((jobs) => orBlank(without(jobs, key)))}
-          />
-        );
-      })}
-      {draft.jobs.length < limits.jobs && (
+      {figures.map((job, index) => (
+        <JobCard
+          key={job.job.key}
+          {...part}
+          figures={job}
+          index={index}
+          count={figures.length}
+          autoFocus={job === firstToMeasure}
+          editJobs={editJobs}
+          onAddWork={setPicking}
+        />
+      ))}
+      {figures.length < limits.jobs && (
         <Button
           variant="text"
           icon="plus"
@@ -80,3 +74,5 @@ export function JobsSection({ draft, figures, edit, ...part }: SectionProps): Re
     </Section>
   );
 }
+
+export const JobsSection = memo(JobsSectionView);

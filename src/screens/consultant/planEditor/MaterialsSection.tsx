@@ -1,32 +1,24 @@
-import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo, useCallback, useState, type ReactElement } from 'react';
 
-import {
-  inUnits,
-  limits,
-  normMaterials,
-  type MaterialLine,
-  type UnavailableItems,
-} from '#contract';
+import { inUnits, normMaterials, type MaterialLine, type UnavailableItems } from '#contract';
 
-import { MaterialRow } from '../../../components/booking/MaterialRow';
-import { spacing } from '../../../components/theme';
 import { Button, Card, Notice, Section } from '../../../components/ui';
 import { hasCode } from '../../../store/api/ApiError';
 import { withMaterial } from '../../../store/plans/planDraft';
-import { isTooMuch, type PlanLine } from '../../../store/plans/planFigures';
+import type { PlanFigures } from '../../../store/plans/planFigures';
 import { useFormat } from '../../../utils/format';
 import { useLanguage, useT } from '../../../utils/i18n';
 import { CustomLineDialog } from '../../shared/CustomLineDialog';
 import { MaterialPicker } from '../../shared/MaterialPicker';
-import { BackToEstimate } from './BackToEstimate';
+import { PlanMaterial } from './PlanMaterial';
 import type { SectionProps } from './sectionProps';
 
 interface Props extends SectionProps {
+  figures: PlanFigures;
   sendError: unknown;
 }
 
-export function MaterialsSection({ figures, edit, onValidChange, sendError }: Props): ReactElement {
+function MaterialsSectionView({ figures, edit, onValidChange, sendError }: Props): ReactElement {
   const t = useT();
   const format = useFormat();
   const language = useLanguage();
@@ -37,23 +29,17 @@ export function MaterialsSection({ figures, edit, onValidChange, sendError }: Pr
     ? (sendError.details as UnavailableItems).items
     : [];
 
-  function setLine(line: MaterialLine): void {
-    edit((draft) => ({ materials: withMaterial(draft, line) }));
-  }
-
-  function followEstimate(id: string): void {
-    edit((draft) => ({ materials: draft.materials.filter(({ materialId }) => materialId !== id) }));
-  }
-
-  function problemOf(line: PlanLine): string | undefined {
-    const { materialId, quantity, unit } = line;
-    if (withdrawn.some(({ id }) => id === materialId)) return t('plan.materials.withdrawn');
-    if (!isTooMuch(line)) return undefined;
-    return t('plan.excess.quantity', {
-      quantity: format.amount(quantity, unit),
-      limit: format.quantity(limits.quantity),
-    });
-  }
+  const setLine = useCallback(
+    (line: MaterialLine) => edit((draft) => ({ materials: withMaterial(draft, line) })),
+    [edit],
+  );
+  const followEstimate = useCallback(
+    (id: string) =>
+      edit(({ materials }) => ({
+        materials: materials.filter(({ materialId }) => materialId !== id),
+      })),
+    [edit],
+  );
 
   return (
     <Section
@@ -68,48 +54,17 @@ export function MaterialsSection({ figures, edit, onValidChange, sendError }: Pr
     >
       {lines.length > 0 && (
         <Card list>
-          {lines.map((line) => {
-            const { estimated, quantity, ...material } = line;
-            const problem = problemOf(line);
-            return (
-              <View key={material.materialId}>
-                <MaterialRow
-                  material={material}
-                  quantity={quantity}
-                  onChange={(next) =>
-                    next.quantity === estimated ? followEstimate(next.materialId) : setLine(next)
-                  }
-                  onValidChange={onValidChange}
-                />
-                {estimated !== undefined && estimated !== quantity && (
-                  <View style={styles.byHand}>
-                    <BackToEstimate
-                      label={format.name(material)}
-                      estimate={format.amount(estimated, material.unit)}
-                      onPress={() => followEstimate(material.materialId)}
-                    />
-                  </View>
-                )}
-                {material.isCustom && (
-                  <Button
-                    compact
-                    variant="text"
-                    tone="trust"
-                    icon="pencil-outline"
-                    label={t('common.edit')}
-                    accessibilityLabel={t('plan.customLine.edit', { name: material.name })}
-                    onPress={() => setCustom({ line: { ...material, quantity } })}
-                    style={styles.edit}
-                  />
-                )}
-                {problem !== undefined && (
-                  <View style={styles.problem}>
-                    <Notice tone="warning" message={problem} />
-                  </View>
-                )}
-              </View>
-            );
-          })}
+          {lines.map((line) => (
+            <PlanMaterial
+              key={line.materialId}
+              line={line}
+              isWithdrawn={withdrawn.some(({ id }) => id === line.materialId)}
+              onChange={setLine}
+              onFollowEstimate={followEstimate}
+              onEditCustom={setCustom}
+              onValidChange={onValidChange}
+            />
+          ))}
         </Card>
       )}
       {estimate.unmatched.length > 0 && (
@@ -141,8 +96,4 @@ export function MaterialsSection({ figures, edit, onValidChange, sendError }: Pr
   );
 }
 
-const styles = StyleSheet.create({
-  byHand: { marginTop: -spacing.sm, paddingLeft: spacing.lg, paddingRight: spacing.xs },
-  edit: { alignSelf: 'flex-start', marginTop: -spacing.md, marginLeft: spacing.xs },
-  problem: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
-});
+export const MaterialsSection = memo(MaterialsSectionView);

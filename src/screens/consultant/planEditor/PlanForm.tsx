@@ -1,13 +1,12 @@
-import type { ReactElement } from 'react';
+import { useCallback, useDeferredValue, useMemo, type ReactElement } from 'react';
 
 import { normMaterials, planInput, type EstimatorCatalogue } from '#contract';
 
-import { PriceLines } from '../../../components/booking/PriceLines';
-import { durationInWords } from '../../../components/chat/planWords';
-import { Card, Notice, Screen, Section, TextField, useToast } from '../../../components/ui';
+import { Notice, Screen, TextField, useToast } from '../../../components/ui';
+import { isFromRoom } from '../../../store/plans/draftJobs';
 import { contentOf, measurementsOf, titleOf } from '../../../store/plans/planContent';
 import type { PlanDraft } from '../../../store/plans/planDraft';
-import { figuresOf } from '../../../store/plans/planFigures';
+import { useFigures } from '../../../store/plans/useFigures';
 import { usePlanEdits, useRevisedPlan, useSendPlan } from '../../../store/plans/usePlans';
 import { useFormat } from '../../../utils/format';
 import { useIssueText, useT } from '../../../utils/i18n';
@@ -17,6 +16,7 @@ import { DraftTabs } from './DraftTabs';
 import { JobsSection } from './JobsSection';
 import { MaterialsSection } from './MaterialsSection';
 import { obstacleOf } from './obstacle';
+import { PlanPreview } from './PlanPreview';
 import { RoomSection } from './RoomSection';
 import type { SectionProps } from './sectionProps';
 import { SendBar } from './SendBar';
@@ -46,7 +46,14 @@ export function PlanForm({
   const refusedFields = useRefusedFields();
   const isBooked = Boolean(useRevisedPlan(draft)?.bookingId);
 
-  const figures = figuresOf(draft, catalogue);
+  const figures = useFigures(draft, catalogue);
+  // One key can move every figure. The section that she is in shows it at once, as does the
+  // total, and the others follow without holding up her next key.
+  const now = useMemo(() => ({ draft, figures }), [draft, figures]);
+  const later = useDeferredValue(now);
+  const isInRoom = draft.room !== later.draft.room;
+  const isInMaterials = draft.materials !== later.draft.materials;
+
   const { pricedJobs: jobs, materials, price } = figures;
   const missing = figures.estimate.unmatched
     .map(({ normMaterial }) => format.name(normMaterials[normMaterial]))
@@ -57,10 +64,15 @@ export function PlanForm({
   const notesIssue = planInput.shape.notes.safeParse(notes).error?.issues[0]?.message;
   const hasMistake = refusedFields.hasAny || Boolean(titleIssue ?? notesIssue);
 
-  function edit(change: (current: PlanDraft) => Partial<PlanDraft>): void {
-    if (drafts.length === 0) edits.start(draft);
-    edits.edit(draft.key, change);
-  }
+  const { key } = draft;
+  const unstarted = drafts.length === 0 ? draft : undefined;
+  const edit = useCallback<SectionProps['edit']>(
+    (change) => {
+      if (unstarted) edits.start(unstarted);
+      edits.edit(key, change);
+    },
+    [edits, key, unstarted],
+  );
 
   function send(): void {
     const measurements = measurementsOf(draft, figures);
@@ -77,13 +89,7 @@ export function PlanForm({
   }
 
   const { trades } = catalogue;
-  const section: SectionProps = {
-    draft,
-    figures,
-    edit,
-    trades,
-    onValidChange: refusedFields.report,
-  };
+  const section: SectionProps = { edit, trades, onValidChange: refusedFields.report };
   const isRevision = draft.replacesId !== null;
   return (
     <Screen
@@ -113,9 +119,13 @@ export function PlanForm({
       ) : (
         isRevision && <Notice icon="pencil-outline" message={t('plan.revising')} />
       )}
-      <RoomSection {...section} />
-      <JobsSection {...section} />
-      <MaterialsSection {...section} sendError={sending.error} />
+      <RoomSection {...section} room={draft.room} hasJobs={draft.jobs.some(isFromRoom)} />
+      <JobsSection {...section} figures={(isInRoom ? later : now).figures.jobs} />
+      <MaterialsSection
+        {...section}
+        figures={(isInMaterials ? now : later).figures}
+        sendError={sending.error}
+      />
       <TextField
         optional
         label={t('plan.planTitle')}
@@ -132,18 +142,8 @@ export function PlanForm({
         error={issueText(notesIssue)}
         onChangeText={(typed) => edit(() => ({ notes: typed }))}
       />
-      {jobs.length > 0 && (
-        <Section title={t('plan.preview')} description={durationInWords(jobs, t)}>
-          <Card>
-            <PriceLines
-              job={{ jobs, materials, ...price }}
-              totalIdr={price.totalIdr}
-              totalLabel={t('plan.total')}
-            />
-          </Card>
-        </Section>
-      )}
-      <WorkingSection {...section} />
+      <PlanPreview figures={later.figures} />
+      <WorkingSection figures={later.figures} earlierMaterials={draft.earlierMaterials} />
     </Screen>
   );
 }

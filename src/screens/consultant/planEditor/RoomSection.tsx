@@ -1,19 +1,24 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 
 import { blankRoom, type TypedRoom } from '#contract';
 
 import { RoomFields } from '../../../components/room/RoomFields';
 import { ConfirmDialog, Section } from '../../../components/ui';
-import { isFromRoom, withRoom } from '../../../store/plans/draftJobs';
+import { withRoom } from '../../../store/plans/draftJobs';
 import { useFormat } from '../../../utils/format';
 import { useT } from '../../../utils/i18n';
 import type { SectionProps } from './sectionProps';
 
-export function RoomSection({ draft, edit, trades }: SectionProps): ReactElement {
+interface Props extends SectionProps {
+  room: TypedRoom;
+  /** The room has been laid out as jobs. */
+  hasJobs: boolean;
+}
+
+function RoomSectionView({ room: typed, hasJobs, edit, trades }: Props): ReactElement {
   const t = useT();
   const format = useFormat();
   const [otherRoom, setOtherRoom] = useState<TypedRoom | null>(null);
-  const hasJobs = draft.jobs.some(isFromRoom);
 
   function setRoom(room: TypedRoom): void {
     setOtherRoom(null);
@@ -21,7 +26,7 @@ export function RoomSection({ draft, edit, trades }: SectionProps): ReactElement
   }
 
   function change(room: TypedRoom): void {
-    if (hasJobs && room.template !== draft.room.template) setOtherRoom(room);
+    if (hasJobs && room.template !== typed.template) setOtherRoom(room);
     else setRoom(room);
   }
 
@@ -30,12 +35,12 @@ export function RoomSection({ draft, edit, trades }: SectionProps): ReactElement
       title={t('plan.room.title')}
       description={hasJobs ? undefined : t('plan.room.intro')}
       action={
-        draft.room.template
+        typed.template
           ? { label: t('plan.room.clear'), onPress: () => change(blankRoom) }
           : undefined
       }
     >
-      <RoomFields value={draft.room} onChange={change} />
+      <RoomFields value={typed} onChange={change} />
       {otherRoom && (
         <ConfirmDialog
           visible
@@ -51,3 +56,5 @@ export function RoomSection({ draft, edit, trades }: SectionProps): ReactElement
     </Section>
   );
 }
+
+export const RoomSection = memo(RoomSectionView);

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 
 import {
   inUnits,
@@ -14,16 +14,19 @@ import {
 
 import { Button, Card, Row, Section, Stack, Text } from '../../../components/ui';
 import { hasWork } from '../../../store/plans/draftJobs';
-import type { JobFigures } from '../../../store/plans/planFigures';
+import type { PlanDraft } from '../../../store/plans/planDraft';
+import type { JobFigures, PlanFigures } from '../../../store/plans/planFigures';
 import { useFormat } from '../../../utils/format';
 import { useLanguage, useT } from '../../../utils/i18n';
-import type { SectionProps } from './sectionProps';
 
-/** Every multiplication behind the estimate, so that the consultant can check or explain it. */
-export function WorkingSection({
-  draft: { earlierMaterials },
+interface Props extends Pick<PlanDraft, 'earlierMaterials'> {
+  figures: PlanFigures;
+}
+
+function WorkingSectionView({
+  earlierMaterials,
   figures: { jobs, estimate },
-}: SectionProps): ReactElement | null {
+}: Props): ReactElement | null {
   const t = useT();
   const format = useFormat();
   const language = useLanguage();
@@ -108,6 +111,9 @@ export function WorkingSection({
     </Section>
   );
 }
+
+/** Every multiplication behind the estimate, so that the consultant can check or explain it. */
+export const WorkingSection = memo(WorkingSectionView);
 
 interface WorkingProps {
   title: string;

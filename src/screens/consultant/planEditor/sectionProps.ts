@@ -1,7 +1,7 @@
 import type { Trade } from '#contract';
 
 import type { DraftJob, PlanDraft } from '../../../store/plans/planDraft';
-import type { JobFigures, PlanFigures } from '../../../store/plans/planFigures';
+import type { JobFigures } from '../../../store/plans/planFigures';
 
 interface PartProps {
   trades: readonly Trade[];
@@ -9,9 +9,8 @@ interface PartProps {
   onValidChange: (valid: boolean, field: string) => void;
 }
 
+/** These stay the same from one edit to the next, so a section is drawn only when its figures change. */
 export interface SectionProps extends PartProps {
-  draft: PlanDraft;
-  figures: PlanFigures;
   edit: (change: (draft: PlanDraft) => Partial<PlanDraft>) => void;
 }
 
