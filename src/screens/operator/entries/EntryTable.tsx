@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useCallback, useState, type ReactElement } from 'react';
 
 import type { SwitchableKind } from '#contract';
 
@@ -28,22 +28,18 @@ export function EntryTable<Kind extends EntryKind>(
   return <Table {...props} columns={props.view.useColumns?.() ?? []} />;
 }
 
-function Table<Kind extends EntryKind>({
-  view,
-  kind,
-  columns,
-  q,
-  query,
-  empty,
-  onEdit,
-}: Props<Kind>): ReactElement {
+function Table<Kind extends EntryKind>(props: Props<Kind>): ReactElement {
+  const { view, kind, columns, query } = props;
   const entries = query.data ?? [];
   const [ticked, setTicked] = useState<ReadonlySet<string>>(new Set());
 
   // A row that a search hides is never switched unseen.
   const selected = entries.filter(({ id }) => ticked.has(id));
   const select = (ids: string[]): void => setTicked(new Set(ids));
-  const toggle = (id: string): void => setTicked((ids) => new Set(toggled([...ids], id)));
+  const toggle = useCallback(
+    (id: string) => setTicked((ids) => new Set(toggled([...ids], id))),
+    [],
+  );
   const hasSelection = selected.length > 0;
   const isAllSelected = selected.length === entries.length && !query.hasNextPage;
 
@@ -57,21 +53,7 @@ function Table<Kind extends EntryKind>({
           onToggle={() => select(hasSelection ? [] : entries.map(({ id }) => id))}
         />
       )}
-      <PagedList<EntryOf<Kind>>
-        divided
-        search={q}
-        query={query}
-        empty={empty}
-        renderItem={({ item }) => (
-          <TableRow
-            entry={item}
-            columns={columns}
-            action={view.Action && <view.Action entry={item} />}
-            onToggle={toggle}
-            onPress={onEdit}
-          />
-        )}
-      />
+      <Rows {...props} onToggle={toggle} />
       {hasSelection && (
         <SelectionBar
           kind={kind}
@@ -85,3 +67,33 @@ function Table<Kind extends EntryKind>({
     </TickedContext>
   );
 }
+
+function RowsView<Kind extends EntryKind>({
+  view,
+  columns,
+  q,
+  query,
+  empty,
+  onEdit,
+  onToggle,
+}: Props<Kind> & { onToggle: (id: string) => void }): ReactElement {
+  return (
+    <PagedList<EntryOf<Kind>>
+      divided
+      search={q}
+      query={query}
+      empty={empty}
+      renderItem={({ item }) => (
+        <TableRow
+          entry={item}
+          columns={columns}
+          action={view.Action && <view.Action entry={item} />}
+          onToggle={onToggle}
+          onPress={onEdit}
+        />
+      )}
+    />
+  );
+}
+
+const Rows = memo(RowsView) as typeof RowsView;

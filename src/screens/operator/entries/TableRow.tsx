@@ -1,4 +1,4 @@
-import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
+import { createContext, memo, useContext, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { makeStyles, spacing, touchTarget, useTextScale } from '../../../components/theme';
@@ -21,16 +21,20 @@ interface RowProps<Kind extends EntryKind> {
   onPress: (entry: EntryOf<Kind>) => void;
 }
 
-export function TableRow<Kind extends EntryKind>({
+export function TableRow<Kind extends EntryKind>(props: RowProps<Kind>): ReactElement {
+  return <Line {...props} isSelected={useContext(TickedContext).has(props.entry.id)} />;
+}
+
+function LineView<Kind extends EntryKind>({
   entry,
+  isSelected,
   columns,
   action,
   onToggle,
   onPress,
-}: RowProps<Kind>): ReactElement {
+}: RowProps<Kind> & { isSelected: boolean }): ReactElement {
   const t = useT();
   const styles = useStyles();
-  const isSelected = useContext(TickedContext).has(entry.id);
   const texts = columns.map(({ text }) => text(entry) ?? '');
   return (
     <Row gap="none" testID="entry" style={[styles.line, isSelected && styles.selected]}>
@@ -66,6 +70,9 @@ export function TableRow<Kind extends EntryKind>({
     </Row>
   );
 }
+
+/** Every row hears of a tick, and only the one that it changes is drawn. */
+const Line = memo(LineView) as typeof LineView;
 
 interface HeadProps<Kind extends EntryKind> {
   columns: EntryColumn<Kind>[];
