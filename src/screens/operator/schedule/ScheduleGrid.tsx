@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList, type ListRenderItem } from '@shopify/flash-list';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { lastOf, type CalendarDate, type Schedule } from '#contract';
 
@@ -11,12 +12,15 @@ import { HeadingRow, ShortRow, WorkerRow } from './rows';
 import { TimeOffDialog, type TimeOffProps } from './TimeOffDialog';
 import { useFirstDayLeft } from './useFirstDayLeft';
 
-interface Props {
+interface Contents {
   schedule: Schedule;
   lines: Line[];
   columns: Column[];
   /** The day that the screen is on. */
   day: CalendarDate;
+}
+
+interface Props extends Contents {
   /** Scrolls away with the rows. */
   header: ReactElement;
   empty: ReactElement;
@@ -25,14 +29,9 @@ interface Props {
 type Opened = Omit<TimeOffProps, 'onClose'> & { Dialog: (props: TimeOffProps) => ReactElement };
 
 /** The recycled rows, and what pressing them opens. */
-export function ScheduleGrid({
-  schedule,
-  lines,
-  columns,
-  day,
-  header,
-  empty,
-}: Props): ReactElement {
+export function ScheduleGrid({ header, empty, ...wanted }: Props): ReactElement {
+  const { schedule, lines, columns, day } = useDrawn(wanted);
+  const isOtherWeek = !schedule.days.includes(wanted.day);
   const navigation = useNavigation();
   const firstDayLeft = useFirstDayLeft();
   const [opened, setOpened] = useState<Opened | null>(null);
@@ -64,16 +63,22 @@ export function ScheduleGrid({
 
   return (
     <GridContext value={grid}>
-      <FlashList
-        testID="schedule-grid"
-        data={lines}
-        keyExtractor={idOf}
-        getItemType={kindOf}
-        renderItem={renderLine}
-        maintainVisibleContentPosition={unanchored}
-        ListHeaderComponent={header}
-        ListEmptyComponent={empty}
-      />
+      <View
+        aria-busy={isOtherWeek || lines !== wanted.lines}
+        style={[styles.fill, isOtherWeek && styles.behind]}
+      >
+        <FlashList
+          testID="schedule-grid"
+          data={lines}
+          keyExtractor={idOf}
+          getItemType={kindOf}
+          renderItem={renderLine}
+          drawDistance={drawDistance}
+          maintainVisibleContentPosition={unanchored}
+          ListHeaderComponent={header}
+          ListEmptyComponent={empty}
+        />
+      </View>
       {opened && (
         <opened.Dialog
           worker={opened.worker}
@@ -84,6 +89,20 @@ export function ScheduleGrid({
     </GridContext>
   );
 }
+
+/**
+ * The heading shows a new day, week or filter at once, and the rows follow. Until another week has
+ * arrived they stay as they were.
+ */
+function useDrawn(wanted: Contents): Contents {
+  const [arrived, setArrived] = useState(wanted);
+  const isNew = wanted.lines !== arrived.lines || wanted.day !== arrived.day;
+  if (isNew && wanted.schedule.days.includes(wanted.day)) setArrived(wanted);
+  return useDeferredValue(arrived);
+}
+
+// As on a phone. In a browser the list would keep twice as many rows ready, and redraw them all.
+const drawDistance = 250;
 
 // Otherwise a job that has just fallen short would arrive out of sight, above the first row.
 const unanchored = { disabled: true };
@@ -101,3 +120,8 @@ const renderLine: ListRenderItem<Line> = ({ item }) => {
       return <WorkerRow worker={item.worker} trade={item.trade} />;
   }
 };
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  behind: { opacity: 0.4, pointerEvents: 'none' },
+});

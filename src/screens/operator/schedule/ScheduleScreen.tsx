@@ -90,21 +90,19 @@ export function ScheduleScreen(): ReactElement {
       <View style={isWide ? styles.sheet : styles.underStrip}>
         {isWide && <WeekHeading week={week} noteOf={noteOf} width={rowWidth} />}
         {schedule && lines ? (
-          <View aria-busy={isBehind} style={[styles.fill, isBehind && styles.behind]}>
-            <ScheduleGrid
-              schedule={schedule}
-              lines={lines}
-              columns={columns}
-              day={day}
-              header={isWide ? ruler : phoneHeader}
-              empty={
-                <Nobody
-                  hasWorkers={schedule.workers.length > 0}
-                  onClear={() => go({ trade: undefined, city: undefined })}
-                />
-              }
-            />
-          </View>
+          <ScheduleGrid
+            schedule={schedule}
+            lines={lines}
+            columns={columns}
+            day={day}
+            header={isWide ? ruler : phoneHeader}
+            empty={
+              <Nobody
+                hasWorkers={schedule.workers.length > 0}
+                onClear={() => go({ trade: undefined, city: undefined })}
+              />
+            }
+          />
         ) : (
           <Stack padding="lg">
             <QueryState<unknown> query={schedule ? tradesQuery : query} />
@@ -142,8 +140,6 @@ function Nobody({
 }
 
 const useStyles = makeStyles((theme) => ({
-  fill: { flex: 1 },
-  behind: { opacity: 0.4, pointerEvents: 'none' },
   sheet: {
     flex: 1,
     marginHorizontal: spacing.lg,

@@ -46,7 +46,7 @@ export function linesOf(
     .filter(({ missing }) => columns.some(({ index }) => missing?.[index]))
     .map((job): Line => {
       const trade = trades.find(({ id }) => id === job.tradeId);
-      return { kind: 'short', id: job.jobId, job, trade };
+      return { kind: 'short', id: `${job.booking.id} ${job.jobId}`, job, trade };
     });
   const headed = (lines: Line[], trade?: Trade): Line[] =>
     lines.length === 0

@@ -1,4 +1,4 @@
-import { memo, useState, type ReactElement } from 'react';
+import { memo, useCallback, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { ScheduledJob, ScheduledWorker, TimeOff, Trade } from '#contract';
@@ -155,14 +155,17 @@ function FreeCell({ worker, column }: { worker: ScheduledWorker; column: Column 
   const styles = useStyles();
   const { columns, markOff } = useGrid();
   const [isHovered, setIsHovered] = useState(false);
+  // A browser attaches its listeners again whenever these change.
+  const hover = useCallback(() => setIsHovered(true), []);
+  const leave = useCallback(() => setIsHovered(false), []);
   const { day, closedFor } = column;
   const state = closedFor === undefined ? t('schedule.free') : t('schedule.restDay');
   return (
     <Cell
       aria-label={t('schedule.markFree', { name: worker.name, date: format.nearDate(day) })}
       onPress={() => markOff(worker, { from: day, to: day })}
-      onHoverIn={() => setIsHovered(true)}
-      onHoverOut={() => setIsHovered(false)}
+      onHoverIn={hover}
+      onHoverOut={leave}
       style={[styles.free, { width: `${100 / columns.length}%` }, isHovered && styles.hovered]}
     >
       {(isHovered || columns.length === 1) && (
@@ -193,7 +196,6 @@ const useStyles = makeStyles((theme) => ({
     borderRadius: fullRadius,
   },
   count: { flexShrink: 0 },
-
   free: { justifyContent: 'center', minHeight: touchTarget, paddingHorizontal: spacing.md },
   hovered: { backgroundColor: theme.tones.neutral.soft },
 }));
