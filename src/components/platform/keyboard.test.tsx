@@ -24,7 +24,7 @@ test.each([
   const [scroller] = screen.container.queryAll(({ type }) => type === 'RCTScrollView');
   const resize = (height: number) =>
     fireEvent(scroller!, 'layout', { nativeEvent: { layout: { height } } });
-  const scrolls = () => scrollTo.mock.calls.map(([to]) => (to as { y: number }).y).filter(Boolean);
+  const scrolls = () => scrollTo.mock.calls.map(([{ y }]: [{ y: number }]) => y).filter(Boolean);
   let height = 48;
   const target = {
     measureLayout: (_: object, tell: (...box: number[]) => void) => tell(0, 400, 300, height),
