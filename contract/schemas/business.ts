@@ -66,10 +66,10 @@ export const settingsChanges = z
     deposit: depositRule.nullable(),
     restDays: listOf(wholeNumber(1, 7), 6),
     closedDates: listOf(closedDatesInput, limits.closedRanges),
-    /** The list that was on screen, so that a colleague's range is never erased unseen. */
-    closedDatesSeen: z.array(closedDates).max(limits.closedRanges),
     workingHours: workingHoursInput,
     warrantyDays,
+    /** The settings that were on screen, so that a colleague's change is never replaced unseen. */
+    seen: settings.omit({ bankAccount: true }).partial(),
   })
   .partial();
 

@@ -65,6 +65,28 @@ test('the deposit is changed, checked and turned off', async ({ apiUser, signedI
   expect((await call('getSettings', {})).deposit).toBeNull();
 });
 
+test('a colleague’s deposit that arrives first is shown before it can be replaced', async ({
+  signedIn,
+}) => {
+  const { page, call } = await signedIn('operator', { path: 'business?edit=deposit' });
+  const theirs = { percent: 40, fromIdr: 2_000_000 };
+  await fillDialog(page, { 'Share of the total': '30' });
+  await page.route(
+    '**/settings',
+    async (route) => {
+      await call('updateSettings', { body: { deposit: theirs } });
+      await route.fallback();
+    },
+    { times: 1 },
+  );
+  await dialogButton(page, 'Save').click();
+  await expect(dialog(page)).toContainText('40% on orders from Rp2,000,000');
+  await dialogButton(page, 'Review and continue').click();
+  expect((await call('getSettings', {})).deposit).toEqual(theirs);
+  await submitDialog(page, 'Save');
+  expect((await call('getSettings', {})).deposit).toEqual({ ...theirs, percent: 30 });
+});
+
 test('a city that is not suggested is placed on the map, with its time zone', async ({
   signedIn,
 }) => {

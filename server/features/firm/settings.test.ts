@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 
-import { setupSteps } from '#contract';
+import { setupSteps, type InputOf } from '#contract';
 
 import { serverForTest } from '../../testing';
 
@@ -94,19 +94,45 @@ it('lets one of two operators close dates at once, and takes her repeat as done'
   ] as const;
   const close = (who: 0 | 1) =>
     operators[who].call('updateSettings', {
-      body: { closedDates: [ranges[who]], closedDatesSeen: [] },
+      body: { closedDates: [ranges[who]], seen: { closedDates: [] } },
     });
 
   const [first] = await Promise.allSettled([close(0), close(1)]);
   const [winner, loser] = first.status === 'fulfilled' ? ([0, 1] as const) : ([1, 0] as const);
   await expect(close(loser)).rejects.toThrow('SETTINGS_CHANGED');
-  const { closedDates: closedDatesSeen } = await close(winner);
-  expect(closedDatesSeen).toEqual([ranges[winner]]);
+  const seen = await close(winner);
+  expect(seen.closedDates).toEqual([ranges[winner]]);
 
   const both = await operators[loser].call('updateSettings', {
-    body: { closedDates: [...ranges], closedDatesSeen },
+    body: { closedDates: [...ranges], seen },
   });
   expect(both.closedDates.map(({ name }) => name)).toEqual(['Idul Fitri', 'Hari Kemerdekaan']);
+});
+
+it('refuses to replace any setting that a colleague changed unseen, and no other', async () => {
+  const operator = await (await serverForTest()).signIn('operator');
+  const update = (body: InputOf<'updateSettings', 'body'>) =>
+    operator.call('updateSettings', { body });
+  const seen = await operator.call('getSettings');
+  const rivals = [
+    [{ deposit: { percent: 40, fromIdr: 0 } }, { deposit: null }],
+    [{ supportPhone: '+628110000001' }, { supportPhone: '+628110000002' }],
+    [
+      { firm: { name: 'CV Satu', address: 'Depok' } },
+      { firm: { name: 'CV Dua', address: 'Bogor' } },
+    ],
+    [{ warrantyDays: 30 }, { warrantyDays: 60 }],
+    [{ restDays: [5] }, { restDays: [6] }],
+    [
+      { workingHours: { from: '07:00', to: '15:00' } },
+      { workingHours: { from: '09:00', to: '17:00' } },
+    ],
+  ];
+  for (const [first, second] of rivals) {
+    await update({ ...first, seen });
+    await expect(update({ ...second, seen })).rejects.toThrow('SETTINGS_CHANGED');
+    expect(await update({ ...first, seen })).toMatchObject(first!);
+  }
 });
 
 it('lists what an empty business still needs, until it has it all', async () => {

@@ -8,7 +8,6 @@ import {
   roles,
   type BankAccount,
   type CheckedOf,
-  type ClosedDates,
   type DepositRule,
   type Settings,
 } from '#contract';
@@ -70,28 +69,24 @@ export interface FirmHooks {
   onBankAccountChanged(tx: Tx): Promise<void>;
 }
 
+type Changes = CheckedOf<'updateSettings', 'body'>;
+type Seen = NonNullable<Changes['seen']>;
+
 export function updateSettings(
   services: Services,
   hooks: FirmHooks,
   user: Caller,
-  {
-    bankAccount,
-    bankAccountChangedAt,
-    supportPhone,
-    deposit,
-    warrantyDays,
-    closedDates,
-    closedDatesSeen,
-    ...asJson
-  }: CheckedOf<'updateSettings', 'body'>,
+  { bankAccount, bankAccountChangedAt, seen, ...changes }: Changes,
 ): Promise<Settings> {
+  changes.closedDates?.sort((a, b) => a.from.localeCompare(b.from));
+  const { supportPhone, deposit, warrantyDays, ...asJson } = changes;
   return transactAs(services, user, async (tx) => {
     await lock(tx, 'settings');
+    if (seen) refuseUnseen(changes, seen, await readSettings(tx.db, user));
     if (supportPhone) await store(tx, { supportPhone });
     for (const [name, value] of Object.entries(asJson))
       await store(tx, { [name]: JSON.stringify(value) });
     if (warrantyDays !== undefined) await store(tx, { warrantyDays });
-    if (closedDates) await changeClosedDates(tx, closedDates, closedDatesSeen);
     if (deposit !== undefined) {
       await store(tx, {
         depositPercent: deposit?.percent ?? null,
@@ -106,17 +101,13 @@ export function updateSettings(
   });
 }
 
-/** The list is saved whole, so one that has changed since it was read would lose a colleague's range. */
-async function changeClosedDates(
-  tx: Tx,
-  ranges: ClosedDates[],
-  seen?: ClosedDates[],
-): Promise<void> {
-  const wanted = ranges.toSorted((a, b) => a.from.localeCompare(b.from));
-  const { closedDates: current } = await readCalendar(tx.db);
-  if (isDeepStrictEqual(wanted, current)) return;
-  if (seen && !isDeepStrictEqual(seen, current)) throw new Refusal('SETTINGS_CHANGED');
-  await store(tx, { closedDates: JSON.stringify(wanted) });
+/** A setting is saved whole, so it would undo a colleague's change. A repeat undoes nothing. */
+function refuseUnseen(changes: Pick<Changes, keyof Seen>, seen: Seen, current: Settings): void {
+  for (const name of Object.keys(changes) as (keyof Seen)[]) {
+    const isCurrent = (value: unknown): boolean => isDeepStrictEqual(value, current[name]);
+    if (name in seen && !isCurrent(seen[name]) && !isCurrent(changes[name]))
+      throw new Refusal('SETTINGS_CHANGED');
+  }
 }
 
 /** Customers' money goes to this account, so no one changes it unseen. False if it stays as it is. */

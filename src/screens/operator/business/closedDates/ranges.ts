@@ -13,14 +13,14 @@ export function upcoming(ranges: ClosedDates[]): ClosedDates[] {
 
 type Changes = InputOf<'updateSettings', 'body'>;
 
-export function reopening(seen: ClosedDates[], { from, to }: ClosedDates): Changes {
+export function reopening(ranges: ClosedDates[], { from, to }: ClosedDates): Changes {
   const oldest = addDays(today(), -keptDays);
-  const others = seen.filter((range) => range.from !== from || range.to !== to);
-  return { closedDates: others.filter((range) => range.to >= oldest), closedDatesSeen: seen };
+  const others = ranges.filter((range) => range.from !== from || range.to !== to);
+  return { closedDates: others.filter((range) => range.to >= oldest) };
 }
 
 /** The same dates again only take the new name, so a second try adds nothing. */
-export function closing(seen: ClosedDates[], range: ClosedDates): Changes {
-  const { closedDates = [], closedDatesSeen } = reopening(seen, range);
-  return { closedDates: [...closedDates, range], closedDatesSeen };
+export function closing(ranges: ClosedDates[], range: ClosedDates): Changes {
+  const { closedDates = [] } = reopening(ranges, range);
+  return { closedDates: [...closedDates, range] };
 }
