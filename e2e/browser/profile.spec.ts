@@ -1,3 +1,6 @@
+import { stored } from './steps/consult';
+import { button, describeJob, field } from './steps/customer';
+import { dialogButton } from './steps/operator';
 import { signIn } from './steps/signIn';
 import { expect, test } from './support/test';
 
@@ -67,6 +70,44 @@ test('acceptance 12: after deleting the account, signing in again starts as a ne
   await page.getByRole('tab', { name: 'Consult' }).click();
   await expect(page.getByText(/free consult/i).last()).toBeVisible();
   await expect(page.getByText('A leaking roof')).toBeHidden();
+});
+
+test('a deletion whose answer is lost erases her unsent work, and one that never arrived does not', async ({
+  signedIn,
+}) => {
+  async function deleteUnheard(arrives: boolean) {
+    const her = await signedIn('newCustomer');
+    const { page } = her;
+    await describeJob(page);
+    await field(page, 'Job description').fill('Behind the blue gate');
+    await expect.poll(() => stored(page)).toContain('blue gate');
+    await page.goto('/app/profile');
+    await button(page, 'Delete account').click();
+    await button(page, 'Delete my account').click();
+    await page.route('**/me', async (route) => {
+      if (route.request().method() !== 'DELETE') return route.fallback();
+      await her.loseServer();
+      if (arrives) await route.fetch();
+      await route.abort();
+    });
+    const failure = page.waitForEvent('requestfailed', (call) => call.method() === 'DELETE');
+    await dialogButton(page, 'Delete').click();
+    await failure;
+    await page.goto('about:blank');
+    her.regainServer();
+    await page.goto('/app/');
+    return her;
+  }
+
+  const { page: gone } = await deleteUnheard(true);
+  await expect(gone.getByText('Your account has been deleted.')).toBeVisible();
+  await expect.poll(() => stored(gone)).not.toContain('blue gate');
+
+  const { page, call } = await deleteUnheard(false);
+  await expect.poll(() => stored(page)).not.toMatch(/isAsked\W+true/);
+  await call('signOut', {});
+  await expect(page.getByText('Your session has ended.')).toBeVisible();
+  expect(await stored(page)).toContain('blue gate');
 });
 
 test('deletion is refused while an order is paid or in progress, and names it', async ({

@@ -26,8 +26,8 @@ export function useDeletionPreview(): Query<DeletionPreview> {
 
 export function useDeleteAccount(): Command<{ refundAccount?: BankAccount }> {
   const account = useAccount();
-  return useCommand(async ({ api, token }, body) => {
-    await api.deleteMe({ body });
+  return useCommand(async ({ deletion, token }, body) => {
+    await deletion.send(body);
     account.signOut('deleted', token);
   });
 }
