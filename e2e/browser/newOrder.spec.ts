@@ -92,6 +92,21 @@ test('a number or a city that cannot order is refused beside its field, and noth
   expect(await ordersOf(her)).toEqual([]);
 });
 
+test('the next caller’s common job asks first, and does not inherit the last caller’s address', async ({
+  signedIn,
+}) => {
+  const { page } = await signedIn('operator');
+  await takeDownCaller(page, caller);
+  await reviewCommonJob(page);
+  await button(page, /^Customer:/).click();
+  await field(page, phoneField).fill('0813 5550 2222');
+  await field(page, nameField).fill('Pak Budi');
+  await button(page, /^Blocked toilet/).click();
+  await button(page, 'Use this job').click();
+  await expect(page.getByText('Pak Budi').filter({ visible: true })).toBeVisible();
+  await expect(button(page, /^Address: Enter the customer’s address/)).toBeVisible();
+});
+
 test('a phone-in order whose answer is lost is not ordered twice', async ({ signedIn }) => {
   const operator = await signedIn('operator');
   const { page } = operator;

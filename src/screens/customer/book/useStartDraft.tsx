@@ -24,8 +24,9 @@ export function useStartDraft(): Starter<Draft> {
 
   function open(draft: Draft): void {
     close();
-    // An operator has taken down the caller before she picks the work.
-    store.replace({ ...draft, phoneIn: store.state.getState().phoneIn });
+    // An operator has just taken down the caller, but an address may be the last caller's.
+    const { phoneIn } = store.state.getState();
+    store.replace({ ...draft, phoneIn: phoneIn && { ...phoneIn, address: null } });
     navigation.navigate('BookJob');
   }
 
