@@ -68,13 +68,9 @@ export function useReview(draft: Draft): Review {
     : undefined;
 
   function openOrder(id: string): void {
-    navigation.reset({
-      index: 1,
-      routes: [
-        { name: 'Tabs', params: { screen: kind === 'own' ? 'Orders' : 'Board' } },
-        { name: 'Order', params: { id } },
-      ],
-    });
+    // Going back, unlike a reset, also takes the form's steps out of a browser's history.
+    navigation.popTo('Tabs', { screen: kind === 'own' ? 'Orders' : 'Board' });
+    navigation.navigate('Order', { id });
     store.clear();
   }
 
