@@ -12,7 +12,7 @@ import {
   shown,
   submitOrder,
 } from './steps/customer';
-import { changeCement } from './steps/draft';
+import { changeCement, ordersOf } from './steps/draft';
 import { expect, test } from './support/test';
 
 // Every touch of the screen counts, the date's too, from Home as it opens.
@@ -34,6 +34,10 @@ test('a returning customer submits a leaking tap in 4 taps, at the price that Ho
   const order = await read(her, { id });
   expect(order).toMatchObject({ title: 'Keran bocor', totalIdr: Number(offered) });
   expect(order.materials).toHaveLength(2);
+
+  // The browser's Back leaves the finished form behind.
+  await page.goBack();
+  await expect(tap).toBeVisible();
 });
 
 test('a common job replaces one that she only looked at, and asks about one that she changed', async ({
@@ -92,10 +96,22 @@ test('she repeats an order from Home in 4 taps at today’s prices, and from the
   await firstOpenDay(page).click();
   await button(page, 'Review order').click();
   await expect(shown(page, 'left-out')).toBeVisible();
-  expect(await read(her, { id: await submitOrder(page) })).toMatchObject({
+  await submitOrder(page);
+  expect(await read(her, (await ordersOf(her))[0]!)).toMatchObject({
     materials: [],
     requestedWorkerIds: [earlier.workers[0]!.id],
   });
+
+  await her.call('deleteAddress', { params: { id: her.addressId } });
+  await operator.call('updateWorker', {
+    params: { id: earlier.workers[0]!.id },
+    body: { active: false },
+  });
+  await page.goto(`/app/${at(earlier).path}`);
+  await again.click();
+  await expect(shown(page, 'left-out')).toContainText('Jl. Melati 12');
+  await expect(button(page, /^Address:.*Bekasi/)).toBeVisible();
+  await expect(page.getByRole('switch')).toHaveCount(0);
 });
 
 test('Book Job and Add Materials open on what was fetched ahead', async ({ apiUser, signedIn }) => {

@@ -33,8 +33,9 @@ const order = {
   premiumPackage: { name: 'care', nameEn: null, description: '', descriptionEn: null },
   premiumIdr: 250_000,
   workers: [
-    { id: 'budi', name: 'Budi', tradeId: 'mason', phone: '+628110000009' },
-    { id: 'asep', name: 'Asep', tradeId: 'tiler', phone: null },
+    { id: 'budi', name: 'Budi', tradeId: 'mason', phone: '+628110000009', active: true },
+    { id: 'dedi', name: 'Dedi', tradeId: 'mason', phone: null, active: false },
+    { id: 'asep', name: 'Asep', tradeId: 'tiler', phone: null, active: true },
   ],
 } as unknown as BookingDetail;
 
@@ -45,6 +46,7 @@ const offered = {
     { ...named('sand'), unit: 'kg', priceIdr: 1_000 },
   ],
   packages: [],
+  addresses: [{ id: 'home' }],
 } as unknown as Offered;
 
 test('a repeated order is at today’s prices, and names all that it cannot take along', () => {
@@ -66,7 +68,7 @@ test('a repeated order is at today’s prices, and names all that it cannot take
 });
 
 test('an address that she has removed is named, since her usual one takes its place', () => {
-  const moved = { ...order, addressId: null, address: { line: 'Jl. Lama 1' } } as BookingDetail;
+  const moved = { ...order, addressId: 'old', address: { line: 'Jl. Lama 1' } } as BookingDetail;
   expect(draftRepeating(moved, offered).leftOut).toContainEqual({
     name: 'Jl. Lama 1',
     nameEn: null,
@@ -74,7 +76,7 @@ test('an address that she has removed is named, since her usual one takes its pl
   });
 });
 
-test('only workers whose trade is still in the order are asked for, and only if she says so', () => {
+test('only active workers whose trade is still in the order are asked for, and only if she says so', () => {
   const draft = draftRepeating(order, offered);
   expect(requestedWorkerIdsOf(draft)).toEqual([]);
   const earlierCrew = { ...draft.earlierCrew!, isAskedFor: true };

@@ -2,6 +2,7 @@ import {
   limits,
   materialOffer,
   summed,
+  type Address,
   type Booking,
   type BookingDetail,
   type Material,
@@ -17,11 +18,12 @@ import { draftJobOf, leftOutAs } from './draftPlan';
 import { itemsOf, repriced } from './prices';
 import { readyDraft } from './readyDraft';
 
-/** What is on offer today, with at least those materials that the order had. */
+/** What is on offer today, with at least those materials that the order had, and where she lives. */
 export interface Offered {
   trades: readonly Trade[];
   materials: readonly Material[];
   packages: readonly PremiumPackage[];
+  addresses: readonly Address[];
 }
 
 /** A free revisit is asked for by reporting a problem, and not ordered. */
@@ -44,19 +46,19 @@ export function catalogueLinesOf({ materials }: Pick<BookingDetail, 'materials'>
 
 /** The same work at today's prices. It names whatever it cannot take along. */
 export function draftRepeating(order: BookingDetail, offered: Offered): Draft {
-  const { trades, materials, packages } = offered;
+  const { trades, materials, packages, addresses } = offered;
   const { premiumPackage, premiumPackageId: id, premiumIdr: priceIdr, workers } = order;
   const lines = catalogueLinesOf(order);
   const asItWas: Draft = {
     ...emptyDraft(),
     title: order.title ?? '',
     description: order.description,
-    addressId: order.addressId,
+    addressId: addresses.find((address) => address.id === order.addressId)?.id ?? null,
     jobs: order.jobs.map((job) => draftJobOf(job, newId())),
     materials: lines.slice(0, limits.materialLines),
     premiumPackage: id && premiumPackage ? { ...premiumPackage, id, priceIdr } : null,
     earlierCrew: {
-      workers: workers.map(({ phone: _phone, ...worker }) => worker),
+      workers: workers.flatMap(({ phone: _phone, active, ...worker }) => (active ? [worker] : [])),
       isAskedFor: false,
     },
   };
@@ -74,7 +76,7 @@ export function draftRepeating(order: BookingDetail, offered: Offered): Draft {
       materials: materials.map(materialOffer),
     },
   );
-  const lostAddress = order.addressId === null && order.address;
+  const lostAddress = asItWas.addressId === null && order.address;
   return readyDraft('earlierOrder', {
     ...today,
     // She expects today's prices, but not that her ten sacks have become ten kilos.

@@ -14,11 +14,12 @@ export function useRepeatedOrder(): Command<string, Draft> {
     });
     const lines = catalogueLinesOf(order).slice(0, limits.materialLines);
     const query = { ids: lines.map(({ materialId }) => materialId).join(',') };
-    const [trades, packages, materials] = await Promise.all([
+    const [trades, packages, addresses, materials] = await Promise.all([
       client.fetchQuery(wholeListQuery(api, 'listTrades', {})),
       client.fetchQuery(wholeListQuery(api, 'listPackages', {})),
+      client.fetchQuery(wholeListQuery(api, 'listAddresses', {})),
       lines.length > 0 ? client.fetchQuery(wholeListQuery(api, 'listMaterials', { query })) : [],
     ]);
-    return draftRepeating(order, { trades, packages, materials });
+    return draftRepeating(order, { trades, packages, addresses, materials });
   });
 }
