@@ -14,7 +14,7 @@ import { bankAccount } from './business';
 import { worker } from './catalogue';
 import { pendingChange } from './changes';
 import { delivery } from './deliveries';
-import { calendarDate, id, instant, searchQuery } from './fields';
+import { calendarDate, flag, id, instant, searchQuery } from './fields';
 import { materialLine, plannedJob, pricedContent, pricedTrade } from './job';
 import { measurements } from './measurements';
 import { workerRating } from './workers';
@@ -263,6 +263,8 @@ export const bookingQuery = searchQuery.extend({
    */
   view: z.enum(['active', 'needsAction', 'awaitingAccount']).optional(),
   task: z.enum(operatorTasks).optional(),
+  /** Leaves every `assignedWorkerIds` empty. Ids do not compress, and are a quarter of a page. */
+  withoutCrews: flag.optional(),
 });
 
 /** Each count stops at `limits.countedBookings`. */

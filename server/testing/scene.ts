@@ -184,7 +184,8 @@ export async function setScene({ server, operator, trade, cement, hire, addCusto
     },
     postReport: { ...onFinished, body: { ...note(), jobId: finished.jobs[0]!.id } },
     listReports: { ...onFinished, ...page },
-    reportProblem: { ...onFinished, body: { ...note(), photoUrls: [photoUrl] } },
+    // Without a photo, since an operator may send it too, and cannot attach hers.
+    reportProblem: { ...onFinished, body: note() },
     listProblems: { ...onFinished, ...page },
     actOnProblem: {
       params: { id: finished.id, problemId: problem.id },
