@@ -2,7 +2,8 @@ import { expect, type Locator, type Page } from '@playwright/test';
 
 import type { TypedChange } from '../../support/severalJobs';
 
-export const admin = (page: Page): Locator => page.getByTestId('booking-admin');
+export const admin = (page: Page): Locator =>
+  page.getByTestId('booking-admin').filter({ visible: true });
 
 export const boardRow = (page: Page, text: string): Locator =>
   page.getByTestId('board-row').filter({ hasText: text });

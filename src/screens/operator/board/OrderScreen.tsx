@@ -1,3 +1,4 @@
+import { useNavigationState } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 
 import { useIsWide } from '../../../components/theme';
@@ -9,13 +10,19 @@ import { BookingAdmin } from './admin/BookingAdmin';
 import { readFilter } from './filters';
 import { nextInQueue } from './useBoard';
 
-/** A booking on a screen of its own. At a desk it belongs beside the board, and goes there. */
+/** She works down these, so Back must lead to them again. */
+const worklists = ['Deliveries', 'DaysWorked', 'Worker'];
+
+/** A booking on a screen of its own. At a desk it goes beside the board, unless a worklist opened it. */
 export function OrderScreen({ route }: ScreenProps<'Order'>): ReactElement | null {
   const { id, filter } = route.params;
   const navigation = useAppNavigation();
   const [opened, setOpened] = useState<OpenAction | null>(null);
+  const isOverWorklist = useNavigationState(({ routes }) =>
+    routes.some(({ name }) => worklists.includes(name)),
+  );
   // A window that grows waits for the open dialog, which would not survive the move.
-  const movesToDesk = useIsWide() && !opened;
+  const movesToDesk = useIsWide() && !opened && !isOverWorklist;
   const [passedIds, setPassedIds] = useState<string[]>([]);
   const queue = useBookings(readFilter(filter).query).data?.filter(
     (booking) => !passedIds.includes(booking.id),
@@ -40,7 +47,7 @@ export function OrderScreen({ route }: ScreenProps<'Order'>): ReactElement | nul
         filter={filter}
         onBack={navigation.goBack}
         onAction={setOpened}
-        onNext={next && (() => goTo(next.id))}
+        onNext={next && !isOverWorklist ? () => goTo(next.id) : undefined}
       />
       {opened && <BookingDialogs opened={opened} onChange={setOpened} />}
     </>

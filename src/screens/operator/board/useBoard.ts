@@ -26,7 +26,7 @@ export interface Board {
   /** The operator went to the open booking, as against the board opening its first. */
   isChosen: boolean;
   replaceSelection: (id: string | undefined) => void;
-  /** Opens the next booking in the queue. */
+  /** Opens the next in the queue. One that she came for, such as a caller's new order, stays open. */
   moveOn: (doneId: string) => void;
   /** Passes over the open booking. Left out where the queue has no other. */
   skip?: () => void;
@@ -47,10 +47,10 @@ export function useBoard(): Board {
   useOrdersKeptReady(bookings);
   const isSearching = search.text.trim() !== '';
 
-  const [chosenId, setChosenId] = useState<string>();
+  const [fromQueue, setFromQueue] = useState<{ id?: string; isChosen: boolean }>();
   const select = useCallback(
     (order: string) => {
-      setChosenId(order);
+      setFromQueue({ id: order, isChosen: true });
       pushParams({ filter: params.filter, order });
     },
     [pushParams, params.filter],
@@ -80,16 +80,16 @@ export function useBoard(): Board {
     isSettled: !search.isTyping && !bookings.isPlaceholderData && !bookings.isFetching,
     selectedId: params.order,
     select,
-    isChosen: chosenId === params.order,
+    isChosen: fromQueue?.isChosen === true && fromQueue.id === params.order,
     replaceSelection: useCallback(
       (order) => {
-        setChosenId(undefined);
+        setFromQueue({ id: order, isChosen: false });
         setParams({ order });
       },
       [setParams],
     ),
     moveOn(doneId) {
-      const next = nextAfter(doneId);
+      const next = fromQueue?.id === doneId && nextAfter(doneId);
       if (next) select(next.id);
     },
     skip: following && (() => select(following.id)),

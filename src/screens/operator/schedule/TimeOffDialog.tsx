@@ -5,6 +5,7 @@ import { limits, type AffectedJob, type TimeOff } from '#contract';
 import {
   Card,
   FormDialog,
+  Notice,
   QueryState,
   SelectField,
   Spinner,
@@ -12,7 +13,7 @@ import {
   Text,
   useToast,
 } from '../../../components/ui';
-import { useAddTimeOff, useTimeOffPreview } from '../../../store/queries/schedule';
+import { useAddTimeOff, useTimeOff, useTimeOffPreview } from '../../../store/queries/schedule';
 import { useFormat } from '../../../utils/format';
 import { formatDayRuns } from '../../../utils/format/dayRuns';
 import { useT } from '../../../utils/i18n';
@@ -36,6 +37,10 @@ export function TimeOffDialog({ worker, dates: proposed, onClose }: TimeOffProps
   const add = useAddTimeOff(worker.id);
   const jobs = preview.data?.jobs;
   const { name } = worker;
+  // By a colleague, or by a save whose answer was lost.
+  const isMarked = useTimeOff(worker.id).data?.timeOff.some(
+    ({ from, to }) => from <= dates.from && dates.to <= to,
+  );
 
   /** The first who is free, until she chooses. Null where the one she chose has since been taken. */
   function choiceFor({ jobId, standIns }: AffectedJob): string | null {
@@ -85,7 +90,12 @@ export function TimeOffDialog({ worker, dates: proposed, onClose }: TimeOffProps
         onChange={change}
       />
       <QueryState query={preview} skeleton={<Spinner />} />
-      {jobs?.length === 0 && <Text quiet>{t('schedule.timeOff.noJobs')}</Text>}
+      {jobs?.length === 0 &&
+        (isMarked ? (
+          <Notice tone="success" message={t('schedule.timeOff.already', { name })} />
+        ) : (
+          <Text quiet>{t('schedule.timeOff.noJobs')}</Text>
+        ))}
       {jobs && jobs.length > 0 && (
         <Stack gap="sm">
           <Text variant="subtitle">{t('schedule.timeOff.jobs', { name })}</Text>

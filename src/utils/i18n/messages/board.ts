@@ -172,7 +172,7 @@ export const board = defineMessages({
       taken:
         'Someone chosen for {{job}} is off or on another job on those days. Choose someone else.',
       clash:
-        '{{names}} cannot work the new days of {{job}}, being off or on another job. Change that crew first, then try again.',
+        '{{names}} cannot work the new days of {{job}}, being off or on another job. If that job is over, finish it first. Otherwise change the crew.',
       extra: {
         title: 'More workers than ordered?',
         job: '{{job}}: {{chosen}} chosen, {{wanted}} ordered.',
@@ -236,7 +236,7 @@ export const board = defineMessages({
       laterHint: 'Days worked and its export warn you until then',
       open: 'Did the crew work on?',
       clash:
-        'Another job that has not started still holds {{names}} on those days. Move or start that job, then confirm these days.',
+        'Another job that has not started still holds {{names}} on those days. Leave these days for later, move or start that job, then confirm them.',
     },
     finish: {
       message: 'This frees the crew and tells the customer. It cannot be undone.',
@@ -523,7 +523,7 @@ export const board = defineMessages({
       taken:
         'Ada tukang untuk {{job}} yang izin atau sudah bertugas di tanggal itu. Pilih tukang lain.',
       clash:
-        '{{names}} izin atau sudah punya tugas lain di tanggal baru {{job}}. Ganti dulu tukangnya, lalu coba lagi.',
+        '{{names}} izin atau sudah punya tugas lain di tanggal baru {{job}}. Jika tugas itu sudah beres, tandai rampung dulu. Jika belum, ganti tukangnya.',
       extra: {
         title: 'Tukang lebih dari yang dipesan?',
         job: '{{job}}: {{chosen}} dipilih, {{wanted}} dipesan.',
@@ -588,7 +588,7 @@ export const board = defineMessages({
       laterHint: 'Sampai saat itu, Hari kerja dan ekspornya memberi peringatan',
       open: 'Apakah tukang lanjut bekerja?',
       clash:
-        '{{names}} masih dijadwalkan di pekerjaan lain yang belum dimulai pada hari itu. Pindahkan atau mulai pekerjaan itu, lalu pastikan hari kerjanya.',
+        '{{names}} masih dijadwalkan di pekerjaan lain yang belum dimulai pada hari itu. Tentukan hari kerjanya nanti, setelah pekerjaan itu dipindahkan atau dimulai.',
     },
     finish: {
       message:

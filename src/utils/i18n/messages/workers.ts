@@ -33,7 +33,7 @@ export const workers = defineMessages({
       },
       doubts: 'Check before you pay',
       notStarted:
-        'Was to start on {{date}} and has not been started. Its days count once you start it.',
+        'Was to start on {{date}} and has not been started. If the crew came, start it as planned.',
       runningOver:
         'Was to end on {{date}} and is not finished. If the crew worked on, finish the job or add those days.',
       endedLate:
@@ -87,7 +87,7 @@ export const workers = defineMessages({
       },
       doubts: 'Periksa sebelum membayar',
       notStarted:
-        'Dijadwalkan mulai {{date}}, tetapi belum dimulai. Harinya dihitung setelah Anda memulainya.',
+        'Dijadwalkan mulai {{date}}, tetapi belum dimulai. Jika tukang sudah bekerja, mulai sesuai jadwal.',
       runningOver:
         'Seharusnya berakhir {{date}} dan belum rampung. Jika tukang masih bekerja, tandai rampung atau tambahkan harinya.',
       endedLate:
