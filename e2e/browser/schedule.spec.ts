@@ -55,7 +55,9 @@ for (const [place, viewport] of Object.entries({ desk: deskSize, phone: phoneSiz
     await expect(comes).not.toContainText(standIn!.name);
     expect((await read(operator, order)).jobs[0]).toMatchObject({ away: [], standIns: [] });
 
-    await his.getByRole('button', { name: order.code }).click();
+    const bar = his.getByRole('button', { name: order.code });
+    await expect(bar).toHaveCount(1);
+    await bar.click();
     await expect(admin(page)).toContainText(order.code);
   });
 }
