@@ -40,7 +40,7 @@ async function confirmWith(page: Page, crew: string[]): Promise<void> {
   await openAction(page, 'Assign and confirm');
   const suggested = dialog(page).getByRole('checkbox', { checked: true });
   await expect(suggested).toHaveCount(crew.length);
-  for (const _ of crew) await suggested.first().click();
+  for (let left = crew.length; left > 0; left--) await suggested.first().click();
   for (const name of crew) await dialog(page).getByRole('checkbox', { name }).click();
   await submitDialog(page, 'Confirm booking');
 }

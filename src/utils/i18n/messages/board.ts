@@ -610,7 +610,7 @@ export const board = defineMessages({
       drop: 'Hapus {{name}}',
       keep: 'Batal hapus',
       addMaterials: 'Tambah material',
-      chooseTrade: 'Pilih keahlian untuk pekerjaan baru.',
+      chooseTrade: 'Pilih jenis tukang untuk pekerjaan baru.',
       ends: 'Selesai {{end}}',
       send: 'Kirim usulan',
       daysWorked:
