@@ -17,9 +17,9 @@ export const readmePictures: Composite[] = [
     file: 'docs/screenshots/customer.webp',
     isDesk: false,
     stops: [
-      { walk: 'tabs', name: 'home' },
+      { walk: 'newcomer', name: 'home' },
+      { walk: 'ready-orders', name: 'common job' },
       { walk: 'plan', name: 'plan card' },
-      { walk: 'plan', name: 'review' },
       { walk: 'changing', name: 'change proposed' },
       { walk: 'changing', name: 'five jobs under way' },
     ],
@@ -29,7 +29,7 @@ export const readmePictures: Composite[] = [
     isDesk: true,
     stops: [
       { walk: 'payments', name: 'proof to check' },
-      { walk: 'planning-a-room', name: 'a room' },
+      { walk: 'schedule', name: 'this week' },
     ],
   },
 ];
