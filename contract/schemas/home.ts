@@ -5,7 +5,7 @@ import { trade } from './catalogue';
 import { commonJob } from './commonJobs';
 import { pageOf } from './fields';
 
-/** What a customer's Home opens on. Each is the first page of its own call. */
+/** What a customer's Home opens on. Each is the first page of its own call, the orders `withoutCrews`. */
 export const homeLists = z.object({
   trades: pageOf(trade),
   commonJobs: pageOf(commonJob),

@@ -199,7 +199,7 @@ test('Home is one round trip from the code, and an order two waits from Home', a
 test('the Orders list crosses the wire in 4 kB', async ({ apiUser, signedIn }) => {
   const customer = await apiUser('customer');
   const { page } = await signedIn(customer, { path: 'icon.svg' });
-  const listed = page.waitForResponse(/\/bookings$/);
+  const listed = page.waitForResponse(/\/bookings\?withoutCrews/);
   await page.goto('/app/orders');
   const response = await listed;
   expect((await response.body()).length).toBeGreaterThan(10_000);

@@ -106,7 +106,15 @@ export async function listBookings(
   });
 
   const page = cutPage(merged(await Promise.all(runs), isQueue ? 1 : -1), paging);
-  return mapPage(page, (row) => presentBooking(services, row));
+  return mapPage(page, (row) => {
+    const booking = presentBooking(services, row);
+    return query.withoutCrews ? withoutCrews(booking) : booking;
+  });
+}
+
+function withoutCrews(booking: Booking): Booking {
+  const none = { assignedWorkerIds: [] };
+  return { ...booking, ...none, jobs: booking.jobs.map((job) => ({ ...job, ...none })) };
 }
 
 function statusesIn({ status, view }: CheckedOf<'listBookings', 'query'>): BookingStatus[] | null {

@@ -5,7 +5,7 @@ import { openFirm } from '../../testing/firm';
 
 it("brings a customer's own Home with her sign-in, only if she asks, and never costs her the session", async () => {
   const { server, customer, operator, addCustomer } = await openFirm();
-  const hers = await customer.book('submitted');
+  const hers = await customer.book('confirmed');
   await (await addCustomer()).book('submitted');
   async function signIn(phone: string, withHome?: boolean) {
     server.clock.advance(30 * minute);
@@ -16,11 +16,19 @@ it("brings a customer's own Home with her sign-in, only if she asks, and never c
 
   const { home } = await signIn(customer.user.phone, true);
   expect(home?.orders.items.map(({ id }) => id)).toEqual([hers.id]);
+  const [whole] = (await customer.call('listBookings', {})).items;
+  const none = { assignedWorkerIds: [] };
+  expect(whole?.jobs[0]?.assignedWorkerIds).not.toEqual([]);
+  expect(home?.orders.items).toEqual([
+    { ...whole, ...none, jobs: [{ ...whole?.jobs[0], ...none }] },
+  ]);
   expect(home).toEqual({
     trades: await customer.call('listTrades', {}),
     commonJobs: await customer.call('listCommonJobs', {}),
-    activeOrders: await customer.call('listBookings', { query: { view: 'active' } }),
-    orders: await customer.call('listBookings', {}),
+    activeOrders: await customer.call('listBookings', {
+      query: { view: 'active', withoutCrews: true },
+    }),
+    orders: await customer.call('listBookings', { query: { withoutCrews: true } }),
   });
   expect(await signIn(customer.user.phone)).not.toHaveProperty('home');
   expect(await signIn(operator.user.phone, true)).not.toHaveProperty('home');

@@ -17,11 +17,16 @@ export function signInWithHome(
     const call = { user, ip, params: {}, body: undefined, file: undefined };
     const { listTrades, listCommonJobs, listBookings } = endpoints;
     const whole = { limit: limits.pageSize };
+    const hers = (view?: 'active'): Promise<ResponseOf<'listBookings'>> =>
+      handlers.listBookings({
+        ...call,
+        query: listBookings.query.parse({ view, withoutCrews: true }),
+      });
     const [trades, commonJobs, activeOrders, orders] = await Promise.all([
       handlers.listTrades({ ...call, query: listTrades.query.parse(whole) }),
       handlers.listCommonJobs({ ...call, query: listCommonJobs.query.parse(whole) }),
-      handlers.listBookings({ ...call, query: listBookings.query.parse({ view: 'active' }) }),
-      handlers.listBookings({ ...call, query: listBookings.query.parse({}) }),
+      hers('active'),
+      hers(),
     ]);
     return { trades, commonJobs, activeOrders, orders };
   }

@@ -4,7 +4,7 @@ import type { Booking, BookingDetail, ChangeEffect, ChangeInput, InputOf } from 
 
 import type { Session } from '../session/openSession';
 import type { QueryKey } from '../session/queryCache';
-import { useSession } from '../session/useSession';
+import { useSession, useUser } from '../session/useSession';
 import {
   useApiQuery,
   useCommand,
@@ -22,7 +22,9 @@ export function bookingKey(id: string): QueryKey {
 }
 
 export function useBookings(filter: BookingFilter = {}): PagedQuery<Booking> {
-  return usePagedQuery('listBookings', { query: filter });
+  // Only the board shows crews in a list.
+  const trim = useUser().role === 'customer' ? { withoutCrews: true } : undefined;
+  return usePagedQuery('listBookings', { query: filter }, { trim });
 }
 
 export function useBooking(id: string): Query<BookingDetail> {

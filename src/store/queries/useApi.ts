@@ -10,7 +10,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import { limits, type EndpointName, type Page, type ResponseOf } from '#contract';
+import { limits, type EndpointName, type InputOf, type Page, type ResponseOf } from '#contract';
 
 import type { ApiError } from '../api/ApiError';
 import type { Api, ApiRequest } from '../api/client';
@@ -32,6 +32,11 @@ interface QueryOptions {
   enabled?: boolean;
   /** 0 for an answer that must not be shown again from the cache. */
   gcTime?: number;
+}
+
+interface Trim<Name extends ListName> {
+  /** Asks for less of each row. The rows are the same, so it is no part of the query's key. */
+  trim?: Partial<InputOf<Name, 'query'>>;
 }
 
 /** What another query already knows, to show until this one is answered. */
@@ -84,14 +89,14 @@ function allItems<Item>({ pages }: Pages<Item>): Item[] {
 export function usePagedQuery<Name extends ListName>(
   name: Name,
   request: ApiRequest<Name>,
-  options?: QueryOptions,
+  { trim, ...options }: QueryOptions & Trim<Name> = {},
 ): PagedQuery<ItemOf<Name>> {
   const { api } = useSession();
   return useInfiniteQuery({
     queryKey: pagedKey(name, request),
     queryFn({ client, queryKey, pageParam: { cursor, index }, signal }) {
       const limit = joinedLength(client.getQueryData(queryKey), index);
-      return fetchPage(api, name, request, { cursor, limit }, signal);
+      return fetchPage(api, name, request, { ...trim, cursor, limit }, signal);
     },
     initialPageParam: firstPage,
     getNextPageParam: ({ nextCursor }, pages) =>
