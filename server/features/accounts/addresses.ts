@@ -1,6 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
-import { cityKey, defaultCentre, foldText, type Address, type CheckedOf, type Place } from '#contract';
+import {
+  cityKey,
+  defaultCentre,
+  foldText,
+  type Address,
+  type CheckedOf,
+  type Place,
+} from '#contract';
 
 import { notFound, Refusal } from '../../basics/refusal';
 import { mapPage, readPage, type Row } from '../../database';
@@ -83,7 +90,11 @@ export async function placeOf(
 
 /** Adds a place to her addresses unless she has it, and gives its id. Null where her list is full. */
 export async function keepAddress(tx: Tx, userId: string, place: Place): Promise<string | null> {
-  const hers = await tx.db.selectFrom('addresses').selectAll().where('userId', '=', userId).execute();
+  const hers = await tx.db
+    .selectFrom('addresses')
+    .selectAll()
+    .where('userId', '=', userId)
+    .execute();
   const same = hers.find(
     ({ line, city }) =>
       foldText(line) === foldText(place.line) && cityKey(city) === cityKey(place.city),
@@ -91,7 +102,10 @@ export async function keepAddress(tx: Tx, userId: string, place: Place): Promise
   if (same || hers.length >= maxAddresses) return same?.id ?? null;
 
   const id = randomUUID();
-  await tx.db.insertInto('addresses').values({ ...place, id, userId, createdAt: tx.now }).execute();
+  await tx.db
+    .insertInto('addresses')
+    .values({ ...place, id, userId, createdAt: tx.now })
+    .execute();
   tx.emit({ userIds: [userId] }, 'addresses:changed', {});
   return id;
 }

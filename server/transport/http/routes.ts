@@ -36,7 +36,7 @@ const pathIds = z.compile(z.record(z.string(), fields.id));
 const compression: FastifyCompressOptions = {
   encodings: ['br', 'gzip'],
   brotliOptions: {
-    params: { [constants.BROTLI_PARAM_QUALITY]: 4, [constants.BROTLI_PARAM_LGWIN]: 17 },
+    params: { [constants.BROTLI_PARAM_QUALITY]: 5, [constants.BROTLI_PARAM_LGWIN]: 17 },
   },
   // In one call, so that a slow reader of a page holds no compressor.
   syncThreshold: 256_000,
