@@ -46,6 +46,7 @@ test('the editor opens with the room that she gave, once, and every room can be 
       await figure(page, 'Width').fill('4');
     }
     await expect(figure(page, 'Title')).toHaveValue(name);
+    await expect(page.getByTestId('plan-editor').getByTestId('price-total')).toBeVisible();
     for (const own of await figure(page, 'Person-days').all()) await own.fill('2');
     await expect(page.getByText('These are not in the total')).toHaveCount(0);
     const total = await page.getByTestId('running-total').innerText();
