@@ -64,11 +64,11 @@ export const workerWalks: Walk[] = [
     startsYesterday: true,
     async run({ server, open, apiUser }) {
       const operator = await apiUser('operator');
-      const order = await confirmedOrder(operator, await apiUser('newCustomer'), 20);
+      const order = await confirmedOrder(operator, await apiUser('newCustomer'), 1);
       await receiveCash(operator, order, order.totalIdr);
-      const { page, go, tap, see, stop } = await open(operator);
-      const aWeekLater = `${daysFromNow(27)}T03:00:00Z`;
+      const aWeekLater = `${daysFromNow(8)}T03:00:00Z`;
       await server.setClock(aWeekLater);
+      const { page, go, tap, see, stop } = await open('operator');
       await page.clock.setSystemTime(aWeekLater);
 
       await go(`orders/${order.id}`);
