@@ -1,6 +1,7 @@
+import { at, sample } from './steps/bookings';
 import { stored } from './steps/consult';
 import { button, describeJob, field } from './steps/customer';
-import { dialogButton } from './steps/operator';
+import { admin, dialogButton } from './steps/operator';
 import { signIn } from './steps/signIn';
 import { expect, test } from './support/test';
 
@@ -38,15 +39,19 @@ test("signing in on a phone in another language leaves the account's, until she 
   await expect(page.getByText(/written in Indonesian/)).toBeHidden();
 });
 
-test('a new number shows on her other device, which she then signs out', async ({ signedIn }) => {
+test('a new number shows on an operator’s open order and on her other device, which she then signs out', async ({
+  signedIn,
+}) => {
   const other = await signedIn('customer', { path: 'profile' });
+  const operator = await signedIn('operator', at(await sample(other, { status: 'paid' })));
+  await expect(admin(operator.page)).toContainText(other.user.name!);
   const { page } = await signedIn('customer', { path: 'profile' });
   await page.getByRole('button', { name: 'Change number' }).click();
   await page.getByLabel('New number').fill('0857 0000 1111');
   await page.keyboard.press('Enter');
   await page.getByRole('button', { name: 'Save', exact: true }).click();
   await expect(page.getByRole('dialog')).toBeHidden();
-  for (const shown of [page, other.page])
+  for (const shown of [page, other.page, admin(operator.page)])
     await expect(shown.getByText(/857.0000.1111/)).toBeVisible();
 
   await page.getByRole('button', { name: 'Remove other devices' }).click();

@@ -2,6 +2,7 @@ import { foldText } from '#contract';
 
 import { contains, startsWith, type Database, type Row } from '../../database';
 import type { Tx } from '../../services/transact';
+import { tellOfMany } from './wholesale';
 
 interface Customer {
   id: string;
@@ -68,11 +69,15 @@ export async function renameCustomer(tx: Tx, customer: Customer): Promise<void> 
     .executeTakeFirst();
   if (!former) return;
   const searchText = await indexCustomer(tx, customer, former.latestAt);
-  await tx.db
+  const renamed = await tx.db
     .updateTable('bookings')
     .set({ customerName: customer.name, customerPhone: customer.phone, searchText })
     .where('customerId', '=', customer.id)
+    .returning(['id', 'status'])
     .execute();
+  // An operator with her order open would otherwise ring the old number.
+  const ids = renamed.filter(({ status }) => status !== 'draft').map(({ id }) => id);
+  tellOfMany(tx, { roles: ['operator'] }, ids);
 }
 
 /** What was typed, as the start of one term and as pieces that the search text must hold. */
