@@ -44,6 +44,8 @@ export function createRelay(route: Route) {
     if (status) return void toApp.writeHead(status).end('<h1>The proxy is sorry</h1>');
     if (app.socket.destroyed) return;
 
+    // A compressed reply could not be reworded.
+    headers['accept-encoding'] = 'identity';
     const sent = request({ host, port: route.port(), method, path, headers, agent: false });
     sent.on('socket', track).end(body);
     const [reply] = (await once(sent, 'response')) as [IncomingMessage];
