@@ -11,7 +11,7 @@ export interface Period {
 }
 
 interface Props {
-  labels?: 'business.export' | 'schedule.timeOff';
+  labels?: Record<keyof Period, string>;
   mostDays?: number;
   value: Period;
   onChange: (period: Period) => void;
@@ -19,7 +19,7 @@ interface Props {
 
 /** A first and a last day. A first day that the last no longer suits makes it a single day. */
 export function PeriodFields({
-  labels = 'business.export',
+  labels,
   mostDays,
   value: { from, to },
   onChange,
@@ -35,9 +35,13 @@ export function PeriodFields({
 
   return (
     <>
-      <DateField label={t(`${labels}.from`)} value={from} onChange={startOn} />
       <DateField
-        label={t(`${labels}.to`)}
+        label={labels?.from ?? t('business.export.from')}
+        value={from}
+        onChange={startOn}
+      />
+      <DateField
+        label={labels?.to ?? t('business.export.to')}
         value={to}
         min={from}
         max={latestEnd(from)}

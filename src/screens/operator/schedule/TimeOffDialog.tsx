@@ -84,7 +84,7 @@ export function TimeOffDialog({ worker, dates: proposed, onClose }: TimeOffProps
       onDismiss={onClose}
     >
       <PeriodFields
-        labels="schedule.timeOff"
+        labels={{ from: t('schedule.timeOff.from'), to: t('schedule.timeOff.to') }}
         mostDays={limits.timeOffDays}
         value={dates}
         onChange={change}

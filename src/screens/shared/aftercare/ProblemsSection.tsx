@@ -59,8 +59,10 @@ export function ProblemsSection({ booking }: Props): ReactElement {
 /** She reports a problem herself, or an operator takes it down for her. */
 function useReportingWords(): Record<'title' | 'message' | 'sent', string> {
   const t = useT();
-  const texts = useUser().role === 'customer' ? 'aftercare.problem' : 'phoneOrders.problem';
-  return { title: t(`${texts}.report`), message: t(`${texts}.message`), sent: t(`${texts}.sent`) };
+  const isHers = useUser().role === 'customer';
+  const say = (text: 'report' | 'message' | 'sent'): string =>
+    isHers ? t(`aftercare.problem.${text}`) : t(`phoneOrders.problem.${text}`);
+  return { title: say('report'), message: say('message'), sent: say('sent') };
 }
 
 function useWarrantyLine(booking: BookingDetail): string | null {
