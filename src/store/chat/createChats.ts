@@ -69,6 +69,12 @@ export function createChats({
   function catchUp(): void {
     void outbox.resume();
     histories.forEach((history) => void history.sync());
+    fetchAhead();
+  }
+
+  function fetchAhead(): void {
+    // It tries again when the list is next fetched, or the socket next connects.
+    prefetch().catch(() => undefined);
   }
 
   const prefetch = coalesce(async () => {
@@ -91,8 +97,7 @@ export function createChats({
 
     keepForOffline(listed) {
       wantedOffline = listed.slice(0, cachedChats);
-      // It tries again when the list is next fetched.
-      prefetch().catch(() => undefined);
+      fetchAhead();
     },
 
     consultationIds: async () => [
