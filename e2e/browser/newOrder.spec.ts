@@ -114,8 +114,8 @@ test('a phone-in order whose answer is lost is not ordered twice', async ({ sign
   await reviewCommonJob(page);
   await expect(shown(page, 'job-summary')).toContainText('Jl. Melati 12');
   await submitUnheard(operator);
-  operator.regainServer();
   await page.reload();
+  operator.regainServer();
   const id = await openedOrderId(page);
   const { items } = await operator.call('listBookings', { query: { q: 'Ratna' } });
   expect(items.map((order) => order.id)).toEqual([id]);

@@ -48,3 +48,18 @@ test('a burst of changes costs one read, and none that began after it is repeate
   session.abort();
   jest.useRealTimers();
 });
+
+test('a command gets its read although a change drops it on the way', async () => {
+  jest.useFakeTimers();
+  const session = new AbortController();
+  const queries = createQueryCache(createUserStorage('sari', session.signal), session.signal);
+  let version = 0;
+  const queryFn = () => new Promise((resolve) => setTimeout(resolve, 500, ++version));
+
+  const answer = queries.read({ queryKey: ['listPackages', {}], queryFn });
+  queries.refresh('listPackages');
+  await jest.advanceTimersByTimeAsync(2_000);
+  expect(await answer).toBe(2);
+  session.abort();
+  jest.useRealTimers();
+});

@@ -1,4 +1,9 @@
-import { QueryClient, type Query } from '@tanstack/react-query';
+import {
+  CancelledError,
+  QueryClient,
+  type FetchQueryOptions,
+  type Query,
+} from '@tanstack/react-query';
 
 import type { EndpointName } from '#contract';
 
@@ -15,6 +20,8 @@ export interface QueryCache {
   restored: Promise<void>;
   /** Shows what a write answered. A read that is under way may predate it, and is dropped. */
   show<Data>(key: QueryKey, update: (shown: Data | undefined) => Data): void;
+  /** For a command that needs a query's answer. A change that drops the read has it made again. */
+  read<Data>(options: FetchQueryOptions<Data>): Promise<Data>;
   /** Fetches the matching queries again if they are on screen, and otherwise when next shown. */
   refresh(...keys: (QueryKey | EndpointName)[]): void;
   refreshAll(): void;
@@ -80,6 +87,13 @@ export function createQueryCache(storage: UserStorage, closed: AbortSignal): Que
     await client.invalidateQueries({ predicate });
   }
 
+  function read<Data>(options: FetchQueryOptions<Data>): Promise<Data> {
+    return client.fetchQuery(options).catch((error: unknown) => {
+      if (error instanceof CancelledError && !closed.aborted) return read(options);
+      throw error;
+    });
+  }
+
   closed.addEventListener('abort', () => {
     clearTimeout(refreshTimer);
     client.clear();
@@ -88,6 +102,7 @@ export function createQueryCache(storage: UserStorage, closed: AbortSignal): Que
   return {
     client,
     restored: keepQueriesOnPhone(client, storage, closed),
+    read,
     show(queryKey, update) {
       void client.cancelQueries({ queryKey, exact: true });
       client.setQueryData(queryKey, update);
