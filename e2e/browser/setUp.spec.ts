@@ -103,6 +103,7 @@ test('an operator sets up an empty server, and its first booking is paid', async
   await describeJob(customer);
   await enterAddress(customer, 'Bekasi');
   await button(customer, 'Continue').click();
+  await button(customer, 'Add Semen 40 kg').click();
   await field(customer, 'Semen 40 kg').fill('10');
   await button(customer, 'Review order').click();
   await submitOrder(customer);
