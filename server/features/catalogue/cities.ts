@@ -1,4 +1,4 @@
-import { sql, type Expression, type SqlBool } from 'kysely';
+import type { Expression, SqlBool } from 'kysely';
 
 import { cityCentre, cityKey, findCity, liveStatuses, searchTextOf, type City } from '#contract';
 
