@@ -18,7 +18,8 @@ export interface ReaderJob {
 export type ReaderAnswer = { priceList: PriceList } | { refusal: ErrorBody };
 
 const patience = 45 * second;
-const heapMb = 192;
+// Left to itself, the young generation would grow to 48 MB.
+const resourceLimits = { maxOldGenerationSizeMb: 192, maxYoungGenerationSizeMb: 6 };
 const oneAtATime = pLimit(1);
 
 /** A thread keeps other requests moving and bounds what a file can cost. Turns bound their sum. */
@@ -29,7 +30,7 @@ export function readInThread(job: ReaderJob): Promise<PriceList> {
 async function runThread(job: ReaderJob): Promise<PriceList> {
   const thread = new Worker(new URL('./priceListThread.mjs', import.meta.url), {
     workerData: job,
-    resourceLimits: { maxOldGenerationSizeMb: heapMb },
+    resourceLimits,
   });
   try {
     const signal = AbortSignal.timeout(patience);
