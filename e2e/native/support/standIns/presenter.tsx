@@ -10,13 +10,20 @@ interface Controller {
 /** Without an animation a transition still ends on a later turn of the main loop. */
 const instantMs = 1;
 const animatedMs = 350;
+/** After a stall, Node can run the app's longer timer before this one. UIKit would not have waited. */
+const lateByMs = 50;
 
-const newScreen = () => ({ root: {} as Controller, transitions: new Set<{ what: string }>() });
+const nowMs = () => process.uptime() * 1000;
+
+const newScreen = () => ({
+  root: {} as Controller,
+  transitions: new Set<{ what: string; overBy: number }>(),
+});
 let screen = newScreen();
 
 function startTransition(what: string, ms: number): void {
   const { transitions } = screen;
-  const transition = { what };
+  const transition = { what, overBy: nowMs() + ms + lateByMs };
   transitions.add(transition);
   setTimeout(() => transitions.delete(transition), ms);
 }
@@ -26,7 +33,8 @@ function refuse(action: string, obstacle: string | undefined): void {
   if (obstacle) console.error(`iOS would not ${action} while ${obstacle}`);
 }
 
-const transitionsNow = (): string[] => [...screen.transitions].map(({ what }) => what);
+const transitionsNow = (): string[] =>
+  [...screen.transitions].filter(({ overBy }) => nowMs() < overBy).map(({ what }) => what);
 
 /** How iOS presents one thing over another. Android gives each a window, and refuses none. */
 export const presenter = {
