@@ -75,24 +75,20 @@ async function findOrders(db: Database, { from, to, workerId }: Asked): Promise<
     .select('bookingId')
     .where(isHis)
     .where((eb) => eb.between('day', from, to))
-    .union(
+    // For a plain union, SQLite would read each table whole to have it in order.
+    .unionAll(
       db
         .selectFrom('workerOrders')
         .select('bookingId')
         .where(sql<boolean>`coalesce(${isHis}, false)`)
         .where('lastStruckDay', '>=', from),
     )
-    .union(db.selectFrom('crews').select('bookingId').where(isHis).where('lastDay', '<', to))
+    .unionAll(db.selectFrom('crews').select('bookingId').where(isHis).where('lastDay', '<', to))
     .execute();
   return db
     .selectFrom('bookings')
     .select(columns)
-    .where(
-      isOneOf(
-        'id',
-        found.map(({ bookingId }) => bookingId),
-      ),
-    )
+    .where(isOneOf('id', [...new Set(found.map(({ bookingId }) => bookingId))]))
     .orderBy('code')
     .execute();
 }
