@@ -28,8 +28,9 @@ test('a hand-over names each author, is marked like the end, and is told to both
   await sendAs(server.url, her, id, ['It drips']);
   await sendAs(server.url, first, id, ['Bayu knows gutters']);
   const customer = (await signedIn(her, { path: `chats/${id}` })).page;
-  const { page } = await signedIn(await signInToDemo(server.url, body.phone));
+  const { page, hearsEvents } = await signedIn(await signInToDemo(server.url, body.phone));
   await expect(page.getByTestId('queued-consultation')).toHaveCount(3);
+  await hearsEvents();
 
   await first.call('actOnConsultation', { params: { id }, body: { action: 'release' } });
   await expect(page.getByText('A consultation is waiting in the queue')).toBeVisible();

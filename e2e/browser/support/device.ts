@@ -24,6 +24,8 @@ export function signedInState(
 /** One person's browser, with its own storage. */
 export interface Device {
   page: Page;
+  /** The first screen can show before the socket connects, and until then nothing gets a banner. */
+  hearsEvents(): Promise<void>;
   /** Cuts the API and the socket but not `/app/`, so that the page can still be reloaded. */
   loseServer(): Promise<void>;
   regainServer(): void;
@@ -52,6 +54,7 @@ export async function openDevice(
   const problems: string[] = [];
   const sockets = new Set<{ close(): Promise<void> }>();
   let isServerLost = false;
+  let hasConnected = false;
 
   await context.route(
     (url) => url.protocol.startsWith('http') && !url.href.startsWith(`${serverUrl}/app`),
@@ -65,7 +68,13 @@ export async function openDevice(
   );
   await context.routeWebSocket(/socket\.io/, (socket) => {
     if (isServerLost) return socket.close();
-    sockets.add(socket).add(socket.connectToServer());
+    const server = socket.connectToServer();
+    sockets.add(socket).add(server);
+    server.onMessage((message) => {
+      socket.send(message);
+      // Socket.IO's answer to the handshake.
+      hasConnected ||= String(message).startsWith('40');
+    });
   });
   context.on('weberror', (webError) => problems.push(String(webError.error().stack)));
   context.on('console', (message) => {
@@ -81,6 +90,7 @@ export async function openDevice(
 
   return {
     page,
+    hearsEvents: () => expect.poll(() => hasConnected).toBe(true),
     async loseServer() {
       isServerLost = true;
       await Promise.all([...sockets].map((socket) => socket.close()));
