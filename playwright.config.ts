@@ -6,7 +6,6 @@ export default defineConfig({
   testDir: 'e2e/browser',
   // Every test has a server and a database of its own.
   fullyParallel: true,
-  workers: '100%',
   forbidOnly: Boolean(process.env.CI),
   timeout: 180_000,
   expect: { timeout: 20_000 },
