@@ -20,6 +20,7 @@ import {
   submitUnheard,
   test,
 } from './steps/draft';
+import { addMaterial } from './steps/materials';
 import { expect } from './support/test';
 
 test('the draft survives a restart and going back, until she discards it', async ({
@@ -161,6 +162,19 @@ test('an address edited on another phone is shown before it is ordered', async (
   expect(await ordersOf(customer)).toEqual([]);
   const id = await submitOrder(page, 'Accept, submit');
   expect((await call('getBooking', { params: { id } })).address?.line).toBe('Jl. Mawar 3');
+});
+
+test('"Edit materials" shows what she chose, even offline after a search', async ({ customer }) => {
+  const { page } = customer;
+  await button(page, 'Continue').click();
+  await addMaterial(page, cement, '10');
+  await customer.loseServer();
+  await page.getByLabel('Search materials').fill('pasir');
+  await expect(page.getByText('This could not be loaded')).toBeVisible();
+  await button(page, 'Review order').click();
+
+  await button(page, 'Edit materials').click();
+  await expect(field(page, cement)).toHaveValue('10');
 });
 
 test('edits made after a submit whose reply was lost are named, and can be kept or dropped', async ({

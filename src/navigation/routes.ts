@@ -44,7 +44,8 @@ export type StackRoutes = {
 
   /** A draft made from ready content shows only what is missing, unless `details` is set. */
   BookJob: { details?: true } | undefined;
-  AddMaterials: undefined;
+  /** With `edit` it returns to what she has chosen, whatever it showed when she left. */
+  AddMaterials: { edit: true } | undefined;
   PremiumServices: { from?: 'BookJob' | 'Review' } | undefined;
   Review: undefined;
   Addresses: undefined;

@@ -8,7 +8,7 @@ import { useDraft, useDraftStore } from '../../../store/draft/useDraft';
 import { useCategories } from '../../../store/queries/catalogue';
 import { useFormat } from '../../../utils/format';
 import { useT } from '../../../utils/i18n';
-import { useAppNavigation } from '../../shared/useAppNavigation';
+import { useAppNavigation, type ScreenProps } from '../../shared/useAppNavigation';
 import { useRefusedFields } from '../../shared/useRefusedFields';
 import { BookingSteps } from './BookingSteps';
 import { CatalogueMaterials, ChosenMaterials } from './MaterialLists';
@@ -20,15 +20,21 @@ const suited = ' suited';
 const all = ' all';
 const chosen = ' chosen';
 
-export function AddMaterialsScreen(): ReactElement {
+export function AddMaterialsScreen({
+  route: { params },
+}: ScreenProps<'AddMaterials'>): ReactElement {
   const t = useT();
   const navigation = useAppNavigation();
   const draft = useDraftStore();
   const quantities = useRefusedFields();
   const [search, setSearch] = useState<string>();
-  const [shelf, setShelf] = useState<string>(() =>
-    draft.state.getState().materials.length > 0 ? chosen : suited,
-  );
+  const firstShelf = (): string => (draft.state.getState().materials.length > 0 ? chosen : suited);
+  const [shelf, setShelf] = useState(firstShelf);
+  const [openedWith, setOpenedWith] = useState(params);
+  if (params !== openedWith) {
+    setOpenedWith(params);
+    if (params?.edit) setShelf(firstShelf);
+  }
   const tradeIds = useDraft(joinedTradeIdsOf);
   const category = shelf === all || shelf === suited ? undefined : shelf;
 

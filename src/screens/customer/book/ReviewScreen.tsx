@@ -217,7 +217,7 @@ function Review({ draft }: { draft: Draft & { startDate: string } }): ReactEleme
           label: t(
             draft.materials.length > 0 ? 'draft.review.editMaterials' : 'draft.review.addMaterials',
           ),
-          onPress: () => navigation.popTo('AddMaterials'),
+          onPress: () => navigation.popTo('AddMaterials', { edit: true }),
         }}
       >
         <Card>
