@@ -23,6 +23,10 @@ export const listedStatuses = bookingStatuses.filter((status) => status !== 'dra
 /** Submitted and not yet over. A booking holds its workers while it is in one of these. */
 export const liveStatuses = ['submitted', 'confirmed', 'paid', 'in_progress'] as const;
 
+export function isLive(status: BookingStatus): boolean {
+  return liveStatuses.some((live) => live === status);
+}
+
 export const paymentStatuses = ['pending', 'verified', 'rejected'] as const;
 export type PaymentStatus = (typeof paymentStatuses)[number];
 

@@ -6,7 +6,7 @@ import {
   crewOf,
   dateIn,
   lastOf,
-  liveStatuses,
+  isLive,
   personDaysOf,
   standInsOf,
   type BookingReference,
@@ -33,14 +33,13 @@ export function holdsOf({
   status,
   jobs,
 }: Pick<ListRow, 'id' | 'status' | 'jobs'>): Hold[] {
-  const isLive = liveStatuses.some((live) => live === status);
   return jobs.map((job) => {
     const { id: jobId, state } = job;
     const lastDay = state === 'started' ? lastOf(job.workDays) : null;
     return {
       job,
       crew:
-        isLive && state !== 'finished'
+        isLive(status) && state !== 'finished'
           ? [
               ...crewOf(job).map((workerId) => ({ jobId, workerId, bookingId, lastDay })),
               // A job that runs over keeps its crew, and not those who stood in.
@@ -48,7 +47,7 @@ export function holdsOf({
             ]
           : [],
       days:
-        isLive || state !== 'planned'
+        isLive(status) || state !== 'planned'
           ? personDaysOf(job).map((day) => ({ ...day, bookingId, jobId }))
           : [],
     };

@@ -1,6 +1,7 @@
 import { sql, type Compilable, type SqlBool } from 'kysely';
 
 import {
+  isLive,
   liveStatuses,
   type Booking,
   type BookingStatus,
@@ -88,13 +89,22 @@ export async function listBookings(
     count: limit + 1,
   };
 
-  const isWholeBoard = !isOwn && !isQueue && !statuses;
-  const newest = isWholeBoard
-    ? { count: values.count, before: values.lastAt, beforeId: values.lastId }
-    : undefined;
+  // Queues and live orders are few enough to check one by one. The history is not.
+  const history =
+    isOwn || isQueue || statuses?.every(isLive)
+      ? undefined
+      : {
+          count: values.count,
+          before: values.lastAt,
+          beforeId: values.lastId,
+          status: query.status,
+        };
   const matches: Partial<Match>[] = q
     ? (
-        await Promise.all([matchesFor(db, q, newest), isOwn ? [] : workerMatchesFor(db, q, newest)])
+        await Promise.all([
+          matchesFor(db, q, statuses ? undefined : history),
+          isOwn ? [] : workerMatchesFor(db, q, history),
+        ])
       ).flat()
     : [{}];
   const runs = matches.flatMap(({ way = null, ...sought }) => {

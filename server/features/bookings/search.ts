@@ -7,7 +7,7 @@ import { isOneOf, startsWith, type Database, type Slots } from '../../database';
 import { unindexed, type Condition } from './conditions';
 import { matchCustomers, type Newest } from './customerSearch';
 import { codeLength, readCodePart, readOrderCodes, shortestCodePart } from './orderCode';
-import { latestOrdersOf, workersNamed } from './workers/search';
+import { latestOrdersOf, workersNamed, type Stretch } from './workers/search';
 
 /** The values that a way of matching reads. Each way reads only some. */
 export interface Sought {
@@ -31,10 +31,17 @@ const ways = {
   codePart:
     ({ text }) =>
     (eb) =>
-      eb.or(
+      // Given `or`, SQLite would leave the index of each place aside and walk every booking.
+      eb(
+        'bookings.id',
+        'in',
         Array.from({ length: codeLength - shortestCodePart + 1 }, (_, skipped) =>
-          startsWith(skipped ? sql`substr(code, ${sql.lit(skipped + 1)})` : 'code', text),
-        ),
+          eb
+            .selectFrom('bookings')
+            .select('id')
+            .where('submittedAt', 'is not', null)
+            .where(startsWith(skipped ? sql`substr(code, ${sql.lit(skipped + 1)})` : 'code', text)),
+        ).reduce((found, more) => found.unionAll(more)),
       ),
   total:
     ({ amountIdr }) =>
@@ -66,7 +73,7 @@ const ways = {
     ({ text }) =>
     (eb) =>
       eb.parens(isOneOf('bookings.id', text)),
-  /** Checked on each booking of a status or a queue in turn. */
+  /** Checked on each booking of a live status or a queue in turn. */
   workers: ({ text }) =>
     unindexed((eb) =>
       eb.exists(
@@ -138,10 +145,10 @@ export async function matchesFor(db: Database, typed: string, newest?: Newest): 
 export async function workerMatchesFor(
   db: Database,
   typed: string,
-  newest?: Newest & { beforeId: string },
+  history?: Stretch,
 ): Promise<Match[]> {
   const workerIds = await workersNamed(db, typed);
   if (workerIds.length === 0) return [];
-  if (!newest) return [{ way: 'workers', text: JSON.stringify(workerIds) }];
-  return [{ way: 'orders', text: JSON.stringify(await latestOrdersOf(db, workerIds, newest)) }];
+  if (!history) return [{ way: 'workers', text: JSON.stringify(workerIds) }];
+  return [{ way: 'orders', text: JSON.stringify(await latestOrdersOf(db, workerIds, history)) }];
 }

@@ -1,7 +1,7 @@
 /** The change that waits for an answer, and whether events have overtaken it. */
 import { isDeepStrictEqual } from 'node:util';
 
-import { dateIn, liveStatuses, type PendingChange, type Role } from '#contract';
+import { dateIn, isLive, type PendingChange, type Role } from '#contract';
 
 import { Refusal } from '../../../basics/refusal';
 import { toInstant } from '../../../basics/time';
@@ -72,12 +72,12 @@ export async function changeStillWaiting(
   before: BookingRow,
   after: BookingRow,
 ): Promise<Role | null> {
-  const isLive = liveStatuses.some((live) => live === after.status);
-  if (after.changeBy === null || (isLive && after.jobs === before.jobs)) return after.changeBy;
+  const goesOn = isLive(after.status);
+  if (after.changeBy === null || (goesOn && after.jobs === before.jobs)) return after.changeBy;
 
   const change = await findWaiting(tx.db, after.id);
   if (!change) return null;
-  if (isLive && (await contentIfAccepted(tx, after, change))) return after.changeBy;
+  if (goesOn && (await contentIfAccepted(tx, after, change))) return after.changeBy;
   await settle(tx, change, 'overtaken');
   return null;
 }

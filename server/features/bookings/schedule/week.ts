@@ -5,6 +5,7 @@ import {
   dateIn,
   gapsOf,
   lastOf,
+  isLive,
   liveStatuses,
   type CalendarDate,
   type Job,
@@ -97,7 +98,7 @@ function presentJob(order: Order, job: Job, days: CalendarDate[], now: number): 
   const { state, tradeId } = job;
   const today = dateIn(order.timeZone, now);
   const lastDay = lastOf(job.workDays);
-  const needsWorkers = state !== 'finished' && liveStatuses.some((live) => live === status);
+  const needsWorkers = state !== 'finished' && isLive(status);
   const gaps = (needsWorkers ? gapsOf(job) : []).filter(
     ({ day }) => day >= today && days.includes(day),
   );

@@ -171,4 +171,12 @@ it('finds a worker’s orders on the board by his name, also those that he worke
   for (const q of ['iyadi', 'Jakarta', 'sl%'])
     expect(await found({ q, status: 'in_progress' })).toEqual([]);
   expect((await customer.call('listBookings', { query: { q: 'riyadi' } })).items).toEqual([]);
+
+  // More of his orders than a page holds lie before the cancelled ones.
+  for (const startDate of ['2027-04-05', '2027-04-12', '2027-04-19'])
+    await staff(await book(await addCustomer(), 'submitted', { startDate }), slamet);
+  for (const order of [neverCame, left])
+    await operator.act(order, { action: 'cancel', reason: 'She moved house' });
+  expect(await found({ q: 'riyadi', status: 'cancelled' })).toEqual([left.id]);
+  expect(await found({ q: 'riyadi', status: 'completed' })).toEqual([]);
 });

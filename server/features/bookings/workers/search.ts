@@ -1,9 +1,11 @@
-import { sql, type SqlBool } from 'kysely';
+import { sql, type Expression, type ExpressionBuilder, type SqlBool } from 'kysely';
 
-import { foldText } from '#contract';
+import { foldText, type BookingStatus } from '#contract';
 
-import { isOneOf, jsonArrayFrom, type Database } from '../../../database';
+import { isOneOf, jsonArrayFrom, type Database, type Tables } from '../../../database';
 import { matchesSearch } from '../../catalogue';
+import { unindexed } from '../conditions';
+import type { Newest } from '../customerSearch';
 
 /** Each typed word starts a word of their name, as with a customer's. */
 export async function workersNamed(db: Database, typed: string): Promise<string[]> {
@@ -19,11 +21,30 @@ export async function workersNamed(db: Database, typed: string): Promise<string[
     .map(({ id }) => id);
 }
 
+/** The newest `count` orders from before a place in the history, in one status or in any. */
+export interface Stretch extends Newest {
+  beforeId: string;
+  status: BookingStatus | undefined;
+}
+
+/** Sought by its time, so that the index of statuses answers and the wide row is never read. */
+function itsBookingIn(
+  eb: ExpressionBuilder<Tables, 'workerOrders'>,
+  status: BookingStatus,
+): Expression<unknown> {
+  return eb
+    .selectFrom('bookings')
+    .select('status')
+    .where('status', '=', status)
+    .whereRef('bookings.submittedAt', '=', 'workerOrders.submittedAt')
+    .where(unindexed((booking) => booking('id', '=', sql.ref<string>('bookingId'))));
+}
+
 /** The orders that these workers can put on one page, read off the head of each one's index. */
 export async function latestOrdersOf(
   db: Database,
   workerIds: string[],
-  { count, before, beforeId }: { count: number; before: number; beforeId: string },
+  { count, before, beforeId, status }: Stretch,
 ): Promise<string[]> {
   const heads = await db
     .selectFrom('workers')
@@ -34,6 +55,7 @@ export async function latestOrdersOf(
           .select(['bookingId', 'submittedAt'])
           .whereRef('workerId', '=', 'workers.id')
           .where(sql<SqlBool>`("submittedAt", "bookingId") < (${before}, ${beforeId})`)
+          .where((eb) => eb.and(status ? [eb.exists(itsBookingIn(eb, status))] : []))
           .orderBy('submittedAt', 'desc')
           .orderBy('bookingId', 'desc')
           .limit(count),
