@@ -1,8 +1,6 @@
 import { expect, it } from 'vitest';
 
-import { searchAmong } from './search';
-
-const find = (names: string[], typed: string) => searchAmong(names, typed, (name) => [name]);
+import { searchAmong as find } from '../server/testing/searchAmong';
 
 it.each([
   ['keran', 'kran'],

@@ -90,18 +90,3 @@ export function searchRankOf(
     test.every((pieces) => pieces.some(([within, text]) => index[within].includes(text)));
   return meets(found) ? [...ranks, found].findIndex(meets) : undefined;
 }
-
-/** The items that the typed words find, best first. Equals keep their order. */
-export function searchAmong<Item>(
-  items: readonly Item[],
-  typed: string,
-  textsOf: (item: Item) => (string | null | undefined)[],
-): Item[] {
-  const tests = searchTestsOf(typed);
-  const ranked: Item[][] = [...tests.ranks, tests.found].map(() => []);
-  for (const item of items) {
-    const rank = searchRankOf(searchIndexOf(...textsOf(item)), tests);
-    if (rank !== undefined) ranked[rank]?.push(item);
-  }
-  return ranked.flat();
-}
