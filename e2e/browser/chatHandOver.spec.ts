@@ -47,7 +47,7 @@ test('a hand-over names each author, is marked like the end, and is told to both
         `${name} joined`,
         `${name} passed this chat on`,
         'Bayu joined',
-        'Closed by the customer',
+        side === customer ? 'You closed the consultation' : 'Closed by the customer',
       ]);
     await expect(side.getByRole('log').getByText(name!, { exact: true })).toBeVisible();
   }

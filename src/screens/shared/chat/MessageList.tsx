@@ -93,7 +93,7 @@ function MessageListView({ consultation, PlanAction }: Props): ReactElement {
       return (
         <>
           {startsDay && <DayDivider instant={item.sentAt} />}
-          <MilestoneLine milestone={item.milestone} />
+          <MilestoneLine milestone={item.milestone} isCustomer={isCustomer} />
         </>
       );
     }
