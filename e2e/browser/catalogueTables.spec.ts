@@ -2,6 +2,7 @@ import { sample } from './steps/bookings';
 import { button } from './steps/customer';
 import { dialog, dialogButton, entry } from './steps/operator';
 import { deskSize } from './support/device';
+import { loseReply } from './support/loseReply';
 import { expect, test } from './support/test';
 
 test('at a desk, several rows are switched in one request, and a refused one says why', async ({
@@ -53,4 +54,16 @@ test('at a desk, several rows are switched in one request, and a refused one say
   await dialogButton(page, 'Close').click();
   await button(page, 'Profile of Aan Sibuk').click();
   await expect(page.getByRole('heading', { name: 'Aan Sibuk' })).toBeVisible();
+});
+
+test('a switch whose answer is lost says that it was saved', async ({ signedIn }) => {
+  const { page } = await signedIn('operator', {
+    path: 'catalogue?kind=materials',
+    viewport: deskSize,
+  });
+  await page.getByTestId('entry').first().getByRole('checkbox').click();
+  await loseReply(page, 'PATCH', /^\/catalogue$/, () => button(page, 'Switch off').click());
+  await expect(page.getByTestId('selection')).toContainText('but this was saved');
+  await expect(page.getByText('No connection')).toBeHidden();
+  await expect(page.getByTestId('entry').first()).toContainText('Inactive');
 });

@@ -104,6 +104,8 @@ test('a plan edited after a lost reply goes out as the revision of the one that 
 }) => {
   await measureWall(page);
   await loseReply(page, 'POST', /^\/plans$/, () => sendButton(page).click());
+  await expect(page.getByText('The customer has this plan')).toBeVisible();
+  await expect(page.getByText('No connection')).toBeHidden();
   await figure(page, 'Days').fill('12');
   await page.reload();
   await sendButton(page).click();

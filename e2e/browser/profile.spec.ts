@@ -3,6 +3,7 @@ import { stored } from './steps/consult';
 import { button, describeJob, field } from './steps/customer';
 import { admin, dialogButton } from './steps/operator';
 import { signIn } from './steps/signIn';
+import { loseReply } from './support/loseReply';
 import { expect, test } from './support/test';
 
 test('name, language and the push toggle are saved on the server', async ({ signedIn }) => {
@@ -58,6 +59,16 @@ test('a new number shows on an operator’s open order and on her other device, 
   await page.getByRole('dialog').getByRole('button', { name: 'Remove' }).click();
   await expect(other.page.getByText('Your session has ended')).toBeVisible();
   await expect(page.getByText('Your other devices are signed out')).toBeVisible();
+});
+
+test('a new number whose answer is lost is still seen to be hers', async ({ signedIn }) => {
+  const { page } = await signedIn('customer', { path: 'profile' });
+  await button(page, 'Change number').click();
+  await page.getByLabel('New number').fill('0857 0000 1111');
+  await page.keyboard.press('Enter');
+  await loseReply(page, 'POST', /phone/, () => dialogButton(page, 'Save').click());
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(page.getByText(/857.0000.1111/)).toBeVisible();
 });
 
 test('acceptance 12: after deleting the account, signing in again starts as a new user', async ({

@@ -21,10 +21,12 @@ export function usePlanEdits(consultationId: string): PlanEdits {
   return useMemo(() => plans.editsOf(consultationId), [plans, consultationId]);
 }
 
-/** Whether the chat, as far as it is loaded, holds a plan. */
-export function useHasSentPlan(consultationId: string): boolean {
+/** Whether the chat, as far as it is loaded, holds this plan or, with no id, any. */
+export function useHasSentPlan(consultationId: string, id?: string): boolean {
   const { store } = useSession().chats.historyOf(consultationId);
-  return useStore(store, ({ messages }) => messages.some(({ plan }) => plan));
+  return useStore(store, ({ messages }) =>
+    messages.some(({ plan }) => plan && (!id || plan.id === id)),
+  );
 }
 
 /** A message holds its plan as it was sent. Until it is replaced, it can be booked or withdrawn. */

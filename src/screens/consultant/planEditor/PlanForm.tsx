@@ -7,7 +7,12 @@ import { isFromRoom } from '../../../store/plans/draftJobs';
 import { contentOf, measurementsOf, titleOf } from '../../../store/plans/planContent';
 import type { PlanDraft } from '../../../store/plans/planDraft';
 import { useFigures } from '../../../store/plans/useFigures';
-import { usePlanEdits, useRevisedPlan, useSendPlan } from '../../../store/plans/usePlans';
+import {
+  useHasSentPlan,
+  usePlanEdits,
+  useRevisedPlan,
+  useSendPlan,
+} from '../../../store/plans/usePlans';
 import { useFormat } from '../../../utils/format';
 import { useIssueText, useT } from '../../../utils/i18n';
 import { useRefusedFields } from '../../shared/useRefusedFields';
@@ -43,6 +48,7 @@ export function PlanForm({
   const toast = useToast();
   const edits = usePlanEdits(consultationId);
   const sending = useSendPlan(consultationId);
+  const hasArrived = useHasSentPlan(consultationId, draft.planId) && !sending.isPending;
   const refusedFields = useRefusedFields();
   const isBooked = Boolean(useRevisedPlan(draft)?.bookingId);
 
@@ -110,6 +116,7 @@ export function PlanForm({
             obstacleOf(draft, figures, t) ?? (hasMistake ? t('plan.needs.corrections') : undefined)
           }
           sending={sending}
+          hasArrived={hasArrived}
           onSend={send}
         />
       }

@@ -17,11 +17,20 @@ interface Props {
   totalIdr: number;
   obstacle: string | undefined;
   sending: ReturnType<typeof useSendPlan>;
+  /** The draft's plan is in the chat, though the answer to sending it was lost. */
+  hasArrived: boolean;
   onSend: () => void;
 }
 
 /** Send, beside the total. A refusal says what the consultant can do about it. */
-export function SendBar({ label, totalIdr, obstacle, sending, onSend }: Props): ReactElement {
+export function SendBar({
+  label,
+  totalIdr,
+  obstacle,
+  sending,
+  hasArrived,
+  onSend,
+}: Props): ReactElement {
   const t = useT();
   const { rupiah } = useFormat();
   const { error, variables } = sending;
@@ -37,11 +46,17 @@ export function SendBar({ label, totalIdr, obstacle, sending, onSend }: Props): 
   }
 
   const refusal = explanation();
+  const notice = refusal ? (
+    <Notice tone="warning" title={t('plan.refused.title')} message={refusal} />
+  ) : (
+    hasArrived &&
+    (!error || error.isOutage) && <Notice tone="success" message={t('plan.arrived')} />
+  );
   return (
     <>
-      {refusal !== undefined && (
-        <View role="alert" style={styles.refusal}>
-          <Notice tone="warning" title={t('plan.refused.title')} message={refusal} />
+      {notice && (
+        <View role="alert" style={styles.notice}>
+          {notice}
         </View>
       )}
       <ActionBar
@@ -50,7 +65,7 @@ export function SendBar({ label, totalIdr, obstacle, sending, onSend }: Props): 
         total={{ label: t('plan.total'), value: rupiah(totalIdr) }}
         disabledReason={obstacle}
         loading={sending.isPending}
-        error={refusal === undefined ? error : null}
+        error={notice ? null : error}
         onPress={onSend}
       />
     </>
@@ -58,5 +73,5 @@ export function SendBar({ label, totalIdr, obstacle, sending, onSend }: Props): 
 }
 
 const styles = StyleSheet.create({
-  refusal: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+  notice: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
 });

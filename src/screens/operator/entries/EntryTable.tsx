@@ -59,6 +59,7 @@ function Table<Kind extends EntryKind>(props: Props<Kind>): ReactElement {
           kind={kind}
           selected={selected.map((entry) => ({
             id: entry.id,
+            active: entry.active,
             name: columns[0]?.text(entry) ?? '',
           }))}
           onSelect={select}

@@ -10,7 +10,7 @@ import { useErrorText, useT } from '../../../utils/i18n';
 
 interface Props {
   kind: SwitchableKind;
-  selected: { id: string; name: string }[];
+  selected: { id: string; name: string; active: boolean }[];
   onSelect: (ids: string[]) => void;
 }
 
@@ -32,6 +32,9 @@ export function SelectionBar({ kind, selected, onSelect }: Props): ReactElement 
     return `${names.join(', ')}: ${reason}`;
   });
 
+  const asked = command.error?.isOutage ? command.variables : undefined;
+  const hasArrived = asked && selected.every(({ active }) => active === asked.active);
+
   function switchTo(active: boolean): void {
     command.mutate(
       { kind, ids, active },
@@ -48,7 +51,11 @@ export function SelectionBar({ kind, selected, onSelect }: Props): ReactElement 
 
   return (
     <Stack gap="sm" testID="selection" style={styles.bar}>
-      <ErrorNotice error={command.error} />
+      {hasArrived ? (
+        <Notice tone="success" message={t('table.arrived')} />
+      ) : (
+        <ErrorNotice error={command.error} />
+      )}
       {reasons.length > 0 && (
         <ScrollView tabIndex={0} style={styles.reasons}>
           <Notice

@@ -1,9 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { Button, FormDialog, FormField, Notice, useToast } from '../../../components/ui';
 import { useChangePhone } from '../../../store/queries/profile';
+import { useUser } from '../../../store/session/useSession';
 import { useFormat } from '../../../utils/format';
 import { useT } from '../../../utils/i18n';
 import { CodeField, codeForm, isCodeRefusal } from './CodeField';
@@ -19,6 +20,16 @@ export function ChangePhoneDialog({ onClose }: { onClose: () => void }): ReactEl
   const [phone, setPhone] = useState<string>();
   const number = usePhoneForm('', codes, setPhone);
   const proof = useForm({ resolver: zodResolver(codeForm), defaultValues: { code: '' } });
+  // Her profile has the last word, as it also learns of a change whose answer was lost.
+  const isChanged = useUser().phone === change.variables?.phone;
+  const finish = useEffectEvent(() => {
+    onClose();
+    toast(t('profile.phone.done'));
+  });
+  useEffect(() => {
+    if (isChanged) finish();
+  }, [isChanged]);
+
   const dialog = {
     visible: true,
     needsConnection: true,
@@ -52,17 +63,7 @@ export function ChangePhoneDialog({ onClose }: { onClose: () => void }): ReactEl
     );
   }
 
-  const save = proof.handleSubmit(({ code }) =>
-    change.mutate(
-      { phone, code },
-      {
-        onSuccess() {
-          onClose();
-          toast(t('profile.phone.done'));
-        },
-      },
-    ),
-  );
+  const save = proof.handleSubmit(({ code }) => change.mutate({ phone, code }));
   const submit = (): void => void (change.isPending || save());
 
   return (

@@ -10,6 +10,7 @@ export const plan = defineMessages({
     sendRevision: 'Send revision',
     revise: 'Revise',
     revising: 'This is a revision. Sending it marks the earlier plan as replaced.',
+    arrived: 'The customer has this plan. If you change it and send again, it goes as a revision.',
     sentAsRevision: 'Your earlier version had arrived, so this one was sent as its revision.',
     notes: 'Notes for the customer',
     notesHint: 'Leave the sizes out: the plan shows them as they were priced.',
@@ -193,6 +194,8 @@ export const plan = defineMessages({
     sendRevision: 'Kirim revisi',
     revise: 'Revisi',
     revising: 'Ini revisi. Setelah dikirim, rencana sebelumnya ditandai sudah diganti.',
+    arrived:
+      'Rencana ini sudah sampai ke pelanggan. Jika diubah dan dikirim lagi, akan menjadi revisi.',
     sentAsRevision:
       'Versi sebelumnya ternyata sudah terkirim, jadi yang ini dikirim sebagai revisi.',
     notes: 'Catatan untuk pelanggan',
