@@ -55,10 +55,13 @@ async function toJpegWithin(bytes: Buffer, size: Size, allowedBytes: number): Pr
 }
 
 function toJpeg(bytes: Buffer, size: Size): Promise<Buffer> {
+  // It takes a second pass over the whole picture, which for a full photo more than doubles the
+  // memory to save a few bytes in a hundred.
+  const optimiseCoding = size.width * size.height <= area.thumb;
   // Some phones write JPEGs that draw a warning and are whole all the same.
   return sharp(bytes, { autoOrient: true, failOn: 'error' })
     .resize({ ...size, fit: 'fill' })
     .flatten({ background: 'white' })
-    .jpeg({ quality: 80 })
+    .jpeg({ quality: 80, optimiseCoding })
     .toBuffer();
 }
