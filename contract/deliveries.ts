@@ -50,17 +50,17 @@ export function deliveriesOf(order: OrderWithMaterials, today: CalendarDate): Pl
 
   const deliveries = [...ids].flatMap((id): PlannedDelivery[] => {
     const { addedOn = '', date: setDate, delivered, isUntracked } = deliveryNotes[id] ?? {};
-    const lines = materials.filter((line) => deliveryIdOf(line) === id).map(withoutPrice);
     const date = setDate ?? workDays.find((day) => day > addedOn) ?? addedOn;
+    const state = isUntracked ? null : waitingState(status, date < today);
+    if (!state && !delivered) return [];
+    const lines = materials.filter((line) => deliveryIdOf(line) === id).map(withoutPrice);
     const planned = { id, date, isDateSet: setDate !== undefined };
 
     if (delivered) {
       const brought = delivered.lines.map((line) => withSurplus(line, lines));
       return [{ ...planned, state: 'delivered', deliveredOn: delivered.on, lines: brought }];
     }
-    const state = waitingState(status, date < today);
-    if (!state || isUntracked || lines.length === 0) return [];
-    return [{ ...planned, state, deliveredOn: null, lines }];
+    return state && lines.length > 0 ? [{ ...planned, state, deliveredOn: null, lines }] : [];
   });
   return deliveries.sort(byDate);
 }

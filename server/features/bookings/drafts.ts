@@ -44,7 +44,7 @@ async function createOrEdit(
 ): Promise<BookingDetail> {
   const created = await createDraft(services, user, id, input);
   if (created && !input.photoUrls?.length) {
-    const detail = { ...created, workers: [], payments: [], ledger: [], timeline: [] };
+    const detail = Object.assign(created, { workers: [], payments: [], ledger: [], timeline: [] });
     const { role, language } = user;
     return presentDetail(services, detail, {
       role,
@@ -80,16 +80,17 @@ async function createDraft(
   });
   if (surroundings.isIdTaken) return null;
 
-  const draft: BookingRow = {
-    ...emptyDraft(id, user, services.clock.now()),
-    ...(await priceDraft(db, user, input, surroundings)),
-  };
+  // Node 20 copies a second spread field by field, which for a row this wide is slow.
+  const draft: BookingRow = Object.assign(
+    emptyDraft(id, user, services.clock.now()),
+    await priceDraft(db, user, input, surroundings),
+  );
   if (surroundings.draftCount >= draftsPerCustomer) await makeRoom(services, user);
 
-  const inserted = await insert(db, {
-    ...stored(draft),
-    sessionId: sessionToCheck(services, user),
-  });
+  const inserted = await insert(
+    db,
+    Object.assign(stored(draft), { sessionId: sessionToCheck(services, user) }),
+  );
   return inserted.length > 0 ? draft : null;
 }
 
