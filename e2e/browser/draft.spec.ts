@@ -175,6 +175,7 @@ test('"Edit materials" shows what she chose, even offline after a search', async
 
   await button(page, 'Edit materials').click();
   await expect(field(page, cement)).toHaveValue('10');
+  await expect(page.getByLabel('Search materials')).toHaveValue('');
 });
 
 test('edits made after a submit whose reply was lost are named, and can be kept or dropped', async ({

@@ -44,7 +44,7 @@ export type StackRoutes = {
 
   /** A draft made from ready content shows only what is missing, unless `details` is set. */
   BookJob: { details?: true } | undefined;
-  /** With `edit` it returns to what she has chosen, whatever it showed when she left. */
+  /** With `edit` it opens afresh on what she has chosen, where Back would find her last search. */
   AddMaterials: { edit: true } | undefined;
   PremiumServices: { from?: 'BookJob' | 'Review' } | undefined;
   Review: undefined;

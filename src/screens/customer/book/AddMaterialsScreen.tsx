@@ -23,18 +23,21 @@ const chosen = ' chosen';
 export function AddMaterialsScreen({
   route: { params },
 }: ScreenProps<'AddMaterials'>): ReactElement {
+  // Each press of "Edit materials" brings new params.
+  const [visit, setVisit] = useState({ params, number: 0 });
+  if (params !== visit.params) setVisit({ params, number: visit.number + 1 });
+  return <AddMaterials key={visit.number} />;
+}
+
+function AddMaterials(): ReactElement {
   const t = useT();
   const navigation = useAppNavigation();
   const draft = useDraftStore();
   const quantities = useRefusedFields();
   const [search, setSearch] = useState<string>();
-  const firstShelf = (): string => (draft.state.getState().materials.length > 0 ? chosen : suited);
-  const [shelf, setShelf] = useState(firstShelf);
-  const [openedWith, setOpenedWith] = useState(params);
-  if (params !== openedWith) {
-    setOpenedWith(params);
-    if (params?.edit) setShelf(firstShelf);
-  }
+  const [shelf, setShelf] = useState<string>(() =>
+    draft.state.getState().materials.length > 0 ? chosen : suited,
+  );
   const tradeIds = useDraft(joinedTradeIdsOf);
   const category = shelf === all || shelf === suited ? undefined : shelf;
 
