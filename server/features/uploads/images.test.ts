@@ -1,6 +1,8 @@
 import sharp from 'sharp';
 import { expect, it } from 'vitest';
 
+import { limits } from '#contract';
+
 import { plainImage, speckledPng } from '../../testing/photos';
 import { preparePhoto } from './images';
 
@@ -14,4 +16,10 @@ it('stores little more than it was sent, also of a PNG that makes a heavy JPEG',
   const { full, thumb } = await preparePhoto(png);
   expect(full.length + thumb.length).toBeLessThan(png.length * 1.6);
   expect((await sharp(full).metadata()).width).toBeGreaterThan(900);
+});
+
+it('keeps a photo below the limit that its upload was held to', async () => {
+  const png = await speckledPng(2800);
+  expect(png.length).toBeLessThan(limits.photoBytes);
+  expect((await preparePhoto(png)).full.length).toBeLessThan(limits.photoBytes);
 });

@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 import sharp from 'sharp';
 
-import { fitArea, type Size } from '#contract';
+import { fitArea, limits, type Size } from '#contract';
 
 import { rateLimited, Refusal } from '../../basics/refusal';
 import { second } from '../../basics/time';
@@ -32,7 +32,8 @@ export function preparePhoto(bytes: Buffer): Promise<Record<PhotoSize, Buffer>> 
       const { autoOrient: size } = await sharp(bytes, { limitInputPixels: false }).metadata();
       if (size.width * size.height > maxPixels)
         throw new Refusal('TOO_LARGE', { limit: maxPixels });
-      const allowedBytes = Math.max(alwaysAllowedBytes, bytes.length * maxGrowth);
+      const grown = Math.max(alwaysAllowedBytes, bytes.length * maxGrowth);
+      const allowedBytes = Math.min(grown, limits.photoBytes);
       const full = await toJpegWithin(bytes, fitArea(size, area.full), allowedBytes);
       return { full, thumb: await toJpeg(full, fitArea(size, area.thumb)) };
     } catch (error) {
@@ -48,7 +49,7 @@ function isJpegPngOrWebp(bytes: Buffer): boolean {
 
 async function toJpegWithin(bytes: Buffer, size: Size, allowedBytes: number): Promise<Buffer> {
   const jpeg = await toJpeg(bytes, size);
-  if (jpeg.length <= allowedBytes) return jpeg;
+  if (jpeg.length < allowedBytes) return jpeg;
   // Weight follows area. Aiming a little lower nearly always saves a third round.
   const pixels = size.width * size.height * (allowedBytes / jpeg.length) * 0.9;
   return toJpegWithin(jpeg, fitArea(size, pixels), allowedBytes);

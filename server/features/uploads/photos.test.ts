@@ -97,8 +97,8 @@ describe('an uploaded photo', () => {
   });
 
   it("counts against its uploader's day by what is stored, even in a burst", async () => {
-    // Four uploads allow 2 MB, and each of these is stored as more than half of that.
-    const server = await serverForTest({ allowances: { uploadsPerDayPerUser: 4 } });
+    // Three uploads allow 1.5 MB, and each of these is stored as more than half of that.
+    const server = await serverForTest({ allowances: { uploadsPerDayPerUser: 3 } });
     const busy = await server.signIn();
     const photo = upload(await speckledPng(2800));
     const burst = await Promise.all([1, 2, 3].map(() => busy.attempt('uploadPhoto', photo)));
