@@ -67,3 +67,27 @@ test('a switch whose answer is lost says that it was saved', async ({ signedIn }
   await expect(page.getByText('No connection')).toBeHidden();
   await expect(page.getByTestId('entry').first()).toContainText('Inactive');
 });
+
+test('a switch that never arrived is not called saved, whatever is ticked next', async ({
+  signedIn,
+}) => {
+  const { page } = await signedIn('operator', {
+    path: 'catalogue?kind=materials',
+    viewport: deskSize,
+  });
+  const tick = (row: number) => page.getByTestId('entry').nth(row).getByRole('checkbox').click();
+  await tick(0);
+  await button(page, 'Switch off').click();
+  await expect(page.getByTestId('selection')).toHaveCount(0);
+
+  await tick(1);
+  await page.route(
+    (url) => url.pathname === '/catalogue',
+    (route) => route.abort(),
+  );
+  await button(page, 'Switch off').click();
+  await tick(0);
+  await tick(1);
+  await expect(page.getByTestId('selection')).toContainText('1 selected');
+  await expect(page.getByTestId('selection')).toContainText('No connection');
+});

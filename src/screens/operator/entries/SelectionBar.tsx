@@ -33,7 +33,9 @@ export function SelectionBar({ kind, selected, onSelect }: Props): ReactElement 
   });
 
   const asked = command.error?.isOutage ? command.variables : undefined;
-  const hasArrived = asked && selected.every(({ active }) => active === asked.active);
+  const hasArrived = asked?.ids.every((id) =>
+    selected.some((row) => row.id === id && row.active === asked.active),
+  );
 
   function switchTo(active: boolean): void {
     command.mutate(
