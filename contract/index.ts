@@ -35,6 +35,7 @@ export * from './schemas/categories';
 export * from './schemas/changes';
 export * from './schemas/commonJobs';
 export * from './schemas/consultations';
+export * from './schemas/crews';
 export * from './schemas/deliveries';
 export * from './schemas/erasure';
 export * from './schemas/errors';

@@ -7,16 +7,8 @@ import {
   paymentDecision,
   proofInput,
 } from '../schemas/bookingCommands';
-import {
-  booking,
-  bookingCounts,
-  bookingDetail,
-  bookingQuery,
-  crewOption,
-  crewQuery,
-  crewSuggestions,
-  payment,
-} from '../schemas/bookings';
+import { booking, bookingCounts, bookingDetail, bookingQuery, payment } from '../schemas/bookings';
+import { crewOption, crewQuery, crewSuggestions } from '../schemas/crews';
 import { exportQuery, dateRange } from '../schemas/business';
 import { changeEffect, changeInput } from '../schemas/changes';
 import { pageOf, pageQuery } from '../schemas/fields';
