@@ -2,6 +2,8 @@ import { expect, type Browser, type BrowserContextOptions, type Page } from '@pl
 
 import type { SignedIn } from '#contract';
 
+import { lagTimers, passCall, passEvent } from './lag';
+
 export const phoneSize = { width: 360, height: 740 };
 export const deskSize = { width: 1280, height: 800 };
 
@@ -60,7 +62,7 @@ export async function openDevice(
     (url) => url.protocol.startsWith('http') && !url.href.startsWith(`${serverUrl}/app`),
     (route) => {
       const url = route.request().url();
-      if (url.startsWith(serverUrl)) return isServerLost ? route.abort() : route.fallback();
+      if (url.startsWith(serverUrl)) return isServerLost ? route.abort() : passCall(route);
       // OpenStreetMap does not allow automated use of its tiles.
       if (!url.includes('tile.openstreetmap.org')) problems.push(`Request to ${url}`);
       return route.fulfill({ contentType: 'image/svg+xml', body: blankTile });
@@ -70,12 +72,15 @@ export async function openDevice(
     if (isServerLost) return socket.close();
     const server = socket.connectToServer();
     sockets.add(socket).add(server);
-    server.onMessage((message) => {
-      socket.send(message);
-      // Socket.IO's answer to the handshake.
-      hasConnected ||= String(message).startsWith('40');
-    });
+    server.onMessage((message) =>
+      passEvent(() => {
+        socket.send(message);
+        // Socket.IO's answer to the handshake.
+        hasConnected ||= String(message).startsWith('40');
+      }),
+    );
   });
+  await lagTimers(context);
   context.on('weberror', (webError) => problems.push(String(webError.error().stack)));
   context.on('console', (message) => {
     if (message.type() === 'error' && !networkNoise.test(message.text()))
