@@ -155,8 +155,10 @@ test.describe('a plan that is left in a draft', () => {
   draftTest('gives way to its latest revision, with all that she typed', async ({ scene }) => {
     const { her, him, plan, page } = scene;
     await describeMore(page);
-    const revised = await revise(him, plan, 4);
+    const revised = await revise(him, await revise(him, plan, 2), 4);
     await page.goto(`/app/chats/${plan.consultationId}`);
+    // The chat opens on its saved copy, in which the first plan can still be booked.
+    await expect(shown(page, 'plan-card').last()).toContainText('6 work days');
     await reviewPlan(page);
     await expect(shown(page, 'price-labour').first()).toContainText('4 days');
 

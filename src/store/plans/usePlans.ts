@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
 import type { EstimatorCatalogue, Plan } from '#contract';
 
@@ -26,6 +27,20 @@ export function useHasSentPlan(consultationId: string, id?: string): boolean {
   const { store } = useSession().chats.historyOf(consultationId);
   return useStore(store, ({ messages }) =>
     messages.some(({ plan }) => plan && (!id || plan.id === id)),
+  );
+}
+
+/** The ids of the plans that this one has taken the place of, as far as its chat is loaded. */
+export function useEarlierPlanIds({ consultationId, replacesId }: Plan): string[] {
+  const { store } = useSession().chats.historyOf(consultationId);
+  return useStore(
+    store,
+    useShallow(({ messages }) => {
+      const replaced = new Map(messages.map(({ plan }) => [plan?.id, plan?.replacesId]));
+      const ids: string[] = [];
+      for (let id = replacesId; id; id = replaced.get(id) ?? null) ids.push(id);
+      return ids;
+    }),
   );
 }
 
