@@ -2,7 +2,7 @@ import { expect, type Browser, type BrowserContextOptions, type Page } from '@pl
 
 import type { SignedIn } from '#contract';
 
-import { lagTimers, passCall, passEvent } from './lag';
+import { lag, lagMs, lags } from '../../support/lag';
 
 export const phoneSize = { width: 360, height: 740 };
 export const deskSize = { width: 1280, height: 800 };
@@ -21,6 +21,13 @@ export function signedInState(
 ): BrowserContextOptions['storageState'] {
   const session = { name: 'signedIn:1', value: JSON.stringify({ token, user }) };
   return { cookies: [], origins: [{ origin, localStorage: [session] }] };
+}
+
+/** Runs in the page. The app pauses briefly before a search, a refresh and a save. */
+function lengthenPauses(extraMs: number): void {
+  const start = window.setTimeout;
+  window.setTimeout = ((run: TimerHandler, ms = 0, ...args: unknown[]) =>
+    start(run, ms >= 50 && ms <= 1_000 ? ms + extraMs : ms, ...args)) as typeof start;
 }
 
 /** One person's browser, with its own storage. */
@@ -60,9 +67,10 @@ export async function openDevice(
 
   await context.route(
     (url) => url.protocol.startsWith('http') && !url.href.startsWith(`${serverUrl}/app`),
-    (route) => {
+    async (route) => {
       const url = route.request().url();
-      if (url.startsWith(serverUrl)) return isServerLost ? route.abort() : passCall(route);
+      await lag('calls');
+      if (url.startsWith(serverUrl)) return isServerLost ? route.abort() : route.fallback();
       // OpenStreetMap does not allow automated use of its tiles.
       if (!url.includes('tile.openstreetmap.org')) problems.push(`Request to ${url}`);
       return route.fulfill({ contentType: 'image/svg+xml', body: blankTile });
@@ -72,15 +80,14 @@ export async function openDevice(
     if (isServerLost) return socket.close();
     const server = socket.connectToServer();
     sockets.add(socket).add(server);
-    server.onMessage((message) =>
-      passEvent(() => {
-        socket.send(message);
-        // Socket.IO's answer to the handshake.
-        hasConnected ||= String(message).startsWith('40');
-      }),
-    );
+    server.onMessage(async (message) => {
+      await lag('events');
+      socket.send(message);
+      // Socket.IO's answer to the handshake.
+      hasConnected ||= String(message).startsWith('40');
+    });
   });
-  await lagTimers(context);
+  if (lags('timers')) await context.addInitScript(lengthenPauses, lagMs);
   context.on('weberror', (webError) => problems.push(String(webError.error().stack)));
   context.on('console', (message) => {
     if (message.type() === 'error' && !networkNoise.test(message.text()))

@@ -1,3 +1,4 @@
+import { lag } from '../../../support/lag';
 import { Listeners } from './listeners';
 import { createRelay, type Call, type Leg } from './relay';
 
@@ -38,6 +39,7 @@ export const relay = createRelay({
     const hold = holds.find((it) => !it.isHolding && it.leg === leg && it.line.test(call.line));
     if (hold) await Object.assign(hold, { isHolding: true }).released;
     await stall?.released;
+    await lag('calls');
     return proxyStatus;
   },
 });

@@ -3,8 +3,10 @@ import { createServer, request } from 'node:http';
 import type { IncomingMessage, ServerResponse } from 'node:http';
 import { connect } from 'node:net';
 import type { AddressInfo, Socket } from 'node:net';
-import type { Duplex } from 'node:stream';
+import { Transform, type Duplex } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
+
+import { lag } from '../../../support/lag';
 
 export interface Call {
   /** Such as `PATCH /me`. */
@@ -65,7 +67,13 @@ export function createRelay(route: Route) {
     track(server);
     tunnels.add(app).add(server);
     server.write(`${method} ${url} HTTP/1.1\r\n${lines.join('')}\r\n`);
-    server.on('error', () => app.destroy()).pipe(app);
+    const events = new Transform({
+      transform: (chunk, _, pass) => void lag('events').then(() => pass(null, chunk)),
+    });
+    server
+      .on('error', () => app.destroy())
+      .pipe(events)
+      .pipe(app);
     app.on('error', () => server.destroy()).pipe(server);
   }
 
