@@ -111,6 +111,8 @@ for (const [place, viewport] of Object.entries({ desk: deskSize, phone: phoneSiz
     // The demo's own orders have been left alone all week, and are doubtful too.
     await button(page, /^Show \d+ more/).click();
     await shown(page, 'doubtful-jobs').getByRole('button', { name: code }).click();
+    // The order opens on its saved copy, which may be Tuesday's.
+    await expect(admin(page)).toContainText(darto);
     await openAction(page, 'Finish job');
     await choose(page, 'Last day worked', 'Fri, 15 Jan 2027');
     await submitDialog(page, 'Finish job');
