@@ -1,4 +1,4 @@
-import type { CalendarDate } from '#contract';
+import type { BookingStatus, CalendarDate } from '#contract';
 
 export interface WorkerTables {
   /** The orders that each worker is on or has worked on, mirrored from their jobs. */
@@ -6,6 +6,7 @@ export interface WorkerTables {
     bookingId: string;
     workerId: string;
     submittedAt: number;
+    status: BookingStatus;
     /** The order's rating and problems are his only if he worked on it. */
     rating: number | null;
     problemCount: number;

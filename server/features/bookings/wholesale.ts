@@ -106,6 +106,11 @@ async function cancelUnconfirmed(
     await db.deleteFrom(table).where('bookingId', 'in', ids).execute();
   }
   await db
+    .updateTable('workerOrders')
+    .set({ status: 'cancelled' })
+    .where('bookingId', 'in', ids)
+    .execute();
+  await db
     .updateTable('changes')
     .set({ status: 'overtaken', decidedAt: now })
     .where('bookingId', 'in', ids)

@@ -11,6 +11,7 @@ export async function addWorkerRecords(trx: Untyped): Promise<void> {
     .addColumn('bookingId', column.text, belongsTo('bookings'))
     .addColumn('workerId', column.text, belongsTo('workers'))
     .addColumn('submittedAt', column.integer, required)
+    .addColumn('status', column.text, required)
     .addColumn('rating', column.integer)
     .addColumn('problemCount', column.integer, required)
     .addColumn('lastStruckDay', column.text)
@@ -25,8 +26,8 @@ export async function addWorkerRecords(trx: Untyped): Promise<void> {
     .execute();
 
   const crew = byDialect(sql`json_array_elements_text("workerIds")`, sql`json_each("workerIds")`);
-  await sql`insert into "workerOrders" ("bookingId", "workerId", "submittedAt", rating, "problemCount")
-    select bookings.id, crew.value, "submittedAt", rating, 0 from bookings, ${crew} as crew
+  await sql`insert into "workerOrders" ("bookingId", "workerId", "submittedAt", status, rating, "problemCount")
+    select bookings.id, crew.value, "submittedAt", status, rating, 0 from bookings, ${crew} as crew
     where "submittedAt" is not null`.execute(trx);
   await sql`insert into "workerRatings" ("workerId", "ratingSum", "ratingCount")
     select "workerId", sum(rating), count(*) from "workerOrders"
@@ -39,6 +40,8 @@ export async function addWorkerRecords(trx: Untyped): Promise<void> {
     .execute();
   const inOrder = sql`on "workerOrders" ("workerId", "submittedAt", "bookingId")`;
   await sql`create index "ordersByWorker" ${inOrder}`.execute(trx);
+  await sql`create index "ordersByWorkerAndStatus"
+    on "workerOrders" ("workerId", status, "submittedAt", "bookingId")`.execute(trx);
   await sql`create index "ratingsByWorker" ${inOrder} where rating > 0`.execute(trx);
   await sql`create index "problemsByWorker" ${inOrder} where "problemCount" > 0`.execute(trx);
   await sql`create index "ordersByStruckDay" on "workerOrders" ("lastStruckDay")

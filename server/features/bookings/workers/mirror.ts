@@ -10,11 +10,14 @@ import { everyoneOn } from '../jobs';
 import type { BookingRow } from '../rows';
 
 type WorkerOrder = Row<'workerOrders'>;
-type Mirrored = Pick<BookingRow, 'id' | 'submittedAt' | 'jobs' | 'rating' | 'problemCount'>;
+type Mirrored = Pick<
+  BookingRow,
+  'id' | 'submittedAt' | 'status' | 'jobs' | 'rating' | 'problemCount'
+>;
 
 /** One row for each worker who is on the order or has a day on it, however many of its jobs he did. */
 export function workerOrdersOf(booking: Mirrored): WorkerOrder[] {
-  const { id: bookingId, submittedAt, jobs } = booking;
+  const { id: bookingId, submittedAt, status, jobs } = booking;
   if (submittedAt === null) return [];
   const begun = jobs.filter(({ state }) => state !== 'planned');
   const worked = new Set(begun.flatMap(personDaysOf).map(({ workerId }) => workerId));
@@ -25,6 +28,7 @@ export function workerOrdersOf(booking: Mirrored): WorkerOrder[] {
     bookingId,
     workerId,
     submittedAt,
+    status,
     rating: worked.has(workerId) ? booking.rating : null,
     problemCount: worked.has(workerId) ? booking.problemCount : 0,
     lastStruckDay: daysOf(struck, workerId).at(-1) ?? null,
@@ -55,6 +59,7 @@ export async function saveWorkerOrders(tx: Tx, before: Mirrored, after: Mirrored
       .values(changed)
       .onConflict((conflict) =>
         conflict.columns(['bookingId', 'workerId']).doUpdateSet((eb) => ({
+          status: eb.ref('excluded.status'),
           rating: eb.ref('excluded.rating'),
           problemCount: eb.ref('excluded.problemCount'),
           lastStruckDay: eb.ref('excluded.lastStruckDay'),

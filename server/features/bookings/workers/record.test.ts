@@ -179,4 +179,9 @@ it('finds a worker’s orders on the board by his name, also those that he worke
     await operator.act(order, { action: 'cancel', reason: 'She moved house' });
   expect(await found({ q: 'riyadi', status: 'cancelled' })).toEqual([left.id]);
   expect(await found({ q: 'riyadi', status: 'completed' })).toEqual([]);
+
+  const block = { params: { id: customer.user.id }, body: { isBlocked: true } };
+  await operator.call('blockCustomer', block);
+  expect(await found({ q: 'riyadi', status: 'cancelled' })).toEqual(idsOf([coming, left]));
+  expect(await auditWorkers(server.services.db)).toEqual([]);
 });

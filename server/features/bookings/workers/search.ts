@@ -1,10 +1,9 @@
-import { sql, type Expression, type ExpressionBuilder, type SqlBool } from 'kysely';
+import { sql, type SqlBool } from 'kysely';
 
 import { foldText, type BookingStatus } from '#contract';
 
-import { isOneOf, jsonArrayFrom, type Database, type Tables } from '../../../database';
+import { isOneOf, jsonArrayFrom, type Database } from '../../../database';
 import { matchesSearch } from '../../catalogue';
-import { unindexed } from '../conditions';
 import type { Newest } from '../customerSearch';
 
 /** Each typed word starts a word of their name, as with a customer's. */
@@ -27,19 +26,6 @@ export interface Stretch extends Newest {
   status: BookingStatus | undefined;
 }
 
-/** Sought by its time, so that the index of statuses answers and the wide row is never read. */
-function itsBookingIn(
-  eb: ExpressionBuilder<Tables, 'workerOrders'>,
-  status: BookingStatus,
-): Expression<unknown> {
-  return eb
-    .selectFrom('bookings')
-    .select('status')
-    .where('status', '=', status)
-    .whereRef('bookings.submittedAt', '=', 'workerOrders.submittedAt')
-    .where(unindexed((booking) => booking('id', '=', sql.ref<string>('bookingId'))));
-}
-
 /** The orders that these workers can put on one page, read off the head of each one's index. */
 export async function latestOrdersOf(
   db: Database,
@@ -55,7 +41,7 @@ export async function latestOrdersOf(
           .select(['bookingId', 'submittedAt'])
           .whereRef('workerId', '=', 'workers.id')
           .where(sql<SqlBool>`("submittedAt", "bookingId") < (${before}, ${beforeId})`)
-          .where((eb) => eb.and(status ? [eb.exists(itsBookingIn(eb, status))] : []))
+          .where((eb) => eb.and({ status }))
           .orderBy('submittedAt', 'desc')
           .orderBy('bookingId', 'desc')
           .limit(count),
