@@ -161,12 +161,10 @@ function conditionOf({ isQueue, isOwn, way, byStatus }: Shape, slots: Slots<Valu
 
 function newestFirst(db: Database, shape: Shape, slots: Slots<Values>): Compilable<Listed> {
   const bookings = db.selectFrom('bookings');
-  // PostgreSQL takes a part of a code for common, and would walk every booking by date to find it.
-  const at = shape.way === 'codePart' ? sql`"submittedAt" + 0` : sql`"submittedAt"`;
   const head = bookings
     .where(conditionOf(shape, slots))
-    .where(sql<SqlBool>`(${at}, id) < (${slots.lastAt}, ${slots.lastId})`)
-    .orderBy(at, 'desc')
+    .where(sql<SqlBool>`("submittedAt", id) < (${slots.lastAt}, ${slots.lastId})`)
+    .orderBy('submittedAt', 'desc')
     .orderBy('id', 'desc')
     .limit(slots.count);
   // A search may sort many rows that the page will not show, so it goes by keys first.
