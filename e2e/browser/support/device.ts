@@ -67,10 +67,10 @@ export async function openDevice(
 
   await context.route(
     (url) => url.protocol.startsWith('http') && !url.href.startsWith(`${serverUrl}/app`),
-    async (route) => {
+    (route) => {
       const url = route.request().url();
-      await lag('calls');
-      if (url.startsWith(serverUrl)) return isServerLost ? route.abort() : route.fallback();
+      if (url.startsWith(serverUrl))
+        return isServerLost ? route.abort() : lag('calls').then(() => route.fallback());
       // OpenStreetMap does not allow automated use of its tiles.
       if (!url.includes('tile.openstreetmap.org')) problems.push(`Request to ${url}`);
       return route.fulfill({ contentType: 'image/svg+xml', body: blankTile });
