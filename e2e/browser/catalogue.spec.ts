@@ -100,6 +100,23 @@ test('deactivating an assigned worker leads to the booking to restaff, and back'
   await expect(entry(page, name)).toContainText('Inactive');
 });
 
+test('names of trades that come late are not taken for a colleague’s change', async ({
+  signedIn,
+}) => {
+  const { page } = await signedIn('operator');
+  let release = (): void => {};
+  const released = new Promise<void>((resolve) => (release = resolve));
+  await page.route('**/catalogue/trades?*', (route) => released.then(() => route.fallback()));
+
+  await page.goto('/app/catalogue?kind=workers');
+  await entry(page, 'Agus Santoso').click();
+  await fillDialog(page, { City: 'Depok' });
+  release();
+  await expect(dialog(page).getByRole('button', { name: 'Trade' })).toContainText('Mason');
+  await submitDialog(page, 'Save');
+  await expect(entry(page, 'Agus Santoso')).toContainText('Mason · Depok');
+});
+
 test('a save whose answer is lost is owned up to, and a repeat saves the edits once', async ({
   signedIn,
 }) => {

@@ -24,10 +24,15 @@ export function changesBetween(before: Facts, after: Facts): Change[] {
     .filter((change) => (change.before ?? '') !== (change.after ?? ''));
 }
 
-/** Compares a live record with how it was when the form opened, or was last reviewed. */
-export function useReview(facts: Facts): Review {
+/**
+ * Compares a live record with how it was when the form opened, or was last reviewed. Pass nothing
+ * while a name in the facts is still loading, or its arrival would count as a change.
+ */
+export function useReview(facts: Facts | undefined): Review {
   const [seen, setSeen] = useState(facts);
-  return { changes: changesBetween(seen, facts), accept: () => setSeen(facts) };
+  if (facts && !seen) setSeen(facts);
+  const changes = seen && facts ? changesBetween(seen, facts) : [];
+  return { changes, accept: () => setSeen(facts) };
 }
 
 export interface RecordForm<Typed extends FieldValues, Output> extends UseFormReturn<

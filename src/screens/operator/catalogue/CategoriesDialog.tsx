@@ -23,7 +23,8 @@ import { CategoryForm, tradesOf } from './CategoryForm';
 export function CategoriesDialog({ onClose }: { onClose: () => void }): ReactElement {
   const t = useT();
   const query = useCategories();
-  const trades = useAllTrades().data ?? [];
+  const tradesQuery = useAllTrades();
+  const trades = tradesQuery.data;
   const [opened, setOpened] = useState<Category>();
   const edited = query.data?.find(({ name }) => name === opened?.name) ?? opened;
   return (
@@ -36,6 +37,8 @@ export function CategoriesDialog({ onClose }: { onClose: () => void }): ReactEle
               title={t('catalogue.categories.empty')}
               message={t('catalogue.categories.howToAdd')}
             />
+          ) : !trades ? (
+            <QueryState query={tradesQuery} />
           ) : (
             <Stack gap="none">
               <Text quiet style={styles.purpose}>
@@ -53,7 +56,7 @@ export function CategoriesDialog({ onClose }: { onClose: () => void }): ReactEle
           )
         }
       </QueryState>
-      {edited && (
+      {edited && trades && (
         <CategoryForm category={edited} trades={trades} onClose={() => setOpened(undefined)} />
       )}
     </Dialog>

@@ -106,7 +106,7 @@ function WorkerForm({ entry, onClose }: EntryFormProps<'workers'>): ReactElement
   const choices = trades.data?.filter(({ id, active }) => active || id === entry?.tradeId);
   const noTrades = choices?.length === 0 ? t('catalogue.workers.noTrades') : undefined;
   const storedTrade = trades.data?.find(({ id }) => id === entry?.tradeId);
-  const facts = {
+  const facts = trades.data && {
     [t('catalogue.workers.trade')]: storedTrade && format.name(storedTrade),
     [t('catalogue.phone')]: values.phone,
     [t('catalogue.workers.city')]: values.city,

@@ -37,7 +37,7 @@ interface Props<
   kind: Kind;
   form: RecordForm<Typed, Input>;
   /** What the stored entry says beside its name, to show what a colleague changes meanwhile. */
-  facts?: Facts;
+  facts: Facts | undefined;
   children: ReactNode;
 }
 
@@ -59,11 +59,13 @@ export function EntryDialog<
   const activeChange = active === entry?.active ? {} : { active };
   const typed = JSON.stringify([useWatch({ control: form.control }), active]);
   const [lastSent, setLastSent] = useState<string>();
-  const review = useReview({
-    [t('catalogue.name')]: entry?.name,
-    ...facts,
-    [t('catalogue.status')]: entry && t(entry.active ? 'catalogue.active' : 'catalogue.inactive'),
-  });
+  const review = useReview(
+    facts && {
+      [t('catalogue.name')]: entry?.name,
+      ...facts,
+      [t('catalogue.status')]: entry && t(entry.active ? 'catalogue.active' : 'catalogue.inactive'),
+    },
+  );
 
   function send(request: EntrySave<Kind>): void {
     setFreeOfCharge(undefined);
