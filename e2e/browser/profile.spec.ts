@@ -57,8 +57,8 @@ test('a new number shows on an operator’s open order and on her other device, 
 
   await page.getByRole('button', { name: 'Remove other devices' }).click();
   await page.getByRole('dialog').getByRole('button', { name: 'Remove' }).click();
-  await expect(other.page.getByText('Your session has ended')).toBeVisible();
   await expect(page.getByText('Your other devices are signed out')).toBeVisible();
+  await expect(other.page.getByText('Your session has ended')).toBeVisible();
 });
 
 test('a new number whose answer is lost is still seen to be hers', async ({ signedIn }) => {
