@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { DefaultQueryExecutor } from 'kysely';
-import { afterAll, beforeAll, expect, it, vi } from 'vitest';
+import { afterAll, beforeAll, expect, it } from 'vitest';
 
 import {
   endpointNames,
@@ -15,6 +14,7 @@ import {
 import {
   sampleAddress,
   startTestServer,
+  withStatements,
   type LooseRequest,
   type SignedInClient,
   type TestServer,
@@ -103,11 +103,10 @@ async function read(
   request: LooseRequest,
   limit: number,
 ) {
-  const queries = vi.spyOn(DefaultQueryExecutor.prototype, 'executeQuery');
-  const { body } = await client.attempt(name, { ...request, query: { ...request.query, limit } });
-  const queryCount = queries.mock.calls.length;
-  queries.mockRestore();
-  return { queryCount, itemCount: (body as Page<unknown>).items.length };
+  const { answer, statements } = await withStatements(() =>
+    client.attempt(name, { ...request, query: { ...request.query, limit } }),
+  );
+  return { queryCount: statements.length, itemCount: (answer.body as Page<unknown>).items.length };
 }
 
 it.each(pagedNames)('%s makes no more queries for a full page than for one row', async (name) => {
@@ -122,4 +121,12 @@ it.each(pagedNames)('%s makes no more queries for a full page than for one row',
     expect(one.queryCount).toBeGreaterThan(0);
     expect(full.queryCount).toBeLessThanOrEqual(one.queryCount);
   }
+});
+
+it('counts a call’s own queries, whatever else the server does meanwhile', async () => {
+  await operator.call('getMe');
+  const { statements } = await withStatements(() =>
+    Promise.all([operator.call('listTrades'), server.runHousekeeping()]),
+  );
+  expect(statements).toEqual([expect.stringContaining('from "trades"')]);
 });

@@ -6,6 +6,7 @@ export { startPostgres } from './postgres';
 export { startSeaweedFs } from './seaweedFs';
 export { connectSocket, type TestSocket } from './socket';
 export { startStandIn, type ReceivedRequest, type StandInAnswer } from './standIn';
+export { withStatements } from './statements';
 export { createStorage, type TestStorage } from './storage';
 export {
   openingTime,

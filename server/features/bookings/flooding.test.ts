@@ -1,10 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
-import { DefaultQueryExecutor } from 'kysely';
-import { expect, it, vi } from 'vitest';
+import { expect, it } from 'vitest';
 
 import { day } from '../../basics/time';
-import { serverForTest } from '../../testing';
+import { serverForTest, withStatements } from '../../testing';
 import { auditBooks } from '../../testing/books';
 import { openFirm, race, type Firm } from '../../testing/firm';
 import { stored } from './rows';
@@ -94,15 +93,13 @@ it('deletes an account of 2,000 orders in as few statements as one of a single o
   for (const count of [0, 2_000]) {
     const firm = await openFirm();
     await withManyOrders(firm, count);
-    const queries = vi.spyOn(DefaultQueryExecutor.prototype, 'executeQuery');
-    await firm.customer.call('deleteMe');
-    counts.push(queries.mock.calls.length);
-    queries.mockRestore();
+    const { statements } = await withStatements(() => firm.customer.call('deleteMe'));
+    counts.push(statements.length);
     expect(await firm.operator.call('countBookings')).toMatchObject({
       statuses: { submitted: 0 },
       needsAction: 0,
     });
   }
-  // A look for other writers may fall in either.
-  expect(counts[1]).toBeLessThanOrEqual(counts[0]! + 3);
+  expect(counts[0]).toBeGreaterThan(0);
+  expect(counts[1]).toBe(counts[0]);
 });

@@ -1,6 +1,6 @@
-import { DefaultQueryExecutor } from 'kysely';
-import { expect, it, vi } from 'vitest';
+import { expect, it } from 'vitest';
 
+import { withStatements } from '../../../testing';
 import { openFirm, type Firm } from '../../../testing/firm';
 import { march } from '../../../testing/rota';
 
@@ -47,10 +47,9 @@ it('takes two queries, however many workers and orders there are', async () => {
   const { operator, customer } = await openFirm();
   for (const status of ['submitted', 'confirmed', 'paid'] as const) await customer.book(status);
   await operator.call('getMe');
-  const queries = vi.spyOn(DefaultQueryExecutor.prototype, 'executeQuery');
-  const { jobs } = await operator.call('getSchedule', { query: { from: march(8) } });
-  const statements = queries.mock.calls.map(([{ sql }]) => sql);
-  queries.mockRestore();
-  expect(jobs).toHaveLength(3);
-  expect(statements.filter((sql) => /"workers"|"bookings"/.test(sql))).toHaveLength(2);
+  const { answer, statements } = await withStatements(() =>
+    operator.call('getSchedule', { query: { from: march(8) } }),
+  );
+  expect(answer.jobs).toHaveLength(3);
+  expect(statements).toHaveLength(2);
 });
