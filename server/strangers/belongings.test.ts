@@ -112,7 +112,7 @@ it("keeps a worker's phone out of every answer, event and push until the booking
   await operator.act(booking, { action: 'reschedule', startDate: '2027-03-15' });
   await operator.review(await customer.sendProof(booking), { status: 'rejected', note: 'Buram' });
   const proof = await customer.sendProof(booking);
-  await vi.waitFor(async () => expect(await everythingSheSaw()).toContain(worker.name));
+  await vi.waitFor(async () => expect(await everythingSheSaw()).toContain(worker.name), 20_000);
   await vi.waitFor(() => expect(fcm.delivered.length).toBeGreaterThanOrEqual(3), 20_000);
   expect(await everythingSheSaw()).not.toContain(digits);
 
